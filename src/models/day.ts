@@ -1,0 +1,47 @@
+import { addDays, formatISO, getISODay, parseISO } from 'date-fns';
+
+/** A local calendar date, `YYYY-MM-DD`. Days compare correctly as strings. */
+export type Day = string;
+
+/** Milliseconds since the epoch. */
+export type Instant = number;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const MINUTES_IN_DAY = 24 * 60;
+
+/** Monday first in every locale, like the bits of a routine's weekdays. */
+export const WEEKDAY_NAMES: readonly string[] = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
+export function dayOf(instant: Instant): Day {
+  return formatISO(instant, { representation: 'date' });
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return formatISO(addDays(parseISO(day), days), { representation: 'date' });
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function weekdayOf(day: Day): number {
+  return getISODay(parseISO(day)) - 1;
+}
+
+/** What the wall clock reads, in minutes since midnight. */
+export function minuteOfDay(instant: Instant): number {
+  const date = new Date(instant);
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+/** Minutes since midnight for `HH:MM`. */
+export function minutesOf(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}

@@ -1,0 +1,49 @@
+import { beforeEach, describe, vi } from 'vitest';
+import { emptyRoutine, type Routine, type RoutineKind } from './routine';
+import { finishTask, type Run, startRun } from './run';
+import type { Schedule } from './schedule';
+import { NEW_TASK, type Task } from './task';
+
+/** Both sides of the date line, half-hour offsets, and a zone whose clocks skip midnight. */
+const ZONES = [
+  'America/New_York',
+  'UTC',
+  'Asia/Kolkata',
+  'Pacific/Auckland',
+  'Pacific/Pago_Pago',
+  'America/Santiago',
+];
+
+export function inZone(zone: string, tests: () => void) {
+  describe(`in ${zone}`, () => {
+    beforeEach(() => void vi.stubEnv('TZ', zone));
+    tests();
+  });
+}
+
+export function inEveryZone(tests: () => void) {
+  for (const zone of ZONES) inZone(zone, tests);
+}
+
+/** A wall-clock time such as `2027-01-11 07:30`, in the zone under test unless it carries an offset. */
+export const at = (time: string) => new Date(time.replace(' ', 'T')).getTime();
+
+export const task = (id: string, details: Partial<Task> = {}): Task => ({
+  ...NEW_TASK,
+  id,
+  title: id,
+  ...details,
+});
+
+export function routine(
+  kind: RoutineKind,
+  schedule: Partial<Schedule> = {},
+  tasks = [task('A'), task('B')],
+): Routine {
+  const empty = emptyRoutine({ childId: 'child', kind });
+  return { ...empty, schedule: { ...empty.schedule, ...schedule }, tasks };
+}
+
+export function finishedRun(of: Routine, day: string, now: number): Run {
+  return of.tasks.reduce((run, { id }) => finishTask(run, id, now), startRun(of, day, now));
+}

@@ -1,0 +1,73 @@
+import { refuseAny } from './refusal';
+import { EVERY_DAY, type Schedule, SCHOOL_DAYS, timesProblem, weekdaysProblem } from './schedule';
+import type { Task } from './task';
+
+export const MAX_TASKS = 50;
+
+/** In order of precedence where windows overlap. */
+export const ROUTINE_KINDS = ['morning', 'afterSchool', 'bedtime'] as const;
+export type RoutineKind = (typeof ROUTINE_KINDS)[number];
+
+export const ROUTINE_NAMES: Readonly<Record<RoutineKind, string>> = {
+  morning: 'Morning',
+  afterSchool: 'After school',
+  bedtime: 'Bedtime',
+};
+
+/** One of a child's three slots. */
+export interface Slot {
+  readonly childId: string;
+  readonly kind: RoutineKind;
+}
+
+export interface Routine extends Slot {
+  readonly schedule: Schedule;
+  readonly tasks: readonly Task[];
+}
+
+const USUAL_SCHEDULES: Readonly<Record<RoutineKind, Schedule>> = {
+  morning: { enabled: true, startTime: '06:00', endTime: '09:00', weekdays: EVERY_DAY },
+  afterSchool: { enabled: true, startTime: '15:00', endTime: '18:00', weekdays: SCHOOL_DAYS },
+  bedtime: { enabled: true, startTime: '19:00', endTime: '21:00', weekdays: EVERY_DAY },
+};
+
+export function isRoutineKind(text: string | null): text is RoutineKind {
+  return ROUTINE_KINDS.some((kind) => kind === text);
+}
+
+export function sameSlot(a: Slot, b: Slot): boolean {
+  return a.childId === b.childId && a.kind === b.kind;
+}
+
+export function emptyRoutine({ childId, kind }: Slot): Routine {
+  return { childId, kind, schedule: USUAL_SCHEDULES[kind], tasks: [] };
+}
+
+export function withSchedule(routine: Routine, schedule: Schedule): Routine {
+  refuseAny(timesProblem(schedule), weekdaysProblem(schedule));
+  return { ...routine, schedule };
+}
+
+export function roomForTaskProblem(routine: Routine): string | null {
+  return routine.tasks.length < MAX_TASKS
+    ? null
+    : `A routine holds up to ${MAX_TASKS} tasks. Delete one to add another.`;
+}
+
+/** Replaces the task with the same id, or else adds it at the end. */
+export function withTask(routine: Routine, task: Task): Routine {
+  const index = routine.tasks.findIndex(({ id }) => id === task.id);
+  if (index >= 0) return { ...routine, tasks: routine.tasks.with(index, task) };
+  refuseAny(roomForTaskProblem(routine));
+  return { ...routine, tasks: [...routine.tasks, task] };
+}
+
+export function withoutTask(routine: Routine, taskId: string): Routine {
+  return { ...routine, tasks: routine.tasks.filter(({ id }) => id !== taskId) };
+}
+
+export function withTaskMoved(routine: Routine, taskId: string, position: number): Routine {
+  const task = routine.tasks.find(({ id }) => id === taskId);
+  if (!task) return routine;
+  return { ...routine, tasks: withoutTask(routine, taskId).tasks.toSpliced(Math.max(0, position), 0, task) };
+}

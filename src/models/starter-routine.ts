@@ -1,0 +1,38 @@
+import { type Picture, PICTURE_TITLES } from './picture';
+import type { Routine, RoutineKind } from './routine';
+import { NEW_TASK, type TaskDetails } from './task';
+
+function pictured(picture: Picture, details: Partial<TaskDetails> = {}): TaskDetails {
+  return { ...NEW_TASK, picture, title: PICTURE_TITLES[picture], ...details };
+}
+
+const BRUSH_TEETH = pictured('toothbrush', { timerSeconds: 120 });
+
+const STARTER_TASKS: Readonly<Record<RoutineKind, readonly TaskDetails[]>> = {
+  morning: [
+    pictured('toilet'),
+    pictured('shirt', { stars: 2, steps: ['Underwear and socks', 'Your top', 'Trousers or skirt'] }),
+    pictured('breakfast'),
+    BRUSH_TEETH,
+    pictured('shoes'),
+  ],
+  afterSchool: [
+    pictured('backpack', { title: 'Unpack your bag' }),
+    pictured('soap'),
+    pictured('snack'),
+    pictured('books', { stars: 2, timerSeconds: 600 }),
+  ],
+  bedtime: [
+    pictured('teddy', { stars: 2 }),
+    pictured('pyjamas'),
+    BRUSH_TEETH,
+    pictured('toilet'),
+    pictured('story'),
+  ],
+};
+
+/** Fills a slot that has no tasks. Times and days that a grown-up has already chosen stay. */
+export function withStarterTasks(routine: Routine, newId: () => string): Routine {
+  if (routine.tasks.length > 0) return routine;
+  return { ...routine, tasks: STARTER_TASKS[routine.kind].map((task) => ({ ...task, id: newId() })) };
+}

@@ -1,0 +1,50 @@
+const graphemes = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
+
+/** The longest emoji take 15 UTF-16 units. Piles of combining marks past this count as too long. */
+const MAX_UNITS_PER_GRAPHEME = 32;
+
+const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]/u;
+
+/** Text as it is stored. Control characters become spaces, because a NUL cuts bound SQL text short. */
+export function cleanText(typed: string): string {
+  return typed
+    .replace(/\p{Cc}/gu, ' ')
+    .replace(/\p{Cs}/gu, '\uFFFD')
+    .trim();
+}
+
+export function graphemeCount(text: string): number {
+  return [...graphemes.segment(text)].length;
+}
+
+/** Why `typed` cannot be stored, or null if it can. `noun` reads like "name". */
+export function textProblem(typed: string, noun: string, maxLength: number): string | null {
+  const text = cleanText(typed);
+  if (text.length > maxLength * MAX_UNITS_PER_GRAPHEME || graphemeCount(text) > maxLength) {
+    return `This ${noun} is too long. Use at most ${maxLength} characters.`;
+  }
+  return VISIBLE.test(text) ? null : `Enter a ${noun}.`;
+}
+
+export function deleteWordProblem(typed: string): string | null {
+  return cleanText(typed).toLowerCase() === 'delete' ? null : 'Type DELETE to confirm.';
+}
+
+/** Reads digits of any script, since number keypads follow the device's language. */
+export function parseWholeNumber(typed: string): number | null {
+  const text = cleanText(typed);
+  if (!/^\p{Nd}{1,9}$/u.test(text)) return null;
+  return Array.from(text).reduce((number, digit) => number * 10 + digitValue(digit), 0);
+}
+
+/** Unicode lays every set of digits out as a run from zero to nine. */
+function digitValue(digit: string): number {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (/\p{Nd}/u.test(String.fromCodePoint(zero - 1))) zero--;
+  return (code - zero) % 10;
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

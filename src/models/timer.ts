@@ -1,0 +1,34 @@
+import type { Instant } from './day';
+
+/** Storing the end, not a countdown, lets a timer outlive the app being closed. */
+export type Timer =
+  | { readonly state: 'ready' }
+  | { readonly state: 'running'; readonly endsAt: Instant }
+  | { readonly state: 'paused'; readonly leftMs: number };
+
+export type TimerPhase = Timer['state'] | 'up';
+
+export const READY_TIMER: Timer = { state: 'ready' };
+
+export function timeLeft(timer: Timer, lengthMs: number, now: Instant): number {
+  if (timer.state === 'ready') return lengthMs;
+  const left = timer.state === 'running' ? timer.endsAt - now : timer.leftMs;
+  return Math.min(lengthMs, Math.max(0, left));
+}
+
+export function timerPhase(timer: Timer, lengthMs: number, now: Instant): TimerPhase {
+  return timeLeft(timer, lengthMs, now) === 0 ? 'up' : timer.state;
+}
+
+export function startTimer(timer: Timer, lengthMs: number, now: Instant): Timer {
+  return { state: 'running', endsAt: now + timeLeft(timer, lengthMs, now) };
+}
+
+export function pauseTimer(timer: Timer, lengthMs: number, now: Instant): Timer {
+  return timer.state === 'running' ? { state: 'paused', leftMs: timeLeft(timer, lengthMs, now) } : timer;
+}
+
+/** True once the clock has been set back so far that the ring would stand still. Starting it again cures that. */
+export function isStalled(timer: Timer, lengthMs: number, now: Instant): boolean {
+  return timer.state === 'running' && timer.endsAt - now > lengthMs;
+}

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['src/**/*.spec.ts', '*.spec.ts'],
+    // Date tests switch `TZ`, which Node honours in a process but not in a worker thread.
+    pool: 'forks',
+    unstubEnvs: true,
+    testTimeout: 60_000,
+  },
+});
