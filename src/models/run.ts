@@ -2,9 +2,12 @@ import { type Day, dayOf, HOUR, type Instant, minuteOfDay, MINUTES_IN_DAY, SECON
 import { type Routine, sameSlot, type Slot } from './routine';
 import { windowOf } from './schedule';
 import type { Task } from './task';
-import { READY_TIMER, type Timer } from './timer';
+import { pauseTimer, READY_TIMER, type Timer, timerPhase } from './timer';
 
 const RESUME_GRACE = 2 * HOUR;
+
+/** How long task controls ignore taps after the task or step changes. */
+export const SETTLE_MS = 700;
 
 /** There is one run per child, routine and day. */
 export interface RunKey extends Slot {
@@ -98,8 +101,8 @@ export function isResumable(run: Run, now: Instant): boolean {
   return run.day === today || inWindowPastMidnight || wasTouchedRecently(run, now);
 }
 
-export function touch(run: Run, now: Instant): Run {
-  return { ...run, touchedAt: now };
+export function resumeRun(run: Run, now: Instant): Run {
+  return isFinished(run) ? run : touch(run, now);
 }
 
 // Each tap names the task, and step, that was on screen. A tap that no longer matches changes
@@ -129,10 +132,22 @@ export function changeTimer(run: Run, taskId: string, change: TimerChange, now: 
   return touch({ ...run, timer: change(run.timer, timerLength(run), now) }, now);
 }
 
+/** The child went to Calm Corner. */
+export function pauseForBreak(run: Run, now: Instant): Run {
+  const length = timerLength(run);
+  return timerPhase(run.timer, length, now) === 'running'
+    ? { ...run, timer: pauseTimer(run.timer, length, now) }
+    : run;
+}
+
 /** A grown-up deleted the task. A run that has lapsed is history, and stays as it was. */
 export function dropTask(run: Run, taskId: string, now: Instant): Run {
   const task = run.queue.find(({ id }) => id === taskId);
   return task && isResumable(run, now) ? close(run, task, 0, now) : run;
+}
+
+function touch(run: Run, now: Instant): Run {
+  return { ...run, touchedAt: now };
 }
 
 function close(run: Run, task: QueuedTask, stars: number, now: Instant): Run {

@@ -1,0 +1,71 @@
+import { inject, Injectable, type Signal, signal } from '@angular/core';
+import { checkedChild, type Child, type ChildDetails, roomForChildProblem } from '../models/child';
+import { refuseAny } from '../models/refusal';
+import { Clock } from './clock';
+import { type Query, sql } from './database/sql';
+import { type Change, Database } from './database/database';
+import { newId } from './database/new-id';
+
+type ChildRow = Omit<Child, 'readAloud'> & { readAloud: number };
+
+@Injectable({ providedIn: 'root' })
+export class Children {
+  private readonly database = inject(Database);
+  private readonly clock = inject(Clock);
+  private readonly stored = signal<readonly Child[]>([]);
+
+  readonly all: Signal<readonly Child[]> = this.stored.asReadonly();
+
+  async load(query: Query): Promise<void> {
+    const rows = await query<ChildRow>(
+      'SELECT id, name, avatar, buddy, read_aloud AS readAloud FROM children ORDER BY position;',
+    );
+    this.stored.set(rows.map((row) => ({ ...row, readAloud: row.readAloud === 1 })));
+  }
+
+  find(id: string | null): Child | undefined {
+    return this.stored().find((child) => child.id === id);
+  }
+
+  add(details: ChildDetails): Promise<void> {
+    return this.database.commit(() => {
+      refuseAny(roomForChildProblem(this.stored()));
+      const child = checkedChild(newId(), details);
+      const insert = sql(
+        'INSERT INTO children (name, avatar, buddy, read_aloud, id, created_at, position) SELECT ?, ?, ?, ?, ?, ?, COALESCE(MAX(position) + 1, 0) FROM children;',
+        ...columnsOf(child),
+        this.clock.now(),
+      );
+      return [{ statements: [insert], show: () => this.stored.update((all) => [...all, child]) }];
+    });
+  }
+
+  update(id: string, details: ChildDetails): Promise<void> {
+    return this.database.commit(() => {
+      const child = checkedChild(id, details);
+      return [
+        {
+          statements: [
+            sql(
+              'UPDATE children SET name = ?, avatar = ?, buddy = ?, read_aloud = ? WHERE id = ?;',
+              ...columnsOf(child),
+            ),
+          ],
+          show: () => this.stored.update((all) => all.map((each) => (each.id === id ? child : each))),
+        },
+      ];
+    });
+  }
+
+  /** Takes the child's routines and history with it. */
+  planRemoval(id: string): Change {
+    return {
+      statements: [sql('DELETE FROM children WHERE id = ?;', id)],
+      show: () => this.stored.update((all) => all.filter((child) => child.id !== id)),
+    };
+  }
+}
+
+function columnsOf({ name, avatar, buddy, readAloud, id }: Child): (string | number)[] {
+  return [name, avatar, buddy, Number(readAloud), id];
+}

@@ -1,0 +1,44 @@
+import { Injectable } from '@angular/core';
+import { connect } from './connection';
+import { migrate } from './migrations';
+import type { Query, Statement, WriteOptions } from './sql';
+
+/** What to store, and how to show it once it is stored. */
+export interface Change {
+  readonly statements: readonly Statement[];
+  readonly show?: () => void;
+}
+
+/**
+ * The one queue for every read and write. The plugin fails on overlapping calls, and a change that
+ * is planned in its turn always starts from the result of the one before.
+ */
+@Injectable({ providedIn: 'root' })
+export class Database {
+  private readonly opening = connect().then(async (connection) => {
+    await migrate(connection);
+    return connection;
+  });
+  private last: Promise<unknown> = this.opening.catch(() => undefined);
+
+  read<T>(job: (query: Query) => Promise<T>): Promise<T> {
+    return this.inTurn(async () => job((await this.opening).query));
+  }
+
+  /** Stores the planned changes in one transaction. If that fails, none of them is shown. */
+  commit(plan: (query: Query) => Change[] | Promise<Change[]>, options?: WriteOptions): Promise<void> {
+    return this.inTurn(async () => {
+      const connection = await this.opening;
+      const changes = await plan(connection.query);
+      const statements = changes.flatMap((change) => change.statements);
+      if (statements.length > 0) await connection.write(statements, options);
+      for (const change of changes) change.show?.();
+    });
+  }
+
+  private inTurn<T>(job: () => Promise<T>): Promise<T> {
+    const result = this.last.then(job);
+    this.last = result.catch(() => undefined);
+    return result;
+  }
+}

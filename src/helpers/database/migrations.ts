@@ -1,0 +1,39 @@
+import { type Connection, sql } from './sql';
+import { OpenFailure } from './open-failure';
+
+/**
+ * Entry n takes the format from version n to n + 1. Never edit a released entry, and only add:
+ * foreign keys stay on, so rebuilding a table would cascade away the history below it.
+ */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    'CREATE TABLE children (id TEXT PRIMARY KEY NOT NULL, position INTEGER NOT NULL, name TEXT NOT NULL, avatar TEXT NOT NULL, buddy TEXT NOT NULL, read_aloud INTEGER NOT NULL, created_at INTEGER NOT NULL) WITHOUT ROWID;',
+    'CREATE TABLE routines (child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, kind TEXT NOT NULL, enabled INTEGER NOT NULL, start_time TEXT NOT NULL, end_time TEXT NOT NULL, weekdays INTEGER NOT NULL, PRIMARY KEY (child_id, kind)) WITHOUT ROWID;',
+    'CREATE TABLE tasks (id TEXT PRIMARY KEY NOT NULL, child_id TEXT NOT NULL, kind TEXT NOT NULL, position INTEGER NOT NULL, title TEXT NOT NULL, picture TEXT NOT NULL, steps TEXT NOT NULL, timer_seconds INTEGER NOT NULL, stars INTEGER NOT NULL, FOREIGN KEY (child_id, kind) REFERENCES routines (child_id, kind) ON DELETE CASCADE) WITHOUT ROWID;',
+    'CREATE TABLE runs (id INTEGER PRIMARY KEY, child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, day TEXT NOT NULL, kind TEXT NOT NULL, window_end INTEGER NOT NULL, started_at INTEGER NOT NULL, touched_at INTEGER NOT NULL, completed_at INTEGER, stars INTEGER NOT NULL, place TEXT, UNIQUE (day, child_id, kind));',
+    'CREATE TABLE closed_tasks (run_id INTEGER NOT NULL REFERENCES runs (id) ON DELETE CASCADE, task_id TEXT NOT NULL, position INTEGER NOT NULL, title TEXT NOT NULL, stars INTEGER NOT NULL, skipped INTEGER NOT NULL, closed_at INTEGER NOT NULL, PRIMARY KEY (run_id, task_id)) WITHOUT ROWID;',
+    'CREATE TABLE calm_sessions (id TEXT PRIMARY KEY NOT NULL, child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, day TEXT NOT NULL, started_at INTEGER NOT NULL, cycles INTEGER NOT NULL) WITHOUT ROWID;',
+    'CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) WITHOUT ROWID;',
+  ],
+];
+
+/**
+ * Runs every pending migration, and sets the version, in one ordinary transaction. The plugin's own
+ * upgrade is not used: on the web it swallows failures and turns foreign keys off, unlike on phones.
+ */
+export async function migrate(
+  connection: Connection,
+  migrations: readonly (readonly string[])[] = MIGRATIONS,
+): Promise<void> {
+  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version;');
+  if (!row) throw new OpenFailure('unreadable');
+  if (row.user_version > migrations.length) throw new OpenFailure('newerVersion');
+  if (row.user_version === migrations.length) return;
+  const pending = [
+    ...migrations.slice(row.user_version).flat(),
+    `PRAGMA user_version = ${migrations.length};`,
+  ];
+  await connection.write(pending.map((statement) => sql(statement))).catch((cause: unknown) => {
+    throw new OpenFailure('upgradeFailed', cause);
+  });
+}

@@ -1,0 +1,114 @@
+import { launch } from './launch.fixture';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { HOUR, MINUTE } from '../models/day';
+import { at, inZone } from '../models/examples.fixture';
+import { NEW_TASK } from '../models/task';
+
+const action = fc.record({
+  type: fc.oneof(
+    { weight: 5, arbitrary: fc.constant('done') },
+    {
+      weight: 6,
+      arbitrary: fc.constantFrom(
+        'start',
+        'start',
+        'skip',
+        'add',
+        'edit',
+        'delete',
+        'restart',
+        'clock',
+        'full',
+      ),
+    },
+  ),
+  child: fc.nat(1),
+  pick: fc.nat(11),
+  jump: fc.oneof(
+    fc.integer({ min: -180, max: 180 }).map((n) => n * MINUTE),
+    fc.integer({ min: -120, max: 120 }).map((n) => n * HOUR),
+  ),
+});
+
+const viewOf = (app, childId) => ({
+  earnings: app.runs.earningsOf(childId),
+  routines: app.routines.of(childId),
+  runs: app.runs.of(childId).toSorted((a, b) => `${a.day}${a.kind}`.localeCompare(`${b.day}${b.kind}`)),
+});
+
+const pickFrom = (items, pick) => items[pick % items.length];
+
+/** Does what a screen would. Returns the payment that the child was shown, if any. */
+async function perform(app, childId, { type, pick }) {
+  const { lead, others } = app.agendas.of(childId);
+  const offer = pickFrom([...(lead.state === 'start' ? [lead.offer] : []), ...others], pick);
+  const run = pickFrom(
+    app.runs.of(childId).filter(({ queue }) => queue.length > 0),
+    pick,
+  );
+  const routine = pickFrom(app.routines.of(childId), pick);
+  const task = pickFrom(routine.tasks, pick);
+  const details = { ...NEW_TASK, title: `Task ${pick}`, stars: 1 + (pick % 3) };
+
+  if (type === 'start' && offer) await app.runs.start(app.routines.in(offer), offer.day);
+  if (type === 'skip' && run) await app.runs.skipTask(run, run.queue[0].id);
+  if (type === 'add') await app.routines.saveTask(routine, details);
+  if (type === 'edit' && task) await app.routines.saveTask(routine, details, task.id);
+  if (type === 'delete' && task) await app.routines.deleteTask(routine, task.id);
+  if (type === 'full' && run) {
+    app.sqlite.diskFull = true;
+    await expect(app.runs.finishTask(run, run.queue[0].id)).rejects.toThrow('full');
+    app.sqlite.diskFull = false;
+  }
+  if (type === 'done' && run) {
+    const [{ id, stars }] = run.queue;
+    await Promise.all([app.runs.finishTask(run, id), app.runs.finishTask(run, id)]);
+    return { what: `${run.day} ${id}`, stars };
+  }
+  return undefined;
+}
+
+for (const zone of ['America/New_York', 'Pacific/Auckland']) {
+  inZone(zone, () => {
+    it('stars never fall, no task pays twice, and one child never affects another', async () => {
+      let payments = 0;
+      await fc.assert(
+        fc.asyncProperty(fc.array(action, { minLength: 30, maxLength: 80 }), async (actions) => {
+          let app = await launch(undefined, at('2027-11-06 07:30'));
+          const tasks = [{ title: 'A', stars: 2 }, { title: 'B' }];
+          const ids = [
+            (await app.addChild('Kit', ...tasks)).childId,
+            (await app.addChild('Sam', ...tasks)).childId,
+          ];
+          const paid = new Set();
+
+          for (const step of actions) {
+            const before = ids.map((id) => viewOf(app, id));
+            if (step.type === 'restart') app = await launch(app.sqlite);
+            if (step.type === 'clock') await app.setClock(Date.now() + step.jump);
+            const payment = await perform(app, ids[step.child], step);
+            const after = ids.map((id) => viewOf(app, id));
+
+            if (payment) {
+              expect(paid).not.toContain(payment.what);
+              paid.add(payment.what);
+              payments++;
+            }
+            for (const child of [0, 1]) {
+              const due = child === step.child ? (payment?.stars ?? 0) : 0;
+              expect(after[child].earnings.stars).toBe(before[child].earnings.stars + due);
+              expect([0, 1]).toContain(after[child].earnings.gardenRuns - before[child].earnings.gardenRuns);
+              const untouched = step.type === 'restart' || (child !== step.child && step.type !== 'clock');
+              if (untouched) expect(after[child]).toEqual(before[child]);
+            }
+          }
+          const [{ stars }] = app.sqlite.rows('SELECT TOTAL(stars) AS stars FROM closed_tasks;');
+          expect(stars).toBe(app.runs.earningsOf(ids[0]).stars + app.runs.earningsOf(ids[1]).stars);
+        }),
+        { seed: 2027, numRuns: 60 },
+      );
+      expect(payments).toBeGreaterThan(200);
+    });
+  });
+}

@@ -1,0 +1,75 @@
+import '@angular/compiler';
+import { Injector } from '@angular/core';
+import { Capacitor } from '@capacitor/core';
+import { Subject } from 'rxjs';
+import { vi } from 'vitest';
+import { newChildDetails } from '../models/child';
+import { NEW_TASK } from '../models/task';
+import { Agendas } from './agendas';
+import { AppState } from './app-state';
+import { CalmSessions } from './calm-sessions';
+import { Children } from './children';
+import { Clock } from './clock';
+import { Database } from './database/database';
+import { PhoneSqlite } from './database/phone-sqlite.fixture';
+import { Family } from './family';
+import { GrownUpAccess } from './grown-up-access';
+import { Routines } from './routines';
+import { Runs } from './runs';
+import { Settings } from './settings';
+
+const device = vi.hoisted(() => ({ sqlite: null }));
+
+vi.mock('@capacitor-community/sqlite', async (original) => ({
+  ...(await original()),
+  CapacitorSQLite: new Proxy({}, { get: (_, method) => (options) => device.sqlite.call(method, options) }),
+}));
+
+/** Starts the real helpers, as on a phone, on the given database. Launching again is a restart. */
+export async function launch(sqlite = new PhoneSqlite(), time?: number) {
+  vi.spyOn(Capacitor, 'isNativePlatform').mockReturnValue(true);
+  vi.spyOn(console, 'warn').mockReturnValue();
+  const now = time ?? Date.now();
+  vi.useFakeTimers({ toFake: ['Date', 'setInterval', 'clearInterval'] })
+    .clearAllTimers()
+    .setSystemTime(now);
+  device.sqlite = sqlite;
+  const appState = { left: new Subject(), returned: new Subject() };
+  const injector = Injector.create({
+    providers: [
+      { provide: AppState, useValue: appState },
+      [Agendas, CalmSessions, Children, Clock, Database, Family, GrownUpAccess, Routines, Runs, Settings],
+    ],
+  });
+  const family = injector.get(Family);
+  const [children, routines] = [injector.get(Children), injector.get(Routines)];
+  return {
+    problem: await family.loaded,
+    sqlite,
+    appState,
+    family,
+    children,
+    routines,
+    runs: injector.get(Runs),
+    agendas: injector.get(Agendas),
+    calmSessions: injector.get(CalmSessions),
+    settings: injector.get(Settings),
+    access: injector.get(GrownUpAccess),
+
+    /** Lets the app notice a new time, and waits for what that makes it read or write. */
+    async setClock(to: number) {
+      vi.setSystemTime(to);
+      appState.returned.next(null);
+      await injector.get(Database).read(async () => undefined);
+    },
+
+    /** Adds a child with a morning routine of the given tasks. */
+    async addChild(name: string, ...tasks) {
+      await children.add({ ...newChildDetails(children.all()), name });
+      const slot = { childId: children.all().at(-1).id, kind: 'morning' } as const;
+      for (const task of tasks)
+        await routines.saveTask(slot, { ...NEW_TASK, ...task }, `${name}-${task.title}`);
+      return slot;
+    },
+  };
+}

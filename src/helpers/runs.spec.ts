@@ -1,0 +1,122 @@
+import { launch } from './launch.fixture';
+import { describe, expect, it } from 'vitest';
+import { SECOND } from '../models/day';
+import { at } from '../models/examples.fixture';
+import { gardenAfter } from '../models/garden';
+import { canSkip } from '../models/run';
+import { NEW_TASK } from '../models/task';
+import { startTimer, timeLeft } from '../models/timer';
+
+const MONDAY = '2027-01-11';
+const MORNING = at(`${MONDAY} 07:30`);
+
+async function started(...tasks) {
+  const app = await launch(undefined, MORNING);
+  const slot = await app.addChild('Kit', ...tasks);
+  await app.runs.start(app.routines.in(slot), MONDAY);
+  return { app, slot, key: { ...slot, day: MONDAY }, childId: slot.childId };
+}
+
+describe('a stored run', () => {
+  it('comes back after a kill with its order and skips', async () => {
+    const { app, key } = await started({ title: 'A' }, { title: 'B' }, { title: 'C' });
+    await app.runs.skipTask(key, 'Kit-A');
+    await app.runs.finishTask(key, 'Kit-B');
+
+    const { runs } = await launch(app.sqlite);
+    expect(runs.find(key)).toEqual(app.runs.find(key));
+    expect(runs.find(key).queue.map(({ title }) => title)).toEqual(['C', 'A']);
+    await runs.finishTask(key, 'Kit-C');
+    expect(canSkip(runs.find(key))).toBe(false);
+  });
+
+  it('pays the stars of its snapshot today, and the edited stars tomorrow', async () => {
+    const { app, slot, key, childId } = await started({ title: 'A', stars: 1 });
+    await app.routines.saveTask(slot, { ...NEW_TASK, title: 'A', stars: 3 }, 'Kit-A');
+    await app.runs.finishTask(key, 'Kit-A');
+    expect(app.runs.earningsOf(childId).stars).toBe(1);
+
+    await app.setClock(at('2027-01-12 07:30'));
+    await app.runs.start(app.routines.in(slot), '2027-01-12');
+    await app.runs.finishTask({ ...slot, day: '2027-01-12' }, 'Kit-A');
+    expect(app.runs.earningsOf(childId).stars).toBe(4);
+  });
+
+  it('pays once for five taps at once', async () => {
+    const { app, key, childId } = await started({ title: 'A', stars: 2 }, { title: 'B' });
+    await Promise.all(Array.from({ length: 5 }, () => app.runs.finishTask(key, 'Kit-A')));
+    expect((await launch(app.sqlite)).runs.earningsOf(childId)).toEqual({ stars: 2, gardenRuns: 0 });
+  });
+
+  it('completes, and counts once, when its last open task is deleted', async () => {
+    const { app, slot, key, childId } = await started({ title: 'A' }, { title: 'B' });
+    await app.runs.finishTask(key, 'Kit-A');
+    await app.routines.deleteTask(slot, 'Kit-B');
+    await app.routines.deleteTask(slot, 'Kit-A');
+    for (const { runs } of [app, await launch(app.sqlite)]) {
+      expect(runs.earningsOf(childId)).toEqual({ stars: 1, gardenRuns: 1 });
+    }
+  });
+
+  it('keeps titles, kind, skips and day in history after the tasks are gone', async () => {
+    const { app, slot, key } = await started({ title: 'A', stars: 2 }, { title: 'B' });
+    await app.runs.skipTask(key, 'Kit-A');
+    for (const id of ['Kit-B', 'Kit-A']) {
+      await app.runs.finishTask(key, id);
+      await app.routines.deleteTask(slot, id);
+    }
+    expect(
+      app.sqlite.rows(
+        'SELECT day, kind, title, c.stars, skipped FROM closed_tasks c JOIN runs r ON r.id = run_id ORDER BY position;',
+      ),
+    ).toEqual([
+      { day: MONDAY, kind: 'morning', title: 'B', stars: 1, skipped: 0 },
+      { day: MONDAY, kind: 'morning', title: 'A', stars: 2, skipped: 1 },
+    ]);
+  });
+
+  it('keeps a timer running through a kill, until Calm Corner pauses it', async () => {
+    const { app, key, childId } = await started({ title: 'A', timerSeconds: 120 });
+    await app.runs.changeTimer(key, 'Kit-A', startTimer);
+
+    const { runs } = await launch(app.sqlite, MORNING + 90 * SECOND);
+    expect(timeLeft(runs.find(key).timer, 120 * SECOND, Date.now())).toBe(30 * SECOND);
+    await runs.pauseTimersOf(childId);
+    expect(runs.find(key).timer).toEqual({ state: 'paused', leftMs: 30 * SECOND });
+  });
+
+  it('cannot be run again when the clock returns to its day', async () => {
+    const { app, slot, key, childId } = await started({ title: 'A' });
+    await app.runs.finishTask(key, 'Kit-A');
+    await app.setClock(at('2027-03-01 07:30'));
+    await app.setClock(MORNING);
+    expect(app.agendas.of(childId).lead.state).toBe('done');
+    await app.runs.start(app.routines.in(slot), MONDAY);
+    await app.runs.finishTask(key, 'Kit-A');
+    expect(app.runs.earningsOf(childId)).toEqual({ stars: 1, gardenRuns: 1 });
+  });
+
+  it('grows a garden in three runs, which no edit shrinks', async () => {
+    const { app, slot, childId } = await started({ title: 'A' });
+    for (const day of [MONDAY, '2027-01-12', '2027-01-13']) {
+      await app.setClock(at(`${day} 07:30`));
+      await app.runs.start(app.routines.in(slot), day);
+      await app.runs.finishTask({ ...slot, day }, 'Kit-A');
+    }
+    await app.routines.deleteTask(slot, 'Kit-A');
+    const { stars, gardenRuns } = (await launch(app.sqlite)).runs.earningsOf(childId);
+    expect({ stars, ...gardenAfter(gardenRuns) }).toMatchObject({ stars: 3, stage: 1, plantCount: 2 });
+  });
+
+  it('stays as it was when the disk is full, and pays once there is room', async () => {
+    const { app, key, childId } = await started({ title: 'A' });
+    const before = app.sqlite.file();
+    app.sqlite.diskFull = true;
+    await expect(app.runs.finishTask(key, 'Kit-A')).rejects.toThrow('disk is full');
+    expect(app.runs.earningsOf(childId).stars).toBe(0);
+    expect(app.sqlite.file().equals(before)).toBe(true);
+    app.sqlite.diskFull = false;
+    await app.runs.finishTask(key, 'Kit-A');
+    expect(app.runs.earningsOf(childId)).toEqual({ stars: 1, gardenRuns: 1 });
+  });
+});

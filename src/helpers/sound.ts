@@ -1,0 +1,57 @@
+import { inject, Injectable } from '@angular/core';
+import type { RoutineKind } from '../models/routine';
+import { Settings } from './settings';
+
+interface Tune {
+  readonly hertz: readonly number[];
+  readonly secondsApart: number;
+  readonly secondsEach: number;
+}
+
+const TUNES = {
+  star: { hertz: [659, 784, 1047], secondsApart: 0.09, secondsEach: 0.5 },
+  chime: { hertz: [587], secondsApart: 0, secondsEach: 2 },
+  plant: { hertz: [784], secondsApart: 0, secondsEach: 0.4 },
+  in: { hertz: [262, 330, 392], secondsApart: 1, secondsEach: 2 },
+  out: { hertz: [392, 330, 262], secondsApart: 1.5, secondsEach: 2.5 },
+} satisfies Record<string, Tune>;
+
+const VOLUME = 0.14;
+const BEDTIME_VOLUME = 0.05;
+const SILENCE = 0.0001;
+
+/** Soft sine tones, made on the spot so that no audio files ship. */
+@Injectable({ providedIn: 'root' })
+export class Sound {
+  private readonly settings = inject(Settings);
+  private context: AudioContext | undefined;
+  private readonly playing = new Set<OscillatorNode>();
+
+  play(name: keyof typeof TUNES, timeOfDay: RoutineKind): void {
+    if (!this.settings.values().soundOn) return;
+    this.sound(TUNES[name], timeOfDay === 'bedtime' ? BEDTIME_VOLUME : VOLUME).catch(() => undefined);
+  }
+
+  stop(): void {
+    for (const tone of this.playing) tone.stop();
+  }
+
+  private async sound({ hertz, secondsApart, secondsEach }: Tune, volume: number): Promise<void> {
+    const context = (this.context ??= new AudioContext());
+    await context.resume();
+    hertz.forEach((frequency, index) => {
+      const start = context.currentTime + index * secondsApart;
+      const tone = new OscillatorNode(context, { frequency });
+      const envelope = new GainNode(context, { gain: 0 });
+      envelope.gain
+        .setValueAtTime(0, start)
+        .linearRampToValueAtTime(volume, start + secondsEach / 20)
+        .exponentialRampToValueAtTime(SILENCE, start + secondsEach);
+      tone.connect(envelope).connect(context.destination);
+      tone.onended = () => this.playing.delete(tone);
+      tone.start(start);
+      tone.stop(start + secondsEach);
+      this.playing.add(tone);
+    });
+  }
+}

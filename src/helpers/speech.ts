@@ -1,0 +1,42 @@
+import { inject, Injectable } from '@angular/core';
+import { TextToSpeech } from '@capacitor-community/text-to-speech';
+import type { Child } from '../models/child';
+import { chooseVoice } from '../models/voice';
+import { AppState } from './app-state';
+import { Settings } from './settings';
+
+const GENTLE_RATE = 0.9;
+
+/** Never awaited and never throws: speech can be missing, fail, or on Android never settle. */
+@Injectable({ providedIn: 'root' })
+export class Speech {
+  private readonly settings = inject(Settings);
+  private turn = 0;
+
+  constructor() {
+    inject(AppState).left.subscribe(() => this.stop());
+  }
+
+  /** Speaks unasked, if the child has read-aloud on and sound is on. */
+  announce(child: Child, text: string): void {
+    if (child.readAloud && this.settings.values().soundOn) this.say(text);
+    else this.stop();
+  }
+
+  say(text: string): void {
+    this.speak(text, ++this.turn).catch(() => undefined);
+  }
+
+  stop(): void {
+    this.turn++;
+    TextToSpeech.stop().catch(() => undefined);
+  }
+
+  private async speak(text: string, turn: number): Promise<void> {
+    // The plugin takes a voice by its index, which shifts when one is installed, so ask each time.
+    const { voices } = await TextToSpeech.getSupportedVoices();
+    const voice = chooseVoice(voices, navigator.language);
+    if (!voice || turn !== this.turn) return;
+    await TextToSpeech.speak({ text, lang: voice.lang, voice: voices.indexOf(voice), rate: GENTLE_RATE });
+  }
+}
