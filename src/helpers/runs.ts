@@ -1,6 +1,7 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { type Day, dayOf, type Instant, shiftDay } from '../models/day';
 import { type Earnings, earningsAfter, NO_EARNINGS } from '../models/earnings';
+import { type Garden, gardenAfter } from '../models/garden';
 import type { Routine } from '../models/routine';
 import {
   changeTimer,
@@ -53,6 +54,10 @@ export class Runs {
 
   earningsOf(childId: string): Earnings {
     return this.earnings().get(childId) ?? NO_EARNINGS;
+  }
+
+  gardenOf(childId: string): Garden {
+    return gardenAfter(this.earningsOf(childId).gardenRuns);
   }
 
   /** Begins the day's run, or picks it up where the child left it. */

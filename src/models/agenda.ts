@@ -9,7 +9,7 @@ import {
   weekdayOf,
 } from './day';
 import { type Routine, ROUTINE_KINDS, type RoutineKind } from './routine';
-import { isFinished, isResumable, type Run, type RunKey, sameRun, wasTouchedRecently } from './run';
+import { hasLapsed, isResumable, type Run, type RunKey, sameRun, wasTouchedRecently } from './run';
 import { isScheduledOn, windowOf } from './schedule';
 import type { Task } from './task';
 
@@ -66,7 +66,7 @@ export function timeOfDay(now: Instant): RoutineKind {
 
 /** An open player sits out midnight. It gives way only when its run has lapsed and another routine is due. */
 export function playerGivesWay(run: Run, agenda: Agenda, now: Instant): boolean {
-  return !isFinished(run) && !isResumable(run, now) && agenda.lead.state === 'start';
+  return hasLapsed(run, now) && agenda.lead.state === 'start';
 }
 
 function leadOf(occurrences: readonly Occurrence[], resumable: readonly Run[], now: Instant): Lead {
@@ -102,7 +102,7 @@ function occurrencesAround(routines: readonly Routine[], runs: readonly Run[], n
       const run = daysAhead <= 0 ? runs.find((each) => sameRun(each, key)) : undefined;
       const { start, end } = windowOf(schedule);
       const minute = minuteOfDay(now) - daysAhead * MINUTES_IN_DAY;
-      const lapsed = run !== undefined && !isFinished(run) && !isResumable(run, now);
+      const lapsed = run !== undefined && hasLapsed(run, now);
       return {
         offer: run ? offerOfRun(run) : { ...key, task: tasks[0] ?? null },
         inWindow: minute >= start && minute < end && !lapsed,

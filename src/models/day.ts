@@ -45,3 +45,11 @@ export function minuteOfDay(instant: Instant): number {
 export function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
+
+/** `HH:MM` as the device writes times, to match its time pickers. */
+export function describeTime(time: string): string {
+  return new Date(minutesOf(time) * MINUTE).toLocaleTimeString(undefined, {
+    timeStyle: 'short',
+    timeZone: 'UTC',
+  });
+}

@@ -1,6 +1,15 @@
+import { describeTime } from './day';
 import { refuseAny } from './refusal';
-import { EVERY_DAY, type Schedule, SCHOOL_DAYS, timesProblem, weekdaysProblem } from './schedule';
+import {
+  describeWeekdays,
+  EVERY_DAY,
+  type Schedule,
+  SCHOOL_DAYS,
+  timesProblem,
+  weekdaysProblem,
+} from './schedule';
 import type { Task } from './task';
+import { countOf } from './text';
 
 export const MAX_TASKS = 50;
 
@@ -70,4 +79,11 @@ export function withTaskMoved(routine: Routine, taskId: string, position: number
   const task = routine.tasks.find(({ id }) => id === taskId);
   if (!task) return routine;
   return { ...routine, tasks: withoutTask(routine, taskId).tasks.toSpliced(Math.max(0, position), 0, task) };
+}
+
+export function describeRoutine({ schedule, tasks }: Routine): string {
+  if (tasks.length === 0) return 'No tasks yet';
+  const times = `${describeTime(schedule.startTime)}–${describeTime(schedule.endTime)}`;
+  const when = schedule.enabled ? [describeWeekdays(schedule.weekdays), times] : ['Switched off'];
+  return [countOf(tasks.length, 'task'), ...when].join(' · ');
 }

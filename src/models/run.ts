@@ -101,6 +101,11 @@ export function isResumable(run: Run, now: Instant): boolean {
   return run.day === today || inWindowPastMidnight || wasTouchedRecently(run, now);
 }
 
+/** Left unfinished for too long to be resumed. */
+export function hasLapsed(run: Run, now: Instant): boolean {
+  return !isFinished(run) && !isResumable(run, now);
+}
+
 export function resumeRun(run: Run, now: Instant): Run {
   return isFinished(run) ? run : touch(run, now);
 }

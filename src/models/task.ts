@@ -1,6 +1,6 @@
 import type { Picture } from './picture';
 import { refuseAny } from './refusal';
-import { cleanText, parseWholeNumber, textProblem } from './text';
+import { cleanText, countOf, parseWholeNumber, textProblem } from './text';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_STEPS = 10;
@@ -55,4 +55,17 @@ export function checkedTask(id: string, details: TaskDetails): Task {
     STAR_CHOICES.includes(details.stars) ? null : 'Choose 1, 2 or 3 stars.',
   );
   return { ...details, id, title: cleanText(details.title), steps: details.steps.map(cleanText) };
+}
+
+/** What is read aloud: the title, then the current step. */
+export function wordsOf(task: Task, step: number): string {
+  return [task.title, ...task.steps.slice(step, step + 1)].join('. ');
+}
+
+export function describeTask({ stars, steps, timerSeconds }: Task): string {
+  return [
+    countOf(stars, 'star'),
+    ...(steps.length > 0 ? [countOf(steps.length, 'step')] : []),
+    ...(timerSeconds > 0 ? [`${timerSeconds / 60} min`] : []),
+  ].join(' · ');
 }

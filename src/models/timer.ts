@@ -1,4 +1,4 @@
-import type { Instant } from './day';
+import { type Instant, SECOND } from './day';
 
 /** Storing the end, not a countdown, lets a timer outlive the app being closed. */
 export type Timer =
@@ -31,4 +31,10 @@ export function pauseTimer(timer: Timer, lengthMs: number, now: Instant): Timer 
 /** True once the clock has been set back so far that the ring would stand still. Starting it again cures that. */
 export function isStalled(timer: Timer, lengthMs: number, now: Instant): boolean {
   return timer.state === 'running' && timer.endsAt - now > lengthMs;
+}
+
+/** Like `1:05`. It rounds up, so it reads `0:00` only once time is up. */
+export function describeTimeLeft(leftMs: number): string {
+  const seconds = Math.ceil(leftMs / SECOND);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }

@@ -1,0 +1,16 @@
+import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import type { Buddy } from '../models/child';
+
+export type Pose = 'wait' | 'cheer' | 'rest';
+
+@Component({
+  selector: 'app-buddy',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { '[attr.data-buddy]': 'buddy()', '[attr.data-pose]': 'pose()' },
+  templateUrl: './buddy-figure.html',
+  styleUrl: './buddy-figure.css',
+})
+export class BuddyFigure {
+  readonly buddy: InputSignal<Buddy> = input.required();
+  readonly pose: InputSignal<Pose> = input<Pose>('wait');
+}

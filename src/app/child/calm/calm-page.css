@@ -1,0 +1,70 @@
+h1 {
+  font-size: clamp(1.1rem, 5.4vmin, 2rem);
+}
+
+.stage > * {
+  --size: min(96cqw, 98cqh, 620px);
+  grid-area: 1 / 1;
+}
+
+.full,
+.breath {
+  width: var(--size);
+  height: var(--size);
+  border-radius: 50%;
+}
+
+/* The outline that the circle grows to meet. */
+.full {
+  border: 3px dotted #6fb3c6;
+}
+
+.breath {
+  background: radial-gradient(closest-side, #d5eff4 55%, #b5e0ea 55.5% 78%, #93cddc 78.5%);
+  scale: calc(0.48 + 0.5 * var(--fullness));
+  transition: scale 1s linear;
+  animation: first-breath 1s linear;
+}
+
+[data-tint='bedtime'] .breath {
+  opacity: 0.55;
+}
+
+app-buddy {
+  z-index: 1;
+  width: calc(var(--size) * 0.3);
+}
+
+.again {
+  z-index: 1;
+  translate: calc(var(--size) * 0.33) calc(var(--size) * 0.3);
+}
+
+p {
+  font-size: clamp(1.6rem, 8.4vmin, 3.5rem);
+}
+
+.cycles {
+  --dot: #4f9db3;
+  display: flex;
+  align-items: center;
+  gap: var(--gap);
+  width: 100%;
+  max-width: 34rem;
+  margin-inline: auto;
+}
+
+app-dots {
+  flex: 1;
+  gap: 3%;
+}
+
+:disabled {
+  opacity: 0.4;
+}
+
+@keyframes first-breath {
+  from {
+    scale: 0.48;
+  }
+}

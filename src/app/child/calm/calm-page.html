@@ -1,0 +1,58 @@
+<main class="screen" [attr.data-tint]="tint() === 'bedtime' ? 'bedtime' : 'afterSchool'">
+  <div class="bar">
+    <app-back-arrow [to]="backUrl()" />
+    <h1>Calm Corner</h1>
+    @if (settings().soundOn) {
+      <button
+        type="button"
+        class="round raised"
+        aria-label="Soft sound"
+        [attr.aria-pressed]="withSound()"
+        (click)="withSound.set(!withSound())"
+      >
+        <app-icon [name]="withSound() ? 'speaker' : 'quiet'" />
+      </button>
+    } @else {
+      <span class="round"></span>
+    }
+  </div>
+
+  <div class="spread">
+    <div class="stage">
+      <div class="full"></div>
+      <div class="breath" [style.--fullness]="breath().fullness"></div>
+      <app-buddy [buddy]="child().buddy" [pose]="phase() === 'finished' ? 'wait' : 'rest'" />
+      @if (phase() === 'finished') {
+        <button type="button" class="again round raised" aria-label="Breathe again" (click)="again()">
+          <app-icon name="again" />
+        </button>
+      }
+    </div>
+
+    <div class="panel">
+      <p role="status">{{ view.words[phase()] }}</p>
+      <div class="cycles">
+        <button
+          type="button"
+          class="round raised"
+          aria-label="Fewer breaths"
+          [disabled]="cycles() === view.min"
+          (click)="changeCycles(-1)"
+        >
+          <app-icon name="minus" />
+        </button>
+        <app-dots noun="Breath" [done]="breath().cyclesDone" [total]="cycles()" />
+        <button
+          type="button"
+          class="round raised"
+          aria-label="More breaths"
+          [disabled]="cycles() === view.max"
+          (click)="changeCycles(1)"
+        >
+          <app-icon name="plus" />
+        </button>
+      </div>
+      <button type="button" class="big" (click)="goBack()"><app-icon name="done" />I'm ready</button>
+    </div>
+  </div>
+</main>

@@ -1,0 +1,100 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  type InputSignal,
+  signal,
+  untracked,
+} from '@angular/core';
+import { Router } from '@angular/router';
+import { Agendas } from '../../../helpers/agendas';
+import { CalmSessions } from '../../../helpers/calm-sessions';
+import { Runs } from '../../../helpers/runs';
+import { keepScreenAwake } from '../../../helpers/screen-awake';
+import { Settings } from '../../../helpers/settings';
+import { Sound } from '../../../helpers/sound';
+import { stopwatch } from '../../../helpers/stopwatch';
+import {
+  breathAt,
+  type BreathPhase,
+  clampCycles,
+  DEFAULT_CYCLES,
+  MAX_CYCLES,
+  MIN_CYCLES,
+} from '../../../models/breathing';
+import type { Child } from '../../../models/child';
+import type { RunKey } from '../../../models/run';
+import { BackArrow } from '../../back-arrow';
+import { BuddyFigure } from '../../buddy-figure';
+import { Icon } from '../../icon';
+import { Dots } from '../dots';
+import { homeUrl, playerUrl } from '../links';
+
+const WORDS: Record<BreathPhase, string> = {
+  in: 'Breathe in',
+  hold: 'Hold',
+  out: 'Breathe out',
+  finished: 'Well done',
+};
+
+@Component({
+  selector: 'app-calm-page',
+  imports: [BackArrow, BuddyFigure, Dots, Icon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './calm-page.html',
+  styleUrl: './calm-page.css',
+})
+export class CalmPage {
+  readonly child: InputSignal<Child> = input.required();
+  /** The run that the child stepped out of, if any. */
+  readonly key: InputSignal<RunKey | undefined> = input();
+  private readonly agendas = inject(Agendas);
+  private readonly router = inject(Router);
+  private readonly stopwatch = stopwatch();
+
+  protected readonly settings = inject(Settings).values;
+  protected readonly cycles = signal(DEFAULT_CYCLES);
+  protected readonly withSound = signal(false);
+  protected readonly breath = computed(() => breathAt(this.stopwatch.seconds(), this.cycles()));
+  protected readonly phase = computed(() => this.breath().phase);
+  protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
+  protected readonly view = { words: WORDS, min: MIN_CYCLES, max: MAX_CYCLES };
+  protected readonly backUrl = computed(() => {
+    const key = this.key();
+    return key ? playerUrl(key) : homeUrl(this.child().id);
+  });
+
+  constructor() {
+    const [calmSessions, runs, sound] = [inject(CalmSessions), inject(Runs), inject(Sound)];
+    keepScreenAwake();
+    // A child who needs a break gets it even if these cannot be saved.
+    effect(() => void runs.pauseTimersOf(this.child().id).catch(console.warn));
+    const record = computed(() => {
+      const { id } = this.child();
+      return untracked(() => calmSessions.begin(id));
+    });
+    effect(() => void record()(this.cycles()).catch(console.warn));
+    effect((onCleanup) => {
+      const phase = this.phase();
+      if (!this.withSound() || (phase !== 'in' && phase !== 'out')) return;
+      untracked(() => sound.play(phase, this.tint()));
+      onCleanup(() => sound.stop());
+    });
+  }
+
+  protected changeCycles(by: number): void {
+    if (this.phase() === 'finished') this.again();
+    this.cycles.update((cycles) => clampCycles(cycles + by));
+  }
+
+  protected again(): void {
+    this.stopwatch.restart();
+  }
+
+  protected goBack(): void {
+    void this.router.navigateByUrl(this.backUrl(), { replaceUrl: true });
+  }
+}

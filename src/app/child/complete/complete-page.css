@@ -1,0 +1,34 @@
+app-garden-scene {
+  border: 5px solid var(--surface);
+  border-radius: 36px;
+  box-shadow: 0 5px 0 var(--shade);
+}
+
+.praise {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: var(--edge);
+  margin-top: var(--gap);
+  font-size: clamp(0.95rem, 4.6vmin, 1.75rem);
+  text-align: start;
+}
+
+app-buddy {
+  flex: none;
+  width: clamp(76px, 25vmin, 180px);
+}
+
+.stars {
+  display: inline-flex;
+  align-items: center;
+  gap: 0.3em;
+  margin-top: 0.5em;
+  padding: 0.3em 0.8em 0.3em 0.5em;
+  border-radius: 2em;
+}
+
+.stars app-icon {
+  color: var(--star);
+  font-size: 1.5em;
+}

@@ -1,0 +1,41 @@
+.frame {
+  --size: min(92cqw, 100cqh, 620px);
+  --frame-width: min(100cqw, var(--size) + 140px);
+  --frame-height: min(100cqh, var(--size) + 56px);
+  position: relative;
+  width: var(--frame-width);
+  height: var(--frame-height);
+}
+
+.plate {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  width: var(--size);
+  height: var(--size);
+  margin: auto;
+  border-radius: 50%;
+  background: var(--plate);
+  box-shadow: 0 5px 0 var(--shade);
+}
+
+img {
+  width: 62%;
+  aspect-ratio: 1;
+  animation: arrive 0.35s ease-out;
+}
+
+app-buddy {
+  position: absolute;
+  bottom: 0;
+  left: 0;
+  width: max(60px, var(--size) * 0.29);
+}
+
+@keyframes arrive {
+  from {
+    opacity: 0.4;
+    scale: 0.8;
+  }
+}

@@ -1,0 +1,16 @@
+import { computed, Directive, input, type InputSignal } from '@angular/core';
+import { graphemeCount } from '../../models/text';
+
+const COMFORTABLE_LENGTH = 18;
+
+/** Shows a grown-up's text in its own direction, with `--fit` falling from 1 as it grows longer. */
+@Directive({
+  selector: '[appFittedText]',
+  host: { dir: 'auto', '[textContent]': 'appFittedText()', '[style.--fit]': 'fit()' },
+})
+export class FittedText {
+  readonly appFittedText: InputSignal<string> = input.required();
+  protected readonly fit = computed(() =>
+    Math.min(1, Math.sqrt(COMFORTABLE_LENGTH / graphemeCount(this.appFittedText()))),
+  );
+}

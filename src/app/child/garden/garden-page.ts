@@ -1,0 +1,37 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
+import { Agendas } from '../../../helpers/agendas';
+import { Runs } from '../../../helpers/runs';
+import type { Child } from '../../../models/child';
+import { countOf } from '../../../models/text';
+import { BackArrow } from '../../back-arrow';
+import { homeUrl } from '../links';
+import { GardenScene } from './garden-scene';
+
+@Component({
+  selector: 'app-garden-page',
+  imports: [BackArrow, GardenScene],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <main class="screen" [attr.data-tint]="tint()">
+      <h1 class="unseen">{{ child().name }}’s garden: {{ countOf(garden().plantCount, 'plant') }}</h1>
+      <app-back-arrow [to]="homeUrl(child().id)" />
+      <app-garden-scene [garden]="garden()" [tint]="tint()" />
+    </main>
+  `,
+  styles: `
+    app-back-arrow {
+      z-index: 1;
+      align-self: start;
+    }
+  `,
+})
+export class GardenPage {
+  readonly child: InputSignal<Child> = input.required();
+  private readonly agendas = inject(Agendas);
+  private readonly runs = inject(Runs);
+
+  protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
+  protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
+  protected readonly countOf = countOf;
+  protected readonly homeUrl = homeUrl;
+}

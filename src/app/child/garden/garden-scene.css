@@ -1,0 +1,175 @@
+:host {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+  container-type: size;
+}
+
+.scene {
+  --unit: min(28cqw, 15cqh);
+  --horizon: 29%;
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+  background: linear-gradient(#b9e2f2, #f4f9e6 42%);
+}
+
+:host(.night) .scene {
+  background: linear-gradient(#2c3060, #7d76ad 42%);
+  filter: brightness(0.8) saturate(0.85);
+}
+
+.scene,
+.placed {
+  --x: var(--tall-x);
+  --y: var(--tall-y);
+}
+
+@container (aspect-ratio > 0.95) {
+  .scene {
+    --unit: min(15.5cqw, 25cqh);
+    --horizon: 35%;
+  }
+
+  .scene,
+  .placed {
+    --x: var(--wide-x);
+    --y: var(--wide-y);
+  }
+}
+
+.sun,
+.hills,
+.grass,
+.fence,
+.placed,
+.can {
+  position: absolute;
+}
+
+.sun {
+  top: 4%;
+  right: 9%;
+  width: calc(var(--unit) * 0.95);
+}
+
+:host(.night) .sun {
+  scale: 0.6;
+}
+
+.hills,
+.grass {
+  inset: var(--horizon) 0 0;
+  z-index: 1;
+  background-size: 100% 100%;
+}
+
+.grass {
+  top: calc(var(--horizon) + 14%);
+  background-size: calc(var(--unit) * 1.3);
+}
+
+.fence {
+  inset: calc(var(--horizon) + 6%) 0 auto;
+  z-index: 40;
+  height: calc(var(--unit) * 0.36);
+  background-size: auto 100%;
+}
+
+/* The lower something stands, the nearer it is. */
+.placed {
+  bottom: calc(100% - var(--y) * 1%);
+  left: calc(var(--x) * 1%);
+  z-index: var(--y);
+  width: calc(var(--unit) * var(--size));
+  translate: -50%;
+}
+
+.far {
+  z-index: 0;
+}
+
+.visitor {
+  z-index: 100;
+}
+
+.thirsty {
+  pointer-events: none;
+}
+
+.placed img {
+  width: 100%;
+  aspect-ratio: 1;
+}
+
+img {
+  transform-origin: 50% 95%;
+}
+
+button:active img {
+  scale: 1.08;
+}
+
+.swaying {
+  animation: sway 1.2s ease-out;
+}
+
+.close-up {
+  transform-origin: calc(var(--x) * 1%) calc(var(--y) * 1%);
+  scale: 1.7;
+  animation: close-in 1.2s ease-in-out;
+}
+
+.glow {
+  aspect-ratio: 1;
+  background: radial-gradient(closest-side, #fffbe0 35%, transparent);
+  scale: 1.7;
+}
+
+.new {
+  animation: grow 1.2s 0.5s ease-out backwards;
+}
+
+.placed .can {
+  top: -22%;
+  left: 42%;
+  width: 62%;
+  animation: pour 1.6s ease-in-out 2;
+}
+
+@keyframes sway {
+  15% {
+    rotate: -8deg;
+    scale: 1.1;
+  }
+
+  45% {
+    rotate: 6deg;
+  }
+
+  75% {
+    rotate: -3deg;
+  }
+}
+
+@keyframes close-in {
+  from {
+    scale: 1;
+  }
+}
+
+@keyframes grow {
+  from {
+    scale: 0.4;
+  }
+
+  70% {
+    scale: 1.1;
+  }
+}
+
+@keyframes pour {
+  50% {
+    rotate: -12deg;
+  }
+}

@@ -1,0 +1,49 @@
+import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { type Garden, PLANTS } from '../../../models/garden';
+import { ART } from '../../art';
+
+/** The whole scene would be specks at this size, so it shows the three newest plants. */
+@Component({
+  selector: 'app-garden-thumbnail',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @for (plant of newest(); track plant) {
+      <img [src]="art.garden(plant)" alt="" />
+    }
+  `,
+  styles: `
+    :host {
+      position: relative;
+      flex: none;
+      width: calc(var(--control) * 0.9);
+      height: calc(var(--control) * 0.72);
+      overflow: hidden;
+      border-radius: 14px;
+      background: linear-gradient(#c3e6f3 52%, #abd48d 52%);
+    }
+
+    img {
+      position: absolute;
+      bottom: 2%;
+      left: 14%;
+      z-index: 1;
+      width: 72%;
+    }
+
+    img:not(:first-child) {
+      bottom: 26%;
+      left: -4%;
+      z-index: 0;
+      width: 48%;
+    }
+
+    img:nth-child(3) {
+      left: 56%;
+    }
+  `,
+})
+export class GardenThumbnail {
+  readonly garden: InputSignal<Garden> = input.required();
+  protected readonly newest = computed(() => PLANTS.slice(0, this.garden().plantCount).slice(-3).reverse());
+  protected readonly art = ART;
+}

@@ -1,0 +1,45 @@
+:host {
+  position: relative;
+}
+
+button {
+  position: relative;
+  touch-action: none;
+}
+
+app-icon {
+  font-size: 0.8em;
+  opacity: 0.7;
+}
+
+svg {
+  position: absolute;
+  inset: 0;
+  rotate: -90deg;
+}
+
+circle {
+  fill: none;
+  stroke: var(--ink);
+  stroke-width: 4;
+  stroke-dasharray: 1 2;
+  stroke-dashoffset: 1;
+}
+
+.holding circle {
+  fill: var(--faint);
+  stroke-dashoffset: 0;
+  transition: stroke-dashoffset var(--hold) linear;
+}
+
+p {
+  position: absolute;
+  top: 100%;
+  right: 0;
+  z-index: 2;
+  width: max-content;
+  max-width: 80vw;
+  padding: 0.6em 0.9em;
+  border-radius: 14px;
+  pointer-events: none;
+}

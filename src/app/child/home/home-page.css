@@ -1,0 +1,157 @@
+.name {
+  flex: 1;
+  overflow: hidden;
+  font-size: clamp(1.1rem, 5.4vmin, 2rem);
+  line-height: 1.5;
+  text-align: start;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+app-buddy {
+  width: min(62cqw, 80cqh, 24rem);
+}
+
+.medal {
+  position: absolute;
+  translate: min(30cqw, 46cqh) max(-26cqw, -26cqh);
+  background: var(--go);
+  color: #fff;
+}
+
+.routine {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 0.35em;
+  font-size: clamp(0.95rem, 4.4vmin, 1.6rem);
+}
+
+.routine img {
+  width: 1.4em;
+  height: 1.4em;
+}
+
+.title {
+  font-size: max(1rem, clamp(1.6rem, 8.4vmin, 3.5rem) * var(--fit));
+}
+
+.bubble {
+  position: relative;
+  max-width: 34rem;
+  margin: 0 auto var(--gap);
+  padding: 0.6em 0.9em;
+  border-radius: 28px;
+  font-size: clamp(1.2rem, 6vmin, 2.25rem);
+}
+
+.bubble::before {
+  position: absolute;
+  top: -9px;
+  left: calc(50% - 10px);
+  width: 20px;
+  height: 20px;
+  background: inherit;
+  rotate: 45deg;
+  content: '';
+}
+
+.tiles,
+.places,
+ul {
+  display: flex;
+  justify-content: center;
+  gap: var(--gap);
+}
+
+.tiles {
+  flex-direction: column;
+  width: 100%;
+  max-width: 34rem;
+  margin: 6px auto 0;
+}
+
+.places > *,
+li {
+  display: flex;
+  flex: 1;
+}
+
+.tile {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 0.1em 0.5em;
+  min-width: var(--control);
+  min-height: calc(var(--control) + 4px);
+  padding: 3px;
+  border-radius: 22px;
+  font-size: clamp(0.95rem, 4vmin, 1.5rem);
+  overflow-wrap: normal;
+}
+
+li .tile {
+  flex-direction: column;
+  font-size: clamp(0.75rem, 3.4vmin, 1.15rem);
+}
+
+.other {
+  background: color-mix(in srgb, var(--surface) 55%, transparent);
+}
+
+.other:active {
+  background: var(--faint);
+}
+
+.badged {
+  position: relative;
+}
+
+.badged img {
+  width: calc(var(--control) * 0.55);
+  aspect-ratio: 1;
+}
+
+.badged app-icon {
+  position: absolute;
+  right: -0.8em;
+  bottom: 0;
+  padding: 0.2em;
+  border-radius: 50%;
+  background: var(--go);
+  color: #fff;
+}
+
+.finished app-icon {
+  background: var(--star);
+  color: #3d3450;
+}
+
+@media (orientation: landscape) {
+  .bubble::before {
+    top: calc(50% - 10px);
+    left: -9px;
+  }
+}
+
+/* With little height, the places and the other routines share one row under Start. */
+@media (max-height: 700px) {
+  .starting .tiles {
+    flex-flow: row wrap;
+    gap: 4px;
+  }
+
+  .starting .places,
+  .starting ul {
+    flex: 1;
+    gap: 4px;
+  }
+
+  .starting .tile {
+    flex-direction: column;
+    padding-inline: 0;
+    font-size: 0.7rem;
+    white-space: nowrap;
+  }
+}

@@ -1,0 +1,49 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { Children } from '../../../helpers/children';
+import { Clock } from '../../../helpers/clock';
+import { timeOfDay } from '../../../models/agenda';
+import { ART } from '../../art';
+import { GrownUpLock } from '../grown-up-lock';
+import { homeUrl } from '../links';
+
+@Component({
+  selector: 'app-picker-page',
+  imports: [RouterLink, GrownUpLock],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  styleUrl: './picker-page.css',
+  template: `
+    <main class="screen" [attr.data-tint]="tint()">
+      <div class="bar">
+        <h1>Whose turn is it?</h1>
+        <app-grown-up-lock />
+      </div>
+      <div class="stage">
+        <ul [style]="grid()">
+          @for (child of children(); track child.id) {
+            <li>
+              <button type="button" class="raised" [routerLink]="homeUrl(child.id)">
+                <img [src]="art.avatar(child.avatar)" alt="" />
+                <span dir="auto">{{ child.name }}</span>
+              </button>
+            </li>
+          }
+        </ul>
+      </div>
+    </main>
+  `,
+})
+export class PickerPage {
+  private readonly clock = inject(Clock);
+  protected readonly children = inject(Children).all;
+  protected readonly tint = computed(() => timeOfDay(this.clock.now()));
+  protected readonly art = ART;
+  protected readonly homeUrl = homeUrl;
+
+  /** How many tiles go along the screen's short side and its long side, so that all fit. */
+  protected readonly grid = computed(() => {
+    const count = this.children().length;
+    const across = Math.round(Math.sqrt(count / 1.5));
+    return { '--short': across, '--long': Math.ceil(count / across) };
+  });
+}

@@ -1,0 +1,115 @@
+.progress {
+  flex: 1;
+}
+
+app-star-total {
+  margin-inline: auto var(--gap);
+}
+
+.speaker {
+  position: absolute;
+  top: 0;
+  right: 0;
+}
+
+.words {
+  display: grid;
+  gap: var(--gap);
+  justify-items: center;
+}
+
+h1 {
+  font-size: max(1rem, clamp(1.75rem, 9.2vmin, 4rem) * var(--fit));
+}
+
+.step {
+  --dot: #5c92cc;
+  display: grid;
+  gap: 0.3em;
+  width: 100%;
+  max-width: 34rem;
+  padding: 0.4em 0.6em;
+  border-radius: 20px;
+}
+
+.step p {
+  font-size: max(0.875rem, clamp(1.25rem, 6.4vmin, 2.5rem) * var(--fit));
+}
+
+.step app-dots {
+  font-size: clamp(9px, 2.8vmin, 16px);
+}
+
+.actions {
+  position: relative;
+  display: flex;
+  gap: var(--gap);
+  width: 100%;
+  max-width: 34rem;
+  margin-inline: auto;
+}
+
+.actions .big {
+  flex: 1;
+}
+
+.next {
+  --go: var(--on);
+  --go-edge: var(--on-edge);
+}
+
+.skip {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  width: 4.75rem;
+  min-height: var(--control);
+  border-radius: 24px;
+  background: color-mix(in srgb, var(--surface) 55%, transparent);
+  font-size: 0.875rem;
+}
+
+.skip app-icon {
+  font-size: 2.2em;
+}
+
+.skip:active {
+  background: var(--faint);
+}
+
+/* On a narrow screen the dots take a line of their own. */
+@media (max-width: 520px) {
+  .bar {
+    flex-wrap: wrap;
+  }
+
+  .progress {
+    flex-basis: 100%;
+    order: 1;
+  }
+}
+
+/* With height to spare, Skip goes under Done, whose place is the same with or without it. */
+@media (min-height: 740px) {
+  .actions {
+    display: grid;
+    grid-template-rows: auto minmax(var(--control), auto);
+    gap: calc(var(--gap) + 12px);
+    margin-bottom: -2vh;
+  }
+
+  .skip {
+    flex-direction: row;
+    gap: 0.5em;
+    width: auto;
+    margin-inline: auto;
+    padding-inline: 1.4em;
+    border-radius: 44px;
+    font-size: clamp(1rem, 3vmin, 1.4rem);
+  }
+
+  .skip app-icon {
+    font-size: 1.8em;
+  }
+}

@@ -1,0 +1,65 @@
+svg,
+button {
+  position: absolute;
+  inset: 0;
+  width: var(--size);
+  height: var(--size);
+  margin: auto;
+  border-radius: 50%;
+}
+
+svg {
+  rotate: -90deg;
+}
+
+circle {
+  fill: none;
+  stroke-width: 7;
+}
+
+.track {
+  stroke: #3d345014;
+}
+
+.left {
+  stroke: #8fb4dc;
+  stroke-dasharray: 1 2;
+}
+
+.running {
+  stroke: #4f8bc9;
+  transition: stroke-dashoffset 1s linear;
+}
+
+/* Placed in the corner of the cue's frame, outside the round button that it belongs to. */
+.round {
+  position: absolute;
+  right: calc((var(--size) - var(--frame-width)) / 2);
+  bottom: calc((var(--size) - var(--frame-height)) / 2);
+  padding-bottom: 0.45em;
+}
+
+button:active .round {
+  translate: 0 3px;
+  box-shadow: none;
+}
+
+.digits {
+  position: absolute;
+  right: 0;
+  bottom: calc(var(--control) * 0.13);
+  width: var(--control);
+  font-size: calc(var(--control) * 0.21);
+  pointer-events: none;
+}
+
+p {
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  max-width: max(9em, 62%);
+  padding: 0.45em 0.7em;
+  border: 2px solid #8fb4dc;
+  border-radius: 18px;
+  font-size: clamp(0.875rem, 4.2vmin, 1.5rem);
+}

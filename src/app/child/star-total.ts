@@ -1,0 +1,38 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
+import { Runs } from '../../helpers/runs';
+import { countOf } from '../../models/text';
+import { Icon } from '../icon';
+
+@Component({
+  selector: 'app-star-total',
+  imports: [Icon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'img', '[attr.aria-label]': 'label()', '[class.many]': 'stars() > 999' },
+  template: `<app-icon name="star" />{{ stars() }}`,
+  styles: `
+    :host {
+      display: flex;
+      flex: none;
+      align-items: center;
+      gap: 0.12em;
+      font-size: calc(var(--control) * 0.38);
+      white-space: nowrap;
+    }
+
+    :host(.many) {
+      font-size: calc(var(--control) * 0.27);
+    }
+
+    app-icon {
+      color: var(--star);
+      font-size: 1.3em;
+      filter: drop-shadow(0 1.5px 0 #b9811380);
+    }
+  `,
+})
+export class StarTotal {
+  readonly childId: InputSignal<string> = input.required();
+  private readonly runs = inject(Runs);
+  protected readonly stars = computed(() => this.runs.earningsOf(this.childId()).stars);
+  protected readonly label = computed(() => countOf(this.stars(), 'star'));
+}

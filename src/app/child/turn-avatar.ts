@@ -1,0 +1,36 @@
+import { ChangeDetectionStrategy, Component, inject, input, type InputSignal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { Children } from '../../helpers/children';
+import type { Child } from '../../models/child';
+import { ART } from '../art';
+
+/** Whose turn it is. With siblings, a tap hands the device over. */
+@Component({
+  selector: 'app-turn-avatar',
+  imports: [RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (children.all().length > 1) {
+      <button
+        type="button"
+        class="round raised"
+        routerLink="/children"
+        [attr.aria-label]="child().name + '’s turn. Change child'"
+      >
+        <img [src]="art.avatar(child().avatar)" alt="" />
+      </button>
+    } @else {
+      <div class="round"><img [src]="art.avatar(child().avatar)" alt="" /></div>
+    }
+  `,
+  styles: `
+    img {
+      width: calc(var(--control) * 0.72);
+    }
+  `,
+})
+export class TurnAvatar {
+  readonly child: InputSignal<Child> = input.required();
+  protected readonly children = inject(Children);
+  protected readonly art = ART;
+}

@@ -1,0 +1,57 @@
+@let controls = edit.form.controls;
+<app-page-header
+  [heading]="child ? 'Edit child' : 'New child'"
+  [backTo]="view.home"
+  [problem]="edit.saving.problem()"
+>
+  <ion-button color="primary" (click)="save()">Save</ion-button>
+</app-page-header>
+
+<ion-content>
+  <ion-list inset lines="none" class="apart">
+    <ion-item>
+      <ion-input
+        label="Name"
+        labelPlacement="stacked"
+        autocapitalize="words"
+        autocomplete="off"
+        enterkeyhint="done"
+        [formControl]="controls.name"
+        [errorText]="view.problemOf(controls.name)"
+        (keydown.enter)="save()"
+      />
+    </ion-item>
+  </ion-list>
+
+  <h2 class="section">Avatar</h2>
+  <div class="choices avatars" role="radiogroup" aria-label="Avatar">
+    @for (avatar of view.avatars; track avatar) {
+      <label>
+        <img [src]="view.art.avatar(avatar)" [alt]="avatar" />
+        <input type="radio" name="avatar" [value]="avatar" [formControl]="controls.avatar" />
+      </label>
+    }
+  </div>
+
+  <h2 class="section">Buddy</h2>
+  <div class="choices buddies" role="radiogroup" aria-label="Buddy">
+    @for (buddy of view.buddies; track buddy) {
+      <label>
+        <app-buddy [buddy]="buddy" [pose]="controls.buddy.value === buddy ? 'cheer' : 'wait'" />
+        {{ buddy }}
+        <input type="radio" name="buddy" [value]="buddy" [formControl]="controls.buddy" />
+      </label>
+    }
+  </div>
+
+  <ion-list inset lines="none" class="apart">
+    <ion-item><ion-toggle [formControl]="controls.readAloud">Read aloud</ion-toggle></ion-item>
+  </ion-list>
+  <p class="note">Speaks each task as it appears, if this device has an offline voice.</p>
+
+  @if (child) {
+    <app-delete-section action="Delete child" (confirmed)="delete(child.id)">
+      This erases <bdi>{{ child.name }}</bdi>’s routines, stars and garden.
+    </app-delete-section>
+  }
+</ion-content>

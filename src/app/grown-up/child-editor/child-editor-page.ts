@@ -1,0 +1,69 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonToggle } from '@ionic/angular/ion-toggle';
+import { Children } from '../../../helpers/children';
+import { Family } from '../../../helpers/family';
+import { AVATARS, BUDDIES, type ChildDetails, nameProblem, newChildDetails } from '../../../models/child';
+import { ART } from '../../art';
+import { BuddyFigure } from '../../buddy-figure';
+import { DeleteSection } from '../delete-section';
+import { Edit, type FormOf, obeys, problemOf } from '../edit';
+import { GROWN_UP_HOME } from '../links';
+import { PageHeader } from '../page-header';
+
+@Component({
+  selector: 'app-child-editor-page',
+  imports: [
+    ReactiveFormsModule,
+    IonButton,
+    IonContent,
+    IonInput,
+    IonItem,
+    IonList,
+    IonToggle,
+    BuddyFigure,
+    DeleteSection,
+    PageHeader,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './child-editor-page.html',
+  styleUrl: './child-editor-page.css',
+})
+export class ChildEditorPage {
+  private readonly children = inject(Children);
+  private readonly family = inject(Family);
+  private readonly forms = inject(NonNullableFormBuilder);
+  private readonly nameField = viewChild.required(IonInput);
+  protected readonly child = this.children.find(inject(ActivatedRoute).snapshot.paramMap.get('childId'));
+  private readonly original = this.child ?? newChildDetails(this.children.all());
+  protected readonly view = { art: ART, avatars: AVATARS, buddies: BUDDIES, home: GROWN_UP_HOME, problemOf };
+
+  readonly edit: Edit<ChildDetails, FormOf<ChildDetails>> = new Edit(
+    () => this.original,
+    ({ name, avatar, buddy, readAloud }) =>
+      this.forms.group({ name: this.forms.control(name, obeys(nameProblem)), avatar, buddy, readAloud }),
+  );
+
+  ionViewDidEnter(): void {
+    if (!this.child) void this.nameField().setFocus();
+  }
+
+  protected save(): void {
+    const details = this.edit.form.getRawValue();
+    const { child, children } = this;
+    void this.edit.submit(
+      () => (child ? children.update(child.id, details) : children.add(details)),
+      GROWN_UP_HOME,
+    );
+  }
+
+  protected delete(id: string): void {
+    void this.edit.finish(() => this.family.deleteChild(id), GROWN_UP_HOME);
+  }
+}

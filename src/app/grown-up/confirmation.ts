@@ -1,0 +1,29 @@
+import { DestroyRef, inject } from '@angular/core';
+import { AlertController } from '@ionic/angular/alert-controller';
+import { AppState } from '../../helpers/app-state';
+
+export interface Question {
+  readonly header: string;
+  readonly message: string;
+  readonly no: string;
+  readonly yes: string;
+}
+
+/** Returns a function that asks before something is lost. Android's back button answers no. */
+export function injectConfirmation(): (question: Question) => Promise<boolean> {
+  const [alerts, appState, page] = [inject(AlertController), inject(AppState), inject(DestroyRef)];
+  return async ({ header, message, no, yes }) => {
+    const buttons = [
+      { text: no, role: 'cancel' },
+      { text: yes, role: 'destructive' },
+    ];
+    const alert = await alerts.create({ header, message, buttons });
+    const releaseBackButton = appState.takeBackButton(() => void alert.dismiss());
+    // The gate can take the page away, alert and all, before there is an answer.
+    const stopWatching = page.onDestroy(releaseBackButton);
+    const [{ role }] = await Promise.all([alert.onWillDismiss(), alert.present()]);
+    stopWatching();
+    releaseBackButton();
+    return role === 'destructive';
+  };
+}

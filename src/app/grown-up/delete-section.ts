@@ -1,0 +1,81 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  input,
+  type InputSignal,
+  output,
+  type OutputEmitterRef,
+  signal,
+} from '@angular/core';
+import { FormControl, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonList } from '@ionic/angular/ion-list';
+import { deleteWordProblem } from '../../models/text';
+import { Autofocus } from './autofocus';
+import { obeys, problemOf } from './edit';
+
+/** Erasing history takes a typed word, which a child who got past the gate cannot stumble on. */
+@Component({
+  selector: 'app-delete-section',
+  imports: [ReactiveFormsModule, Autofocus, IonButton, IonInput, IonItem, IonList],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (asking()) {
+      <h2 class="section">{{ action() }}</h2>
+      <p class="note"><ng-content /> This cannot be undone.</p>
+      <ion-list inset lines="none">
+        <ion-item>
+          <ion-input
+            appAutofocus
+            label="Type DELETE"
+            labelPlacement="stacked"
+            autocapitalize="characters"
+            autocomplete="off"
+            enterkeyhint="done"
+            [formControl]="word"
+            [errorText]="problemOf(word)"
+            (keydown.enter)="confirm()"
+          />
+        </ion-item>
+      </ion-list>
+      <div>
+        <ion-button fill="clear" (click)="cancel()">Cancel</ion-button>
+        <ion-button color="danger" (click)="confirm()">{{ action() }}</ion-button>
+      </div>
+    } @else {
+      <div>
+        <ion-button fill="clear" color="danger" (click)="asking.set(true)">{{ action() }}</ion-button>
+      </div>
+    }
+  `,
+  styles: `
+    div {
+      display: flex;
+      flex-wrap: wrap;
+      margin: 12px 16px;
+    }
+
+    ion-button {
+      flex: auto;
+    }
+  `,
+})
+export class DeleteSection {
+  readonly action: InputSignal<string> = input.required();
+  readonly confirmed: OutputEmitterRef<void> = output();
+  protected readonly asking = signal(false);
+  protected readonly word = new FormControl('', obeys(deleteWordProblem));
+  protected readonly problemOf = problemOf;
+
+  protected cancel(): void {
+    this.asking.set(false);
+    this.word.reset('');
+  }
+
+  protected confirm(): void {
+    this.word.markAsTouched();
+    if (this.word.valid) this.confirmed.emit();
+  }
+}

@@ -1,0 +1,199 @@
+@import '@ionic/angular/css/core.css';
+@import '@ionic/angular/css/normalize.css';
+@import '@ionic/angular/css/typography.css';
+
+ion-app {
+  --ground: #f7f3ea;
+  --row: #fff;
+  --ink: #2e2a3b;
+  --ink-rgb: 46, 42, 59;
+  --soft: #625c72;
+  --line: #e3ded2;
+  --accent: #2b7354;
+  --accent-rgb: 43, 115, 84;
+  --on-accent: #fff;
+  --warning: #b3261e;
+
+  --ion-background-color: var(--ground);
+  --ion-toolbar-background: var(--ground);
+  --ion-item-background: var(--row);
+  --ion-item-border-color: var(--line);
+  --ion-overlay-background-color: var(--row);
+  --ion-text-color: var(--ink);
+  --ion-text-color-rgb: var(--ink-rgb);
+  --ion-text-color-step-300: var(--soft);
+  --ion-text-color-step-400: var(--soft);
+  --ion-text-color-step-450: var(--soft);
+  --ion-text-color-step-550: var(--soft);
+  --ion-text-color-step-600: var(--soft);
+  --ion-text-color-step-150: var(--ink);
+  --ion-color-primary: var(--accent);
+  --ion-color-primary-rgb: var(--accent-rgb);
+  --ion-color-primary-shade: var(--accent);
+  --ion-color-primary-tint: var(--accent);
+  --ion-color-primary-contrast: var(--on-accent);
+  --ion-color-danger: var(--warning);
+  --ion-color-danger-contrast: var(--on-accent);
+  /* Keeps forms a readable width on a tablet. */
+  --side: max(0px, (100vw - 44rem) / 2, var(--ion-safe-area-left, 0px), var(--ion-safe-area-right, 0px));
+  background: var(--ground);
+  color: var(--ink);
+  overflow-wrap: anywhere;
+
+  @media (prefers-color-scheme: dark) {
+    --ground: #17182a;
+    --row: #24263c;
+    --ink: #eeeaf6;
+    --ink-rgb: 238, 234, 246;
+    --soft: #b4afc6;
+    --line: #3b3d57;
+    --accent: #8fd3ae;
+    --accent-rgb: 143, 211, 174;
+    --on-accent: #17182a;
+    --warning: #ffb4ab;
+    color-scheme: dark;
+  }
+}
+
+ion-content {
+  --ion-safe-area-left: 0px;
+  --ion-safe-area-right: 0px;
+  --padding-start: var(--side);
+  --padding-end: var(--side);
+  --padding-bottom: calc(24px + var(--ion-safe-area-bottom, 0px));
+}
+
+ion-app ion-button {
+  min-height: 44px;
+  letter-spacing: 0;
+  text-transform: none;
+  --border-radius: 12px;
+  --box-shadow: none;
+}
+
+ion-content > ion-button {
+  margin: 16px;
+}
+
+ion-app ion-list.list-inset {
+  margin-block: 8px;
+  padding: 0;
+  border-radius: 14px;
+}
+
+ion-app h2.section {
+  margin: 22px 20px 0;
+  color: var(--soft);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.note,
+.problem {
+  margin: 8px 20px;
+  color: var(--soft);
+  font-size: 0.875rem;
+  line-height: 1.35;
+}
+
+.problem {
+  color: var(--warning);
+}
+
+.problem:empty {
+  margin: 0;
+}
+
+.thumb {
+  flex: none;
+  width: 36px;
+  height: 36px;
+  margin-inline-end: 14px;
+}
+
+ion-item ion-input {
+  --highlight-color-valid: var(--accent);
+  --border-color: transparent;
+}
+
+ion-item ion-input .input-bottom:has(.error-text:not(:empty)) {
+  padding-bottom: 8px;
+}
+
+/* A group of native radio buttons or check boxes, shown as tiles. */
+.choices {
+  display: grid;
+  gap: 4px;
+  margin: 8px 16px;
+  padding: 8px;
+  border-radius: 14px;
+  background: var(--row);
+}
+
+.choices label {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
+  min-height: 44px;
+  padding: 4px 2px;
+  border: 2px solid transparent;
+  border-radius: 12px;
+  font-size: 0.875rem;
+  text-align: center;
+}
+
+.choices input {
+  position: absolute;
+  inset: -2px;
+  width: auto;
+  height: auto;
+  margin: 0;
+  border-radius: inherit;
+  appearance: none;
+  cursor: pointer;
+}
+
+.choices img {
+  width: 44px;
+  height: 44px;
+}
+
+.choices label:active,
+.choices label:has(:checked) {
+  background: rgb(var(--accent-rgb), 0.14);
+}
+
+.choices label:has(:checked) {
+  border-color: var(--accent);
+}
+
+.icon-button {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  border-radius: 50%;
+  background: none;
+  color: var(--soft);
+  font-size: 20px;
+}
+
+.icon-button:active {
+  background: var(--line);
+}
+
+.icon-button[aria-disabled='true'] {
+  opacity: 0.3;
+}
+
+ion-button app-icon {
+  margin-inline-end: 0.4em;
+}
+
+ion-app ion-list.list-inset.apart {
+  margin-top: 16px;
+}

@@ -1,0 +1,44 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  DestroyRef,
+  effect,
+  inject,
+  untracked,
+  ViewEncapsulation,
+} from '@angular/core';
+import { Router } from '@angular/router';
+import { IonApp } from '@ionic/angular/ion-app';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { GrownUpAccess } from '../../helpers/grown-up-access';
+
+/** Leaving grown-up mode destroys this shell, and with it Ionic's whole stack of pages. */
+@Component({
+  selector: 'app-grown-up-shell',
+  imports: [IonApp, IonRouterOutlet],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  // Ionic's global styles come and go with the shell.
+  encapsulation: ViewEncapsulation.None,
+  styleUrl: './grown-up-shell.css',
+  host: {
+    '(pointerdown)': 'access.noteActivity()',
+    '(keydown)': 'access.noteActivity()',
+    '(input)': 'access.noteActivity()',
+    '(focusin)': 'access.noteActivity()',
+  },
+  template: `<ion-app><ion-router-outlet /></ion-app>`,
+})
+export class GrownUpShell {
+  protected readonly access = inject(GrownUpAccess);
+
+  constructor() {
+    const router = inject(Router);
+    effect(() => {
+      if (this.access.state() === 'open') return;
+      untracked(
+        () => void router.navigate(['/gate'], { queryParams: { next: router.url }, replaceUrl: true }),
+      );
+    });
+    inject(DestroyRef).onDestroy(() => this.access.leave('open'));
+  }
+}

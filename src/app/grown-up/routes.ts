@@ -1,0 +1,54 @@
+import { inject, provideEnvironmentInitializer } from '@angular/core';
+import { type CanActivateFn, Router, type Routes } from '@angular/router';
+import { provideIonicAngular } from '@ionic/angular/provide';
+import { initialize } from '@ionic/core/components';
+import { Children } from '../../helpers/children';
+import { Routines } from '../../helpers/routines';
+import { isRoutineKind } from '../../models/routine';
+import { ChildEditorPage } from './child-editor/child-editor-page';
+import { mayLeaveEditor } from './edit';
+import { GrownUpShell } from './grown-up-shell';
+import { GrownUpHomePage } from './home/grown-up-home-page';
+import { GROWN_UP_HOME } from './links';
+import { RoutineEditorPage } from './routine-editor/routine-editor-page';
+import { SettingsPage } from './settings/settings-page';
+import { TaskEditorPage } from './task-editor/task-editor-page';
+
+const hasAChild: CanActivateFn = () => inject(Children).all().length > 0 || inject(Router).parseUrl('/');
+
+/** The browser's history can name a child or task that has since been deleted. */
+const namesWhatExists: CanActivateFn = ({ paramMap }) => {
+  const [child, kind, taskId] = [
+    inject(Children).find(paramMap.get('childId')),
+    paramMap.get('kind'),
+    paramMap.get('taskId'),
+  ];
+  const routine = child && isRoutineKind(kind) && inject(Routines).in({ childId: child.id, kind });
+  const exists =
+    kind === null ? child : routine && (taskId === null || routine.tasks.some(({ id }) => id === taskId));
+  return exists ? true : inject(Router).parseUrl(GROWN_UP_HOME);
+};
+
+const editor = { canActivate: [namesWhatExists], canDeactivate: [mayLeaveEditor] };
+
+export const grownUpRoutes: Routes = [
+  {
+    path: '',
+    component: GrownUpShell,
+    providers: [
+      // Only grown-up screens use Ionic's components, so it starts here and not with the app.
+      // A route does not run the app initializer in `provideIonicAngular`, hence the call to it.
+      provideIonicAngular(),
+      provideEnvironmentInitializer(() => initialize({ hardwareBackButton: false })),
+    ],
+    children: [
+      { path: '', title: 'Grown-ups', canActivate: [hasAChild], component: GrownUpHomePage },
+      { path: 'settings', title: 'Settings', component: SettingsPage },
+      { path: 'child', title: 'New child', canDeactivate: [mayLeaveEditor], component: ChildEditorPage },
+      { path: 'child/:childId', title: 'Edit child', ...editor, component: ChildEditorPage },
+      { path: 'child/:childId/:kind', title: 'Routine', ...editor, component: RoutineEditorPage },
+      { path: 'child/:childId/:kind/task', title: 'New task', ...editor, component: TaskEditorPage },
+      { path: 'child/:childId/:kind/task/:taskId', title: 'Edit task', ...editor, component: TaskEditorPage },
+    ],
+  },
+];

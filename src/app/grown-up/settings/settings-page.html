@@ -1,0 +1,45 @@
+<app-page-header heading="Settings" [backTo]="view.home" [problem]="saving.problem()" />
+
+<ion-content>
+  <ion-list inset lines="none" class="apart">
+    <ion-item>
+      <ion-toggle #sound [checked]="settings.values().soundOn" (ionChange)="setSound(sound)"
+        >Sound</ion-toggle
+      >
+    </ion-item>
+  </ion-list>
+  <p class="note">
+    When off, there are no chimes and nothing is read aloud unasked. The speaker button still speaks.
+  </p>
+
+  <h2 class="section">About</h2>
+  <ion-list inset lines="full">
+    <ion-item>
+      <ion-label
+        >Children Routine
+        <p>Version {{ view.version }}</p></ion-label
+      >
+    </ion-item>
+    <ion-item>
+      <ion-label
+        >Task pictures and avatars
+        <p>Noto Emoji by Google, with reds recoloured. Apache License 2.0.</p></ion-label
+      >
+    </ion-item>
+    <ion-item>
+      <ion-label
+        >Lettering
+        <p>Andika by SIL International. SIL Open Font License 1.1.</p></ion-label
+      >
+    </ion-item>
+  </ion-list>
+
+  <h2 class="section">Your data</h2>
+  <p class="note">
+    Everything stays on this device and cloud backup is off, so removing the app removes the stars and gardens
+    too.
+  </p>
+  <app-delete-section action="Delete all data" (confirmed)="deleteEverything()">
+    This erases every child, routine, star and garden.
+  </app-delete-section>
+</ion-content>

@@ -1,0 +1,53 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  input,
+  type InputSignal,
+  output,
+  type OutputEmitterRef,
+} from '@angular/core';
+import { type Picture, PICTURE_TITLES, PICTURES } from '../../../models/picture';
+import { ART } from '../../art';
+
+@Component({
+  selector: 'app-picture-picker',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'choices', role: 'radiogroup', 'aria-label': 'Picture' },
+  template: `
+    @for (each of view.pictures; track each) {
+      <label [title]="view.titles[each]">
+        <img loading="lazy" [src]="view.art.picture(each)" [alt]="view.titles[each]" />
+        <input type="radio" name="picture" [checked]="each === picture()" (change)="chosen.emit(each)" />
+      </label>
+    }
+  `,
+  styles: `
+    /* Three rows that scroll sideways; the column cut off at the edge shows that there are more. */
+    :host {
+      grid-auto-columns: 58px;
+      grid-auto-flow: column;
+      grid-template-rows: repeat(3, 58px);
+      overflow-x: auto;
+    }
+
+    @media (min-width: 700px) {
+      :host {
+        grid-auto-flow: row;
+        grid-template: none / repeat(auto-fill, minmax(58px, 1fr));
+      }
+    }
+  `,
+})
+export class PicturePicker {
+  readonly picture: InputSignal<Picture> = input.required();
+  readonly chosen: OutputEmitterRef<Picture> = output();
+  protected readonly view = { art: ART, pictures: PICTURES, titles: PICTURE_TITLES };
+  private readonly strip = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+
+  /** Call once the page is laid out. */
+  revealChoice(): void {
+    this.strip.querySelector(':checked')?.scrollIntoView({ block: 'nearest', inline: 'center' });
+  }
+}

@@ -1,0 +1,137 @@
+import { ChangeDetectionStrategy, Component, inject, signal, viewChild } from '@angular/core';
+import {
+  type FormArray,
+  type FormControl,
+  type FormGroup,
+  NonNullableFormBuilder,
+  ReactiveFormsModule,
+} from '@angular/forms';
+import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonList } from '@ionic/angular/ion-list';
+import { Routines } from '../../../helpers/routines';
+import { type Picture, PICTURE_TITLES, titleAfterChoosing } from '../../../models/picture';
+import {
+  NEW_TASK,
+  STAR_CHOICES,
+  stepCountProblem,
+  stepProblem,
+  type Task,
+  type TaskDetails,
+  timerProblem,
+  timerSecondsOf,
+  titleProblem,
+} from '../../../models/task';
+import { countOf } from '../../../models/text';
+import { Icon } from '../../icon';
+import { Autofocus } from '../autofocus';
+import { injectConfirmation } from '../confirmation';
+import { type ControlsOf, Edit, obeys, problemOf } from '../edit';
+import { routineUrl } from '../links';
+import { PageHeader } from '../page-header';
+import { injectSlot } from '../route-slot';
+import { PicturePicker } from './picture-picker';
+
+type TypedTask = Omit<TaskDetails, 'timerSeconds'> & { readonly minutes: string };
+type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormArray<FormControl<string>> }>;
+
+@Component({
+  selector: 'app-task-editor-page',
+  imports: [
+    ReactiveFormsModule,
+    IonButton,
+    IonContent,
+    IonInput,
+    IonItem,
+    IonList,
+    Autofocus,
+    Icon,
+    PageHeader,
+    PicturePicker,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './task-editor-page.html',
+  styleUrl: './task-editor-page.css',
+})
+export class TaskEditorPage {
+  private readonly routines = inject(Routines);
+  private readonly forms = inject(NonNullableFormBuilder);
+  private readonly confirm = injectConfirmation();
+  private readonly slot = injectSlot();
+  private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
+  private readonly picturePicker = viewChild.required(PicturePicker);
+  private filledInTitle: string | null = null;
+
+  protected readonly task = this.routines.in(this.slot).tasks.find(({ id }) => id === this.taskId);
+  protected readonly backUrl = routineUrl(this.slot);
+  protected readonly limitProblem = signal<string | null>(null);
+  protected readonly addedStep = signal<FormControl<string> | null>(null);
+  protected readonly view = { starChoices: STAR_CHOICES, countOf, problemOf };
+
+  readonly edit: Edit<TypedTask, TaskForm> = new Edit(
+    () => asTyped(this.task ?? NEW_TASK),
+    ({ title, picture, steps, minutes, stars }): TaskForm =>
+      this.forms.group({
+        title: this.forms.control(title, obeys(titleProblem)),
+        picture: this.forms.control(picture),
+        steps: this.forms.array(steps.map((step) => this.stepControl(step))),
+        minutes: this.forms.control(
+          minutes,
+          obeys((typed: string) => timerProblem(timerSecondsOf(typed))),
+        ),
+        stars: this.forms.control(stars),
+      }),
+  );
+
+  ionViewDidEnter(): void {
+    if (this.task) this.picturePicker().revealChoice();
+  }
+
+  protected choosePicture(picture: Picture): void {
+    const title = titleAfterChoosing(picture, this.edit.form.controls.title.value, this.filledInTitle);
+    this.filledInTitle = PICTURE_TITLES[picture];
+    this.edit.form.patchValue({ picture, title });
+  }
+
+  protected addStep(): void {
+    const { steps } = this.edit.form.controls;
+    this.limitProblem.set(stepCountProblem(steps.length + 1));
+    if (this.limitProblem()) return;
+    const step = this.stepControl('');
+    steps.push(step);
+    this.addedStep.set(step);
+  }
+
+  protected removeStep(index: number): void {
+    this.edit.form.controls.steps.removeAt(index);
+    this.limitProblem.set(null);
+  }
+
+  protected save(): void {
+    const { minutes, ...typed } = this.edit.form.getRawValue();
+    const details = { ...typed, timerSeconds: timerSecondsOf(minutes) };
+    void this.edit.submit(() => this.routines.saveTask(this.slot, details, this.task?.id), this.backUrl);
+  }
+
+  protected async delete({ id }: Task): Promise<void> {
+    const question = {
+      header: 'Delete this task?',
+      message: 'Stars already earned are kept.',
+      no: 'Cancel',
+      yes: 'Delete',
+    };
+    if (await this.confirm(question))
+      await this.edit.finish(() => this.routines.deleteTask(this.slot, id), this.backUrl);
+  }
+
+  private stepControl(text: string): FormControl<string> {
+    return this.forms.control(text, obeys(stepProblem));
+  }
+}
+
+function asTyped({ title, picture, steps, stars, timerSeconds }: TaskDetails): TypedTask {
+  return { title, picture, steps, stars, minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60) };
+}

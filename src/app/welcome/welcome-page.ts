@@ -1,0 +1,33 @@
+import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { BuddyFigure } from '../buddy-figure';
+import { injectGateOpener } from '../gate/gate-opener';
+import { Icon } from '../icon';
+
+@Component({
+  selector: 'app-welcome-page',
+  imports: [BuddyFigure, Icon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  styleUrl: '../cover.css',
+  template: `
+    <main class="screen">
+      <div class="spread">
+        <div class="stage">
+          <app-buddy buddy="bear" />
+          <app-buddy buddy="bunny" pose="cheer" />
+          <app-buddy buddy="fox" />
+        </div>
+        <div class="panel">
+          <h1>Welcome</h1>
+          <p>Mornings, after school and bedtime, one picture at a time.</p>
+          <p>No account. Everything stays on this device.</p>
+          <button type="button" class="big" (click)="openGate('/grown-up/child')">
+            Set up<app-icon name="next" />
+          </button>
+        </div>
+      </div>
+    </main>
+  `,
+})
+export class WelcomePage {
+  protected readonly openGate = injectGateOpener();
+}

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' data:; object-src 'none'; base-uri 'self'; form-action 'none'"
+    />
+    <title>Children Routine</title>
+    <base href="./" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="format-detection" content="telephone=no" />
+    <link rel="icon" href="icon.svg" />
+  </head>
+  <body style="background: #fff4de">
+    <app-root></app-root>
+    <svg
+      id="splash"
+      viewBox="0 0 100 100"
+      aria-hidden="true"
+      style="position: fixed; inset: 0; width: 140px; margin: auto"
+    >
+      <path d="M50 84V46" stroke="#3f8552" stroke-width="5" stroke-linecap="round" />
+      <path d="M50 78C36 78 29 70 28 60c13 0 21 7 22 18m0 0c14 0 21-8 22-18-13 0-21 7-22 18" fill="#74b566" />
+      <path
+        d="m50 14 6.5 13 14 2-10 10 2.5 14L50 46l-13 7 2.5-14-10-10 14-2z"
+        fill="#ffc53d"
+        stroke="#ffc53d"
+        stroke-width="6"
+        stroke-linejoin="round"
+      />
+    </svg>
+  </body>
+</html>

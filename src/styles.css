@@ -1,0 +1,232 @@
+@import '@ionic/angular/css/structure.css';
+@import './fonts.css';
+
+/* Follows the text size chosen on iOS. Other browsers ignore it. */
+@supports (-webkit-touch-callout: none) {
+  html {
+    font: -apple-system-body;
+  }
+}
+
+.started ~ #splash {
+  display: none;
+}
+
+/* A picture-book page: child mode, Welcome and the gate. */
+.screen {
+  --sky-top: #ffe7c2;
+  --sky-low: #fff8e8;
+  --hill-far: #e3edc0;
+  --hill-near: #d0e4ac;
+  --ink: #3d3450;
+  --surface: #fffdf7;
+  --plate: #fffdf7;
+  --shade: #5a46201f;
+  --faint: #3d345024;
+  --go: #2f7d5b;
+  --go-edge: #225f45;
+  --on: #3a6ea5;
+  --on-edge: #2a5380;
+  --star: #ffc53d;
+  --control: 64px;
+  --gap: clamp(6px, 1.6vmin, 16px);
+  --edge: clamp(8px, 3.4vmin, 32px);
+  --safe-top: var(--safe-area-inset-top, env(safe-area-inset-top));
+  --safe-right: var(--safe-area-inset-right, env(safe-area-inset-right));
+  --safe-bottom: var(--safe-area-inset-bottom, env(safe-area-inset-bottom));
+  --safe-left: var(--safe-area-inset-left, env(safe-area-inset-left));
+
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+  gap: var(--gap);
+  padding: max(var(--edge), var(--safe-top)) max(var(--edge), var(--safe-right))
+    calc(clamp(12px, 4.4vh, 56px) + var(--safe-bottom)) max(var(--edge), var(--safe-left));
+  /* Scrolls only when text is enlarged. */
+  overflow: hidden auto;
+  background:
+    radial-gradient(90% 17% at 12% 100%, var(--hill-near) 99.5%, transparent),
+    radial-gradient(95% 23% at 88% 100%, var(--hill-far) 99.5%, transparent),
+    linear-gradient(var(--sky-top), var(--sky-low) 80%);
+  color: var(--ink);
+  font:
+    700 1rem/1.15 Andika,
+    system-ui,
+    sans-serif;
+  text-align: center;
+  overflow-wrap: anywhere;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+.screen[data-tint='afterSchool'] {
+  --sky-top: #cdeaf2;
+  --sky-low: #f4f9ea;
+  --shade: #20505a1f;
+}
+
+.screen[data-tint='bedtime'] {
+  --sky-top: #1f2242;
+  --sky-low: #35365f;
+  --hill-far: #2e3c58;
+  --hill-near: #293a4f;
+  --ink: #ece6f7;
+  --surface: #454673;
+  --plate: #d9d3e6;
+  --shade: #0000002e;
+  --faint: #ffffff2e;
+  --go: #3a745f;
+  --go-edge: #284f42;
+  --star: #efc260;
+}
+
+:where(.screen) :where(h1, h2, p, ul) {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+:where(.screen) h1 {
+  font-size: clamp(1.5rem, 7.6vmin, 3.25rem);
+}
+
+:where(.screen) img {
+  display: block;
+  pointer-events: none;
+}
+
+:where(.screen) button {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
+:where(.screen) :focus-visible {
+  outline: 3px solid var(--ink);
+  outline-offset: 2px;
+}
+
+.screen .bar {
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--gap);
+}
+
+/* Takes the room that is left, and lets what is inside it size itself by that room. */
+.screen .stage {
+  position: relative;
+  display: grid;
+  flex: 1;
+  place-items: center;
+  min-height: 132px;
+  container-type: size;
+}
+
+.screen .raised {
+  background: var(--surface);
+  box-shadow: 0 3px 0 var(--shade);
+}
+
+.screen .round {
+  display: grid;
+  flex: none;
+  place-content: center;
+  justify-items: center;
+  width: var(--control);
+  height: var(--control);
+  border-radius: 50%;
+  font-size: calc(var(--control) * 0.47);
+}
+
+.screen button.raised:active,
+.screen .big:active {
+  translate: 0 3px;
+  box-shadow: none;
+}
+
+.screen .big {
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  gap: 0.35em;
+  width: 100%;
+  max-width: 34rem;
+  min-height: 112px;
+  margin-inline: auto;
+  border-radius: 36px;
+  background: var(--go);
+  box-shadow: 0 6px 0 var(--go-edge);
+  color: #fff;
+  font-size: clamp(1.75rem, 8.6vmin, 2.75rem);
+}
+
+.screen .big app-icon {
+  font-size: 1.6em;
+}
+
+.unseen {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
+
+/* A picture above its words and buttons upright, and beside them sideways. */
+.screen .spread,
+.screen .panel {
+  display: flex;
+  flex-direction: column;
+  gap: var(--gap);
+}
+
+.screen .spread {
+  flex: 1;
+}
+
+.screen .panel {
+  gap: clamp(6px, 2.2vh - 6px, 28px);
+}
+
+@media (orientation: landscape) {
+  .screen .spread {
+    flex-direction: row;
+    gap: var(--edge);
+  }
+
+  .screen .panel {
+    flex: 1.15;
+    justify-content: center;
+    min-width: 0;
+  }
+}
+
+@media (orientation: landscape) and (max-height: 500px) {
+  .screen .big {
+    min-height: 72px;
+    border-radius: 26px;
+  }
+}
+
+@media (min-width: 700px) and (min-height: 700px) {
+  .screen {
+    --control: 88px;
+  }
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .screen *,
+  .screen ::before,
+  .screen ::after {
+    animation: none !important;
+    transition: none !important;
+  }
+}
