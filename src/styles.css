@@ -20,6 +20,7 @@
   --hill-near: #d0e4ac;
   --ink: #3d3450;
   --surface: #fffdf7;
+  --surface-quiet: #f1f5df;
   --plate: #fffdf7;
   --shade: #5a46201f;
   --faint: #3d345024;
@@ -73,6 +74,7 @@
   --hill-near: #293a4f;
   --ink: #ece6f7;
   --surface: #454673;
+  --surface-quiet: #384063;
   --plate: #d9d3e6;
   --shade: #0000002e;
   --faint: #ffffff2e;
@@ -193,7 +195,7 @@
 }
 
 .screen .panel {
-  gap: clamp(6px, 2.2vh - 6px, 28px);
+  gap: clamp(6px, 3.4vh - 12px, 28px);
 }
 
 @media (orientation: landscape) {

@@ -1,7 +1,35 @@
 /* A page of a few words under the buddies: Welcome, and the page for data that would not open. */
-.stage {
+.screen .stage {
   display: flex;
+  align-items: end;
   justify-content: center;
+}
+
+.sun {
+  position: absolute;
+  top: 4cqh;
+  right: 4cqw;
+  width: min(30cqw, 32cqh);
+}
+
+.screen .panel {
+  padding-block: 2vh;
+}
+
+@media (orientation: portrait) and (min-height: 700px) {
+  h1 {
+    font-size: 12vmin;
+  }
+
+  .screen .big {
+    margin-top: 9vh;
+  }
+}
+
+@media (orientation: landscape) {
+  .screen .stage {
+    align-items: center;
+  }
 }
 
 app-buddy {
@@ -18,6 +46,7 @@ p {
   margin-inline: auto;
   font-size: clamp(1rem, 4.4vmin, 1.6rem);
   line-height: 1.3;
+  text-wrap: balance;
 }
 
 .big {

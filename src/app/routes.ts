@@ -21,7 +21,7 @@ export const routes: Routes = [
   {
     path: 'welcome',
     title: 'Children Routine',
-    canMatch: [() => inject(Children).all().length === 0],
+    canMatch: [(): boolean => inject(Children).all().length === 0],
     component: WelcomePage,
   },
   { path: 'gate', title: 'Grown-ups only', canMatch: [onlyWhile('asking')], component: GatePage },

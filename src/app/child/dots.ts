@@ -4,7 +4,7 @@ import { ChangeDetectionStrategy, Component, computed, input, type InputSignal }
 @Component({
   selector: 'app-dots',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { role: 'img', '[attr.aria-label]': 'label()' },
+  host: { role: 'img', '[attr.aria-label]': 'label()', '[style.--total]': 'total()' },
   template: `
     @for (state of states(); track $index) {
       <span [class]="state"></span>
@@ -15,7 +15,7 @@ import { ChangeDetectionStrategy, Component, computed, input, type InputSignal }
       display: flex;
       align-items: center;
       justify-content: center;
-      gap: min(0.55em, 1.2%);
+      gap: min(0.55em, 15% / var(--total));
       min-width: 0;
       height: 1em;
       font-size: clamp(12px, 3.8vmin, 22px);
@@ -23,8 +23,8 @@ import { ChangeDetectionStrategy, Component, computed, input, type InputSignal }
 
     span {
       flex: 0 1 1em;
-      aspect-ratio: 1;
-      border-radius: 50%;
+      height: 1em;
+      border-radius: 0.5em;
       background: var(--faint);
     }
 

@@ -3,10 +3,10 @@ import { graphemeCount } from '../../models/text';
 
 const COMFORTABLE_LENGTH = 18;
 
-/** Shows a grown-up's text in its own direction, with `--fit` falling from 1 as it grows longer. */
+/** Sets a grown-up's text in its own direction, with `--fit` falling from 1 as it grows longer. */
 @Directive({
   selector: '[appFittedText]',
-  host: { dir: 'auto', '[textContent]': 'appFittedText()', '[style.--fit]': 'fit()' },
+  host: { dir: 'auto', '[style.--fit]': 'fit()' },
 })
 export class FittedText {
   readonly appFittedText: InputSignal<string> = input.required();

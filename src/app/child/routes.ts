@@ -39,7 +39,7 @@ export const childRoutes: Routes = [
   {
     path: 'children',
     title: 'Whose turn is it?',
-    canMatch: [() => inject(Children).all().length > 1],
+    canMatch: [(): boolean => inject(Children).all().length > 1],
     component: PickerPage,
   },
   {

@@ -19,7 +19,11 @@ export class Autofocus {
   constructor() {
     const field = inject<ElementRef<HTMLIonInputElement>>(ElementRef).nativeElement;
     afterNextRender(() => {
-      if (this.appAutofocus()) componentOnReady(field, () => void field.setFocus());
+      if (this.appAutofocus())
+        componentOnReady(field, () => {
+          field.scrollIntoView({ block: 'center' });
+          void field.setFocus();
+        });
     });
   }
 }

@@ -13,9 +13,9 @@ export type ControlsOf<Value> = { -readonly [Field in keyof Value]: FormControl<
 export type FormOf<Value> = FormGroup<ControlsOf<Value>>;
 
 /** Makes a model's rule a form validator. */
-export function obeys<Value>(rule: (value: Value) => string | null): ValidatorFn {
+export function obeys(rule: (value: never) => string | null): ValidatorFn {
   return (control) => {
-    const problem = rule(control.value as Value);
+    const problem = rule(control.value as never);
     return problem === null ? null : { problem };
   };
 }

@@ -5,12 +5,13 @@
 ion-app {
   --ground: #f7f3ea;
   --row: #fff;
+  --overlay: #fff;
   --ink: #2e2a3b;
   --ink-rgb: 46, 42, 59;
   --soft: #625c72;
   --line: #e3ded2;
-  --accent: #2b7354;
-  --accent-rgb: 43, 115, 84;
+  --accent: #246449;
+  --accent-rgb: 36, 100, 73;
   --on-accent: #fff;
   --warning: #b3261e;
 
@@ -18,7 +19,7 @@ ion-app {
   --ion-toolbar-background: var(--ground);
   --ion-item-background: var(--row);
   --ion-item-border-color: var(--line);
-  --ion-overlay-background-color: var(--row);
+  --ion-overlay-background-color: var(--overlay);
   --ion-text-color: var(--ink);
   --ion-text-color-rgb: var(--ink-rgb);
   --ion-text-color-step-300: var(--soft);
@@ -26,6 +27,7 @@ ion-app {
   --ion-text-color-step-450: var(--soft);
   --ion-text-color-step-550: var(--soft);
   --ion-text-color-step-600: var(--soft);
+  --ion-background-color-step-150: var(--line);
   --ion-text-color-step-150: var(--ink);
   --ion-color-primary: var(--accent);
   --ion-color-primary-rgb: var(--accent-rgb);
@@ -43,6 +45,7 @@ ion-app {
   @media (prefers-color-scheme: dark) {
     --ground: #17182a;
     --row: #24263c;
+    --overlay: #343652;
     --ink: #eeeaf6;
     --ink-rgb: 238, 234, 246;
     --soft: #b4afc6;
@@ -71,11 +74,15 @@ ion-app ion-button {
   --box-shadow: none;
 }
 
+ion-app ion-button[fill='outline'] {
+  --border-width: 1px;
+}
+
 ion-content > ion-button {
   margin: 16px;
 }
 
-ion-app ion-list.list-inset {
+ion-app ion-list.list-inset[inset] {
   margin-block: 8px;
   padding: 0;
   border-radius: 14px;

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 import { injectGateOpener } from '../gate/gate-opener';
 import { Icon } from '../icon';
@@ -12,6 +13,7 @@ import { Icon } from '../icon';
     <main class="screen">
       <div class="spread">
         <div class="stage">
+          <img class="sun" [src]="art.garden('sun')" alt="" />
           <app-buddy buddy="bear" />
           <app-buddy buddy="bunny" pose="cheer" />
           <app-buddy buddy="fox" />
@@ -29,5 +31,6 @@ import { Icon } from '../icon';
   `,
 })
 export class WelcomePage {
+  protected readonly art = ART;
   protected readonly openGate = injectGateOpener();
 }

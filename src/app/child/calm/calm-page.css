@@ -27,7 +27,7 @@ h1 {
 }
 
 [data-tint='bedtime'] .breath {
-  opacity: 0.55;
+  background: radial-gradient(closest-side, #7f9fc4 55%, #6585b0 55.5% 78%, #4f6c9b 78.5%);
 }
 
 app-buddy {

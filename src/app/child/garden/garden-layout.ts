@@ -15,23 +15,31 @@ export const PLANT_SPOTS: Readonly<Record<Plant, Spot>> = {
   bluebells: { tall: [82, 78], wide: [68, 94], size: 1 },
   pumpkin: { tall: [18, 93], wide: [13, 95], size: 1 },
   lavender: { tall: [83, 62], wide: [62, 69], size: 1 },
-  'apple-tree': { tall: [21, 45], wide: [21, 56], size: 1.55 },
+  'apple-tree': { tall: [22, 45], wide: [21, 56], size: 1.55 },
   blueberries: { tall: [84, 94], wide: [92, 70], size: 1 },
   roses: { tall: [17, 60], wide: [8, 69], size: 1 },
   'water-lily': { tall: [51, 96], wide: [87, 96], size: 1.05 },
-  'blossom-tree': { tall: [80, 46], wide: [78, 56], size: 1.55 },
+  'blossom-tree': { tall: [78, 46], wide: [78, 56], size: 1.55 },
 };
 
 /** Once every plant has grown, runs fill the bird bath, which brings the visitors. */
 export const BIRD_BATH_SPOT: Spot = { tall: [51, 46], wide: [50, 60], size: 0.75 };
 
-/** Drawn behind the plants, from the given stage on. */
-export const SCENERY: readonly (Spot & { readonly name: string; readonly stage: number })[] = [
-  { name: 'rainbow', stage: 10, tall: [50, 31], wide: [50, 38], size: 2.9 },
+interface Scenery extends Spot {
+  readonly name: string;
+  /** The first stage that shows it. */
+  readonly stage: number;
+  readonly behindHills?: boolean;
+}
+
+export const SCENERY: readonly Scenery[] = [
+  { name: 'rainbow', stage: 10, tall: [50, 35], wide: [50, 42], size: 2.9, behindHills: true },
+  { name: 'hedge', stage: 0, tall: [14, 34], wide: [7, 40], size: 1, behindHills: true },
+  { name: 'hedge', stage: 0, tall: [82, 35], wide: [85, 40], size: 1.2, behindHills: true },
   { name: 'cloud', stage: 0, tall: [22, 21], wide: [30, 17], size: 0.85 },
   { name: 'cloud', stage: 1, tall: [86, 24], wide: [91, 32], size: 0.65 },
   { name: 'balloon', stage: 8, tall: [42, 15], wide: [69, 20], size: 0.6 },
-  { name: 'cottage', stage: 5, tall: [50, 35], wide: [50, 41], size: 0.7 },
+  { name: 'cottage', stage: 5, tall: [50, 36], wide: [50, 42], size: 0.7 },
   { name: 'stones', stage: 2, tall: [38, 68], wide: [50, 76], size: 1.3 },
   { name: 'mushrooms', stage: 4, tall: [68, 85], wide: [22, 76], size: 0.36 },
   { name: 'mushrooms', stage: 7, tall: [34, 51], wide: [79, 74], size: 0.3 },

@@ -15,8 +15,17 @@
 }
 
 :host(.night) .scene {
-  background: linear-gradient(#2c3060, #7d76ad 42%);
-  filter: brightness(0.8) saturate(0.85);
+  background: linear-gradient(#33376e, #a79ad0 42%);
+}
+
+:host(.night) .scene::after {
+  position: absolute;
+  inset: 0;
+  z-index: 101;
+  background: #a9b6ea;
+  mix-blend-mode: multiply;
+  pointer-events: none;
+  content: '';
 }
 
 .scene,
@@ -66,7 +75,7 @@
 
 .grass {
   top: calc(var(--horizon) + 14%);
-  background-size: calc(var(--unit) * 1.3);
+  background-size: calc(var(--unit) * 1.7);
 }
 
 .fence {
@@ -115,8 +124,10 @@ button:active img {
 }
 
 .close-up {
-  transform-origin: calc(var(--x) * 1%) calc(var(--y) * 1%);
-  scale: 1.7;
+  transform-origin: 0 0;
+  /* Twice the size, centred on the spot as far as the scene's edges allow. */
+  translate: clamp(-100%, 50% - var(--x) * 2%, 0%) clamp(-100%, 64% - var(--y) * 2%, 0%);
+  scale: 2;
   animation: close-in 1.2s ease-in-out;
 }
 
@@ -154,6 +165,7 @@ button:active img {
 
 @keyframes close-in {
   from {
+    translate: 0 0;
     scale: 1;
   }
 }

@@ -5,7 +5,7 @@
   @for (piece of scenery(); track piece) {
     <img
       class="placed"
-      [class.far]="piece.name === 'rainbow'"
+      [class.far]="piece.behindHills"
       [style]="view.styleOf(piece)"
       [src]="art.garden(piece.name)"
       alt=""

@@ -14,9 +14,10 @@ app-buddy {
 
 .medal {
   position: absolute;
-  translate: min(30cqw, 46cqh) max(-26cqw, -26cqh);
-  background: var(--go);
-  color: #fff;
+  color: var(--star);
+  font-size: min(28cqw, 36cqh, 11rem);
+  translate: min(32cqw, 46cqh) max(-28cqw, -28cqh);
+  rotate: 12deg;
 }
 
 .routine {
@@ -97,7 +98,7 @@ li .tile {
 }
 
 .other {
-  background: color-mix(in srgb, var(--surface) 55%, transparent);
+  background: var(--surface-quiet);
 }
 
 .other:active {
@@ -151,7 +152,8 @@ li .tile {
   .starting .tile {
     flex-direction: column;
     padding-inline: 0;
-    font-size: 0.7rem;
+    border-radius: 14px;
+    font-size: clamp(0.64rem, 3.2vmin, 0.8rem);
     white-space: nowrap;
   }
 }

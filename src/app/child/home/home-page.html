@@ -19,7 +19,7 @@
           [pose]="lead.state === 'done' ? 'cheer' : lead.state === 'later' ? 'rest' : 'wait'"
         />
         @if (lead.state === 'done') {
-          <span class="medal round"><app-icon name="done" /></span>
+          <app-icon class="medal" name="star" />
         }
       </div>
     }
@@ -31,10 +31,8 @@
             <img [src]="art.routine(offer.kind)" alt="" />{{ names[offer.kind] }}
             {{ lead.state === 'later' ? lead.when : '' }}
           </h1>
-          <p
-            class="title"
-            [appFittedText]="lead.state === 'later' ? 'Later' : (offer.task?.title ?? 'All done')"
-          ></p>
+          @let title = lead.state === 'later' ? 'Later' : (offer.task?.title ?? 'All done');
+          <p class="title" [appFittedText]="title">{{ title }}</p>
         </div>
         @if (lead.state === 'start') {
           <button type="button" class="big" (click)="start(offer)"><app-icon name="play" />Start</button>
@@ -59,7 +57,8 @@
                     type="button"
                     class="tile other"
                     [attr.aria-label]="'Start ' + names[other.kind]"
-                    (click)="start(other)"
+                    [attr.aria-disabled]="!settled()"
+                    (click)="settled() && start(other)"
                   >
                     <span class="badged"
                       ><img [src]="art.routine(other.kind)" alt="" /><app-icon name="play"

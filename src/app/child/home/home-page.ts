@@ -4,6 +4,7 @@ import { Agendas } from '../../../helpers/agendas';
 import { Routines } from '../../../helpers/routines';
 import { Runs } from '../../../helpers/runs';
 import { SaveAttempt } from '../../../helpers/save-attempt';
+import { settledAfter } from '../../../helpers/tap-guard';
 import type { Offer } from '../../../models/agenda';
 import type { Child } from '../../../models/child';
 import { ROUTINE_NAMES } from '../../../models/routine';
@@ -49,6 +50,8 @@ export class HomePage {
   protected readonly agenda = computed(() => this.agendas.of(this.child().id));
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
   protected readonly saving = new SaveAttempt();
+  /** The small routines lie under "Back home" and "I'm ready", where a double tap would start one. */
+  protected readonly settled = settledAfter();
   protected readonly names = ROUTINE_NAMES;
   protected readonly art = ART;
 

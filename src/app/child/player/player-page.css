@@ -66,7 +66,7 @@ h1 {
   width: 4.75rem;
   min-height: var(--control);
   border-radius: 24px;
-  background: color-mix(in srgb, var(--surface) 55%, transparent);
+  background: var(--surface-quiet);
   font-size: 0.875rem;
 }
 
@@ -76,6 +76,15 @@ h1 {
 
 .skip:active {
   background: var(--faint);
+}
+
+/* Sideways, the words take the spare room so that the big button stays put from task to task. */
+@media (orientation: landscape) {
+  .words {
+    flex: 1;
+    align-content: center;
+    max-height: 20rem;
+  }
 }
 
 /* On a narrow screen the dots take a line of their own. */

@@ -40,10 +40,10 @@
 
       <div class="panel">
         <div class="words" aria-live="polite">
-          <h1 [appFittedText]="task.title"></h1>
+          <h1 [appFittedText]="task.title">{{ task.title }}</h1>
           @if (task.steps[run.step]; as step) {
             <div class="step raised">
-              <p [appFittedText]="step"></p>
+              <p [appFittedText]="step">{{ step }}</p>
               <app-dots noun="Step" [done]="run.step" [total]="task.steps.length" />
             </div>
           }
@@ -66,7 +66,7 @@
             </button>
           }
           @if (burst(); as stars) {
-            <app-star-burst [stars]="stars" (ended)="burst.set(null)" />
+            <app-star-burst [stars]="stars" (faded)="burst.set(null)" />
           }
         </div>
       </div>

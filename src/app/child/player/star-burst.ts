@@ -28,14 +28,14 @@ import { Icon } from '../../icon';
 })
 export class StarBurst {
   readonly stars: InputSignal<number> = input.required();
-  readonly ended: OutputEmitterRef<void> = output();
+  readonly faded: OutputEmitterRef<void> = output();
   protected readonly angles = [-75, -48, -20, 20, 48, 75];
   /** Over just as the next task starts taking taps. */
   protected readonly lengthMs = SETTLE_MS;
 
   constructor() {
     // Not `animationend`, which never comes with reduced motion.
-    const timeout = setTimeout(() => this.ended.emit(), this.lengthMs);
+    const timeout = setTimeout(() => this.faded.emit(), this.lengthMs);
     inject(DestroyRef).onDestroy(() => clearTimeout(timeout));
   }
 }

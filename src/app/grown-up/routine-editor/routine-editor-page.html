@@ -12,8 +12,7 @@
 
 <ion-content>
   <h2 class="section">
-    <bdi>{{ child?.name }}</bdi
-    >’s tasks
+    <bdi>{{ child?.name }}</bdi>’s tasks
   </h2>
   @if (routine().tasks.length > 0) {
     <app-task-list [routine]="routine()" [saving]="edit.saving" (opened)="openTask($event)" />

@@ -19,6 +19,7 @@ ion-reorder {
   padding: 10px 0;
   background: none;
   color: inherit;
+  font-size: 1rem;
   line-height: 1.25;
   text-align: start;
 }

@@ -1,0 +1,91 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/app';
+import { CHILD_TOURS, grownUpTour, SCREEN_SIZES } from './support/tour';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+const axeOn = (page: Page) => async (screen: string) => {
+  await page.evaluate(() =>
+    Promise.allSettled(document.getAnimations().map((animation) => animation.finished)),
+  );
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
+  expect
+    .soft(
+      violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+      ),
+      screen,
+    )
+    .toEqual([]);
+};
+
+/** Lists what scrolls, leaves the screen, is too small for a small finger, or lies under something else. */
+function layoutFaults(mayScroll: boolean) {
+  const faults = [];
+  const screen = document.querySelector('main');
+  if (!mayScroll && screen.scrollHeight > screen.clientHeight) faults.push('the screen scrolls');
+  for (const part of screen.querySelectorAll('button, h1:not(.unseen), p, app-star-total')) {
+    if (mayScroll) part.scrollIntoView({ block: 'center' });
+    const { left, top, right, bottom, width, height } = part.getBoundingClientRect();
+    const name = part.ariaLabel ?? (part.textContent.trim() || part.querySelector('img')?.alt);
+    if (left < -1 || right > innerWidth + 1 || (!mayScroll && (top < -1 || bottom > innerHeight + 1)))
+      faults.push(`${name} is off screen`);
+    if (part.tagName !== 'BUTTON') continue;
+    if (Math.round(Math.min(width, height)) < 64) faults.push(`${name} is only ${width} by ${height}`);
+    if (!part.contains(document.elementFromPoint(left + width / 2, top + height / 2)))
+      faults.push(`${name} is covered`);
+    if (
+      part.matches('.big') &&
+      innerHeight > innerWidth &&
+      !mayScroll &&
+      (height < 112 || bottom > innerHeight - 24)
+    ) {
+      faults.push(`${name} is too short or too low`);
+    }
+  }
+  return faults;
+}
+
+for (const [name, tour] of Object.entries(CHILD_TOURS)) {
+  test(`axe finds nothing in ${name}`, async ({ app, page }) => {
+    // axe cannot judge text on a gradient, so each page is given the sky's top colour, and then the nearer hill's.
+    await tour(app, async (screen) => {
+      for (const colour of ['--sky-top', '--hill-near']) {
+        await page
+          .locator('main')
+          .evaluate((main, colour) => (main.style.background = `var(${colour})`), colour);
+        await axeOn(page)(screen);
+      }
+    });
+  });
+
+  test(`every screen in ${name} fits at every size, and can be used with text at 200%`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await tour(app, async (screen) => {
+      await page.evaluate(() => document.fonts.ready);
+      for (const textSize of ['200%', '100%']) {
+        await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+        for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
+          await page.setViewportSize(viewport);
+          expect
+            .soft(await page.evaluate(layoutFaults, textSize === '200%'), `${screen}, ${size}, ${textSize}`)
+            .toEqual([]);
+        }
+      }
+    });
+  });
+}
+
+for (const [look, options] of Object.entries({
+  'a small Android phone': { viewport: SCREEN_SIZES['small-phone'] },
+  'a dark iPhone': { colorScheme: 'dark', userAgent: 'iPhone' },
+})) {
+  test.describe(look, () => {
+    test.use(options);
+    test('axe finds nothing in grown-up mode', ({ app, page }) => grownUpTour(app, axeOn(page)));
+  });
+}

@@ -1,0 +1,42 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { expect, test } from './support/app';
+import { serve } from './support/server';
+
+test('at most 180 kB of gzipped JavaScript, besides the web SQLite engine, comes before the first screen', async ({
+  app,
+  page,
+}) => {
+  const scripts = new Set();
+  page.on(
+    'request',
+    (request) => request.url().endsWith('.js') && scripts.add(new URL(request.url()).pathname),
+  );
+  await app.open([{ name: 'Kit' }]);
+  const files = [...scripts].map((path) => readFileSync(`www${path}`));
+  const counted = files.filter((file) => !file.includes('jeepSqliteStore'));
+  expect(files.length - counted.length).toBe(1);
+  expect(counted.reduce((bytes, file) => bytes + gzipSync(file).length, 0)).toBeLessThanOrEqual(180_000);
+});
+
+test('all of www/ is at most 3 MB', () => {
+  const sizes = readdirSync('www', { recursive: true }).map((path) => statSync(`www/${path}`).size);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(3_000_000);
+});
+
+test('the content security policy keeps the app to its own origin', async ({ page, origin }) => {
+  const other = await serve('public');
+  const reached = [];
+  page.on('response', (response) => response.url().startsWith(other.origin) && reached.push(response.url()));
+  await page.goto(origin);
+  const outcomes = await page.evaluate(
+    (url) =>
+      Promise.allSettled([
+        fetch(url, { mode: 'no-cors' }),
+        Object.assign(new Image(), { src: url }).decode(),
+      ]).then((all) => all.map(({ status }) => status)),
+    `${other.origin}/icon.svg`,
+  );
+  other.close();
+  expect([outcomes, reached]).toEqual([['rejected', 'rejected'], []]);
+});

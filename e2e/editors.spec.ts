@@ -1,0 +1,182 @@
+import { type App, expect, test, THREE_TASKS } from './support/app';
+
+async function openMorning(app: App, tasks = THREE_TASKS, plan = {}) {
+  await app.open([{ name: 'Kit', tasks, ...plan }]);
+  await app.enterGrownUpMode();
+  await app.tap(/^Morning/);
+  await app.expectHeading('Morning');
+}
+
+const storedTitles = async (app: App) =>
+  (await app.rows('SELECT title FROM tasks ORDER BY position;')).map(({ title }) => title);
+
+test('bad input gets a message beside its field, and stays as typed', async ({ app }) => {
+  await openMorning(app);
+  await app.tap('Add task', 'Add step');
+  await expect(app.field('Step 1')).toBeFocused();
+  for (const [field, typed, message] of [
+    ['Title', ' \u200B ', 'Enter a title.'],
+    ['Title', 'x'.repeat(61), 'This title is too long. Use at most 60 characters.'],
+    ['Step 1', 'x'.repeat(81), 'This step is too long. Use at most 80 characters.'],
+    ['Timer minutes', '61', 'Enter whole minutes from 0 to 60.'],
+    ['Timer minutes', 'two', 'Enter whole minutes from 0 to 60.'],
+  ]) {
+    await app.field(field).fill(typed);
+    await app.tap('Save');
+    await expect(app.field(field)).toHaveAccessibleDescription(message);
+    await expect(app.text(message)).toBeVisible();
+    await expect(app.field(field)).toHaveValue(typed);
+  }
+  expect(await storedTitles(app)).toHaveLength(3);
+});
+
+test('quotes, markup and emoji come back exactly', async ({ app }) => {
+  const [name, title, step] = [
+    `${'Š'.repeat(29)}🦄`,
+    `<b>"Kit's"</b> {{1+1}} 👨‍👩‍👧‍👦`,
+    `'); DROP TABLE tasks; -- نور`,
+  ];
+  await openMorning(app, []);
+  await app.tap('Add task', 'Add step');
+  await app.field('Step 1').fill(step);
+  await app.field('Title').fill(`  ${title} `);
+  await app.tap('Save');
+  await app.expectHeading('Morning');
+  await app.tap('Back', /^Kit/);
+  await app.field('Name').fill(`${name}x`);
+  await app.tap('Save');
+  await expect(app.text('This name is too long. Use at most 30 characters.')).toBeVisible();
+  await app.field('Name').fill(name);
+  await app.tap('Save');
+  await app.expectHeading('Grown-ups');
+
+  await app.launch();
+  await expect(app.text(name)).toBeVisible();
+  await app.tap('Start');
+  await app.expectHeading(title);
+  await expect(app.text(step)).toBeVisible();
+});
+
+test('a picture fills an empty title, and every picture loads', async ({ app, page }) => {
+  await openMorning(app, []);
+  await app.tap('Add task');
+  await app.expectHeading('New task');
+  await page.getByRole('radio', { name: 'Brush your hair' }).check();
+  await expect(app.field('Title')).toHaveValue('Brush your hair');
+  await app.field('Title').fill('Plaits');
+  await page.getByRole('radio', { name: 'Get into bed' }).check();
+  await expect(app.field('Title')).toHaveValue('Plaits');
+  const widths = await page
+    .locator('app-picture-picker img')
+    .evaluateAll((images) =>
+      Promise.all(
+        images
+          .map((image) => Object.assign(new Image(), { src: image.src }))
+          .map((image) => image.decode().then(() => image.naturalWidth)),
+      ),
+    );
+  expect(widths.filter(Boolean).length).toBeGreaterThanOrEqual(50);
+
+  await page.getByRole('radio', { name: '3 stars' }).check();
+  await app.field('Timer minutes').fill('5');
+  await app.tap('Save');
+  await app.expectHeading('Morning');
+  expect(await app.rows('SELECT title, picture, stars, timer_seconds FROM tasks;')).toEqual([
+    { title: 'Plaits', picture: 'moon', stars: 3, timer_seconds: 300 },
+  ]);
+});
+
+test('tasks reorder by keyboard and by drag', async ({ app, page }) => {
+  await openMorning(app);
+  await app.button('Move Get dressed down').press('Enter');
+  await expect.poll(() => storedTitles(app)).toEqual(['Eat breakfast', 'Get dressed', 'Put on shoes']);
+  await page.keyboard.press('Enter');
+  await expect.poll(() => storedTitles(app)).toEqual(['Eat breakfast', 'Put on shoes', 'Get dressed']);
+
+  const [first, last] = [
+    await page.locator('ion-reorder').first().boundingBox(),
+    await page.locator('ion-reorder').last().boundingBox(),
+  ];
+  await page.mouse.move(last.x + 20, last.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(first.x + 20, first.y + 5, { steps: 20 });
+  await page.waitForTimeout(100);
+  await page.mouse.up();
+  await expect.poll(() => storedTitles(app)).toEqual(['Get dressed', 'Eat breakfast', 'Put on shoes']);
+  await expect(page.locator('app-task-list bdi')).toHaveText([
+    'Get dressed',
+    'Eat breakfast',
+    'Put on shoes',
+  ]);
+});
+
+test('a schedule saves as it changes, but not with equal times or no days', async ({ app, page }) => {
+  const stored = () => app.rows('SELECT enabled, start_time, end_time, weekdays FROM routines;');
+  await openMorning(app);
+  await page.getByLabel('End time').fill('06:00');
+  await expect(app.text('The start and end times must be different.')).toBeVisible();
+  await app.tap('Back', 'Keep editing');
+  expect(await stored()).toMatchObject([{ end_time: '09:00' }]);
+  await page.getByLabel('End time').fill('00:30');
+  for (const day of await page.getByRole('checkbox').all()) await day.uncheck();
+  await expect(app.text('Choose at least one day.')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Monday' }).check();
+  await page.getByRole('switch', { name: 'Enabled' }).click();
+  await expect.poll(stored).toEqual([{ enabled: 0, start_time: '06:00', end_time: '00:30', weekdays: 1 }]);
+  await app.tap('Back');
+  await expect(app.button('Morning 3 tasks · Switched off')).toBeVisible();
+});
+
+test('the limits of 20 children, 50 tasks and 10 steps are refused by name', async ({ app }) => {
+  const full = { name: 'Kit', tasks: Array(50).fill({ title: 'Hop', steps: Array(10).fill('Up') }) };
+  await app.open([full, ...Array(19).fill({ name: 'Sam', tasks: [] })]);
+  await app.enterGrownUpMode();
+  await app.tap('Add child');
+  await expect(app.text('The app holds up to 20 children.')).toBeInViewport();
+  await app.tap(/^Morning 50 tasks/, 'Add task');
+  await expect(app.text('A routine holds up to 50 tasks.')).toBeInViewport();
+  await app.button(/^Hop/).first().tap();
+  await app.tap('Add step');
+  await expect(app.text('A task holds up to 10 steps.')).toBeInViewport();
+});
+
+test('check 5: three runs grow a second plant, and deleting the task takes nothing away', async ({ app }) => {
+  await app.play([{ title: 'Socks', stars: 2 }], { runs: 2 });
+  await app.tap('Done');
+  await expect(app.text('Your garden grew!')).toBeVisible();
+  await app.tap('Back home');
+  await app.enterGrownUpMode();
+  await app.tap(/^Morning/, /^Socks/, 'Delete task', 'Delete');
+  await app.expectHeading('Morning');
+  expect(await storedTitles(app)).toEqual([]);
+  await app.launch();
+  await app.expectStars('6 stars');
+  await app.tap('Garden');
+  await app.expectHeading('Kit’s garden: 2 plants');
+  await expect(app.button(/daisies|tulips|sunflower/)).toHaveCount(2);
+});
+
+test('deleting a child needs DELETE typed, and deleting the last leads to Welcome', async ({ app }) => {
+  await app.open([
+    { name: 'Kit', runs: 3 },
+    { name: 'Sam', runs: 1 },
+  ]);
+  await app.enterGrownUpMode();
+  await app.tap(/^Kit/, 'Delete child', 'Delete child');
+  await expect(app.text('Type DELETE to confirm.')).toBeVisible();
+  await app.field('Type DELETE').fill(' delete ');
+  await app.tap('Delete child');
+  await app.expectHeading('Grown-ups');
+  await expect(app.button(/^Kit/)).toHaveCount(0);
+  expect(await app.rows('SELECT child_id FROM runs;')).toEqual([{ child_id: 'child-01' }]);
+
+  await app.tap(/^Sam/, 'Delete child');
+  await app.field('Type DELETE').fill('DELETE');
+  await app.tap('Delete child');
+  await app.expectHeading('Welcome');
+  await app.tap('Set up');
+  await app.answerGate();
+  await app.expectHeading('New child');
+  await app.tap('Back');
+  await app.expectHeading('Welcome');
+});

@@ -1,0 +1,116 @@
+import { at, expect, test } from './support/app';
+
+const KIT = [{ name: 'Kit' }];
+
+test('a tap on the lock shows a hint, and only a two-second hold or the keyboard opens the gate', async ({
+  app,
+  page,
+}) => {
+  await app.open(KIT);
+  await app.tap('Grown-ups');
+  await expect(app.text('press and hold')).toBeVisible();
+  await page.clock.pauseAt(at('07:31'));
+  await app.button('Grown-ups').hover();
+  await page.mouse.down();
+  await page.clock.runFor(1900);
+  await page.mouse.up();
+  await page.clock.runFor(5000);
+  await page.clock.resume();
+  await app.expectHeading('Morning');
+
+  await app.holdLock();
+  await app.tap('Back');
+  await app.button('Grown-ups').press('Enter');
+  await app.expectHeading('Grown-ups only');
+});
+
+test('check 7: three wrong answers pause for 30 s, even across a restart, and then a right one opens', async ({
+  app,
+  page,
+}) => {
+  await app.open(KIT);
+  await app.holdLock();
+  await app.answerGate(false);
+  await app.answerGate(false);
+  await expect
+    .poll(() => app.rows('SELECT value FROM settings;'))
+    .toEqual([{ value: expect.stringContaining('"misses":2') }]);
+  await app.launch();
+  await app.holdLock();
+  await app.answerGate(false);
+  await expect(page.getByRole('timer')).toHaveText(/Try again in (30|2\d) seconds/);
+  await expect(app.button(/^\d+$/)).toHaveCount(0);
+  await page.clock.fastForward(30_000);
+  await app.answerGate();
+  await app.expectHeading('Grown-ups');
+});
+
+test('no URL, reload or back button reaches a grown-up screen or the gate', async ({ app, page }) => {
+  await app.open(KIT);
+  for (const path of [
+    'grown-up',
+    'grown-up/settings',
+    'grown-up/child/child-00/morning',
+    'gate?next=/grown-up',
+  ]) {
+    await page.goto(`${app.origin}/#/${path}`);
+    await expect(page).toHaveURL(/#\/child\/child-00$/);
+  }
+  await app.enterGrownUpMode();
+  await app.tap('Settings');
+  await app.expectHeading('Settings');
+  await page.reload();
+  await app.expectHeading('Morning');
+
+  await app.enterGrownUpMode();
+  await app.tap('Settings', 'Back', 'Back to child mode');
+  await app.expectHeading('Morning');
+  for (const move of ['goBack', 'goBack', 'goForward', 'goForward']) {
+    await page[move]();
+    await expect(page).toHaveURL(/#\/child\/child-00$/);
+    await expect(page.locator('ion-app')).toHaveCount(0);
+  }
+});
+
+test("leaving by the browser's back button locks grown-up mode too", async ({ app, page }) => {
+  await app.open(KIT);
+  await app.enterGrownUpMode();
+  await page.goBack();
+  await app.expectHeading('Morning');
+  await page.goForward();
+  await expect(page).toHaveURL(/#\/child\/child-00$/);
+});
+
+const INTERRUPTIONS = {
+  'going to the background': (app) => app.leaveUntil(at('07:32')),
+  'five idle minutes': (app) => app.page.clock.fastForward('05:01'),
+  'a question left open, then a child leaving the gate': async (app) => {
+    await app.tap('Back');
+    await expect(app.button('Keep editing')).toBeVisible();
+    await app.leaveUntil(at('07:32'));
+    await app.expectHeading('Grown-ups only');
+    await app.tap('Back');
+    await app.holdLock();
+  },
+};
+
+for (const [interruption, interrupt] of Object.entries(INTERRUPTIONS)) {
+  test(`an unsaved edit is still there after ${interruption}`, async ({ app, page }) => {
+    await app.open(KIT);
+    await app.enterGrownUpMode();
+    await app.tap(/^Morning/, 'Add task', 'Add step');
+    await app.field('Step 1').fill('Find the lead');
+    await app.field('Title').fill('Walk the dog');
+    await interrupt(app);
+    await app.expectHeading('Grown-ups only');
+    await expect(page.locator('ion-app')).toHaveCount(0);
+
+    await app.answerGate();
+    await expect(app.field('Title')).toHaveValue('Walk the dog');
+    await expect(app.field('Step 1')).toHaveValue('Find the lead');
+    await app.tap('Save');
+    await expect(app.button('Walk the dog 1 star · 1 step')).toBeVisible();
+    await app.tap('Back');
+    await app.expectHeading('Grown-ups');
+  });
+}

@@ -1,0 +1,158 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
+import { type ChildPlan, familyFile, TODAY } from './family-file';
+import { gateAnswer } from './gate';
+import { serve } from './server';
+import { storedFile } from './web-store';
+
+export { expect };
+
+/** New York wall-clock time in winter, on Monday unless a date is given. */
+export const at = (time: string, day = TODAY) => new Date(`${day}T${time}-05:00`);
+
+export const THREE_TASKS = [
+  { title: 'Get dressed', picture: 'shirt', stars: 2 },
+  { title: 'Eat breakfast', picture: 'breakfast' },
+  { title: 'Put on shoes', picture: 'shoes' },
+] as const;
+
+/** Drives the production build as a family would. */
+export class App {
+  constructor(
+    public page: Page,
+    readonly origin: string,
+  ) {}
+
+  async open(family: ChildPlan[] | Buffer = [], time = at('07:30')) {
+    await this.page.clock.install({ time });
+    if (family.length > 0) await this.replaceData(family);
+    await this.launch();
+  }
+
+  async replaceData(family: ChildPlan[] | Buffer) {
+    await this.page.goto(`${this.origin}/fonts/LICENSE.txt`);
+    await storedFile(this.page, Array.isArray(family) ? familyFile(...family) : family);
+  }
+
+  /** Like opening the app from its icon. */
+  async launch() {
+    await this.page.goto(this.origin);
+    await expect(this.page.getByRole('main')).toBeVisible();
+  }
+
+  /** Opens on the first task of a single child's routine. */
+  async play(tasks, plan: Partial<ChildPlan> = {}) {
+    await this.open([{ name: 'Kit', tasks, ...plan }]);
+    await this.tap('Start');
+    await this.expectHeading(tasks[0].title);
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  field(name: string) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  text(words: string | RegExp) {
+    return this.page.getByText(words).filter({ visible: true });
+  }
+
+  /** Taps each in turn, waiting as a person would until it takes taps and no page is sliding. */
+  async tap(...names: (string | RegExp)[]) {
+    for (const name of names) {
+      await this.settle();
+      await this.button(name).tap();
+    }
+  }
+
+  async settle() {
+    await expect(this.page.locator('ion-router-outlet > .ion-page:not(.ion-page-hidden)').nth(1)).toHaveCount(
+      0,
+    );
+  }
+
+  async expectHeading(name: string | RegExp) {
+    await this.settle();
+    await expect(this.page.getByRole('heading', { level: 1, name, exact: true })).toBeVisible();
+    await this.settle();
+  }
+
+  async expectStars(words: string) {
+    await expect(this.page.getByRole('img', { name: /^\d+ stars?$/ })).toHaveAccessibleName(words);
+  }
+
+  async holdLock() {
+    await this.button('Grown-ups').hover();
+    await this.page.mouse.down();
+    await this.page.clock.fastForward(2000);
+    await this.expectHeading('Grown-ups only');
+    await this.page.mouse.up();
+  }
+
+  async answerGate(right = true) {
+    const question = await this.text(/^What is /).textContent();
+    await (await gateAnswer(this.page, right)).tap();
+    await expect(this.text(question)).toBeHidden();
+  }
+
+  async enterGrownUpMode() {
+    await this.holdLock();
+    await this.answerGate();
+    await this.expectHeading('Grown-ups');
+  }
+
+  /** Goes to the background, and comes back at the given time. */
+  async leaveUntil(time: Date) {
+    const setHidden = (hidden) => {
+      Object.defineProperty(document, 'hidden', { value: hidden, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    };
+    await this.page.evaluate(setHidden, true);
+    await this.page.clock.setSystemTime(time);
+    await this.page.evaluate(setHidden, false);
+  }
+
+  /** Makes the browser refuse to store anything, as it does when the disk is full. */
+  async setDiskFull(full: boolean) {
+    await this.page.evaluate((full) => {
+      const put = (window.realPut ??= IDBObjectStore.prototype.put);
+      IDBObjectStore.prototype.put = function (...values) {
+        if (full && values[0] instanceof Uint8Array) throw new DOMException('', 'QuotaExceededError');
+        return put.apply(this, values);
+      };
+    }, full);
+  }
+
+  async rows(statement: string) {
+    return new PhoneSqlite(await storedFile(this.page)).rows(statement);
+  }
+}
+
+/** Every test fails on a console error, an uncaught error or a request that leaves the app's origin. */
+export const test = base.extend<{ app: App }, { origin: string }>({
+  origin: [
+    async ({ browserName: _ }, use) => {
+      const server = await serve('www');
+      await use(server.origin);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+  app: async ({ context, page, origin }, use) => {
+    const faults = [];
+    context.on('weberror', (error) => faults.push(error.error().stack));
+    context.on('console', (message) => {
+      // The bare page that data is planted from has no icon of its own.
+      if (message.type() === 'error' && !message.location().url.endsWith('favicon.ico'))
+        faults.push(message.text());
+    });
+    context.on('request', (request) => {
+      if (!request.url().startsWith(`${origin}/`) && !request.url().startsWith('data:'))
+        faults.push(request.url());
+    });
+    await use(new App(page, origin));
+    expect(faults).toEqual([]);
+  },
+});

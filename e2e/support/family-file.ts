@@ -1,0 +1,99 @@
+import { MIGRATIONS } from '../../src/helpers/database/migrations';
+import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
+import { writeRoutine } from '../../src/helpers/database/routine-rows';
+import { insertRun, updateRun } from '../../src/helpers/database/run-rows';
+import { sql } from '../../src/helpers/database/sql';
+import { AVATARS, BUDDIES } from '../../src/models/child';
+import { shiftDay } from '../../src/models/day';
+import { emptyRoutine, ROUTINE_KINDS } from '../../src/models/routine';
+import { finishTask, isOnLastStep, nextStep, skipTask, startRun } from '../../src/models/run';
+import { isScheduledOn } from '../../src/models/schedule';
+import { withStarterTasks } from '../../src/models/starter-routine';
+import { NEW_TASK, type TaskDetails } from '../../src/models/task';
+
+/** A Monday. Every generated history ends the day before. */
+export const TODAY = '2027-01-11';
+
+export interface ChildPlan {
+  name: string;
+  /** The morning routine's tasks. */
+  tasks?: Partial<TaskDetails>[];
+  /** Whether starter routines fill the rest. They do by default if no tasks are given. */
+  starters?: boolean;
+  /** History, as a number of finished runs or of days. */
+  runs?: number;
+  days?: number;
+}
+
+/** A repeatable stream of numbers from 0 up to 1. */
+export function seededRandom(seed: number) {
+  return () => (seed = (seed * 48271) % 2147483647) / 2147483647;
+}
+
+/** A database file, written with the app's own rules and statements. */
+export function familyFile(...plans: ChildPlan[]): Buffer {
+  const sqlite = new PhoneSqlite();
+  const schema = [...MIGRATIONS.flat(), `PRAGMA user_version = ${MIGRATIONS.length};`];
+  sqlite.open();
+  sqlite.executeSet({ set: schema.map((statement) => sql(statement)) });
+  const random = seededRandom(11);
+  const newId = () =>
+    Math.floor(random() * 36 ** 8)
+      .toString(36)
+      .padStart(8, '0');
+
+  plans.forEach((plan, position) => {
+    const childId = `child-${String(position).padStart(2, '0')}`;
+    const routines = ROUTINE_KINDS.map((kind) => {
+      const routine = emptyRoutine({ childId, kind });
+      if (kind === 'morning' && plan.tasks)
+        return { ...routine, tasks: plan.tasks.map((task) => ({ ...NEW_TASK, id: newId(), ...task })) };
+      return (plan.starters ?? !plan.tasks) ? withStarterTasks(routine, newId) : routine;
+    }).filter(({ tasks }) => tasks.length > 0);
+    const child = [
+      childId,
+      position,
+      plan.name,
+      AVATARS[position % AVATARS.length],
+      BUDDIES[position % BUDDIES.length],
+    ];
+    const past = pastRoutines(routines, plan).reverse();
+    const set = [
+      sql('INSERT INTO children VALUES (?, ?, ?, ?, ?, 1, 0);', ...child),
+      ...routines.flatMap(writeRoutine),
+      ...past.flatMap(({ routine, day }) => {
+        const now = Date.parse(`${day}T12:00Z`);
+        const run = startRun(routine, day, now);
+        const calm = sql('INSERT INTO calm_sessions VALUES (?, ?, ?, ?, 5);', newId(), childId, day, now);
+        const played = playThrough(run, now, random, plan.days !== undefined && random() < 0.05);
+        return [
+          insertRun({ ...played, closed: [] }),
+          ...updateRun(run, played),
+          ...(random() < 0.2 ? [calm] : []),
+        ];
+      }),
+    ];
+    sqlite.executeSet({ set });
+  });
+  return sqlite.file();
+}
+
+function pastRoutines(routines, { runs, days }: ChildPlan) {
+  const past = [];
+  for (let back = 1; days === undefined ? past.length < (runs ?? 0) : back <= days; back++) {
+    const day = shiftDay(TODAY, -back);
+    past.push(
+      ...routines.filter(({ schedule }) => isScheduledOn(schedule, day)).map((routine) => ({ routine, day })),
+    );
+  }
+  return past.slice(0, runs);
+}
+
+function playThrough(run, now, random, givesUp) {
+  while (run.queue.length > (givesUp ? 2 : 0)) {
+    const [{ id }] = run.queue;
+    if (random() < 0.1) run = skipTask(run, id, now);
+    else run = isOnLastStep(run) ? finishTask(run, id, now) : nextStep(run, id, run.step, now);
+  }
+  return run;
+}

@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+/** Returns a function that gives the peak volume of each tone played so far. */
+export async function listenForTones(page: Page) {
+  await page.addInitScript(() => {
+    const ramp = AudioParam.prototype.linearRampToValueAtTime;
+    window.tones = [];
+    AudioParam.prototype.linearRampToValueAtTime = function (volume, time) {
+      window.tones.push(volume);
+      return ramp.call(this, volume, time);
+    };
+  });
+  return (): Promise<number[]> => page.evaluate(() => window.tones);
+}

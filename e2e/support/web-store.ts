@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+/** Where jeep-sqlite keeps the database file. */
+const PLACE = { database: 'jeepSqliteStore', store: 'databases', key: 'children-routineSQLite.db' };
+
+/** Reads the stored file, after replacing it if `file` is given. The page must be on the app's origin. */
+export async function storedFile(page: Page, file?: Buffer): Promise<Buffer> {
+  const base64 = await page.evaluate(
+    async ({ database, store, key, file }) => {
+      const opening = indexedDB.open(database);
+      opening.onupgradeneeded = () => opening.result.createObjectStore(store);
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const transaction = opening.result.transaction(store, 'readwrite');
+      if (file)
+        transaction.objectStore(store).put(
+          Uint8Array.from(atob(file), (byte) => byte.charCodeAt(0)),
+          key,
+        );
+      const reading = transaction.objectStore(store).get(key);
+      await new Promise((resolve) => (transaction.oncomplete = resolve));
+      opening.result.close();
+      return file ? '' : btoa(Array.from(reading.result ?? [], (byte) => String.fromCharCode(byte)).join(''));
+    },
+    { ...PLACE, file: file?.toString('base64') },
+  );
+  return file ?? Buffer.from(base64, 'base64');
+}

@@ -1,0 +1,90 @@
+import { type App, at, expect, test } from './support/app';
+import { listenForTones } from './support/tones';
+
+const timed = (timerSeconds) => [{ title: 'Brush', timerSeconds, stars: 2 }, { title: 'Shoes' }];
+const TIMES_UP = "Time's up — finish when ready";
+
+/** Starts the timer at exactly 07:31:00. From then on the wall clock moves only when the test moves it. */
+async function startTimer(app: App) {
+  await app.page.clock.setFixedTime(at('07:31'));
+  await app.tap('Start timer');
+  await expect(app.button('Pause timer')).toBeVisible();
+}
+
+test('check 11: a minute in the background for two shows the gentle message, chimes once and costs nothing', async ({
+  app,
+  page,
+}) => {
+  const tones = await listenForTones(page);
+  await app.play(timed(60), { runs: 1 });
+  await app.tap('Start timer');
+  await expect(app.button('Pause timer')).toBeVisible();
+  await app.leaveUntil(at('07:33'));
+  await expect(app.text(TIMES_UP)).toBeVisible();
+  await expect.poll(tones).toHaveLength(1);
+  await app.tap('Back', 'Start');
+  await expect(app.text(TIMES_UP)).toBeVisible();
+  await expect(app.button('Done')).toBeEnabled();
+  expect(await tones()).toHaveLength(1);
+  await app.expectStars('3 stars');
+  await app.tap('Done');
+  await app.expectStars('5 stars');
+});
+
+test('two minutes, killed at 30 s and reopened at 90 s, have 30 s left', async ({ app, page }) => {
+  await app.play(timed(120));
+  await startTimer(app);
+  await page.clock.setFixedTime(at('07:31:30'));
+  await expect(page.getByRole('timer')).toHaveText('1:30');
+  await page.goto('about:blank');
+  await page.clock.setFixedTime(at('07:32:30'));
+  await app.launch();
+  await app.tap('Start');
+  await expect(page.getByRole('timer')).toHaveText('0:30');
+});
+
+test('a pause and Calm Corner both stop the timer, and Skip resets it', async ({ app, page }) => {
+  await app.play(timed(120));
+  await startTimer(app);
+  await page.clock.setFixedTime(at('07:31:20'));
+  await app.tap('Pause timer');
+  await expect(app.button('Resume timer')).toBeVisible();
+  await page.clock.setFixedTime(at('07:40'));
+  await app.tap('Resume timer');
+  await expect(app.button('Pause timer')).toBeVisible();
+  await page.clock.setFixedTime(at('07:40:10'));
+  await app.tap('Calm Corner');
+  await expect
+    .poll(() => app.rows('SELECT place FROM runs;'))
+    .toEqual([{ place: expect.stringContaining('paused') }]);
+  await page.clock.setFixedTime(at('07:50'));
+  await app.tap("I'm ready");
+  await expect(page.getByRole('timer')).toHaveText('1:30');
+  await app.tap('Skip for now', 'Done');
+  await expect(app.button('Start timer')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveText('2:00');
+});
+
+test('a clock set back an hour leaves at most the full length, which then runs down', async ({
+  app,
+  page,
+}) => {
+  await app.play(timed(120));
+  await startTimer(app);
+  await page.clock.setFixedTime(at('06:31'));
+  await expect
+    .poll(() => app.rows('SELECT place FROM runs;'))
+    .toEqual([{ place: expect.stringContaining(`${+at('06:33')}`) }]);
+  await expect(page.getByRole('timer')).toHaveText('2:00');
+  await page.clock.setFixedTime(at('06:33'));
+  await expect(app.text(TIMES_UP)).toBeVisible();
+});
+
+test('with reduced motion the ring still shrinks', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.play(timed(120));
+  await startTimer(app);
+  await page.clock.setFixedTime(at('07:31:30'));
+  await expect(page.locator('circle.left')).toHaveCSS('stroke-dashoffset', '-0.25px');
+  expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
+});
