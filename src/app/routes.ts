@@ -1,5 +1,5 @@
 import { inject } from '@angular/core';
-import { type CanMatchFn, Router, type Routes } from '@angular/router';
+import { type CanActivateFn, type CanMatchFn, Router, type Routes } from '@angular/router';
 import { Children } from '../helpers/children';
 import { type AccessState, GrownUpAccess } from '../helpers/grown-up-access';
 import { childRoutes } from './child/routes';
@@ -9,6 +9,15 @@ import { WelcomePage } from './welcome/welcome-page';
 function onlyWhile(state: AccessState): CanMatchFn {
   return () => inject(GrownUpAccess).state() === state;
 }
+
+const loadGrownUpRoutes = (): Promise<Routes> =>
+  import('./grown-up/routes').then((module) => module.grownUpRoutes);
+
+/** Gets grown-up mode ready while the question is being read. */
+const preloadGrownUpMode: CanActivateFn = () => {
+  loadGrownUpRoutes().catch(console.warn);
+  return true;
+};
 
 function firstScreen(): string {
   const [first, second] = inject(Children).all();
@@ -24,11 +33,17 @@ export const routes: Routes = [
     canMatch: [(): boolean => inject(Children).all().length === 0],
     component: WelcomePage,
   },
-  { path: 'gate', title: 'Grown-ups only', canMatch: [onlyWhile('asking')], component: GatePage },
+  {
+    path: 'gate',
+    title: 'Grown-ups only',
+    canMatch: [onlyWhile('asking')],
+    canActivate: [preloadGrownUpMode],
+    component: GatePage,
+  },
   {
     path: 'grown-up',
     canMatch: [onlyWhile('open')],
-    loadChildren: () => import('./grown-up/routes').then((module) => module.grownUpRoutes),
+    loadChildren: loadGrownUpRoutes,
   },
   ...childRoutes,
   { path: '**', redirectTo: () => inject(Router).parseUrl(firstScreen()) },

@@ -27,6 +27,12 @@ export class Sound {
   private context: AudioContext | undefined;
   private readonly playing = new Set<OscillatorNode>();
 
+  /** Opening the audio device takes several frames, so it is best done before a tap needs it. */
+  prepare(): void {
+    if (this.context || !this.settings.values().soundOn) return;
+    this.sound({ hertz: [], secondsApart: 0, secondsEach: 0 }, 0).catch(() => undefined);
+  }
+
   play(name: keyof typeof TUNES, timeOfDay: RoutineKind): void {
     if (!this.settings.values().soundOn) return;
     this.sound(TUNES[name], timeOfDay === 'bedtime' ? BEDTIME_VOLUME : VOLUME).catch(() => undefined);
@@ -38,7 +44,6 @@ export class Sound {
 
   private async sound({ hertz, secondsApart, secondsEach }: Tune, volume: number): Promise<void> {
     const context = (this.context ??= new AudioContext());
-    await context.resume();
     hertz.forEach((frequency, index) => {
       const start = context.currentTime + index * secondsApart;
       const tone = new OscillatorNode(context, { frequency });
@@ -48,10 +53,15 @@ export class Sound {
         .linearRampToValueAtTime(volume, start + secondsEach / 20)
         .exponentialRampToValueAtTime(SILENCE, start + secondsEach);
       tone.connect(envelope).connect(context.destination);
-      tone.onended = () => this.playing.delete(tone);
+      tone.onended = () => {
+        this.playing.delete(tone);
+        // An idle context would keep the audio hardware awake.
+        if (this.playing.size === 0) void context.suspend();
+      };
       tone.start(start);
       tone.stop(start + secondsEach);
       this.playing.add(tone);
     });
+    await (this.playing.size > 0 ? context.resume() : context.suspend());
   }
 }

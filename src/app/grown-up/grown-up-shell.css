@@ -78,6 +78,11 @@ ion-app ion-button[fill='outline'] {
   --border-width: 1px;
 }
 
+/* Ionic waits 100 ms before it shows a press. */
+ion-app :is(ion-button, ion-back-button, ion-item[button]):active {
+  opacity: 0.7;
+}
+
 ion-content > ion-button {
   margin: 16px;
 }

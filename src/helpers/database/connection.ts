@@ -1,7 +1,7 @@
 import { CapacitorSQLite, SQLiteConnection } from '@capacitor-community/sqlite';
 import { Capacitor } from '@capacitor/core';
 import type { Connection, SqlValue } from './sql';
-import { claimTab, loadWebEngine } from './web-engine';
+import { claimTab, letFramePass, loadWebEngine } from './web-engine';
 
 const DATABASE_NAME = 'children-routine';
 
@@ -34,6 +34,7 @@ export async function connect(): Promise<Connection> {
     },
 
     async write(statements, { scrub = false } = {}) {
+      if (onWeb) await letFramePass();
       await revertUnsaved();
       if (scrub) await database.query('PRAGMA secure_delete = ON;');
       await database.executeSet(statements);

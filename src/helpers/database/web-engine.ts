@@ -2,6 +2,7 @@ import { OpenFailure } from './open-failure';
 
 /** Long enough for the page that a reload replaced to let go. */
 const WAIT_FOR_TAB_MS = 1500;
+const WAIT_FOR_FRAME_MS = 50;
 
 /** Each tab saves its whole copy over the stored one, so only one may have the database open. */
 export function claimTab(lockName: string): Promise<void> {
@@ -19,9 +20,21 @@ export function claimTab(lockName: string): Promise<void> {
 
 /** Phones have SQLite of their own, and never fetch this. */
 export async function loadWebEngine(): Promise<void> {
+  // The engine would ask for its wasm only once it has started.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<link rel="preload" as="fetch" crossorigin href="assets/sql-wasm.wasm">',
+  );
+  document.body.insertAdjacentHTML('beforeend', '<jeep-sqlite wasmpath="assets"></jeep-sqlite>');
   const { defineCustomElement } = await import('jeep-sqlite/dist/components/jeep-sqlite');
   defineCustomElement();
-  const engine = document.createElement('jeep-sqlite');
-  engine.setAttribute('wasmpath', 'assets');
-  document.body.append(engine);
+}
+
+/** Saving copies the whole database on the main thread, so the answer to a tap is drawn first. */
+export function letFramePass(): Promise<void> {
+  return new Promise((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve));
+    // A hidden tab draws no frames.
+    setTimeout(resolve, WAIT_FOR_FRAME_MS);
+  });
 }

@@ -108,6 +108,9 @@ export class PlayerPage {
         this.leaveFor(homeUrl(this.child().id));
       else if (isFinished(run) && this.burst() === null) this.leaveFor(`${playerUrl(run)}/complete`);
     });
+    effect(() => {
+      if (this.settled()) this.sound.prepare();
+    });
     inject(AppState)
       .returned.pipe(takeUntilDestroyed())
       .subscribe(() => {

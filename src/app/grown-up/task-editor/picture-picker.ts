@@ -7,6 +7,7 @@ import {
   type InputSignal,
   output,
   type OutputEmitterRef,
+  signal,
 } from '@angular/core';
 import { type Picture, PICTURE_TITLES, PICTURES } from '../../../models/picture';
 import { ART } from '../../art';
@@ -18,8 +19,16 @@ import { ART } from '../../art';
   template: `
     @for (each of view.pictures; track each) {
       <label [title]="view.titles[each]">
-        <img loading="lazy" [src]="view.art.picture(each)" [alt]="view.titles[each]" />
-        <input type="radio" name="picture" [checked]="each === picture()" (change)="chosen.emit(each)" />
+        @if (revealed()) {
+          <img loading="lazy" [src]="view.art.picture(each)" alt="" />
+        }
+        <input
+          type="radio"
+          name="picture"
+          [attr.aria-label]="view.titles[each]"
+          [checked]="each === picture()"
+          (change)="chosen.emit(each)"
+        />
       </label>
     }
   `,
@@ -30,6 +39,11 @@ import { ART } from '../../art';
       grid-auto-flow: column;
       grid-template-rows: repeat(3, 58px);
       overflow-x: auto;
+    }
+
+    /* Each picture is a document to parse, so those out of sight wait until they scroll in. */
+    label {
+      content-visibility: auto;
     }
 
     @media (min-width: 700px) {
@@ -44,10 +58,13 @@ export class PicturePicker {
   readonly picture: InputSignal<Picture> = input.required();
   readonly chosen: OutputEmitterRef<Picture> = output();
   protected readonly view = { art: ART, pictures: PICTURES, titles: PICTURE_TITLES };
+  protected readonly revealed = signal(false);
   private readonly strip = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
-  /** Call once the page is laid out. */
-  revealChoice(): void {
-    this.strip.querySelector(':checked')?.scrollIntoView({ block: 'nearest', inline: 'center' });
+  /** Call once the page has slid in: loading the pictures earlier would hold it up. */
+  reveal(): void {
+    this.revealed.set(true);
+    const left = this.strip.querySelector<HTMLElement>('label:has(:checked)')?.offsetLeft ?? 0;
+    this.strip.scrollLeft = left - this.strip.clientWidth / 2;
   }
 }

@@ -87,7 +87,7 @@ export class TaskEditorPage {
   );
 
   ionViewDidEnter(): void {
-    if (this.task) this.picturePicker().revealChoice();
+    this.picturePicker().reveal();
   }
 
   protected choosePicture(picture: Picture): void {
