@@ -145,3 +145,36 @@ for (const [platform, dialog, background] of [
     await app.expectHeading('Settings');
   });
 }
+
+test('a player that is left alone for two hours lets the screen sleep, and keeps its task', async ({
+  app,
+  page,
+}) => {
+  const phone = await onPhone(app);
+  await app.tap('Start');
+  await expect.poll(() => phone.lastCallTo('KeepAwake')).toBe('keepAwake');
+  await page.clock.fastForward('02:01:00');
+  await expect.poll(() => phone.lastCallTo('KeepAwake')).toBe('allowSleep');
+  await app.expectHeading('Get dressed');
+});
+
+test('a save that the background interrupts is stored once, and leaves no draft to save again', async ({
+  app,
+}) => {
+  const phone = await onPhone(app);
+  await app.enterGrownUpMode();
+  await app.tap('Add child');
+  await app.field('Name').fill('Sam');
+  let finishSaving;
+  phone.beforeSql = new Promise((resolve) => (finishSaving = resolve));
+  await app.field('Name').press('Enter');
+  await phone.emit('appStateChange', { isActive: false });
+  await app.page.waitForTimeout(200);
+  finishSaving();
+  await app.answerGate();
+  await expect(app.field('Name')).toHaveValue('');
+  expect(phone.sqlite.rows('SELECT name FROM children ORDER BY position;')).toEqual([
+    { name: 'Kit' },
+    { name: 'Sam' },
+  ]);
+});

@@ -3,7 +3,8 @@ import { App, expect, test, THREE_TASKS } from './support/app';
 import { familyFile, seededRandom } from './support/family-file';
 import { storedFile } from './support/web-store';
 
-const starsShown = async (app: App) => Number(await app.page.locator('app-star-total').textContent());
+const starsShown = async (app: App) =>
+  parseInt(await app.page.locator('app-star-total').getAttribute('aria-label'));
 
 test('closing the tab mid-save 40 times never loses an earlier star', async ({ app, context }) => {
   test.slow();

@@ -80,7 +80,7 @@ export class App {
   }
 
   async expectStars(words: string) {
-    await expect(this.page.getByRole('img', { name: /^\d+ stars?$/ })).toHaveAccessibleName(words);
+    await expect(this.page.getByRole('status', { name: /^\d+ stars?$/ })).toHaveAccessibleName(words);
   }
 
   async holdLock() {

@@ -24,6 +24,9 @@ export class Phone {
   /** Replaces a plugin's answer to every call. */
   readonly faults: Partial<Record<keyof typeof PLUGINS, () => Promise<never>>> = {};
 
+  /** Holds up the database until it settles. */
+  beforeSql = Promise.resolve();
+
   private constructor(
     private readonly page: Page,
     file?: Buffer,
@@ -78,7 +81,7 @@ export class Phone {
   private async answer(plugin, method, options) {
     this.calls.push({ plugin, method, options });
     if (this.faults[plugin]) return this.faults[plugin]();
-    if (plugin === 'CapacitorSQLite') return this.sqlite.call(method, options);
+    if (plugin === 'CapacitorSQLite') return this.beforeSql.then(() => this.sqlite.call(method, options));
     return method === 'getSupportedVoices' ? { voices: VOICES } : {};
   }
 }

@@ -2,7 +2,7 @@ import { inject, Injectable, signal } from '@angular/core';
 import { type Day, dayOf, type Instant, shiftDay } from '../models/day';
 import { type Earnings, earningsAfter, NO_EARNINGS } from '../models/earnings';
 import { type Garden, gardenAfter } from '../models/garden';
-import type { Routine } from '../models/routine';
+import { isEmpty, type Routine } from '../models/routine';
 import {
   changeTimer,
   dropTask,
@@ -66,7 +66,7 @@ export class Runs {
       await this.followToday(query);
       const begun = this.find({ ...routine, day });
       if (begun) return this.plan(query, (run, now) => (sameRun(run, begun) ? resumeRun(run, now) : run));
-      if (routine.tasks.length === 0) return [];
+      if (isEmpty(routine)) return [];
       const run = startRun(routine, day, this.clock.now());
       return [{ statements: [insertRun(run)], show: () => this.recent.update((all) => [...all, run]) }];
     });

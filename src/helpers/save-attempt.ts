@@ -8,12 +8,22 @@ const STORAGE_PROBLEM =
 export class SaveAttempt {
   private readonly pending = signal(0);
   private readonly message = signal<string | null>(null);
+  private latest = Promise.resolve(true);
 
   readonly busy: Signal<boolean> = computed(() => this.pending() > 0);
   readonly problem: Signal<string | null> = this.message.asReadonly();
 
   /** True if it was saved. */
-  async run(saving: Promise<void>): Promise<boolean> {
+  run(saving: Promise<void>): Promise<boolean> {
+    this.latest = this.watch(saving);
+    return this.latest;
+  }
+
+  async settled(): Promise<void> {
+    await this.latest;
+  }
+
+  private async watch(saving: Promise<void>): Promise<boolean> {
     this.message.set(null);
     this.pending.update((count) => count + 1);
     try {

@@ -20,7 +20,7 @@ class ScreenAwake {
 }
 
 /** Keeps the screen on while the calling component lives and `wanted` is true. */
-export function keepScreenAwake(wanted: () => boolean = () => true): void {
+export function keepScreenAwake(wanted: () => boolean): void {
   const { holders } = inject(ScreenAwake);
   const isWanted = computed(wanted);
   effect((onCleanup) => {

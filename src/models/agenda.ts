@@ -8,7 +8,7 @@ import {
   WEEKDAY_NAMES,
   weekdayOf,
 } from './day';
-import { type Routine, ROUTINE_KINDS, type RoutineKind } from './routine';
+import { isEmpty, type Routine, ROUTINE_KINDS, type RoutineKind } from './routine';
 import { hasLapsed, isResumable, type Run, type RunKey, sameRun, wasTouchedRecently } from './run';
 import { isScheduledOn, windowOf } from './schedule';
 import type { Task } from './task';
@@ -91,7 +91,7 @@ function leadOf(occurrences: readonly Occurrence[], resumable: readonly Run[], n
 
 /** From yesterday, whose window may cross midnight, to a week ahead; in order of precedence. */
 function occurrencesAround(routines: readonly Routine[], runs: readonly Run[], now: Instant): Occurrence[] {
-  const offered = routines.filter(({ tasks }) => tasks.length > 0).sort(byKind);
+  const offered = routines.filter((routine) => !isEmpty(routine)).sort(byKind);
   const today = dayOf(now);
   const days: Day[] = Array.from({ length: DAYS_AHEAD + 2 }, (_, index) => shiftDay(today, index - 1));
   return offered.flatMap(({ childId, kind, schedule, tasks }) =>

@@ -52,6 +52,11 @@ export function emptyRoutine({ childId, kind }: Slot): Routine {
   return { childId, kind, schedule: USUAL_SCHEDULES[kind], tasks: [] };
 }
 
+/** A routine with no tasks is never offered. */
+export function isEmpty(routine: Routine): boolean {
+  return routine.tasks.length === 0;
+}
+
 export function withSchedule(routine: Routine, schedule: Schedule): Routine {
   refuseAny(timesProblem(schedule), weekdaysProblem(schedule));
   return { ...routine, schedule };

@@ -1,5 +1,5 @@
 import { type Picture, PICTURE_TITLES } from './picture';
-import type { Routine, RoutineKind } from './routine';
+import { isEmpty, type Routine, type RoutineKind } from './routine';
 import { NEW_TASK, type TaskDetails } from './task';
 
 function pictured(picture: Picture, details: Partial<TaskDetails> = {}): TaskDetails {
@@ -33,6 +33,6 @@ const STARTER_TASKS: Readonly<Record<RoutineKind, readonly TaskDetails[]>> = {
 
 /** Fills a slot that has no tasks. Times and days that a grown-up has already chosen stay. */
 export function withStarterTasks(routine: Routine, newId: () => string): Routine {
-  if (routine.tasks.length > 0) return routine;
+  if (!isEmpty(routine)) return routine;
   return { ...routine, tasks: STARTER_TASKS[routine.kind].map((task) => ({ ...task, id: newId() })) };
 }

@@ -7,8 +7,9 @@ import { Icon } from '../icon';
   selector: 'app-star-total',
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { role: 'img', '[attr.aria-label]': 'label()', '[class.many]': 'stars() > 999' },
-  template: `<app-icon name="star" />{{ stars() }}`,
+  host: { role: 'status', '[attr.aria-label]': 'label()', '[class.many]': 'stars() > 999' },
+  template: `<app-icon name="star" /><span aria-hidden="true">{{ stars() }}</span
+    ><span class="unseen">{{ label() }}</span>`,
   styles: `
     :host {
       display: flex;

@@ -14,7 +14,7 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { deleteWordProblem } from '../../models/text';
 import { Autofocus } from './autofocus';
-import { obeys, problemOf } from './edit';
+import { obeys, problemOf } from './form-rules';
 
 /** Erasing history takes a typed word, which a child who got past the gate cannot stumble on. */
 @Component({
@@ -25,21 +25,22 @@ import { obeys, problemOf } from './edit';
     @if (asking()) {
       <h2 class="section">{{ action() }}</h2>
       <p class="note"><ng-content /> This cannot be undone.</p>
-      <ion-list inset lines="none">
-        <ion-item>
-          <ion-input
-            appAutofocus
-            label="Type DELETE"
-            labelPlacement="stacked"
-            autocapitalize="characters"
-            autocomplete="off"
-            enterkeyhint="done"
-            [formControl]="word"
-            [errorText]="problemOf(word)"
-            (keydown.enter)="confirm()"
-          />
-        </ion-item>
-      </ion-list>
+      <form (submit)="confirm(); $event.preventDefault()">
+        <ion-list inset lines="none">
+          <ion-item>
+            <ion-input
+              appAutofocus
+              label="Type DELETE"
+              labelPlacement="stacked"
+              autocapitalize="characters"
+              autocomplete="off"
+              enterkeyhint="done"
+              [formControl]="word"
+              [errorText]="problemOf(word)"
+            />
+          </ion-item>
+        </ion-list>
+      </form>
       <div>
         <ion-button fill="clear" (click)="cancel()">Cancel</ion-button>
         <ion-button color="danger" (click)="confirm()">{{ action() }}</ion-button>

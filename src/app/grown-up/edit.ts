@@ -1,6 +1,6 @@
 import { effect, ElementRef, inject, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import type { AbstractControl, FormControl, FormGroup, ValidatorFn } from '@angular/forms';
+import type { AbstractControl } from '@angular/forms';
 import { type CanDeactivateFn, Router } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -8,21 +8,6 @@ import { Draft } from '../../helpers/draft';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
 import { SaveAttempt } from '../../helpers/save-attempt';
 import { injectConfirmation } from './confirmation';
-
-export type ControlsOf<Value> = { -readonly [Field in keyof Value]: FormControl<Value[Field]> };
-export type FormOf<Value> = FormGroup<ControlsOf<Value>>;
-
-/** Makes a model's rule a form validator. */
-export function obeys(rule: (value: never) => string | null): ValidatorFn {
-  return (control) => {
-    const problem = rule(control.value as never);
-    return problem === null ? null : { problem };
-  };
-}
-
-export function problemOf(control: AbstractControl): string {
-  return (control.getError('problem') as string | null) ?? '';
-}
 
 /** An editor's form, from opening to saving. It sees to it that nothing typed is lost unasked. */
 export class Edit<Value, Form extends AbstractControl> {
@@ -62,10 +47,12 @@ export class Edit<Value, Form extends AbstractControl> {
   async finish(job: () => Promise<void>, backTo: string): Promise<void> {
     if (this.saving.busy() || this.finished() || !(await this.saving.run(job()))) return;
     this.finished.set(true);
-    await this.navigation.navigateBack(backTo, { replaceUrl: true });
+    if (this.access.state() === 'open') await this.navigation.navigateBack(backTo, { replaceUrl: true });
   }
 
   async mayLeave(url: string): Promise<boolean> {
+    // A save that is under way is neither a draft to keep nor a change to ask about.
+    await this.saving.settled();
     if (!this.hasUnsaved()) return true;
     if (this.access.state() !== 'open') {
       this.draft.keep(url, this.form.getRawValue());

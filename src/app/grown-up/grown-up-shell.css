@@ -123,6 +123,11 @@ ion-app h2.section {
   margin-inline-end: 14px;
 }
 
+/* Right-to-left names and titles are typed in their own direction. */
+ion-input input[type='text'] {
+  unicode-bidi: plaintext;
+}
+
 ion-item ion-input {
   --highlight-color-valid: var(--accent);
   --border-color: transparent;

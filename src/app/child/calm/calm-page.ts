@@ -33,6 +33,9 @@ import { Icon } from '../../icon';
 import { Dots } from '../dots';
 import { homeUrl, playerUrl } from '../links';
 
+/** Long after the last breath, but not all night if the child falls asleep here. */
+const AWAKE_SECONDS = 30 * 60;
+
 const WORDS: Record<BreathPhase, string> = {
   in: 'Breathe in',
   hold: 'Hold',
@@ -69,7 +72,7 @@ export class CalmPage {
 
   constructor() {
     const [calmSessions, runs, sound] = [inject(CalmSessions), inject(Runs), inject(Sound)];
-    keepScreenAwake();
+    keepScreenAwake(() => this.stopwatch.seconds() < AWAKE_SECONDS);
     // A child who needs a break gets it even if these cannot be saved.
     effect(() => void runs.pauseTimersOf(this.child().id).catch(console.warn));
     const record = computed(() => {

@@ -25,6 +25,7 @@ import { Speech } from '../../../helpers/speech';
 import { settledAfter } from '../../../helpers/tap-guard';
 import { playerGivesWay } from '../../../models/agenda';
 import type { Child } from '../../../models/child';
+import type { Instant } from '../../../models/day';
 import {
   canSkip,
   hasLapsed,
@@ -33,6 +34,7 @@ import {
   type Run,
   type RunKey,
   type TimerChange,
+  wasTouchedRecently,
 } from '../../../models/run';
 import { type Task, wordsOf } from '../../../models/task';
 import { ART } from '../../art';
@@ -97,7 +99,8 @@ export class PlayerPage {
   protected readonly view = { art: ART, canSkip, homeUrl, isOnLastStep };
 
   constructor() {
-    keepScreenAwake(() => !this.hasLapsed());
+    // A device left on a task when the family goes out must not stay lit all day.
+    keepScreenAwake(() => this.runIs(wasTouchedRecently));
     effect(() => {
       this.place();
       untracked(() => this.announce());
@@ -114,7 +117,7 @@ export class PlayerPage {
     inject(AppState)
       .returned.pipe(takeUntilDestroyed())
       .subscribe(() => {
-        if (this.hasLapsed()) this.leaveFor(homeUrl(this.child().id));
+        if (this.runIs(hasLapsed)) this.leaveFor(homeUrl(this.child().id));
       });
     inject(DestroyRef).onDestroy(() => this.speech.stop());
   }
@@ -150,9 +153,9 @@ export class PlayerPage {
       this.speech.announce(this.child(), run.step === 0 ? wordsOf(task, 0) : (task.steps[run.step] ?? ''));
   }
 
-  private hasLapsed(): boolean {
+  private runIs(rule: (run: Run, now: Instant) => boolean): boolean {
     const run = this.run();
-    return !run || hasLapsed(run, this.clock.now());
+    return run !== undefined && rule(run, this.clock.now());
   }
 
   private leaveFor(url: string): void {

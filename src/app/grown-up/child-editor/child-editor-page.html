@@ -8,20 +8,21 @@
 </app-page-header>
 
 <ion-content>
-  <ion-list inset lines="none" class="apart">
-    <ion-item>
-      <ion-input
-        label="Name"
-        labelPlacement="stacked"
-        autocapitalize="words"
-        autocomplete="off"
-        enterkeyhint="done"
-        [formControl]="controls.name"
-        [errorText]="view.problemOf(controls.name)"
-        (keydown.enter)="save()"
-      />
-    </ion-item>
-  </ion-list>
+  <form (submit)="save(); $event.preventDefault()">
+    <ion-list inset lines="none" class="apart">
+      <ion-item>
+        <ion-input
+          label="Name"
+          labelPlacement="stacked"
+          autocapitalize="words"
+          autocomplete="off"
+          enterkeyhint="done"
+          [formControl]="controls.name"
+          [errorText]="view.problemOf(controls.name)"
+        />
+      </ion-item>
+    </ion-list>
+  </form>
 
   <h2 class="section">Avatar</h2>
   <div class="choices avatars" role="radiogroup" aria-label="Avatar">

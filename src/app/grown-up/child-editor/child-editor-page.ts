@@ -13,7 +13,8 @@ import { AVATARS, BUDDIES, type ChildDetails, nameProblem, newChildDetails } fro
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { DeleteSection } from '../delete-section';
-import { Edit, type FormOf, obeys, problemOf } from '../edit';
+import { Edit } from '../edit';
+import { type FormOf, obeys, problemOf } from '../form-rules';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
 

@@ -26,7 +26,7 @@
           </ion-item>
         }
       </ion-list>
-      @if (hasEmptySlot(slots)) {
+      @if (slots.some(view.isEmpty)) {
         <ion-button expand="block" fill="outline" (click)="addStarters(child.id)"
           >Add starter routines</ion-button
         >

@@ -11,7 +11,7 @@ import { Children } from '../../../helpers/children';
 import { Routines } from '../../../helpers/routines';
 import { SaveAttempt } from '../../../helpers/save-attempt';
 import { roomForChildProblem } from '../../../models/child';
-import { describeRoutine, type Routine, ROUTINE_NAMES } from '../../../models/routine';
+import { describeRoutine, isEmpty, ROUTINE_NAMES } from '../../../models/routine';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { GROWN_UP_HOME, routineUrl } from '../links';
@@ -36,6 +36,7 @@ export class GrownUpHomePage {
     names: ROUTINE_NAMES,
     home: GROWN_UP_HOME,
     describeRoutine,
+    isEmpty,
     routineUrl,
   };
 
@@ -45,10 +46,6 @@ export class GrownUpHomePage {
 
   protected open(url: string): void {
     void this.navigation.navigateForward(url);
-  }
-
-  protected hasEmptySlot(routines: readonly Routine[]): boolean {
-    return routines.some(({ tasks }) => tasks.length === 0);
   }
 
   protected addStarters(childId: string): void {

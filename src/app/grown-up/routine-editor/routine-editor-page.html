@@ -5,7 +5,7 @@
   [backTo]="view.home"
   [problem]="edit.saving.problem()"
 >
-  @if (edit.saving.problem() && edit.hasUnsaved()) {
+  @if (edit.form.valid && !edit.saving.busy() && edit.hasUnsaved()) {
     <ion-button color="primary" (click)="saveSchedule()">Try again</ion-button>
   }
 </app-page-header>

@@ -20,7 +20,8 @@ import {
   weekdaysProblem,
 } from '../../../models/schedule';
 import { Icon } from '../../icon';
-import { Edit, type FormOf, obeys } from '../edit';
+import { Edit } from '../edit';
+import { type FormOf, obeys } from '../form-rules';
 import { GROWN_UP_HOME, routineUrl } from '../links';
 import { PageHeader } from '../page-header';
 import { injectSlot } from '../route-slot';
