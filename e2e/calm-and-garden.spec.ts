@@ -4,7 +4,7 @@ import { listenForTones } from './support/tones';
 test('Calm Corner breathes 4-2-6 in a way that reduced motion can follow', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open([{ name: 'Kit' }]);
-  await page.clock.pauseAt(at('07:31'));
+  await page.clock.pauseAt(at('07:35'));
   await app.tap('Calm Corner');
   await page.clock.runFor(500);
   const seconds = [];
@@ -72,6 +72,7 @@ test('each of the eleven plants sways when tapped', async ({ app, page }) => {
   await app.tap('Garden');
   const plants = page.locator('app-garden-scene').getByRole('button');
   await expect(plants).toHaveCount(11);
+  await (await page.context().newCDPSession(page)).send('Animation.setPlaybackRate', { playbackRate: 0.01 });
   for (const plant of await plants.all()) {
     await plant.tap();
     await expect(plant.locator('img')).toHaveClass('swaying');
@@ -81,9 +82,14 @@ test('each of the eleven plants sways when tapped', async ({ app, page }) => {
 test('Done brings a cheer, a burst and a soft sound, which is quieter at bedtime', async ({ app, page }) => {
   const tones = await listenForTones(page);
   await app.open([{ name: 'Kit' }]);
-  await app.tap('Start', 'Done');
+  await app.tap('Start');
+  await expect(app.button('Done')).toBeEnabled();
+  await page.clock.pauseAt(at('07:35'));
+  await app.tap('Done');
+  await page.clock.runFor(100);
   await expect(page.locator('app-star-burst')).toHaveText('+1');
   await expect(page.locator('app-buddy')).toHaveAttribute('data-pose', 'cheer');
+  await page.clock.resume();
   await expect(page.locator('app-buddy')).toHaveAttribute('data-pose', 'wait');
   await expect.poll(tones).toHaveLength(3);
   await app.tap('Back', 'Start Bedtime', 'Done');

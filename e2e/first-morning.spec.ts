@@ -59,7 +59,7 @@ test('checks 2 and 3: one task shows at a time, and its stars outlive a restart'
 test('five taps in 500 ms pay once, and leave the next task untouched', async ({ app, page }) => {
   await app.play(THREE_TASKS);
   await expect(app.button('Done')).toBeEnabled();
-  await page.clock.pauseAt(at('07:31'));
+  await page.clock.pauseAt(at('07:35'));
   for (let tap = 0; tap < 5; tap++) {
     await app.button('Done').tap({ force: true });
     await page.clock.runFor(100);

@@ -9,7 +9,7 @@ test('a tap on the lock shows a hint, and only a two-second hold or the keyboard
   await app.open(KIT);
   await app.tap('Grown-ups');
   await expect(app.text('press and hold')).toBeVisible();
-  await page.clock.pauseAt(at('07:31'));
+  await page.clock.pauseAt(at('07:35'));
   await app.button('Grown-ups').hover();
   await page.mouse.down();
   await page.clock.runFor(1900);

@@ -28,7 +28,7 @@ for (const seed of [1, 2]) {
     page.on('framenavigated', (frame) => visited.add(frame.url().split('#')[1]));
     await app.open();
     // Time moves only between actions, so that a slow machine cannot turn a tap into a hold.
-    await page.clock.pauseAt(at('07:31'));
+    await page.clock.pauseAt(at('07:35'));
     const input = await context.newCDPSession(page);
     const touch = (type, ...touchPoints) => input.send('Input.dispatchTouchEvent', { type, touchPoints });
     const anywhere = () => ({ x: random() * SIZE.width, y: random() * SIZE.height });

@@ -88,3 +88,16 @@ test('with reduced motion the ring still shrinks', async ({ app, page }) => {
   await expect(page.locator('circle.left')).toHaveCSS('stroke-dashoffset', '-0.25px');
   expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
 });
+
+test('a clock set back on a full disk costs one quiet attempt to save', async ({ app, page }) => {
+  await app.play(timed(120));
+  await startTimer(app);
+  await app.setDiskFull(true);
+  const failures = [];
+  page.on('console', (message) => message.text().includes('saveToStore') && failures.push(message));
+  await page.clock.setFixedTime(at('06:31'));
+  await expect.poll(() => failures.length).toBe(1);
+  await page.clock.runFor(5000);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  expect(failures).toHaveLength(1);
+});

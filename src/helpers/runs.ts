@@ -9,6 +9,7 @@ import {
   finishTask,
   nextStep,
   pauseForBreak,
+  restartStalledTimer,
   resumeRun,
   type Run,
   type RunKey,
@@ -86,6 +87,10 @@ export class Runs {
 
   changeTimer(key: RunKey, taskId: string, change: TimerChange): Promise<void> {
     return this.apply(key, (run, now) => changeTimer(run, taskId, change, now));
+  }
+
+  restartStalledTimer(key: RunKey): Promise<void> {
+    return this.apply(key, restartStalledTimer);
   }
 
   pauseTimersOf(childId: string): Promise<void> {

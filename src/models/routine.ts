@@ -86,9 +86,10 @@ export function withTaskMoved(routine: Routine, taskId: string, position: number
   return { ...routine, tasks: withoutTask(routine, taskId).tasks.toSpliced(Math.max(0, position), 0, task) };
 }
 
-export function describeRoutine({ schedule, tasks }: Routine): string {
-  if (tasks.length === 0) return 'No tasks yet';
+/** Short facts, such as "5 tasks" and "Every day". */
+export function describeRoutine({ schedule, tasks }: Routine): string[] {
+  if (tasks.length === 0) return ['No tasks yet'];
   const times = `${describeTime(schedule.startTime)}–${describeTime(schedule.endTime)}`;
   const when = schedule.enabled ? [describeWeekdays(schedule.weekdays), times] : ['Switched off'];
-  return [countOf(tasks.length, 'task'), ...when].join(' · ');
+  return [countOf(tasks.length, 'task'), ...when];
 }

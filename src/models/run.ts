@@ -2,7 +2,7 @@ import { type Day, dayOf, HOUR, type Instant, minuteOfDay, MINUTES_IN_DAY, SECON
 import { type Routine, sameSlot, type Slot } from './routine';
 import { windowOf } from './schedule';
 import type { Task } from './task';
-import { pauseTimer, READY_TIMER, type Timer, timerPhase } from './timer';
+import { isStalled, pauseTimer, READY_TIMER, startTimer, type Timer, timerPhase } from './timer';
 
 const RESUME_GRACE = 2 * HOUR;
 
@@ -135,6 +135,12 @@ export type TimerChange = (timer: Timer, lengthMs: number, now: Instant) => Time
 export function changeTimer(run: Run, taskId: string, change: TimerChange, now: Instant): Run {
   if (run.queue[0]?.id !== taskId || timerLength(run) === 0) return run;
   return touch({ ...run, timer: change(run.timer, timerLength(run), now) }, now);
+}
+
+/** The clock was set back. */
+export function restartStalledTimer(run: Run, now: Instant): Run {
+  const length = timerLength(run);
+  return isStalled(run.timer, length, now) ? { ...run, timer: startTimer(run.timer, length, now) } : run;
 }
 
 /** The child went to Calm Corner. */

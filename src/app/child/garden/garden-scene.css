@@ -22,7 +22,7 @@
   position: absolute;
   inset: 0;
   z-index: 101;
-  background: #a9b6ea;
+  background: #c0c8f2;
   mix-blend-mode: multiply;
   pointer-events: none;
   content: '';
@@ -63,6 +63,7 @@
 }
 
 :host(.night) .sun {
+  z-index: 102;
   scale: 0.6;
 }
 
@@ -131,9 +132,16 @@ button:active img {
   animation: close-in 1.2s ease-in-out;
 }
 
+/* What changed stands in front of everything, the dusk included. */
+.glow,
+.placed.new,
+.thirsty:has(.new) {
+  z-index: 103;
+}
+
 .glow {
   aspect-ratio: 1;
-  background: radial-gradient(closest-side, #fffbe0 35%, transparent);
+  background: radial-gradient(closest-side, #fffbe0cc 30%, transparent);
   scale: 1.7;
 }
 

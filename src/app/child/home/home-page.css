@@ -83,6 +83,7 @@ li {
   flex: 1;
   align-items: center;
   justify-content: center;
+  flex-wrap: wrap;
   gap: 0.1em 0.5em;
   min-width: var(--control);
   min-height: calc(var(--control) + 4px);
@@ -93,7 +94,7 @@ li {
 }
 
 li .tile {
-  flex-direction: column;
+  flex-flow: column;
   font-size: clamp(0.75rem, 3.4vmin, 1.15rem);
 }
 
@@ -150,7 +151,7 @@ li .tile {
   }
 
   .starting .tile {
-    flex-direction: column;
+    flex-flow: column;
     padding-inline: 0;
     border-radius: 14px;
     font-size: clamp(0.64rem, 3.2vmin, 0.8rem);

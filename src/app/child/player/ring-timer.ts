@@ -11,6 +11,7 @@ import {
   untracked,
 } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
+import { Runs } from '../../../helpers/runs';
 import { Sound } from '../../../helpers/sound';
 import { type Run, type TimerChange, timerLength } from '../../../models/run';
 import {
@@ -54,9 +55,10 @@ export class RingTimer {
       if (previous === 'running' && phase === 'up') untracked(() => sound.play('chime', this.run().kind));
       previous = phase;
     });
-    const restartDue = computed(() => this.stalled() && this.ready());
+    // No tap asked for this, so it is tried once and a failure is not the child's concern.
+    const runs = inject(Runs);
     effect(() => {
-      if (restartDue()) untracked(() => this.changed.emit(startTimer));
+      if (this.stalled()) untracked(() => void runs.restartStalledTimer(this.run()).catch(console.warn));
     });
   }
 

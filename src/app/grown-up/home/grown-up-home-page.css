@@ -25,3 +25,10 @@ ion-footer ion-button {
   min-height: 52px;
   font-size: 1.05rem;
 }
+
+/* Lines break between facts, never inside a time range. */
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 0.3em;
+}

@@ -21,7 +21,11 @@
             <img class="thumb" [src]="view.art.routine(routine.kind)" alt="" />
             <ion-label>
               {{ view.names[routine.kind] }}
-              <p>{{ view.describeRoutine(routine) }}</p>
+              <p class="facts">
+                @for (fact of view.describeRoutine(routine); track fact) {
+                  <span>{{ $last ? fact : fact + ' ·' }}</span>
+                }
+              </p>
             </ion-label>
           </ion-item>
         }

@@ -11,6 +11,10 @@ ion-reorder {
   margin: 0;
 }
 
+ion-reorder::part(icon) {
+  font-size: 30px;
+}
+
 .task {
   display: flex;
   flex: 1;
