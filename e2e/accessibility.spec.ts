@@ -89,3 +89,26 @@ for (const [look, options] of Object.entries({
     test('axe finds nothing in grown-up mode', ({ app, page }) => grownUpTour(app, axeOn(page)));
   });
 }
+
+test('a control shows a press as soon as a finger lands on it, in both modes', async ({
+  app,
+  page,
+  context,
+}) => {
+  const input = await context.newCDPSession(page);
+  const expectPress = async (name, control, property) => {
+    const look = () => control.evaluate((element, property) => getComputedStyle(element)[property], property);
+    const [before, { x, y }] = [await look(), await app.button(name).boundingBox()];
+    await input.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: x + 30, y: y + 30 }],
+    });
+    await expect.poll(look).not.toBe(before);
+    await input.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+    await expect.poll(look).toBe(before);
+  };
+  await app.open([{ name: 'Kit' }]);
+  await expectPress('Start', app.button('Start'), 'translate');
+  await app.enterGrownUpMode();
+  await expectPress(/^Kit/, page.locator('ion-item').first(), 'opacity');
+});

@@ -146,8 +146,8 @@
   font-size: calc(var(--control) * 0.47);
 }
 
-.screen button.raised:active,
-.screen .big:active {
+.screen button.raised[data-pressed],
+.screen .big[data-pressed] {
   translate: 0 3px;
   box-shadow: none;
 }

@@ -5,11 +5,13 @@ import { Family } from '../helpers/family';
 import { GrownUpAccess } from '../helpers/grown-up-access';
 import { StatusBar } from '../helpers/status-bar';
 import { OpenProblemPage } from './open-problem-page';
+import { PressMark } from './press-mark';
 
 @Component({
   selector: 'app-root',
   imports: [RouterOutlet, OpenProblemPage],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  hostDirectives: [PressMark],
   host: { '[class.started]': 'started()' },
   template: `
     @if (problem(); as problem) {

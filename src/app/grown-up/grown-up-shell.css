@@ -78,8 +78,7 @@ ion-app ion-button[fill='outline'] {
   --border-width: 1px;
 }
 
-/* Ionic waits 100 ms before it shows a press. */
-ion-app :is(ion-button, ion-back-button, ion-item[button]):active {
+ion-app :is(ion-button, ion-back-button, ion-item[button])[data-pressed] {
   opacity: 0.7;
 }
 
@@ -178,7 +177,7 @@ ion-item ion-input .input-bottom:has(.error-text:not(:empty)) {
   height: 44px;
 }
 
-.choices label:active,
+.choices label[data-pressed],
 .choices label:has(:checked) {
   background: rgb(var(--accent-rgb), 0.14);
 }
@@ -199,7 +198,7 @@ ion-item ion-input .input-bottom:has(.error-text:not(:empty)) {
   font-size: 20px;
 }
 
-.icon-button:active {
+.icon-button[data-pressed] {
   background: var(--line);
 }
 

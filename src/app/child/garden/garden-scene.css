@@ -116,7 +116,7 @@ img {
   transform-origin: 50% 95%;
 }
 
-button:active img {
+button[data-pressed] img {
   scale: 1.08;
 }
 

@@ -102,7 +102,7 @@ li .tile {
   background: var(--surface-quiet);
 }
 
-.other:active {
+.other[data-pressed] {
   background: var(--faint);
 }
 

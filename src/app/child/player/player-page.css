@@ -74,7 +74,7 @@ h1 {
   font-size: 2.2em;
 }
 
-.skip:active {
+.skip[data-pressed] {
   background: var(--faint);
 }
 

@@ -10,6 +10,8 @@ button {
 
 svg {
   rotate: -90deg;
+  /* A layer of its own, so that the moving ring does not repaint the picture. */
+  will-change: transform;
 }
 
 circle {
@@ -28,7 +30,7 @@ circle {
 
 .running {
   stroke: #4f8bc9;
-  transition: stroke-dashoffset 1s linear;
+  transition: stroke-dashoffset 1s steps(12);
 }
 
 /* Placed in the corner of the cue's frame, outside the round button that it belongs to. */
@@ -39,7 +41,7 @@ circle {
   padding-bottom: 0.45em;
 }
 
-button:active .round {
+button[data-pressed] .round {
   translate: 0 3px;
   box-shadow: none;
 }

@@ -28,7 +28,7 @@ ion-reorder::part(icon) {
   text-align: start;
 }
 
-.task:active {
+.task[data-pressed] {
   opacity: 0.6;
 }
 
