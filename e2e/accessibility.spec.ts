@@ -5,6 +5,12 @@ import { CHILD_TOURS, grownUpTour, SCREEN_SIZES } from './support/tour';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+const NO_NOTCH = { top: 0, right: 0, bottom: 0, left: 0 };
+const NOTCHES = {
+  phone: { ...NO_NOTCH, top: 47, bottom: 34 },
+  'phone-sideways': { top: 0, right: 47, bottom: 21, left: 47 },
+};
+
 const axeOn = (page: Page) => async (screen: string) => {
   await page.evaluate(() =>
     Promise.allSettled(document.getAnimations().map((animation) => animation.finished)),
@@ -20,16 +26,19 @@ const axeOn = (page: Page) => async (screen: string) => {
     .toEqual([]);
 };
 
-/** Lists what scrolls, leaves the screen, is too small for a small finger, or lies under something else. */
-function layoutFaults(mayScroll: boolean) {
+/** Lists what scrolls, leaves the safe area, is too small for a small finger, or lies under something else. */
+function layoutFaults({ mayScroll, insets }) {
   const faults = [];
+  for (const [side, px] of Object.entries(insets))
+    document.documentElement.style.setProperty(`--safe-area-inset-${side}`, `${px}px`);
   const screen = document.querySelector('main');
   if (!mayScroll && screen.scrollHeight > screen.clientHeight) faults.push('the screen scrolls');
   for (const part of screen.querySelectorAll('button, h1:not(.unseen), p, app-star-total')) {
     if (mayScroll) part.scrollIntoView({ block: 'center' });
     const { left, top, right, bottom, width, height } = part.getBoundingClientRect();
     const name = part.ariaLabel ?? (part.textContent.trim() || part.querySelector('img')?.alt);
-    if (left < -1 || right > innerWidth + 1 || (!mayScroll && (top < -1 || bottom > innerHeight + 1)))
+    const outSideways = left < insets.left - 1 || right > innerWidth - insets.right + 1;
+    if (outSideways || (!mayScroll && (top < insets.top - 1 || bottom > innerHeight - insets.bottom + 1)))
       faults.push(`${name} is off screen`);
     if (part.tagName !== 'BUTTON') continue;
     if (Math.round(Math.min(width, height)) < 64) faults.push(`${name} is only ${width} by ${height}`);
@@ -72,7 +81,13 @@ for (const [name, tour] of Object.entries(CHILD_TOURS)) {
         for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
           await page.setViewportSize(viewport);
           expect
-            .soft(await page.evaluate(layoutFaults, textSize === '200%'), `${screen}, ${size}, ${textSize}`)
+            .soft(
+              await page.evaluate(layoutFaults, {
+                mayScroll: textSize === '200%',
+                insets: NOTCHES[size] ?? NO_NOTCH,
+              }),
+              `${screen}, ${size}, ${textSize}`,
+            )
             .toEqual([]);
         }
       }

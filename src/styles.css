@@ -218,6 +218,18 @@
   }
 }
 
+/* On the smallest phones, sideways, long words take room from the picture. */
+@media (orientation: landscape) and (max-height: 340px) {
+  .screen .panel:has(.long) {
+    flex: 1.9;
+    gap: 4px;
+  }
+
+  .screen .panel:has(.long) .big {
+    min-height: var(--control);
+  }
+}
+
 @media (min-width: 700px) and (min-height: 700px) {
   .screen {
     --control: 88px;

@@ -116,6 +116,16 @@ export const CHILD_TOURS = {
     await app.tap('Next');
     await expect(app.page.getByRole('alert')).toBeVisible();
     await look('limits-save-failed');
+
+    // As wide as Chinese or Japanese text, with nowhere to break.
+    const widest = { ...task, title: 'W'.repeat(60), steps: ['W'.repeat(80)] };
+    await app.replaceData([{ name: 'W'.repeat(30), tasks: [widest, widest], starters: true }]);
+    await app.page.clock.setSystemTime(at('07:30'));
+    await app.launch();
+    await look('limits-widest-home');
+    await app.tap('Start');
+    await app.expectHeading(widest.title);
+    await look('limits-widest-player');
   },
 };
 

@@ -6,7 +6,7 @@ const COMFORTABLE_LENGTH = 18;
 /** Sets a grown-up's text in its own direction, with `--fit` falling from 1 as it grows longer. */
 @Directive({
   selector: '[appFittedText]',
-  host: { dir: 'auto', '[style.--fit]': 'fit()' },
+  host: { dir: 'auto', '[style.--fit]': 'fit()', '[class.long]': 'fit() < 0.75' },
 })
 export class FittedText {
   readonly appFittedText: InputSignal<string> = input.required();

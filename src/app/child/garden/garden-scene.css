@@ -88,8 +88,8 @@
 
 /* The lower something stands, the nearer it is. */
 .placed {
-  bottom: calc(100% - var(--y) * 1%);
-  left: calc(var(--x) * 1%);
+  bottom: calc(var(--clear-below, 0px) + (100% - var(--clear-below, 0px)) * (100 - var(--y)) / 100);
+  left: calc(var(--clear-beside, 0px) + (100% - 2 * var(--clear-beside, 0px)) * var(--x) / 100);
   z-index: var(--y);
   width: calc(var(--unit) * var(--size));
   translate: -50%;
