@@ -1,7 +1,7 @@
-import { ChangeDetectionStrategy, Component, inject, input, type InputSignal } from '@angular/core';
-import { Router } from '@angular/router';
+import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
 import { onBackButton } from '../helpers/app-state';
 import { Icon } from './icon';
+import { injectLeaveFor } from './leave-for';
 
 /** Android's back button does what this arrow does, for as long as it is on screen. */
 @Component({
@@ -14,13 +14,13 @@ import { Icon } from './icon';
 })
 export class BackArrow {
   readonly to: InputSignal<string> = input.required();
-  private readonly router = inject(Router);
+  private readonly leaveFor = injectLeaveFor();
 
   constructor() {
     onBackButton(() => this.goBack());
   }
 
   protected goBack(): void {
-    void this.router.navigateByUrl(this.to(), { replaceUrl: true });
+    this.leaveFor(this.to());
   }
 }

@@ -28,6 +28,10 @@ const DAYS_AROUND = 2;
 
 type Rule = (run: Run, now: Instant) => Run;
 
+function onlyFor(key: RunKey, rule: Rule): Rule {
+  return (run, now) => (sameRun(run, key) ? rule(run, now) : run);
+}
+
 @Injectable({ providedIn: 'root' })
 export class Runs {
   private readonly database = inject(Database);
@@ -66,7 +70,7 @@ export class Runs {
     return this.database.commit(async (query) => {
       await this.followToday(query);
       const begun = this.find({ ...routine, day });
-      if (begun) return this.plan(query, (run, now) => (sameRun(run, begun) ? resumeRun(run, now) : run));
+      if (begun) return this.plan(query, onlyFor(begun, resumeRun));
       if (isEmpty(routine)) return [];
       const run = startRun(routine, day, this.clock.now());
       return [{ statements: [insertRun(run)], show: () => this.recent.update((all) => [...all, run]) }];
@@ -105,9 +109,7 @@ export class Runs {
   }
 
   private apply(key: RunKey, rule: Rule): Promise<void> {
-    return this.database.commit((query) =>
-      this.plan(query, (run, now) => (sameRun(run, key) ? rule(run, now) : run)),
-    );
+    return this.database.commit((query) => this.plan(query, onlyFor(key, rule)));
   }
 
   /** One change for each recent run that the rule does not hand back as it was. */

@@ -46,10 +46,11 @@ export function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
+/** Slow to make, so it is made once, and not at start-up. */
+let timeFormat: Intl.DateTimeFormat | undefined;
+
 /** `HH:MM` as the device writes times, to match its time pickers. */
 export function describeTime(time: string): string {
-  return new Date(minutesOf(time) * MINUTE).toLocaleTimeString(undefined, {
-    timeStyle: 'short',
-    timeZone: 'UTC',
-  });
+  timeFormat ??= new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' });
+  return timeFormat.format(minutesOf(time) * MINUTE);
 }

@@ -55,6 +55,16 @@ export function gardenAfter(runs: number): Garden {
   return { stage, plantCount: stage + 1, waterings: runs % RUNS_PER_STAGE, visitors };
 }
 
+/** Oldest first. */
+export function plantsOf({ plantCount }: Garden): Plant[] {
+  return PLANTS.slice(0, plantCount);
+}
+
+/** The plant that is being watered, until all have grown. */
+export function nextPlantOf({ plantCount }: Garden): Plant | undefined {
+  return PLANTS[plantCount];
+}
+
 /** What the last run did to bring the garden to this state. */
 export function latestChange({ stage, waterings, visitors }: Garden): GardenChange {
   if (waterings > 0) return { type: 'watered' };

@@ -87,8 +87,9 @@ export function withTaskMoved(routine: Routine, taskId: string, position: number
 }
 
 /** Short facts, such as "5 tasks" and "Every day". */
-export function describeRoutine({ schedule, tasks }: Routine): string[] {
-  if (tasks.length === 0) return ['No tasks yet'];
+export function describeRoutine(routine: Routine): string[] {
+  if (isEmpty(routine)) return ['No tasks yet'];
+  const { schedule, tasks } = routine;
   const times = `${describeTime(schedule.startTime)}–${describeTime(schedule.endTime)}`;
   const when = schedule.enabled ? [describeWeekdays(schedule.weekdays), times] : ['Switched off'];
   return [countOf(tasks.length, 'task'), ...when];

@@ -69,3 +69,8 @@ export function describeTask({ stars, steps, timerSeconds }: Task): string {
     ...(timerSeconds > 0 ? [`${timerSeconds / 60} min`] : []),
   ].join(' · ');
 }
+
+/** What is said unasked as a step appears. The title comes only with the first. */
+export function newWordsOf(task: Task, step: number): string {
+  return step === 0 ? wordsOf(task, 0) : (task.steps[step] ?? '');
+}

@@ -7,14 +7,13 @@ import {
   input,
   type InputSignal,
   signal,
-  untracked,
 } from '@angular/core';
-import { Router } from '@angular/router';
 import { Draft } from '../../helpers/draft';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
 import { countOf } from '../../models/text';
 import { BackArrow } from '../back-arrow';
 import { Icon } from '../icon';
+import { injectLeaveFor } from '../leave-for';
 
 @Component({
   selector: 'app-gate-page',
@@ -30,16 +29,10 @@ export class GatePage {
   protected readonly countOf = countOf;
 
   constructor() {
-    const [router, draft] = [inject(Router), inject(Draft)];
+    const [leaveFor, draft] = [injectLeaveFor(), inject(Draft)];
     effect(() => {
       const state = this.access.state();
-      if (state === 'asking') return;
-      untracked(
-        () =>
-          void router.navigateByUrl(state === 'open' ? (draft.url ?? this.next()) : '/', {
-            replaceUrl: true,
-          }),
-      );
+      if (state !== 'asking') leaveFor(state === 'open' ? (draft.url ?? this.next()) : '/');
     });
     inject(DestroyRef).onDestroy(() => this.access.leave('asking'));
   }

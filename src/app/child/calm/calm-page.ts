@@ -9,7 +9,6 @@ import {
   signal,
   untracked,
 } from '@angular/core';
-import { Router } from '@angular/router';
 import { Agendas } from '../../../helpers/agendas';
 import { CalmSessions } from '../../../helpers/calm-sessions';
 import { Runs } from '../../../helpers/runs';
@@ -30,6 +29,7 @@ import type { RunKey } from '../../../models/run';
 import { BackArrow } from '../../back-arrow';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
+import { injectLeaveFor } from '../../leave-for';
 import { Dots } from '../dots';
 import { homeUrl, playerUrl } from '../links';
 
@@ -55,7 +55,7 @@ export class CalmPage {
   /** The run that the child stepped out of, if any. */
   readonly key: InputSignal<RunKey | undefined> = input();
   private readonly agendas = inject(Agendas);
-  private readonly router = inject(Router);
+  private readonly leaveFor = injectLeaveFor();
   private readonly stopwatch = stopwatch();
 
   protected readonly settings = inject(Settings).values;
@@ -98,6 +98,6 @@ export class CalmPage {
   }
 
   protected goBack(): void {
-    void this.router.navigateByUrl(this.backUrl(), { replaceUrl: true });
+    this.leaveFor(this.backUrl());
   }
 }

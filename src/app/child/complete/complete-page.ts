@@ -8,9 +8,7 @@ import {
   input,
   type InputSignal,
   type OnInit,
-  untracked,
 } from '@angular/core';
-import { Router } from '@angular/router';
 import { onBackButton } from '../../../helpers/app-state';
 import { Clock } from '../../../helpers/clock';
 import { Runs } from '../../../helpers/runs';
@@ -23,6 +21,7 @@ import { type RunKey, wasTouchedRecently } from '../../../models/run';
 import { countOf } from '../../../models/text';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
+import { injectLeaveFor } from '../../leave-for';
 import { GardenScene } from '../garden/garden-scene';
 import { homeUrl } from '../links';
 
@@ -57,7 +56,7 @@ import { homeUrl } from '../links';
 export class CompletePage implements OnInit {
   readonly child: InputSignal<Child> = input.required();
   readonly key: InputSignal<RunKey> = input.required();
-  private readonly router = inject(Router);
+  private readonly leaveFor = injectLeaveFor();
   private readonly runs = inject(Runs);
   private readonly speech = inject(Speech);
 
@@ -76,7 +75,7 @@ export class CompletePage implements OnInit {
     const clock = inject(Clock);
     effect(() => {
       const run = this.runs.find(this.key());
-      if (!run || !wasTouchedRecently(run, clock.now())) untracked(() => this.goHome());
+      if (!run || !wasTouchedRecently(run, clock.now())) this.goHome();
     });
   }
 
@@ -85,6 +84,6 @@ export class CompletePage implements OnInit {
   }
 
   protected goHome(): void {
-    void this.router.navigateByUrl(homeUrl(this.child().id), { replaceUrl: true });
+    this.leaveFor(homeUrl(this.child().id));
   }
 }

@@ -8,7 +8,14 @@ import {
   signal,
 } from '@angular/core';
 import { Sound } from '../../../helpers/sound';
-import { type Garden, type GardenChange, type Plant, PLANTS, type Visitor } from '../../../models/garden';
+import {
+  type Garden,
+  type GardenChange,
+  nextPlantOf,
+  type Plant,
+  plantsOf,
+  type Visitor,
+} from '../../../models/garden';
 import type { RoutineKind } from '../../../models/routine';
 import { ART } from '../../art';
 import {
@@ -35,7 +42,7 @@ export class GardenScene {
   readonly news: InputSignal<GardenChange | undefined> = input();
   private readonly sound = inject(Sound);
 
-  protected readonly plants = computed(() => PLANTS.slice(0, this.garden().plantCount));
+  protected readonly plants = computed(() => plantsOf(this.garden()));
   protected readonly scenery = computed(() => SCENERY.filter(({ stage }) => stage <= this.garden().stage));
   protected readonly fenced = computed(() => this.garden().stage >= FENCE_STAGE);
   protected readonly swaying = signal<Plant | null>(null);
@@ -43,8 +50,8 @@ export class GardenScene {
 
   /** What the next runs will water. */
   protected readonly thirsty = computed(() => {
-    const { plantCount, waterings } = this.garden();
-    const next = PLANTS[plantCount];
+    const { waterings } = this.garden();
+    const next = nextPlantOf(this.garden());
     return next
       ? { name: `sprout-${waterings}`, spot: { ...PLANT_SPOTS[next], size: 1 } }
       : { name: `bird-bath-${waterings}`, spot: BIRD_BATH_SPOT };

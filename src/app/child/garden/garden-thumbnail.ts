@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
-import { type Garden, PLANTS } from '../../../models/garden';
+import { type Garden, plantsOf } from '../../../models/garden';
 import { ART } from '../../art';
 
 /** The whole scene would be specks at this size, so it shows the three newest plants. */
@@ -44,6 +44,6 @@ import { ART } from '../../art';
 })
 export class GardenThumbnail {
   readonly garden: InputSignal<Garden> = input.required();
-  protected readonly newest = computed(() => PLANTS.slice(0, this.garden().plantCount).slice(-3).reverse());
+  protected readonly newest = computed(() => plantsOf(this.garden()).slice(-3).reverse());
   protected readonly art = ART;
 }

@@ -12,7 +12,7 @@ import {
   untracked,
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { Router, RouterLink } from '@angular/router';
+import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agendas';
 import { AppState } from '../../../helpers/app-state';
 import { Children } from '../../../helpers/children';
@@ -36,10 +36,11 @@ import {
   type TimerChange,
   wasTouchedRecently,
 } from '../../../models/run';
-import { type Task, wordsOf } from '../../../models/task';
+import { newWordsOf, type Task, wordsOf } from '../../../models/task';
 import { ART } from '../../art';
 import { BackArrow } from '../../back-arrow';
 import { Icon } from '../../icon';
+import { injectLeaveFor } from '../../leave-for';
 import { CalmIcon } from '../calm-icon';
 import { Cue } from '../cue';
 import { Dots } from '../dots';
@@ -76,7 +77,7 @@ export class PlayerPage {
   readonly key: InputSignal<RunKey> = input.required();
   private readonly agendas = inject(Agendas);
   private readonly clock = inject(Clock);
-  private readonly router = inject(Router);
+  private readonly leaveFor = injectLeaveFor();
   private readonly runs = inject(Runs);
   private readonly sound = inject(Sound);
   private readonly speech = inject(Speech);
@@ -149,16 +150,11 @@ export class PlayerPage {
   private announce(): void {
     const run = this.shown();
     const task = run?.queue[0];
-    if (task)
-      this.speech.announce(this.child(), run.step === 0 ? wordsOf(task, 0) : (task.steps[run.step] ?? ''));
+    if (task) this.speech.announce(this.child(), newWordsOf(task, run.step));
   }
 
   private runIs(rule: (run: Run, now: Instant) => boolean): boolean {
     const run = this.run();
     return run !== undefined && rule(run, this.clock.now());
-  }
-
-  private leaveFor(url: string): void {
-    untracked(() => void this.router.navigateByUrl(url, { replaceUrl: true }));
   }
 }

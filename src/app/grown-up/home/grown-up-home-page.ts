@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
-import { Router } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
@@ -14,6 +13,7 @@ import { roomForChildProblem } from '../../../models/child';
 import { describeRoutine, isEmpty, ROUTINE_NAMES } from '../../../models/routine';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
+import { injectLeaveFor } from '../../leave-for';
 import { GROWN_UP_HOME, routineUrl } from '../links';
 import { PageHeader } from '../page-header';
 
@@ -26,7 +26,7 @@ import { PageHeader } from '../page-header';
 })
 export class GrownUpHomePage {
   private readonly navigation = inject(NavController);
-  private readonly router = inject(Router);
+  private readonly leaveFor = injectLeaveFor();
   protected readonly children = inject(Children).all;
   protected readonly routines = inject(Routines);
   protected readonly saving = new SaveAttempt();
@@ -58,6 +58,6 @@ export class GrownUpHomePage {
   }
 
   protected backToChildMode(): void {
-    void this.router.navigateByUrl('/', { replaceUrl: true });
+    this.leaveFor('/');
   }
 }

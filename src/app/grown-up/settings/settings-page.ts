@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { Router } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
@@ -9,6 +8,7 @@ import { version } from '../../../../package.json';
 import { Family } from '../../../helpers/family';
 import { SaveAttempt } from '../../../helpers/save-attempt';
 import { Settings } from '../../../helpers/settings';
+import { injectLeaveFor } from '../../leave-for';
 import { DeleteSection } from '../delete-section';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
@@ -21,7 +21,7 @@ import { PageHeader } from '../page-header';
 })
 export class SettingsPage {
   private readonly family = inject(Family);
-  private readonly router = inject(Router);
+  private readonly leaveFor = injectLeaveFor();
   protected readonly settings = inject(Settings);
 
   protected readonly saving = new SaveAttempt();
@@ -33,7 +33,6 @@ export class SettingsPage {
   }
 
   protected async deleteEverything(): Promise<void> {
-    if (await this.saving.run(this.family.deleteEverything()))
-      await this.router.navigateByUrl('/', { replaceUrl: true });
+    if (await this.saving.run(this.family.deleteEverything())) this.leaveFor('/');
   }
 }
