@@ -9,13 +9,13 @@ const TESTS = ['**/*.spec.ts', '**/*.fixture.ts', 'e2e/**', 'bench/**'];
 const PLUGIN_OWNERS = {
   '@capacitor-community/sqlite': 'database/connection',
   'jeep-sqlite': 'database/web-engine',
-  '@capacitor-community/text-to-speech': 'speech',
-  '@capacitor-community/keep-awake': 'screen-awake',
-  '@capacitor/app': 'app-state',
+  '@capacitor-community/text-to-speech': 'device/speech',
+  '@capacitor-community/keep-awake': 'device/screen-awake',
+  '@capacitor/app': 'device/app-state',
 };
 
 const UP = '(\\.\\./)+';
-const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs';
+const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs|es-toolkit';
 
 const READS_TIME = {
   selector:
@@ -28,7 +28,7 @@ const USES_RANDOMNESS = {
 };
 const USES_SYSTEM_BARS = {
   selector: "ImportSpecifier[imported.name='SystemBars']",
-  message: 'helpers/status-bar.ts owns SystemBars.',
+  message: 'helpers/device/status-bar.ts owns SystemBars.',
 };
 
 /**
@@ -61,7 +61,7 @@ function helper(files, packages = HELPER_PACKAGES, syntax = [READS_TIME, USES_SY
 
 function screens(files, banned = {}) {
   return boundary(`src/app/${files}`, {
-    '^(?!\\.|@angular/|@ionic/)': 'Screens import models, helpers, Angular and Ionic.',
+    '^(?!\\.|@angular/|@ionic/|es-toolkit$)': 'Screens import models, helpers, Angular and Ionic.',
     'helpers/database/(?!open-failure$)': 'Screens hold no SQL: ask a helper.',
     ...banned,
   });
@@ -99,13 +99,14 @@ export default defineConfig(
   boundary('src/*/**/*.ts', {}, [
     { selector: 'Program', message: 'Source lives in src/models, src/helpers or src/app.' },
   ]),
-  boundary('src/models/**/*.ts', { '^(?!\\./|date-fns$)': 'Models import only models and pure libraries.' }, [
-    READS_TIME,
-    USES_RANDOMNESS,
-  ]),
+  boundary(
+    'src/models/**/*.ts',
+    { '^(?!\\./|(date-fns|es-toolkit)$)': 'Models import only models and pure libraries.' },
+    [READS_TIME, USES_RANDOMNESS],
+  ),
   helper('**/*.ts'),
   helper('clock.ts', HELPER_PACKAGES, [USES_SYSTEM_BARS]),
-  helper('status-bar.ts', HELPER_PACKAGES, [READS_TIME]),
+  helper('device/status-bar.ts', HELPER_PACKAGES, [READS_TIME]),
   Object.entries(PLUGIN_OWNERS).map(([plugin, owner]) =>
     helper(`${owner}.ts`, `${HELPER_PACKAGES}|${plugin}`),
   ),

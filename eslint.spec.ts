@@ -12,7 +12,7 @@ it.each([
   ['src/helpers/x.ts', `import '../app/icon';`, true],
   ['src/helpers/x.ts', `import '@angular/router';`, true],
   ['src/helpers/x.ts', `import '@capacitor/app';`, true],
-  ['src/helpers/app-state.ts', `import '@capacitor/app';`, false],
+  ['src/helpers/device/app-state.ts', `import '@capacitor/app';`, false],
   ['src/helpers/x.ts', `new Date();`, true],
   ['src/helpers/clock.ts', `Date.now();`, false],
   ['src/app/x.ts', `import '../helpers/database/sql';`, true],

@@ -3,7 +3,7 @@ import { Router, RouterOutlet } from '@angular/router';
 import type { OpenProblem } from '../helpers/database/open-failure';
 import { Family } from '../helpers/family';
 import { GrownUpAccess } from '../helpers/grown-up-access';
-import { StatusBar } from '../helpers/status-bar';
+import { StatusBar } from '../helpers/device/status-bar';
 import { OpenProblemPage } from './open-problem-page';
 import { PressMark } from './press-mark';
 

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import { onBackButton } from '../helpers/app-state';
+import { onBackButton } from '../helpers/device/app-state';
 import { Icon } from './icon';
 import { injectLeaveFor } from './leave-for';
 

@@ -1,7 +1,7 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { interval, merge, type Observable, share } from 'rxjs';
 import { type Instant, SECOND } from '../models/day';
-import { AppState } from './app-state';
+import { AppState } from './device/app-state';
 
 @Injectable({ providedIn: 'root' })
 export class Clock {

@@ -9,7 +9,7 @@ import {
   type Question,
   settlePause,
 } from '../models/gate';
-import { AppState } from './app-state';
+import { AppState } from './device/app-state';
 import { Clock } from './clock';
 import { Settings } from './settings';
 

@@ -6,7 +6,7 @@ import { vi } from 'vitest';
 import { newChildDetails } from '../models/child';
 import { NEW_TASK } from '../models/task';
 import { Agendas } from './agendas';
-import { AppState } from './app-state';
+import { AppState } from './device/app-state';
 import { CalmSessions } from './calm-sessions';
 import { Children } from './children';
 import { Clock } from './clock';

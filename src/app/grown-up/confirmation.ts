@@ -1,6 +1,6 @@
 import { DestroyRef, inject } from '@angular/core';
 import { AlertController } from '@ionic/angular/alert-controller';
-import { AppState } from '../../helpers/app-state';
+import { AppState } from '../../helpers/device/app-state';
 
 export interface Question {
   readonly header: string;

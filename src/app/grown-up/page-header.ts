@@ -5,7 +5,7 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { IonTitle } from '@ionic/angular/ion-title';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { NavController } from '@ionic/angular/nav-controller';
-import { onBackButton } from '../../helpers/app-state';
+import { onBackButton } from '../../helpers/device/app-state';
 
 /** The toolbar of a grown-up page. A failed save shows under it, where scrolling cannot hide it. */
 @Component({

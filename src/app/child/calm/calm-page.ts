@@ -12,9 +12,9 @@ import {
 import { Agendas } from '../../../helpers/agendas';
 import { CalmSessions } from '../../../helpers/calm-sessions';
 import { Runs } from '../../../helpers/runs';
-import { keepScreenAwake } from '../../../helpers/screen-awake';
+import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Settings } from '../../../helpers/settings';
-import { Sound } from '../../../helpers/sound';
+import { Sound } from '../../../helpers/device/sound';
 import { stopwatch } from '../../../helpers/stopwatch';
 import {
   breathAt,

@@ -9,10 +9,10 @@ import {
   type InputSignal,
   type OnInit,
 } from '@angular/core';
-import { onBackButton } from '../../../helpers/app-state';
+import { onBackButton } from '../../../helpers/device/app-state';
 import { Clock } from '../../../helpers/clock';
 import { Runs } from '../../../helpers/runs';
-import { Speech } from '../../../helpers/speech';
+import { Speech } from '../../../helpers/device/speech';
 import { settledAfter } from '../../../helpers/tap-guard';
 import type { Child } from '../../../models/child';
 import { starsOn } from '../../../models/earnings';

@@ -7,7 +7,7 @@ import {
   type InputSignal,
   signal,
 } from '@angular/core';
-import { Sound } from '../../../helpers/sound';
+import { Sound } from '../../../helpers/device/sound';
 import {
   type Garden,
   type GardenChange,

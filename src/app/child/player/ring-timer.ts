@@ -12,7 +12,7 @@ import {
 } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
 import { Runs } from '../../../helpers/runs';
-import { Sound } from '../../../helpers/sound';
+import { Sound } from '../../../helpers/device/sound';
 import { type Run, type TimerChange, timerLength } from '../../../models/run';
 import {
   describeTimeLeft,

@@ -1,9 +1,9 @@
 import { inject, Injectable } from '@angular/core';
 import { TextToSpeech } from '@capacitor-community/text-to-speech';
-import type { Child } from '../models/child';
-import { chooseVoice } from '../models/voice';
+import type { Child } from '../../models/child';
+import { chooseVoice } from '../../models/voice';
 import { AppState } from './app-state';
-import { Settings } from './settings';
+import { Settings } from '../settings';
 
 const GENTLE_RATE = 0.9;
 

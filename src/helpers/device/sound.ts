@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import type { RoutineKind } from '../models/routine';
-import { Settings } from './settings';
+import type { RoutineKind } from '../../models/routine';
+import { Settings } from '../settings';
 
 interface Tune {
   readonly hertz: readonly number[];
