@@ -1,6 +1,6 @@
 import {
   type Day,
-  dayOf,
+  describeTime,
   type Instant,
   minuteOfDay,
   MINUTES_IN_DAY,
@@ -8,54 +8,42 @@ import {
   WEEKDAY_NAMES,
   weekdayOf,
 } from './day';
-import { isEmpty, type Routine, ROUTINE_KINDS, type RoutineKind } from './routine';
-import { hasLapsed, isResumable, type Run, type RunKey, sameRun, wasTouchedRecently } from './run';
-import { isScheduledOn, windowOf } from './schedule';
-import type { Task } from './task';
+import { todayOf } from './due';
+import { isInWindow, type Offer, offersOn } from './offer';
+import { type Routine, ROUTINE_NAMES, type RoutineKind } from './routine';
+import { isAtIt, type Run } from './run';
 
 const DAYS_AHEAD = 7;
 
-/** A routine on one day, as Routine Home offers it. */
-export interface Offer extends RunKey {
-  /** The task that "Start" leads to; null once the run is finished. */
-  readonly task: Task | null;
-}
+/** An unfinished routine still leads for this many minutes after its window. */
+const LATE_MINUTES = 60;
 
 export type Lead =
-  | { readonly state: 'start' | 'done'; readonly offer: Offer }
-  | { readonly state: 'later'; readonly offer: Offer; readonly when: string }
+  | { readonly state: 'start' | 'done' | 'later'; readonly offer: Offer }
   | { readonly state: 'none'; readonly offer: null };
 
 export interface Agenda {
+  readonly today: Day;
   readonly lead: Lead;
-  /** The rest of today, and any earlier run that can still be resumed. */
-  readonly others: readonly Offer[];
+  /** Today's routines, after any of yesterday's that is still going. */
+  readonly offers: readonly Offer[];
   /** The time of day that child mode is tinted for. */
   readonly tint: RoutineKind;
 }
 
-interface Occurrence {
-  readonly offer: Offer;
-  readonly inWindow: boolean;
-  /** Wall-clock minutes until the window opens. */
-  readonly startsIn: number;
-  readonly daysAhead: number;
+/** `routines` and `runs` are one child's, the routines in order of precedence. */
+export function agendaOf(routines: readonly Routine[], runs: readonly Run[], now: Instant): Agenda {
+  const today = todayOf(routines, now);
+  const on = (daysAhead: number): Offer[] => offersOn(shiftDay(today, daysAhead), routines, runs, today, now);
+  const offers = [...on(-1).filter((offer) => offer.state === 'open' || isInWindow(offer)), ...on(0)];
+  const lead = currentLead(offers, now) ?? nextLead(on);
+  const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.kind : timeOfDay(now);
+  return { today, lead, offers, tint };
 }
 
-/** `routines` and `runs` are one child's. */
-export function agendaOf(routines: readonly Routine[], runs: readonly Run[], now: Instant): Agenda {
-  const occurrences = occurrencesAround(routines, runs, now);
-  const resumable = runs.filter((run) => isResumable(run, now));
-  const lead = leadOf(occurrences, resumable, now);
-  const isNow = lead.state === 'start' || lead.state === 'done';
-  const others = [
-    ...occurrences.filter((each) => each.daysAhead === 0 || each.inWindow).map(({ offer }) => offer),
-    ...resumable.map(offerOfRun),
-  ]
-    .filter((offer, index, all) => all.findIndex((each) => sameRun(each, offer)) === index)
-    .filter((offer) => !(isNow && sameRun(offer, lead.offer)))
-    .sort((a, b) => a.day.localeCompare(b.day) || byKind(a, b));
-  return { lead, others, tint: isNow ? lead.offer.kind : timeOfDay(now) };
+/** The routines that Routine Home shows small. */
+export function othersOf({ lead, offers }: Agenda): Offer[] {
+  return offers.filter((offer) => lead.state === 'later' || offer !== lead.offer);
 }
 
 export function timeOfDay(now: Instant): RoutineKind {
@@ -64,63 +52,36 @@ export function timeOfDay(now: Instant): RoutineKind {
   return hour < 12 ? 'morning' : 'afterSchool';
 }
 
-/** An open player sits out midnight. It gives way only when its run has lapsed and another routine is due. */
-export function playerGivesWay(run: Run, agenda: Agenda, now: Instant): boolean {
-  return hasLapsed(run, now) && agenda.lead.state === 'start';
+/** Like "tomorrow at 06:00", by the calendar. */
+export function describeStart({ day, window, minute }: Offer): string {
+  const [startDate, date] = [Math.floor(window.start / MINUTES_IN_DAY), Math.floor(minute / MINUTES_IN_DAY)];
+  const weekday = WEEKDAY_NAMES[weekdayOf(shiftDay(day, startDate))] ?? '';
+  return `${['today', 'tomorrow'][startDate - date] ?? `on ${weekday}`} at ${describeTime(window.start)}`;
 }
 
-function leadOf(occurrences: readonly Occurrence[], resumable: readonly Run[], now: Instant): Lead {
-  const [recent] = resumable
-    .filter((run) => wasTouchedRecently(run, now))
-    .sort((a, b) => b.touchedAt - a.touchedAt);
-  if (recent) return { state: 'start', offer: offerOfRun(recent) };
-
-  const current = occurrences.filter(({ inWindow }) => inWindow).map(({ offer }) => offer);
-  const unfinished = current.find(({ task }) => task);
-  if (unfinished) return { state: 'start', offer: unfinished };
-  const finished = current.at(-1);
-  if (finished) return { state: 'done', offer: finished };
-
-  const [next] = occurrences
-    .filter(({ offer, startsIn }) => startsIn > 0 && offer.task)
-    .sort((a, b) => a.startsIn - b.startsIn);
-  return next
-    ? { state: 'later', offer: next.offer, when: describeDay(next) }
-    : { state: 'none', offer: null };
+/** The buddy's answer to a tap on a routine that is resting. */
+export function kindWordFor({ kind, state }: Offer): string {
+  return `${ROUTINE_NAMES[kind]} is resting. ${state === 'early' ? 'It wakes up later!' : 'See you next time!'}`;
 }
 
-/** From yesterday, whose window may cross midnight, to a week ahead; in order of precedence. */
-function occurrencesAround(routines: readonly Routine[], runs: readonly Run[], now: Instant): Occurrence[] {
-  const offered = routines.filter((routine) => !isEmpty(routine)).sort(byKind);
-  const today = dayOf(now);
-  const days: Day[] = Array.from({ length: DAYS_AHEAD + 2 }, (_, index) => shiftDay(today, index - 1));
-  return offered.flatMap(({ childId, kind, schedule, tasks }) =>
-    days.flatMap((day, index) => {
-      if (!isScheduledOn(schedule, day)) return [];
-      const daysAhead = index - 1;
-      const key = { childId, kind, day };
-      const run = daysAhead <= 0 ? runs.find((each) => sameRun(each, key)) : undefined;
-      const { start, end } = windowOf(schedule);
-      const minute = minuteOfDay(now) - daysAhead * MINUTES_IN_DAY;
-      const lapsed = run !== undefined && hasLapsed(run, now);
-      return {
-        offer: run ? offerOfRun(run) : { ...key, task: tasks[0] ?? null },
-        inWindow: minute >= start && minute < end && !lapsed,
-        startsIn: start - minute,
-        daysAhead,
-      };
-    }),
-  );
+function currentLead(offers: readonly Offer[], now: Instant): Lead | undefined {
+  const open = offers.filter(({ state }) => state === 'open');
+  const [atIt] = open.filter(({ run }) => isAtIt(run, now)).sort((a, b) => b.run.touchedAt - a.run.touchedAt);
+  const toStart =
+    atIt ??
+    open.find(isInWindow) ??
+    open.find(({ window, minute }) => minute >= window.end && minute < window.end + LATE_MINUTES);
+  if (toStart) return { state: 'start', offer: toStart };
+  const finished = offers.findLast(isInWindow);
+  return finished && { state: 'done', offer: finished };
 }
 
-function offerOfRun({ childId, kind, day, queue }: Run): Offer {
-  return { childId, kind, day, task: queue[0] ?? null };
-}
-
-function byKind(a: { kind: RoutineKind }, b: { kind: RoutineKind }): number {
-  return ROUTINE_KINDS.indexOf(a.kind) - ROUTINE_KINDS.indexOf(b.kind);
-}
-
-function describeDay({ daysAhead, offer }: Occurrence): string {
-  return ['today', 'tomorrow'][daysAhead] ?? `on ${WEEKDAY_NAMES[weekdayOf(offer.day)] ?? ''}`;
+function nextLead(offersIn: (daysAhead: number) => Offer[]): Lead {
+  for (let daysAhead = 0; daysAhead <= DAYS_AHEAD; daysAhead++) {
+    const [offer] = offersIn(daysAhead)
+      .filter(({ state, window, minute }) => state !== 'done' && minute < window.start)
+      .sort((a, b) => a.window.start - b.window.start);
+    if (offer) return { state: 'later', offer };
+  }
+  return { state: 'none', offer: null };
 }

@@ -44,13 +44,27 @@ export function roomForChildProblem(children: readonly Child[]): string | null {
     : `The app holds up to ${MAX_CHILDREN} children. Delete one to add another.`;
 }
 
-/** Children who cannot read find themselves by avatar, so a new child gets one that no sibling has. */
-export function newChildDetails(siblings: readonly Child[]): ChildDetails {
-  const avatar = AVATARS.find((each) => siblings.every((sibling) => sibling.avatar !== each));
-  return { name: '', avatar: avatar ?? AVATARS[0], buddy: BUDDIES[0], readAloud: true };
+/** Children who cannot read find themselves by avatar, so none is shared while a free one is left. */
+export function freeAvatars(children: readonly Child[], chooser?: Child): Avatar[] {
+  const siblings = children.filter(({ id }) => id !== chooser?.id);
+  const wearers = (avatar: Avatar): number => siblings.filter((sibling) => sibling.avatar === avatar).length;
+  const fewest = Math.min(...AVATARS.map(wearers));
+  return AVATARS.filter((avatar) => wearers(avatar) === fewest || avatar === chooser?.avatar);
 }
 
-export function checkedChild(id: string, details: ChildDetails): Child {
-  refuseAny(nameProblem(details.name));
+export function newChildDetails(siblings: readonly Child[]): ChildDetails {
+  return { name: '', avatar: freeAvatars(siblings)[0] ?? AVATARS[0], buddy: BUDDIES[0], readAloud: true };
+}
+
+/** `children` is the family before the change. */
+export function checkedChild(id: string, details: ChildDetails, children: readonly Child[]): Child {
+  const free = freeAvatars(
+    children,
+    children.find((child) => child.id === id),
+  );
+  refuseAny(
+    nameProblem(details.name),
+    free.includes(details.avatar) ? null : `Another child has the ${details.avatar}. Choose a free avatar.`,
+  );
   return { ...details, id, name: cleanText(details.name) };
 }

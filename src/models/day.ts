@@ -41,16 +41,27 @@ export function minuteOfDay(instant: Instant): number {
   return date.getHours() * 60 + date.getMinutes();
 }
 
+/** What the wall clock reads, in minutes since the midnight that began `day`. It can pass 24 hours. */
+export function minutesInto(day: Day, instant: Instant): number {
+  // Bare dates parse as UTC, where no day is short or long.
+  return (Date.parse(dayOf(instant)) - Date.parse(day)) / MINUTE + minuteOfDay(instant);
+}
+
 /** Minutes since midnight for `HH:MM`. */
 export function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
+/** `HH:MM` for minutes since a midnight. */
+export function timeOf(minutes: number): string {
+  return new Date(minutes * MINUTE).toISOString().slice(11, 16);
+}
+
 /** Slow to make, so it is made once, and not at start-up. */
 let timeFormat: Intl.DateTimeFormat | undefined;
 
-/** `HH:MM` as the device writes times, to match its time pickers. */
-export function describeTime(time: string): string {
+/** Minutes since a midnight, as the device writes times, to match its time pickers. */
+export function describeTime(minutes: number): string {
   timeFormat ??= new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' });
-  return timeFormat.format(minutesOf(time) * MINUTE);
+  return timeFormat.format(minutes * MINUTE);
 }

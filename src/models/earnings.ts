@@ -19,3 +19,11 @@ export function earningsAfter(earnings: Earnings, before: Run, after: Run): Earn
 export function starsOn(day: Day, runs: readonly Run[]): number {
   return runs.filter((run) => run.day === day).reduce((sum, run) => sum + starsOf(run), 0);
 }
+
+/** How many runs had fed the garden once `run` had. `runs` are the child's recent ones. */
+export function gardenRunsAt(run: Run | undefined, { gardenRuns }: Earnings, runs: readonly Run[]): number {
+  const fedAt = run?.completedAt ?? Infinity;
+  return (
+    gardenRuns - runs.filter(({ day, completedAt }) => day === run?.day && (completedAt ?? 0) > fedAt).length
+  );
+}

@@ -1,6 +1,7 @@
 import { beforeEach, describe, vi } from 'vitest';
 import { emptyRoutine, type Routine, type RoutineKind } from './routine';
-import { finishTask, type Run, startRun } from './run';
+import { finishTask, resumeRun, type Run } from './run';
+import { runOf } from './run-tasks';
 import type { Schedule } from './schedule';
 import { NEW_TASK, type Task } from './task';
 
@@ -42,6 +43,10 @@ export function routine(
 ): Routine {
   const empty = emptyRoutine({ childId: 'child', kind });
   return { ...empty, schedule: { ...empty.schedule, ...schedule }, tasks };
+}
+
+export function startRun(of: Routine, day: string, now: number): Run {
+  return resumeRun(runOf(of, day, [], now), now);
 }
 
 export function finishedRun(of: Routine, day: string, now: number): Run {

@@ -39,9 +39,12 @@ export interface Garden {
 }
 
 export type GardenChange =
-  | { readonly type: 'watered' }
+  | { readonly type: 'watered' | 'none' }
   | { readonly type: 'grew'; readonly plant: Plant }
   | { readonly type: 'visited'; readonly visitor: Visitor };
+
+/** A run that is done again changes nothing. */
+export const AGAIN: GardenChange = { type: 'none' };
 
 export function gardenAfter(runs: number): Garden {
   const milestones = Math.floor(runs / RUNS_PER_STAGE);
@@ -74,6 +77,8 @@ export function latestChange({ stage, waterings, visitors }: Garden): GardenChan
 
 export function describeChange(change: GardenChange): string {
   switch (change.type) {
+    case 'none':
+      return 'You did it again!';
     case 'watered':
       return 'You watered your garden!';
     case 'grew':

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { routine, task } from './examples.fixture';
 import { titleAfterChoosing } from './picture';
 import { emptyRoutine, ROUTINE_KINDS, withSchedule, withTask, withTaskMoved } from './routine';
-import { describeWeekdays } from './schedule';
+import { describeTimes, describeWeekdays, withStartTime } from './schedule';
 import { withStarterTasks } from './starter-routine';
 import { checkedTask, NEW_TASK, timerSecondsOf } from './task';
 
@@ -14,6 +14,21 @@ describe('a routine', () => {
     [{ weekdays: 0 }, 'Choose at least one day.'],
   ])('refuses the schedule %j', (change, message) => {
     expect(() => withSchedule(routine('morning'), routine('morning', change).schedule)).toThrow(message);
+  });
+
+  it.each([
+    ['21:15', '23:15'],
+    ['21:00', '23:00'],
+    ['00:30', '02:30'],
+    ['20:59', '21:00'],
+    ['17:00', '21:00'],
+  ])('moving the start of 19:00–21:00 to %s makes the end %s', (startTime, endTime) => {
+    expect(withStartTime(routine('bedtime').schedule, startTime, 'bedtime')).toEqual({ startTime, endTime });
+  });
+
+  it('says when its end is on the next day', () => {
+    const said = ['23:00', '00:30'].map((endTime) => describeTimes({ startTime: '19:00', endTime }));
+    expect(said.map((words) => words.endsWith('next day'))).toEqual([false, true]);
   });
 
   it('holds 50 tasks, which can still be edited', () => {

@@ -1,13 +1,5 @@
-import { describeTime } from './day';
 import { refuseAny } from './refusal';
-import {
-  describeWeekdays,
-  EVERY_DAY,
-  type Schedule,
-  SCHOOL_DAYS,
-  timesProblem,
-  weekdaysProblem,
-} from './schedule';
+import { describeSchedule, EVERY_DAY, type Schedule, SCHOOL_DAYS, scheduleProblem } from './schedule';
 import type { Task } from './task';
 import { countOf } from './text';
 
@@ -57,8 +49,13 @@ export function isEmpty(routine: Routine): boolean {
   return routine.tasks.length === 0;
 }
 
+/** The routine as "Try it" plays it: on any day, switched on or not. */
+export function forTrial(routine: Routine): Routine {
+  return { ...routine, schedule: { ...routine.schedule, enabled: true } };
+}
+
 export function withSchedule(routine: Routine, schedule: Schedule): Routine {
-  refuseAny(timesProblem(schedule), weekdaysProblem(schedule));
+  refuseAny(scheduleProblem(schedule));
   return { ...routine, schedule };
 }
 
@@ -76,6 +73,11 @@ export function withTask(routine: Routine, task: Task): Routine {
   return { ...routine, tasks: [...routine.tasks, task] };
 }
 
+/** Puts a deleted task back where it was. */
+export function withTaskAt(routine: Routine, task: Task, position: number): Routine {
+  return withTaskMoved(withTask(routine, task), task.id, position);
+}
+
 export function withoutTask(routine: Routine, taskId: string): Routine {
   return { ...routine, tasks: routine.tasks.filter(({ id }) => id !== taskId) };
 }
@@ -89,8 +91,5 @@ export function withTaskMoved(routine: Routine, taskId: string, position: number
 /** Short facts, such as "5 tasks" and "Every day". */
 export function describeRoutine(routine: Routine): string[] {
   if (isEmpty(routine)) return ['No tasks yet'];
-  const { schedule, tasks } = routine;
-  const times = `${describeTime(schedule.startTime)}–${describeTime(schedule.endTime)}`;
-  const when = schedule.enabled ? [describeWeekdays(schedule.weekdays), times] : ['Switched off'];
-  return [countOf(tasks.length, 'task'), ...when];
+  return [countOf(routine.tasks.length, 'task'), ...describeSchedule(routine.schedule)];
 }

@@ -1,18 +1,17 @@
 import { describe, expect, it } from 'vitest';
-import { at, inEveryZone, routine, task } from './examples.fixture';
+import { MINUTE } from './day';
+import { gardenRunsAt, starsOn } from './earnings';
+import { at, finishedRun, routine, startRun, task } from './examples.fixture';
 import {
   canSkip,
   changeTimer,
-  dropTask,
-  feedsGarden,
   finishTask,
-  isFinished,
+  isAtIt,
   isOnLastStep,
-  isResumable,
   nextStep,
+  resumeRun,
   skipTask,
   starsOf,
-  startRun,
 } from './run';
 import { startTimer } from './timer';
 
@@ -38,16 +37,16 @@ describe('a run', () => {
     expect([starsOf(run), run.queue[0].id]).toEqual([2, 'B']);
   });
 
-  it('resets the timer and step of a skipped task', () => {
+  it('resets the timer of a skipped task, and keeps its step and the time', () => {
     const timed = changeTimer(
       start(task('A', { timerSeconds: 60, steps: ['1', '2'] }), task('B')),
       'A',
       startTimer,
       now,
     );
-    expect(timed.timer.state).toBe('running');
+    expect(timed.queue[0].timer.state).toBe('running');
     const back = finishTask(skipTask(nextStep(timed, 'A', 0, now), 'A', now), 'B', now);
-    expect(back).toMatchObject({ step: 0, timer: { state: 'ready' } });
+    expect(back.queue[0]).toMatchObject({ step: 1, timer: { state: 'ready' }, skippedAt: now });
   });
 
   it('pays for three steps once, after the last', () => {
@@ -56,48 +55,36 @@ describe('a run', () => {
     const second = nextStep(first, 'A', 0, now);
     expect(nextStep(second, 'A', 0, now)).toBe(second);
     const third = nextStep(second, 'A', 1, now);
-    expect([first, second, third].map(isOnLastStep)).toEqual([false, false, true]);
+    expect([first, second, third].map(({ queue }) => isOnLastStep(queue[0]))).toEqual([false, false, true]);
     expect(starsOf(third)).toBe(0);
     expect(starsOf(finishTask(third, 'A', now))).toBe(2);
   });
 
-  it('completes when its last open task is deleted, keeping the stars of a finished one', () => {
-    const run = dropTask(
-      dropTask(finishTask(start(task('A', { stars: 3 }), task('B')), 'A', now), 'A', now),
-      'B',
-      now,
-    );
-    expect(run.closed.map(({ stars }) => stars)).toEqual([3, 0]);
-    expect(feedsGarden(run)).toBe(true);
-  });
-
-  it('earns no garden credit without a real Done', () => {
-    const run = dropTask(start(task('A')), 'A', now);
-    expect([isFinished(run), feedsGarden(run)]).toEqual([true, false]);
-  });
-
-  it('keeps its place when a later task is deleted', () => {
-    const run = nextStep(start(task('A', { steps: ['1', '2'] }), task('B')), 'A', 0, now);
-    expect(dropTask(run, 'B', now).step).toBe(1);
-  });
-
-  it('is not completed by a deletion after it has lapsed', () => {
+  it('has the child at it for 30 minutes from a tap, and from being resumed', () => {
     const run = finishTask(start(task('A'), task('B')), 'A', now);
-    expect(dropTask(run, 'B', at('2027-01-12 12:00'))).toBe(run);
+    expect([29, 30].map((minutes) => isAtIt(run, now + minutes * MINUTE))).toEqual([true, false]);
+    expect(isAtIt(resumeRun(run, now + 60 * MINUTE), now + 89 * MINUTE)).toBe(true);
+  });
+
+  it('has the child at it while a timer runs, and when it chimes', () => {
+    const run = changeTimer(start(task('A', { timerSeconds: 3600 })), 'A', startTimer, now);
+    expect([59, 61, 90].map((minutes) => isAtIt(run, now + minutes * MINUTE))).toEqual([true, true, false]);
   });
 });
 
-inEveryZone(() => {
-  it.each([
-    ['its day', '21:00', '2027-01-11 19:00', '2027-01-11 23:59', '2027-01-12 00:00'],
-    ['its window', '02:30', '2027-01-11 19:00', '2027-01-12 02:29', '2027-01-12 02:30'],
-    ['two hours after its last tap', '21:00', '2027-01-11 23:58', '2027-01-12 01:57', '2027-01-12 01:58'],
-  ])('a run can be resumed until the end of %s', (_, endTime, tap, last, lapsed) => {
-    const run = finishTask(
-      startRun(routine('bedtime', { endTime }), '2027-01-11', at('2027-01-11 19:00')),
-      'A',
-      at(tap),
-    );
-    expect([isResumable(run, at(last)), isResumable(run, at(lapsed))]).toEqual([true, false]);
+describe('earnings', () => {
+  const [sunday, first, second] = [
+    finishedRun(routine('morning'), '2027-01-10', now - 1440 * MINUTE),
+    finishedRun(routine('morning'), '2027-01-11', now),
+    finishedRun(routine('bedtime', {}, [task('A', { stars: 3 })]), '2027-01-11', now + MINUTE),
+  ];
+
+  it("count only the day's own stars", () => {
+    expect(['2027-01-10', '2027-01-11'].map((day) => starsOn(day, [sunday, first, second]))).toEqual([2, 5]);
+  });
+
+  it('give each run the garden that it made, even if its cheer comes late', () => {
+    const at = (run) => gardenRunsAt(run, { stars: 7, gardenRuns: 3 }, [sunday, first, second]);
+    expect([first, second].map(at)).toEqual([2, 3]);
   });
 });

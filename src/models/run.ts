@@ -1,176 +1,221 @@
-import { type Day, dayOf, HOUR, type Instant, minuteOfDay, MINUTES_IN_DAY, SECOND, shiftDay } from './day';
-import { type Routine, sameSlot, type Slot } from './routine';
-import { windowOf } from './schedule';
+import { type Day, type Instant, MINUTE, SECOND } from './day';
+import { sameSlot, type Slot } from './routine';
 import type { Task } from './task';
 import { isStalled, pauseTimer, READY_TIMER, startTimer, type Timer, timerPhase } from './timer';
 
-const RESUME_GRACE = 2 * HOUR;
-
-/** How long task controls ignore taps after the task or step changes. */
-export const SETTLE_MS = 700;
+/** How long a child still counts as being at something after their last tap. */
+export const ATTENTION_SPAN = 30 * MINUTE;
 
 /** There is one run per child, routine and day. */
 export interface RunKey extends Slot {
   readonly day: Day;
 }
 
+/** A run's own copy of a task, and how far the child has got with it. */
 export interface QueuedTask extends Task {
+  readonly step: number;
+  readonly timer: Timer;
   readonly skipped: boolean;
+  /** Null too for a skip stored by format 1, which kept no time. */
+  readonly skippedAt: Instant | null;
 }
 
-export interface ClosedTask {
-  readonly id: string;
-  readonly title: string;
-  /** 0 for a task that a grown-up deleted before it was done. */
-  readonly stars: number;
-  readonly skipped: boolean;
+/** `letGo` is a grown-up's "Not today". Only `done` has stars. */
+export type Outcome = 'done' | 'letGo' | 'deleted';
+
+export interface ClosedTask extends Pick<QueuedTask, 'id' | 'title' | 'stars' | 'skipped' | 'skippedAt'> {
+  readonly outcome: Outcome;
   readonly closedAt: Instant;
 }
 
 export interface Run extends RunKey {
   readonly startedAt: Instant;
-  /** The child's last tap. */
+  /** The child's last tap. 0 until the run has been put in front of them. */
   readonly touchedAt: Instant;
+  /** When it fed the garden. Nothing clears this, so a run that is done again counts once. */
   readonly completedAt: Instant | null;
-  /** The end of the routine's window when the run began, in minutes since its day's midnight. */
-  readonly windowEnd: number;
-  /** Copies of the tasks still to do. `step` and `timer` belong to the first. */
+  /** The tasks still to do. One that is also in `closed` is being done again, and pays nothing. */
   readonly queue: readonly QueuedTask[];
-  readonly step: number;
-  readonly timer: Timer;
   readonly closed: readonly ClosedTask[];
+  /** Finished, and the child has not seen Routine Complete yet. */
+  readonly cheerDue: boolean;
+  /** Reopened after its Routine Complete, so the next one has no news of the garden. */
+  readonly repeated: boolean;
 }
 
 export function sameRun(a: RunKey, b: RunKey): boolean {
   return sameSlot(a, b) && a.day === b.day;
 }
 
-export function startRun(routine: Routine, day: Day, now: Instant): Run {
-  return {
-    childId: routine.childId,
-    kind: routine.kind,
-    day,
-    startedAt: now,
-    touchedAt: now,
-    completedAt: null,
-    windowEnd: windowOf(routine.schedule).end,
-    queue: routine.tasks.map((task) => ({ ...task, skipped: false })),
-    step: 0,
-    timer: READY_TIMER,
-    closed: [],
-  };
+export function newRun({ childId, kind, day }: RunKey, now: Instant): Run {
+  const progress = { completedAt: null, queue: [], closed: [], cheerDue: false, repeated: false };
+  return { childId, kind, day, startedAt: now, touchedAt: 0, ...progress };
 }
 
+export function queued(task: Task): QueuedTask {
+  return { ...task, step: 0, timer: READY_TIMER, skipped: false, skippedAt: null };
+}
+
+export function closedAs(run: Run, taskId: string): ClosedTask | undefined {
+  return run.closed.find(({ id }) => id === taskId);
+}
+
+/** True from the first Done. */
+export function hasBegun(run: Run): boolean {
+  return run.closed.some(({ outcome }) => outcome === 'done');
+}
+
+/** A run whose every task was deleted or let go is not finished: the child did nothing. */
 export function isFinished(run: Run): boolean {
-  return run.completedAt !== null;
+  return run.queue.length === 0 && hasBegun(run);
 }
 
 export function starsOf(run: Run): number {
   return run.closed.reduce((sum, task) => sum + task.stars, 0);
 }
 
-/** A run whose every task was deleted is finished, but the child did nothing to water the garden. */
 export function feedsGarden(run: Run): boolean {
-  return isFinished(run) && starsOf(run) > 0;
+  return run.completedAt !== null;
+}
+
+export interface Progress {
+  readonly done: number;
+  readonly total: number;
+}
+
+export function progressOf({ closed, queue }: Run): Progress {
+  const done = closed.filter(
+    ({ id, outcome }) => outcome === 'done' && !queue.some((task) => task.id === id),
+  );
+  return { done: done.length, total: done.length + queue.length };
+}
+
+/** What Done will pay for the task. */
+export function starsFor(run: Run, task: Task): number {
+  return closedAs(run, task.id) ? 0 : task.stars;
 }
 
 export function canSkip(run: Run): boolean {
   return run.queue.length > 1 && !run.queue[0]?.skipped;
 }
 
-export function isOnLastStep(run: Run): boolean {
-  return run.step >= (run.queue[0]?.steps.length ?? 0) - 1;
+export function isOnLastStep({ step, steps }: QueuedTask): boolean {
+  return step >= steps.length - 1;
 }
 
-export function timerLength(run: Run): number {
-  return (run.queue[0]?.timerSeconds ?? 0) * SECOND;
+export function timerLength(task: Task): number {
+  return task.timerSeconds * SECOND;
 }
 
-export function wasTouchedRecently(run: Run, now: Instant): boolean {
-  const since = now - run.touchedAt;
-  // A tap "in the future" means that the clock was set back. That keeps the child's place today,
-  // but a run dated tomorrow must not stand in front of today's routines.
-  return since >= 0 ? since < RESUME_GRACE : -since < RESUME_GRACE && run.day <= dayOf(now);
+export function isTimeUp(task: QueuedTask | undefined, now: Instant): boolean {
+  return task?.timer.state === 'running' && timerPhase(task.timer, timerLength(task), now) === 'up';
 }
 
-export function isResumable(run: Run, now: Instant): boolean {
-  if (isFinished(run)) return false;
-  const today = dayOf(now);
-  const inWindowPastMidnight =
-    shiftDay(run.day, 1) === today && minuteOfDay(now) + MINUTES_IN_DAY < run.windowEnd;
-  return run.day === today || inWindowPastMidnight || wasTouchedRecently(run, now);
-}
-
-/** Left unfinished for too long to be resumed. */
-export function hasLapsed(run: Run, now: Instant): boolean {
-  return !isFinished(run) && !isResumable(run, now);
+/** The end of a timer counts as a tap, so that the task is still there when it chimes. */
+export function isAtIt({ queue: [task], touchedAt }: Run, now: Instant): boolean {
+  if (!task) return false;
+  const latest = Math.max(touchedAt, task.timer.state === 'running' ? task.timer.endsAt : 0);
+  // A tap "in the future" means that the clock was set back.
+  return now > touchedAt - ATTENTION_SPAN && now < latest + ATTENTION_SPAN;
 }
 
 export function resumeRun(run: Run, now: Instant): Run {
-  return isFinished(run) ? run : touch(run, now);
+  if (run.queue.length === 0) return run;
+  return touch(hasBegun(run) ? run : { ...run, startedAt: now }, now);
+}
+
+export function afterCheer(run: Run, now: Instant): Run {
+  return run.cheerDue ? touch({ ...run, cheerDue: false }, now) : run;
 }
 
 // Each tap names the task, and step, that was on screen. A tap that no longer matches changes
 // nothing, which is why a repeated one cannot pay twice or reach the next task.
 
 export function nextStep(run: Run, taskId: string, step: number, now: Instant): Run {
-  if (run.queue[0]?.id !== taskId || run.step !== step || isOnLastStep(run)) return run;
-  return touch({ ...run, step: step + 1 }, now);
+  const [task] = run.queue;
+  if (task?.id !== taskId || task.step !== step || isOnLastStep(task)) return run;
+  return touch(withFirst(run, { ...task, step: step + 1 }), now);
 }
 
 export function finishTask(run: Run, taskId: string, now: Instant): Run {
   const [task] = run.queue;
-  if (task?.id !== taskId || !isOnLastStep(run)) return run;
-  return touch(close(run, task, task.stars, now), now);
+  if (task?.id !== taskId || !isOnLastStep(task)) return run;
+  return touch(closeTask(run, task, 'done', now), now);
 }
 
 export function skipTask(run: Run, taskId: string, now: Instant): Run {
   const [task, ...rest] = run.queue;
   if (task?.id !== taskId || !canSkip(run)) return run;
-  return touch(withQueue(run, [...rest, { ...task, skipped: true }]), now);
+  return touch(
+    { ...run, queue: [...rest, { ...task, timer: READY_TIMER, skipped: true, skippedAt: now }] },
+    now,
+  );
 }
 
 export type TimerChange = (timer: Timer, lengthMs: number, now: Instant) => Timer;
 
 export function changeTimer(run: Run, taskId: string, change: TimerChange, now: Instant): Run {
-  if (run.queue[0]?.id !== taskId || timerLength(run) === 0) return run;
-  return touch({ ...run, timer: change(run.timer, timerLength(run), now) }, now);
+  const [task] = run.queue;
+  if (task?.id !== taskId || task.timerSeconds === 0) return run;
+  return touch(withTimerChanged(run, task, change, now), now);
 }
 
 /** The clock was set back. */
 export function restartStalledTimer(run: Run, now: Instant): Run {
-  const length = timerLength(run);
-  return isStalled(run.timer, length, now) ? { ...run, timer: startTimer(run.timer, length, now) } : run;
-}
-
-/** The child went to Calm Corner. */
-export function pauseForBreak(run: Run, now: Instant): Run {
-  const length = timerLength(run);
-  return timerPhase(run.timer, length, now) === 'running'
-    ? { ...run, timer: pauseTimer(run.timer, length, now) }
+  const [task] = run.queue;
+  return task && isStalled(task.timer, timerLength(task), now)
+    ? withTimerChanged(run, task, startTimer, now)
     : run;
 }
 
-/** A grown-up deleted the task. A run that has lapsed is history, and stays as it was. */
-export function dropTask(run: Run, taskId: string, now: Instant): Run {
-  const task = run.queue.find(({ id }) => id === taskId);
-  return task && isResumable(run, now) ? close(run, task, 0, now) : run;
+/** The child went to Calm Corner, or another task is put in front of them. */
+export function pauseForBreak(run: Run, now: Instant): Run {
+  const [task] = run.queue;
+  return task && timerPhase(task.timer, timerLength(task), now) === 'running'
+    ? touch(withTimerChanged(run, task, pauseTimer, now), now)
+    : run;
+}
+
+/** The first outcome of a task stands, so doing it again neither pays nor takes back. */
+export function closeTask(run: Run, task: QueuedTask, outcome: Outcome, now: Instant): Run {
+  const { id, title, skipped, skippedAt } = task;
+  const entry = {
+    id,
+    title,
+    stars: outcome === 'done' ? task.stars : 0,
+    skipped,
+    skippedAt,
+    outcome,
+    closedAt: now,
+  };
+  const closed = closedAs(run, id) ? run.closed : [...run.closed, entry];
+  return withQueue(
+    { ...run, closed },
+    run.queue.filter((each) => each.id !== id),
+    now,
+  );
+}
+
+/** The one place where a run completes, or is reopened. */
+export function withQueue(run: Run, queue: readonly QueuedTask[], now: Instant): Run {
+  const after = { ...run, queue };
+  const nothingOwed = hasBegun(run) && queue.every(({ id }) => closedAs(run, id));
+  return {
+    ...after,
+    completedAt: run.completedAt ?? (nothingOwed ? now : null),
+    cheerDue: isFinished(after) && (run.cheerDue || run.queue.length > 0),
+    repeated: run.repeated || (isFinished(run) && !run.cheerDue && queue.length > 0),
+  };
 }
 
 function touch(run: Run, now: Instant): Run {
   return { ...run, touchedAt: now };
 }
 
-function close(run: Run, task: QueuedTask, stars: number, now: Instant): Run {
-  const { id, title, skipped } = task;
-  const queue = run.queue.filter((each) => each !== task);
-  return {
-    ...withQueue(run, queue),
-    closed: [...run.closed, { id, title, stars, skipped, closedAt: now }],
-    completedAt: queue.length === 0 ? now : null,
-  };
+function withFirst(run: Run, task: QueuedTask): Run {
+  return { ...run, queue: run.queue.with(0, task) };
 }
 
-function withQueue(run: Run, queue: readonly QueuedTask[]): Run {
-  return queue[0] === run.queue[0] ? { ...run, queue } : { ...run, queue, step: 0, timer: READY_TIMER };
+function withTimerChanged(run: Run, task: QueuedTask, change: TimerChange, now: Instant): Run {
+  return withFirst(run, { ...task, timer: change(task.timer, timerLength(task), now) });
 }

@@ -1,27 +1,47 @@
-import { type Day, MINUTES_IN_DAY, minutesOf, WEEKDAY_NAMES, weekdayOf } from './day';
+import { describeTime, MINUTES_IN_DAY, minutesOf, timeOf, WEEKDAY_NAMES } from './day';
+import type { RoutineKind } from './routine';
 
 export const EVERY_DAY = 0b1111111;
 export const SCHOOL_DAYS = 0b0011111;
 
-export interface Schedule {
-  readonly enabled: boolean;
+/** Until this minute the night belongs to the evening before. */
+export const NIGHT_END = 4 * 60;
+
+export interface Times {
   /** `HH:MM`, inside the window. */
   readonly startTime: string;
   /** `HH:MM`, outside the window. Before the start, it falls on the next day. */
   readonly endTime: string;
+}
+
+export interface Schedule extends Times {
+  readonly enabled: boolean;
   /** Bit 0 is Monday. */
   readonly weekdays: number;
 }
 
-/** Wall-clock minutes since the midnight that began the window's day. `end` can pass 24 hours. */
+/** Wall-clock minutes since the midnight that began the window's day. Both can pass 24 hours. */
 export interface TimeWindow {
   readonly start: number;
   readonly end: number;
 }
 
-export function windowOf({ startTime, endTime }: Schedule): TimeWindow {
-  const [start, end] = [minutesOf(startTime), minutesOf(endTime)];
-  return { start, end: end < start ? end + MINUTES_IN_DAY : end };
+export function windowOf({ startTime, endTime }: Times, kind: RoutineKind): TimeWindow {
+  const [from, to] = [minutesOf(startTime), minutesOf(endTime)];
+  const start = kind !== 'morning' && from < NIGHT_END ? from + MINUTES_IN_DAY : from;
+  return { start, end: start + ((to - from + MINUTES_IN_DAY) % MINUTES_IN_DAY) };
+}
+
+export function endsNextDay(times: Times): boolean {
+  return timesProblem(times) === null && times.endTime < times.startTime;
+}
+
+/** A start moved to or past the end takes the end along, so that the window keeps its length. */
+export function withStartTime(times: Times, startTime: string, kind: RoutineKind): Times {
+  const moved = { startTime, endTime: times.endTime };
+  if (timesProblem(times) !== null || !isTime(startTime)) return moved;
+  const [before, { start }] = [windowOf(times, kind), windowOf(moved, kind)];
+  return start < before.end ? moved : { startTime, endTime: timeOf(start + before.end - before.start) };
 }
 
 export function hasWeekday(weekdays: number, weekday: number): boolean {
@@ -32,18 +52,17 @@ export function toggleWeekday(weekdays: number, weekday: number): number {
   return weekdays ^ (1 << weekday);
 }
 
-export function isScheduledOn(schedule: Schedule, day: Day): boolean {
-  return schedule.enabled && hasWeekday(schedule.weekdays, weekdayOf(day));
-}
-
-export function timesProblem({ startTime, endTime }: Schedule): string | null {
-  const isTime = (time: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
+export function timesProblem({ startTime, endTime }: Times): string | null {
   if (!isTime(startTime)) return 'Enter a start time.';
   if (!isTime(endTime)) return 'Enter an end time.';
   return startTime === endTime ? 'The start and end times must be different.' : null;
 }
 
-export function weekdaysProblem({ weekdays }: Schedule): string | null {
+export function scheduleProblem(schedule: Schedule): string | null {
+  return timesProblem(schedule) ?? weekdaysProblem(schedule.weekdays);
+}
+
+export function weekdaysProblem(weekdays: number): string | null {
   return weekdays >= 1 && weekdays <= EVERY_DAY ? null : 'Choose at least one day.';
 }
 
@@ -53,4 +72,18 @@ export function describeWeekdays(weekdays: number): string {
   return WEEKDAY_NAMES.filter((_, weekday) => hasWeekday(weekdays, weekday))
     .map((name) => name.slice(0, 3))
     .join(', ');
+}
+
+export function describeTimes(times: Times): string {
+  const range = [times.startTime, times.endTime].map((time) => describeTime(minutesOf(time))).join('–');
+  return endsNextDay(times) ? `${range} next day` : range;
+}
+
+/** Short facts, such as "Every day" and "06:00–09:00". */
+export function describeSchedule(schedule: Schedule): string[] {
+  return schedule.enabled ? [describeWeekdays(schedule.weekdays), describeTimes(schedule)] : ['Switched off'];
+}
+
+function isTime(time: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
 }

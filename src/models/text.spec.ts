@@ -6,7 +6,7 @@ import { cleanText, deleteWordProblem, parseWholeNumber } from './text';
 describe('typed text', () => {
   it('counts graphemes, so 29 letters and a unicorn fit whole', () => {
     const name = `${'a'.repeat(29)}🦄`;
-    expect(checkedChild('id', { ...newChildDetails([]), name }).name).toBe(name);
+    expect(checkedChild('id', { ...newChildDetails([]), name }, []).name).toBe(name);
     expect(nameProblem(`a${name}`)).toBe('This name is too long. Use at most 30 characters.');
     expect(nameProblem('👨‍👩‍👧‍👦'.repeat(30))).toBeNull();
     expect(nameProblem('e\u0301'.repeat(30))).toBeNull();

@@ -16,6 +16,10 @@ it('has 30 s of two minutes left at 90 s, and is up at two', () => {
   expect([LENGTH - 1, LENGTH].map((now) => timerPhase(running, LENGTH, now))).toEqual(['running', 'up']);
 });
 
+it('starts again from the top once it is up', () => {
+  expect(timeLeft(startTimer(running, LENGTH, HOUR), LENGTH, HOUR)).toBe(LENGTH);
+});
+
 it('keeps its remainder while paused', () => {
   const resumed = startTimer(pauseTimer(running, LENGTH, 30 * SECOND), LENGTH, HOUR);
   expect(timeLeft(resumed, LENGTH, HOUR + 10 * SECOND)).toBe(80 * SECOND);

@@ -20,8 +20,9 @@ export function timerPhase(timer: Timer, lengthMs: number, now: Instant): TimerP
   return timeLeft(timer, lengthMs, now) === 0 ? 'up' : timer.state;
 }
 
+/** Once time is up it starts again from the top. */
 export function startTimer(timer: Timer, lengthMs: number, now: Instant): Timer {
-  return { state: 'running', endsAt: now + timeLeft(timer, lengthMs, now) };
+  return { state: 'running', endsAt: now + (timeLeft(timer, lengthMs, now) || lengthMs) };
 }
 
 export function pauseTimer(timer: Timer, lengthMs: number, now: Instant): Timer {
@@ -38,3 +39,5 @@ export function describeTimeLeft(leftMs: number): string {
   const seconds = Math.ceil(leftMs / SECOND);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+export const TIMES_UP = "Time's up — finish when ready";
