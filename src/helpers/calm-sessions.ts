@@ -1,27 +1,21 @@
 import { inject, Injectable } from '@angular/core';
-import { dayOf } from '../models/day';
 import { Clock } from './clock';
-import { sql } from './database/sql';
 import { Database } from './database/database';
 import { newId } from './database/new-id';
+import { upsert } from './database/sql';
+import { Routines } from './routines';
 
 @Injectable({ providedIn: 'root' })
 export class CalmSessions {
   private readonly database = inject(Database);
   private readonly clock = inject(Clock);
+  private readonly routines = inject(Routines);
 
   /** Returns a function that records this visit, and updates it when the child picks another count. */
   begin(childId: string): (cycles: number) => Promise<void> {
-    const [id, now] = [newId(), this.clock.now()];
+    const [id, now, day] = [newId(), this.clock.now(), this.routines.todayOf(childId)];
     return (cycles) => {
-      const record = sql(
-        'INSERT INTO calm_sessions (id, child_id, day, started_at, cycles) VALUES (?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE SET cycles = excluded.cycles;',
-        id,
-        childId,
-        dayOf(now),
-        now,
-        cycles,
-      );
+      const record = upsert('calm_sessions', { id }, { child_id: childId, day, started_at: now, cycles });
       return this.database.commit(() => [{ statements: [record] }]);
     };
   }

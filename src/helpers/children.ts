@@ -3,7 +3,7 @@ import { checkedChild, type Child, type ChildDetails, roomForChildProblem } from
 import { refuseAny } from '../models/refusal';
 import { Clock } from './clock';
 import { type Query, sql } from './database/sql';
-import { type Change, Database } from './database/database';
+import { Database } from './database/database';
 import { newId } from './database/new-id';
 
 type ChildRow = Omit<Child, 'readAloud'> & { readAloud: number };
@@ -30,7 +30,7 @@ export class Children {
   add(details: ChildDetails): Promise<void> {
     return this.database.commit(() => {
       refuseAny(roomForChildProblem(this.stored()));
-      const child = checkedChild(newId(), details);
+      const child = checkedChild(newId(), details, this.stored());
       const insert = sql(
         'INSERT INTO children (name, avatar, buddy, read_aloud, id, created_at, position) SELECT ?, ?, ?, ?, ?, ?, COALESCE(MAX(position) + 1, 0) FROM children;',
         ...columnsOf(child),
@@ -42,7 +42,7 @@ export class Children {
 
   update(id: string, details: ChildDetails): Promise<void> {
     return this.database.commit(() => {
-      const child = checkedChild(id, details);
+      const child = checkedChild(id, details, this.stored());
       return [
         {
           statements: [
@@ -55,14 +55,6 @@ export class Children {
         },
       ];
     });
-  }
-
-  /** Takes the child's routines and history with it. */
-  planRemoval(id: string): Change {
-    return {
-      statements: [sql('DELETE FROM children WHERE id = ?;', id)],
-      show: () => this.stored.update((all) => all.filter((child) => child.id !== id)),
-    };
   }
 }
 

@@ -1,21 +1,46 @@
-import { Injectable } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
+import { Database } from './database/database';
+import { noteError } from './errors';
+import { type Setting, Settings } from './settings';
 
-/** The unsaved edit that the gate interrupted, kept in memory until a grown-up is back. */
+export interface Kept {
+  /** The editor that it was typed in. */
+  readonly url: string;
+  readonly edit: unknown;
+}
+
+export const DRAFT: Setting<Kept | null> = { name: 'draft', fallback: null };
+
+/** The one unsaved edit, stored so that it is there after the gate even if the system closed the app. */
 @Injectable({ providedIn: 'root' })
 export class Draft {
-  private kept: { readonly url: string; readonly edit: unknown } | null = null;
+  private readonly database = inject(Database);
+  private readonly settings = inject(Settings);
+  /** Stands in for the stored draft, so that a full disk loses it no sooner than the app closing would. */
+  private latest: Kept | null | undefined;
 
-  get url(): string | undefined {
-    return this.kept?.url;
+  get kept(): Kept | null {
+    return this.latest === undefined ? this.settings.get(DRAFT) : this.latest;
   }
 
-  keep(url: string, edit: unknown): void {
-    this.kept = { url, edit };
+  /** Forgets what only memory held. */
+  load(): void {
+    this.latest = undefined;
   }
 
-  take(url: string): unknown {
-    const edit = this.kept?.url === url ? this.kept.edit : undefined;
-    this.kept = null;
-    return edit;
+  keep(url: string, edit: unknown): Promise<void> {
+    return this.store({ url, edit });
+  }
+
+  async discard(): Promise<void> {
+    if (this.kept) await this.store(null);
+  }
+
+  private store(kept: Kept | null): Promise<void> {
+    this.latest = kept;
+    // By its turn it may have been replaced, or erased with its child.
+    return this.database
+      .commit(() => (this.latest === kept ? [this.settings.planSave(DRAFT, kept)] : []))
+      .catch(noteError);
   }
 }

@@ -9,7 +9,7 @@ const action = fc.record({
   type: fc.oneof(
     { weight: 5, arbitrary: fc.constant('done') },
     {
-      weight: 6,
+      weight: 9,
       arbitrary: fc.constantFrom(
         'start',
         'start',
@@ -20,6 +20,12 @@ const action = fc.record({
         'restart',
         'clock',
         'full',
+        'startNow',
+        'mendRoutine',
+        'mendTask',
+        'mendTask',
+        'useChanges',
+        'undelete',
       ),
     },
   ),
@@ -39,10 +45,14 @@ const viewOf = (app, childId) => ({
 
 const pickFrom = (items, pick) => items[pick % items.length];
 
-/** Does what a screen would. Returns the payment that the child was shown, if any. */
+/** Does what a screen would. Returns the task that the child finished, if any. */
 async function perform(app, childId, { type, pick }) {
-  const { lead, others } = app.agendas.of(childId);
-  const offer = pickFrom([...(lead.state === 'start' ? [lead.offer] : []), ...others], pick);
+  const offer = pickFrom(
+    app.agendas.of(childId).offers.filter(({ state }) => state === 'open'),
+    pick,
+  );
+  const entry = pickFrom(app.today.of(childId), pick);
+  const row = pickFrom(entry?.tasks.filter(({ action }) => action) ?? [], pick);
   const run = pickFrom(
     app.runs.of(childId).filter(({ queue }) => queue.length > 0),
     pick,
@@ -53,9 +63,15 @@ async function perform(app, childId, { type, pick }) {
 
   if (type === 'start' && offer) await app.runs.start(app.routines.in(offer), offer.day);
   if (type === 'skip' && run) await app.runs.skipTask(run, run.queue[0].id);
-  if (type === 'add') await app.routines.saveTask(routine, details);
-  if (type === 'edit' && task) await app.routines.saveTask(routine, details, task.id);
-  if (type === 'delete' && task) await app.routines.deleteTask(routine, task.id);
+  if (type === 'add') await app.edits.saveTask(routine, details);
+  if (type === 'edit' && task) await app.edits.saveTask(routine, details, task.id);
+  if (type === 'delete' && task) await app.edits.deleteTask(routine, task.id);
+  if (type === 'undelete' && task) await (await app.edits.deleteTask(routine, task.id))();
+  if (type === 'startNow' && entry?.action === 'startNow') await app.today.startNow(entry);
+  if (type === 'mendRoutine' && entry?.action) await app.today[entry.action](entry);
+  if (type === 'mendTask' && row)
+    await app.today[row.action](entry, row.action === 'doAgain' ? [row.task] : row.task);
+  if (type === 'useChanges' && entry?.run.queue.length > 0) await app.today.useChanges(entry);
   if (type === 'full' && run) {
     app.sqlite.diskFull = true;
     await expect(app.runs.finishTask(run, run.queue[0].id)).rejects.toThrow('full');
@@ -72,7 +88,7 @@ async function perform(app, childId, { type, pick }) {
 for (const zone of ['America/New_York', 'Pacific/Auckland']) {
   inZone(zone, () => {
     it('stars never fall, no task pays twice, and one child never affects another', async () => {
-      let payments = 0;
+      let [payments, repeats] = [0, 0];
       await fc.assert(
         fc.asyncProperty(fc.array(action, { minLength: 30, maxLength: 80 }), async (actions) => {
           let app = await launch(undefined, at('2027-11-06 07:30'));
@@ -90,25 +106,29 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
             const payment = await perform(app, ids[step.child], step);
             const after = ids.map((id) => viewOf(app, id));
 
-            if (payment) {
-              expect(paid).not.toContain(payment.what);
-              paid.add(payment.what);
-              payments++;
-            }
+            const owed = payment && !paid.has(payment.what) ? payment.stars : 0;
+            if (payment) paid.add(payment.what);
+            if (owed > 0) payments++;
+            else if (payment) repeats++;
             for (const child of [0, 1]) {
-              const due = child === step.child ? (payment?.stars ?? 0) : 0;
+              const due = child === step.child ? owed : 0;
               expect(after[child].earnings.stars).toBe(before[child].earnings.stars + due);
               expect([0, 1]).toContain(after[child].earnings.gardenRuns - before[child].earnings.gardenRuns);
               const untouched = step.type === 'restart' || (child !== step.child && step.type !== 'clock');
               if (untouched) expect(after[child]).toEqual(before[child]);
             }
           }
+          const [{ fed }] = app.sqlite.rows(
+            'SELECT COUNT(*) AS fed FROM runs WHERE completed_at AND stars > 0;',
+          );
+          expect(fed).toBe(app.runs.earningsOf(ids[0]).gardenRuns + app.runs.earningsOf(ids[1]).gardenRuns);
           const [{ stars }] = app.sqlite.rows('SELECT TOTAL(stars) AS stars FROM closed_tasks;');
           expect(stars).toBe(app.runs.earningsOf(ids[0]).stars + app.runs.earningsOf(ids[1]).stars);
         }),
-        { seed: 2027, numRuns: 60 },
+        { seed: 2027, numRuns: 80 },
       );
       expect(payments).toBeGreaterThan(200);
+      expect(repeats).toBeGreaterThan(20);
     });
   });
 }

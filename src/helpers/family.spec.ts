@@ -1,9 +1,11 @@
 import { launch } from './launch.fixture';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { at } from '../models/examples.fixture';
+import { Database } from './database/database';
 import { connect } from './database/connection';
 import { migrate, MIGRATIONS } from './database/migrations';
 import { PhoneSqlite } from './database/phone-sqlite.fixture';
+import { SOUND_ON } from './settings';
 
 async function twoChildren() {
   const app = await launch(undefined, at('2027-01-11 07:30'));
@@ -37,12 +39,23 @@ describe('children', () => {
     await expect(app.addChild('Kit')).rejects.toThrow('The app holds up to 20 children.');
   });
 
+  it('never share an avatar while a free one is left', async () => {
+    const app = await launch();
+    for (let count = 0; count < 11; count++) await app.addChild('Kit');
+    const [first, second] = app.children.all();
+    await expect(app.children.update(second.id, first)).rejects.toThrow('Another child has the lion.');
+    await app.addChild('Kit');
+    expect(new Set(app.children.all().map(({ avatar }) => avatar)).size).toBe(12);
+    await app.addChild('Kit');
+    expect(app.children.all()).toHaveLength(13);
+  });
+
   it('keep their history when they or their schedule are edited', async () => {
-    const { children, routines, sqlite } = await twoChildren();
+    const { children, edits, routines, sqlite } = await twoChildren();
     const [child] = children.all();
     await children.update(child.id, { ...child, name: 'Kit' });
     const [morning] = routines.of(child.id);
-    await routines.saveSchedule(morning, { ...morning.schedule, enabled: false });
+    await edits.saveSchedule(morning, { ...morning.schedule, enabled: false });
     expect(counts(sqlite)).toEqual([2, 2, 2, 2, 2, 2]);
   });
 });
@@ -58,11 +71,25 @@ describe('deleting', () => {
   it('all data leaves no readable name, not even an earlier one', async () => {
     const { family, children, settings, sqlite } = await twoChildren();
     await children.update(children.all()[0].id, { ...children.all()[0], name: 'K' });
-    await settings.save('soundOn', false);
+    await settings.save(SOUND_ON, false);
     await family.deleteEverything();
     expect(counts(sqlite)).toEqual([0, 0, 0, 0, 0, 0]);
     expect(sqlite.file().toString()).not.toMatch(/Štěpán|Stepan|Hug/);
-    expect((await launch(sqlite)).settings.values().soundOn).toBe(true);
+    expect((await launch(sqlite)).settings.get(SOUND_ON)).toBe(true);
+  });
+
+  it('all data empties memory too, and leaves no draft or PIN', async () => {
+    const { family, children, routines, runs, draft, gate, sqlite } = await twoChildren();
+    const [{ id }] = children.all();
+    await gate.setPin('1234');
+    await draft.keep('/grown-up/child', { name: 'Half-typed' });
+    await family.deleteEverything();
+    expect([routines.of(id).flatMap(({ tasks }) => tasks), runs.of(id), runs.earningsOf(id).stars]).toEqual([
+      [],
+      [],
+      0,
+    ]);
+    expect([draft.kept, gate.hasPin(), sqlite.file().includes('Half-typed')]).toEqual([null, false, false]);
   });
 
   it('all data is all or nothing', async () => {
@@ -74,6 +101,17 @@ describe('deleting', () => {
 });
 
 describe('opening', () => {
+  it('can be repeated: it finds what is stored now, and adds no work to a tick', async () => {
+    const app = await twoChildren();
+    const [{ id }] = app.children.all();
+    app.sqlite.rows('DELETE FROM runs;');
+    await app.get(Database).read((query) => app.family.load(query));
+    expect([app.runs.of(id), app.runs.earningsOf(id).stars]).toEqual([[], 0]);
+    const followToday = vi.spyOn(app.runs, 'followToday');
+    await app.setClock(Date.now() + 1);
+    expect(followToday).toHaveBeenCalledOnce();
+  });
+
   it('refuses a database from a newer version, and leaves it alone', async () => {
     const { sqlite } = await twoChildren();
     sqlite.rows(`PRAGMA user_version = ${MIGRATIONS.length + 1};`);
@@ -93,12 +131,14 @@ describe('opening', () => {
     const { sqlite } = await twoChildren();
     const before = sqlite.file();
     const addColumn = ['ALTER TABLE children ADD COLUMN extra TEXT;'];
-    await expect(migrate(await connect(), [...MIGRATIONS, addColumn, addColumn])).rejects.toMatchObject({
+    await expect(
+      migrate(await connect(), '2027-01-11', [...MIGRATIONS, addColumn, addColumn]),
+    ).rejects.toMatchObject({
       problem: 'upgradeFailed',
     });
     expect(sqlite.file().equals(before)).toBe(true);
 
-    await migrate(await connect(), [...MIGRATIONS, addColumn]);
+    await migrate(await connect(), '2027-01-11', [...MIGRATIONS, addColumn]);
     expect(sqlite.rows('PRAGMA user_version;')).toEqual([{ user_version: MIGRATIONS.length + 1 }]);
     expect(counts(sqlite)).toEqual([2, 2, 2, 2, 2, 2]);
   });

@@ -1,41 +1,58 @@
 import { inject, Injectable } from '@angular/core';
 import { Children } from './children';
+import { Clock } from './clock';
 import { Database } from './database/database';
 import { OpenFailure, type OpenProblem } from './database/open-failure';
+import { type Query, sql, type Statement } from './database/sql';
+import { DRAFT, Draft } from './draft';
+import { noteError } from './errors';
 import { Routines } from './routines';
 import { Runs } from './runs';
 import { Settings } from './settings';
 
-/** The family's data as a whole: loading it at start, and the only two ways of erasing history. */
+/** The family's data as a whole: loading it into memory, and the only two ways of erasing history. */
 @Injectable({ providedIn: 'root' })
 export class Family {
   private readonly database = inject(Database);
-  private readonly children = inject(Children);
-  private readonly settings = inject(Settings);
-  private readonly parts = [this.children, inject(Routines), inject(Runs), this.settings];
+  private readonly clock = inject(Clock);
+  private readonly runs = inject(Runs);
+  private readonly parts = [inject(Children), inject(Routines), this.runs, inject(Settings), inject(Draft)];
 
   /** Settles with null once everything is loaded, or with what went wrong. */
-  readonly loaded: Promise<OpenProblem | null> = this.database
-    .read(async (query) => {
-      for (const part of this.parts) await part.load(query);
-      return null;
-    })
-    .catch((error: unknown) => {
-      console.warn(error);
-      return error instanceof OpenFailure ? error.problem : 'unreadable';
-    });
+  readonly loaded: Promise<OpenProblem | null> = this.start();
 
+  /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
+  async load(query: Query): Promise<void> {
+    for (const part of this.parts) await part.load(query);
+  }
+
+  /** Takes the child's routines and history with it, and any draft, which could name them. */
   deleteChild(id: string): Promise<void> {
-    return this.database.commit(() => [this.children.planRemoval(id)], { scrub: true });
+    return this.erase([
+      sql('DELETE FROM children WHERE id = ?;', id),
+      sql('DELETE FROM settings WHERE name = ?;', DRAFT.name),
+    ]);
   }
 
   deleteEverything(): Promise<void> {
-    return this.database.commit(
-      () => [
-        ...this.children.all().map(({ id }) => this.children.planRemoval(id)),
-        this.settings.planReset(),
-      ],
-      { scrub: true },
+    return this.erase([sql('DELETE FROM children;'), sql('DELETE FROM settings;')]);
+  }
+
+  private erase(statements: Statement[]): Promise<void> {
+    return this.database.commit(() => [{ statements, show: (query) => this.load(query) }], { scrub: true });
+  }
+
+  private async start(): Promise<OpenProblem | null> {
+    try {
+      await this.database.read((query) => this.load(query));
+    } catch (error) {
+      noteError(error);
+      return error instanceof OpenFailure ? error.problem : 'unreadable';
+    }
+    // A read that fails is tried again on the next tick, and before any write.
+    this.clock.ticks.subscribe(
+      () => void this.database.read((query) => this.runs.followToday(query)).catch(noteError),
     );
+    return null;
   }
 }

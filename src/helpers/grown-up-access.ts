@@ -1,57 +1,41 @@
-import { computed, inject, Injectable, type Signal, signal } from '@angular/core';
-import {
-  afterMiss,
-  CLEAN_RECORD,
-  type GateRecord,
-  IDLE_LIMIT,
-  newQuestion,
-  pauseSecondsLeft,
-  type Question,
-  settlePause,
-} from '../models/gate';
-import { AppState } from './device/app-state';
+import { inject, Injectable, type Signal, signal } from '@angular/core';
+import { IDLE_LIMIT } from '../models/gate';
+import { ATTENTION_SPAN } from '../models/run';
 import { Clock } from './clock';
-import { Settings } from './settings';
+import { AppState } from './device/app-state';
 
-/** `asking` is the gate. Only the lock, "Set up" or an interrupted visit lead there, never a URL. */
-export type AccessState = 'closed' | 'asking' | 'open';
+/**
+ * `asking` is the gate: only the lock, "Set up" or an interrupted visit lead there, never a URL.
+ * `trying` is "Try it", which shows child screens and leads back to grown-up mode.
+ */
+export type AccessState = 'closed' | 'asking' | 'open' | 'trying';
 
+/** Whether grown-up mode is unlocked. It lives in memory alone. */
 @Injectable({ providedIn: 'root' })
 export class GrownUpAccess {
   private readonly clock = inject(Clock);
-  private readonly settings = inject(Settings);
   private readonly current = signal<AccessState>('closed');
-  private readonly asked = signal(newQuestion(Math.random));
-  /** Stands in for the stored record, so that a full disk neither disarms the gate nor locks it. */
-  private readonly latestRecord = signal<GateRecord | null>(null);
-  private readonly record = computed(() => this.latestRecord() ?? this.settings.values().gate);
   private lastActivity = 0;
+  private trips = 0;
+  private leftDuringTrial = false;
 
   readonly state: Signal<AccessState> = this.current.asReadonly();
-  readonly question: Signal<Question> = this.asked.asReadonly();
-  readonly pauseSeconds: Signal<number> = computed(() => pauseSecondsLeft(this.record(), this.clock.now()));
 
   constructor() {
     inject(AppState).left.subscribe(() => {
-      if (this.current() === 'open') this.ask();
+      this.leftDuringTrial = true;
+      if (this.current() === 'open' && this.trips === 0) this.ask();
     });
     this.clock.ticks.subscribe(() => this.checkTime());
   }
 
   ask(): void {
-    this.asked.update((previous) => newQuestion(Math.random, previous));
-    this.current.set('asking');
-    this.noteActivity();
+    this.enter('asking');
   }
 
-  /** True if that opened the gate. */
-  answer(choice: number): boolean {
-    if (this.current() !== 'asking' || this.pauseSeconds() > 0) return false;
-    const isRight = choice === this.asked().answer;
-    this.keep(isRight ? CLEAN_RECORD : afterMiss(this.record(), this.clock.now()));
-    this.ask();
-    if (isRight) this.current.set('open');
-    return isRight;
+  /** The gate was answered. */
+  unlock(): void {
+    if (this.current() === 'asking') this.enter('open');
   }
 
   /** Ends `state`, unless access has already moved on from it. */
@@ -63,18 +47,41 @@ export class GrownUpAccess {
     this.lastActivity = this.clock.now();
   }
 
+  /** Runs a trip that the app itself begins, such as to the camera, without the background locking it. */
+  async during<T>(trip: () => Promise<T>): Promise<T> {
+    this.trips++;
+    try {
+      return await trip();
+    } finally {
+      this.trips--;
+    }
+  }
+
+  beginTrial(): void {
+    this.leftDuringTrial = false;
+    if (this.current() === 'open') this.enter('trying');
+  }
+
+  /** A child may have the device by now, so taps in a trial do not keep the unlock alive. */
+  endTrial(): void {
+    if (this.current() === 'trying')
+      this.enter(this.leftDuringTrial || this.idleFor(IDLE_LIMIT) ? 'asking' : 'open');
+  }
+
+  private enter(state: AccessState): void {
+    this.current.set(state);
+    this.noteActivity();
+  }
+
+  private idleFor(ms: number): boolean {
+    return Math.abs(this.clock.now() - this.lastActivity) >= ms;
+  }
+
   private checkTime(): void {
-    const now = this.clock.now();
-    this.keep(settlePause(this.record(), now));
-    if (Math.abs(now - this.lastActivity) < IDLE_LIMIT) return;
+    if (!this.idleFor(IDLE_LIMIT)) return;
     // A gate left unattended closes too, or a child could reach its buttons without the hold.
     if (this.current() === 'open') this.ask();
     else this.leave('asking');
-  }
-
-  private keep(record: GateRecord): void {
-    if (record.misses === this.record().misses && record.pausedUntil === this.record().pausedUntil) return;
-    this.latestRecord.set(record);
-    this.settings.save('gate', record).catch(console.warn);
+    if (this.idleFor(ATTENTION_SPAN)) this.leave('trying');
   }
 }

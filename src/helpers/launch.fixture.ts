@@ -1,5 +1,5 @@
 import '@angular/compiler';
-import { Injector } from '@angular/core';
+import { createEnvironmentInjector, Injector, ɵINJECTOR_SCOPE } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Subject } from 'rxjs';
 import { vi } from 'vitest';
@@ -9,14 +9,17 @@ import { Agendas } from './agendas';
 import { AppState } from './device/app-state';
 import { CalmSessions } from './calm-sessions';
 import { Children } from './children';
-import { Clock } from './clock';
 import { Database } from './database/database';
 import { PhoneSqlite } from './database/phone-sqlite.fixture';
+import { Draft } from './draft';
 import { Family } from './family';
+import { Gate } from './gate';
 import { GrownUpAccess } from './grown-up-access';
+import { RoutineEdits } from './routine-edits';
 import { Routines } from './routines';
 import { Runs } from './runs';
 import { Settings } from './settings';
+import { Today } from './today';
 
 const device = vi.hoisted(() => ({ sqlite: null }));
 
@@ -35,21 +38,29 @@ export async function launch(sqlite = new PhoneSqlite(), time?: number) {
     .setSystemTime(now);
   device.sqlite = sqlite;
   const appState = { left: new Subject(), returned: new Subject() };
-  const injector = Injector.create({
-    providers: [
+  // As the root injector, it makes any helper on demand.
+  const injector = createEnvironmentInjector(
+    [
+      { provide: ɵINJECTOR_SCOPE, useValue: 'root' },
       { provide: AppState, useValue: appState },
-      [Agendas, CalmSessions, Children, Clock, Database, Family, GrownUpAccess, Routines, Runs, Settings],
     ],
-  });
+    Injector.NULL,
+  );
   const family = injector.get(Family);
-  const [children, routines] = [injector.get(Children), injector.get(Routines)];
+  const [children, edits] = [injector.get(Children), injector.get(RoutineEdits)];
   return {
     problem: await family.loaded,
     sqlite,
     appState,
     family,
     children,
-    routines,
+    edits,
+    /** Any other helper. */
+    get: (helper) => injector.get(helper),
+    routines: injector.get(Routines),
+    today: injector.get(Today),
+    gate: injector.get(Gate),
+    draft: injector.get(Draft),
     runs: injector.get(Runs),
     agendas: injector.get(Agendas),
     calmSessions: injector.get(CalmSessions),
@@ -67,8 +78,7 @@ export async function launch(sqlite = new PhoneSqlite(), time?: number) {
     async addChild(name: string, ...tasks) {
       await children.add({ ...newChildDetails(children.all()), name });
       const slot = { childId: children.all().at(-1).id, kind: 'morning' } as const;
-      for (const task of tasks)
-        await routines.saveTask(slot, { ...NEW_TASK, ...task }, `${name}-${task.title}`);
+      for (const task of tasks) await edits.saveTask(slot, { ...NEW_TASK, ...task }, `${name}-${task.title}`);
       return slot;
     },
   };

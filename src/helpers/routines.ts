@@ -1,28 +1,16 @@
 import { inject, Injectable, signal } from '@angular/core';
-import {
-  emptyRoutine,
-  type Routine,
-  ROUTINE_KINDS,
-  sameSlot,
-  type Slot,
-  withoutTask,
-  withSchedule,
-  withTask,
-  withTaskMoved,
-} from '../models/routine';
-import type { Schedule } from '../models/schedule';
-import { withStarterTasks } from '../models/starter-routine';
-import { checkedTask, type TaskDetails } from '../models/task';
-import type { Query } from './database/sql';
-import { type Change, Database } from './database/database';
-import { newId } from './database/new-id';
+import type { Day } from '../models/day';
+import { todayOf } from '../models/due';
+import { emptyRoutine, type Routine, ROUTINE_KINDS, sameSlot, type Slot } from '../models/routine';
+import { Clock } from './clock';
+import type { Change } from './database/database';
 import { readRoutines, writeRoutine } from './database/routine-rows';
-import { Runs } from './runs';
+import type { Query } from './database/sql';
 
+/** Every child's routines as they stand. Grown-ups change them through `RoutineEdits`. */
 @Injectable({ providedIn: 'root' })
 export class Routines {
-  private readonly database = inject(Database);
-  private readonly runs = inject(Runs);
+  private readonly clock = inject(Clock);
   private readonly stored = signal<readonly Routine[]>([]);
 
   async load(query: Query): Promise<void> {
@@ -38,32 +26,12 @@ export class Routines {
     return ROUTINE_KINDS.map((kind) => this.in({ childId, kind }));
   }
 
-  saveSchedule(slot: Slot, schedule: Schedule): Promise<void> {
-    return this.database.commit(() => [this.planSave(withSchedule(this.in(slot), schedule))]);
+  /** The day that the child is in. It follows the clock. */
+  todayOf(childId: string): Day {
+    return todayOf(this.of(childId), this.clock.now());
   }
 
-  saveTask(slot: Slot, details: TaskDetails, taskId: string = newId()): Promise<void> {
-    return this.database.commit(() => [this.planSave(withTask(this.in(slot), checkedTask(taskId, details)))]);
-  }
-
-  moveTask(slot: Slot, taskId: string, position: number): Promise<void> {
-    return this.database.commit(() => [this.planSave(withTaskMoved(this.in(slot), taskId, position))]);
-  }
-
-  deleteTask(slot: Slot, taskId: string): Promise<void> {
-    return this.database.commit(async (query) => [
-      this.planSave(withoutTask(this.in(slot), taskId)),
-      ...(await this.runs.planDrop(query, taskId)),
-    ]);
-  }
-
-  addStarters(childId: string): Promise<void> {
-    return this.database.commit(() =>
-      this.of(childId).map((routine) => this.planSave(withStarterTasks(routine, newId))),
-    );
-  }
-
-  private planSave(routine: Routine): Change {
+  planSave(routine: Routine): Change {
     return {
       statements: writeRoutine(routine),
       show: () => this.stored.update((all) => [...all.filter((each) => !sameSlot(each, routine)), routine]),

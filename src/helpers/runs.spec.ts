@@ -30,16 +30,18 @@ describe('a stored run', () => {
     expect(canSkip(runs.find(key))).toBe(false);
   });
 
-  it('pays the stars of its snapshot today, and the edited stars tomorrow', async () => {
-    const { app, slot, key, childId } = await started({ title: 'A', stars: 1 });
-    await app.routines.saveTask(slot, { ...NEW_TASK, title: 'A', stars: 3 }, 'Kit-A');
+  it('pays the stars of its own copy after the first Done, and the edited stars tomorrow', async () => {
+    const { app, slot, key, childId } = await started({ title: 'First' }, { title: 'A', stars: 1 });
+    await app.runs.finishTask(key, 'Kit-First');
+    await app.edits.deleteTask(slot, 'Kit-First');
+    await app.edits.saveTask(slot, { ...NEW_TASK, title: 'A', stars: 3 }, 'Kit-A');
     await app.runs.finishTask(key, 'Kit-A');
-    expect(app.runs.earningsOf(childId).stars).toBe(1);
+    expect(app.runs.earningsOf(childId).stars).toBe(2);
 
     await app.setClock(at('2027-01-12 07:30'));
     await app.runs.start(app.routines.in(slot), '2027-01-12');
     await app.runs.finishTask({ ...slot, day: '2027-01-12' }, 'Kit-A');
-    expect(app.runs.earningsOf(childId).stars).toBe(4);
+    expect(app.runs.earningsOf(childId).stars).toBe(5);
   });
 
   it('pays once for five taps at once', async () => {
@@ -51,8 +53,8 @@ describe('a stored run', () => {
   it('completes, and counts once, when its last open task is deleted', async () => {
     const { app, slot, key, childId } = await started({ title: 'A' }, { title: 'B' });
     await app.runs.finishTask(key, 'Kit-A');
-    await app.routines.deleteTask(slot, 'Kit-B');
-    await app.routines.deleteTask(slot, 'Kit-A');
+    await app.edits.deleteTask(slot, 'Kit-B');
+    await app.edits.deleteTask(slot, 'Kit-A');
     for (const { runs } of [app, await launch(app.sqlite)]) {
       expect(runs.earningsOf(childId)).toEqual({ stars: 1, gardenRuns: 1 });
     }
@@ -63,7 +65,7 @@ describe('a stored run', () => {
     await app.runs.skipTask(key, 'Kit-A');
     for (const id of ['Kit-B', 'Kit-A']) {
       await app.runs.finishTask(key, id);
-      await app.routines.deleteTask(slot, id);
+      await app.edits.deleteTask(slot, id);
     }
     expect(
       app.sqlite.rows(
@@ -80,9 +82,44 @@ describe('a stored run', () => {
     await app.runs.changeTimer(key, 'Kit-A', startTimer);
 
     const { runs } = await launch(app.sqlite, MORNING + 90 * SECOND);
-    expect(timeLeft(runs.find(key).timer, 120 * SECOND, Date.now())).toBe(30 * SECOND);
+    expect(timeLeft(runs.find(key).queue[0].timer, 120 * SECOND, Date.now())).toBe(30 * SECOND);
     await runs.pauseTimersOf(childId);
-    expect(runs.find(key).timer).toEqual({ state: 'paused', leftMs: 30 * SECOND });
+    expect(runs.find(key).queue[0].timer).toEqual({ state: 'paused', leftMs: 30 * SECOND });
+  });
+
+  it('keeps its timer running while a sibling is in Calm Corner', async () => {
+    const { app, key } = await started({ title: 'A', timerSeconds: 120 });
+    await app.runs.changeTimer(key, 'Kit-A', startTimer);
+    await app.runs.pauseTimersOf((await app.addChild('Sam')).childId);
+    expect(app.runs.find(key).queue[0].timer.state).toBe('running');
+  });
+
+  it('keeps the skip of a task that was never finished', async () => {
+    const { app, key, slot } = await started({ title: 'A' }, { title: 'B' });
+    await app.runs.skipTask(key, 'Kit-A');
+    await app.setClock(at('2027-01-12 12:00'));
+    await app.edits.deleteTask(slot, 'Kit-A');
+    const { runs } = await launch(app.sqlite);
+    expect(runs.find(key).queue[1]).toMatchObject({ title: 'A', skipped: true, skippedAt: MORNING });
+  });
+
+  it('takes a deleted task back in its place when that is undone', async () => {
+    const { app, key, slot } = await started({ title: 'A' }, { title: 'B' }, { title: 'C' });
+    await (
+      await app.edits.deleteTask(slot, 'Kit-B')
+    )();
+    const { runs, routines } = await launch(app.sqlite);
+    for (const tasks of [routines.in(slot).tasks, runs.find(key).queue])
+      expect(tasks.map(({ title }) => title)).toEqual(['A', 'B', 'C']);
+    expect(runs.find(key).closed).toEqual([]);
+  });
+
+  it('has had its cheer even if that cannot be saved', async () => {
+    const { app, key } = await started({ title: 'A' });
+    await app.runs.finishTask(key, 'Kit-A');
+    app.sqlite.diskFull = true;
+    await app.runs.markCheered(key);
+    expect(app.runs.find(key).cheerDue).toBe(false);
   });
 
   it('cannot be run again when the clock returns to its day', async () => {
@@ -103,7 +140,7 @@ describe('a stored run', () => {
       await app.runs.start(app.routines.in(slot), day);
       await app.runs.finishTask({ ...slot, day }, 'Kit-A');
     }
-    await app.routines.deleteTask(slot, 'Kit-A');
+    await app.edits.deleteTask(slot, 'Kit-A');
     const { stars, gardenRuns } = (await launch(app.sqlite)).runs.earningsOf(childId);
     expect({ stars, ...gardenAfter(gardenRuns) }).toMatchObject({ stars: 3, stage: 1, plantCount: 2 });
   });

@@ -2,10 +2,10 @@ import { inject, Injectable, signal } from '@angular/core';
 import { type Day, dayOf, type Instant, shiftDay } from '../models/day';
 import { type Earnings, earningsAfter, NO_EARNINGS } from '../models/earnings';
 import { type Garden, gardenAfter } from '../models/garden';
-import { isEmpty, type Routine } from '../models/routine';
+import type { Routine } from '../models/routine';
 import {
+  afterCheer,
   changeTimer,
-  dropTask,
   finishTask,
   nextStep,
   pauseForBreak,
@@ -15,22 +15,19 @@ import {
   type RunKey,
   sameRun,
   skipTask,
-  startRun,
   type TimerChange,
 } from '../models/run';
+import { runOf } from '../models/run-tasks';
 import { Clock } from './clock';
-import type { Query } from './database/sql';
 import { type Change, Database } from './database/database';
-import { insertRun, readEarnings, readRuns, updateRun } from './database/run-rows';
+import { readEarnings, readRuns, writeRun } from './database/run-rows';
+import type { Query } from './database/sql';
+import { noteError } from './errors';
 
 /** Covers a run that crosses midnight and a change of time zone. Older history stays on disk. */
 const DAYS_AROUND = 2;
 
-type Rule = (run: Run, now: Instant) => Run;
-
-function onlyFor(key: RunKey, rule: Rule): Rule {
-  return (run, now) => (sameRun(run, key) ? rule(run, now) : run);
-}
+export type Rule = (run: Run, now: Instant) => Run;
 
 @Injectable({ providedIn: 'root' })
 export class Runs {
@@ -42,11 +39,16 @@ export class Runs {
 
   async load(query: Query): Promise<void> {
     this.earnings.set(await readEarnings(query));
+    this.recentAround = null;
     await this.followToday(query);
-    // A read that fails is tried again on the next tick, and before any write.
-    this.clock.ticks.subscribe(
-      () => void this.database.read((each) => this.followToday(each)).catch(console.warn),
-    );
+  }
+
+  /** Reads the runs around the date again once it has changed. */
+  async followToday(query: Query): Promise<void> {
+    const today = dayOf(this.clock.now());
+    if (today === this.recentAround) return;
+    this.recent.set(await readRuns(query, shiftDay(today, -DAYS_AROUND), shiftDay(today, DAYS_AROUND)));
+    this.recentAround = today;
   }
 
   of(childId: string): Run[] {
@@ -61,19 +63,28 @@ export class Runs {
     return this.earnings().get(childId) ?? NO_EARNINGS;
   }
 
+  /** Sets a child's totals in memory. "Try it" starts from the real ones. */
+  countFrom(childId: string, earnings: Earnings): void {
+    this.earnings.update((all) => new Map(all).set(childId, earnings));
+  }
+
   gardenOf(childId: string): Garden {
     return gardenAfter(this.earningsOf(childId).gardenRuns);
   }
 
-  /** Begins the day's run, or picks it up where the child left it. */
+  /** Puts the day's run in front of the child, new or where they left it. */
   start(routine: Routine, day: Day): Promise<void> {
+    return this.change(routine, day, resumeRun);
+  }
+
+  /** Applies a rule to the routine's run for the day, which need not have been started. */
+  change(routine: Routine, day: Day, rule: Rule): Promise<void> {
     return this.database.commit(async (query) => {
       await this.followToday(query);
-      const begun = this.find({ ...routine, day });
-      if (begun) return this.plan(query, onlyFor(begun, resumeRun));
-      if (isEmpty(routine)) return [];
-      const run = startRun(routine, day, this.clock.now());
-      return [{ statements: [insertRun(run)], show: () => this.recent.update((all) => [...all, run]) }];
+      const now = this.clock.now();
+      const before = runOf(routine, day, this.recent(), now);
+      const after = rule(before, now);
+      return after === before ? [] : [this.planSave(after)];
     });
   }
 
@@ -98,42 +109,41 @@ export class Runs {
   }
 
   pauseTimersOf(childId: string): Promise<void> {
-    return this.database.commit((query) =>
-      this.plan(query, (run, now) => (run.childId === childId ? pauseForBreak(run, now) : run)),
-    );
+    return this.database.commit((query) => this.plan(query, (run) => run.childId === childId, pauseForBreak));
   }
 
-  /** For the transaction that deletes the task. */
-  planDrop(query: Query, taskId: string): Promise<Change[]> {
-    return this.plan(query, (run, now) => dropTask(run, taskId, now));
-  }
-
-  private apply(key: RunKey, rule: Rule): Promise<void> {
-    return this.database.commit((query) => this.plan(query, onlyFor(key, rule)));
-  }
-
-  /** One change for each recent run that the rule does not hand back as it was. */
-  private async plan(query: Query, rule: Rule): Promise<Change[]> {
-    await this.followToday(query);
-    const now = this.clock.now();
-    return this.recent().flatMap((before) => {
-      const after = rule(before, now);
-      return after === before
-        ? []
-        : { statements: updateRun(before, after), show: () => this.show(before, after) };
+  /** Holds in memory even if it cannot be saved, or a full disk would show Routine Complete for ever. */
+  async markCheered(key: RunKey): Promise<void> {
+    await this.apply(key, afterCheer).catch((error: unknown) => {
+      noteError(error);
+      const run = this.find(key);
+      if (run) this.show(afterCheer(run, this.clock.now()));
     });
   }
 
-  private show(before: Run, after: Run): void {
-    const earned = earningsAfter(this.earningsOf(after.childId), before, after);
-    this.earnings.update((all) => new Map(all).set(after.childId, earned));
-    this.recent.update((all) => all.map((run) => (run === before ? after : run)));
+  /** One change for each chosen run that the rule does not hand back as it was. */
+  async plan(query: Query, isChosen: (run: Run) => boolean, rule: Rule): Promise<Change[]> {
+    await this.followToday(query);
+    const now = this.clock.now();
+    return this.recent()
+      .filter(isChosen)
+      .flatMap((before) => {
+        const after = rule(before, now);
+        return after === before ? [] : this.planSave(after);
+      });
   }
 
-  private async followToday(query: Query): Promise<void> {
-    const today = dayOf(this.clock.now());
-    if (today === this.recentAround) return;
-    this.recent.set(await readRuns(query, shiftDay(today, -DAYS_AROUND), shiftDay(today, DAYS_AROUND)));
-    this.recentAround = today;
+  private apply(key: RunKey, rule: Rule): Promise<void> {
+    return this.database.commit((query) => this.plan(query, (run) => sameRun(run, key), rule));
+  }
+
+  private planSave(run: Run): Change {
+    return { statements: writeRun(this.find(run), run), show: () => this.show(run) };
+  }
+
+  private show(run: Run): void {
+    const before = this.find(run);
+    this.countFrom(run.childId, earningsAfter(this.earningsOf(run.childId), before ?? run, run));
+    this.recent.update((all) => [...all.filter((each) => each !== before), run]);
   }
 }

@@ -1,5 +1,6 @@
 import { computed, type Signal, signal } from '@angular/core';
 import { Refusal } from '../models/refusal';
+import { noteError } from './errors';
 
 const STORAGE_PROBLEM =
   'This could not be saved, and nothing was lost. The device may be out of storage space: free some and try again.';
@@ -14,23 +15,27 @@ export class SaveAttempt {
   readonly problem: Signal<string | null> = this.message.asReadonly();
 
   /** True if it was saved. */
-  run(saving: Promise<void>): Promise<boolean> {
+  run(saving: Promise<unknown>): Promise<boolean> {
     this.latest = this.watch(saving);
     return this.latest;
+  }
+
+  dismiss(): void {
+    this.message.set(null);
   }
 
   async settled(): Promise<void> {
     await this.latest;
   }
 
-  private async watch(saving: Promise<void>): Promise<boolean> {
+  private async watch(saving: Promise<unknown>): Promise<boolean> {
     this.message.set(null);
     this.pending.update((count) => count + 1);
     try {
       await saving;
       return true;
     } catch (error) {
-      console.warn(error);
+      noteError(error);
       this.message.set(error instanceof Refusal ? error.message : STORAGE_PROBLEM);
       return false;
     } finally {

@@ -1,40 +1,38 @@
-import { inject, Injectable, type Signal, signal } from '@angular/core';
-import { CLEAN_RECORD, type GateRecord } from '../models/gate';
-import { type Query, sql } from './database/sql';
+import { inject, Injectable, signal } from '@angular/core';
 import { type Change, Database } from './database/database';
+import { type Query, upsert } from './database/sql';
 
-interface Values {
-  readonly soundOn: boolean;
-  readonly gate: GateRecord;
+/** One row of the table, and what it reads as until it is saved. */
+export interface Setting<Value> {
+  readonly name: string;
+  readonly fallback: Value;
 }
 
-const DEFAULTS: Values = { soundOn: true, gate: CLEAN_RECORD };
+export const SOUND_ON: Setting<boolean> = { name: 'soundOn', fallback: true };
 
+/** Small values that belong to no child. The helper that a setting concerns declares it. */
 @Injectable({ providedIn: 'root' })
 export class Settings {
   private readonly database = inject(Database);
-  private readonly stored = signal(DEFAULTS);
-
-  readonly values: Signal<Values> = this.stored.asReadonly();
+  private readonly stored = signal<ReadonlyMap<string, unknown>>(new Map());
 
   async load(query: Query): Promise<void> {
     const rows = await query<{ name: string; value: string }>('SELECT name, value FROM settings;');
-    const saved = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value) as unknown]));
-    this.stored.set({ ...DEFAULTS, ...saved });
+    this.stored.set(new Map(rows.map(({ name, value }) => [name, JSON.parse(value) as unknown])));
   }
 
-  save<Name extends keyof Values>(name: Name, value: Values[Name]): Promise<void> {
-    const upsert = sql(
-      'INSERT INTO settings (name, value) VALUES (?, ?) ON CONFLICT (name) DO UPDATE SET value = excluded.value;',
-      name,
-      JSON.stringify(value),
-    );
-    return this.database.commit(() => [
-      { statements: [upsert], show: () => this.stored.update((values) => ({ ...values, [name]: value })) },
-    ]);
+  get<Value>({ name, fallback }: Setting<Value>): Value {
+    return (this.stored().get(name) ?? fallback) as Value;
   }
 
-  planReset(): Change {
-    return { statements: [sql('DELETE FROM settings;')], show: () => this.stored.set(DEFAULTS) };
+  save<Value>(setting: Setting<Value>, value: Value): Promise<void> {
+    return this.database.commit(() => [this.planSave(setting, value)]);
+  }
+
+  planSave<Value>({ name }: Setting<Value>, value: Value): Change {
+    return {
+      statements: [upsert('settings', { name }, { value: JSON.stringify(value) })],
+      show: () => this.stored.update((all) => new Map(all).set(name, value)),
+    };
   }
 }

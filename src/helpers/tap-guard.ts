@@ -1,17 +1,46 @@
-import { computed, effect, linkedSignal, type Signal } from '@angular/core';
-import { SETTLE_MS } from '../models/run';
+import { computed, effect, inject, Injectable, type Signal, signal, untracked } from '@angular/core';
+import { QUIET_MS } from '../models/press';
 
-/**
- * False for a moment whenever `shown` changes, and at first. Controls ignore taps until it is true,
- * so that a burst of taps cannot run on into whatever appears under the finger.
- */
-export function settledAfter(shown: () => unknown = () => null): Signal<boolean> {
-  const current = computed(shown);
-  const settled = linkedSignal({ source: current, computation: () => false });
-  effect((onCleanup) => {
+/** Makes a run of taps one tap: after a change, controls sleep until the fingers have stopped. */
+@Injectable({ providedIn: 'root' })
+export class TapGuard {
+  private readonly restless = signal(false);
+  private readonly looking = signal(false);
+  private quietTimeout?: number;
+  private lookTimeout?: number;
+
+  readonly asleep: Signal<boolean> = computed(() => this.restless() || this.looking());
+  /** Counts changes, so that a press which began before one can be told from a fresh press. */
+  changes = 0;
+
+  /** Something changed under the finger. `atLeastMs` holds however still the fingers are. */
+  sleep(atLeastMs = 0): void {
+    this.changes++;
+    this.awaitQuiet();
+    if (atLeastMs === 0) return;
+    this.looking.set(true);
+    clearTimeout(this.lookTimeout);
+    this.lookTimeout = setTimeout(() => this.looking.set(false), atLeastMs);
+  }
+
+  noteFingerDown(): void {
+    if (this.asleep()) this.awaitQuiet();
+  }
+
+  private awaitQuiet(): void {
+    this.restless.set(true);
+    clearTimeout(this.quietTimeout);
+    this.quietTimeout = setTimeout(() => this.restless.set(false), QUIET_MS);
+  }
+}
+
+/** Puts the controls to sleep whenever `shown` changes, for as long as the calling component lives. */
+export function sleepOnChange(shown: () => unknown): void {
+  const [guard, current] = [inject(TapGuard), computed(shown)];
+  let isFirst = true;
+  effect(() => {
     current();
-    const timeout = setTimeout(() => settled.set(true), SETTLE_MS);
-    onCleanup(() => clearTimeout(timeout));
+    if (!isFirst) untracked(() => guard.sleep());
+    isFirst = false;
   });
-  return settled.asReadonly();
 }

@@ -1,5 +1,6 @@
 import { CapacitorSQLite, SQLiteConnection } from '@capacitor-community/sqlite';
 import { Capacitor } from '@capacitor/core';
+import { noteError } from '../errors';
 import type { Connection, SqlValue } from './sql';
 import { claimTab, letFramePass, loadWebEngine } from './web-engine';
 
@@ -40,7 +41,7 @@ export async function connect(): Promise<Connection> {
       await database.executeSet(statements);
       // VACUUM also clears what earlier edits left behind. It needs spare room, and by now the
       // deletion has happened, so a full disk must not report it as failed.
-      if (scrub) await database.execute('VACUUM;', false).catch(console.warn);
+      if (scrub) await database.execute('VACUUM;', false).catch(noteError);
       if (onWeb) {
         aheadOfStore = true;
         await sqlite.saveToStore(DATABASE_NAME);

@@ -1,4 +1,6 @@
-import { Injectable } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
+import { dayOf } from '../../models/day';
+import { Clock } from '../clock';
 import { connect } from './connection';
 import { migrate } from './migrations';
 import type { Query, Statement, WriteOptions } from './sql';
@@ -6,7 +8,7 @@ import type { Query, Statement, WriteOptions } from './sql';
 /** What to store, and how to show it once it is stored. */
 export interface Change {
   readonly statements: readonly Statement[];
-  readonly show?: () => void;
+  readonly show?: (query: Query) => void | Promise<void>;
 }
 
 /**
@@ -15,8 +17,9 @@ export interface Change {
  */
 @Injectable({ providedIn: 'root' })
 export class Database {
+  private readonly clock = inject(Clock);
   private readonly opening = connect().then(async (connection) => {
-    await migrate(connection);
+    await migrate(connection, dayOf(this.clock.now()));
     return connection;
   });
   private last: Promise<unknown> = this.opening.catch(() => undefined);
@@ -32,7 +35,7 @@ export class Database {
       const changes = await plan(connection.query);
       const statements = changes.flatMap((change) => change.statements);
       if (statements.length > 0) await connection.write(statements, options);
-      for (const change of changes) change.show?.();
+      for (const change of changes) await change.show?.(connection.query);
     });
   }
 

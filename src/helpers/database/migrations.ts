@@ -1,9 +1,11 @@
+import type { Day } from '../../models/day';
 import { type Connection, sql } from './sql';
 import { OpenFailure } from './open-failure';
 
 /**
  * Entry n takes the format from version n to n + 1. Never edit a released entry, and only add:
  * foreign keys stay on, so rebuilding a table would cascade away the history below it.
+ * A statement's one `?` is bound to the date of the upgrade.
  */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
@@ -15,6 +17,17 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE TABLE calm_sessions (id TEXT PRIMARY KEY NOT NULL, child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, day TEXT NOT NULL, started_at INTEGER NOT NULL, cycles INTEGER NOT NULL) WITHOUT ROWID;',
     'CREATE TABLE settings (name TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) WITHOUT ROWID;',
   ],
+  [
+    'ALTER TABLE children ADD plans_known_from TEXT;',
+    'UPDATE children SET plans_known_from = ?;',
+    'CREATE TABLE past_plans (child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, kind TEXT NOT NULL, until_day TEXT NOT NULL, plan TEXT NOT NULL, PRIMARY KEY (child_id, kind, until_day)) WITHOUT ROWID;',
+    'ALTER TABLE runs ADD cheer_due INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE runs ADD repeated INTEGER NOT NULL DEFAULT 0;',
+    'UPDATE runs SET completed_at = NULL WHERE stars = 0;',
+    'ALTER TABLE closed_tasks ADD skipped_at INTEGER;',
+    "ALTER TABLE closed_tasks ADD outcome TEXT NOT NULL DEFAULT 'done';",
+    "UPDATE closed_tasks SET outcome = 'deleted' WHERE stars = 0;",
+  ],
 ];
 
 /**
@@ -23,6 +36,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
  */
 export async function migrate(
   connection: Connection,
+  today: Day,
   migrations: readonly (readonly string[])[] = MIGRATIONS,
 ): Promise<void> {
   const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version;');
@@ -33,7 +47,10 @@ export async function migrate(
     ...migrations.slice(row.user_version).flat(),
     `PRAGMA user_version = ${migrations.length};`,
   ];
-  await connection.write(pending.map((statement) => sql(statement))).catch((cause: unknown) => {
+  const bound = pending.map((statement) =>
+    statement.includes('?') ? sql(statement, today) : sql(statement),
+  );
+  await connection.write(bound).catch((cause: unknown) => {
     throw new OpenFailure('upgradeFailed', cause);
   });
 }

@@ -1,7 +1,7 @@
 import { type Routine, sameSlot, type Slot } from '../../models/routine';
 import type { Schedule } from '../../models/schedule';
 import type { Task } from '../../models/task';
-import { type Query, sql, type Statement } from './sql';
+import { insert, type Query, sql, type Statement, upsert } from './sql';
 
 type RoutineRow = Slot & Omit<Schedule, 'enabled'> & { enabled: number };
 type TaskRow = Slot & Omit<Task, 'steps'> & { steps: string };
@@ -33,29 +33,29 @@ export async function readRoutines(query: Query): Promise<Routine[]> {
 /** Writes the routine whole. Its tasks can be replaced freely, because history holds copies of them. */
 export function writeRoutine({ childId, kind, schedule, tasks }: Routine): Statement[] {
   return [
-    sql(
-      'INSERT INTO routines (child_id, kind, enabled, start_time, end_time, weekdays) VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT (child_id, kind) DO UPDATE SET enabled = excluded.enabled, start_time = excluded.start_time, end_time = excluded.end_time, weekdays = excluded.weekdays;',
-      childId,
-      kind,
-      Number(schedule.enabled),
-      schedule.startTime,
-      schedule.endTime,
-      schedule.weekdays,
+    upsert(
+      'routines',
+      { child_id: childId, kind },
+      {
+        enabled: Number(schedule.enabled),
+        start_time: schedule.startTime,
+        end_time: schedule.endTime,
+        weekdays: schedule.weekdays,
+      },
     ),
     sql('DELETE FROM tasks WHERE child_id = ? AND kind = ?;', childId, kind),
     ...tasks.map((task, position) =>
-      sql(
-        'INSERT INTO tasks (id, child_id, kind, position, title, picture, steps, timer_seconds, stars) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?);',
-        task.id,
-        childId,
+      insert('tasks', {
+        id: task.id,
+        child_id: childId,
         kind,
         position,
-        task.title,
-        task.picture,
-        JSON.stringify(task.steps),
-        task.timerSeconds,
-        task.stars,
-      ),
+        title: task.title,
+        picture: task.picture,
+        steps: JSON.stringify(task.steps),
+        timer_seconds: task.timerSeconds,
+        stars: task.stars,
+      }),
     ),
   ];
 }

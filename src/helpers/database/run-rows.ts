@@ -1,90 +1,88 @@
 import type { Day } from '../../models/day';
 import type { Earnings } from '../../models/earnings';
-import { type ClosedTask, isFinished, type Run, starsOf } from '../../models/run';
-import { READY_TIMER } from '../../models/timer';
-import { type Query, sql, type Statement } from './sql';
+import { type ClosedTask, closedAs, queued, type QueuedTask, type Run, starsOf } from '../../models/run';
+import type { Task } from '../../models/task';
+import { type Query, sql, type Statement, upsert } from './sql';
 
-/** Where the child is in an unfinished run. A finished one stores none, to keep history lean. */
-type Place = Pick<Run, 'queue' | 'step' | 'timer'>;
-const NO_PLACE: Place = { queue: [], step: 0, timer: READY_TIMER };
+/** The tasks still to do. Format 1 kept the first one's step and timer beside the list. */
+type Place = Partial<Pick<QueuedTask, 'step' | 'timer'>> & { queue: readonly (Task & Partial<QueuedTask>)[] };
 
-type RunRow = Omit<Run, keyof Place | 'closed'> & { id: number; place: string | null };
+type RunRow = Omit<Run, 'queue' | 'closed' | 'cheerDue' | 'repeated'> & {
+  id: number;
+  place: string | null;
+  cheerDue: number;
+  repeated: number;
+};
 type ClosedRow = Omit<ClosedTask, 'skipped'> & { runId: number; skipped: number };
+
+const RUN_ID = 'SELECT id FROM runs WHERE day = ? AND child_id = ? AND kind = ?';
 
 export async function readRuns(query: Query, from: Day, to: Day): Promise<Run[]> {
   const runs = await query<RunRow>(
-    'SELECT id, child_id AS childId, day, kind, window_end AS windowEnd, started_at AS startedAt, touched_at AS touchedAt, completed_at AS completedAt, place FROM runs WHERE day BETWEEN ? AND ?;',
+    'SELECT id, child_id AS childId, day, kind, started_at AS startedAt, touched_at AS touchedAt, completed_at AS completedAt, place, cheer_due AS cheerDue, repeated FROM runs WHERE day BETWEEN ? AND ?;',
     from,
     to,
   );
   const closed = await query<ClosedRow>(
-    'SELECT run_id AS runId, task_id AS id, title, stars, skipped, closed_at AS closedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
+    'SELECT run_id AS runId, task_id AS id, title, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
     from,
     to,
   );
-  return runs.map(({ id: runId, place, ...run }) => ({
+  return runs.map(({ id, place, ...run }) => ({
     ...run,
-    ...(place === null ? NO_PLACE : (JSON.parse(place) as Place)),
-    closed: closed
-      .filter((row) => row.runId === runId)
-      .map(({ id, title, stars, skipped, closedAt }) => ({
-        id,
-        title,
-        stars,
-        skipped: skipped === 1,
-        closedAt,
-      })),
+    cheerDue: run.cheerDue === 1,
+    repeated: run.repeated === 1,
+    queue: place === null ? [] : queueOf(JSON.parse(place) as Place),
+    closed: closed.flatMap(({ runId, ...task }) =>
+      runId === id ? { ...task, skipped: task.skipped === 1 } : [],
+    ),
   }));
 }
 
 /** The sums that `earningsAfter` keeps up to date, over all of history. */
 export async function readEarnings(query: Query): Promise<Map<string, Earnings>> {
   const rows = await query<Earnings & { childId: string }>(
-    'SELECT child_id AS childId, SUM(stars) AS stars, SUM(completed_at IS NOT NULL AND stars > 0) AS gardenRuns FROM runs GROUP BY child_id;',
+    'SELECT child_id AS childId, SUM(stars) AS stars, COUNT(completed_at) AS gardenRuns FROM runs GROUP BY child_id;',
   );
   return new Map(rows.map(({ childId, ...earnings }) => [childId, earnings]));
 }
 
-/** A plain INSERT, so that the table itself refuses a second run for the day. */
-export function insertRun(run: Run): Statement {
-  return sql(
-    'INSERT INTO runs (window_end, started_at, touched_at, completed_at, stars, place, day, child_id, kind) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?);',
-    run.windowEnd,
-    run.startedAt,
-    ...progressOf(run),
-    ...keyOf(run),
-  );
-}
-
-export function updateRun(before: Run, after: Run): Statement[] {
+/** `before` is the run as stored, if it is. */
+export function writeRun(before: Run | undefined, after: Run): Statement[] {
+  const key = { day: after.day, child_id: after.childId, kind: after.kind };
+  const reopened = before?.closed.filter(({ id }) => !closedAs(after, id)) ?? [];
+  const closed = after.closed.filter(({ id }) => !(before && closedAs(before, id)));
   return [
-    sql(
-      'UPDATE runs SET touched_at = ?, completed_at = ?, stars = ?, place = ? WHERE day = ? AND child_id = ? AND kind = ?;',
-      ...progressOf(after),
-      ...keyOf(after),
+    upsert('runs', key, {
+      // Format 1 requires this column, which nothing reads.
+      window_end: 0,
+      started_at: after.startedAt,
+      touched_at: after.touchedAt,
+      completed_at: after.completedAt,
+      stars: starsOf(after),
+      place: after.queue.length === 0 ? null : JSON.stringify({ queue: after.queue } satisfies Place),
+      cheer_due: Number(after.cheerDue),
+      repeated: Number(after.repeated),
+    }),
+    ...reopened.map(({ id }) =>
+      sql(`DELETE FROM closed_tasks WHERE task_id = ? AND run_id = (${RUN_ID});`, id, ...Object.values(key)),
     ),
-    ...after.closed
-      .slice(before.closed.length)
-      .map((task, index) =>
-        sql(
-          'INSERT INTO closed_tasks (run_id, task_id, position, title, stars, skipped, closed_at) SELECT id, ?, ?, ?, ?, ?, ? FROM runs WHERE day = ? AND child_id = ? AND kind = ?;',
-          task.id,
-          before.closed.length + index,
-          task.title,
-          task.stars,
-          Number(task.skipped),
-          task.closedAt,
-          ...keyOf(after),
-        ),
+    ...closed.map((task) =>
+      sql(
+        `INSERT INTO closed_tasks (run_id, position, task_id, title, stars, skipped, skipped_at, outcome, closed_at) SELECT id, (SELECT COALESCE(MAX(position) + 1, 0) FROM closed_tasks WHERE run_id = run.id), ?, ?, ?, ?, ?, ?, ? FROM (${RUN_ID}) AS run;`,
+        task.id,
+        task.title,
+        task.stars,
+        Number(task.skipped),
+        task.skippedAt,
+        task.outcome,
+        task.closedAt,
+        ...Object.values(key),
       ),
+    ),
   ];
 }
 
-function progressOf(run: Run): Statement['values'] {
-  const place: Place = { queue: run.queue, step: run.step, timer: run.timer };
-  return [run.touchedAt, run.completedAt, starsOf(run), isFinished(run) ? null : JSON.stringify(place)];
-}
-
-function keyOf({ day, childId, kind }: Run): Statement['values'] {
-  return [day, childId, kind];
+function queueOf({ queue, ...ofFirst }: Place): QueuedTask[] {
+  return queue.map((task, index) => ({ ...queued(task), ...task, ...(index === 0 && ofFirst) }));
 }

@@ -11,6 +11,27 @@ export function sql(statement: string, ...values: SqlValue[]): Statement {
   return { statement, values };
 }
 
+export type Columns = Readonly<Record<string, SqlValue>>;
+
+/** Names come from the code and values are bound. */
+export function insert(table: string, row: Columns): Statement {
+  const names = Object.keys(row);
+  return sql(
+    `INSERT INTO ${table} (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')});`,
+    ...Object.values(row),
+  );
+}
+
+/** Inserts or updates. `INSERT OR REPLACE` would delete the row first, and cascade. */
+export function upsert(table: string, key: Columns, columns: Columns): Statement {
+  const { statement, values } = insert(table, { ...key, ...columns });
+  const updates = Object.keys(columns).map((name) => `${name} = excluded.${name}`);
+  return sql(
+    `${statement.slice(0, -1)} ON CONFLICT (${Object.keys(key).join(', ')}) DO UPDATE SET ${updates.join(', ')};`,
+    ...values,
+  );
+}
+
 export interface WriteOptions {
   /** Also leaves no trace of deleted rows in the file. */
   readonly scrub?: boolean;

@@ -1,3 +1,4 @@
+import { noteError } from '../errors';
 import { OpenFailure } from './open-failure';
 
 /** Long enough for the page that a reload replaced to let go. */
@@ -21,7 +22,7 @@ export function claimTab(lockName: string): Promise<void> {
 /** Phones have SQLite of their own, and never fetch this. */
 export async function loadWebEngine(): Promise<void> {
   // Asks the browser not to evict the database when the disk runs low.
-  navigator.storage.persist().catch(console.warn);
+  navigator.storage.persist().catch(noteError);
   // The engine would ask for its wasm only once it has started.
   document.head.insertAdjacentHTML(
     'beforeend',

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { RoutineKind } from '../../models/routine';
-import { Settings } from '../settings';
+import { Settings, SOUND_ON } from '../settings';
 
 interface Tune {
   readonly hertz: readonly number[];
@@ -29,12 +29,12 @@ export class Sound {
 
   /** Opening the audio device takes several frames, so it is best done before a tap needs it. */
   prepare(): void {
-    if (this.context || !this.settings.values().soundOn) return;
+    if (this.context || !this.settings.get(SOUND_ON)) return;
     this.sound({ hertz: [], secondsApart: 0, secondsEach: 0 }, 0).catch(() => undefined);
   }
 
   play(name: keyof typeof TUNES, timeOfDay: RoutineKind): void {
-    if (!this.settings.values().soundOn) return;
+    if (!this.settings.get(SOUND_ON)) return;
     this.sound(TUNES[name], timeOfDay === 'bedtime' ? BEDTIME_VOLUME : VOLUME).catch(() => undefined);
   }
 

@@ -3,7 +3,7 @@ import { TextToSpeech } from '@capacitor-community/text-to-speech';
 import type { Child } from '../../models/child';
 import { chooseVoice } from '../../models/voice';
 import { AppState } from './app-state';
-import { Settings } from '../settings';
+import { Settings, SOUND_ON } from '../settings';
 
 const GENTLE_RATE = 0.9;
 
@@ -19,7 +19,7 @@ export class Speech {
 
   /** Speaks unasked, if the child has read-aloud on and sound is on. */
   announce(child: Child, text: string): void {
-    if (child.readAloud && this.settings.values().soundOn) this.say(text);
+    if (child.readAloud && this.settings.get(SOUND_ON)) this.say(text);
     else this.stop();
   }
 
