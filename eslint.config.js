@@ -61,7 +61,7 @@ function helper(files, packages = HELPER_PACKAGES, syntax = [READS_TIME, USES_SY
 
 function screens(files, banned = {}) {
   return boundary(`src/app/${files}`, {
-    '^(?!\\.|@angular/|@ionic/|es-toolkit$)': 'Screens import models, helpers, Angular and Ionic.',
+    '^(?!\\.|@angular/|@ionic/|(rxjs|es-toolkit)$)': 'Screens import models, helpers, Angular and Ionic.',
     'helpers/database/(?!open-failure$)': 'Screens hold no SQL: ask a helper.',
     ...banned,
   });

@@ -41,11 +41,21 @@ function layoutFaults({ mayScroll, insets }) {
     if (outSideways || (!mayScroll && (top < insets.top - 1 || bottom > innerHeight - insets.bottom + 1)))
       faults.push(`${name} is off screen`);
     if (part.tagName !== 'BUTTON') continue;
+    const words = document.createTreeWalker(part, NodeFilter.SHOW_TEXT);
+    while (words.nextNode())
+      for (const { 0: word, index } of words.currentNode.data.matchAll(/[\w']+/g)) {
+        const range = new Range();
+        range.setStart(words.currentNode, index);
+        range.setEnd(words.currentNode, index + word.length);
+        const tops = new Set([...range.getClientRects()].map((line) => line.top));
+        const isCut = part.matches('.big, .skip') && range.getBoundingClientRect().width > width;
+        if (tops.size > 1 || isCut) faults.push(`${word} is not whole`);
+      }
     if (Math.round(Math.min(width, height)) < 64) faults.push(`${name} is only ${width} by ${height}`);
     if (!part.contains(document.elementFromPoint(left + width / 2, top + height / 2)))
       faults.push(`${name} is covered`);
     if (
-      part.matches('.big') &&
+      part.matches('.big:not(.typed *)') &&
       innerHeight > innerWidth &&
       !mayScroll &&
       (height < 112 || bottom > innerHeight - 24)
@@ -60,6 +70,7 @@ for (const [name, tour] of Object.entries(CHILD_TOURS)) {
   test(`axe finds nothing in ${name}`, async ({ app, page }) => {
     // axe cannot judge text on a gradient, so each page is given the sky's top colour, and then the nearer hill's.
     await tour(app, async (screen) => {
+      await app.wake();
       for (const colour of ['--sky-top', '--hill-near']) {
         await page
           .locator('main')
@@ -125,5 +136,5 @@ test('a control shows a press as soon as a finger lands on it, in both modes', a
   await app.open([{ name: 'Kit' }]);
   await expectPress('Start', app.button('Start'), 'translate');
   await app.enterGrownUpMode();
-  await expectPress(/^Kit/, page.locator('ion-item').first(), 'opacity');
+  await expectPress(/^Kit/, app.button(/^Kit/), 'opacity');
 });

@@ -3,20 +3,27 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from './support/app';
 import { serve } from './support/server';
 
-test('at most 180 kB of gzipped JavaScript, besides the web SQLite engine, comes before the first screen', async ({
-  app,
+test('at most 117 kB of gzipped JavaScript, besides the web SQLite engine, comes before the first screen', async ({
   page,
+  origin,
 }) => {
-  const scripts = new Set();
-  page.on(
-    'request',
-    (request) => request.url().endsWith('.js') && scripts.add(new URL(request.url()).pathname),
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      if (document.querySelector('main')) window.firstScreenAt ??= performance.now();
+    }).observe(document, { childList: true, subtree: true }),
   );
-  await app.open([{ name: 'Kit' }]);
-  const files = [...scripts].map((path) => readFileSync(`www${path}`));
+  await page.goto(origin);
+  await expect(page.getByRole('main')).toBeVisible();
+  const scripts = await page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .filter(({ name, startTime }) => name.endsWith('.js') && startTime < window.firstScreenAt)
+      .map(({ name }) => new URL(name).pathname),
+  );
+  const files = [...new Set(scripts)].map((path) => readFileSync(`www${path}`));
   const counted = files.filter((file) => !file.includes('jeepSqliteStore'));
   expect(files.length - counted.length).toBe(1);
-  expect(counted.reduce((bytes, file) => bytes + gzipSync(file).length, 0)).toBeLessThanOrEqual(180_000);
+  expect(counted.reduce((bytes, file) => bytes + gzipSync(file).length, 0)).toBeLessThanOrEqual(117_000);
 });
 
 test('all of www/ is at most 3 MB', () => {

@@ -3,8 +3,7 @@ import { type App, expect, test, THREE_TASKS } from './support/app';
 async function openMorning(app: App, tasks = THREE_TASKS, plan = {}) {
   await app.open([{ name: 'Kit', tasks, ...plan }]);
   await app.enterGrownUpMode();
-  await app.tap(/^Morning/);
-  await app.expectHeading('Morning');
+  await app.openRoutine('Morning');
 }
 
 const storedTitles = async (app: App) =>
@@ -42,7 +41,8 @@ test('quotes, markup and emoji come back exactly', async ({ app }) => {
   await app.field('Title').fill(`  ${title} `);
   await app.tap('Save');
   await app.expectHeading('Morning');
-  await app.tap('Back', /^Kit/);
+  await app.backToGrownUpHome();
+  await app.tap(/^Kit/);
   await app.field('Name').fill(`${name}x`);
   await app.tap('Save');
   await expect(app.text('This name is too long. Use at most 30 characters.')).toBeVisible();
@@ -127,13 +127,64 @@ test('a schedule saves as it changes, but not with equal times or no days', asyn
   await expect(app.button('Morning 3 tasks · Switched off')).toBeVisible();
 });
 
+test('a start moved past the end takes the end along, and an end after midnight says so', async ({
+  app,
+  page,
+}) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Bedtime');
+  await page.getByLabel('Start time').fill('02:15');
+  await page.getByLabel('Start time').fill('21:15');
+  await expect(page.getByLabel('End time')).toHaveValue('23:15');
+  await page.getByLabel('End time').fill('00:30');
+  await expect(app.text('next day')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.button(/^Bedtime.*21:15–00:30 next day/)).toBeVisible();
+});
+
+test('discarding an unticked week puts every day back, as the question says', async ({ app, page }) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('After school');
+  for (const day of await page.getByRole('checkbox').all()) await day.uncheck();
+  await app.tap('Back');
+  await expect(app.text('go back to what they were: Mon–Fri, 15:00–18:00')).toBeVisible();
+  await app.tap('Discard');
+  await app.expectHeading('Routines');
+  expect(await app.rows("SELECT weekdays FROM routines WHERE kind = 'afterSchool';")).toEqual([
+    { weekdays: 31 },
+  ]);
+});
+
+test('a deleted task comes back from its toast', async ({ app }) => {
+  await openMorning(app);
+  await app.tap(/^Eat breakfast/, 'Delete task');
+  await expect.poll(() => storedTitles(app)).toHaveLength(2);
+  await app.tap('Undo');
+  await expect.poll(() => storedTitles(app)).toEqual(['Get dressed', 'Eat breakfast', 'Put on shoes']);
+});
+
+test("a sibling's avatar cannot be chosen", async ({ app, page }) => {
+  await app.open([{ name: 'Kit' }, { name: 'Sam' }]);
+  await app.enterGrownUpMode();
+  await app.tap(/^Sam/);
+  await expect(page.getByRole('radio', { name: 'lion' })).toBeDisabled();
+  await page.getByRole('radio', { name: 'frog' }).check();
+  await app.tap('Save');
+  await expect
+    .poll(() => app.rows('SELECT avatar FROM children;'))
+    .toEqual([{ avatar: 'lion' }, { avatar: 'frog' }]);
+});
+
 test('the limits of 20 children, 50 tasks and 10 steps are refused by name', async ({ app }) => {
   const full = { name: 'Kit', tasks: Array(50).fill({ title: 'Hop', steps: Array(10).fill('Up') }) };
   await app.open([full, ...Array(19).fill({ name: 'Sam', tasks: [] })]);
   await app.enterGrownUpMode();
   await app.tap('Add child');
   await expect(app.text('The app holds up to 20 children.')).toBeInViewport();
-  await app.tap(/^Morning 50 tasks/, 'Add task');
+  await app.openRoutine('Morning', 'Kit');
+  await app.tap('Add task');
   await expect(app.text('A routine holds up to 50 tasks.')).toBeInViewport();
   await app.button(/^Hop/).first().tap();
   await app.tap('Add step');
@@ -146,7 +197,8 @@ test('check 5: three runs grow a second plant, and deleting the task takes nothi
   await expect(app.text('Your garden grew!')).toBeVisible();
   await app.tap('Back home');
   await app.enterGrownUpMode();
-  await app.tap(/^Morning/, /^Socks/, 'Delete task', 'Delete');
+  await app.openRoutine('Morning');
+  await app.tap(/^Socks/, 'Delete task');
   await app.expectHeading('Morning');
   expect(await storedTitles(app)).toEqual([]);
   await app.launch();

@@ -81,7 +81,48 @@ test("leaving by the browser's back button locks grown-up mode too", async ({ ap
   await expect(page).toHaveURL(/#\/child\/child-00$/);
 });
 
+test('Grown-up Home offers a PIN once, which then takes the place of the sum', async ({ app, page }) => {
+  const enter = async (pin) => {
+    await app.field('PIN').fill(pin);
+    await app.tap('Enter');
+  };
+  await app.open(KIT);
+  await app.enterGrownUpMode();
+  await app.tap('Set a PIN');
+  await app.field('PIN').fill('0420');
+  await app.field('PIN again').fill('0421');
+  await app.tap('Save');
+  await expect(app.text('The two PINs are different.')).toBeVisible();
+  await app.field('PIN again').fill('0420');
+  await app.tap('Save');
+  await app.expectHeading('Grown-ups');
+  await expect(app.button('Set a PIN')).toHaveCount(0);
+
+  await app.launch();
+  await app.holdLock();
+  await enter('1111');
+  await expect(app.text('That is not the PIN')).toBeVisible();
+  await app.tap('Forgot the PIN?');
+  await expect(page.getByRole('timer')).toContainText('In 60 minutes');
+  await enter('0420');
+  await app.tap('Back to child mode');
+  await app.holdLock();
+  await app.tap('Forgot the PIN?');
+  await page.clock.fastForward('01:00:00');
+  await app.enterGrownUpMode();
+  await app.tap('No thanks');
+  await expect(app.button('Set a PIN')).toHaveCount(0);
+});
+
+const draftOf = async (app) => (await app.rows("SELECT value FROM settings WHERE name = 'draft';"))[0]?.value;
+
 const INTERRUPTIONS = {
+  'the system closing the app': async (app) => {
+    await app.leaveUntil(at('07:32'));
+    await expect.poll(() => draftOf(app)).toContain('Walk the dog');
+    await app.launch();
+    await app.holdLock();
+  },
   'going to the background': (app) => app.leaveUntil(at('07:32')),
   'five idle minutes': (app) => app.page.clock.fastForward('05:01'),
   'a question left open, then a child leaving the gate': async (app) => {
@@ -98,7 +139,8 @@ for (const [interruption, interrupt] of Object.entries(INTERRUPTIONS)) {
   test(`an unsaved edit is still there after ${interruption}`, async ({ app, page }) => {
     await app.open(KIT);
     await app.enterGrownUpMode();
-    await app.tap(/^Morning/, 'Add task', 'Add step');
+    await app.openRoutine('Morning');
+    await app.tap('Add task', 'Add step');
     await app.field('Step 1').fill('Find the lead');
     await app.field('Title').fill('Walk the dog');
     await interrupt(app);
@@ -107,10 +149,12 @@ for (const [interruption, interrupt] of Object.entries(INTERRUPTIONS)) {
 
     await app.answerGate();
     await expect(app.field('Title')).toHaveValue('Walk the dog');
+    await expect(app.text('Kit · Morning')).toBeVisible();
     await expect(app.field('Step 1')).toHaveValue('Find the lead');
     await app.tap('Save');
     await expect(app.button('Walk the dog 1 star · 1 step')).toBeVisible();
-    await app.tap('Back');
-    await app.expectHeading('Grown-ups');
+    await expect.poll(() => draftOf(app)).toBe('null');
+    await app.launch();
+    await app.enterGrownUpMode();
   });
 }

@@ -120,11 +120,15 @@ test("Android's back button mirrors the arrow", async ({ app }) => {
   await app.tap('Calm Corner');
   await backFrom('Calm Corner', 'Get dressed', 'Morning');
   await app.enterGrownUpMode();
-  await app.tap(/^Morning/, /^Shoes/, 'Delete task');
-  await expect(app.button('Cancel')).toBeVisible();
+  await app.openRoutine('Morning');
+  await app.tap(/^Shoes/);
+  await app.field('Title').fill('Boots');
+  await app.tap('Back');
+  await expect(app.button('Discard')).toBeVisible();
   await phone.emit('backButton');
-  await expect(app.button('Cancel')).toBeHidden();
-  await backFrom('Edit task', 'Morning', 'Grown-ups', 'Morning');
+  await expect(app.button('Discard')).toBeHidden();
+  await app.field('Title').fill('Shoes');
+  await backFrom('Edit task', 'Morning', 'Routines', 'Grown-ups', 'Morning');
   expect(phone.lastCallTo('App')).toBeUndefined();
   await phone.emit('backButton');
   await expect.poll(() => phone.lastCallTo('App')).toBe('minimizeApp');
@@ -146,14 +150,14 @@ for (const [platform, dialog, background] of [
   });
 }
 
-test('a player that is left alone for two hours lets the screen sleep, and keeps its task', async ({
+test('a player that is left alone for half an hour lets the screen sleep, and keeps its task', async ({
   app,
   page,
 }) => {
   const phone = await onPhone(app);
   await app.tap('Start');
   await expect.poll(() => phone.lastCallTo('KeepAwake')).toBe('keepAwake');
-  await page.clock.fastForward('02:01:00');
+  await page.clock.fastForward('30:01');
   await expect.poll(() => phone.lastCallTo('KeepAwake')).toBe('allowSleep');
   await app.expectHeading('Get dressed');
 });

@@ -25,7 +25,7 @@ async function doRoutine(app: App, name: string, routine: string, presses: numbe
   await app.tap('Back home');
 }
 
-test('two children get through a school week on one tablet, set up from nothing', async ({ app, page }) => {
+test('two children get through a school week on one tablet, set up from nothing', async ({ app }) => {
   test.setTimeout(400_000);
   await app.open([], at('21:30', '2027-01-10'));
   await app.tap('Set up');
@@ -34,7 +34,7 @@ test('two children get through a school week on one tablet, set up from nothing'
   await app.tap('Save', 'Add starter routines', 'Add child');
   await app.field('Name').fill('Sam');
   await app.tap('Save', 'Add starter routines', 'Back to child mode', 'Kit');
-  await app.expectHeading('Morning tomorrow');
+  await app.expectHeading('Bedtime');
 
   for (const day of WEEK) {
     await app.leaveUntil(at('07:30', day));
@@ -47,14 +47,11 @@ test('two children get through a school week on one tablet, set up from nothing'
     if (day === WEEK[2]) {
       // Midweek, Kit's reading is dropped, and Sam falls asleep with two tasks to go.
       await app.enterGrownUpMode();
-      await app.settle();
-      await page
-        .getByRole('region', { name: 'Kit' })
-        .getByRole('button', { name: /^After school/ })
-        .tap();
-      await app.tap(/^Practise reading/, 'Delete task', 'Delete');
+      await app.openRoutine('After school', 'Kit');
+      await app.tap(/^Practise reading/, 'Delete task');
       await app.expectHeading('After school');
-      await app.tap('Back', 'Back to child mode', 'Sam');
+      await app.backToChildMode();
+      await app.tap('Sam');
       await app.leaveUntil(at('19:30', day));
       await app.tap('Start');
       await pressBigButton(app, 3);

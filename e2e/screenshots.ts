@@ -7,7 +7,9 @@ const IN_README = ['home', 'player-timer', 'garden-stage-10', 'routine-editor'];
 
 const shooter = (app: App, folder: string) => async (name: string) => {
   const path = `screenshots/${folder}/${name}.png`;
-  await app.page.waitForTimeout(400);
+  await app.page.waitForTimeout(200);
+  await app.wake();
+  await app.page.waitForTimeout(200);
   await app.page.screenshot({ path, animations: 'disabled' });
   if (folder !== 'phone' || !IN_README.includes(name)) return;
   mkdirSync('docs/screenshots', { recursive: true });

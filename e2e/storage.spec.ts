@@ -127,9 +127,9 @@ function withVersion(version: number) {
 }
 
 for (const [trouble, file, heading] of [
-  ['a damaged header', () => withVersion(1).fill(7, 0, 100), 'Your data could not be read'],
-  ['damaged tables', () => withVersion(1).fill(0xff, 4096), 'Your data could not be read'],
-  ['a file cut short', () => withVersion(1).subarray(0, 5000), 'Your data could not be read'],
+  ['a damaged header', () => withVersion(2).fill(7, 0, 100), 'Your data could not be read'],
+  ['damaged tables', () => withVersion(2).fill(0xff, 4096), 'Your data could not be read'],
+  ['a file cut short', () => withVersion(2).subarray(0, 5000), 'Your data could not be read'],
   ['a failed migration', () => withVersion(0), 'Your data could not be made ready'],
   ['a newer version', () => withVersion(99), 'This app needs an update'],
 ]) {

@@ -22,10 +22,13 @@ test('check 11: a minute in the background for two shows the gentle message, chi
   await app.leaveUntil(at('07:33'));
   await expect(app.text(TIMES_UP)).toBeVisible();
   await expect.poll(tones).toHaveLength(1);
+  await expect(page.locator('.times-up img')).toBeVisible();
   await app.tap('Back', 'Start');
   await expect(app.text(TIMES_UP)).toBeVisible();
   await expect(app.button('Done')).toBeEnabled();
   expect(await tones()).toHaveLength(1);
+  await app.tap('Start timer again');
+  await expect(app.button('Pause timer')).toBeVisible();
   await app.expectStars('3 stars');
   await app.tap('Done');
   await app.expectStars('5 stars');

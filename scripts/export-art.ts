@@ -100,6 +100,7 @@ function exportIcons(folder: string, names: Record<string, string>): void {
 
 exportIcons('public/pictures', PICTURES);
 exportIcons('public/avatars', AVATARS);
+exportIcons('public/signs', { hourglass: 'hourglass-done' });
 mkdirSync('public/fonts', { recursive: true });
 for (const subset of FONT_SUBSETS) {
   copyFileSync(

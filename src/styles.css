@@ -8,6 +8,44 @@
   }
 }
 
+app-root {
+  --safe-top: var(--safe-area-inset-top, env(safe-area-inset-top));
+  --safe-right: var(--safe-area-inset-right, env(safe-area-inset-right));
+  --safe-bottom: var(--safe-area-inset-bottom, env(safe-area-inset-bottom));
+  --safe-left: var(--safe-area-inset-left, env(safe-area-inset-left));
+}
+
+/* A screen with room for a notice above it. */
+.banded {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+}
+
+.banded > div {
+  position: relative;
+  flex: 1;
+}
+
+.banded > app-notice-band + div {
+  --safe-top: 0px;
+}
+
+/* On a short screen the margins make that room. */
+@media (max-height: 600px) {
+  .banded > app-notice-band + div .screen {
+    --gap: 2px;
+    padding-top: 2px;
+  }
+}
+
+@media (max-height: 400px) {
+  .banded > app-notice-band + div .screen {
+    padding-bottom: max(8px, var(--safe-bottom));
+  }
+}
+
 .started ~ #splash {
   display: none;
 }
@@ -32,10 +70,7 @@
   --control: 64px;
   --gap: clamp(6px, 1.6vmin, 16px);
   --edge: clamp(8px, 3.4vmin, 32px);
-  --safe-top: var(--safe-area-inset-top, env(safe-area-inset-top));
-  --safe-right: var(--safe-area-inset-right, env(safe-area-inset-right));
-  --safe-bottom: var(--safe-area-inset-bottom, env(safe-area-inset-bottom));
-  --safe-left: var(--safe-area-inset-left, env(safe-area-inset-left));
+  --big-radius: 36px;
 
   position: absolute;
   inset: 0;
@@ -56,6 +91,8 @@
     system-ui,
     sans-serif;
   text-align: center;
+  /* A resting thumb and a tapping finger must not add up to a pinch. */
+  touch-action: pan-y;
   overflow-wrap: anywhere;
   -webkit-user-select: none;
   user-select: none;
@@ -104,6 +141,7 @@
   background: none;
   color: inherit;
   font: inherit;
+  overflow-wrap: normal;
   cursor: pointer;
 }
 
@@ -157,16 +195,27 @@
   flex: none;
   align-items: center;
   justify-content: center;
-  gap: 0.35em;
+  flex-wrap: wrap;
+  align-content: center;
+  gap: 0 0.35em;
   width: 100%;
   max-width: 34rem;
   min-height: 112px;
   margin-inline: auto;
-  border-radius: 36px;
+  border-radius: var(--big-radius);
   background: var(--go);
   box-shadow: 0 6px 0 var(--go-edge);
   color: #fff;
   font-size: clamp(1.75rem, 8.6vmin, 2.75rem);
+}
+
+/* A sleeping button fades a little, and wakes gently. */
+.screen .big[aria-disabled='true'] {
+  filter: saturate(0.55);
+}
+
+.screen .big:not([aria-disabled='true']) {
+  transition: filter 0.2s;
 }
 
 .screen .big app-icon {
@@ -212,9 +261,12 @@
 }
 
 @media (orientation: landscape) and (max-height: 500px) {
+  .screen {
+    --big-radius: 26px;
+  }
+
   .screen .big {
     min-height: 72px;
-    border-radius: 26px;
   }
 }
 

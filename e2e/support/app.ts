@@ -16,6 +16,8 @@ export const THREE_TASKS = [
   { title: 'Put on shoes', picture: 'shoes' },
 ] as const;
 
+const SHOWN_PAGES = 'ion-router-outlet > .ion-page:not(.ion-page-hidden)';
+
 /** Drives the production build as a family would. */
 export class App {
   constructor(
@@ -63,14 +65,25 @@ export class App {
   async tap(...names: (string | RegExp)[]) {
     for (const name of names) {
       await this.settle();
+      await this.wake();
       await this.button(name).tap();
     }
   }
 
+  /** Skips the wait for sleeping controls. */
+  async wake() {
+    if ((await this.page.locator('.asleep').count()) > 0) await this.page.clock.fastForward(700);
+  }
+
+  /** Stops the page's clock with the controls awake, so that time moves only when the test moves it. */
+  async stopClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5000);
+    await this.page.clock.runFor(50);
+    await expect(this.page.locator('.asleep')).toHaveCount(0);
+  }
+
   async settle() {
-    await expect(this.page.locator('ion-router-outlet > .ion-page:not(.ion-page-hidden)').nth(1)).toHaveCount(
-      0,
-    );
+    await expect(this.page.locator(SHOWN_PAGES).nth(1)).toHaveCount(0);
   }
 
   async expectHeading(name: string | RegExp) {
@@ -93,7 +106,9 @@ export class App {
 
   async answerGate(right = true) {
     const question = await this.text(/^What is /).textContent();
-    await (await gateAnswer(this.page, right)).tap();
+    const answer = await gateAnswer(this.page, right);
+    await this.wake();
+    await answer.tap();
     await expect(this.text(question)).toBeHidden();
   }
 
@@ -101,6 +116,34 @@ export class App {
     await this.holdLock();
     await this.answerGate();
     await this.expectHeading('Grown-ups');
+    await this.wake();
+  }
+
+  /** From Grown-up Home. With several children, name whose. */
+  async openRoutine(name: string, child?: string) {
+    await this.tap('Routines');
+    await this.expectHeading('Routines');
+    await this.page
+      .getByRole('region', { name: child })
+      .getByRole('button', { name: new RegExp(`^${name}`) })
+      .tap();
+    await this.expectHeading(name);
+  }
+
+  /** From any grown-up page. */
+  async backToGrownUpHome() {
+    while (!this.page.url().endsWith('#/grown-up')) {
+      await this.settle();
+      const leaving = await this.page.locator(SHOWN_PAGES).elementHandle();
+      await this.tap('Back');
+      await leaving.waitForElementState('hidden');
+    }
+    await this.expectHeading('Grown-ups');
+  }
+
+  async backToChildMode() {
+    await this.backToGrownUpHome();
+    await this.tap('Back to child mode');
   }
 
   /** Goes to the background, and comes back at the given time. */

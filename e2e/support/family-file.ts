@@ -1,13 +1,14 @@
 import { MIGRATIONS } from '../../src/helpers/database/migrations';
 import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
 import { writeRoutine } from '../../src/helpers/database/routine-rows';
-import { insertRun, updateRun } from '../../src/helpers/database/run-rows';
-import { sql } from '../../src/helpers/database/sql';
+import { writeRun } from '../../src/helpers/database/run-rows';
+import { insert, sql } from '../../src/helpers/database/sql';
 import { AVATARS, BUDDIES } from '../../src/models/child';
 import { shiftDay } from '../../src/models/day';
+import { dueOn } from '../../src/models/due';
 import { emptyRoutine, ROUTINE_KINDS } from '../../src/models/routine';
-import { finishTask, isOnLastStep, nextStep, skipTask, startRun } from '../../src/models/run';
-import { isScheduledOn } from '../../src/models/schedule';
+import { afterCheer, finishTask, isOnLastStep, nextStep, resumeRun, skipTask } from '../../src/models/run';
+import { runOf } from '../../src/models/run-tasks';
 import { withStarterTasks } from '../../src/models/starter-routine';
 import { NEW_TASK, type TaskDetails } from '../../src/models/task';
 
@@ -35,7 +36,9 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
   const sqlite = new PhoneSqlite();
   const schema = [...MIGRATIONS.flat(), `PRAGMA user_version = ${MIGRATIONS.length};`];
   sqlite.open();
-  sqlite.executeSet({ set: schema.map((statement) => sql(statement)) });
+  sqlite.executeSet({
+    set: schema.map((statement) => (statement.includes('?') ? sql(statement, TODAY) : sql(statement))),
+  });
   const random = seededRandom(11);
   const newId = () =>
     Math.floor(random() * 36 ** 8)
@@ -50,27 +53,25 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
         return { ...routine, tasks: plan.tasks.map((task) => ({ ...NEW_TASK, id: newId(), ...task })) };
       return (plan.starters ?? !plan.tasks) ? withStarterTasks(routine, newId) : routine;
     }).filter(({ tasks }) => tasks.length > 0);
-    const child = [
-      childId,
+    const child = {
+      id: childId,
       position,
-      plan.name,
-      AVATARS[position % AVATARS.length],
-      BUDDIES[position % BUDDIES.length],
-    ];
+      name: plan.name,
+      avatar: AVATARS[position % AVATARS.length],
+      buddy: BUDDIES[position % BUDDIES.length],
+      read_aloud: 1,
+      created_at: 0,
+    };
     const past = pastRoutines(routines, plan).reverse();
     const set = [
-      sql('INSERT INTO children VALUES (?, ?, ?, ?, ?, 1, 0);', ...child),
+      insert('children', child),
       ...routines.flatMap(writeRoutine),
       ...past.flatMap(({ routine, day }) => {
         const now = Date.parse(`${day}T12:00Z`);
-        const run = startRun(routine, day, now);
+        const run = resumeRun(runOf(routine, day, [], now), now);
         const calm = sql('INSERT INTO calm_sessions VALUES (?, ?, ?, ?, 5);', newId(), childId, day, now);
         const played = playThrough(run, now, random, plan.days !== undefined && random() < 0.05);
-        return [
-          insertRun({ ...played, closed: [] }),
-          ...updateRun(run, played),
-          ...(random() < 0.2 ? [calm] : []),
-        ];
+        return [...writeRun(undefined, afterCheer(played, now)), ...(random() < 0.2 ? [calm] : [])];
       }),
     ];
     sqlite.executeSet({ set });
@@ -83,7 +84,7 @@ function pastRoutines(routines, { runs, days }: ChildPlan) {
   for (let back = 1; days === undefined ? past.length < (runs ?? 0) : back <= days; back++) {
     const day = shiftDay(TODAY, -back);
     past.push(
-      ...routines.filter(({ schedule }) => isScheduledOn(schedule, day)).map((routine) => ({ routine, day })),
+      ...routines.filter((routine) => dueOn(routine, day).expected).map((routine) => ({ routine, day })),
     );
   }
   return past.slice(0, runs);
@@ -91,9 +92,9 @@ function pastRoutines(routines, { runs, days }: ChildPlan) {
 
 function playThrough(run, now, random, givesUp) {
   while (run.queue.length > (givesUp ? 2 : 0)) {
-    const [{ id }] = run.queue;
+    const [{ id, step }] = run.queue;
     if (random() < 0.1) run = skipTask(run, id, now);
-    else run = isOnLastStep(run) ? finishTask(run, id, now) : nextStep(run, id, run.step, now);
+    else run = isOnLastStep(run.queue[0]) ? finishTask(run, id, now) : nextStep(run, id, step, now);
   }
   return run;
 }

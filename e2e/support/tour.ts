@@ -21,8 +21,10 @@ export const CHILD_TOURS = {
     await app.open();
     await look('welcome');
     await app.tap('Set up');
-    await app.answerGate(false);
+    await app.expectHeading('Grown-ups only');
     await look('gate');
+    await app.answerGate(false);
+    await look('gate-typed');
     await app.answerGate(false);
     await app.answerGate(false);
     await look('gate-pause');
@@ -40,6 +42,8 @@ export const CHILD_TOURS = {
     await app.tap('Kit');
     await app.expectHeading('Morning');
     await look('home');
+    await app.tap('Bedtime is resting');
+    await look('home-resting');
     await app.tap('Start');
     await app.expectHeading('Go to the toilet');
     await look('player');
@@ -90,6 +94,15 @@ export const CHILD_TOURS = {
     await look('garden-bedtime');
   },
 
+  async 'trying it'(app: App, look: Look) {
+    await app.open([{ name: 'Kit' }]);
+    await app.enterGrownUpMode();
+    await app.openRoutine('Bedtime');
+    await app.tap('Try it');
+    await app.expectHeading('Tidy your toys');
+    await look('try-it');
+  },
+
   async 'the limits'(app: App, look: Look) {
     expect([LONG_NAME.length, LONG_TITLE.length, LONG_STEP.length]).toEqual([30, 60, 80]);
     const task = {
@@ -135,6 +148,7 @@ export async function grownUpTour(app: App, look: Look) {
     await look(name);
   };
   await app.open([{ name: 'Kit' }, { name: LONG_NAME, tasks: [] }]);
+  await app.tap('Kit', 'Start', 'Done', 'Skip for now', 'Back');
   await app.enterGrownUpMode();
   await look('grown-up-home');
   await app.tap(/^Kit/);
@@ -147,10 +161,14 @@ export async function grownUpTour(app: App, look: Look) {
   await look('discard-question');
   await app.tap('Discard');
   await app.expectHeading('Grown-ups');
+  await app.tap(/^Today/, 'Not today: Eat breakfast');
+  await stop('today', 'Today');
+  await app.tap('Back', 'Routines');
+  await stop('routines', 'Routines');
   await app.tap(/^Morning 5 tasks/);
   await stop('routine-editor', 'Morning');
   await app.button('Add task').scrollIntoViewIfNeeded();
-  await app.page.getByText('The times decide').scrollIntoViewIfNeeded();
+  await app.page.getByText('Your child can start this').scrollIntoViewIfNeeded();
   await look('routine-editor-times');
   await app.tap(/^Get dressed/);
   await stop('task-editor', 'Edit task');
@@ -161,8 +179,13 @@ export async function grownUpTour(app: App, look: Look) {
   await app.field('Timer minutes').fill('');
   await app.tap('Back');
   await app.expectHeading('Morning');
-  await app.tap('Back');
-  await app.expectHeading('Grown-ups');
+  await app.tap(/^Put on shoes/, 'Delete task');
+  await expect(app.button('Undo')).toBeVisible();
+  await stop('undo-toast', 'Morning');
+  await app.tap('Undo');
+  await app.backToGrownUpHome();
   await app.tap('Settings');
   await stop('settings', 'Settings');
+  await app.tap(/^Set a PIN/);
+  await stop('pin', 'Set a PIN');
 }

@@ -1,27 +1,39 @@
 import { ChangeDetectionStrategy, Component, effect, inject, signal } from '@angular/core';
-import { Router, RouterOutlet } from '@angular/router';
+import { ActivationEnd, Router, RouterOutlet } from '@angular/router';
+import { ChildSaves } from '../helpers/child-saves';
 import type { OpenProblem } from '../helpers/database/open-failure';
+import { StatusBar } from '../helpers/device/status-bar';
 import { Family } from '../helpers/family';
 import { GrownUpAccess } from '../helpers/grown-up-access';
-import { StatusBar } from '../helpers/device/status-bar';
+import { TapGuard } from '../helpers/tap-guard';
+import { NoticeBand } from './notice-band';
 import { OpenProblemPage } from './open-problem-page';
-import { PressMark } from './press-mark';
+import { Presses } from './presses';
+import { preloadNextScreens } from './routes';
 
 @Component({
   selector: 'app-root',
-  imports: [RouterOutlet, OpenProblemPage],
+  imports: [RouterOutlet, NoticeBand, OpenProblemPage],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  hostDirectives: [PressMark],
-  host: { '[class.started]': 'started()' },
+  hostDirectives: [Presses],
+  host: { class: 'banded', '[class.started]': 'started()' },
   template: `
-    @if (problem(); as problem) {
-      <app-open-problem-page [problem]="problem" />
-    } @else {
-      <router-outlet (activate)="started.set(true)" />
+    @if (saves.problem()) {
+      <app-notice-band role="alert" icon="again">
+        That didn't save, but your stars are safe. Ask a grown-up: the device may be full.
+      </app-notice-band>
     }
+    <div>
+      @if (problem(); as problem) {
+        <app-open-problem-page [problem]="problem" />
+      } @else {
+        <router-outlet (activate)="noteStarted()" />
+      }
+    </div>
   `,
 })
 export class App {
+  protected readonly saves = inject(ChildSaves);
   protected readonly problem = signal<OpenProblem | null>(null);
   protected readonly started = signal(false);
 
@@ -32,6 +44,21 @@ export class App {
       if (problem) this.started.set(true);
       else router.initialNavigation();
     });
-    effect(() => statusBar.setVisible(access.state() === 'open'));
+    effect(() => {
+      const isOpen = access.state() === 'open';
+      statusBar.setVisible(isOpen);
+      if (isOpen) this.saves.dismiss();
+    });
+    // Between grown-up pages, Ionic itself ignores taps while one slides in.
+    const guard = inject(TapGuard);
+    router.events.subscribe((event) => {
+      const staysGrownUp = access.state() === 'open' && router.url.startsWith('/grown-up');
+      if (event instanceof ActivationEnd && router.navigated && !staysGrownUp) guard.sleep();
+    });
+  }
+
+  protected noteStarted(): void {
+    if (!this.started()) requestAnimationFrame(() => setTimeout(preloadNextScreens));
+    this.started.set(true);
   }
 }

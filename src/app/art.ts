@@ -9,6 +9,7 @@ const ROUTINE_PICTURES: Record<RoutineKind, Picture> = {
 };
 
 export interface Art {
+  readonly timesUp: string;
   picture(picture: Picture): string;
   avatar(avatar: Avatar): string;
   routine(kind: RoutineKind): string;
@@ -17,6 +18,7 @@ export interface Art {
 
 /** Where the bundled pictures are. */
 export const ART: Art = {
+  timesUp: 'signs/hourglass.svg',
   picture: (picture) => `pictures/${picture}.svg`,
   avatar: (avatar) => `avatars/${avatar}.svg`,
   routine: (kind) => ART.picture(ROUTINE_PICTURES[kind]),

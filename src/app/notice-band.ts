@@ -1,35 +1,38 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { Icon } from '../icon';
+import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import { Icon, type IconName } from './icon';
 
+/** A few words above a child screen. The screen makes room, so that nothing is covered. */
 @Component({
-  selector: 'app-save-notice',
+  selector: 'app-notice-band',
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { role: 'alert', class: 'raised' },
-  template: `
-    <app-icon name="again" />
-    <p>That didn't save, but your stars are safe. Try again, or ask a grown-up: the device may be full.</p>
-  `,
+  template: `<app-icon [name]="icon()" />
+    <p><ng-content /></p>`,
   styles: `
     :host {
-      position: absolute;
-      inset: calc(max(var(--edge), var(--safe-top)) + var(--control) + var(--gap)) var(--edge) auto;
-      z-index: 3;
       display: flex;
+      flex: none;
       align-items: center;
-      gap: 0.7em;
-      max-width: 30rem;
-      margin-inline: auto;
-      padding: 0.7em 1em;
-      border: 2px solid var(--faint);
-      border-radius: 20px;
-      text-align: start;
-      pointer-events: none;
+      justify-content: center;
+      gap: 0.6em;
+      padding: max(0.3em, var(--safe-top)) max(0.8em, var(--safe-right)) 0.3em max(0.8em, var(--safe-left));
+      background: #3d3450;
+      color: #fffdf7;
+      font:
+        700 clamp(0.8rem, 3.6vmin, 1.2rem) / 1.15 Andika,
+        system-ui,
+        sans-serif;
     }
 
     app-icon {
-      font-size: 2em;
+      font-size: 1.5em;
+    }
+
+    p {
+      margin: 0;
     }
   `,
 })
-export class SaveNotice {}
+export class NoticeBand {
+  readonly icon: InputSignal<IconName> = input.required();
+}

@@ -1,9 +1,10 @@
-import { inject } from '@angular/core';
+import { inject, type Type } from '@angular/core';
 import { type CanActivateFn, type CanMatchFn, Router, type Routes } from '@angular/router';
 import { Children } from '../helpers/children';
+import { noteError } from '../helpers/errors';
 import { type AccessState, GrownUpAccess } from '../helpers/grown-up-access';
-import { childRoutes } from './child/routes';
-import { GatePage } from './gate/gate-page';
+import { childRoutes, loadInnerRoutes } from './child/routes';
+import { childUrl } from './links';
 import { WelcomePage } from './welcome/welcome-page';
 
 function onlyWhile(state: AccessState): CanMatchFn {
@@ -13,16 +14,23 @@ function onlyWhile(state: AccessState): CanMatchFn {
 const loadGrownUpRoutes = (): Promise<Routes> =>
   import('./grown-up/routes').then((module) => module.grownUpRoutes);
 
+const loadGate = (): Promise<Type<unknown>> => import('./gate/gate-page').then((module) => module.GatePage);
+
+/** Fetches what the first screen leads to, once it has been drawn. */
+export function preloadNextScreens(): void {
+  Promise.all([loadInnerRoutes(), loadGate()]).catch(noteError);
+}
+
 /** Gets grown-up mode ready while the question is being read. */
 const preloadGrownUpMode: CanActivateFn = () => {
-  loadGrownUpRoutes().catch(console.warn);
+  loadGrownUpRoutes().catch(noteError);
   return true;
 };
 
 function firstScreen(): string {
   const [first, second] = inject(Children).all();
   if (!first) return '/welcome';
-  return second ? '/children' : `/child/${first.id}`;
+  return second ? '/children' : childUrl(first.id);
 }
 
 /** A URL that does not match, or whose guard says no, leads to the first screen. */
@@ -38,7 +46,7 @@ export const routes: Routes = [
     title: 'Grown-ups only',
     canMatch: [onlyWhile('asking')],
     canActivate: [preloadGrownUpMode],
-    component: GatePage,
+    loadComponent: loadGate,
   },
   {
     path: 'grown-up',

@@ -15,6 +15,7 @@ const HINT_MS = 3000;
       type="button"
       class="round"
       aria-label="Grown-ups"
+      data-wakeful
       [class.holding]="state() === 'holding'"
       [style.--hold.ms]="holdMs"
       (pointerdown)="hold()"

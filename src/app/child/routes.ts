@@ -1,39 +1,18 @@
 import { inject } from '@angular/core';
 import { RedirectCommand, type ResolveFn, Router, type Routes } from '@angular/router';
 import { Children } from '../../helpers/children';
-import { Clock } from '../../helpers/clock';
-import { Runs } from '../../helpers/runs';
+import { GrownUpAccess } from '../../helpers/grown-up-access';
 import type { Child } from '../../models/child';
-import type { Instant } from '../../models/day';
-import { isRoutineKind } from '../../models/routine';
-import { feedsGarden, isResumable, type Run, type RunKey } from '../../models/run';
-import { CalmPage } from './calm/calm-page';
-import { CompletePage } from './complete/complete-page';
-import { GardenPage } from './garden/garden-page';
 import { HomePage } from './home/home-page';
-import { homeUrl } from './links';
 import { PickerPage } from './picker/picker-page';
-import { PlayerPage } from './player/player-page';
-
-function redirectTo(url: string): RedirectCommand {
-  return new RedirectCommand(inject(Router).parseUrl(url), { replaceUrl: true });
-}
 
 const child: ResolveFn<Child> = ({ paramMap }) =>
-  inject(Children).find(paramMap.get('childId')) ?? redirectTo('/');
+  inject(Children).find(paramMap.get('childId')) ??
+  new RedirectCommand(inject(Router).parseUrl('/'), { replaceUrl: true });
 
-function runThat(suits: (run: Run, now: Instant) => boolean): ResolveFn<RunKey> {
-  return ({ paramMap }) => {
-    const [childId, kind, day] = [
-      paramMap.get('childId') ?? '',
-      paramMap.get('kind'),
-      paramMap.get('day') ?? '',
-    ];
-    const key = isRoutineKind(kind) && { childId, kind, day };
-    const run = key && inject(Runs).find(key);
-    return run && suits(run, inject(Clock).now()) ? key : redirectTo(homeUrl(childId));
-  };
-}
+/** Only a screen that can be the first is loaded with the app. The shell fetches the rest straight after. */
+export const loadInnerRoutes = (): Promise<Routes> =>
+  import('./inner-routes').then((module) => module.innerRoutes);
 
 export const childRoutes: Routes = [
   {
@@ -46,22 +25,15 @@ export const childRoutes: Routes = [
     path: 'child/:childId',
     resolve: { child },
     children: [
-      { path: '', title: 'Children Routine', component: HomePage },
-      { path: 'garden', title: 'Garden', component: GardenPage },
-      { path: 'calm', title: 'Calm Corner', component: CalmPage },
-      {
-        path: 'run/:kind/:day',
-        children: [
-          { path: '', title: 'Task', resolve: { key: runThat(isResumable) }, component: PlayerPage },
-          { path: 'calm', title: 'Calm Corner', resolve: { key: runThat(() => true) }, component: CalmPage },
-          {
-            path: 'complete',
-            title: 'All done',
-            resolve: { key: runThat(feedsGarden) },
-            component: CompletePage,
-          },
-        ],
-      },
+      { path: '', pathMatch: 'full', title: 'Children Routine', component: HomePage },
+      { path: '', loadChildren: loadInnerRoutes },
     ],
+  },
+  {
+    path: 'try/:childId',
+    canMatch: [(): boolean => inject(GrownUpAccess).state() === 'trying'],
+    resolve: { child },
+    loadComponent: () => import('./trial-shell').then((module) => module.TrialShell),
+    loadChildren: loadInnerRoutes,
   },
 ];

@@ -1,12 +1,13 @@
 import { inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
+import { gateUrl } from '../links';
 
 /** Returns a function that shows the gate, with the grown-up screen that a right answer leads to. */
 export function injectGateOpener(): (next: string) => void {
   const [access, router] = [inject(GrownUpAccess), inject(Router)];
   return (next) => {
     access.ask();
-    void router.navigate(['/gate'], { queryParams: { next } });
+    void router.navigateByUrl(gateUrl(next));
   };
 }

@@ -6,38 +6,37 @@ import {
   inject,
   input,
   type InputSignal,
-  signal,
+  untracked,
 } from '@angular/core';
 import { Draft } from '../../helpers/draft';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
-import { countOf } from '../../models/text';
 import { BackArrow } from '../back-arrow';
-import { Icon } from '../icon';
 import { injectLeaveFor } from '../leave-for';
+import { GateQuestion } from './gate-question';
 
 @Component({
   selector: 'app-gate-page',
-  imports: [BackArrow, Icon],
+  imports: [BackArrow, GateQuestion],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  templateUrl: './gate-page.html',
-  styleUrl: './gate-page.css',
+  host: { '(keydown)': 'access.noteActivity()' },
+  template: `
+    <main class="screen" data-tint="afterSchool">
+      <div class="bar"><app-back-arrow (back)="access.leave('asking')" /></div>
+      <app-gate-question (passed)="access.unlock()">Grown-ups only</app-gate-question>
+    </main>
+  `,
 })
 export class GatePage {
   readonly next: InputSignal<string> = input.required();
   protected readonly access = inject(GrownUpAccess);
-  protected readonly missed = signal(false);
-  protected readonly countOf = countOf;
 
   constructor() {
     const [leaveFor, draft] = [injectLeaveFor(), inject(Draft)];
     effect(() => {
       const state = this.access.state();
-      if (state !== 'asking') leaveFor(state === 'open' ? (draft.url ?? this.next()) : '/');
+      if (state !== 'asking')
+        leaveFor(state === 'open' ? (untracked(() => draft.kept?.url) ?? this.next()) : '/');
     });
     inject(DestroyRef).onDestroy(() => this.access.leave('asking'));
-  }
-
-  protected answer(choice: number): void {
-    if (this.access.state() === 'asking') this.missed.set(!this.access.answer(choice));
   }
 }

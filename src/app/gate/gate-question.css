@@ -1,6 +1,18 @@
-.screen .spread {
+:host {
   justify-content: center;
   padding-bottom: 8vh;
+}
+
+/* Keeps the question and its field above the on-screen keyboard. */
+:host(.typing) {
+  justify-content: start;
+  padding-bottom: 0;
+}
+
+@media (orientation: landscape) {
+  :host(.typing) {
+    align-items: start;
+  }
 }
 
 h1 {
@@ -23,6 +35,7 @@ h1 {
 }
 
 .answers,
+.typed,
 .pause {
   display: grid;
   width: 100%;
@@ -45,4 +58,48 @@ h1 {
 .pause {
   place-items: center;
   font-size: 1.25rem;
+}
+
+.typed {
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: end;
+  gap: 12px;
+}
+
+label {
+  text-align: start;
+}
+
+input {
+  width: 100%;
+  height: 72px;
+  margin-top: 8px;
+  border: 2px solid var(--ink);
+  border-radius: 20px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  font-size: 2rem;
+  text-align: center;
+  -webkit-user-select: text;
+  user-select: text;
+}
+
+.secret {
+  -webkit-text-security: disc;
+}
+
+.typed .big {
+  min-height: 66px;
+  margin-bottom: 6px;
+  padding-inline: 0.8em;
+  border-radius: 20px;
+  font-size: 1.25rem;
+}
+
+.forgot {
+  align-self: center;
+  min-height: var(--control);
+  padding-inline: 1em;
+  text-decoration: underline;
 }

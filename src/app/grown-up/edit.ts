@@ -1,13 +1,25 @@
 import { effect, ElementRef, inject, signal } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
+import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
 import { type CanDeactivateFn, Router } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
+import { isEqual } from 'es-toolkit';
+import { debounceTime, merge } from 'rxjs';
+import { AppState } from '../../helpers/device/app-state';
 import { Draft } from '../../helpers/draft';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
 import { SaveAttempt } from '../../helpers/save-attempt';
 import { injectConfirmation } from './confirmation';
+
+/** The system can close an app without a word, so a pause in typing stores the draft too. */
+const TYPING_PAUSE_MS = 1000;
+
+/** For an editor that saves as it goes, where discarding has to put back what was there. */
+export interface Discarding {
+  message(): string;
+  revert(): Promise<void>;
+}
 
 /** An editor's form, from opening to saving. It sees to it that nothing typed is lost unasked. */
 export class Edit<Value, Form extends AbstractControl> {
@@ -16,6 +28,7 @@ export class Edit<Value, Form extends AbstractControl> {
   private readonly draft = inject(Draft);
   private readonly access = inject(GrownUpAccess);
   private readonly navigation = inject(NavController);
+  private readonly url = inject(Router).url;
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly confirm = injectConfirmation();
   private readonly finished = signal(false);
@@ -24,8 +37,13 @@ export class Edit<Value, Form extends AbstractControl> {
   constructor(
     private readonly saved: () => Value,
     buildForm: (value: Value) => Form,
+    private readonly discarding?: Discarding,
   ) {
-    this.form = buildForm((this.draft.take(inject(Router).url) as Value | undefined) ?? saved());
+    const { kept } = this.draft;
+    this.form = buildForm(kept?.url === this.url ? (kept.edit as Value) : saved());
+    merge(this.form.valueChanges.pipe(debounceTime(TYPING_PAUSE_MS)), inject(AppState).left)
+      .pipe(takeUntilDestroyed())
+      .subscribe(() => void this.keepDraft());
     // iOS's swipe takes the page away before a guard can ask, so it is off while there is something to lose.
     const [outlet, changes] = [inject(IonRouterOutlet), toSignal(this.form.valueChanges)];
     effect((onCleanup) => {
@@ -37,52 +55,52 @@ export class Edit<Value, Form extends AbstractControl> {
   }
 
   /** Saves and goes back, or stays and shows what is wrong. */
-  async submit(save: () => Promise<void>, backTo: string): Promise<void> {
+  async submit(save: () => Promise<unknown>, backTo: string): Promise<void> {
     this.form.markAllAsTouched();
     if (this.form.valid) await this.finish(save, backTo);
     else await this.page.querySelector<HTMLIonInputElement>('ion-input.ng-invalid')?.setFocus();
   }
 
   /** Ends the edit with `job`, which runs once however often the button is tapped. */
-  async finish(job: () => Promise<void>, backTo: string): Promise<void> {
-    if (this.saving.busy() || this.finished() || !(await this.saving.run(job()))) return;
-    this.finished.set(true);
+  async finish(job: () => Promise<unknown>, backTo: string): Promise<void> {
+    if (this.saving.busy() || this.finished()) return;
+    if (!(await this.saving.run(job().then(() => this.finished.set(true))))) return;
+    void this.keepDraft();
     if (this.access.state() === 'open') await this.navigation.navigateBack(backTo, { replaceUrl: true });
   }
 
-  async mayLeave(url: string): Promise<boolean> {
-    // A save that is under way is neither a draft to keep nor a change to ask about.
+  /** Stores what is unsaved, or clears this editor's draft if nothing is. */
+  async keepDraft(): Promise<void> {
+    // A save that is under way is no draft.
     await this.saving.settled();
-    if (!this.hasUnsaved()) return true;
-    if (this.access.state() !== 'open') {
-      this.draft.keep(url, this.form.getRawValue());
-      return true;
-    }
-    const question = {
-      header: 'Discard changes?',
-      message: 'They have not been saved.',
-      no: 'Keep editing',
-      yes: 'Discard',
-    };
-    if (!(await this.confirm(question))) return false;
-    // Ionic keeps the page alive if the way leads forward.
-    this.form.reset(this.saved());
-    return true;
+    if (this.hasUnsaved()) await this.draft.keep(this.url, this.form.getRawValue());
+    else if (this.draft.kept?.url === this.url) await this.draft.discard();
+  }
+
+  async mayLeave(): Promise<boolean> {
+    await this.saving.settled();
+    const mayLeave = !this.hasUnsaved() || this.access.state() !== 'open' || (await this.discard());
+    void this.keepDraft();
+    return mayLeave;
   }
 
   hasUnsaved(): boolean {
-    return !this.finished() && !isEqual(this.form.getRawValue(), this.saved());
+    const value = this.form.getRawValue() as object;
+    // What was saved can hold more than the form does, such as an id.
+    return !this.finished() && !isEqual({ ...this.saved(), ...value }, this.saved());
+  }
+
+  private async discard(): Promise<boolean> {
+    const message = this.discarding?.message() ?? 'They have not been saved.';
+    if (!(await this.confirm({ header: 'Discard changes?', message, no: 'Keep editing', yes: 'Discard' })))
+      return false;
+    if (!this.discarding) this.finished.set(true);
+    else if (await this.saving.run(this.discarding.revert()))
+      // Ionic keeps the page alive if the way leads forward.
+      this.form.reset(this.saved(), { emitEvent: false });
+    return !this.hasUnsaved();
   }
 }
 
-export const mayLeaveEditor: CanDeactivateFn<{ edit: Edit<unknown, AbstractControl> }> = (
-  { edit },
-  _route,
-  { url },
-) => edit.mayLeave(url);
-
-/** For form values: flat records of plain values and lists. */
-function isEqual(a: unknown, b: unknown): boolean {
-  const fields = Object.keys(a as object);
-  return JSON.stringify(a, fields) === JSON.stringify(b, fields);
-}
+export const mayLeaveEditor: CanDeactivateFn<{ edit: Edit<unknown, AbstractControl> }> = ({ edit }) =>
+  edit.mayLeave();

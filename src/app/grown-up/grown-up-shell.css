@@ -78,7 +78,12 @@ ion-app ion-button[fill='outline'] {
   --border-width: 1px;
 }
 
-ion-app :is(ion-button, ion-back-button, ion-item[button])[data-pressed] {
+/* The tap guard: something has just changed under the finger. */
+.asleep ion-app {
+  pointer-events: none;
+}
+
+ion-app :is(button, ion-button, ion-back-button, ion-item[button])[data-pressed] {
   opacity: 0.7;
 }
 
@@ -113,6 +118,54 @@ ion-app h2.section {
 
 .problem:empty {
   margin: 0;
+}
+
+.card {
+  display: block;
+  margin: 16px 16px 8px;
+  padding: 12px 14px;
+  overflow: hidden;
+  border-radius: 14px;
+  background: var(--row);
+  line-height: 1.35;
+}
+
+.card p {
+  margin: 0;
+}
+
+aside.card {
+  background: rgb(var(--accent-rgb), 0.1);
+  font-size: 0.9375rem;
+}
+
+.card .actions {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: end;
+  margin: 0 -8px -10px;
+}
+
+/* A bar filled to `--share`, from 0 to 1. */
+.meter {
+  display: block;
+  height: 5px;
+  border-radius: 3px;
+  background: linear-gradient(var(--accent) 0 0) 0 0 / calc(var(--share) * 100%) no-repeat var(--line);
+}
+
+.secret input {
+  -webkit-text-security: disc;
+}
+
+ion-app ion-toast {
+  --background: var(--ink);
+  --color: var(--ground);
+  --button-color: var(--ground);
+}
+
+ion-toast::part(button) {
+  font-weight: 700;
 }
 
 .thumb {
@@ -184,6 +237,10 @@ ion-item ion-input .input-bottom:has(.error-text:not(:empty)) {
 
 .choices label:has(:checked) {
   border-color: var(--accent);
+}
+
+.choices label:has(:disabled) img {
+  opacity: 0.25;
 }
 
 .icon-button {

@@ -11,6 +11,8 @@ import { Router } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
+import { injectLeaveFor } from '../leave-for';
+import { gateUrl } from '../links';
 
 /** Leaving grown-up mode destroys this shell, and with it Ionic's whole stack of pages. */
 @Component({
@@ -32,12 +34,9 @@ export class GrownUpShell {
   protected readonly access = inject(GrownUpAccess);
 
   constructor() {
-    const router = inject(Router);
+    const [router, leaveFor] = [inject(Router), injectLeaveFor()];
     effect(() => {
-      if (this.access.state() === 'open') return;
-      untracked(
-        () => void router.navigate(['/gate'], { queryParams: { next: router.url }, replaceUrl: true }),
-      );
+      if (this.access.state() === 'asking') leaveFor(gateUrl(untracked(() => router.url)));
     });
     inject(DestroyRef).onDestroy(() => this.access.leave('open'));
   }

@@ -1,7 +1,24 @@
 import type { Slot } from '../../models/routine';
 
 export const GROWN_UP_HOME = '/grown-up';
+export const ROUTINES_URL = `${GROWN_UP_HOME}/routines`;
+export const SETTINGS_URL = `${GROWN_UP_HOME}/settings`;
+export const PIN_URL = `${GROWN_UP_HOME}/pin`;
+
+/** Without an id, the editor for a new child. */
+export function childEditorUrl(childId?: string): string {
+  return childId ? `${GROWN_UP_HOME}/child/${childId}` : `${GROWN_UP_HOME}/child`;
+}
+
+export function todayUrl(childId: string): string {
+  return `${GROWN_UP_HOME}/today/${childId}`;
+}
 
 export function routineUrl({ childId, kind }: Slot): string {
-  return `${GROWN_UP_HOME}/child/${childId}/${kind}`;
+  return `${childEditorUrl(childId)}/${kind}`;
+}
+
+/** Without an id, the editor for a new task. */
+export function taskUrl(slot: Slot, taskId?: string): string {
+  return taskId ? `${routineUrl(slot)}/task/${taskId}` : `${routineUrl(slot)}/task`;
 }

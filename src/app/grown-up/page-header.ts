@@ -21,6 +21,9 @@ import { onBackButton } from '../../helpers/device/app-state';
         <ion-title role="heading" aria-level="1">{{ heading() }}</ion-title>
         <ion-buttons slot="end"><ng-content /></ion-buttons>
       </ion-toolbar>
+      @if (about(); as about) {
+        <p class="about" dir="auto">{{ about }}</p>
+      }
       <p class="problem" role="alert">{{ problem() }}</p>
     </ion-header>
   `,
@@ -34,6 +37,25 @@ import { onBackButton } from '../../helpers/device/app-state';
       background: var(--ground);
     }
 
+    .about {
+      margin: -8px 16px 6px;
+      overflow: hidden;
+      position: relative;
+      z-index: 10;
+      color: var(--soft);
+      font-size: 0.875rem;
+      text-align: center;
+      text-overflow: ellipsis;
+      white-space: nowrap;
+      pointer-events: none;
+    }
+
+    /* Android's titles start after the arrow. */
+    .md .about {
+      margin-inline-start: 72px;
+      text-align: left;
+    }
+
     ion-buttons[slot='end'] {
       font-weight: 600;
     }
@@ -41,9 +63,11 @@ import { onBackButton } from '../../helpers/device/app-state';
 })
 export class PageHeader {
   readonly heading: InputSignal<string> = input.required();
+  /** Whose page it is, under the toolbar. */
+  readonly about: InputSignal<string | undefined> = input();
   /** Without it there is no arrow, and Android's back button leads to child mode. */
   readonly backTo: InputSignal<string | undefined> = input();
-  readonly problem: InputSignal<string | null> = input.required();
+  readonly problem: InputSignal<string | null> = input<string | null>(null);
 
   constructor() {
     const navigation = inject(NavController);

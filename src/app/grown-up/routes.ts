@@ -10,9 +10,12 @@ import { mayLeaveEditor } from './edit';
 import { GrownUpShell } from './grown-up-shell';
 import { GrownUpHomePage } from './home/grown-up-home-page';
 import { GROWN_UP_HOME } from './links';
+import { PinPage } from './pin/pin-page';
 import { RoutineEditorPage } from './routine-editor/routine-editor-page';
+import { RoutinesPage } from './routines/routines-page';
 import { SettingsPage } from './settings/settings-page';
 import { TaskEditorPage } from './task-editor/task-editor-page';
+import { TodayPage } from './today/today-page';
 
 const hasAChild: CanActivateFn = () => inject(Children).all().length > 0 || inject(Router).parseUrl('/');
 
@@ -43,6 +46,9 @@ export const grownUpRoutes: Routes = [
     ],
     children: [
       { path: '', title: 'Grown-ups', canActivate: [hasAChild], component: GrownUpHomePage },
+      { path: 'today/:childId', title: 'Today', canActivate: [namesWhatExists], component: TodayPage },
+      { path: 'routines', title: 'Routines', component: RoutinesPage },
+      { path: 'pin', title: 'PIN', component: PinPage },
       { path: 'settings', title: 'Settings', component: SettingsPage },
       { path: 'child', title: 'New child', canDeactivate: [mayLeaveEditor], component: ChildEditorPage },
       { path: 'child/:childId', title: 'Edit child', ...editor, component: ChildEditorPage },

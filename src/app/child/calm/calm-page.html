@@ -1,8 +1,8 @@
 <main class="screen" [attr.data-tint]="tint() === 'bedtime' ? 'bedtime' : 'afterSchool'">
   <div class="bar">
-    <app-back-arrow [to]="backUrl()" />
+    <app-back-arrow (back)="goBack()" />
     <h1>Calm Corner</h1>
-    @if (settings().soundOn) {
+    @if (soundOn) {
       <button
         type="button"
         class="round raised"
@@ -36,6 +36,7 @@
           type="button"
           class="round raised"
           aria-label="Fewer breaths"
+          data-wakeful
           [disabled]="cycles() === view.min"
           (click)="changeCycles(-1)"
         >
@@ -46,6 +47,7 @@
           type="button"
           class="round raised"
           aria-label="More breaths"
+          data-wakeful
           [disabled]="cycles() === view.max"
           (click)="changeCycles(1)"
         >

@@ -11,11 +11,13 @@ import {
 } from '@angular/core';
 import { Agendas } from '../../../helpers/agendas';
 import { CalmSessions } from '../../../helpers/calm-sessions';
+import { noteError } from '../../../helpers/errors';
 import { Runs } from '../../../helpers/runs';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
-import { Settings } from '../../../helpers/settings';
+import { Settings, SOUND_ON } from '../../../helpers/settings';
 import { Sound } from '../../../helpers/device/sound';
 import { stopwatch } from '../../../helpers/stopwatch';
+import { sleepOnChange } from '../../../helpers/tap-guard';
 import {
   breathAt,
   type BreathPhase,
@@ -29,9 +31,9 @@ import type { RunKey } from '../../../models/run';
 import { BackArrow } from '../../back-arrow';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
-import { injectLeaveFor } from '../../leave-for';
 import { Dots } from '../dots';
-import { homeUrl, playerUrl } from '../links';
+import { giveWayWhenLeft } from '../giving-way';
+import { Ways } from '../ways';
 
 /** Long after the last breath, but not all night if the child falls asleep here. */
 const AWAKE_SECONDS = 30 * 60;
@@ -55,31 +57,29 @@ export class CalmPage {
   /** The run that the child stepped out of, if any. */
   readonly key: InputSignal<RunKey | undefined> = input();
   private readonly agendas = inject(Agendas);
-  private readonly leaveFor = injectLeaveFor();
+  private readonly ways = inject(Ways);
   private readonly stopwatch = stopwatch();
 
-  protected readonly settings = inject(Settings).values;
+  protected readonly soundOn = inject(Settings).get(SOUND_ON);
   protected readonly cycles = signal(DEFAULT_CYCLES);
   protected readonly withSound = signal(false);
   protected readonly breath = computed(() => breathAt(this.stopwatch.seconds(), this.cycles()));
   protected readonly phase = computed(() => this.breath().phase);
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
   protected readonly view = { words: WORDS, min: MIN_CYCLES, max: MAX_CYCLES };
-  protected readonly backUrl = computed(() => {
-    const key = this.key();
-    return key ? playerUrl(key) : homeUrl(this.child().id);
-  });
 
   constructor() {
     const [calmSessions, runs, sound] = [inject(CalmSessions), inject(Runs), inject(Sound)];
+    giveWayWhenLeft(this.child);
+    sleepOnChange(() => `${this.withSound()} ${this.phase() === 'finished'}`);
     keepScreenAwake(() => this.stopwatch.seconds() < AWAKE_SECONDS);
     // A child who needs a break gets it even if these cannot be saved.
-    effect(() => void runs.pauseTimersOf(this.child().id).catch(console.warn));
+    effect(() => void runs.pauseTimersOf(this.child().id).catch(noteError));
     const record = computed(() => {
       const { id } = this.child();
       return untracked(() => calmSessions.begin(id));
     });
-    effect(() => void record()(this.cycles()).catch(console.warn));
+    effect(() => void record()(this.cycles()).catch(noteError));
     effect((onCleanup) => {
       const phase = this.phase();
       if (!this.withSound() || (phase !== 'in' && phase !== 'out')) return;
@@ -98,6 +98,8 @@ export class CalmPage {
   }
 
   protected goBack(): void {
-    this.leaveFor(this.backUrl());
+    const key = this.key();
+    if (key) this.ways.toRun(key);
+    else this.ways.toHome(this.child().id);
   }
 }

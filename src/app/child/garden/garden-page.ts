@@ -4,7 +4,8 @@ import { Runs } from '../../../helpers/runs';
 import type { Child } from '../../../models/child';
 import { countOf } from '../../../models/text';
 import { BackArrow } from '../../back-arrow';
-import { homeUrl } from '../links';
+import { giveWayWhenLeft } from '../giving-way';
+import { Ways } from '../ways';
 import { GardenScene } from './garden-scene';
 
 @Component({
@@ -14,7 +15,7 @@ import { GardenScene } from './garden-scene';
   template: `
     <main class="screen" [attr.data-tint]="tint()">
       <h1 class="unseen">{{ child().name }}’s garden: {{ countOf(garden().plantCount, 'plant') }}</h1>
-      <app-back-arrow [to]="homeUrl(child().id)" />
+      <app-back-arrow (back)="ways.toHome(child().id)" />
       <app-garden-scene [garden]="garden()" [tint]="tint()" />
     </main>
   `,
@@ -39,5 +40,9 @@ export class GardenPage {
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
   protected readonly countOf = countOf;
-  protected readonly homeUrl = homeUrl;
+  protected readonly ways = inject(Ways);
+
+  constructor() {
+    giveWayWhenLeft(this.child);
+  }
 }

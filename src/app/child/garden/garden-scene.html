@@ -31,7 +31,7 @@
         alt=""
       />
     } @else {
-      <button type="button" class="placed" [style]="view.styleOf(spot)" (click)="sway(plant)">
+      <button type="button" class="placed" data-wakeful [style]="view.styleOf(spot)" (click)="sway(plant)">
         <img
           [class.swaying]="swaying() === plant"
           [src]="art.garden(plant)"

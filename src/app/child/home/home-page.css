@@ -125,6 +125,37 @@ li .tile {
   color: #fff;
 }
 
+.resting img {
+  opacity: 0.55;
+}
+
+.resting app-icon {
+  background: #6f6a94;
+}
+
+.other:not(.resting) {
+  background: var(--surface);
+  box-shadow: inset 0 0 0 3px var(--go);
+}
+
+div[role='status'] {
+  position: absolute;
+  inset: calc(max(var(--edge), var(--safe-top)) + var(--control) + var(--gap)) var(--edge) auto;
+  display: flex;
+  pointer-events: none;
+}
+
+.kind {
+  border: 2px solid var(--faint);
+  font-size: clamp(1rem, 5vmin, 1.75rem);
+}
+
+.kind.bubble::before {
+  inset: auto auto -12px 22%;
+  border: inherit;
+  border-width: 0 2px 2px 0;
+}
+
 .finished app-icon {
   background: var(--star);
   color: #3d3450;

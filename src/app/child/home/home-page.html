@@ -1,4 +1,5 @@
 @let lead = agenda().lead;
+@let task = lead.state === 'start' ? lead.offer.run.queue[0] : undefined;
 <main class="screen" [attr.data-tint]="agenda().tint">
   <div class="bar">
     <app-turn-avatar [child]="child()" />
@@ -10,8 +11,8 @@
   </div>
 
   <div class="spread">
-    @if (lead.state === 'start' && lead.offer.task) {
-      <app-cue [picture]="art.picture(lead.offer.task.picture)" [buddy]="child().buddy" pose="wait" />
+    @if (task) {
+      <app-cue [picture]="view.art.picture(task.picture)" [buddy]="child().buddy" pose="wait" />
     } @else {
       <div class="stage">
         <app-buddy
@@ -28,10 +29,10 @@
       @if (lead.offer; as offer) {
         <div>
           <h1 class="routine">
-            <img [src]="art.routine(offer.kind)" alt="" />{{ names[offer.kind] }}
-            {{ lead.state === 'later' ? lead.when : '' }}
+            <img [src]="view.art.routine(offer.kind)" alt="" />{{ view.names[offer.kind] }}
+            {{ lead.state === 'later' ? view.describeStart(offer) : '' }}
           </h1>
-          @let title = lead.state === 'later' ? 'Later' : (offer.task?.title ?? 'All done');
+          @let title = lead.state === 'later' ? 'Later' : (task?.title ?? 'All done');
           <p class="title" [appFittedText]="title">{{ title }}</p>
         </div>
         @if (lead.state === 'start') {
@@ -48,30 +49,33 @@
           </button>
           <button type="button" class="tile raised" routerLink="calm"><app-calm-icon />Calm Corner</button>
         </div>
-        @if (agenda().others.length > 0) {
+        @if (others().length > 0) {
           <ul aria-label="Other routines">
-            @for (other of agenda().others; track other.kind + other.day) {
+            @for (other of others(); track other.kind + other.day) {
               <li>
-                @if (other.task) {
-                  <button
-                    type="button"
-                    class="tile other"
-                    [attr.aria-label]="'Start ' + names[other.kind]"
-                    [attr.aria-disabled]="!settled()"
-                    (click)="settled() && start(other)"
-                  >
-                    <span class="badged"
-                      ><img [src]="art.routine(other.kind)" alt="" /><app-icon name="play"
-                    /></span>
-                    {{ names[other.kind] }}
-                  </button>
-                } @else {
+                @let name = view.names[other.kind];
+                @if (other.state === 'done') {
                   <p class="tile finished">
                     <span class="badged"
-                      ><img [src]="art.routine(other.kind)" [alt]="names[other.kind]" /><app-icon name="done"
+                      ><img [src]="view.art.routine(other.kind)" [alt]="name" /><app-icon name="done"
                     /></span>
                     All done
                   </p>
+                } @else {
+                  @let open = other.state === 'open';
+                  <button
+                    type="button"
+                    class="tile other"
+                    [class.resting]="!open"
+                    [attr.aria-label]="open ? 'Start ' + name : name + ' is resting'"
+                    (click)="open ? start(other) : explain(other)"
+                  >
+                    <span class="badged"
+                      ><img [src]="view.art.routine(other.kind)" alt="" /><app-icon
+                        [name]="open ? 'play' : 'sleep'"
+                    /></span>
+                    {{ name }}
+                  </button>
                 }
               </li>
             }
@@ -80,8 +84,9 @@
       </div>
     </div>
   </div>
-
-  @if (saving.problem()) {
-    <app-save-notice />
-  }
+  <div role="status">
+    @if (kindWord(); as words) {
+      <p class="bubble kind raised">{{ words }}</p>
+    }
+  </div>
 </main>

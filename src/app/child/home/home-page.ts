@@ -1,13 +1,27 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
-import { Router, RouterLink } from '@angular/router';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  inject,
+  input,
+  type InputSignal,
+  signal,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agendas';
+import { ChildSaves } from '../../../helpers/child-saves';
+import { Speech } from '../../../helpers/device/speech';
 import { Routines } from '../../../helpers/routines';
 import { Runs } from '../../../helpers/runs';
-import { SaveAttempt } from '../../../helpers/save-attempt';
-import { settledAfter } from '../../../helpers/tap-guard';
-import type { Offer } from '../../../models/agenda';
+import { sleepOnChange } from '../../../helpers/tap-guard';
+import { describeStart, kindWordFor, othersOf } from '../../../models/agenda';
 import type { Child } from '../../../models/child';
+import { missedCheer } from '../../../models/giving-way';
+import type { Offer } from '../../../models/offer';
 import { ROUTINE_NAMES } from '../../../models/routine';
+import { sameRun } from '../../../models/run';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -16,10 +30,11 @@ import { Cue } from '../cue';
 import { FittedText } from '../fitted-text';
 import { GardenThumbnail } from '../garden/garden-thumbnail';
 import { GrownUpLock } from '../grown-up-lock';
-import { playerUrl } from '../links';
-import { SaveNotice } from '../save-notice';
 import { StarTotal } from '../star-total';
 import { TurnAvatar } from '../turn-avatar';
+import { Ways } from '../ways';
+
+const KIND_WORD_MS = 4000;
 
 @Component({
   selector: 'app-home-page',
@@ -32,7 +47,6 @@ import { TurnAvatar } from '../turn-avatar';
     GardenThumbnail,
     GrownUpLock,
     Icon,
-    SaveNotice,
     StarTotal,
     TurnAvatar,
   ],
@@ -45,19 +59,43 @@ export class HomePage {
   private readonly agendas = inject(Agendas);
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
-  private readonly router = inject(Router);
+  private readonly saves = inject(ChildSaves);
+  private readonly speech = inject(Speech);
+  private readonly ways = inject(Ways);
 
   protected readonly agenda = computed(() => this.agendas.of(this.child().id));
+  protected readonly others = computed(() => othersOf(this.agenda()));
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
-  protected readonly saving = new SaveAttempt();
-  /** The small routines lie under "Back home" and "I'm ready", where a double tap would start one. */
-  protected readonly settled = settledAfter();
-  protected readonly names = ROUTINE_NAMES;
-  protected readonly art = ART;
+  protected readonly kindWord = signal<string | null>(null);
+  protected readonly view = { art: ART, names: ROUTINE_NAMES, describeStart };
+  private kindWordTimeout?: number;
 
-  protected async start(offer: Offer): Promise<void> {
-    if (this.saving.busy()) return;
-    const started = await this.saving.run(this.runs.start(this.routines.in(offer), offer.day));
-    if (started) await this.router.navigateByUrl(playerUrl(offer));
+  constructor() {
+    sleepOnChange(() => {
+      const { lead, offers } = this.agenda();
+      return [lead.state, lead.offer?.kind, ...offers.map(({ day, state }) => day + state)].join();
+    });
+    const missed = computed(() => missedCheer(this.agenda()));
+    effect(() => {
+      const run = missed();
+      if (run) this.ways.toRun(run, '/complete');
+    });
+    inject(DestroyRef).onDestroy(() => clearTimeout(this.kindWordTimeout));
+  }
+
+  protected async start(tapped: Offer): Promise<void> {
+    // The screen can be up to a second behind the clock.
+    const offer = this.agendas.of(tapped.childId).offers.find((each) => sameRun(each, tapped));
+    if (offer?.state !== 'open' || this.saves.busy()) return;
+    if (await this.saves.run(this.runs.start(this.routines.in(offer), offer.day)))
+      await this.ways.start(offer);
+  }
+
+  protected explain(offer: Offer): void {
+    const words = kindWordFor(offer);
+    this.kindWord.set(words);
+    this.speech.announce(this.child(), words);
+    clearTimeout(this.kindWordTimeout);
+    this.kindWordTimeout = setTimeout(() => this.kindWord.set(null), KIND_WORD_MS);
   }
 }

@@ -4,8 +4,8 @@ import { Children } from '../../../helpers/children';
 import { Clock } from '../../../helpers/clock';
 import { timeOfDay } from '../../../models/agenda';
 import { ART } from '../../art';
+import { childUrl } from '../../links';
 import { GrownUpLock } from '../grown-up-lock';
-import { homeUrl } from '../links';
 
 @Component({
   selector: 'app-picker-page',
@@ -22,7 +22,7 @@ import { homeUrl } from '../links';
         <ul [style]="grid()">
           @for (child of children(); track child.id) {
             <li>
-              <button type="button" class="raised" [routerLink]="homeUrl(child.id)">
+              <button type="button" class="raised" [routerLink]="childUrl(child.id)">
                 <img [src]="art.avatar(child.avatar)" alt="" />
                 <span dir="auto">{{ child.name }}</span>
               </button>
@@ -38,7 +38,7 @@ export class PickerPage {
   protected readonly children = inject(Children).all;
   protected readonly tint = computed(() => timeOfDay(this.clock.now()));
   protected readonly art = ART;
-  protected readonly homeUrl = homeUrl;
+  protected readonly childUrl = childUrl;
 
   /** How many tiles go along the screen's short side and its long side, so that all fit. */
   protected readonly grid = computed(() => {

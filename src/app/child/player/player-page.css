@@ -40,17 +40,32 @@ h1 {
   font-size: clamp(9px, 2.8vmin, 16px);
 }
 
-.actions {
-  position: relative;
+.times-up {
   display: flex;
+  align-items: center;
+  gap: 0.4em;
+  padding: 0.25em 0.8em 0.25em 0.5em;
+  border-radius: 1.2em;
+  font-size: clamp(0.875rem, 4.2vmin, 1.5rem);
+}
+
+.times-up img {
+  width: 1.6em;
+  height: 1.6em;
+}
+
+/* Skip's place stays empty without it, so that Done never moves under a finger that was skipping. */
+.actions {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) min(4.75rem, 30vmin);
   gap: var(--gap);
   width: 100%;
   max-width: 34rem;
   margin-inline: auto;
 }
 
-.actions .big {
-  flex: 1;
+.forward {
+  position: relative;
 }
 
 .next {
@@ -63,7 +78,6 @@ h1 {
   flex-direction: column;
   align-items: center;
   justify-content: center;
-  width: 4.75rem;
   min-height: var(--control);
   border-radius: 24px;
   background: var(--surface-quiet);
@@ -102,8 +116,7 @@ h1 {
 /* With height to spare, Skip goes under Done, whose place is the same with or without it. */
 @media (min-height: 740px) {
   .actions {
-    display: grid;
-    grid-template-rows: auto minmax(var(--control), auto);
+    grid-template: auto minmax(var(--control), auto) / minmax(0, 1fr);
     gap: calc(var(--gap) + 12px);
     margin-bottom: -2vh;
   }
@@ -111,7 +124,6 @@ h1 {
   .skip {
     flex-direction: row;
     gap: 0.5em;
-    width: auto;
     margin-inline: auto;
     padding-inline: 1.4em;
     border-radius: 44px;

@@ -11,44 +11,43 @@ import {
   signal,
   untracked,
 } from '@angular/core';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { RouterLink } from '@angular/router';
-import { Agendas } from '../../../helpers/agendas';
-import { AppState } from '../../../helpers/device/app-state';
+import { ChildSaves } from '../../../helpers/child-saves';
 import { Children } from '../../../helpers/children';
 import { Clock } from '../../../helpers/clock';
-import { Runs } from '../../../helpers/runs';
-import { SaveAttempt } from '../../../helpers/save-attempt';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Sound } from '../../../helpers/device/sound';
 import { Speech } from '../../../helpers/device/speech';
-import { settledAfter } from '../../../helpers/tap-guard';
-import { playerGivesWay } from '../../../models/agenda';
+import { noteError } from '../../../helpers/errors';
+import { Runs } from '../../../helpers/runs';
+import { TapGuard } from '../../../helpers/tap-guard';
 import type { Child } from '../../../models/child';
-import type { Instant } from '../../../models/day';
+import { LOOK_MS } from '../../../models/press';
 import {
   canSkip,
-  hasLapsed,
-  isFinished,
+  isAtIt,
   isOnLastStep,
+  isTimeUp,
+  progressOf,
+  type QueuedTask,
   type Run,
   type RunKey,
+  starsFor,
   type TimerChange,
-  wasTouchedRecently,
 } from '../../../models/run';
-import { newWordsOf, type Task, wordsOf } from '../../../models/task';
+import { newWordsOf, wordsOf } from '../../../models/task';
+import { TIMES_UP } from '../../../models/timer';
 import { ART } from '../../art';
 import { BackArrow } from '../../back-arrow';
 import { Icon } from '../../icon';
-import { injectLeaveFor } from '../../leave-for';
 import { CalmIcon } from '../calm-icon';
 import { Cue } from '../cue';
 import { Dots } from '../dots';
 import { FittedText } from '../fitted-text';
-import { homeUrl, playerUrl } from '../links';
-import { SaveNotice } from '../save-notice';
+import { giveWay } from '../giving-way';
 import { StarTotal } from '../star-total';
 import { TurnAvatar } from '../turn-avatar';
+import { Ways } from '../ways';
 import { RingTimer } from './ring-timer';
 import { StarBurst } from './star-burst';
 
@@ -63,7 +62,6 @@ import { StarBurst } from './star-burst';
     FittedText,
     Icon,
     RingTimer,
-    SaveNotice,
     StarBurst,
     StarTotal,
     TurnAvatar,
@@ -75,86 +73,89 @@ import { StarBurst } from './star-burst';
 export class PlayerPage {
   readonly child: InputSignal<Child> = input.required();
   readonly key: InputSignal<RunKey> = input.required();
-  private readonly agendas = inject(Agendas);
   private readonly clock = inject(Clock);
-  private readonly leaveFor = injectLeaveFor();
   private readonly runs = inject(Runs);
+  protected readonly saves = inject(ChildSaves);
   private readonly sound = inject(Sound);
   private readonly speech = inject(Speech);
   protected readonly children = inject(Children).all;
+  protected readonly ways = inject(Ways);
 
   private readonly run = computed(() => this.runs.find(this.key()));
+  private readonly way = giveWay(this.child, () => ({ screen: 'player', run: this.run() }));
   /** The run as shown: its last task stays up while the final stars burst. */
   protected readonly shown = linkedSignal<Run | undefined, Run | undefined>({
     source: this.run,
-    computation: (run, previous) => (run && !isFinished(run) ? run : previous?.value),
+    computation: (run, previous) => (run?.queue[0] ? run : previous?.value),
   });
-  private readonly place = computed(() => `${this.shown()?.queue[0]?.id} ${this.shown()?.step}`);
-  private readonly settled = settledAfter(this.place);
-  protected readonly saving = new SaveAttempt();
-  protected readonly ready = computed(
-    () => this.settled() && !this.saving.busy() && this.shown() === this.run(),
-  );
-  /** The stars bursting out of Done, if any. */
-  protected readonly burst = signal<number | null>(null);
-  protected readonly view = { art: ART, canSkip, homeUrl, isOnLastStep };
+  private readonly task = computed(() => this.shown()?.queue[0]);
+  protected readonly timeIsUp = computed(() => isTimeUp(this.task(), this.clock.now()));
+  /** The stars that the last Done paid, while they burst. */
+  protected readonly burst = signal<{ stars: number } | null>(null);
+  protected readonly view = { art: ART, timesUp: TIMES_UP, canSkip, isOnLastStep, progressOf };
 
   constructor() {
+    const guard = inject(TapGuard);
     // A device left on a task when the family goes out must not stay lit all day.
-    keepScreenAwake(() => this.runIs(wasTouchedRecently));
-    effect(() => {
-      this.place();
-      untracked(() => this.announce());
-    });
-    effect(() => {
+    keepScreenAwake(() => {
       const run = this.run();
-      if (!run || playerGivesWay(run, this.agendas.of(run.childId), this.clock.now()))
-        this.leaveFor(homeUrl(this.child().id));
-      else if (isFinished(run) && this.burst() === null) this.leaveFor(`${playerUrl(run)}/complete`);
+      return run !== undefined && isAtIt(run, this.clock.now());
+    });
+    const place = computed(() => `${this.run()?.queue[0]?.id} ${this.task()?.step}`);
+    effect(() => {
+      place();
+      untracked(() => {
+        guard.sleep(LOOK_MS);
+        this.announce();
+      });
     });
     effect(() => {
-      if (this.settled()) this.sound.prepare();
+      if (this.way() === 'complete' && !this.burst()) this.ways.toRun(this.key(), '/complete');
     });
-    inject(AppState)
-      .returned.pipe(takeUntilDestroyed())
-      .subscribe(() => {
-        if (this.runIs(hasLapsed)) this.leaveFor(homeUrl(this.child().id));
-      });
+    effect(() => {
+      if (!guard.asleep()) this.sound.prepare();
+    });
     inject(DestroyRef).onDestroy(() => this.speech.stop());
   }
 
-  protected readAloud(task: Task, step: number): void {
-    this.speech.say(wordsOf(task, step));
+  protected readAloud(task: QueuedTask): void {
+    this.speech.say(wordsOf(task, task.step));
   }
 
-  protected async finish(task: Task): Promise<void> {
-    if (!this.ready()) return;
-    this.burst.set(task.stars);
-    if (await this.saving.run(this.runs.finishTask(this.key(), task.id)))
-      this.sound.play('star', this.key().kind);
-    else this.burst.set(null);
+  protected async finish(run: Run, task: QueuedTask): Promise<void> {
+    if (!(await this.save(() => this.runs.finishTask(run, task.id)))) return;
+    this.burst.set({ stars: starsFor(run, task) });
+    this.sound.play('star', run.kind);
   }
 
-  protected nextStep(task: Task, step: number): void {
-    if (this.ready()) void this.saving.run(this.runs.nextStep(this.key(), task.id, step));
+  protected nextStep({ id, step }: QueuedTask): void {
+    void this.save(() => this.runs.nextStep(this.key(), id, step));
   }
 
-  protected skip(task: Task): void {
-    if (this.ready()) void this.saving.run(this.runs.skipTask(this.key(), task.id));
+  protected skip({ id }: QueuedTask): void {
+    void this.save(() => this.runs.skipTask(this.key(), id));
   }
 
-  protected changeTimer(task: Task, change: TimerChange): void {
-    if (this.ready()) void this.saving.run(this.runs.changeTimer(this.key(), task.id, change));
+  protected changeTimer({ id }: QueuedTask, change: TimerChange): void {
+    void this.save(() => this.runs.changeTimer(this.key(), id, change));
+  }
+
+  /** No tap asked for this, so it is tried once and a failure is not the child's concern. */
+  protected restartTimer(): void {
+    this.runs.restartStalledTimer(this.key()).catch(noteError);
+  }
+
+  protected ring(): void {
+    this.sound.play('chime', this.key().kind);
+    this.speech.announce(this.child(), TIMES_UP);
+  }
+
+  private async save(change: () => Promise<void>): Promise<boolean> {
+    return !this.saves.busy() && this.way() === 'stay' && this.saves.run(change());
   }
 
   private announce(): void {
-    const run = this.shown();
-    const task = run?.queue[0];
-    if (task) this.speech.announce(this.child(), newWordsOf(task, run.step));
-  }
-
-  private runIs(rule: (run: Run, now: Instant) => boolean): boolean {
-    const run = this.run();
-    return run !== undefined && rule(run, this.clock.now());
+    const task = this.run()?.queue[0];
+    if (task && this.way() === 'stay') this.speech.announce(this.child(), newWordsOf(task, task.step));
   }
 }

@@ -54,14 +54,3 @@ button[data-pressed] .round {
   font-size: calc(var(--control) * 0.21);
   pointer-events: none;
 }
-
-p {
-  position: absolute;
-  right: 0;
-  bottom: 0;
-  max-width: max(9em, 62%);
-  padding: 0.45em 0.7em;
-  border: 2px solid #8fb4dc;
-  border-radius: 18px;
-  font-size: clamp(0.875rem, 4.2vmin, 1.5rem);
-}

@@ -13,14 +13,7 @@
     />
   }
 </svg>
-@if (now !== 'up') {
-  <button type="button" [attr.aria-label]="labels[now]" [attr.aria-disabled]="!ready()" (click)="toggle()">
-    <span class="round raised"><app-icon [name]="now === 'running' ? 'pause' : 'play'" /></span>
-  </button>
-  <span class="digits" role="timer">{{ digits() }}</span>
-}
-<div role="status">
-  @if (now === 'up') {
-    <p class="raised">Time's up — finish when ready</p>
-  }
-</div>
+<button type="button" [attr.aria-label]="control().label" (click)="toggle()">
+  <span class="round raised"><app-icon [name]="control().icon" /></span>
+</button>
+<span class="digits" role="timer">{{ digits() }}</span>

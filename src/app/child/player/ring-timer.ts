@@ -8,12 +8,10 @@ import {
   type InputSignal,
   output,
   type OutputEmitterRef,
-  untracked,
 } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
-import { Runs } from '../../../helpers/runs';
-import { Sound } from '../../../helpers/device/sound';
-import { type Run, type TimerChange, timerLength } from '../../../models/run';
+import { sleepOnChange } from '../../../helpers/tap-guard';
+import { type QueuedTask, type TimerChange, timerLength } from '../../../models/run';
 import {
   describeTimeLeft,
   isStalled,
@@ -25,6 +23,13 @@ import {
 } from '../../../models/timer';
 import { Icon } from '../../icon';
 
+const CONTROLS = {
+  ready: { label: 'Start timer', icon: 'play' },
+  running: { label: 'Pause timer', icon: 'pause' },
+  paused: { label: 'Resume timer', icon: 'play' },
+  up: { label: 'Start timer again', icon: 'again' },
+} as const;
+
 /** A ring around the plate that shrinks as time passes. The whole plate is its button. */
 @Component({
   selector: 'app-ring-timer',
@@ -34,31 +39,33 @@ import { Icon } from '../../icon';
   styleUrl: './ring-timer.css',
 })
 export class RingTimer {
-  readonly run: InputSignal<Run> = input.required();
-  readonly ready: InputSignal<boolean> = input.required();
+  readonly task: InputSignal<QueuedTask> = input.required();
   readonly changed: OutputEmitterRef<TimerChange> = output();
+  /** It reached zero while on screen. */
+  readonly ended: OutputEmitterRef<void> = output();
+  /** The clock was set back, so it would stand still. */
+  readonly stalled: OutputEmitterRef<void> = output();
   private readonly clock = inject(Clock);
 
-  private readonly length = computed(() => timerLength(this.run()));
-  private readonly left = computed(() => timeLeft(this.run().timer, this.length(), this.clock.now()));
-  private readonly stalled = computed(() => isStalled(this.run().timer, this.length(), this.clock.now()));
-  protected readonly phase = computed(() => timerPhase(this.run().timer, this.length(), this.clock.now()));
-  protected readonly spent = computed(() => 1 - this.left() / this.length());
+  private readonly reading = computed(
+    () => [this.task().timer, timerLength(this.task()), this.clock.now()] as const,
+  );
+  private readonly left = computed(() => timeLeft(...this.reading()));
+  protected readonly phase = computed(() => timerPhase(...this.reading()));
+  protected readonly spent = computed(() => 1 - this.left() / timerLength(this.task()));
   protected readonly digits = computed(() => describeTimeLeft(this.left()));
-  protected readonly labels = { ready: 'Start timer', running: 'Pause timer', paused: 'Resume timer' };
+  protected readonly control = computed(() => CONTROLS[this.phase()]);
 
   constructor() {
-    const sound = inject(Sound);
+    sleepOnChange(this.phase);
     let previous: TimerPhase | undefined;
     effect(() => {
-      const phase = this.phase();
-      if (previous === 'running' && phase === 'up') untracked(() => sound.play('chime', this.run().kind));
-      previous = phase;
+      if (previous === 'running' && this.phase() === 'up') this.ended.emit();
+      previous = this.phase();
     });
-    // No tap asked for this, so it is tried once and a failure is not the child's concern.
-    const runs = inject(Runs);
+    const standsStill = computed(() => isStalled(...this.reading()));
     effect(() => {
-      if (this.stalled()) untracked(() => void runs.restartStalledTimer(this.run()).catch(console.warn));
+      if (standsStill()) this.stalled.emit();
     });
   }
 

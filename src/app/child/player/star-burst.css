@@ -1,39 +1,53 @@
+/* It fills the big button's own place, so the next task's picture and words stay uncovered. */
 :host {
   position: absolute;
-  top: 0;
-  left: 50%;
-  z-index: 2;
+  inset: 0 0 -6px;
   display: grid;
   place-items: center;
-  color: var(--star);
-  font-size: clamp(28px, 8vmin, 52px);
-  translate: -50% -50%;
+  overflow: hidden;
+  container-type: size;
+  border-radius: var(--big-radius);
+  background: var(--star);
+  color: #fffdf7;
   pointer-events: none;
+  animation: glow var(--length) forwards;
 }
 
-:host > *,
-.prize > * {
+:host > * {
   grid-area: 1 / 1;
 }
 
 .spark {
+  font-size: 26cqh;
   opacity: 0;
   animation: scatter var(--length) ease-out;
 }
 
 .prize {
-  display: grid;
-  place-items: center;
-  animation: rise var(--length) ease-out forwards;
+  display: flex;
+  align-items: center;
+  gap: 0.1em;
+  font-size: 50cqh;
+  animation: pop var(--length) ease-out;
 }
 
 .prize app-icon {
-  font-size: 3.4em;
+  font-size: 1.5em;
+  filter: drop-shadow(0 3px 0 #b9811380);
 }
 
 b {
-  padding-top: 0.15em;
   color: #3d3450;
+}
+
+@keyframes glow {
+  85% {
+    opacity: 1;
+  }
+
+  to {
+    opacity: 0;
+  }
 }
 
 @keyframes scatter {
@@ -43,29 +57,21 @@ b {
   }
 
   from {
-    transform: rotate(var(--angle)) translateY(-1em) scale(0.5);
+    scale: 0.4;
   }
 
   to {
-    transform: rotate(var(--angle)) translateY(-4.6em);
+    translate: calc(cos(var(--angle)) * 48cqw) calc(sin(var(--angle)) * 60cqh);
+    rotate: var(--angle);
   }
 }
 
-@keyframes rise {
+@keyframes pop {
   from {
-    scale: 0.6;
+    scale: 0.5;
   }
 
   30% {
-    scale: 1.1;
-  }
-
-  80% {
-    opacity: 1;
-  }
-
-  to {
-    opacity: 0;
-    translate: 0 -1.6em;
+    scale: 1.12;
   }
 }

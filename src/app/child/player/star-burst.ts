@@ -8,7 +8,7 @@ import {
   output,
   type OutputEmitterRef,
 } from '@angular/core';
-import { SETTLE_MS } from '../../../models/run';
+import { LOOK_MS } from '../../../models/press';
 import { Icon } from '../../icon';
 
 @Component({
@@ -21,17 +21,20 @@ import { Icon } from '../../icon';
     @for (angle of angles; track angle) {
       <app-icon class="spark" name="star" [style.--angle.deg]="angle" />
     }
-    <span class="prize"
-      ><app-icon name="star" /><b>+{{ stars() }}</b></span
-    >
+    <span class="prize">
+      <app-icon [name]="stars() > 0 ? 'star' : 'done'" />
+      @if (stars() > 0) {
+        <b>+{{ stars() }}</b>
+      }
+    </span>
   `,
 })
 export class StarBurst {
   readonly stars: InputSignal<number> = input.required();
   readonly faded: OutputEmitterRef<void> = output();
-  protected readonly angles = [-75, -48, -20, 20, 48, 75];
+  protected readonly angles = [-35, -10, 15, 38, 142, 165, 190, 215];
   /** Over just as the next task starts taking taps. */
-  protected readonly lengthMs = SETTLE_MS;
+  protected readonly lengthMs = LOOK_MS;
 
   constructor() {
     // Not `animationend`, which never comes with reduced motion.

@@ -29,10 +29,20 @@
     @for (avatar of view.avatars; track avatar) {
       <label>
         <img [src]="view.art.avatar(avatar)" [alt]="avatar" />
-        <input type="radio" name="avatar" [value]="avatar" [formControl]="controls.avatar" />
+        <input
+          type="radio"
+          name="avatar"
+          [checked]="controls.avatar.value === avatar"
+          [disabled]="!free.includes(avatar)"
+          (change)="controls.avatar.setValue(avatar)"
+        />
       </label>
     }
   </div>
+
+  @if (free.length < view.avatars.length) {
+    <p class="note">Faded animals belong to a brother or sister.</p>
+  }
 
   <h2 class="section">Buddy</h2>
   <div class="choices buddies" role="radiogroup" aria-label="Buddy">

@@ -9,7 +9,14 @@ import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { Children } from '../../../helpers/children';
 import { Family } from '../../../helpers/family';
-import { AVATARS, BUDDIES, type ChildDetails, nameProblem, newChildDetails } from '../../../models/child';
+import {
+  AVATARS,
+  BUDDIES,
+  type ChildDetails,
+  freeAvatars,
+  nameProblem,
+  newChildDetails,
+} from '../../../models/child';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { DeleteSection } from '../delete-section';
@@ -43,6 +50,7 @@ export class ChildEditorPage {
   private readonly nameField = viewChild.required(IonInput);
   protected readonly child = this.children.find(inject(ActivatedRoute).snapshot.paramMap.get('childId'));
   private readonly original = this.child ?? newChildDetails(this.children.all());
+  protected readonly free = freeAvatars(this.children.all(), this.child);
   protected readonly view = { art: ART, avatars: AVATARS, buddies: BUDDIES, home: GROWN_UP_HOME, problemOf };
 
   readonly edit: Edit<ChildDetails, FormOf<ChildDetails>> = new Edit(

@@ -1,18 +1,33 @@
+nav {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(4rem, 1fr));
+  gap: 6px;
+  margin: 16px 16px 0;
+}
+
+nav button {
+  display: grid;
+  justify-items: center;
+  gap: 4px;
+  padding: 10px 0;
+  border-radius: 14px;
+  background: var(--row);
+  color: inherit;
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+nav app-icon {
+  color: var(--accent);
+  font-size: 22px;
+}
+
 section {
-  margin-block: 16px 20px;
+  margin-block: 16px;
 }
 
 section ion-button {
   margin-inline: 16px;
-}
-
-.avatar {
-  scale: 1.25;
-}
-
-ion-label h2 {
-  font-size: 1.25rem;
-  font-weight: 600;
 }
 
 ion-footer {
@@ -24,11 +39,4 @@ ion-footer {
 ion-footer ion-button {
   min-height: 52px;
   font-size: 1.05rem;
-}
-
-/* Lines break between facts, never inside a time range. */
-.facts {
-  display: flex;
-  flex-wrap: wrap;
-  column-gap: 0.3em;
 }

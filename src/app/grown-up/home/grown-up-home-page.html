@@ -1,36 +1,16 @@
-<app-page-header heading="Grown-ups" [problem]="saving.problem()">
-  <ion-button color="primary" (click)="open(view.home + '/settings')">Settings</ion-button>
-</app-page-header>
+<app-page-header heading="Grown-ups" [problem]="saving.problem()" />
 
 <ion-content>
+  <nav aria-label="Grown-up pages">
+    @for (place of view.places; track place.name) {
+      <button type="button" [appOpens]="place.url"><app-icon [name]="place.icon" />{{ place.name }}</button>
+    }
+  </nav>
+
   @for (child of children(); track child.id) {
-    @let slots = routines.of(child.id);
     <section [attr.aria-label]="child.name">
-      <ion-list inset>
-        <ion-item button detail lines="full" (click)="open(view.home + '/child/' + child.id)">
-          <img class="thumb avatar" [src]="view.art.avatar(child.avatar)" alt="" />
-          <ion-label>
-            <h2>
-              <bdi>{{ child.name }}</bdi>
-            </h2>
-            <p>Edit name, avatar and buddy</p>
-          </ion-label>
-        </ion-item>
-        @for (routine of slots; track routine.kind) {
-          <ion-item button detail lines="full" (click)="open(view.routineUrl(routine))">
-            <img class="thumb" [src]="view.art.routine(routine.kind)" alt="" />
-            <ion-label>
-              {{ view.names[routine.kind] }}
-              <p class="facts">
-                @for (fact of view.describeRoutine(routine); track fact) {
-                  <span>{{ $last ? fact : fact + ' ·' }}</span>
-                }
-              </p>
-            </ion-label>
-          </ion-item>
-        }
-      </ion-list>
-      @if (slots.some(view.isEmpty)) {
+      <app-child-card [child]="child" [today]="today.of(child.id)" />
+      @if (routines.of(child.id).some(view.isEmpty)) {
         <ion-button expand="block" fill="outline" (click)="addStarters(child.id)"
           >Add starter routines</ion-button
         >
@@ -41,6 +21,16 @@
 
   <p class="problem" role="alert">{{ limitProblem() }}</p>
   <ion-button expand="block" fill="clear" (click)="addChild()"><app-icon name="plus" />Add child</ion-button>
+
+  @if (gate.offersPin()) {
+    <aside class="card" aria-label="PIN">
+      <p>Can a child in your family multiply? A four-digit PIN can guard these pages in place of the sum.</p>
+      <div class="actions">
+        <ion-button fill="clear" (click)="declinePin()">No thanks</ion-button>
+        <ion-button fill="clear" [appOpens]="view.pinUrl">Set a PIN</ion-button>
+      </div>
+    </aside>
+  }
 </ion-content>
 
 <ion-footer class="ion-no-border">

@@ -2,59 +2,61 @@ import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/cor
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonLabel } from '@ionic/angular/ion-label';
-import { IonList } from '@ionic/angular/ion-list';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children';
+import { Gate } from '../../../helpers/gate';
+import { RoutineEdits } from '../../../helpers/routine-edits';
 import { Routines } from '../../../helpers/routines';
-import { SaveAttempt } from '../../../helpers/save-attempt';
+import { Today } from '../../../helpers/today';
 import { roomForChildProblem } from '../../../models/child';
-import { describeRoutine, isEmpty, ROUTINE_NAMES } from '../../../models/routine';
-import { ART } from '../../art';
+import { isEmpty } from '../../../models/routine';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
-import { GROWN_UP_HOME, routineUrl } from '../links';
+import { childEditorUrl, PIN_URL, ROUTINES_URL, SETTINGS_URL } from '../links';
+import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
+import { ShiftingSave } from '../shifting-save';
+import { ChildCard } from './child-card';
+
+const PLACES = [
+  { name: 'Routines', icon: 'list', url: ROUTINES_URL },
+  { name: 'Settings', icon: 'sliders', url: SETTINGS_URL },
+] as const;
 
 @Component({
   selector: 'app-grown-up-home-page',
-  imports: [IonButton, IonContent, IonFooter, IonItem, IonLabel, IonList, Icon, PageHeader],
+  imports: [IonButton, IonContent, IonFooter, ChildCard, Icon, Opens, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './grown-up-home-page.html',
   styleUrl: './grown-up-home-page.css',
 })
 export class GrownUpHomePage {
+  private readonly edits = inject(RoutineEdits);
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
   protected readonly children = inject(Children).all;
+  protected readonly gate = inject(Gate);
   protected readonly routines = inject(Routines);
-  protected readonly saving = new SaveAttempt();
+  protected readonly today = inject(Today);
+  protected readonly saving = new ShiftingSave();
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly view = {
-    art: ART,
-    names: ROUTINE_NAMES,
-    home: GROWN_UP_HOME,
-    describeRoutine,
-    isEmpty,
-    routineUrl,
-  };
+  protected readonly view = { places: PLACES, pinUrl: PIN_URL, isEmpty };
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);
   }
 
-  protected open(url: string): void {
-    void this.navigation.navigateForward(url);
+  protected addStarters(childId: string): void {
+    void this.saving.run(this.edits.addStarters(childId));
   }
 
-  protected addStarters(childId: string): void {
-    void this.saving.run(this.routines.addStarters(childId));
+  protected declinePin(): void {
+    void this.saving.run(this.gate.declinePin());
   }
 
   protected addChild(): void {
     this.limitProblem.set(roomForChildProblem(this.children()));
-    if (!this.limitProblem()) this.open(`${GROWN_UP_HOME}/child`);
+    if (!this.limitProblem()) void this.navigation.navigateForward(childEditorUrl());
   }
 
   protected backToChildMode(): void {

@@ -1,21 +1,36 @@
-@let controls = edit.form.controls;
 @let schedule = edit.form.getRawValue();
 <app-page-header
   [heading]="view.names[routine().kind]"
-  [backTo]="view.home"
+  [about]="child?.name"
+  [backTo]="view.routines"
   [problem]="edit.saving.problem()"
 >
   @if (edit.form.valid && !edit.saving.busy() && edit.hasUnsaved()) {
     <ion-button color="primary" (click)="saveSchedule()">Try again</ion-button>
+  } @else if (routine().tasks.length > 0) {
+    <ion-button color="primary" (click)="tryIt()">Try it</ion-button>
   }
 </app-page-header>
 
 <ion-content>
-  <h2 class="section">
-    <bdi>{{ child?.name }}</bdi>’s tasks
-  </h2>
+  @if (begun(); as entry) {
+    <aside class="card" aria-label="Today">
+      @if (entry.run.queue.length > 0) {
+        <p>Today's routine has begun, so changes to its tasks apply from next time.</p>
+        <div class="actions">
+          <ion-button fill="clear" [disabled]="!entry.hasChanges" (click)="useChanges(entry)"
+            >Use changes today</ion-button
+          >
+        </div>
+      } @else {
+        <p>Today's routine is finished, so changes to its tasks apply from next time.</p>
+      }
+    </aside>
+  }
+
+  <h2 class="section">Tasks</h2>
   @if (routine().tasks.length > 0) {
-    <app-task-list [routine]="routine()" [saving]="edit.saving" (opened)="openTask($event)" />
+    <app-task-list [tasks]="shown().tasks" (opened)="openTask($event)" (moved)="moveTask($event)" />
   } @else {
     <p class="note">No tasks yet. Add one, and this routine appears in child mode.</p>
   }
@@ -23,29 +38,17 @@
   <ion-button expand="block" (click)="addTask()"><app-icon name="plus" />Add task</ion-button>
 
   <h2 class="section">When</h2>
-  <ion-list inset lines="full">
-    <ion-item><ion-toggle [formControl]="controls.enabled">Enabled</ion-toggle></ion-item>
-    <ion-item><ion-input type="time" label="Start time" [formControl]="controls.startTime" /></ion-item>
-    <ion-item><ion-input type="time" label="End time" [formControl]="controls.endTime" /></ion-item>
+  <ion-list inset lines="none">
+    <ion-item><ion-toggle [formControl]="edit.form.controls.enabled">Enabled</ion-toggle></ion-item>
   </ion-list>
-  <p class="problem" role="alert">{{ view.timesProblem(schedule) }}</p>
-
-  <div class="choices" role="group" aria-label="Days">
-    @for (name of view.weekdays; track name) {
-      <label>
-        {{ name.slice(0, 3) }}
-        <input
-          type="checkbox"
-          [attr.aria-label]="name"
-          [checked]="view.hasWeekday(schedule.weekdays, $index)"
-          (change)="toggleWeekday($index)"
-        />
-      </label>
-    }
-  </div>
-  <p class="problem" role="alert">{{ view.weekdaysProblem(schedule) }}</p>
+  <app-times-fields [times]="schedule" [kind]="routine().kind" (changed)="edit.form.patchValue($event)" />
+  <app-weekday-boxes
+    label="Days"
+    [weekdays]="schedule.weekdays"
+    (changed)="edit.form.patchValue({ weekdays: $event })"
+  />
   <p class="note">
-    The times decide which routine your child sees first; they never lock one. Changes save as you make them,
-    and a routine already started today keeps its tasks.
+    Your child can start this from an hour before its start time until the next routine begins. Changes save
+    as you make them.
   </p>
 </ion-content>

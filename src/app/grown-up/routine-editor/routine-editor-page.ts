@@ -1,31 +1,32 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children';
+import { GrownUpAccess } from '../../../helpers/grown-up-access';
+import { RoutineEdits } from '../../../helpers/routine-edits';
 import { Routines } from '../../../helpers/routines';
-import { WEEKDAY_NAMES } from '../../../models/day';
-import { roomForTaskProblem, ROUTINE_NAMES } from '../../../models/routine';
-import {
-  hasWeekday,
-  type Schedule,
-  timesProblem,
-  toggleWeekday,
-  weekdaysProblem,
-} from '../../../models/schedule';
+import { Today } from '../../../helpers/today';
+import { roomForTaskProblem, ROUTINE_NAMES, withTaskMoved } from '../../../models/routine';
+import { hasBegun } from '../../../models/run';
+import { describeSchedule, type Schedule, scheduleProblem } from '../../../models/schedule';
+import type { RoutineToday } from '../../../models/today';
 import { Icon } from '../../icon';
+import { injectLeaveFor } from '../../leave-for';
+import { trialUrl } from '../../links';
 import { Edit } from '../edit';
 import { type FormOf, obeys } from '../form-rules';
-import { GROWN_UP_HOME, routineUrl } from '../links';
+import { ROUTINES_URL, routineUrl, taskUrl } from '../links';
 import { PageHeader } from '../page-header';
 import { injectSlot } from '../route-slot';
-import { TaskList } from './task-list';
+import { TimesFields } from '../times-fields';
+import { WeekdayBoxes } from '../weekday-boxes';
+import { type Move, TaskList } from './task-list';
 
 /** Has no Save button: each valid change is stored as it is made. */
 @Component({
@@ -34,40 +35,50 @@ import { TaskList } from './task-list';
     ReactiveFormsModule,
     IonButton,
     IonContent,
-    IonInput,
     IonItem,
     IonList,
     IonToggle,
     Icon,
     PageHeader,
     TaskList,
+    TimesFields,
+    WeekdayBoxes,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './routine-editor-page.html',
-  styleUrl: './routine-editor-page.css',
 })
 export class RoutineEditorPage {
+  private readonly access = inject(GrownUpAccess);
+  private readonly edits = inject(RoutineEdits);
   private readonly routines = inject(Routines);
+  private readonly today = inject(Today);
   private readonly navigation = inject(NavController);
+  private readonly leaveFor = injectLeaveFor();
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly slot = injectSlot();
 
   protected readonly child = inject(Children).find(this.slot.childId);
   protected readonly routine = computed(() => this.routines.in(this.slot));
+  /** Moves at once, so that a dropped row does not jump back while it is being saved. */
+  protected readonly shown = linkedSignal(this.routine);
+  protected readonly begun = computed(() =>
+    this.today.of(this.slot.childId).find(({ run }) => run.kind === this.slot.kind && hasBegun(run)),
+  );
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly view = {
-    names: ROUTINE_NAMES,
-    weekdays: WEEKDAY_NAMES,
-    home: GROWN_UP_HOME,
-    hasWeekday,
-    timesProblem,
-    weekdaysProblem,
-  };
+  protected readonly view = { names: ROUTINE_NAMES, routines: ROUTINES_URL };
+  private readonly original = this.routine().schedule;
 
   readonly edit: Edit<Schedule, FormOf<Schedule>> = new Edit(
     () => this.routine().schedule,
-    (schedule) =>
-      this.forms.group({ ...schedule }, { validators: [obeys(timesProblem), obeys(weekdaysProblem)] }),
+    (schedule) => this.forms.group({ ...schedule }, { validators: obeys(scheduleProblem) }),
+    {
+      message: () =>
+        `The days and times go back to what they were: ${describeSchedule(this.original).join(', ')}.`,
+      revert: async () => {
+        if (this.routine().schedule !== this.original)
+          await this.edits.saveSchedule(this.slot, this.original);
+      },
+    },
   );
 
   constructor() {
@@ -80,20 +91,32 @@ export class RoutineEditorPage {
 
   protected saveSchedule(): void {
     const { form, saving } = this.edit;
-    if (form.valid) void saving.run(this.routines.saveSchedule(this.slot, form.getRawValue()));
+    if (form.valid) void saving.run(this.edits.saveSchedule(this.slot, form.getRawValue()));
   }
 
-  protected toggleWeekday(weekday: number): void {
-    const { weekdays } = this.edit.form.controls;
-    weekdays.setValue(toggleWeekday(weekdays.value, weekday));
+  protected async moveTask({ taskId, position }: Move): Promise<void> {
+    this.shown.update((routine) => withTaskMoved(routine, taskId, position));
+    if (!(await this.edit.saving.run(this.edits.moveTask(this.slot, taskId, position))))
+      this.shown.set(this.routine());
   }
 
-  protected openTask(taskId: string): void {
-    void this.navigation.navigateForward(`${routineUrl(this.slot)}/task/${taskId}`);
+  protected useChanges(entry: RoutineToday): void {
+    void this.edit.saving.run(this.today.useChanges(entry));
+  }
+
+  protected tryIt(): void {
+    this.access.beginTrial();
+    this.leaveFor(
+      trialUrl({ ...this.slot, day: this.routines.todayOf(this.slot.childId) }, routineUrl(this.slot)),
+    );
+  }
+
+  protected openTask(taskId?: string): void {
+    void this.navigation.navigateForward(taskUrl(this.slot, taskId));
   }
 
   protected addTask(): void {
     this.limitProblem.set(roomForTaskProblem(this.routine()));
-    if (!this.limitProblem()) void this.navigation.navigateForward(`${routineUrl(this.slot)}/task`);
+    if (!this.limitProblem()) this.openTask();
   }
 }

@@ -1,6 +1,6 @@
 <ion-list inset lines="full">
   <ion-reorder-group [disabled]="false" (ionReorderEnd)="drop($event.detail)">
-    @for (task of shown().tasks; track task.id) {
+    @for (task of tasks(); track task.id) {
       <ion-item>
         <ion-reorder slot="start" />
         <button type="button" class="task" (click)="opened.emit(task.id)">

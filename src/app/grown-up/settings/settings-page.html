@@ -3,7 +3,7 @@
 <ion-content>
   <ion-list inset lines="none" class="apart">
     <ion-item>
-      <ion-toggle #sound [checked]="settings.values().soundOn" (ionChange)="setSound(sound)"
+      <ion-toggle #sound [checked]="settings.get(view.soundOn)" (ionChange)="setSound(sound)"
         >Sound</ion-toggle
       >
     </ion-item>
@@ -11,6 +11,15 @@
   <p class="note">
     When off, there are no chimes and nothing is read aloud unasked. The speaker button still speaks.
   </p>
+
+  <ion-list inset lines="none" class="apart">
+    <ion-item button detail [appOpens]="view.pin">
+      <ion-label
+        >{{ gate.hasPin() ? 'Change PIN' : 'Set a PIN' }}
+        <p>{{ gate.hasPin() ? 'The gate asks for your PIN' : 'The gate asks for a sum' }}</p></ion-label
+      >
+    </ion-item>
+  </ion-list>
 
   <h2 class="section">About</h2>
   <ion-list inset lines="full">

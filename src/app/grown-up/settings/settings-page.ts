@@ -6,30 +6,33 @@ import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { version } from '../../../../package.json';
 import { Family } from '../../../helpers/family';
+import { Gate } from '../../../helpers/gate';
 import { SaveAttempt } from '../../../helpers/save-attempt';
-import { Settings } from '../../../helpers/settings';
+import { Settings, SOUND_ON } from '../../../helpers/settings';
 import { injectLeaveFor } from '../../leave-for';
 import { DeleteSection } from '../delete-section';
-import { GROWN_UP_HOME } from '../links';
+import { GROWN_UP_HOME, PIN_URL } from '../links';
+import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [IonContent, IonItem, IonLabel, IonList, IonToggle, DeleteSection, PageHeader],
+  imports: [IonContent, IonItem, IonLabel, IonList, IonToggle, DeleteSection, Opens, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './settings-page.html',
 })
 export class SettingsPage {
   private readonly family = inject(Family);
   private readonly leaveFor = injectLeaveFor();
+  protected readonly gate = inject(Gate);
   protected readonly settings = inject(Settings);
 
   protected readonly saving = new SaveAttempt();
-  protected readonly view = { home: GROWN_UP_HOME, version };
+  protected readonly view = { home: GROWN_UP_HOME, pin: PIN_URL, soundOn: SOUND_ON, version };
 
   protected async setSound(toggle: IonToggle): Promise<void> {
-    const saved = await this.saving.run(this.settings.save('soundOn', toggle.checked));
-    if (!saved) toggle.checked = this.settings.values().soundOn;
+    const saved = await this.saving.run(this.settings.save(SOUND_ON, toggle.checked));
+    if (!saved) toggle.checked = this.settings.get(SOUND_ON);
   }
 
   protected async deleteEverything(): Promise<void> {

@@ -1,6 +1,7 @@
 @let controls = edit.form.controls;
 <app-page-header
   [heading]="task ? 'Edit task' : 'New task'"
+  [about]="about"
   [backTo]="backUrl"
   [problem]="edit.saving.problem()"
 >

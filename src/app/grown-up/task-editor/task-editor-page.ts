@@ -12,8 +12,11 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
+import { Children } from '../../../helpers/children';
+import { RoutineEdits } from '../../../helpers/routine-edits';
 import { Routines } from '../../../helpers/routines';
 import { type Picture, PICTURE_TITLES, titleAfterChoosing } from '../../../models/picture';
+import { ROUTINE_NAMES } from '../../../models/routine';
 import {
   NEW_TASK,
   STAR_CHOICES,
@@ -28,12 +31,12 @@ import {
 import { countOf } from '../../../models/text';
 import { Icon } from '../../icon';
 import { Autofocus } from '../autofocus';
-import { injectConfirmation } from '../confirmation';
 import { Edit } from '../edit';
 import { type ControlsOf, obeys, problemOf } from '../form-rules';
 import { routineUrl } from '../links';
 import { PageHeader } from '../page-header';
 import { injectSlot } from '../route-slot';
+import { injectUndoToast } from '../undo-toast';
 import { PicturePicker } from './picture-picker';
 
 type TypedTask = Omit<TaskDetails, 'timerSeconds'> & { readonly minutes: string };
@@ -60,13 +63,15 @@ type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormAr
 export class TaskEditorPage {
   private readonly routines = inject(Routines);
   private readonly forms = inject(NonNullableFormBuilder);
-  private readonly confirm = injectConfirmation();
+  private readonly edits = inject(RoutineEdits);
+  private readonly offerUndo = injectUndoToast();
   private readonly slot = injectSlot();
   private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
   private readonly picturePicker = viewChild.required(PicturePicker);
   private filledInTitle: string | null = null;
 
   protected readonly task = this.routines.in(this.slot).tasks.find(({ id }) => id === this.taskId);
+  protected readonly about = `${inject(Children).find(this.slot.childId)?.name} · ${ROUTINE_NAMES[this.slot.kind]}`;
   protected readonly backUrl = routineUrl(this.slot);
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly addedStep = signal<FormControl<string> | null>(null);
@@ -114,18 +119,13 @@ export class TaskEditorPage {
   protected save(): void {
     const { minutes, ...typed } = this.edit.form.getRawValue();
     const details = { ...typed, timerSeconds: timerSecondsOf(minutes) };
-    void this.edit.submit(() => this.routines.saveTask(this.slot, details, this.task?.id), this.backUrl);
+    void this.edit.submit(() => this.edits.saveTask(this.slot, details, this.task?.id), this.backUrl);
   }
 
-  protected async delete({ id }: Task): Promise<void> {
-    const question = {
-      header: 'Delete this task?',
-      message: 'Stars already earned are kept.',
-      no: 'Cancel',
-      yes: 'Delete',
-    };
-    if (await this.confirm(question))
-      await this.edit.finish(() => this.routines.deleteTask(this.slot, id), this.backUrl);
+  protected delete({ id }: Task): void {
+    void this.edit.finish(async () => {
+      void this.offerUndo('Task deleted. Its stars are kept.', await this.edits.deleteTask(this.slot, id));
+    }, this.backUrl);
   }
 
   private stepControl(text: string): FormControl<string> {

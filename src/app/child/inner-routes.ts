@@ -1,0 +1,27 @@
+import type { ResolveFn, Routes } from '@angular/router';
+import type { RunKey } from '../../models/run';
+import { CalmPage } from './calm/calm-page';
+import { CompletePage } from './complete/complete-page';
+import { GardenPage } from './garden/garden-page';
+import { PlayerPage } from './player/player-page';
+
+/** A key that names no run makes its screen give way. */
+const key: ResolveFn<RunKey> = ({ params }) => {
+  const { childId, kind, day } = params as RunKey;
+  return { childId, kind, day };
+};
+
+/** The screens that Routine Home leads to. */
+export const innerRoutes: Routes = [
+  { path: 'garden', title: 'Garden', component: GardenPage },
+  { path: 'calm', title: 'Calm Corner', component: CalmPage },
+  {
+    path: 'run/:kind/:day',
+    resolve: { key },
+    children: [
+      { path: '', title: 'Task', component: PlayerPage },
+      { path: 'calm', title: 'Calm Corner', component: CalmPage },
+      { path: 'complete', title: 'All done', component: CompletePage },
+    ],
+  },
+];

@@ -1,0 +1,68 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  DestroyRef,
+  effect,
+  inject,
+  Injectable,
+  signal,
+} from '@angular/core';
+import { ActivatedRoute, RouterOutlet } from '@angular/router';
+import { GrownUpAccess } from '../../helpers/grown-up-access';
+import { Trial, TRIAL_HELPERS } from '../../helpers/trial';
+import type { RunKey } from '../../models/run';
+import { injectLeaveFor } from '../leave-for';
+import { gateUrl } from '../links';
+import { NoticeBand } from '../notice-band';
+import { Ways } from './ways';
+
+@Injectable()
+class TrialWays extends Ways {
+  private readonly access = inject(GrownUpAccess);
+  override readonly takesTurns = false;
+
+  override toHome(): void {
+    this.access.endTrial();
+  }
+
+  protected override runUrl({ childId, kind, day }: RunKey): string {
+    return `/try/${childId}/run/${kind}/${day}`;
+  }
+}
+
+/** "Try it" plays the child's own screens. Every way home leads back to the grown-up. */
+@Component({
+  selector: 'app-trial-shell',
+  imports: [RouterOutlet, NoticeBand],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  providers: [TRIAL_HELPERS, { provide: Ways, useClass: TrialWays }],
+  host: { class: 'banded' },
+  template: `
+    <app-notice-band role="note" icon="play">Trying it out. Nothing is saved.</app-notice-band>
+    <div>
+      @if (begun()) {
+        <router-outlet />
+      }
+    </div>
+  `,
+})
+export class TrialShell {
+  protected readonly begun = signal(false);
+
+  constructor() {
+    const [access, leaveFor, { snapshot }] = [
+      inject(GrownUpAccess),
+      injectLeaveFor(),
+      inject(ActivatedRoute),
+    ];
+    const next = snapshot.queryParamMap.get('next') ?? '/';
+    void inject(Trial)
+      .begin(snapshot.firstChild?.data['key'] as RunKey)
+      .then(() => this.begun.set(true));
+    effect(() => {
+      const state = access.state();
+      if (state !== 'trying') leaveFor(state === 'asking' ? gateUrl(next) : next);
+    });
+    inject(DestroyRef).onDestroy(() => access.leave('trying'));
+  }
+}

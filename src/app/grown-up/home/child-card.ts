@@ -1,0 +1,45 @@
+import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import type { Child } from '../../../models/child';
+import { ROUTINE_NAMES } from '../../../models/routine';
+import type { RoutineToday } from '../../../models/today';
+import { ART } from '../../art';
+import { Icon } from '../../icon';
+import { childEditorUrl, todayUrl } from '../links';
+import { Opens } from '../opens';
+
+/** A child, and how far each of today's routines has got. */
+@Component({
+  selector: 'app-child-card',
+  imports: [Icon, Opens],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'card' },
+  styleUrl: './child-card.css',
+  template: `
+    <button type="button" class="who" [appOpens]="view.childEditorUrl(child().id)">
+      <img class="thumb" [src]="view.art.avatar(child().avatar)" alt="" />
+      <bdi>{{ child().name }}</bdi> <small>Edit</small><app-icon name="onward" />
+    </button>
+    @if (today().length > 0) {
+      <button type="button" class="today" [appOpens]="view.todayUrl(child().id)">
+        <span class="heading">Today <app-icon name="onward" /></span>
+        @for (entry of today(); track entry.routine.kind) {
+          <span class="routine">
+            <img [src]="view.art.routine(entry.routine.kind)" alt="" />
+            <span>{{ view.names[entry.routine.kind] }}&ngsp;</span>
+            <small>{{ entry.summary }}&ngsp;</small>
+            @if (entry.offered) {
+              <span class="meter" [style.--share]="entry.done / entry.total"></span>
+            }
+          </span>
+        }
+      </button>
+    } @else {
+      <p>No routines yet.</p>
+    }
+  `,
+})
+export class ChildCard {
+  readonly child: InputSignal<Child> = input.required();
+  readonly today: InputSignal<readonly RoutineToday[]> = input.required();
+  protected readonly view = { art: ART, names: ROUTINE_NAMES, childEditorUrl, todayUrl };
+}

@@ -1,0 +1,94 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { FormControl, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonList } from '@ionic/angular/ion-list';
+import { NavController } from '@ionic/angular/nav-controller';
+import { Gate } from '../../../helpers/gate';
+import { SaveAttempt } from '../../../helpers/save-attempt';
+import { pinProblem, repeatedPinProblem } from '../../../models/gate';
+import { obeys, problemOf } from '../form-rules';
+import { SETTINGS_URL } from '../links';
+import { PageHeader } from '../page-header';
+
+/** Not an `Edit`, because a PIN must not be kept in a draft. */
+@Component({
+  selector: 'app-pin-page',
+  imports: [ReactiveFormsModule, IonButton, IonContent, IonInput, IonItem, IonList, PageHeader],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page-header
+      [heading]="hadPin ? 'Change PIN' : 'Set a PIN'"
+      [backTo]="view.settings"
+      [problem]="saving.problem()"
+    >
+      <ion-button color="primary" (click)="save()">Save</ion-button>
+    </app-page-header>
+    <ion-content>
+      <ion-list inset lines="full" class="apart">
+        @for (field of fields; track field.label) {
+          <ion-item>
+            <ion-input
+              class="secret"
+              labelPlacement="stacked"
+              inputmode="numeric"
+              autocomplete="off"
+              [label]="field.label"
+              [formControl]="field.control"
+              [errorText]="view.problemOf(field.control)"
+              (keydown.enter)="save()"
+            />
+          </ion-item>
+        }
+      </ion-list>
+      <p class="note">
+        Four digits, asked in place of the sum. If you forget them, the gate lets you in with a harder sum
+        after an hour's wait.
+      </p>
+      @if (hadPin) {
+        <ion-button expand="block" fill="clear" color="danger" (click)="finish(gate.removePin())"
+          >Remove PIN</ion-button
+        >
+      }
+    </ion-content>
+  `,
+})
+export class PinPage {
+  private readonly navigation = inject(NavController);
+  private readonly firstField = viewChild.required(IonInput);
+  private readonly pin = new FormControl('', { nonNullable: true, validators: obeys(pinProblem) });
+  private readonly again = new FormControl(
+    '',
+    obeys((typed: string) => repeatedPinProblem(this.pin.value, typed)),
+  );
+
+  protected readonly gate = inject(Gate);
+  protected readonly hadPin = this.gate.hasPin();
+  protected readonly saving = new SaveAttempt();
+  protected readonly fields = [
+    { label: 'PIN', control: this.pin },
+    { label: 'PIN again', control: this.again },
+  ];
+  protected readonly view = { settings: SETTINGS_URL, problemOf };
+  private hasFinished = false;
+
+  ionViewDidEnter(): void {
+    void this.firstField().setFocus();
+  }
+
+  protected save(): void {
+    for (const { control } of this.fields) {
+      control.updateValueAndValidity();
+      control.markAsTouched();
+    }
+    if (this.pin.valid && this.again.valid) void this.finish(this.gate.setPin(this.pin.value));
+  }
+
+  protected async finish(saving: Promise<void>): Promise<void> {
+    if (!(await this.saving.run(saving)) || this.hasFinished) return;
+    this.hasFinished = true;
+    if (!(await this.navigation.pop())) await this.navigation.navigateBack(SETTINGS_URL);
+  }
+}

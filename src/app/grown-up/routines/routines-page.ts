@@ -1,0 +1,64 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { Children } from '../../../helpers/children';
+import { Routines } from '../../../helpers/routines';
+import { describeRoutine, ROUTINE_NAMES } from '../../../models/routine';
+import { ART } from '../../art';
+import { GROWN_UP_HOME, routineUrl } from '../links';
+import { Opens } from '../opens';
+import { PageHeader } from '../page-header';
+
+@Component({
+  selector: 'app-routines-page',
+  imports: [IonContent, IonItem, IonLabel, IonList, Opens, PageHeader],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page-header heading="Routines" [backTo]="view.home" />
+    <ion-content>
+      @for (child of children(); track child.id) {
+        <section [attr.aria-label]="child.name">
+          <h2 class="section">
+            <bdi>{{ child.name }}</bdi>
+          </h2>
+          <ion-list inset lines="full">
+            @for (routine of routines.of(child.id); track routine.kind) {
+              <ion-item button detail [appOpens]="view.routineUrl(routine)">
+                <img class="thumb" [src]="view.art.routine(routine.kind)" alt="" />
+                <ion-label>
+                  {{ view.names[routine.kind] }}
+                  <p class="facts">
+                    @for (fact of view.describeRoutine(routine); track fact) {
+                      <span>{{ $last ? fact : fact + ' ·' }}</span>
+                    }
+                  </p>
+                </ion-label>
+              </ion-item>
+            }
+          </ion-list>
+        </section>
+      }
+    </ion-content>
+  `,
+  styles: `
+    /* Lines break between facts, never inside a time range. */
+    .facts {
+      display: flex;
+      flex-wrap: wrap;
+      column-gap: 0.3em;
+    }
+  `,
+})
+export class RoutinesPage {
+  protected readonly children = inject(Children).all;
+  protected readonly routines = inject(Routines);
+  protected readonly view = {
+    art: ART,
+    names: ROUTINE_NAMES,
+    home: GROWN_UP_HOME,
+    describeRoutine,
+    routineUrl,
+  };
+}

@@ -1,0 +1,75 @@
+section.card {
+  margin-block: 16px;
+  padding: 0;
+}
+
+ul {
+  margin: 0;
+  padding: 0;
+}
+
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: end;
+  padding: 10px 12px 10px 14px;
+}
+
+.row div {
+  flex: 1 1 6rem;
+}
+
+li.row {
+  padding-block: 6px;
+  border-top: 1px solid var(--line);
+}
+
+h2 {
+  margin: 0;
+  font-size: 1.125rem;
+  font-weight: 600;
+}
+
+.row p {
+  color: var(--soft);
+  font-size: 0.8125rem;
+}
+
+button {
+  min-height: 44px;
+  padding-inline: 10px 4px;
+  background: none;
+  color: var(--accent);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.pill {
+  padding-inline: 14px;
+  border-radius: 12px;
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+.mark {
+  display: grid;
+  place-items: center;
+  width: 24px;
+  height: 24px;
+  margin-inline: 6px 20px;
+  border: 2px solid var(--soft);
+  border-radius: 50%;
+  color: transparent;
+  font-size: 14px;
+}
+
+.done .mark {
+  border-color: var(--accent);
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+.letGo .mark {
+  color: var(--soft);
+}

@@ -1,0 +1,54 @@
+<app-page-header heading="Today" [about]="child?.name" [backTo]="view.home" [problem]="saving.problem()" />
+
+<ion-content>
+  @for (entry of entries(); track entry.routine.kind) {
+    @let name = view.names[entry.routine.kind];
+    <section class="card" [attr.aria-label]="name">
+      <div class="row">
+        <img class="thumb" [src]="view.art.routine(entry.routine.kind)" alt="" />
+        <div>
+          <h2>{{ name }}</h2>
+          <p>{{ entry.summary }}</p>
+        </div>
+        @if (entry.action; as action) {
+          <button
+            type="button"
+            class="pill"
+            [attr.aria-label]="view.labels[action] + ': ' + name"
+            (click)="mendRoutine(entry)"
+          >
+            {{ view.labels[action] }}
+          </button>
+        }
+      </div>
+      @if (entry.offered || entry.run.closed.length > 0) {
+        <ul>
+          @for (row of entry.tasks; track row.id) {
+            <li class="row" [class]="row.state">
+              <span class="mark"><app-icon [name]="row.state === 'letGo' ? 'minus' : 'done'" /></span>
+              <div>
+                <bdi>{{ row.title }}</bdi>
+                <p>{{ row.story }}</p>
+              </div>
+              @if (row.action; as action) {
+                <button
+                  type="button"
+                  [attr.aria-label]="view.labels[action] + ': ' + row.title"
+                  (click)="mendTask(entry, row)"
+                >
+                  {{ view.labels[action] }}
+                </button>
+              }
+            </li>
+          }
+        </ul>
+      }
+    </section>
+  } @empty {
+    <p class="note">Nothing is planned. Add tasks under Routines.</p>
+  }
+  <p class="note">
+    Start now opens a routine whatever the time. Do again earns no second star, and takes none back. Not today
+    lets a task go, with no mark against your child.
+  </p>
+</ion-content>

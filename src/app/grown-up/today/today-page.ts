@@ -1,0 +1,46 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ActivatedRoute } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { Children } from '../../../helpers/children';
+import { Today } from '../../../helpers/today';
+import { ROUTINE_NAMES } from '../../../models/routine';
+import type { RoutineToday, TaskToday } from '../../../models/today';
+import { ART } from '../../art';
+import { Icon } from '../../icon';
+import { injectLeaveFor } from '../../leave-for';
+import { childUrl } from '../../links';
+import { GROWN_UP_HOME } from '../links';
+import { PageHeader } from '../page-header';
+import { ShiftingSave } from '../shifting-save';
+
+const LABELS = { startNow: 'Start now', doAgain: 'Do again', letGo: 'Not today', putBack: 'Put back' };
+
+@Component({
+  selector: 'app-today-page',
+  imports: [IonContent, Icon, PageHeader],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './today-page.html',
+  styleUrl: './today-page.css',
+})
+export class TodayPage {
+  private readonly today = inject(Today);
+  private readonly leaveFor = injectLeaveFor();
+  private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
+
+  protected readonly child = inject(Children).find(this.childId);
+  protected readonly entries = computed(() => this.today.of(this.childId));
+  protected readonly saving = new ShiftingSave();
+  protected readonly view = { art: ART, names: ROUTINE_NAMES, labels: LABELS, home: GROWN_UP_HOME };
+
+  protected async mendRoutine(entry: RoutineToday): Promise<void> {
+    if (entry.action === 'doAgain') await this.saving.run(this.today.doAgain(entry));
+    else if (await this.saving.run(this.today.startNow(entry))) this.leaveFor(childUrl(this.childId));
+  }
+
+  protected mendTask(entry: RoutineToday, { task, action }: TaskToday): void {
+    if (!task || !action) return;
+    void this.saving.run(
+      action === 'doAgain' ? this.today.doAgain(entry, [task]) : this.today[action](entry, task),
+    );
+  }
+}

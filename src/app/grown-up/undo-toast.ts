@@ -1,0 +1,22 @@
+import { inject } from '@angular/core';
+import { ToastController } from '@ionic/angular/toast-controller';
+import { SaveAttempt } from '../../helpers/save-attempt';
+
+const TOAST_MS = 10_000;
+
+/** Returns a function that says what was done and offers to undo it. The toast outlives the calling page. */
+export function injectUndoToast(): (message: string, undo: () => Promise<unknown>) => Promise<void> {
+  const toasts = inject(ToastController);
+  const offer = async (message: string, undo: () => Promise<unknown>): Promise<void> => {
+    await (await toasts.getTop())?.dismiss();
+    const toast = await toasts.create({
+      message,
+      duration: TOAST_MS,
+      buttons: [{ text: 'Undo', role: 'undo' }],
+    });
+    const [{ role }] = await Promise.all([toast.onWillDismiss(), toast.present()]);
+    const undoing = new SaveAttempt();
+    if (role === 'undo' && !(await undoing.run(undo()))) await offer(undoing.problem() ?? message, undo);
+  };
+  return offer;
+}

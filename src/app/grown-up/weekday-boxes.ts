@@ -1,0 +1,51 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  input,
+  type InputSignal,
+  output,
+  type OutputEmitterRef,
+} from '@angular/core';
+import { WEEKDAY_NAMES } from '../../models/day';
+import { hasWeekday, toggleWeekday, weekdaysProblem } from '../../models/schedule';
+
+@Component({
+  selector: 'app-weekday-boxes',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <div class="choices" role="group" [attr.aria-label]="label()">
+      @for (name of view.names; track name) {
+        <label>
+          {{ name.slice(0, 3) }}
+          <input
+            type="checkbox"
+            [attr.aria-label]="name"
+            [checked]="view.hasWeekday(weekdays(), $index)"
+            (change)="changed.emit(view.toggleWeekday(weekdays(), $index))"
+          />
+        </label>
+      }
+    </div>
+    <p class="problem" role="alert">{{ view.weekdaysProblem(weekdays()) }}</p>
+  `,
+  styles: `
+    /* All seven share a row, unless the text is enlarged. */
+    .choices {
+      grid-template-columns: repeat(auto-fit, minmax(2.25rem, 1fr));
+      gap: 2px;
+      padding: 4px;
+    }
+
+    .choices label {
+      padding-inline: 0;
+      font-size: 0.8125rem;
+      white-space: nowrap;
+    }
+  `,
+})
+export class WeekdayBoxes {
+  readonly label: InputSignal<string> = input.required();
+  readonly weekdays: InputSignal<number> = input.required();
+  readonly changed: OutputEmitterRef<number> = output();
+  protected readonly view = { names: WEEKDAY_NAMES, hasWeekday, toggleWeekday, weekdaysProblem };
+}
