@@ -12,10 +12,17 @@ const PLUGIN_OWNERS = {
   '@capacitor-community/text-to-speech': 'device/speech',
   '@capacitor-community/keep-awake': 'device/screen-awake',
   '@capacitor/app': 'device/app-state',
+  '@capacitor/camera': 'device/camera',
+  '@capacitor/filesystem': 'device/files',
+  '@capacitor/share': 'device/share-sheet',
+  '@independo/capacitor-voice-recorder': 'device/recorder',
+  '@angular/service-worker': 'device/offline-copy',
+  '@capacitor-community/admob': 'online/ads',
+  '@revenuecat/purchases-capacitor': 'online/tips',
 };
 
 const UP = '(\\.\\./)+';
-const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs|es-toolkit';
+const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs|es-toolkit|fflate';
 
 const READS_TIME = {
   selector:
@@ -76,7 +83,9 @@ export default defineConfig(
   {
     files: ['**/*.ts'],
     extends: [typescript.configs.recommended],
-    rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
   },
   {
     files: ['src/**/*.ts'],
@@ -101,7 +110,7 @@ export default defineConfig(
   ]),
   boundary(
     'src/models/**/*.ts',
-    { '^(?!\\./|(date-fns|es-toolkit)$)': 'Models import only models and pure libraries.' },
+    { '^(?!\\./|(date-fns|es-toolkit|valibot)$)': 'Models import only models and pure libraries.' },
     [READS_TIME, USES_RANDOMNESS],
   ),
   helper('**/*.ts'),

@@ -1,7 +1,7 @@
 /** `npm run screenshots` retakes every screen and garden stage into `screenshots/`, and the README's four. */
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { type App, test } from './support/app';
-import { CHILD_TOURS, grownUpTour, SCREEN_SIZES } from './support/tour';
+import { CHILD_TOURS, GROWN_UP_TOURS, SCREEN_SIZES } from './support/tours';
 
 const IN_README = ['home', 'player-timer', 'garden-stage-10', 'routine-editor'];
 
@@ -20,7 +20,7 @@ for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
   test.describe(size, () => {
     test.use({ viewport });
 
-    for (const [name, tour] of Object.entries({ ...CHILD_TOURS, 'grown-up mode': grownUpTour })) {
+    for (const [name, tour] of Object.entries({ ...CHILD_TOURS, ...GROWN_UP_TOURS })) {
       test(name, ({ app }) => tour(app, shooter(app, size)));
     }
 
@@ -49,5 +49,6 @@ for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
 
 test.describe('dark iPhone', () => {
   test.use({ colorScheme: 'dark', userAgent: 'iPhone' });
-  test('grown-up mode', ({ app }) => grownUpTour(app, shooter(app, 'iphone-dark')));
+  for (const [name, tour] of Object.entries(GROWN_UP_TOURS))
+    test(name, ({ app }) => tour(app, shooter(app, 'iphone-dark')));
 });

@@ -19,5 +19,5 @@ export function findBrowser(): string | undefined {
 }
 
 export function launchOptions(): LaunchOptions {
-  return { executablePath: findBrowser(), args: ['--disable-quic'] };
+  return { executablePath: findBrowser(), args: ['--disable-quic', '--use-fake-device-for-media-stream'] };
 }

@@ -112,6 +112,12 @@ export class App {
     await expect(this.text(question)).toBeHidden();
   }
 
+  /** The typed question that comes before paying or sending data away. */
+  async passCheck() {
+    await expect(this.field('Answer')).toBeFocused();
+    await this.answerGate();
+  }
+
   async enterGrownUpMode() {
     await this.holdLock();
     await this.answerGate();

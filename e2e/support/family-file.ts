@@ -10,7 +10,7 @@ import { emptyRoutine, ROUTINE_KINDS } from '../../src/models/routine';
 import { afterCheer, finishTask, isOnLastStep, nextStep, resumeRun, skipTask } from '../../src/models/run';
 import { runOf } from '../../src/models/run-tasks';
 import { withStarterTasks } from '../../src/models/starter-routine';
-import { NEW_TASK, type TaskDetails } from '../../src/models/task';
+import { type PartialTask, wholeTask } from '../../src/models/task';
 
 /** A Monday. Every generated history ends the day before. */
 export const TODAY = '2027-01-11';
@@ -18,7 +18,7 @@ export const TODAY = '2027-01-11';
 export interface ChildPlan {
   name: string;
   /** The morning routine's tasks. */
-  tasks?: Partial<TaskDetails>[];
+  tasks?: PartialTask[];
   /** Whether starter routines fill the rest. They do by default if no tasks are given. */
   starters?: boolean;
   /** History, as a number of finished runs or of days. */
@@ -50,7 +50,7 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
     const routines = ROUTINE_KINDS.map((kind) => {
       const routine = emptyRoutine({ childId, kind });
       if (kind === 'morning' && plan.tasks)
-        return { ...routine, tasks: plan.tasks.map((task) => ({ ...NEW_TASK, id: newId(), ...task })) };
+        return { ...routine, tasks: plan.tasks.map((task) => wholeTask({ id: newId(), ...task })) };
       return (plan.starters ?? !plan.tasks) ? withStarterTasks(routine, newId) : routine;
     }).filter(({ tasks }) => tasks.length > 0);
     const child = {

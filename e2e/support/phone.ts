@@ -1,18 +1,29 @@
+import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { PhoneSqlite, SQLITE_METHODS } from '../../src/helpers/database/phone-sqlite.fixture';
 
-const PLUGINS = {
+/**
+ * Each file in `plugins/` exports one class for the native half of a plugin, named as the plugin is
+ * registered. Its methods are the plugin's, and its constructor gets the phone.
+ */
+const STAND_INS = await Promise.all(
+  readdirSync(`${import.meta.dirname}/plugins`).map(
+    async (file) => (await import(`./plugins/${file}`)).default,
+  ),
+);
+
+const METHODS = {
   CapacitorSQLite: SQLITE_METHODS,
-  TextToSpeech: ['getSupportedVoices', 'speak', 'stop'],
   KeepAwake: ['keepAwake', 'allowSleep'],
   SystemBars: ['show', 'hide'],
   App: ['minimizeApp'],
+  ...Object.fromEntries(
+    STAND_INS.map(({ name, prototype }) => [
+      name,
+      Object.getOwnPropertyNames(prototype).filter((method) => method !== 'constructor'),
+    ]),
+  ),
 };
-
-const VOICES = [
-  { voiceURI: 'network', lang: 'en-GB', localService: false, default: true },
-  { voiceURI: 'on-device', lang: 'en-GB', localService: true, default: false },
-];
 
 /**
  * Stands in for Capacitor's native bridge, so that the production build takes its phone paths.
@@ -20,44 +31,64 @@ const VOICES = [
  */
 export class Phone {
   readonly sqlite: PhoneSqlite;
+  readonly plugins = Object.fromEntries(STAND_INS.map((StandIn) => [StandIn.name, new StandIn(this)]));
   readonly calls = [];
   /** Replaces a plugin's answer to every call. */
-  readonly faults: Partial<Record<keyof typeof PLUGINS, () => Promise<never>>> = {};
+  readonly faults: Record<string, () => Promise<never>> = {};
 
   /** Holds up the database until it settles. */
   beforeSql = Promise.resolve();
 
   private constructor(
-    private readonly page: Page,
+    readonly page: Page,
+    readonly platform: 'android' | 'ios',
     file?: Buffer,
   ) {
     this.sqlite = new PhoneSqlite(file);
   }
 
   static async around(page: Page, file?: Buffer, platform: 'android' | 'ios' = 'android') {
-    const phone = new Phone(page, file);
+    const phone = new Phone(page, platform, file);
+    // A rejection crosses the real bridge as its message, code and data.
     await page.exposeFunction('callPhone', (plugin, method, options) =>
-      phone.answer(plugin, method, options),
+      phone.answer(plugin, method, options).then(
+        (result) => ({ result }),
+        ({ message, code, data }) => ({ error: { message, code, data } }),
+      ),
     );
     await page.addInitScript(
       ({ plugins, platform }) => {
         if (platform === 'android') window.androidBridge = {};
         else window.webkit = { messageHandlers: { bridge: {} } };
-        window.phoneListeners = [];
+        const listeners = (window.phoneListeners = new Map());
+        let lastId = 0;
         window.Capacitor = {
+          ...window.Capacitor,
           PluginHeaders: Object.entries(plugins).map(([name, methods]) => ({
             name,
             methods: [
               { name: 'addListener' },
+              { name: 'removeListener' },
               ...methods.map((method) => ({ name: method, rtype: 'promise' })),
             ],
           })),
-          nativePromise: (...call) => window.callPhone(...call),
-          nativeCallback: (_plugin, _method, { eventName }, listener) =>
-            window.phoneListeners.push({ eventName, listener }),
+          async nativePromise(plugin, method, options) {
+            const { result, error } = await window.callPhone(
+              plugin,
+              method,
+              JSON.parse(JSON.stringify(options ?? {})),
+            );
+            if (error) throw Object.assign(new Error(error.message), error);
+            return result;
+          },
+          nativeCallback(_plugin, method, { eventName, callbackId }, listener) {
+            if (method === 'removeListener') return void listeners.delete(callbackId);
+            listeners.set(`${++lastId}`, { eventName, listener });
+            return `${lastId}`;
+          },
         };
       },
-      { plugins: PLUGINS, platform },
+      { plugins: METHODS, platform },
     );
     return phone;
   }
@@ -70,7 +101,21 @@ export class Phone {
     );
   }
 
-  lastCallTo(plugin: keyof typeof PLUGINS) {
+  /** Sends the app to the background, or brings it back, with this platform's events. */
+  async setActive(isActive: boolean) {
+    await this.emit('appStateChange', { isActive });
+    await this.emit(isActive ? 'resume' : 'pause');
+  }
+
+  /** Settles once the page listens for the event, as one that Capacitor retains would be delivered. */
+  listensFor(eventName: string) {
+    return this.page.waitForFunction(
+      (name) => [...window.phoneListeners.values()].some(({ eventName }) => eventName === name),
+      eventName,
+    );
+  }
+
+  lastCallTo(plugin: string) {
     return this.calls.findLast((call) => call.plugin === plugin)?.method;
   }
 
@@ -82,6 +127,6 @@ export class Phone {
     this.calls.push({ plugin, method, options });
     if (this.faults[plugin]) return this.faults[plugin]();
     if (plugin === 'CapacitorSQLite') return this.beforeSql.then(() => this.sqlite.call(method, options));
-    return method === 'getSupportedVoices' ? { voices: VOICES } : {};
+    return this.plugins[plugin]?.[method](options);
   }
 }

@@ -1,8 +1,9 @@
-import { ChangeDetectionStrategy, Component, effect, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
 import { ActivationEnd, Router, RouterOutlet } from '@angular/router';
 import { ChildSaves } from '../helpers/child-saves';
 import type { OpenProblem } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
+import { noteError } from '../helpers/errors';
 import { Family } from '../helpers/family';
 import { GrownUpAccess } from '../helpers/grown-up-access';
 import { TapGuard } from '../helpers/tap-guard';
@@ -33,6 +34,7 @@ import { preloadNextScreens } from './routes';
   `,
 })
 export class App {
+  private readonly injector = inject(Injector);
   protected readonly saves = inject(ChildSaves);
   protected readonly problem = signal<OpenProblem | null>(null);
   protected readonly started = signal(false);
@@ -58,7 +60,12 @@ export class App {
   }
 
   protected noteStarted(): void {
-    if (!this.started()) requestAnimationFrame(() => setTimeout(preloadNextScreens));
+    if (!this.started()) requestAnimationFrame(() => setTimeout(() => this.catchUp()));
     this.started.set(true);
+  }
+
+  private catchUp(): void {
+    preloadNextScreens();
+    import('./after-start').then(({ afterStart }) => afterStart(this.injector)).catch(noteError);
   }
 }

@@ -20,6 +20,18 @@ const ICONS = {
   onward: { line: 'm9 6 6 6-6 6' },
   list: { line: 'M9.5 6H20M9.5 12H20M9.5 18H20M4.5 6h.1m-.1 6h.1m-.1 6h.1' },
   sliders: { line: 'M4 7.500h16M4 16.500h16M9 4.500v6m6 3v6' },
+  calendar: { line: 'M4.5 6.500h15v13h-15zM4.5 11h15M8.5 4v3m7-3v3' },
+  gift: {
+    line: 'M4 9h16v4H4zM6 13v7h12v-7M12 9v11M12 9C7 9 6.5 4 9.5 4 11 4 12 6.5 12 9c0-2.5 1-5 2.5-5 3 0 2.5 5-2.5 5',
+  },
+  chart: { line: 'M6 19v-6m6 6V5m6 14v-9' },
+  camera: { line: 'M3.5 8h4L9 5.500h6L16.5 8h4v11h-17zM12 10.500a2.7 2.7 0 1 0 .01 0' },
+  photo: { line: 'M4 5h16v14H4zM4.5 17l5-5 4 4 2.5-2 3.5 3M15.5 9.500h.1' },
+  microphone: {
+    solid: 'M10.5 6a1.5 1.5 0 0 1 3 0v5a1.5 1.5 0 0 1-3 0z',
+    line: 'M6 11.500a6 6 0 0 0 12 0M12 18v3',
+  },
+  stop: { solid: 'M7.5 7.500h9v9h-9z' },
   plus: { line: 'M12 5v14M5 12h14' },
   minus: { line: 'M5 12h14' },
   close: { line: 'm6 6 12 12m0-12L6 18' },

@@ -2,7 +2,7 @@ import { inject, Injectable, type Signal, signal } from '@angular/core';
 import { checkedChild, type Child, type ChildDetails, roomForChildProblem } from '../models/child';
 import { refuseAny } from '../models/refusal';
 import { Clock } from './clock';
-import { type Query, sql } from './database/sql';
+import { type Query, sql, type SqlValue } from './database/sql';
 import { Database } from './database/database';
 import { newId } from './database/new-id';
 
@@ -18,7 +18,7 @@ export class Children {
 
   async load(query: Query): Promise<void> {
     const rows = await query<ChildRow>(
-      'SELECT id, name, avatar, buddy, read_aloud AS readAloud FROM children ORDER BY position;',
+      'SELECT id, name, avatar, photo, buddy, read_aloud AS readAloud, voice_language AS voiceLanguage FROM children ORDER BY position;',
     );
     this.stored.set(rows.map((row) => ({ ...row, readAloud: row.readAloud === 1 })));
   }
@@ -32,7 +32,7 @@ export class Children {
       refuseAny(roomForChildProblem(this.stored()));
       const child = checkedChild(newId(), details, this.stored());
       const insert = sql(
-        'INSERT INTO children (name, avatar, buddy, read_aloud, id, created_at, position) SELECT ?, ?, ?, ?, ?, ?, COALESCE(MAX(position) + 1, 0) FROM children;',
+        'INSERT INTO children (name, avatar, photo, buddy, read_aloud, voice_language, id, created_at, position) SELECT ?, ?, ?, ?, ?, ?, ?, ?, COALESCE(MAX(position) + 1, 0) FROM children;',
         ...columnsOf(child),
         this.clock.now(),
       );
@@ -47,7 +47,7 @@ export class Children {
         {
           statements: [
             sql(
-              'UPDATE children SET name = ?, avatar = ?, buddy = ?, read_aloud = ? WHERE id = ?;',
+              'UPDATE children SET name = ?, avatar = ?, photo = ?, buddy = ?, read_aloud = ?, voice_language = ? WHERE id = ?;',
               ...columnsOf(child),
             ),
           ],
@@ -58,6 +58,6 @@ export class Children {
   }
 }
 
-function columnsOf({ name, avatar, buddy, readAloud, id }: Child): (string | number)[] {
-  return [name, avatar, buddy, Number(readAloud), id];
+function columnsOf({ name, avatar, photo, buddy, readAloud, voiceLanguage, id }: Child): SqlValue[] {
+  return [name, avatar, photo, buddy, Number(readAloud), voiceLanguage, id];
 }

@@ -29,7 +29,7 @@ describe('children', () => {
     const { children, routines } = await launch(app.sqlite);
     expect(children.all().map(({ name }) => name)).toEqual(names);
     expect(children.all().map(({ id }) => routines.of(id)[0].tasks[0])).toMatchObject(
-      names.map((name) => ({ title: name, steps: [name] })),
+      names.map((name) => ({ title: name, steps: [{ text: name }] })),
     );
   });
 

@@ -10,13 +10,24 @@ import { Routines } from './routines';
 import { Runs } from './runs';
 import { Settings } from './settings';
 
+/** A helper that keeps some of the family's data in memory. */
+export interface Part {
+  load(query: Query): void | Promise<void>;
+}
+
 /** The family's data as a whole: loading it into memory, and the only two ways of erasing history. */
 @Injectable({ providedIn: 'root' })
 export class Family {
   private readonly database = inject(Database);
   private readonly clock = inject(Clock);
   private readonly runs = inject(Runs);
-  private readonly parts = [inject(Children), inject(Routines), this.runs, inject(Settings), inject(Draft)];
+  private readonly parts: Part[] = [
+    inject(Children),
+    inject(Routines),
+    this.runs,
+    inject(Settings),
+    inject(Draft),
+  ];
 
   /** Settles with null once everything is loaded, or with what went wrong. */
   readonly loaded: Promise<OpenProblem | null> = this.start();
@@ -24,6 +35,12 @@ export class Family {
   /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
   async load(query: Query): Promise<void> {
     for (const part of this.parts) await part.load(query);
+  }
+
+  /** For a part that the first screen can do without. It is loaded now, and from then on with the rest. */
+  join(part: Part): Promise<void> {
+    this.parts.push(part);
+    return this.database.read(async (query) => part.load(query));
   }
 
   /** Takes the child's routines and history with it, and any draft, which could name them. */
@@ -35,7 +52,9 @@ export class Family {
   }
 
   deleteEverything(): Promise<void> {
-    return this.erase([sql('DELETE FROM children;'), sql('DELETE FROM settings;')]);
+    return this.erase(
+      ['children', 'rewards', 'days_off', 'settings'].map((table) => sql(`DELETE FROM ${table};`)),
+    );
   }
 
   private erase(statements: Statement[]): Promise<void> {

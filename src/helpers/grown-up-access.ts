@@ -1,4 +1,4 @@
-import { inject, Injectable, type Signal, signal } from '@angular/core';
+import { inject, Injectable, type Signal, signal, type WritableSignal } from '@angular/core';
 import { IDLE_LIMIT } from '../models/gate';
 import { ATTENTION_SPAN } from '../models/run';
 import { Clock } from './clock';
@@ -20,6 +20,8 @@ export class GrownUpAccess {
   private leftDuringTrial = false;
 
   readonly state: Signal<AccessState> = this.current.asReadonly();
+  /** True while the gate's question covers grown-up mode, before paying or sending data away. */
+  readonly checking: WritableSignal<boolean> = signal(false);
 
   constructor() {
     inject(AppState).left.subscribe(() => {

@@ -4,7 +4,7 @@ import { Capacitor } from '@capacitor/core';
 import { Subject } from 'rxjs';
 import { vi } from 'vitest';
 import { newChildDetails } from '../models/child';
-import { NEW_TASK } from '../models/task';
+import { wholeTask } from '../models/task';
 import { Agendas } from './agendas';
 import { AppState } from './device/app-state';
 import { CalmSessions } from './calm-sessions';
@@ -78,7 +78,7 @@ export async function launch(sqlite = new PhoneSqlite(), time?: number) {
     async addChild(name: string, ...tasks) {
       await children.add({ ...newChildDetails(children.all()), name });
       const slot = { childId: children.all().at(-1).id, kind: 'morning' } as const;
-      for (const task of tasks) await edits.saveTask(slot, { ...NEW_TASK, ...task }, `${name}-${task.title}`);
+      for (const task of tasks) await edits.saveTask(slot, wholeTask(task), `${name}-${task.title}`);
       return slot;
     },
   };

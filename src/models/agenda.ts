@@ -9,6 +9,7 @@ import {
   weekdayOf,
 } from './day';
 import { todayOf } from './due';
+import { type Line, linesOf, own } from './line';
 import { isInWindow, type Offer, offersOn } from './offer';
 import { type Routine, ROUTINE_NAMES, type RoutineKind } from './routine';
 import { isAtIt, type Run } from './run';
@@ -57,6 +58,16 @@ export function describeStart({ day, window, minute }: Offer): string {
   const [startDate, date] = [Math.floor(window.start / MINUTES_IN_DAY), Math.floor(minute / MINUTES_IN_DAY)];
   const weekday = WEEKDAY_NAMES[weekdayOf(shiftDay(day, startDate))] ?? '';
   return `${['today', 'tomorrow'][startDate - date] ?? `on ${weekday}`} at ${describeTime(window.start)}`;
+}
+
+export const NO_ROUTINE = 'No routine yet — ask a grown-up';
+
+/** What Routine Home says aloud. */
+export function linesOfLead({ state, offer }: Lead): Line[] {
+  if (!offer) return own(NO_ROUTINE);
+  const [name, [task]] = [ROUTINE_NAMES[offer.kind], offer.run.queue];
+  if (state === 'later') return own(`${name} is later`);
+  return task ? [...own(name), ...linesOf(task, task.step).slice(0, 1)] : own(`${name}: all done!`);
 }
 
 /** The buddy's answer to a tap on a routine that is resting. */

@@ -26,8 +26,12 @@ export type Buddy = (typeof BUDDIES)[number];
 export interface ChildDetails {
   readonly name: string;
   readonly avatar: Avatar;
+  /** The name of a media file, shown in the avatar's place. */
+  readonly photo: string | null;
   readonly buddy: Buddy;
   readonly readAloud: boolean;
+  /** The language that typed words are spoken in. Null for the device's. */
+  readonly voiceLanguage: string | null;
 }
 
 export interface Child extends ChildDetails {
@@ -53,7 +57,14 @@ export function freeAvatars(children: readonly Child[], chooser?: Child): Avatar
 }
 
 export function newChildDetails(siblings: readonly Child[]): ChildDetails {
-  return { name: '', avatar: freeAvatars(siblings)[0] ?? AVATARS[0], buddy: BUDDIES[0], readAloud: true };
+  return {
+    name: '',
+    avatar: freeAvatars(siblings)[0] ?? AVATARS[0],
+    photo: null,
+    buddy: BUDDIES[0],
+    readAloud: true,
+    voiceLanguage: null,
+  };
 }
 
 /** `children` is the family before the change. */

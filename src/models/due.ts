@@ -1,4 +1,5 @@
 import { type Day, dayOf, type Instant, minuteOfDay, minutesInto, shiftDay, weekdayOf } from './day';
+import { dayOffOn, type DaysOff } from './days-off';
 import type { RoutineKind } from './routine';
 import { hasWeekday, NIGHT_END, type Schedule, type TimeWindow, windowOf } from './schedule';
 import type { Task } from './task';
@@ -6,13 +7,14 @@ import type { Task } from './task';
 /** A routine can be started this many minutes before its window. */
 export const EARLY_MINUTES = 60;
 
-export type PlannedTask = Pick<Task, 'id' | 'title'>;
+export type PlannedTask = Pick<Task, 'id' | 'title' | 'weekdays' | 'withGrownUp'>;
 
-/** As much of a routine as decides what is due. History keeps one for each stretch of days. */
+/** As much of a routine as decides what is due. */
 export interface Plan<T extends PlannedTask = PlannedTask> {
   readonly kind: RoutineKind;
   readonly schedule: Schedule;
   readonly tasks: readonly T[];
+  readonly daysOff: readonly DaysOff[];
 }
 
 export interface Due<T extends PlannedTask = PlannedTask> {
@@ -23,9 +25,18 @@ export interface Due<T extends PlannedTask = PlannedTask> {
 }
 
 /** What a routine asks of its child on a day, and when. Everything that needs to know asks here. */
-export function dueOn<T extends PlannedTask>({ kind, schedule, tasks }: Plan<T>, day: Day): Due<T> {
-  const expected = schedule.enabled && hasWeekday(schedule.weekdays, weekdayOf(day)) && tasks.length > 0;
-  return { expected, window: windowOf(schedule, kind), tasks };
+export function dueOn<T extends PlannedTask>(plan: Plan<T>, day: Day): Due<T> {
+  const { kind, schedule } = plan;
+  const dayOff = dayOffOn(plan.daysOff, day);
+  const weekday = dayOff?.runsLike ?? weekdayOf(day);
+  const isRestDay = dayOff?.runsLike === null;
+  const tasks = plan.tasks.filter(
+    (task) => hasWeekday(task.weekdays, weekday) && (task.withGrownUp || !isRestDay),
+  );
+  const times =
+    schedule.otherTimes && hasWeekday(schedule.otherTimes.weekdays, weekday) ? schedule.otherTimes : schedule;
+  const expected = schedule.enabled && hasWeekday(schedule.weekdays, weekday) && tasks.length > 0;
+  return { expected, window: windowOf(times, kind), tasks };
 }
 
 /** The minute after midnight at which a child's day begins: when the night ends, or Morning opens. */

@@ -3,7 +3,7 @@ import { emptyRoutine, type Routine, type RoutineKind } from './routine';
 import { finishTask, resumeRun, type Run } from './run';
 import { runOf } from './run-tasks';
 import type { Schedule } from './schedule';
-import { NEW_TASK, type Task } from './task';
+import { type PartialTask, type Task, wholeTask } from './task';
 
 /** Both sides of the date line, half-hour offsets, and a zone whose clocks skip midnight. */
 const ZONES = [
@@ -29,12 +29,7 @@ export function inEveryZone(tests: () => void) {
 /** A wall-clock time such as `2027-01-11 07:30`, in the zone under test unless it carries an offset. */
 export const at = (time: string) => new Date(time.replace(' ', 'T')).getTime();
 
-export const task = (id: string, details: Partial<Task> = {}): Task => ({
-  ...NEW_TASK,
-  id,
-  title: id,
-  ...details,
-});
+export const task = (id: string, details: PartialTask = {}): Task => wholeTask({ id, title: id, ...details });
 
 export function routine(
   kind: RoutineKind,

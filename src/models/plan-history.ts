@@ -3,7 +3,7 @@ import { type Due, dueOn, type Plan } from './due';
 import type { Routine } from './routine';
 
 /** A routine as it stood on the days before `until`. */
-export interface PastPlan extends Plan {
+export interface PastPlan extends Omit<Plan, 'daysOff'> {
   readonly until: Day;
 }
 

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { routine, task } from './examples.fixture';
-import { titleAfterChoosing } from './picture';
+import { titleAfterChoosing } from './picture-catalogue';
 import { emptyRoutine, ROUTINE_KINDS, withSchedule, withTask, withTaskMoved } from './routine';
 import { describeTimes, describeWeekdays, withStartTime } from './schedule';
 import { withStarterTasks } from './starter-routine';
-import { checkedTask, NEW_TASK, timerSecondsOf } from './task';
+import { checkedTask, timerSecondsOf, wholeTask } from './task';
 
 describe('a routine', () => {
   it.each([
@@ -77,7 +77,7 @@ describe('a task', () => {
     [{ timerSeconds: timerSecondsOf('1,5') }, 'from 0 to 60'],
     [{ stars: 0 }, '1, 2 or 3 stars'],
   ])('refuses %j', (change, message) => {
-    expect(() => checkedTask('id', { ...NEW_TASK, title: 'Title', ...change })).toThrow(message);
+    expect(() => checkedTask('id', wholeTask({ title: 'Title', ...change }))).toThrow(message);
   });
 
   it('reads a blank timer as none', () => {

@@ -1,5 +1,13 @@
+import type { DaysOff } from './days-off';
 import { refuseAny } from './refusal';
-import { describeSchedule, EVERY_DAY, type Schedule, SCHOOL_DAYS, scheduleProblem } from './schedule';
+import {
+  describeSchedule,
+  EVERY_DAY,
+  type Schedule,
+  SCHOOL_DAYS,
+  scheduleProblem,
+  type Times,
+} from './schedule';
 import type { Task } from './task';
 import { countOf } from './text';
 
@@ -24,12 +32,17 @@ export interface Slot {
 export interface Routine extends Slot {
   readonly schedule: Schedule;
   readonly tasks: readonly Task[];
+  /** The child's, which all three routines follow. */
+  readonly daysOff: readonly DaysOff[];
 }
 
-const USUAL_SCHEDULES: Readonly<Record<RoutineKind, Schedule>> = {
-  morning: { enabled: true, startTime: '06:00', endTime: '09:00', weekdays: EVERY_DAY },
-  afterSchool: { enabled: true, startTime: '15:00', endTime: '18:00', weekdays: SCHOOL_DAYS },
-  bedtime: { enabled: true, startTime: '19:00', endTime: '21:00', weekdays: EVERY_DAY },
+export type UsualTimes = Readonly<Record<RoutineKind, Times>>;
+
+/** What a new routine's window is, until a grown-up changes that in Settings. */
+export const STARTER_TIMES: UsualTimes = {
+  morning: { startTime: '06:00', endTime: '09:00' },
+  afterSchool: { startTime: '15:00', endTime: '18:00' },
+  bedtime: { startTime: '19:00', endTime: '21:00' },
 };
 
 export function isRoutineKind(text: string | null): text is RoutineKind {
@@ -40,8 +53,10 @@ export function sameSlot(a: Slot, b: Slot): boolean {
   return a.childId === b.childId && a.kind === b.kind;
 }
 
-export function emptyRoutine({ childId, kind }: Slot): Routine {
-  return { childId, kind, schedule: USUAL_SCHEDULES[kind], tasks: [] };
+export function emptyRoutine({ childId, kind }: Slot, usualTimes: UsualTimes = STARTER_TIMES): Routine {
+  const weekdays = kind === 'afterSchool' ? SCHOOL_DAYS : EVERY_DAY;
+  const schedule = { ...usualTimes[kind], enabled: true, weekdays, otherTimes: null, showTimeLeft: false };
+  return { childId, kind, schedule, tasks: [], daysOff: [] };
 }
 
 /** A routine with no tasks is never offered. */
@@ -49,9 +64,15 @@ export function isEmpty(routine: Routine): boolean {
   return routine.tasks.length === 0;
 }
 
-/** The routine as "Try it" plays it: on any day, switched on or not. */
+/** The routine as "Try it" plays it: with every task, on any day, switched on or not. */
 export function forTrial(routine: Routine): Routine {
-  return { ...routine, schedule: { ...routine.schedule, enabled: true } };
+  const tasks = routine.tasks.map((task) => ({ ...task, weekdays: EVERY_DAY }));
+  return {
+    ...routine,
+    schedule: { ...routine.schedule, enabled: true, weekdays: EVERY_DAY },
+    tasks,
+    daysOff: [],
+  };
 }
 
 export function withSchedule(routine: Routine, schedule: Schedule): Routine {

@@ -3,6 +3,7 @@ import type { RoutineKind } from './routine';
 
 export const EVERY_DAY = 0b1111111;
 export const SCHOOL_DAYS = 0b0011111;
+export const WEEKEND = 0b1100000;
 
 /** Until this minute the night belongs to the evening before. */
 export const NIGHT_END = 4 * 60;
@@ -14,10 +15,17 @@ export interface Times {
   readonly endTime: string;
 }
 
+/** Second times, for chosen weekdays. */
+export interface OtherTimes extends Times {
+  readonly weekdays: number;
+}
+
 export interface Schedule extends Times {
   readonly enabled: boolean;
   /** Bit 0 is Monday. */
   readonly weekdays: number;
+  readonly otherTimes: OtherTimes | null;
+  readonly showTimeLeft: boolean;
 }
 
 /** Wall-clock minutes since the midnight that began the window's day. Both can pass 24 hours. */
@@ -59,7 +67,9 @@ export function timesProblem({ startTime, endTime }: Times): string | null {
 }
 
 export function scheduleProblem(schedule: Schedule): string | null {
-  return timesProblem(schedule) ?? weekdaysProblem(schedule.weekdays);
+  const problemOf = (times: OtherTimes): string | null =>
+    timesProblem(times) ?? weekdaysProblem(times.weekdays);
+  return problemOf(schedule) ?? (schedule.otherTimes && problemOf(schedule.otherTimes));
 }
 
 export function weekdaysProblem(weekdays: number): string | null {

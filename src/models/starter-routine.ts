@@ -1,9 +1,10 @@
-import { type Picture, PICTURE_TITLES } from './picture';
+import type { Picture } from './picture';
+import { PICTURE_TITLES } from './picture-catalogue';
 import { isEmpty, type Routine, type RoutineKind } from './routine';
-import { NEW_TASK, type TaskDetails } from './task';
+import { type PartialTask, type TaskDetails, wholeTask } from './task';
 
-function pictured(picture: Picture, details: Partial<TaskDetails> = {}): TaskDetails {
-  return { ...NEW_TASK, picture, title: PICTURE_TITLES[picture], ...details };
+function pictured(picture: Picture, details: PartialTask = {}): TaskDetails {
+  return wholeTask({ picture, title: PICTURE_TITLES[picture], ...details });
 }
 
 const BRUSH_TEETH = pictured('toothbrush', { timerSeconds: 120 });

@@ -1,5 +1,7 @@
+import type { Look, Recording } from './media';
 import type { Picture } from './picture';
 import { refuseAny } from './refusal';
+import { describeWeekdays, EVERY_DAY, weekdaysProblem } from './schedule';
 import { cleanText, countOf, parseWholeNumber, textProblem } from './text';
 
 export const MAX_TITLE_LENGTH = 60;
@@ -8,20 +10,65 @@ export const MAX_STEP_LENGTH = 80;
 export const MAX_TIMER_MINUTES = 60;
 export const STAR_CHOICES: readonly number[] = [1, 2, 3];
 
-export interface TaskDetails {
+export interface Step {
+  readonly text: string;
+  /** With neither this nor a photo, the step shows its task's. */
+  readonly picture: Picture | null;
+  readonly photo: string | null;
+  readonly voice: Recording | null;
+}
+
+export interface TaskDetails extends Look {
   readonly title: string;
-  readonly picture: Picture;
-  readonly steps: readonly string[];
+  readonly voice: Recording | null;
+  readonly steps: readonly Step[];
   /** 0 for no timer. */
   readonly timerSeconds: number;
   readonly stars: number;
+  /** Bit 0 is Monday. */
+  readonly weekdays: number;
+  /** A grown-up finishes it, by answering the gate. */
+  readonly withGrownUp: boolean;
 }
 
 export interface Task extends TaskDetails {
   readonly id: string;
 }
 
-export const NEW_TASK: TaskDetails = { title: '', picture: 'star', steps: [], timerSeconds: 0, stars: 1 };
+export const NEW_STEP: Step = { text: '', picture: null, photo: null, voice: null };
+
+export const NEW_TASK: TaskDetails = {
+  title: '',
+  picture: 'star',
+  photo: null,
+  voice: null,
+  steps: [],
+  timerSeconds: 0,
+  stars: 1,
+  weekdays: EVERY_DAY,
+  withGrownUp: false,
+};
+
+/** A task as format 1 stored it, with fewer fields and its steps as bare text. */
+export type PartialTask = Partial<Omit<TaskDetails, 'steps'>> & {
+  readonly steps?: readonly (Step | string)[];
+};
+
+/** Gives every field that is missing its default. */
+export function wholeTask<T extends PartialTask>(task: T): Omit<T, keyof TaskDetails> & TaskDetails {
+  const steps = (task.steps ?? []).map((step) =>
+    typeof step === 'string' ? { ...NEW_STEP, text: step } : step,
+  );
+  return { ...NEW_TASK, ...task, steps };
+}
+
+/** What the child sees at a step. */
+export function lookOf(task: TaskDetails, step: number): Look {
+  const { picture = null, photo = null } = task.steps[step] ?? {};
+  return picture || photo
+    ? { picture: picture ?? task.picture, photo }
+    : { picture: task.picture, photo: task.photo };
+}
 
 export function titleProblem(typed: string): string | null {
   return textProblem(typed, 'title', MAX_TITLE_LENGTH);
@@ -50,27 +97,30 @@ export function checkedTask(id: string, details: TaskDetails): Task {
   refuseAny(
     titleProblem(details.title),
     stepCountProblem(details.steps.length),
-    ...details.steps.map(stepProblem),
+    ...details.steps.map(({ text }) => stepProblem(text)),
     timerProblem(details.timerSeconds),
+    weekdaysProblem(details.weekdays),
     STAR_CHOICES.includes(details.stars) ? null : 'Choose 1, 2 or 3 stars.',
   );
-  return { ...details, id, title: cleanText(details.title), steps: details.steps.map(cleanText) };
+  return {
+    ...details,
+    id,
+    title: cleanText(details.title),
+    steps: details.steps.map((step) => ({ ...step, text: cleanText(step.text) })),
+  };
 }
 
-/** What is read aloud: the title, then the current step. */
-export function wordsOf(task: Task, step: number): string {
-  return [task.title, ...task.steps.slice(step, step + 1)].join('. ');
-}
-
-export function describeTask({ stars, steps, timerSeconds }: Task): string {
+export function describeTask({ stars, steps, timerSeconds, weekdays, withGrownUp }: Task): string {
   return [
     countOf(stars, 'star'),
     ...(steps.length > 0 ? [countOf(steps.length, 'step')] : []),
     ...(timerSeconds > 0 ? [`${timerSeconds / 60} min`] : []),
+    ...(weekdays === EVERY_DAY ? [] : [describeWeekdays(weekdays)]),
+    ...(withGrownUp ? ['With a grown-up'] : []),
   ].join(' · ');
 }
 
-/** What is said unasked as a step appears. The title comes only with the first. */
-export function newWordsOf(task: Task, step: number): string {
-  return step === 0 ? wordsOf(task, 0) : (task.steps[step] ?? '');
+/** Choosing the medicine picture switches "With a grown-up" on. */
+export function needsGrownUp(picture: Picture): boolean {
+  return picture === 'medicine';
 }

@@ -21,9 +21,8 @@
   box-shadow: 0 5px 0 var(--shade);
 }
 
-img {
+app-picture {
   width: 62%;
-  aspect-ratio: 1;
   animation: arrive 0.35s ease-out;
 }
 

@@ -1,11 +1,13 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
 import type { Buddy } from '../../models/child';
+import type { Look } from '../../models/media';
 import { BuddyFigure, type Pose } from '../buddy-figure';
+import { PictureView } from '../picture';
 
 /** A picture on its plate, with the buddy beside it. Projected controls sit in the free corners. */
 @Component({
   selector: 'app-cue',
-  imports: [BuddyFigure],
+  imports: [BuddyFigure, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stage' },
   styleUrl: './cue.css',
@@ -13,8 +15,8 @@ import { BuddyFigure, type Pose } from '../buddy-figure';
     <div class="frame">
       <div class="plate">
         <!-- A new element for each picture, so that it eases in. -->
-        @for (src of [picture()]; track src) {
-          <img [src]="src" alt="" />
+        @for (each of [look()]; track each.picture + each.photo) {
+          <app-picture [look]="each" />
         }
       </div>
       <ng-content />
@@ -23,7 +25,7 @@ import { BuddyFigure, type Pose } from '../buddy-figure';
   `,
 })
 export class Cue {
-  readonly picture: InputSignal<string> = input.required();
+  readonly look: InputSignal<Look> = input.required();
   readonly buddy: InputSignal<Buddy> = input.required();
   readonly pose: InputSignal<Pose> = input.required();
 }

@@ -2,12 +2,12 @@ import { ChangeDetectionStrategy, Component, inject, input, type InputSignal } f
 import { RouterLink } from '@angular/router';
 import { Children } from '../../helpers/children';
 import type { Child } from '../../models/child';
-import { ART } from '../art';
+import { AvatarView } from '../avatar';
 
 /** Whose turn it is. With siblings, a tap hands the device over. */
 @Component({
   selector: 'app-turn-avatar',
-  imports: [RouterLink],
+  imports: [RouterLink, AvatarView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (children.all().length > 1) {
@@ -17,14 +17,14 @@ import { ART } from '../art';
         routerLink="/children"
         [attr.aria-label]="child().name + '’s turn. Change child'"
       >
-        <img [src]="art.avatar(child().avatar)" alt="" />
+        <app-avatar [child]="child()" />
       </button>
     } @else {
-      <div class="round"><img [src]="art.avatar(child().avatar)" alt="" /></div>
+      <div class="round"><app-avatar [child]="child()" /></div>
     }
   `,
   styles: `
-    img {
+    app-avatar {
       width: calc(var(--control) * 0.72);
     }
   `,
@@ -32,5 +32,4 @@ import { ART } from '../art';
 export class TurnAvatar {
   readonly child: InputSignal<Child> = input.required();
   protected readonly children = inject(Children);
-  protected readonly art = ART;
 }

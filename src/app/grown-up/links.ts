@@ -3,6 +3,7 @@ import type { Slot } from '../../models/routine';
 export const GROWN_UP_HOME = '/grown-up';
 export const ROUTINES_URL = `${GROWN_UP_HOME}/routines`;
 export const SETTINGS_URL = `${GROWN_UP_HOME}/settings`;
+export const DAYS_OFF_URL = `${GROWN_UP_HOME}/days-off`;
 export const PIN_URL = `${GROWN_UP_HOME}/pin`;
 
 /** Without an id, the editor for a new child. */

@@ -5,7 +5,9 @@ import { initialize } from '@ionic/core/components';
 import { Children } from '../../helpers/children';
 import { Routines } from '../../helpers/routines';
 import { isRoutineKind } from '../../models/routine';
+import { backupRoutes } from './backup/routes';
 import { ChildEditorPage } from './child-editor/child-editor-page';
+import { daysOffRoutes } from './days-off/routes';
 import { mayLeaveEditor } from './edit';
 import { GrownUpShell } from './grown-up-shell';
 import { GrownUpHomePage } from './home/grown-up-home-page';
@@ -48,6 +50,8 @@ export const grownUpRoutes: Routes = [
       { path: '', title: 'Grown-ups', canActivate: [hasAChild], component: GrownUpHomePage },
       { path: 'today/:childId', title: 'Today', canActivate: [namesWhatExists], component: TodayPage },
       { path: 'routines', title: 'Routines', component: RoutinesPage },
+      ...backupRoutes,
+      ...daysOffRoutes,
       { path: 'pin', title: 'PIN', component: PinPage },
       { path: 'settings', title: 'Settings', component: SettingsPage },
       { path: 'child', title: 'New child', canDeactivate: [mayLeaveEditor], component: ChildEditorPage },

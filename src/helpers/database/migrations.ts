@@ -27,6 +27,22 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'ALTER TABLE closed_tasks ADD skipped_at INTEGER;',
     "ALTER TABLE closed_tasks ADD outcome TEXT NOT NULL DEFAULT 'done';",
     "UPDATE closed_tasks SET outcome = 'deleted' WHERE stars = 0;",
+
+    'ALTER TABLE children ADD photo TEXT;',
+    'ALTER TABLE children ADD voice_language TEXT;',
+    'ALTER TABLE tasks ADD photo TEXT;',
+    'ALTER TABLE tasks ADD voice TEXT;',
+
+    'ALTER TABLE tasks ADD weekdays INTEGER NOT NULL DEFAULT 127;',
+    'ALTER TABLE tasks ADD with_grown_up INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE routines ADD other_times TEXT;',
+    'ALTER TABLE routines ADD show_time_left INTEGER NOT NULL DEFAULT 0;',
+    'CREATE TABLE days_off (id TEXT PRIMARY KEY NOT NULL, position INTEGER NOT NULL, child_id TEXT REFERENCES children (id) ON DELETE CASCADE, first_day TEXT NOT NULL, last_day TEXT NOT NULL, runs_like INTEGER) WITHOUT ROWID;',
+
+    'CREATE TABLE rewards (id TEXT PRIMARY KEY NOT NULL, position INTEGER NOT NULL, title TEXT NOT NULL, picture TEXT NOT NULL, photo TEXT, cost INTEGER NOT NULL, for_everyone INTEGER NOT NULL) WITHOUT ROWID;',
+    'CREATE TABLE reward_children (reward_id TEXT NOT NULL REFERENCES rewards (id) ON DELETE CASCADE, child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, PRIMARY KEY (reward_id, child_id)) WITHOUT ROWID;',
+    'CREATE TABLE goals (child_id TEXT PRIMARY KEY NOT NULL REFERENCES children (id) ON DELETE CASCADE, reward_id TEXT NOT NULL REFERENCES rewards (id) ON DELETE CASCADE) WITHOUT ROWID;',
+    'CREATE TABLE redemptions (id TEXT PRIMARY KEY NOT NULL, child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, reward_id TEXT NOT NULL, title TEXT NOT NULL, picture TEXT NOT NULL, photo TEXT, cost INTEGER NOT NULL, redeemed_at INTEGER NOT NULL, cheer_due INTEGER NOT NULL) WITHOUT ROWID;',
   ],
 ];
 

@@ -15,7 +15,10 @@ export async function readPlanHistory(query: Query, childId: string, from: Day):
     childId,
     from,
   );
-  const past = rows.map(({ plan, ...row }) => ({ ...row, ...(JSON.parse(plan) as Omit<Plan, 'kind'>) }));
+  const past = rows.map(({ plan, ...row }) => ({
+    ...row,
+    ...(JSON.parse(plan) as Pick<Plan, 'schedule' | 'tasks'>),
+  }));
   return { knownFrom: child?.knownFrom ?? null, past };
 }
 
@@ -24,9 +27,9 @@ export async function readPlanHistory(query: Query, childId: string, from: Day):
  * for the last of those days, that one stands.
  */
 export function keepPlan(before: Routine, until: Day): Statement[] {
-  const plan: Omit<Plan, 'kind'> = {
+  const plan: Pick<Plan, 'schedule' | 'tasks'> = {
     schedule: before.schedule,
-    tasks: before.tasks.map(({ id, title }) => ({ id, title })),
+    tasks: before.tasks.map(({ id, title, weekdays, withGrownUp }) => ({ id, title, weekdays, withGrownUp })),
   };
   const key = [before.childId, before.kind, until];
   const later = 'FROM past_plans WHERE child_id = ? AND kind = ? AND until_day > ?';

@@ -1,32 +1,40 @@
 import { type Routine, sameSlot, type Slot } from '../../models/routine';
-import type { Schedule } from '../../models/schedule';
-import type { Task } from '../../models/task';
+import type { OtherTimes, Schedule } from '../../models/schedule';
+import { type Task, type TaskDetails, wholeTask } from '../../models/task';
 import { insert, type Query, sql, type Statement, upsert } from './sql';
 
-type RoutineRow = Slot & Omit<Schedule, 'enabled'> & { enabled: number };
-type TaskRow = Slot & Omit<Task, 'steps'> & { steps: string };
+type RoutineRow = Slot &
+  Pick<Schedule, 'startTime' | 'endTime' | 'weekdays'> & {
+    enabled: number;
+    showTimeLeft: number;
+    otherTimes: string | null;
+  };
+type TaskRow = Slot &
+  Omit<Task, 'steps' | 'voice' | 'withGrownUp'> & {
+    steps: string;
+    voice: string | null;
+    withGrownUp: number;
+  };
 
+/** Without their days off, which have a table of their own. */
 export async function readRoutines(query: Query): Promise<Routine[]> {
   const routines = await query<RoutineRow>(
-    'SELECT child_id AS childId, kind, enabled, start_time AS startTime, end_time AS endTime, weekdays FROM routines;',
+    'SELECT child_id AS childId, kind, enabled, start_time AS startTime, end_time AS endTime, weekdays, other_times AS otherTimes, show_time_left AS showTimeLeft FROM routines;',
   );
   const tasks = await query<TaskRow>(
-    'SELECT id, child_id AS childId, kind, title, picture, steps, timer_seconds AS timerSeconds, stars FROM tasks ORDER BY position;',
+    'SELECT id, child_id AS childId, kind, title, picture, photo, voice, steps, timer_seconds AS timerSeconds, stars, weekdays, with_grown_up AS withGrownUp FROM tasks ORDER BY position;',
   );
-  return routines.map(({ childId, kind, enabled, ...schedule }) => ({
+  return routines.map(({ childId, kind, ...row }) => ({
     childId,
     kind,
-    schedule: { ...schedule, enabled: enabled === 1 },
-    tasks: tasks
-      .filter((row) => sameSlot(row, { childId, kind }))
-      .map(({ id, title, picture, steps, timerSeconds, stars }) => ({
-        id,
-        title,
-        picture,
-        steps: JSON.parse(steps) as string[],
-        timerSeconds,
-        stars,
-      })),
+    schedule: {
+      ...row,
+      enabled: row.enabled === 1,
+      showTimeLeft: row.showTimeLeft === 1,
+      otherTimes: JSON.parse(row.otherTimes ?? 'null') as OtherTimes | null,
+    },
+    tasks: tasks.filter((task) => sameSlot(task, { childId, kind })).map(taskOf),
+    daysOff: [],
   }));
 }
 
@@ -41,6 +49,8 @@ export function writeRoutine({ childId, kind, schedule, tasks }: Routine): State
         start_time: schedule.startTime,
         end_time: schedule.endTime,
         weekdays: schedule.weekdays,
+        other_times: schedule.otherTimes && JSON.stringify(schedule.otherTimes),
+        show_time_left: Number(schedule.showTimeLeft),
       },
     ),
     sql('DELETE FROM tasks WHERE child_id = ? AND kind = ?;', childId, kind),
@@ -52,10 +62,23 @@ export function writeRoutine({ childId, kind, schedule, tasks }: Routine): State
         position,
         title: task.title,
         picture: task.picture,
+        photo: task.photo,
+        voice: task.voice && JSON.stringify(task.voice),
         steps: JSON.stringify(task.steps),
         timer_seconds: task.timerSeconds,
         stars: task.stars,
+        weekdays: task.weekdays,
+        with_grown_up: Number(task.withGrownUp),
       }),
     ),
   ];
+}
+
+function taskOf({ childId: _childId, kind: _kind, ...row }: TaskRow): Task {
+  return wholeTask({
+    ...row,
+    voice: JSON.parse(row.voice ?? 'null') as TaskDetails['voice'],
+    steps: JSON.parse(row.steps) as TaskDetails['steps'],
+    withGrownUp: row.withGrownUp === 1,
+  });
 }

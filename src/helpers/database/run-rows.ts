@@ -1,7 +1,7 @@
 import type { Day } from '../../models/day';
 import type { Earnings } from '../../models/earnings';
 import { type ClosedTask, closedAs, queued, type QueuedTask, type Run, starsOf } from '../../models/run';
-import type { Task } from '../../models/task';
+import { type Task, wholeTask } from '../../models/task';
 import { type Query, sql, type Statement, upsert } from './sql';
 
 /** The tasks still to do. Format 1 kept the first one's step and timer beside the list. */
@@ -84,5 +84,5 @@ export function writeRun(before: Run | undefined, after: Run): Statement[] {
 }
 
 function queueOf({ queue, ...ofFirst }: Place): QueuedTask[] {
-  return queue.map((task, index) => ({ ...queued(task), ...task, ...(index === 0 && ofFirst) }));
+  return queue.map((task, index) => ({ ...queued(task), ...wholeTask(task), ...(index === 0 && ofFirst) }));
 }

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { TextToSpeech } from '@capacitor-community/text-to-speech';
 import type { Child } from '../../models/child';
+import type { Line } from '../../models/line';
 import { chooseVoice } from '../../models/voice';
 import { AppState } from './app-state';
 import { Settings, SOUND_ON } from '../settings';
@@ -18,13 +19,18 @@ export class Speech {
   }
 
   /** Speaks unasked, if the child has read-aloud on and sound is on. */
-  announce(child: Child, text: string): void {
-    if (child.readAloud && this.settings.get(SOUND_ON)) this.say(text);
+  announce(child: Child, lines: readonly Line[]): void {
+    if (child.readAloud && this.settings.get(SOUND_ON)) this.say(child, lines);
     else this.stop();
   }
 
-  say(text: string): void {
-    this.speak(text, ++this.turn).catch(() => undefined);
+  /** False if the speaker button would do nothing. A template that calls it is refreshed when that changes. */
+  canSay(_child: Child, lines: readonly Line[]): boolean {
+    return lines.length > 0;
+  }
+
+  say(_child: Child, lines: readonly Line[]): void {
+    this.speak(lines.map(({ text }) => text).join('. '), ++this.turn).catch(() => undefined);
   }
 
   stop(): void {

@@ -14,6 +14,7 @@ import { Speech } from '../../../helpers/device/speech';
 import type { Child } from '../../../models/child';
 import { gardenRunsAt, starsOn } from '../../../models/earnings';
 import { AGAIN, describeChange, gardenAfter, latestChange } from '../../../models/garden';
+import { own } from '../../../models/line';
 import type { RunKey } from '../../../models/run';
 import { countOf } from '../../../models/text';
 import { BuddyFigure } from '../../buddy-figure';
@@ -74,7 +75,7 @@ export class CompletePage implements OnInit {
 
   ngOnInit(): void {
     if (this.way() !== 'stay') return;
-    this.speech.announce(this.child(), `All done! ${this.words()}`);
+    this.speech.announce(this.child(), own(`All done! ${this.words()}`));
     void this.runs.markCheered(this.key());
   }
 

@@ -8,6 +8,13 @@
   white-space: nowrap;
 }
 
+/* The picture, with the jar in its corner. */
+.scene {
+  position: relative;
+  display: flex;
+  flex: 1;
+}
+
 app-buddy {
   width: min(62cqw, 80cqh, 24rem);
 }

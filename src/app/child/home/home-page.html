@@ -11,19 +11,24 @@
   </div>
 
   <div class="spread">
-    @if (task) {
-      <app-cue [picture]="view.art.picture(task.picture)" [buddy]="child().buddy" pose="wait" />
-    } @else {
-      <div class="stage">
-        <app-buddy
-          [buddy]="child().buddy"
-          [pose]="lead.state === 'done' ? 'cheer' : lead.state === 'later' ? 'rest' : 'wait'"
-        />
-        @if (lead.state === 'done') {
-          <app-icon class="medal" name="star" />
-        }
-      </div>
-    }
+    <div class="scene">
+      @if (task) {
+        <app-cue [look]="view.lookOf(task, task.step)" [buddy]="child().buddy" pose="wait" />
+      } @else {
+        <div class="stage">
+          <app-buddy
+            [buddy]="child().buddy"
+            [pose]="lead.state === 'done' ? 'cheer' : lead.state === 'later' ? 'rest' : 'wait'"
+          />
+          @if (lead.state === 'done') {
+            <app-icon class="medal" name="star" />
+          }
+        </div>
+      }
+      @defer (on immediate) {
+        <app-jar-button [child]="child()" />
+      }
+    </div>
 
     <div class="panel" [class.starting]="lead.state === 'start'">
       @if (lead.offer; as offer) {

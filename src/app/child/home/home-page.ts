@@ -8,6 +8,7 @@ import {
   input,
   type InputSignal,
   signal,
+  untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agendas';
@@ -16,12 +17,14 @@ import { Speech } from '../../../helpers/device/speech';
 import { Routines } from '../../../helpers/routines';
 import { Runs } from '../../../helpers/runs';
 import { sleepOnChange } from '../../../helpers/tap-guard';
-import { describeStart, kindWordFor, othersOf } from '../../../models/agenda';
+import { describeStart, kindWordFor, linesOfLead, othersOf } from '../../../models/agenda';
 import type { Child } from '../../../models/child';
 import { missedCheer } from '../../../models/giving-way';
+import { own } from '../../../models/line';
 import type { Offer } from '../../../models/offer';
 import { ROUTINE_NAMES } from '../../../models/routine';
 import { sameRun } from '../../../models/run';
+import { lookOf } from '../../../models/task';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -30,6 +33,7 @@ import { Cue } from '../cue';
 import { FittedText } from '../fitted-text';
 import { GardenThumbnail } from '../garden/garden-thumbnail';
 import { GrownUpLock } from '../grown-up-lock';
+import { JarButton } from '../jar/jar-button';
 import { StarTotal } from '../star-total';
 import { TurnAvatar } from '../turn-avatar';
 import { Ways } from '../ways';
@@ -47,6 +51,7 @@ const KIND_WORD_MS = 4000;
     GardenThumbnail,
     GrownUpLock,
     Icon,
+    JarButton,
     StarTotal,
     TurnAvatar,
   ],
@@ -67,7 +72,7 @@ export class HomePage {
   protected readonly others = computed(() => othersOf(this.agenda()));
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
   protected readonly kindWord = signal<string | null>(null);
-  protected readonly view = { art: ART, names: ROUTINE_NAMES, describeStart };
+  protected readonly view = { art: ART, names: ROUTINE_NAMES, describeStart, lookOf };
   private kindWordTimeout?: number;
 
   constructor() {
@@ -80,7 +85,19 @@ export class HomePage {
       const run = missed();
       if (run) this.ways.toRun(run, '/complete');
     });
-    inject(DestroyRef).onDestroy(() => clearTimeout(this.kindWordTimeout));
+    const words = computed(() =>
+      linesOfLead(this.agenda().lead)
+        .map(({ text }) => text)
+        .join(),
+    );
+    effect(() => {
+      words();
+      untracked(() => missed() ?? this.speech.announce(this.child(), linesOfLead(this.agenda().lead)));
+    });
+    inject(DestroyRef).onDestroy(() => {
+      clearTimeout(this.kindWordTimeout);
+      this.speech.stop();
+    });
   }
 
   protected async start(tapped: Offer): Promise<void> {
@@ -94,7 +111,7 @@ export class HomePage {
   protected explain(offer: Offer): void {
     const words = kindWordFor(offer);
     this.kindWord.set(words);
-    this.speech.announce(this.child(), words);
+    this.speech.announce(this.child(), own(words));
     clearTimeout(this.kindWordTimeout);
     this.kindWordTimeout = setTimeout(() => this.kindWord.set(null), KIND_WORD_MS);
   }

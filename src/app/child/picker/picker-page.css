@@ -33,7 +33,7 @@ button {
   font-size: max(0.75rem, var(--tile) * 0.125);
 }
 
-img {
+app-avatar {
   width: calc(var(--tile) * 0.58);
   aspect-ratio: 1;
 }

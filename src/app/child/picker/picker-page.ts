@@ -3,13 +3,13 @@ import { RouterLink } from '@angular/router';
 import { Children } from '../../../helpers/children';
 import { Clock } from '../../../helpers/clock';
 import { timeOfDay } from '../../../models/agenda';
-import { ART } from '../../art';
+import { AvatarView } from '../../avatar';
 import { childUrl } from '../../links';
 import { GrownUpLock } from '../grown-up-lock';
 
 @Component({
   selector: 'app-picker-page',
-  imports: [RouterLink, GrownUpLock],
+  imports: [RouterLink, AvatarView, GrownUpLock],
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: './picker-page.css',
   template: `
@@ -23,7 +23,7 @@ import { GrownUpLock } from '../grown-up-lock';
           @for (child of children(); track child.id) {
             <li>
               <button type="button" class="raised" [routerLink]="childUrl(child.id)">
-                <img [src]="art.avatar(child.avatar)" alt="" />
+                <app-avatar [child]="child" />
                 <span dir="auto">{{ child.name }}</span>
               </button>
             </li>
@@ -37,7 +37,6 @@ export class PickerPage {
   private readonly clock = inject(Clock);
   protected readonly children = inject(Children).all;
   protected readonly tint = computed(() => timeOfDay(this.clock.now()));
-  protected readonly art = ART;
   protected readonly childUrl = childUrl;
 
   /** How many tiles go along the screen's short side and its long side, so that all fit. */

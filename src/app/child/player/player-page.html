@@ -17,7 +17,7 @@
 
     <div class="spread" [attr.data-saving]="saves.busy() || null">
       <app-cue
-        [picture]="view.art.picture(task.picture)"
+        [look]="view.lookOf(task, task.step)"
         [buddy]="child().buddy"
         [pose]="burst() ? 'cheer' : 'wait'"
       >
@@ -25,13 +25,20 @@
           <app-ring-timer
             [task]="task"
             (changed)="changeTimer(task, $event)"
-            (ended)="ring()"
-            (stalled)="restartTimer()"
+            (rang)="ring()"
+            (stuck)="restartTimer()"
           />
         }
-        <button type="button" class="speaker round raised" aria-label="Read aloud" (click)="readAloud(task)">
-          <app-icon name="speaker" />
-        </button>
+        @if (canRead(task)) {
+          <button
+            type="button"
+            class="speaker round raised"
+            aria-label="Read aloud"
+            (click)="readAloud(task)"
+          >
+            <app-icon name="speaker" />
+          </button>
+        }
       </app-cue>
 
       <div class="panel">
@@ -39,7 +46,7 @@
           <h1 [appFittedText]="task.title">{{ task.title }}</h1>
           @if (task.steps[task.step]; as step) {
             <div class="step raised">
-              <p [appFittedText]="step">{{ step }}</p>
+              <p [appFittedText]="step.text">{{ step.text }}</p>
               <app-dots noun="Step" [done]="task.step" [total]="task.steps.length" />
             </div>
           }

@@ -22,6 +22,7 @@ import { noteError } from '../../../helpers/errors';
 import { Runs } from '../../../helpers/runs';
 import { TapGuard } from '../../../helpers/tap-guard';
 import type { Child } from '../../../models/child';
+import { linesOf, own } from '../../../models/line';
 import { LOOK_MS } from '../../../models/press';
 import {
   canSkip,
@@ -35,7 +36,7 @@ import {
   starsFor,
   type TimerChange,
 } from '../../../models/run';
-import { newWordsOf, wordsOf } from '../../../models/task';
+import { lookOf } from '../../../models/task';
 import { TIMES_UP } from '../../../models/timer';
 import { ART } from '../../art';
 import { BackArrow } from '../../back-arrow';
@@ -92,7 +93,8 @@ export class PlayerPage {
   protected readonly timeIsUp = computed(() => isTimeUp(this.task(), this.clock.now()));
   /** The stars that the last Done paid, while they burst. */
   protected readonly burst = signal<{ stars: number } | null>(null);
-  protected readonly view = { art: ART, timesUp: TIMES_UP, canSkip, isOnLastStep, progressOf };
+  protected readonly view = { art: ART, timesUp: TIMES_UP, canSkip, isOnLastStep, lookOf, progressOf };
+  private announced?: string;
 
   constructor() {
     const guard = inject(TapGuard);
@@ -119,7 +121,11 @@ export class PlayerPage {
   }
 
   protected readAloud(task: QueuedTask): void {
-    this.speech.say(wordsOf(task, task.step));
+    this.speech.say(this.child(), linesOf(task, task.step));
+  }
+
+  protected canRead(task: QueuedTask): boolean {
+    return this.speech.canSay(this.child(), linesOf(task, task.step));
   }
 
   protected async finish(run: Run, task: QueuedTask): Promise<void> {
@@ -147,7 +153,7 @@ export class PlayerPage {
 
   protected ring(): void {
     this.sound.play('chime', this.key().kind);
-    this.speech.announce(this.child(), TIMES_UP);
+    this.speech.announce(this.child(), own(TIMES_UP));
   }
 
   private async save(change: () => Promise<void>): Promise<boolean> {
@@ -156,6 +162,9 @@ export class PlayerPage {
 
   private announce(): void {
     const task = this.run()?.queue[0];
-    if (task && this.way() === 'stay') this.speech.announce(this.child(), newWordsOf(task, task.step));
+    if (!task || this.way() !== 'stay') return;
+    // The title comes first unless the child has just heard it, with the step before.
+    this.speech.announce(this.child(), linesOf(task, task.step).slice(task.id === this.announced ? 1 : 0));
+    this.announced = task.id;
   }
 }

@@ -42,9 +42,9 @@ export class RingTimer {
   readonly task: InputSignal<QueuedTask> = input.required();
   readonly changed: OutputEmitterRef<TimerChange> = output();
   /** It reached zero while on screen. */
-  readonly ended: OutputEmitterRef<void> = output();
+  readonly rang: OutputEmitterRef<void> = output();
   /** The clock was set back, so it would stand still. */
-  readonly stalled: OutputEmitterRef<void> = output();
+  readonly stuck: OutputEmitterRef<void> = output();
   private readonly clock = inject(Clock);
 
   private readonly reading = computed(
@@ -60,12 +60,12 @@ export class RingTimer {
     sleepOnChange(this.phase);
     let previous: TimerPhase | undefined;
     effect(() => {
-      if (previous === 'running' && this.phase() === 'up') this.ended.emit();
+      if (previous === 'running' && this.phase() === 'up') this.rang.emit();
       previous = this.phase();
     });
     const standsStill = computed(() => isStalled(...this.reading()));
     effect(() => {
-      if (standsStill()) this.stalled.emit();
+      if (standsStill()) this.stuck.emit();
     });
   }
 

@@ -55,8 +55,15 @@ export class ChildEditorPage {
 
   readonly edit: Edit<ChildDetails, FormOf<ChildDetails>> = new Edit(
     () => this.original,
-    ({ name, avatar, buddy, readAloud }) =>
-      this.forms.group({ name: this.forms.control(name, obeys(nameProblem)), avatar, buddy, readAloud }),
+    ({ name, avatar, photo, buddy, readAloud, voiceLanguage }) =>
+      this.forms.group({
+        name: this.forms.control(name, obeys(nameProblem)),
+        avatar,
+        photo,
+        buddy,
+        readAloud,
+        voiceLanguage,
+      }),
   );
 
   ionViewDidEnter(): void {

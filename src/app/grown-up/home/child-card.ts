@@ -3,6 +3,7 @@ import type { Child } from '../../../models/child';
 import { ROUTINE_NAMES } from '../../../models/routine';
 import type { RoutineToday } from '../../../models/today';
 import { ART } from '../../art';
+import { AvatarView } from '../../avatar';
 import { Icon } from '../../icon';
 import { childEditorUrl, todayUrl } from '../links';
 import { Opens } from '../opens';
@@ -10,13 +11,13 @@ import { Opens } from '../opens';
 /** A child, and how far each of today's routines has got. */
 @Component({
   selector: 'app-child-card',
-  imports: [Icon, Opens],
+  imports: [AvatarView, Icon, Opens],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'card' },
   styleUrl: './child-card.css',
   template: `
     <button type="button" class="who" [appOpens]="view.childEditorUrl(child().id)">
-      <img class="thumb" [src]="view.art.avatar(child().avatar)" alt="" />
+      <app-avatar class="thumb" [child]="child()" />
       <bdi>{{ child().name }}</bdi> <small>Edit</small><app-icon name="onward" />
     </button>
     @if (today().length > 0) {

@@ -22,6 +22,7 @@
   <p class="problem" role="alert">{{ limitProblem() }}</p>
   <ion-button expand="block" fill="clear" (click)="addChild()"><app-icon name="plus" />Add child</ion-button>
 
+  <app-data-reminders />
   @if (gate.offersPin()) {
     <aside class="card" aria-label="PIN">
       <p>Can a child in your family multiply? A four-digit PIN can guard these pages in place of the sum.</p>

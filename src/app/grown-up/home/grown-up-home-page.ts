@@ -12,7 +12,8 @@ import { roomForChildProblem } from '../../../models/child';
 import { isEmpty } from '../../../models/routine';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
-import { childEditorUrl, PIN_URL, ROUTINES_URL, SETTINGS_URL } from '../links';
+import { DataReminders } from '../backup/data-reminders';
+import { childEditorUrl, DAYS_OFF_URL, PIN_URL, ROUTINES_URL, SETTINGS_URL } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { ShiftingSave } from '../shifting-save';
@@ -20,12 +21,13 @@ import { ChildCard } from './child-card';
 
 const PLACES = [
   { name: 'Routines', icon: 'list', url: ROUTINES_URL },
+  { name: 'Days off', icon: 'calendar', url: DAYS_OFF_URL },
   { name: 'Settings', icon: 'sliders', url: SETTINGS_URL },
 ] as const;
 
 @Component({
   selector: 'app-grown-up-home-page',
-  imports: [IonButton, IonContent, IonFooter, ChildCard, Icon, Opens, PageHeader],
+  imports: [IonButton, IonContent, IonFooter, ChildCard, DataReminders, Icon, Opens, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './grown-up-home-page.html',
   styleUrl: './grown-up-home-page.css',

@@ -36,6 +36,7 @@
   }
   <p class="problem" role="alert">{{ limitProblem() }}</p>
   <ion-button expand="block" (click)="addTask()"><app-icon name="plus" />Add task</ion-button>
+  <app-copy-button [slot]="slot" />
 
   <h2 class="section">When</h2>
   <ion-list inset lines="none">

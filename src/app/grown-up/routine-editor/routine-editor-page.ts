@@ -19,6 +19,7 @@ import type { RoutineToday } from '../../../models/today';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { trialUrl } from '../../links';
+import { CopyButton } from '../copy/copy-button';
 import { Edit } from '../edit';
 import { type FormOf, obeys } from '../form-rules';
 import { ROUTINES_URL, routineUrl, taskUrl } from '../links';
@@ -38,6 +39,7 @@ import { type Move, TaskList } from './task-list';
     IonItem,
     IonList,
     IonToggle,
+    CopyButton,
     Icon,
     PageHeader,
     TaskList,
@@ -55,7 +57,7 @@ export class RoutineEditorPage {
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
   private readonly forms = inject(NonNullableFormBuilder);
-  private readonly slot = injectSlot();
+  protected readonly slot = injectSlot();
 
   protected readonly child = inject(Children).find(this.slot.childId);
   protected readonly routine = computed(() => this.routines.in(this.slot));

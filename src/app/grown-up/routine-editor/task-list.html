@@ -4,7 +4,7 @@
       <ion-item>
         <ion-reorder slot="start" />
         <button type="button" class="task" (click)="opened.emit(task.id)">
-          <img class="thumb" [src]="view.art.picture(task.picture)" alt="" />
+          <app-picture class="thumb" [look]="task" />
           <span
             ><bdi>{{ task.title }}</bdi> <small>{{ view.describeTask(task) }}</small></span
           >

@@ -16,8 +16,8 @@ import { IonReorder } from '@ionic/angular/ion-reorder';
 import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
 import type { ReorderEndEventDetail } from '@ionic/core/components';
 import { describeTask, type Task } from '../../../models/task';
-import { ART } from '../../art';
 import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
 
 export interface Move {
   readonly taskId: string;
@@ -27,7 +27,7 @@ export interface Move {
 /** A routine's tasks, reordered by dragging or with buttons that a keyboard can reach. */
 @Component({
   selector: 'app-task-list',
-  imports: [IonItem, IonList, IonReorder, IonReorderGroup, Icon],
+  imports: [IonItem, IonList, IonReorder, IonReorderGroup, Icon, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './task-list.html',
   styleUrl: './task-list.css',
@@ -39,7 +39,7 @@ export class TaskList {
   private readonly injector = inject(Injector);
 
   protected readonly announcement = signal('');
-  protected readonly view = { art: ART, describeTask };
+  protected readonly view = { describeTask };
 
   protected drop({ from, to, complete }: ReorderEndEventDetail): void {
     // Angular moves the rows, not Ionic.

@@ -21,6 +21,10 @@
     </ion-item>
   </ion-list>
 
+  <app-usual-times-section />
+  <app-backup-section />
+  <app-online-section />
+
   <h2 class="section">About</h2>
   <ion-list inset lines="full">
     <ion-item>

@@ -10,14 +10,29 @@ import { Gate } from '../../../helpers/gate';
 import { SaveAttempt } from '../../../helpers/save-attempt';
 import { Settings, SOUND_ON } from '../../../helpers/settings';
 import { injectLeaveFor } from '../../leave-for';
+import { BackupSection } from '../backup/backup-section';
 import { DeleteSection } from '../delete-section';
 import { GROWN_UP_HOME, PIN_URL } from '../links';
+import { OnlineSection } from '../online/online-section';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
+import { UsualTimesSection } from './usual-times-section';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [IonContent, IonItem, IonLabel, IonList, IonToggle, DeleteSection, Opens, PageHeader],
+  imports: [
+    IonContent,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonToggle,
+    BackupSection,
+    DeleteSection,
+    OnlineSection,
+    Opens,
+    PageHeader,
+    UsualTimesSection,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './settings-page.html',
 })

@@ -24,7 +24,7 @@
   </ion-list>
 
   <h2 class="section">Picture</h2>
-  <app-picture-picker [picture]="controls.picture.value" (chosen)="choosePicture($event)" />
+  <app-look-field [look]="edit.form.getRawValue()" (changed)="chooseLook($event)" />
 
   <h2 class="section">Steps</h2>
   @if (controls.steps.length > 0) {
@@ -89,7 +89,10 @@
     }
   </div>
 
+  <app-task-options [options]="edit.form.getRawValue()" (changed)="edit.form.patchValue($event)" />
+
   @if (task) {
+    <app-copy-button [slot]="slot" [taskId]="task.id" />
     <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">Delete task</ion-button>
   }
 </ion-content>

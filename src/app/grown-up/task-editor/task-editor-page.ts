@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, signal, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import {
   type FormArray,
   type FormControl,
@@ -15,9 +15,12 @@ import { IonList } from '@ionic/angular/ion-list';
 import { Children } from '../../../helpers/children';
 import { RoutineEdits } from '../../../helpers/routine-edits';
 import { Routines } from '../../../helpers/routines';
-import { type Picture, PICTURE_TITLES, titleAfterChoosing } from '../../../models/picture';
+import type { Look } from '../../../models/media';
+import { PICTURE_TITLES, titleAfterChoosing } from '../../../models/picture-catalogue';
 import { ROUTINE_NAMES } from '../../../models/routine';
+import { weekdaysProblem } from '../../../models/schedule';
 import {
+  needsGrownUp,
   NEW_TASK,
   STAR_CHOICES,
   stepCountProblem,
@@ -27,19 +30,25 @@ import {
   timerProblem,
   timerSecondsOf,
   titleProblem,
+  wholeTask,
 } from '../../../models/task';
 import { countOf } from '../../../models/text';
 import { Icon } from '../../icon';
 import { Autofocus } from '../autofocus';
+import { CopyButton } from '../copy/copy-button';
 import { Edit } from '../edit';
 import { type ControlsOf, obeys, problemOf } from '../form-rules';
 import { routineUrl } from '../links';
+import { LookField } from '../look/look-field';
 import { PageHeader } from '../page-header';
 import { injectSlot } from '../route-slot';
 import { injectUndoToast } from '../undo-toast';
-import { PicturePicker } from './picture-picker';
+import { TaskOptions } from './task-options';
 
-type TypedTask = Omit<TaskDetails, 'timerSeconds'> & { readonly minutes: string };
+type TypedTask = Omit<TaskDetails, 'timerSeconds' | 'steps'> & {
+  readonly minutes: string;
+  readonly steps: readonly string[];
+};
 type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormArray<FormControl<string>> }>;
 
 @Component({
@@ -54,7 +63,9 @@ type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormAr
     Autofocus,
     Icon,
     PageHeader,
-    PicturePicker,
+    CopyButton,
+    LookField,
+    TaskOptions,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './task-editor-page.html',
@@ -65,9 +76,8 @@ export class TaskEditorPage {
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly edits = inject(RoutineEdits);
   private readonly offerUndo = injectUndoToast();
-  private readonly slot = injectSlot();
+  protected readonly slot = injectSlot();
   private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
-  private readonly picturePicker = viewChild.required(PicturePicker);
   private filledInTitle: string | null = null;
 
   protected readonly task = this.routines.in(this.slot).tasks.find(({ id }) => id === this.taskId);
@@ -79,7 +89,7 @@ export class TaskEditorPage {
 
   readonly edit: Edit<TypedTask, TaskForm> = new Edit(
     () => asTyped(this.task ?? NEW_TASK),
-    ({ title, picture, steps, minutes, stars }): TaskForm =>
+    ({ title, picture, photo, voice, steps, minutes, stars, weekdays, withGrownUp }): TaskForm =>
       this.forms.group({
         title: this.forms.control(title, obeys(titleProblem)),
         picture: this.forms.control(picture),
@@ -89,17 +99,18 @@ export class TaskEditorPage {
           obeys((typed: string) => timerProblem(timerSecondsOf(typed))),
         ),
         stars: this.forms.control(stars),
+        photo: this.forms.control(photo),
+        voice: this.forms.control(voice),
+        weekdays: this.forms.control(weekdays, obeys(weekdaysProblem)),
+        withGrownUp: this.forms.control(withGrownUp),
       }),
   );
 
-  ionViewDidEnter(): void {
-    this.picturePicker().reveal();
-  }
-
-  protected choosePicture(picture: Picture): void {
+  protected chooseLook({ picture, photo }: Look): void {
     const title = titleAfterChoosing(picture, this.edit.form.controls.title.value, this.filledInTitle);
     this.filledInTitle = PICTURE_TITLES[picture];
-    this.edit.form.patchValue({ picture, title });
+    this.edit.form.patchValue({ picture, photo, title });
+    if (needsGrownUp(picture)) this.edit.form.patchValue({ withGrownUp: true });
   }
 
   protected addStep(): void {
@@ -118,7 +129,7 @@ export class TaskEditorPage {
 
   protected save(): void {
     const { minutes, ...typed } = this.edit.form.getRawValue();
-    const details = { ...typed, timerSeconds: timerSecondsOf(minutes) };
+    const details = wholeTask({ ...typed, timerSeconds: timerSecondsOf(minutes) });
     void this.edit.submit(() => this.edits.saveTask(this.slot, details, this.task?.id), this.backUrl);
   }
 
@@ -133,6 +144,10 @@ export class TaskEditorPage {
   }
 }
 
-function asTyped({ title, picture, steps, stars, timerSeconds }: TaskDetails): TypedTask {
-  return { title, picture, steps, stars, minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60) };
+function asTyped({ steps, timerSeconds, ...task }: TaskDetails): TypedTask {
+  return {
+    ...task,
+    steps: steps.map(({ text }) => text),
+    minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60),
+  };
 }

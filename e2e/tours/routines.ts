@@ -1,22 +1,11 @@
-import { type App, at, expect } from './app';
-
-export const SCREEN_SIZES = {
-  'small-phone': { width: 320, height: 568 },
-  'small-phone-sideways': { width: 568, height: 320 },
-  phone: { width: 390, height: 844 },
-  'phone-sideways': { width: 844, height: 390 },
-  tablet: { width: 820, height: 1180 },
-  'tablet-sideways': { width: 1180, height: 820 },
-};
+import { type App, at, expect } from '../support/app';
+import type { Look } from '../support/tours';
 
 const LONG_NAME = 'Wilhelmina-Maximiliana Woodrow';
 const LONG_TITLE = 'Walk Mum’s wonderful, wobbly watering can down to the meadow';
 const LONG_STEP = 'Whoosh warm water around your mouth, then wave a warm welcome to Mum and Grandma';
 
-type Look = (name: string) => Promise<void>;
-
-/** Each tour stops at every screen and state on its way, for a check or a picture. */
-export const CHILD_TOURS = {
+export const childTours = {
   async 'first launch'(app: App, look: Look) {
     await app.open();
     await look('welcome');
@@ -142,7 +131,7 @@ export const CHILD_TOURS = {
   },
 };
 
-export async function grownUpTour(app: App, look: Look) {
+async function grownUpTour(app: App, look: Look) {
   const stop = async (name, heading) => {
     await app.expectHeading(heading);
     await look(name);
@@ -189,3 +178,5 @@ export async function grownUpTour(app: App, look: Look) {
   await app.tap(/^Set a PIN/);
   await stop('pin', 'Set a PIN');
 }
+
+export const grownUpTours = { 'grown-up mode': grownUpTour };

@@ -9,7 +9,8 @@ import {
   type OutputEmitterRef,
   signal,
 } from '@angular/core';
-import { type Picture, PICTURE_TITLES, PICTURES } from '../../../models/picture';
+import type { Picture } from '../../../models/picture';
+import { PICTURE_TITLES, PICTURES } from '../../../models/picture-catalogue';
 import { ART } from '../../art';
 
 @Component({

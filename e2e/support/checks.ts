@@ -1,0 +1,140 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './app';
+import { SCREEN_SIZES } from './tours';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+const NO_NOTCH = { top: 0, right: 0, bottom: 0, left: 0 };
+const NOTCHES = {
+  phone: { ...NO_NOTCH, top: 47, bottom: 34 },
+  'phone-sideways': { top: 0, right: 47, bottom: 21, left: 47 },
+};
+
+const axeOn = (page: Page) => async (screen: string) => {
+  await page.evaluate(() =>
+    Promise.allSettled(document.getAnimations().map((animation) => animation.finished)),
+  );
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
+  expect
+    .soft(
+      violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+      ),
+      screen,
+    )
+    .toEqual([]);
+};
+
+/** Lists what scrolls, leaves the safe area, is too small for a small finger, or lies under something else. */
+function layoutFaults({ mayScroll, insets }) {
+  const faults = [];
+  for (const [side, px] of Object.entries(insets))
+    document.documentElement.style.setProperty(`--safe-area-inset-${side}`, `${px}px`);
+  const screen = document.querySelector('main');
+  if (!mayScroll && screen.scrollHeight > screen.clientHeight) faults.push('the screen scrolls');
+  for (const part of screen.querySelectorAll('button, h1:not(.unseen), p, app-star-total')) {
+    if (mayScroll) part.scrollIntoView({ block: 'center' });
+    const { left, top, right, bottom, width, height } = part.getBoundingClientRect();
+    const name = part.ariaLabel ?? (part.textContent.trim() || part.querySelector('img')?.alt);
+    const outSideways = left < insets.left - 1 || right > innerWidth - insets.right + 1;
+    if (outSideways || (!mayScroll && (top < insets.top - 1 || bottom > innerHeight - insets.bottom + 1)))
+      faults.push(`${name} is off screen`);
+    if (part.tagName !== 'BUTTON') continue;
+    const words = document.createTreeWalker(part, NodeFilter.SHOW_TEXT);
+    while (words.nextNode())
+      for (const { 0: word, index } of words.currentNode.data.matchAll(/[\w']+/g)) {
+        const range = new Range();
+        range.setStart(words.currentNode, index);
+        range.setEnd(words.currentNode, index + word.length);
+        const tops = new Set([...range.getClientRects()].map((line) => line.top));
+        const isCut = part.matches('.big, .skip') && range.getBoundingClientRect().width > width;
+        if (tops.size > 1 || isCut) faults.push(`${word} is not whole`);
+      }
+    if (Math.round(Math.min(width, height)) < 64) faults.push(`${name} is only ${width} by ${height}`);
+    if (!part.contains(document.elementFromPoint(left + width / 2, top + height / 2)))
+      faults.push(`${name} is covered`);
+    if (
+      part.matches('.big:not(.typed *)') &&
+      innerHeight > innerWidth &&
+      !mayScroll &&
+      (height < 112 || bottom > innerHeight - 24)
+    ) {
+      faults.push(`${name} is too short or too low`);
+    }
+  }
+  return faults;
+}
+
+/** Declares the axe and layout tests for a tour of child screens. */
+export function checkChildTour(name: string, tour) {
+  test(`axe finds nothing in ${name}`, async ({ app, page }) => {
+    // axe cannot judge text on a gradient, so each page is given the sky's top colour, and then the nearer hill's.
+    await tour(app, async (screen) => {
+      await app.wake();
+      for (const colour of ['--sky-top', '--hill-near']) {
+        await page
+          .locator('main')
+          .evaluate((main, colour) => (main.style.background = `var(${colour})`), colour);
+        await axeOn(page)(screen);
+      }
+    });
+  });
+
+  test(`every screen in ${name} fits at every size, and can be used with text at 200%`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await tour(app, async (screen) => {
+      await page.evaluate(() => document.fonts.ready);
+      for (const textSize of ['200%', '100%']) {
+        await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+        for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
+          await page.setViewportSize(viewport);
+          expect
+            .soft(
+              await page.evaluate(layoutFaults, {
+                mayScroll: textSize === '200%',
+                insets: NOTCHES[size] ?? NO_NOTCH,
+              }),
+              `${screen}, ${size}, ${textSize}`,
+            )
+            .toEqual([]);
+        }
+      }
+    });
+  });
+}
+
+/** Declares the same for grown-up screens, on a small Android phone and on a dark iPhone. */
+export function checkGrownUpTour(name: string, tour) {
+  for (const [look, options] of Object.entries({
+    'a small Android phone': { viewport: SCREEN_SIZES['small-phone'] },
+    'a dark iPhone': { colorScheme: 'dark', userAgent: 'iPhone' },
+  })) {
+    test.describe(look, () => {
+      test.use(options);
+      test(`axe finds nothing in ${name}, and nothing overflows at any size`, ({ app, page }) =>
+        tour(app, async (screen) => {
+          await axeOn(page)(screen);
+          const own = page.viewportSize();
+          for (const [size, viewport] of Object.entries({ ...SCREEN_SIZES, own })) {
+            await page.setViewportSize(viewport);
+            expect.soft(await page.evaluate(overflowing), `${screen}, ${size}`).toEqual([]);
+          }
+        }));
+    });
+  }
+}
+
+/** Lists what sticks out of a grown-up page sideways. */
+function overflowing() {
+  return [...document.querySelectorAll('.ion-page:not(.ion-page-hidden) > ion-content > *')]
+    .filter(
+      (part) =>
+        part.getBoundingClientRect().right > innerWidth + 1 ||
+        (part.matches('section, .card') && part.scrollWidth > part.clientWidth + 1),
+    )
+    .map((part) => part.textContent.trim().slice(0, 40));
+}

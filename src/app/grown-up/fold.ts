@@ -1,0 +1,38 @@
+import { ChangeDetectionStrategy, Component, input, type InputSignal, linkedSignal } from '@angular/core';
+import { Icon } from '../icon';
+
+/** Options that most families never need. They stay folded away unless one is in use. */
+@Component({
+  selector: 'app-fold',
+  imports: [Icon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <button type="button" [attr.aria-expanded]="open()" (click)="open.set(!open())">
+      More options<app-icon [name]="open() ? 'up' : 'down'" />
+    </button>
+    @if (open()) {
+      <ng-content />
+    }
+  `,
+  styles: `
+    button {
+      display: flex;
+      align-items: center;
+      gap: 0.4em;
+      min-height: 44px;
+      margin: 8px 12px 0;
+      padding: 0 8px;
+      background: none;
+      color: var(--accent);
+      font-size: 0.9375rem;
+      font-weight: 600;
+    }
+  `,
+})
+export class Fold {
+  readonly inUse: InputSignal<boolean> = input.required();
+  protected readonly open = linkedSignal<boolean, boolean>({
+    source: this.inUse,
+    computation: (inUse, previous) => inUse || (previous?.value ?? false),
+  });
+}

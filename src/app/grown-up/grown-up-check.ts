@@ -1,0 +1,46 @@
+import { ChangeDetectionStrategy, Component, DestroyRef, inject } from '@angular/core';
+import { ModalController } from '@ionic/angular/modal-controller';
+import { GrownUpAccess } from '../../helpers/grown-up-access';
+import { TapGuard } from '../../helpers/tap-guard';
+import { BackArrow } from '../back-arrow';
+import { GateQuestion } from '../gate/gate-question';
+
+@Component({
+  selector: 'app-grown-up-check',
+  imports: [BackArrow, GateQuestion],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <div class="screen" data-tint="afterSchool">
+      <div class="bar"><app-back-arrow (back)="modals.dismiss()" /></div>
+      <app-gate-question strict (passed)="modals.dismiss(null, 'passed')">One more check</app-gate-question>
+    </div>
+  `,
+})
+class GrownUpCheck {
+  protected readonly modals = inject(ModalController);
+}
+
+/**
+ * Returns a function that asks for the PIN or a typed answer, as paying and sending data away need.
+ * A lucky guess among the gate's four buttons gets no further than this.
+ */
+export function injectGrownUpCheck(): () => Promise<boolean> {
+  const [modals, access, guard] = [inject(ModalController), inject(GrownUpAccess), inject(TapGuard)];
+  // The gate can take the page away, check and all, before there is an answer.
+  inject(DestroyRef).onDestroy(() => access.checking.set(false));
+  return async () => {
+    if (access.checking()) return false;
+    access.checking.set(true);
+    guard.sleep();
+    const modal = await modals.create({
+      component: GrownUpCheck,
+      htmlAttributes: { 'aria-label': 'Grown-ups only' },
+    });
+    const [{ role }] = await Promise.all([
+      modal.onDidDismiss(),
+      modal.present().then(() => modal.querySelector('input')?.focus()),
+    ]);
+    access.checking.set(false);
+    return role === 'passed' && access.state() === 'open';
+  };
+}

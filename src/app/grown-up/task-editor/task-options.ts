@@ -1,0 +1,52 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  input,
+  type InputSignal,
+  output,
+  type OutputEmitterRef,
+} from '@angular/core';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonToggle } from '@ionic/angular/ion-toggle';
+import { EVERY_DAY } from '../../../models/schedule';
+import type { TaskDetails } from '../../../models/task';
+import { Fold } from '../fold';
+import { WeekdayBoxes } from '../weekday-boxes';
+
+type Options = Pick<TaskDetails, 'weekdays' | 'withGrownUp'>;
+
+@Component({
+  selector: 'app-task-options',
+  imports: [IonItem, IonList, IonToggle, Fold, WeekdayBoxes],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-fold [inUse]="options().withGrownUp || options().weekdays !== everyDay">
+      <h2 class="section">Days</h2>
+      <app-weekday-boxes
+        label="Days"
+        [weekdays]="options().weekdays"
+        (changed)="changed.emit({ weekdays: $event })"
+      />
+      <p class="note">On other days the routine goes without this task.</p>
+      <ion-list inset lines="none" class="apart">
+        <ion-item>
+          <ion-toggle
+            [checked]="options().withGrownUp"
+            (ionChange)="changed.emit({ withGrownUp: $event.detail.checked })"
+            >With a grown-up</ion-toggle
+          >
+        </ion-item>
+      </ion-list>
+      <p class="note">
+        You finish it by answering the gate, and it stays on rest days. The app does not manage medicine or
+        remind you of it.
+      </p>
+    </app-fold>
+  `,
+})
+export class TaskOptions {
+  readonly options: InputSignal<Options> = input.required();
+  readonly changed: OutputEmitterRef<Partial<Options>> = output();
+  protected readonly everyDay = EVERY_DAY;
+}
