@@ -58,6 +58,12 @@ const PICTURES: Record<Exclude<Picture, 'pyjamas' | 'hairbrush'>, string> = {
   music: 'musical-notes',
   hug: 'hugging-face',
   moon: 'crescent-moon',
+  'ice-cream': 'soft-ice-cream',
+  film: 'popcorn',
+  game: 'video-game',
+  present: 'wrapped-gift',
+  park: 'deciduous-tree',
+  pizza: 'pizza',
 };
 
 const AVATARS: Record<Avatar, string> = {

@@ -55,6 +55,12 @@ export const PICTURE_TITLES = {
   music: 'Listen to a song',
   hug: 'Goodnight hug',
   moon: 'Get into bed',
+  'ice-cream': 'Ice cream',
+  film: 'Film night',
+  game: 'Play a video game',
+  present: 'A small present',
+  park: 'Trip to the park',
+  pizza: 'Pizza night',
 } as const;
 
 export const PICTURES = Object.keys(PICTURE_TITLES) as readonly Picture[];
