@@ -15,6 +15,8 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'America/New_York',
+    // It would fetch the whole app in every test. offline.spec.ts allows it.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
   },
   projects: [

@@ -1,4 +1,4 @@
-/** Renders `public/icon.svg` as the phones' icons and splash. The result is committed. */
+/** Renders `public/icon.svg` as the phones' icons and splash, and the web app's icons. The result is committed. */
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { launchOptions } from './browser';
@@ -13,6 +13,10 @@ const IMAGES = [
   { path: `${ANDROID}/ic_launcher_foreground.png`, size: 432, share: 0.66, background: 'none' },
   { path: `${IOS}/AppIcon.appiconset/AppIcon-512@2x.png`, size: 1024, share: 0.95, background: CREAM },
   { path: `${IOS}/Splash.imageset/splash.png`, size: 2732, share: 0.165, background: CREAM },
+  { path: 'public/icon-180.png', size: 180, share: 0.95, background: CREAM },
+  { path: 'public/icon-192.png', size: 192, share: 0.95, background: CREAM },
+  // Also the maskable icon, of which only the middle 80% is sure to show.
+  { path: 'public/icon-512.png', size: 512, share: 0.8, background: CREAM },
 ];
 
 const icon = readFileSync('public/icon.svg', 'utf8');

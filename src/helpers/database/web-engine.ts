@@ -21,8 +21,8 @@ export function claimTab(lockName: string): Promise<void> {
 
 /** Phones have SQLite of their own, and never fetch this. */
 export async function loadWebEngine(): Promise<void> {
-  // Asks the browser not to evict the database when the disk runs low.
-  navigator.storage.persist().catch(noteError);
+  // Asks the browser not to evict the database when the disk runs low. WebKitGTK has no one to ask.
+  (navigator.storage as StorageManager | undefined)?.persist().catch(noteError);
   // The engine would ask for its wasm only once it has started.
   document.head.insertAdjacentHTML(
     'beforeend',
