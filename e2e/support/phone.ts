@@ -44,7 +44,7 @@ export class Phone {
     readonly platform: 'android' | 'ios',
     file?: Buffer,
   ) {
-    this.sqlite = new PhoneSqlite(file);
+    this.sqlite = new PhoneSqlite(file, platform);
   }
 
   static async around(page: Page, file?: Buffer, platform: 'android' | 'ios' = 'android') {

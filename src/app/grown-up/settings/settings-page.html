@@ -49,8 +49,8 @@
 
   <h2 class="section">Your data</h2>
   <p class="note">
-    Everything stays on this device and cloud backup is off, so removing the app removes the stars and gardens
-    too.
+    Your family's names, routines, photos and recordings stay on this device, and leave it only in a backup
+    that you ask for. Cloud backup is off, so without one, removing the app removes the stars and gardens too.
   </p>
   <app-delete-section action="Delete all data" (confirmed)="deleteEverything()">
     This erases every child, routine, star and garden.
