@@ -1,86 +1,80 @@
 import type { Picture } from './picture';
-
-/** Each bundled task picture with the title it suggests, in the order of a child's day. */
-export const PICTURE_TITLES = {
-  star: 'Special job',
-  'wake-up': 'Wake up',
-  'make-bed': 'Make your bed',
-  toilet: 'Go to the toilet',
-  soap: 'Wash your hands',
-  sponge: 'Wash your face',
-  toothbrush: 'Brush your teeth',
-  hairbrush: 'Brush your hair',
-  shirt: 'Get dressed',
-  trousers: 'Put on trousers',
-  dress: 'Put on your dress',
-  socks: 'Put on socks',
-  glasses: 'Put on your glasses',
-  breakfast: 'Eat breakfast',
-  milk: 'Have a drink',
-  medicine: 'Take your medicine',
-  lotion: 'Put on sun cream',
-  lunchbox: 'Pack your lunch',
-  backpack: 'Pack your bag',
-  shoes: 'Put on shoes',
-  coat: 'Put on your coat',
-  cap: 'Put on your hat',
-  gloves: 'Put on gloves',
-  wave: 'Say goodbye',
-  car: 'Get in the car',
-  bus: 'Catch the bus',
-  bicycle: 'Ride your bike',
-  school: 'Go to school',
-  home: 'Come home',
-  snack: 'Have a snack',
-  sandwich: 'Eat lunch',
-  pencil: 'Do your homework',
-  books: 'Practise reading',
-  keyboard: 'Practise music',
-  paints: 'Draw or paint',
-  puzzle: 'Quiet play',
-  ball: 'Play outside',
-  slide: 'Go to the playground',
-  television: 'Screen time',
-  dog: 'Feed the dog',
-  cat: 'Feed the cat',
-  plant: 'Water the plants',
-  teddy: 'Tidy your toys',
-  broom: 'Help clean up',
-  laundry: 'Clothes in the basket',
-  dinner: 'Eat dinner',
-  bath: 'Have a bath',
-  shower: 'Have a shower',
-  pyjamas: 'Put on pyjamas',
-  story: 'Story time',
-  music: 'Listen to a song',
-  hug: 'Goodnight hug',
-  moon: 'Get into bed',
-  'ice-cream': 'Ice cream',
-  film: 'Film night',
-  game: 'Play a video game',
-  present: 'A small present',
-  park: 'Trip to the park',
-  pizza: 'Pizza night',
-} as const;
-
-export const PICTURES = Object.keys(PICTURE_TITLES) as readonly Picture[];
+import { PICTURE_LIST } from './picture-list';
 
 export interface PictureGroup {
   readonly name: string;
   readonly pictures: readonly Picture[];
 }
 
-/** A word or two under the picture in the picker. */
-export function labelOf(picture: Picture): string {
-  return PICTURE_TITLES[picture];
+const ENTRIES = Object.entries(PICTURE_LIST).flatMap(([group, pictures]) =>
+  Object.entries<readonly [string, string, string?]>(pictures).map(
+    ([key, [label, title, otherWords = '']]) => ({
+      picture: key as Picture,
+      group,
+      label,
+      title,
+      words: wordsOf(`${label} ${title} ${otherWords}`),
+    }),
+  ),
+);
+
+function byPicture(field: 'label' | 'title'): Readonly<Record<Picture, string>> {
+  return Object.fromEntries(ENTRIES.map((entry) => [entry.picture, entry[field]])) as Record<Picture, string>;
 }
 
-/** The groups that hold a match for what was typed, each with only its matches. A blank matches all. */
-export function findPictures(typed: string): PictureGroup[] {
-  const pictures = PICTURES.filter((picture) =>
-    labelOf(picture).toLowerCase().includes(typed.trim().toLowerCase()),
+const LABELS = byPicture('label');
+
+export const PICTURES: readonly Picture[] = ENTRIES.map(({ picture }) => picture);
+
+/** The title that each picture suggests. */
+export const PICTURE_TITLES: Readonly<Record<Picture, string>> = byPicture('title');
+
+/** A word or two under the picture in the picker. */
+export function labelOf(picture: Picture): string {
+  return LABELS[picture];
+}
+
+/** Words that say nothing about which picture is meant. */
+const FILLERS = new Set('a an and the my your his her their to on in of for put go get have do'.split(' '));
+
+/** Without case, accents or punctuation. */
+function wordsOf(text: string): string[] {
+  return (
+    text
+      .normalize('NFKD')
+      .replace(/\p{M}/gu, '')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu) ?? []
   );
-  return pictures.length > 0 ? [{ name: 'Pictures', pictures }] : [];
+}
+
+/** A word matches from its start, since it may be half typed, and in another form: "nappies", "brushing". */
+function matches(typed: string, words: readonly string[]): boolean {
+  const stem = typed.replace(/(?<=...)(ies|es|s|ing)$/, '');
+  const forms = [stem, `${stem}e`, `${stem}y`];
+  return words.some((word) => word.startsWith(typed) || forms.includes(word));
+}
+
+/**
+ * The groups that hold a match for what was typed, each with only its matches. A blank matches all.
+ * Of several words, such as a whole title, the pictures that match the most are found.
+ */
+export function findPictures(typed: string): PictureGroup[] {
+  const all = [...new Set(wordsOf(typed))];
+  const telling = all.filter((word) => !FILLERS.has(word));
+  const sought = telling.length > 0 ? telling : all;
+  // A group's name counts only in full, or every "wash" would bring the toilet.
+  const scores = ENTRIES.map(({ words, group }) =>
+    wordsOf(group).join() === all.join()
+      ? sought.length
+      : sought.filter((word) => matches(word, words)).length,
+  );
+  const best = Math.max(typed.trim() === '' ? 0 : 1, ...scores);
+  const found = ENTRIES.filter((_, index) => scores[index] === best);
+  return [...new Set(found.map(({ group }) => group))].map((name) => ({
+    name,
+    pictures: found.filter(({ group }) => group === name).map(({ picture }) => picture),
+  }));
 }
 
 /** A picture's title fills an empty title, and replaces one that the previous picture filled in. */

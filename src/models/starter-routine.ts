@@ -1,6 +1,7 @@
 import type { Picture } from './picture';
 import { PICTURE_TITLES } from './picture-catalogue';
 import { isEmpty, type Routine, type RoutineKind } from './routine';
+import { STARTER_STEPS } from './starter-steps';
 import { type PartialTask, type TaskDetails, wholeTask } from './task';
 
 function pictured(picture: Picture, details: PartialTask = {}): TaskDetails {
@@ -12,19 +13,19 @@ const BRUSH_TEETH = pictured('toothbrush', { timerSeconds: 120 });
 const STARTER_TASKS: Readonly<Record<RoutineKind, readonly TaskDetails[]>> = {
   morning: [
     pictured('toilet'),
-    pictured('shirt', { stars: 2, steps: ['Underwear and socks', 'Your top', 'Trousers or skirt'] }),
+    pictured('shirt', { stars: 2, steps: [...STARTER_STEPS.keys()] }),
     pictured('breakfast'),
     BRUSH_TEETH,
     pictured('shoes'),
   ],
   afterSchool: [
-    pictured('backpack', { title: 'Unpack your bag' }),
-    pictured('soap'),
+    pictured('unpack-bag'),
+    pictured('wash-hands'),
     pictured('snack'),
     pictured('books', { stars: 2, timerSeconds: 600 }),
   ],
   bedtime: [
-    pictured('teddy', { stars: 2 }),
+    pictured('toy-box', { stars: 2 }),
     pictured('pyjamas'),
     BRUSH_TEETH,
     pictured('toilet'),
