@@ -18,7 +18,7 @@ void bootstrapApplication(App, {
       // The shell navigates once the family's data is loaded.
       withDisabledInitialNavigation(),
       withComponentInputBinding(),
-      withRouterConfig({ paramsInheritanceStrategy: 'always' }),
+      withRouterConfig({ paramsInheritanceStrategy: 'always', resolveNavigationPromiseOnError: true }),
     ),
   ],
 });

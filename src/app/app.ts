@@ -1,51 +1,57 @@
 import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
-import { ActivationEnd, Router, RouterOutlet } from '@angular/router';
+import { ActivationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
 import { ChildSaves } from '../helpers/child-saves';
-import type { OpenProblem } from '../helpers/database/open-failure';
+import { isMissingFile } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
 import { noteError } from '../helpers/errors';
 import { Family } from '../helpers/family';
 import { GrownUpAccess } from '../helpers/grown-up-access';
 import { TapGuard } from '../helpers/tap-guard';
 import { NoticeBand } from './notice-band';
-import { OpenProblemPage } from './open-problem-page';
 import { Presses } from './presses';
 import { preloadNextScreens } from './routes';
 
 @Component({
   selector: 'app-root',
-  imports: [RouterOutlet, NoticeBand, OpenProblemPage],
+  imports: [RouterOutlet, NoticeBand],
   changeDetection: ChangeDetectionStrategy.OnPush,
   hostDirectives: [Presses],
   host: { class: 'banded', '[class.started]': 'started()' },
   template: `
-    @if (saves.problem()) {
+    @if (saves.cause(); as cause) {
       <app-notice-band role="alert" icon="again">
-        That didn't save, but your stars are safe. Ask a grown-up: the device may be full.
+        That didn't save, but your stars are safe. Ask a grown-up. {{ cause }}
+      </app-notice-band>
+    } @else if (missingFile()) {
+      <app-notice-band role="alert" icon="again">
+        A file of the app is missing. It may have been updated, or you may be offline.
+        <button type="button" (click)="reload()">Reload</button>
       </app-notice-band>
     }
-    <div>
-      @if (problem(); as problem) {
-        <app-open-problem-page [problem]="problem" />
-      } @else {
-        <router-outlet (activate)="noteStarted()" />
-      }
-    </div>
+    <div><router-outlet (activate)="noteStarted()" /></div>
+  `,
+  styles: `
+    button {
+      min-height: 44px;
+      padding: 0 1em;
+      border: 0;
+      border-radius: 22px;
+      background: #fffdf7;
+      color: #3d3450;
+      font: inherit;
+    }
   `,
 })
 export class App {
   private readonly injector = inject(Injector);
+  private readonly family = inject(Family);
   protected readonly saves = inject(ChildSaves);
-  protected readonly problem = signal<OpenProblem | null>(null);
+  protected readonly missingFile = signal(false);
   protected readonly started = signal(false);
 
   constructor() {
     const [router, access, statusBar] = [inject(Router), inject(GrownUpAccess), inject(StatusBar)];
-    void inject(Family).loaded.then((problem) => {
-      this.problem.set(problem);
-      if (problem) this.started.set(true);
-      else router.initialNavigation();
-    });
+    void this.family.loaded.then(() => router.initialNavigation());
     effect(() => {
       const isOpen = access.state() === 'open';
       statusBar.setVisible(isOpen);
@@ -56,12 +62,23 @@ export class App {
     router.events.subscribe((event) => {
       const staysGrownUp = access.state() === 'open' && router.url.startsWith('/grown-up');
       if (event instanceof ActivationEnd && router.navigated && !staysGrownUp) guard.sleep();
+      if (!(event instanceof NavigationError)) return;
+      noteError(event.error);
+      this.missingFile.set(isMissingFile(event.error));
+      this.started.set(true);
+      // The gate must not be left standing, answered or not.
+      if (!router.url.startsWith('/grown-up')) access.leave(access.state());
     });
   }
 
   protected noteStarted(): void {
-    if (!this.started()) requestAnimationFrame(() => setTimeout(() => this.catchUp()));
+    if (!this.started() && !this.family.problem)
+      requestAnimationFrame(() => setTimeout(() => this.catchUp()));
     this.started.set(true);
+  }
+
+  protected reload(): void {
+    location.reload();
   }
 
   private catchUp(): void {

@@ -22,7 +22,7 @@
   }
 
   .screen .big {
-    margin-top: 9vh;
+    margin-top: 5vh;
   }
 }
 
@@ -51,4 +51,19 @@ p {
 
 .big {
   margin-top: var(--gap);
+}
+
+/* A way for grown-ups, too plain to draw a child from the big button. */
+.aside {
+  flex: none;
+  align-self: center;
+  min-height: var(--control);
+  padding: 0 1em;
+  font-size: clamp(1rem, 3vmin, 1.3rem);
+  text-decoration: underline;
+  text-underline-offset: 0.2em;
+}
+
+.aside[data-pressed] {
+  opacity: 0.6;
 }

@@ -2,9 +2,11 @@ import { inject, type Type } from '@angular/core';
 import { type CanActivateFn, type CanMatchFn, Router, type Routes } from '@angular/router';
 import { Children } from '../helpers/children';
 import { noteError } from '../helpers/errors';
+import { Family } from '../helpers/family';
 import { type AccessState, GrownUpAccess } from '../helpers/grown-up-access';
 import { childRoutes, loadInnerRoutes } from './child/routes';
 import { childUrl } from './links';
+import { RESTORE_URL } from './gate/gate-opener';
 import { WelcomePage } from './welcome/welcome-page';
 
 function onlyWhile(state: AccessState): CanMatchFn {
@@ -27,6 +29,10 @@ const preloadGrownUpMode: CanActivateFn = () => {
   return true;
 };
 
+/** Data that did not load leaves one way open: through the gate to Restore. */
+const isBarredByProblem: CanMatchFn = (_, segments) =>
+  inject(Family).problem !== null && !['/gate', RESTORE_URL].includes(`/${segments.join('/')}`);
+
 function firstScreen(): string {
   const [first, second] = inject(Children).all();
   if (!first) return '/welcome';
@@ -35,6 +41,12 @@ function firstScreen(): string {
 
 /** A URL that does not match, or whose guard says no, leads to the first screen. */
 export const routes: Routes = [
+  {
+    path: '**',
+    title: 'Children Routine',
+    canMatch: [isBarredByProblem],
+    loadComponent: () => import('./open-problem-page').then((module) => module.OpenProblemPage),
+  },
   {
     path: 'welcome',
     title: 'Children Routine',

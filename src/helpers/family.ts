@@ -2,8 +2,10 @@ import { inject, Injectable } from '@angular/core';
 import { Children } from './children';
 import { Clock } from './clock';
 import { Database } from './database/database';
-import { OpenFailure, type OpenProblem } from './database/open-failure';
+import { hadFamily } from './database/family-mark';
+import { type OpenProblem, openProblemOf } from './database/open-failure';
 import { type Query, sql, type Statement } from './database/sql';
+import { emptyEveryTable } from './database/tables';
 import { DRAFT, Draft } from './draft';
 import { noteError } from './errors';
 import { Routines } from './routines';
@@ -21,16 +23,21 @@ export class Family {
   private readonly database = inject(Database);
   private readonly clock = inject(Clock);
   private readonly runs = inject(Runs);
+  private readonly children = inject(Children);
+  /** Settings come first, so that the PIN still guards a database whose other tables are damaged. */
   private readonly parts: Part[] = [
-    inject(Children),
+    inject(Settings),
+    this.children,
     inject(Routines),
     this.runs,
-    inject(Settings),
     inject(Draft),
   ];
 
+  /** Why the data did not load. It stays so until the app is started again. */
+  problem: OpenProblem | null = null;
+
   /** Settles with null once everything is loaded, or with what went wrong. */
-  readonly loaded: Promise<OpenProblem | null> = this.start();
+  readonly loaded: Promise<OpenProblem | null> = this.start().then((problem) => (this.problem = problem));
 
   /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
   async load(query: Query): Promise<void> {
@@ -45,20 +52,21 @@ export class Family {
 
   /** Takes the child's routines and history with it, and any draft, which could name them. */
   deleteChild(id: string): Promise<void> {
-    return this.erase([
+    return this.erase(() => [
       sql('DELETE FROM children WHERE id = ?;', id),
       sql('DELETE FROM settings WHERE name = ?;', DRAFT.name),
     ]);
   }
 
   deleteEverything(): Promise<void> {
-    return this.erase(
-      ['children', 'rewards', 'days_off', 'settings'].map((table) => sql(`DELETE FROM ${table};`)),
-    );
+    return this.erase(emptyEveryTable);
   }
 
-  private erase(statements: Statement[]): Promise<void> {
-    return this.database.commit(() => [{ statements, show: (query) => this.load(query) }], { scrub: true });
+  private erase(plan: (query: Query) => Statement[] | Promise<Statement[]>): Promise<void> {
+    return this.database.commit(
+      async (query) => [{ statements: await plan(query), show: () => this.load(query) }],
+      { scrub: true },
+    );
   }
 
   private async start(): Promise<OpenProblem | null> {
@@ -66,8 +74,9 @@ export class Family {
       await this.database.read((query) => this.load(query));
     } catch (error) {
       noteError(error);
-      return error instanceof OpenFailure ? error.problem : 'unreadable';
+      return openProblemOf(error);
     }
+    if (this.children.all().length === 0 && hadFamily()) return 'lost';
     // A read that fails is tried again on the next tick, and before any write.
     this.clock.ticks.subscribe(
       () => void this.database.read((query) => this.runs.followToday(query)).catch(noteError),

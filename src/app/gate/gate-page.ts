@@ -12,6 +12,7 @@ import { Draft } from '../../helpers/draft';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
 import { BackArrow } from '../back-arrow';
 import { injectLeaveFor } from '../leave-for';
+import { RESTORE_URL } from './gate-opener';
 import { GateQuestion } from './gate-question';
 
 @Component({
@@ -34,8 +35,8 @@ export class GatePage {
     const [leaveFor, draft] = [injectLeaveFor(), inject(Draft)];
     effect(() => {
       const state = this.access.state();
-      if (state !== 'asking')
-        leaveFor(state === 'open' ? (untracked(() => draft.kept?.url) ?? this.next()) : '/');
+      const unsaved = untracked(() => (this.next() === RESTORE_URL ? null : draft.kept?.url));
+      if (state !== 'asking') leaveFor(state === 'open' ? (unsaved ?? this.next()) : '/');
     });
     inject(DestroyRef).onDestroy(() => this.access.leave('asking'));
   }

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
-import { injectGateOpener } from '../gate/gate-opener';
+import { injectGateOpener, RESTORE_URL } from '../gate/gate-opener';
 import { Icon } from '../icon';
 
 @Component({
@@ -25,6 +25,7 @@ import { Icon } from '../icon';
           <button type="button" class="big" (click)="openGate('/grown-up/child')">
             Set up<app-icon name="next" />
           </button>
+          <button type="button" class="aside" (click)="openGate(restoreUrl)">Restore from backup</button>
         </div>
       </div>
     </main>
@@ -32,5 +33,6 @@ import { Icon } from '../icon';
 })
 export class WelcomePage {
   protected readonly art = ART;
+  protected readonly restoreUrl = RESTORE_URL;
   protected readonly openGate = injectGateOpener();
 }

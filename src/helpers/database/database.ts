@@ -1,9 +1,9 @@
 import { inject, Injectable } from '@angular/core';
 import { dayOf } from '../../models/day';
 import { Clock } from '../clock';
-import { connect } from './connection';
+import { connect, type LongWriteOptions, type OpenConnection, type RemoveFile } from './connection';
 import { migrate } from './migrations';
-import type { Query, Statement, WriteOptions } from './sql';
+import type { Query, Statement } from './sql';
 
 /** What to store, and how to show it once it is stored. */
 export interface Change {
@@ -18,10 +18,7 @@ export interface Change {
 @Injectable({ providedIn: 'root' })
 export class Database {
   private readonly clock = inject(Clock);
-  private readonly opening = connect().then(async (connection) => {
-    await migrate(connection, dayOf(this.clock.now()));
-    return connection;
-  });
+  private opening = this.open();
   private last: Promise<unknown> = this.opening.catch(() => undefined);
 
   read<T>(job: (query: Query) => Promise<T>): Promise<T> {
@@ -29,7 +26,7 @@ export class Database {
   }
 
   /** Stores the planned changes in one transaction. If that fails, none of them is shown. */
-  commit(plan: (query: Query) => Change[] | Promise<Change[]>, options?: WriteOptions): Promise<void> {
+  commit(plan: (query: Query) => Change[] | Promise<Change[]>, options?: LongWriteOptions): Promise<void> {
     return this.inTurn(async () => {
       const connection = await this.opening;
       const changes = await plan(connection.query);
@@ -37,6 +34,17 @@ export class Database {
       if (statements.length > 0) await connection.write(statements, options);
       for (const change of changes) await change.show?.(connection.query);
     });
+  }
+
+  /** Gives up a database that cannot be read, for an empty one. Only a grown-up's typed word leads here. */
+  startAfresh(removeFile: RemoveFile): Promise<unknown> {
+    return this.inTurn(() => (this.opening = this.open(removeFile)));
+  }
+
+  private async open(removeFile?: RemoveFile): Promise<OpenConnection> {
+    const connection = await connect(removeFile);
+    await migrate(connection, dayOf(this.clock.now()));
+    return connection;
   }
 
   private inTurn<T>(job: () => Promise<T>): Promise<T> {

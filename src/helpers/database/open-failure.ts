@@ -1,4 +1,13 @@
-export type OpenProblem = 'otherTab' | 'newerVersion' | 'upgradeFailed' | 'unreadable';
+export type OpenProblem =
+  | 'otherTab'
+  | 'newerVersion'
+  | 'upgradeFailed'
+  | 'unreadable'
+  | 'lost'
+  | 'missingFile'
+  | 'insecure'
+  | 'oldBrowser'
+  | 'noStorage';
 
 export class OpenFailure extends Error {
   constructor(
@@ -7,4 +16,15 @@ export class OpenFailure extends Error {
   ) {
     super(`The database did not open: ${problem}`, { cause });
   }
+}
+
+/** Browsers and the SQLite plugin tell this only in words: a script or the engine's wasm did not arrive. */
+export function isMissingFile(error: unknown): boolean {
+  return /module|wasm|WebAssembly|fetch/i.test(String(error));
+}
+
+export function openProblemOf(error: unknown): OpenProblem {
+  if (error instanceof OpenFailure) return error.problem;
+  if (isMissingFile(error)) return 'missingFile';
+  return /storage method|backing store|denied|insecure/i.test(String(error)) ? 'noStorage' : 'unreadable';
 }

@@ -5,8 +5,14 @@ import { OpenFailure } from './open-failure';
 const WAIT_FOR_TAB_MS = 1500;
 const WAIT_FOR_FRAME_MS = 50;
 
+export async function startWebEngine(lockName: string): Promise<void> {
+  if (!isSecureContext) throw new OpenFailure('insecure');
+  if (!('locks' in navigator && 'WebAssembly' in window)) throw new OpenFailure('oldBrowser');
+  await Promise.all([claimTab(lockName), loadWebEngine()]);
+}
+
 /** Each tab saves its whole copy over the stored one, so only one may have the database open. */
-export function claimTab(lockName: string): Promise<void> {
+function claimTab(lockName: string): Promise<void> {
   return new Promise((resolve, reject) => {
     navigator.locks
       .request(lockName, { signal: AbortSignal.timeout(WAIT_FOR_TAB_MS) }, () => {
@@ -14,13 +20,13 @@ export function claimTab(lockName: string): Promise<void> {
         return new Promise(() => undefined);
       })
       .catch((cause: unknown) => {
-        reject(new OpenFailure('otherTab', cause));
+        reject(new OpenFailure((cause as Error).name === 'SecurityError' ? 'noStorage' : 'otherTab', cause));
       });
   });
 }
 
 /** Phones have SQLite of their own, and never fetch this. */
-export async function loadWebEngine(): Promise<void> {
+async function loadWebEngine(): Promise<void> {
   // Asks the browser not to evict the database when the disk runs low. WebKitGTK has no one to ask.
   (navigator.storage as StorageManager | undefined)?.persist().catch(noteError);
   // The engine would ask for its wasm only once it has started.
