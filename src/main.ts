@@ -1,3 +1,4 @@
+import { ErrorHandler } from '@angular/core';
 import { bootstrapApplication } from '@angular/platform-browser';
 import {
   provideRouter,
@@ -11,6 +12,8 @@ import { routes } from './app/routes';
 
 void bootstrapApplication(App, {
   providers: [
+    // An error that Angular catches is still a crash: it goes where uncaught errors go.
+    { provide: ErrorHandler, useValue: { handleError: (error: unknown) => reportError(error) } },
     provideRouter(
       routes,
       // Hash URLs let any static server answer a reload on any screen.

@@ -21,7 +21,7 @@ import { Icon } from '../icon';
         <div class="panel">
           <h1>Welcome</h1>
           <p>Mornings, after school and bedtime, one picture at a time.</p>
-          <p>No account. Everything stays on this device.</p>
+          <p>No account. Your family's names, photos and routines stay on this device.</p>
           <button type="button" class="big" (click)="openGate('/grown-up/child')">
             Set up<app-icon name="next" />
           </button>
