@@ -78,7 +78,7 @@ test('a new task has 700 ms with its controls asleep and nothing over its pictur
   await expect(page.locator('main button:not([aria-disabled=true])')).toHaveCount(0);
   const [burst, words] = [
     await page.locator('app-star-burst').boundingBox(),
-    await page.locator('.words').boundingBox(),
+    await page.locator('app-task-words').boundingBox(),
   ];
   expect(burst.y).toBeGreaterThanOrEqual(words.y + words.height);
   await page.clock.runFor(200);

@@ -168,6 +168,14 @@ app-root {
   container-type: size;
 }
 
+/* A stage with room for something under it, or in its corner. */
+.screen .spread > .scene {
+  position: relative;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+}
+
 .screen .raised {
   background: var(--surface);
   box-shadow: 0 3px 0 var(--shade);

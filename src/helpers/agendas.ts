@@ -1,5 +1,9 @@
 import { inject, Injectable } from '@angular/core';
 import { type Agenda, agendaOf } from '../models/agenda';
+import type { Offer } from '../models/offer';
+import { type RunKey, sameRun } from '../models/run';
+import { type Walk, walkOf } from '../models/time-left';
+import { type Glance, glanceAt } from '../models/turn';
 import { Clock } from './clock';
 import { Routines } from './routines';
 import { Runs } from './runs';
@@ -13,5 +17,23 @@ export class Agendas {
 
   of(childId: string): Agenda {
     return agendaOf(this.routines.of(childId), this.runs.of(childId), this.clock.now());
+  }
+
+  glanceAt(childId: string): Glance {
+    return glanceAt(this.of(childId), this.clock.now());
+  }
+
+  offerFor(key: RunKey): Offer | undefined {
+    return this.of(key.childId).offers.find((offer) => sameRun(offer, key));
+  }
+
+  /** Null unless the routine shows the time left. */
+  walkOf(key: RunKey): Walk | null {
+    const offer = this.routines.in(key).schedule.showTimeLeft ? this.offerFor(key) : undefined;
+    return offer ? walkOf(offer) : null;
+  }
+
+  start(offer: Offer): Promise<void> {
+    return this.runs.start(this.routines.in(offer), offer.day);
   }
 }

@@ -55,6 +55,11 @@ export class Routines {
     return todayOf(this.of(childId), this.clock.now());
   }
 
+  /** For the change that has just stored them. */
+  showDaysOff(change: (all: readonly DaysOff[]) => readonly DaysOff[]): void {
+    this.off.update(change);
+  }
+
   planSave(routine: Routine): Change {
     return {
       statements: writeRoutine(routine),

@@ -8,7 +8,8 @@ import {
   WEEKDAY_NAMES,
   weekdayOf,
 } from './day';
-import { todayOf } from './due';
+import type { DaysOff } from './days-off';
+import { EARLY_MINUTES, todayOf } from './due';
 import { type Line, linesOf, own } from './line';
 import { isInWindow, type Offer, offersOn } from './offer';
 import { type Routine, ROUTINE_NAMES, type RoutineKind } from './routine';
@@ -18,6 +19,8 @@ const DAYS_AHEAD = 7;
 
 /** An unfinished routine still leads for this many minutes after its window. */
 const LATE_MINUTES = 60;
+
+const LONGEST_WAIT_SHOWN = 8 * 60;
 
 export type Lead =
   | { readonly state: 'start' | 'done' | 'later'; readonly offer: Offer }
@@ -35,9 +38,12 @@ export interface Agenda {
 /** `routines` and `runs` are one child's, the routines in order of precedence. */
 export function agendaOf(routines: readonly Routine[], runs: readonly Run[], now: Instant): Agenda {
   const today = todayOf(routines, now);
-  const on = (daysAhead: number): Offer[] => offersOn(shiftDay(today, daysAhead), routines, runs, today, now);
-  const offers = [...on(-1).filter((offer) => offer.state === 'open' || isInWindow(offer)), ...on(0)];
-  const lead = currentLead(offers, now) ?? nextLead(on);
+  const on = (day: Day): Offer[] => offersOn(day, routines, runs, today, now);
+  const offers = [
+    ...on(shiftDay(today, -1)).filter((offer) => offer.state === 'open' || isInWindow(offer)),
+    ...on(today),
+  ];
+  const lead = currentLead(offers, now) ?? nextLead(on, today, routines[0]?.daysOff ?? []);
   const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.kind : timeOfDay(now);
   return { today, lead, offers, tint };
 }
@@ -56,8 +62,15 @@ export function timeOfDay(now: Instant): RoutineKind {
 /** Like "tomorrow at 06:00", by the calendar. */
 export function describeStart({ day, window, minute }: Offer): string {
   const [startDate, date] = [Math.floor(window.start / MINUTES_IN_DAY), Math.floor(minute / MINUTES_IN_DAY)];
+  if (startDate - date > DAYS_AHEAD) return 'after the days off';
   const weekday = WEEKDAY_NAMES[weekdayOf(shiftDay(day, startDate))] ?? '';
   return `${['today', 'tomorrow'][startDate - date] ?? `on ${weekday}`} at ${describeTime(window.start)}`;
+}
+
+/** How far the wait for a routine has got, from 0 to 1, and whether the child goes to sleep first. */
+export function waitFor({ kind, window, minute }: Offer): { share: number; afterSleep: boolean } {
+  const afterSleep = minute < (kind === 'morning' ? window.start - EARLY_MINUTES : 0);
+  return { share: Math.max(0, 1 - (window.start - minute) / LONGEST_WAIT_SHOWN), afterSleep };
 }
 
 export const NO_ROUTINE = 'No routine yet — ask a grown-up';
@@ -87,12 +100,15 @@ function currentLead(offers: readonly Offer[], now: Instant): Lead | undefined {
   return finished && { state: 'done', offer: finished };
 }
 
-function nextLead(offersIn: (daysAhead: number) => Offer[]): Lead {
-  for (let daysAhead = 0; daysAhead <= DAYS_AHEAD; daysAhead++) {
-    const [offer] = offersIn(daysAhead)
-      .filter(({ state, window, minute }) => state !== 'done' && minute < window.start)
-      .sort((a, b) => a.window.start - b.window.start);
-    if (offer) return { state: 'later', offer };
-  }
+/** Looks a week ahead, and a week past each stretch of days off. */
+function nextLead(on: (day: Day) => Offer[], today: Day, daysOff: readonly DaysOff[]): Lead {
+  const ends = daysOff.map(({ lastDay }) => lastDay).filter((day) => day > today);
+  for (const from of [today, ...ends.sort()])
+    for (let daysAhead = 0; daysAhead <= DAYS_AHEAD; daysAhead++) {
+      const [offer] = on(shiftDay(from, daysAhead))
+        .filter(({ state, window, minute }) => state !== 'done' && minute < window.start)
+        .sort((a, b) => a.window.start - b.window.start);
+      if (offer) return { state: 'later', offer };
+    }
   return { state: 'none', offer: null };
 }

@@ -1,6 +1,17 @@
 import { isEqual } from 'es-toolkit';
 import type { Instant } from './day';
-import { closedAs, closeTask, type Outcome, pauseForBreak, queued, type Run, withQueue } from './run';
+import { dayOffOn, type DaysOff } from './days-off';
+import { dueOn } from './due';
+import {
+  closedAs,
+  closeTask,
+  hasBegun,
+  type Outcome,
+  pauseForBreak,
+  queued,
+  type Run,
+  withQueue,
+} from './run';
 import { runOf, withTasks } from './run-tasks';
 import type { Routine } from './routine';
 import type { Task } from './task';
@@ -28,6 +39,14 @@ export function afterEdit(run: Run, routine: Routine, now: Instant): Run {
   const trimmed = deleted.reduce((each, { id }) => dropTask(each, id, 'deleted', now), run);
   const restored = routine.tasks.reduce((each, task) => restoreTask(each, task, 'deleted', now), trimmed);
   return runOf(routine, run.day, [restored], now);
+}
+
+/** Days off that begin mid-run let go of the tasks that they do without, even after the first Done. */
+export function afterDaysOff(run: Run, routine: Routine, added: DaysOff, now: Instant): Run {
+  if (!dayOffOn([added], run.day) || !hasBegun(run)) return run;
+  const due = dueOn({ ...routine, daysOff: [...routine.daysOff, added] }, run.day);
+  const spared = run.queue.filter(({ id }) => !due.expected || !due.tasks.some((task) => task.id === id));
+  return spared.reduce((each, { id }) => dropTask(each, id, 'letGo', now), run);
 }
 
 export function canDoAgain(run: Run, { id }: Task): boolean {

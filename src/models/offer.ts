@@ -1,7 +1,7 @@
 import { type Day, type Instant, MINUTES_IN_DAY, minutesInto, shiftDay } from './day';
 import { dueOn, EARLY_MINUTES, startOfDay } from './due';
 import type { Routine } from './routine';
-import { isAtIt, isFinished, type Run, type RunKey, sameRun } from './run';
+import { hasBegun, isAtIt, isFinished, type Run, type RunKey } from './run';
 import { runOf } from './run-tasks';
 import type { TimeWindow } from './schedule';
 
@@ -38,8 +38,8 @@ export function offersOn(
 
   return dues.flatMap(({ routine, expected, window }) => {
     const key = { childId: routine.childId, kind: routine.kind, day };
-    if (!routine.schedule.enabled || !(expected || runs.some((run) => sameRun(run, key)))) return [];
     const run = runOf(routine, day, day > today ? [] : runs, now);
+    if (!routine.schedule.enabled || !(expected || hasBegun(run) || isAtIt(run, now))) return [];
     if (isFinished(run)) return { ...key, run, window, minute, state: 'done' };
     if (run.queue.length === 0) return [];
 

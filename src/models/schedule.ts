@@ -91,9 +91,24 @@ export function describeTimes(times: Times): string {
 
 /** Short facts, such as "Every day" and "06:00–09:00". */
 export function describeSchedule(schedule: Schedule): string[] {
-  return schedule.enabled ? [describeWeekdays(schedule.weekdays), describeTimes(schedule)] : ['Switched off'];
+  const { enabled, weekdays, otherTimes } = schedule;
+  const other = otherTimes ? [`${describeWeekdays(otherTimes.weekdays)} ${describeTimes(otherTimes)}`] : [];
+  return enabled ? [describeWeekdays(weekdays), describeTimes(schedule), ...other] : ['Switched off'];
 }
 
 function isTime(time: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
+}
+
+/** Where second times start from: the weekend, or else the routine's last day. */
+export function newOtherTimes({ startTime, endTime, weekdays }: Schedule): OtherTimes {
+  return { startTime, endTime, weekdays: weekdays & WEEKEND || 1 << Math.floor(Math.log2(weekdays || 1)) };
+}
+
+/** Second times say when a routine runs, never whether. */
+export function unusedTimesNote({ weekdays, otherTimes }: Schedule): string | null {
+  const unused = (otherTimes?.weekdays ?? 0) & ~weekdays;
+  return unused
+    ? `The routine does not run on ${describeWeekdays(unused)}. Tick that under its days to use these times.`
+    : null;
 }

@@ -1,5 +1,6 @@
 import type { Agenda } from './agenda';
 import { describeTime, type Instant, minuteOfDay } from './day';
+import { dayOffOn } from './days-off';
 import { dueOn } from './due';
 import { canDoAgain, differsFrom } from './mending';
 import type { Offer } from './offer';
@@ -15,6 +16,7 @@ import {
 } from './run';
 import { runOf } from './run-tasks';
 import type { Task } from './task';
+import { waitingForGrownUp } from './turn';
 
 export type TaskAction = 'doAgain' | 'letGo' | 'putBack';
 
@@ -53,20 +55,33 @@ export function routinesToday(
     const offer = offers.find(({ kind }) => kind === routine.kind);
     const run = offer?.run ?? runOf(routine, today, runs, now);
     if (!hasBegun(run) && (isEmpty(routine) || !routine.schedule.enabled)) return [];
+    const waiting = offer ? waitingForGrownUp(offer) : [];
     return {
       routine,
       run,
       ...progressOf(run),
       offered: offer !== undefined,
       hasChanges: differsFrom(run, dueOn(routine, run.day).tasks),
-      summary: summaryOf(routine, run, offer),
+      summary: [summaryOf(routine, run, offer), ...waiting.map(({ title }) => `“${title}” needs you`)].join(
+        ' · ',
+      ),
       action: actionFor(routine, run),
       tasks: tasksOf(routine, run),
     };
   });
 }
 
-export function describeMoment(instant: Instant): string {
+/** What to ask before tasks that a grown-up has already seen to are done again, or null if there are none. */
+export function repeatWarning({ closed }: Run, tasks: readonly Task[]): string | null {
+  const done = closed.filter(
+    ({ id, outcome }) => outcome === 'done' && tasks.some((task) => task.id === id && task.withGrownUp),
+  );
+  return (
+    done.map(({ title, closedAt }) => `“${title}” was done at ${describeMoment(closedAt)}.`).join(' ') || null
+  );
+}
+
+function describeMoment(instant: Instant): string {
   return describeTime(minuteOfDay(instant));
 }
 
@@ -75,7 +90,7 @@ function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string
   if (isFinished(run)) return `Finished at ${describeMoment(run.completedAt ?? run.touchedAt)}`;
   if (hasBegun(run))
     return `${done} of ${total} done${routine.schedule.enabled ? '' : ', then switched off'}`;
-  if (!offer) return 'Not on today';
+  if (!offer) return dayOffOn(routine.daysOff, run.day) ? 'Day off' : 'Not on today';
   return offer.minute < offer.window.start
     ? `Starts at ${describeTime(offer.window.start)}`
     : `0 of ${total} done`;
@@ -114,6 +129,7 @@ function storyOf(closed: ClosedTask | undefined, waiting: QueuedTask | undefined
     closed?.outcome === 'done' && `Done at ${describeMoment(closed.closedAt)}`,
     closed?.outcome === 'letGo' && 'Let go for today',
     waiting && (closed ? 'To do again' : 'To do'),
+    waiting?.withGrownUp && 'With a grown-up',
   ];
   return events.filter(Boolean).join(' · ');
 }

@@ -43,3 +43,14 @@ p {
   border-radius: 14px;
   pointer-events: none;
 }
+
+#lock-mark {
+  position: absolute;
+  top: 16%;
+  right: 16%;
+  width: 24%;
+  height: 24%;
+  border: 2px solid var(--surface);
+  border-radius: 50%;
+  background: #8671c9;
+}

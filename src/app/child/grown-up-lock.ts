@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, DestroyRef, inject, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  DestroyRef,
+  inject,
+  input,
+  type InputSignal,
+  signal,
+} from '@angular/core';
 import { HOLD_TO_OPEN } from '../../models/gate';
 import { injectGateOpener } from '../gate/gate-opener';
 import { Icon } from '../icon';
@@ -16,6 +24,7 @@ const HINT_MS = 3000;
       class="round"
       aria-label="Grown-ups"
       data-wakeful
+      [attr.aria-describedby]="marked() ? 'lock-mark' : null"
       [class.holding]="state() === 'holding'"
       [style.--hold.ms]="holdMs"
       (pointerdown)="hold()"
@@ -27,6 +36,9 @@ const HINT_MS = 3000;
     >
       <svg viewBox="0 0 64 64" aria-hidden="true"><circle cx="32" cy="32" r="29" pathLength="1" /></svg>
       <app-icon name="lock" />
+      @if (marked()) {
+        <span id="lock-mark" role="img" aria-label="A task is waiting for a grown-up"></span>
+      }
     </button>
     <div role="status">
       @if (state() === 'hinting') {
@@ -36,6 +48,8 @@ const HINT_MS = 3000;
   `,
 })
 export class GrownUpLock {
+  /** A quiet mark, for a task that waits for a grown-up. */
+  readonly marked: InputSignal<boolean> = input.required();
   protected readonly state = signal<'idle' | 'holding' | 'hinting'>('idle');
   protected readonly holdMs = HOLD_TO_OPEN;
   private readonly openGate = injectGateOpener();

@@ -34,6 +34,7 @@ ion-app {
   --ion-color-primary-shade: var(--accent);
   --ion-color-primary-tint: var(--accent);
   --ion-color-primary-contrast: var(--on-accent);
+  --ion-color-success: var(--accent);
   --ion-color-danger: var(--warning);
   --ion-color-danger-contrast: var(--on-accent);
   /* Keeps forms a readable width on a tablet. */
@@ -180,7 +181,8 @@ ion-input input[type='text'] {
   unicode-bidi: plaintext;
 }
 
-ion-item ion-input {
+ion-app ion-item ion-input[class] {
+  --highlight-color-focused: var(--accent);
   --highlight-color-valid: var(--accent);
   --border-color: transparent;
 }
@@ -241,6 +243,29 @@ ion-item ion-input .input-bottom:has(.error-text:not(:empty)) {
 
 .choices label:has(:disabled) img {
   opacity: 0.25;
+}
+
+/* All seven days share a row, unless the text is enlarged. */
+.choices.week {
+  grid-template-columns: repeat(auto-fit, minmax(2.25rem, 1fr));
+  gap: 2px;
+  padding: 4px;
+}
+
+.choices.week label {
+  padding-inline: 0;
+  font-size: 0.8125rem;
+  white-space: nowrap;
+}
+
+.text-button {
+  flex: none;
+  min-height: 44px;
+  padding-inline: 10px 4px;
+  background: none;
+  color: var(--accent);
+  font-size: 0.875rem;
+  font-weight: 600;
 }
 
 .icon-button {

@@ -13,7 +13,7 @@ import { hasWeekday, toggleWeekday, weekdaysProblem } from '../../models/schedul
   selector: 'app-weekday-boxes',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <div class="choices" role="group" [attr.aria-label]="label()">
+    <div class="choices week" role="group" [attr.aria-label]="label()">
       @for (name of view.names; track name) {
         <label>
           {{ name.slice(0, 3) }}
@@ -27,20 +27,6 @@ import { hasWeekday, toggleWeekday, weekdaysProblem } from '../../models/schedul
       }
     </div>
     <p class="problem" role="alert">{{ view.weekdaysProblem(weekdays()) }}</p>
-  `,
-  styles: `
-    /* All seven share a row, unless the text is enlarged. */
-    .choices {
-      grid-template-columns: repeat(auto-fit, minmax(2.25rem, 1fr));
-      gap: 2px;
-      padding: 4px;
-    }
-
-    .choices label {
-      padding-inline: 0;
-      font-size: 0.8125rem;
-      white-space: nowrap;
-    }
   `,
 })
 export class WeekdayBoxes {

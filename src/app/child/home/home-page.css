@@ -8,15 +8,13 @@
   white-space: nowrap;
 }
 
-/* The picture, with the jar in its corner. */
-.scene {
-  position: relative;
-  display: flex;
-  flex: 1;
-}
-
 app-buddy {
   width: min(62cqw, 80cqh, 24rem);
+}
+
+.waiting app-buddy {
+  width: min(36cqw, 56cqh, 14rem);
+  translate: 0 22%;
 }
 
 .medal {
@@ -90,9 +88,8 @@ li {
   flex: 1;
   align-items: center;
   justify-content: center;
-  flex-wrap: wrap;
   gap: 0.1em 0.5em;
-  min-width: var(--control);
+  min-width: min-content;
   min-height: calc(var(--control) + 4px);
   padding: 3px;
   border-radius: 22px;
@@ -192,7 +189,11 @@ div[role='status'] {
     flex-flow: column;
     padding-inline: 0;
     border-radius: 14px;
-    font-size: clamp(0.64rem, 3.2vmin, 0.8rem);
-    white-space: nowrap;
+    font-size: clamp(0.75rem, 3.4vmin, 0.9rem);
+    line-height: 0.95;
+  }
+
+  .starting .tile > :first-child {
+    --control: 54px;
   }
 }

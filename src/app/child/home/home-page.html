@@ -7,15 +7,22 @@
       <bdi>{{ child().name }}</bdi>
     </p>
     <app-star-total [childId]="child().id" />
-    <app-grown-up-lock />
+    <app-grown-up-lock [marked]="needsGrownUp()" />
   </div>
 
   <div class="spread">
     <div class="scene">
       @if (task) {
-        <app-cue [look]="view.lookOf(task, task.step)" [buddy]="child().buddy" pose="wait" />
+        <app-cue
+          [look]="view.lookOf(task, task.step)"
+          [buddy]="walking() ? null : child().buddy"
+          pose="wait"
+        />
       } @else {
-        <div class="stage">
+        <div class="stage" [class.waiting]="lead.state === 'later'">
+          @if (lead.state === 'later') {
+            <app-wait-sky [offer]="lead.offer" />
+          }
           <app-buddy
             [buddy]="child().buddy"
             [pose]="lead.state === 'done' ? 'cheer' : lead.state === 'later' ? 'rest' : 'wait'"
@@ -25,9 +32,10 @@
           }
         </div>
       }
-      @defer (on immediate) {
-        <app-jar-button [child]="child()" />
+      @if (walking(); as key) {
+        <app-time-path [child]="child()" [key]="key" />
       }
+      <ng-container *ngComponentOutlet="jar(); inputs: { child: child() }" />
     </div>
 
     <div class="panel" [class.starting]="lead.state === 'start'">

@@ -1,3 +1,4 @@
+import { NgComponentOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
   Component,
@@ -8,13 +9,14 @@ import {
   input,
   type InputSignal,
   signal,
+  type Type,
   untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agendas';
 import { ChildSaves } from '../../../helpers/child-saves';
 import { Speech } from '../../../helpers/device/speech';
-import { Routines } from '../../../helpers/routines';
+import { noteError } from '../../../helpers/errors';
 import { Runs } from '../../../helpers/runs';
 import { sleepOnChange } from '../../../helpers/tap-guard';
 import { describeStart, kindWordFor, linesOfLead, othersOf } from '../../../models/agenda';
@@ -23,8 +25,8 @@ import { missedCheer } from '../../../models/giving-way';
 import { own } from '../../../models/line';
 import type { Offer } from '../../../models/offer';
 import { ROUTINE_NAMES } from '../../../models/routine';
-import { sameRun } from '../../../models/run';
 import { lookOf } from '../../../models/task';
+import { afterPaint } from '../../after-paint';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -33,16 +35,18 @@ import { Cue } from '../cue';
 import { FittedText } from '../fitted-text';
 import { GardenThumbnail } from '../garden/garden-thumbnail';
 import { GrownUpLock } from '../grown-up-lock';
-import { JarButton } from '../jar/jar-button';
 import { StarTotal } from '../star-total';
+import { TimePath } from '../time-path';
 import { TurnAvatar } from '../turn-avatar';
 import { Ways } from '../ways';
+import { WaitSky } from './wait-sky';
 
 const KIND_WORD_MS = 4000;
 
 @Component({
   selector: 'app-home-page',
   imports: [
+    NgComponentOutlet,
     RouterLink,
     BuddyFigure,
     CalmIcon,
@@ -51,9 +55,10 @@ const KIND_WORD_MS = 4000;
     GardenThumbnail,
     GrownUpLock,
     Icon,
-    JarButton,
     StarTotal,
+    TimePath,
     TurnAvatar,
+    WaitSky,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './home-page.html',
@@ -62,7 +67,6 @@ const KIND_WORD_MS = 4000;
 export class HomePage {
   readonly child: InputSignal<Child> = input.required();
   private readonly agendas = inject(Agendas);
-  private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
   private readonly saves = inject(ChildSaves);
   private readonly speech = inject(Speech);
@@ -71,11 +75,22 @@ export class HomePage {
   protected readonly agenda = computed(() => this.agendas.of(this.child().id));
   protected readonly others = computed(() => othersOf(this.agenda()));
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
+  protected readonly needsGrownUp = computed(() => this.agendas.glanceAt(this.child().id).waitsForGrownUp);
+  /** The routine whose time left is shown, if any. */
+  protected readonly walking = computed(() => {
+    const { state, offer } = this.agenda().lead;
+    return offer && state !== 'later' && this.agendas.walkOf(offer) ? offer : null;
+  });
+  protected readonly jar = signal<Type<unknown> | null>(null);
   protected readonly kindWord = signal<string | null>(null);
   protected readonly view = { art: ART, names: ROUTINE_NAMES, describeStart, lookOf };
   private kindWordTimeout?: number;
 
   constructor() {
+    // The jar's code is no part of the first screen. `@defer` would add more than it saves.
+    afterPaint(
+      () => void import('../jar/jar-button').then(({ JarButton }) => this.jar.set(JarButton), noteError),
+    );
     sleepOnChange(() => {
       const { lead, offers } = this.agenda();
       return [lead.state, lead.offer?.kind, ...offers.map(({ day, state }) => day + state)].join();
@@ -102,10 +117,9 @@ export class HomePage {
 
   protected async start(tapped: Offer): Promise<void> {
     // The screen can be up to a second behind the clock.
-    const offer = this.agendas.of(tapped.childId).offers.find((each) => sameRun(each, tapped));
+    const offer = this.agendas.offerFor(tapped);
     if (offer?.state !== 'open' || this.saves.busy()) return;
-    if (await this.saves.run(this.runs.start(this.routines.in(offer), offer.day)))
-      await this.ways.start(offer);
+    if (await this.saves.run(this.agendas.start(offer))) await this.ways.start(offer);
   }
 
   protected explain(offer: Offer): void {

@@ -1,43 +1,47 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { Agendas } from '../../../helpers/agendas';
 import { Children } from '../../../helpers/children';
 import { Clock } from '../../../helpers/clock';
+import { Runs } from '../../../helpers/runs';
 import { timeOfDay } from '../../../models/agenda';
-import { AvatarView } from '../../avatar';
+import { plantsOf } from '../../../models/garden';
+import { ART } from '../../art';
+import { BuddyFigure } from '../../buddy-figure';
 import { childUrl } from '../../links';
+import { Dots } from '../dots';
 import { GrownUpLock } from '../grown-up-lock';
+import { RingedAvatar } from '../ringed-avatar';
+
+/** With more children than this, a tile has room only for the avatar. */
+const MOST_WITH_SCENERY = 6;
 
 @Component({
   selector: 'app-picker-page',
-  imports: [RouterLink, AvatarView, GrownUpLock],
+  imports: [RouterLink, BuddyFigure, Dots, GrownUpLock, RingedAvatar],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './picker-page.html',
   styleUrl: './picker-page.css',
-  template: `
-    <main class="screen" [attr.data-tint]="tint()">
-      <div class="bar">
-        <h1>Whose turn is it?</h1>
-        <app-grown-up-lock />
-      </div>
-      <div class="stage">
-        <ul [style]="grid()">
-          @for (child of children(); track child.id) {
-            <li>
-              <button type="button" class="raised" [routerLink]="childUrl(child.id)">
-                <app-avatar [child]="child" />
-                <span dir="auto">{{ child.name }}</span>
-              </button>
-            </li>
-          }
-        </ul>
-      </div>
-    </main>
-  `,
 })
 export class PickerPage {
+  private readonly agendas = inject(Agendas);
+  private readonly children = inject(Children).all;
   private readonly clock = inject(Clock);
-  protected readonly children = inject(Children).all;
+  private readonly runs = inject(Runs);
+
   protected readonly tint = computed(() => timeOfDay(this.clock.now()));
-  protected readonly childUrl = childUrl;
+  protected readonly tiles = computed(() =>
+    this.children().map((child) => ({
+      child,
+      ...this.agendas.glanceAt(child.id),
+      plant: plantsOf(this.runs.gardenOf(child.id)).at(-1) ?? '',
+    })),
+  );
+  protected readonly needsGrownUp = computed(() =>
+    this.tiles().some(({ waitsForGrownUp }) => waitsForGrownUp),
+  );
+  protected readonly hasScenery = computed(() => this.children().length <= MOST_WITH_SCENERY);
+  protected readonly view = { art: ART, childUrl };
 
   /** How many tiles go along the screen's short side and its long side, so that all fit. */
   protected readonly grid = computed(() => {

@@ -3,80 +3,75 @@
 @if (run && task) {
   @let progress = view.progressOf(run);
   <main class="screen" [attr.data-tint]="run.kind">
-    <div class="bar">
-      <app-back-arrow (back)="ways.toHome(child().id)" />
-      @if (children().length > 1 && ways.takesTurns) {
-        <app-turn-avatar [child]="child()" />
-      }
-      <app-dots class="progress" noun="Task" [done]="progress.done" [total]="progress.total" />
-      <app-star-total [childId]="child().id" />
-      <button type="button" class="round raised" aria-label="Calm Corner" routerLink="calm">
-        <app-calm-icon />
-      </button>
-    </div>
-
-    <div class="spread" [attr.data-saving]="saves.busy() || null">
-      <app-cue
-        [look]="view.lookOf(task, task.step)"
-        [buddy]="child().buddy"
-        [pose]="burst() ? 'cheer' : 'wait'"
+    @if (askingGrownUp()) {
+      <div class="bar"><app-back-arrow (back)="askingGrownUp.set(false)" /></div>
+      <app-gate-question strict (passed)="finish(run, task)"
+        >Grown-up: is “<bdi>{{ task.title }}</bdi
+        >” done?</app-gate-question
       >
-        @if (task.timerSeconds > 0) {
-          <app-ring-timer
-            [task]="task"
-            (changed)="changeTimer(task, $event)"
-            (rang)="ring()"
-            (stuck)="restartTimer()"
-          />
-        }
-        @if (canRead(task)) {
-          <button
-            type="button"
-            class="speaker round raised"
-            aria-label="Read aloud"
-            (click)="readAloud(task)"
-          >
-            <app-icon name="speaker" />
-          </button>
-        }
-      </app-cue>
+    } @else {
+      <div class="bar">
+        <app-back-arrow (back)="ways.toHome(child().id)" />
+        <app-sibling-swap [child]="child()" />
+        <app-dots class="progress" noun="Task" [done]="progress.done" [total]="progress.total" />
+        <app-star-total [childId]="child().id" />
+        <button type="button" class="round raised" aria-label="Calm Corner" routerLink="calm">
+          <app-calm-icon />
+        </button>
+      </div>
 
-      <div class="panel">
-        <div class="words" aria-live="polite">
-          <h1 [appFittedText]="task.title">{{ task.title }}</h1>
-          @if (task.steps[task.step]; as step) {
-            <div class="step raised">
-              <p [appFittedText]="step.text">{{ step.text }}</p>
-              <app-dots noun="Step" [done]="task.step" [total]="task.steps.length" />
-            </div>
-          }
-          @if (timeIsUp()) {
-            <p class="times-up raised"><img [src]="view.art.timesUp" alt="" />{{ view.timesUp }}</p>
-          }
+      <div class="spread" [attr.data-saving]="saves.busy() || null">
+        <div class="scene">
+          <app-cue
+            [look]="view.lookOf(task, task.step)"
+            [buddy]="buddyWalks() ? null : child().buddy"
+            [pose]="burst() ? 'cheer' : 'wait'"
+          >
+            @if (task.timerSeconds > 0) {
+              <app-ring-timer
+                [task]="task"
+                (changed)="changeTimer(task, $event)"
+                (rang)="ring()"
+                (stuck)="restartTimer()"
+              />
+            }
+            @if (children().length === 2) {
+              <app-avatar
+                class="whose"
+                role="img"
+                [attr.aria-label]="child().name + '’s turn'"
+                [child]="child()"
+              />
+            }
+            @if (canRead(task)) {
+              <button
+                type="button"
+                class="speaker round raised"
+                aria-label="Read aloud"
+                (click)="readAloud(task)"
+              >
+                <app-icon name="speaker" />
+              </button>
+            }
+          </app-cue>
+          <app-time-path [child]="child()" [key]="key()" [cheering]="burst() !== null" />
         </div>
 
-        <div class="actions">
-          @let last = view.isOnLastStep(task);
-          <div class="forward">
-            <button
-              type="button"
-              class="big"
-              [class.next]="!last"
-              (click)="last ? finish(run, task) : nextStep(task)"
-            >
-              <app-icon [name]="last ? 'done' : 'next'" />{{ last ? 'Done' : 'Next' }}
-            </button>
+        <div class="panel">
+          <app-task-words [task]="task" />
+          <app-task-buttons
+            [task]="task"
+            [canSkip]="view.canSkip(run)"
+            (next)="nextStep(task)"
+            (done)="task.withGrownUp ? askingGrownUp.set(true) : finish(run, task)"
+            (skip)="skip(task)"
+          >
             @if (burst(); as paid) {
               <app-star-burst [stars]="paid.stars" (faded)="burst.set(null)" />
             }
-          </div>
-          @if (view.canSkip(run)) {
-            <button type="button" class="skip" (click)="skip(task)">
-              <app-icon name="skip" />Skip for now
-            </button>
-          }
+          </app-task-buttons>
         </div>
       </div>
-    </div>
+    }
   </main>
 }

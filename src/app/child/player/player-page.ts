@@ -12,6 +12,7 @@ import {
   untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { Agendas } from '../../../helpers/agendas';
 import { ChildSaves } from '../../../helpers/child-saves';
 import { Children } from '../../../helpers/children';
 import { Clock } from '../../../helpers/clock';
@@ -20,52 +21,58 @@ import { Sound } from '../../../helpers/device/sound';
 import { Speech } from '../../../helpers/device/speech';
 import { noteError } from '../../../helpers/errors';
 import { Runs } from '../../../helpers/runs';
-import { TapGuard } from '../../../helpers/tap-guard';
+import { sleepOnChange, TapGuard } from '../../../helpers/tap-guard';
 import type { Child } from '../../../models/child';
 import { linesOf, own } from '../../../models/line';
 import { LOOK_MS } from '../../../models/press';
 import {
   canSkip,
   isAtIt,
-  isOnLastStep,
-  isTimeUp,
   progressOf,
   type QueuedTask,
   type Run,
   type RunKey,
+  sameRun,
   starsFor,
   type TimerChange,
 } from '../../../models/run';
 import { lookOf } from '../../../models/task';
 import { TIMES_UP } from '../../../models/timer';
-import { ART } from '../../art';
+import { AvatarView } from '../../avatar';
 import { BackArrow } from '../../back-arrow';
+import { GateQuestion } from '../../gate/gate-question';
 import { Icon } from '../../icon';
 import { CalmIcon } from '../calm-icon';
 import { Cue } from '../cue';
 import { Dots } from '../dots';
-import { FittedText } from '../fitted-text';
 import { giveWay } from '../giving-way';
+import { SiblingSwap } from '../sibling-swap';
 import { StarTotal } from '../star-total';
-import { TurnAvatar } from '../turn-avatar';
+import { TimePath } from '../time-path';
 import { Ways } from '../ways';
 import { RingTimer } from './ring-timer';
 import { StarBurst } from './star-burst';
+import { TaskButtons } from './task-buttons';
+import { TaskWords } from './task-words';
 
 @Component({
   selector: 'app-player-page',
   imports: [
     RouterLink,
+    AvatarView,
     BackArrow,
     CalmIcon,
     Cue,
     Dots,
-    FittedText,
+    GateQuestion,
     Icon,
     RingTimer,
+    SiblingSwap,
     StarBurst,
     StarTotal,
-    TurnAvatar,
+    TaskButtons,
+    TaskWords,
+    TimePath,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './player-page.html',
@@ -74,6 +81,7 @@ import { StarBurst } from './star-burst';
 export class PlayerPage {
   readonly child: InputSignal<Child> = input.required();
   readonly key: InputSignal<RunKey> = input.required();
+  private readonly agendas = inject(Agendas);
   private readonly clock = inject(Clock);
   private readonly runs = inject(Runs);
   protected readonly saves = inject(ChildSaves);
@@ -87,13 +95,21 @@ export class PlayerPage {
   /** The run as shown: its last task stays up while the final stars burst. */
   protected readonly shown = linkedSignal<Run | undefined, Run | undefined>({
     source: this.run,
-    computation: (run, previous) => (run?.queue[0] ? run : previous?.value),
+    computation: (run, previous) =>
+      run && !run.queue[0] && previous?.value && sameRun(run, previous.value) ? previous.value : run,
   });
-  private readonly task = computed(() => this.shown()?.queue[0]);
-  protected readonly timeIsUp = computed(() => isTimeUp(this.task(), this.clock.now()));
+  private readonly place = computed(() =>
+    this.run()
+      ?.queue.slice(0, 1)
+      .map(({ id, step }) => `${id} ${step}`)
+      .join(),
+  );
+  protected readonly buddyWalks = computed(() => this.agendas.walkOf(this.key()) !== null);
+  /** The gate's question is up, for a task that is done with a grown-up. */
+  protected readonly askingGrownUp = linkedSignal({ source: this.place, computation: () => false });
   /** The stars that the last Done paid, while they burst. */
   protected readonly burst = signal<{ stars: number } | null>(null);
-  protected readonly view = { art: ART, timesUp: TIMES_UP, canSkip, isOnLastStep, lookOf, progressOf };
+  protected readonly view = { canSkip, lookOf, progressOf };
   private announced?: string;
 
   constructor() {
@@ -103,9 +119,9 @@ export class PlayerPage {
       const run = this.run();
       return run !== undefined && isAtIt(run, this.clock.now());
     });
-    const place = computed(() => `${this.run()?.queue[0]?.id} ${this.task()?.step}`);
+    sleepOnChange(this.askingGrownUp);
     effect(() => {
-      place();
+      this.place();
       untracked(() => {
         guard.sleep(LOOK_MS);
         this.announce();
@@ -129,6 +145,7 @@ export class PlayerPage {
   }
 
   protected async finish(run: Run, task: QueuedTask): Promise<void> {
+    this.askingGrownUp.set(false);
     if (!(await this.save(() => this.runs.finishTask(run, task.id)))) return;
     this.burst.set({ stars: starsFor(run, task) });
     this.sound.play('star', run.kind);

@@ -18,7 +18,6 @@ import {
   pauseTimer,
   startTimer,
   timeLeft,
-  type TimerPhase,
   timerPhase,
 } from '../../../models/timer';
 import { Icon } from '../../icon';
@@ -58,10 +57,11 @@ export class RingTimer {
 
   constructor() {
     sleepOnChange(this.phase);
-    let previous: TimerPhase | undefined;
+    let running: string | undefined;
     effect(() => {
-      if (previous === 'running' && this.phase() === 'up') this.rang.emit();
-      previous = this.phase();
+      const [{ id }, phase] = [this.task(), this.phase()];
+      if (running === id && phase === 'up') this.rang.emit();
+      running = phase === 'running' ? id : undefined;
     });
     const standsStill = computed(() => isStalled(...this.reading()));
     effect(() => {

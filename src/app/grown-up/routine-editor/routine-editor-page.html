@@ -52,4 +52,9 @@
     Your child can start this from an hour before its start time until the next routine begins. Changes save
     as you make them.
   </p>
+  <app-schedule-options
+    [schedule]="schedule"
+    [kind]="routine().kind"
+    (changed)="edit.form.patchValue($event)"
+  />
 </ion-content>

@@ -27,6 +27,7 @@ import { PageHeader } from '../page-header';
 import { injectSlot } from '../route-slot';
 import { TimesFields } from '../times-fields';
 import { WeekdayBoxes } from '../weekday-boxes';
+import { ScheduleOptions } from './schedule-options';
 import { type Move, TaskList } from './task-list';
 
 /** Has no Save button: each valid change is stored as it is made. */
@@ -42,6 +43,7 @@ import { type Move, TaskList } from './task-list';
     CopyButton,
     Icon,
     PageHeader,
+    ScheduleOptions,
     TaskList,
     TimesFields,
     WeekdayBoxes,

@@ -36,16 +36,7 @@ h2 {
   font-size: 0.8125rem;
 }
 
-button {
-  min-height: 44px;
-  padding-inline: 10px 4px;
-  background: none;
-  color: var(--accent);
-  font-size: 0.875rem;
-  font-weight: 600;
-}
-
-.pill {
+button.pill {
   padding-inline: 14px;
   border-radius: 12px;
   background: var(--accent);

@@ -13,7 +13,7 @@
         @if (entry.action; as action) {
           <button
             type="button"
-            class="pill"
+            class="text-button pill"
             [attr.aria-label]="view.labels[action] + ': ' + name"
             (click)="mendRoutine(entry)"
           >
@@ -33,6 +33,7 @@
               @if (row.action; as action) {
                 <button
                   type="button"
+                  class="text-button"
                   [attr.aria-label]="view.labels[action] + ': ' + row.title"
                   (click)="mendTask(entry, row)"
                 >

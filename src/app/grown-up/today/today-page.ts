@@ -4,11 +4,13 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children';
 import { Today } from '../../../helpers/today';
 import { ROUTINE_NAMES } from '../../../models/routine';
-import type { RoutineToday, TaskToday } from '../../../models/today';
+import type { Task } from '../../../models/task';
+import { repeatWarning, type RoutineToday, type TaskToday } from '../../../models/today';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { childUrl } from '../../links';
+import { injectConfirmation } from '../confirmation';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
 import { ShiftingSave } from '../shifting-save';
@@ -24,6 +26,7 @@ const LABELS = { startNow: 'Start now', doAgain: 'Do again', letGo: 'Not today',
 })
 export class TodayPage {
   private readonly today = inject(Today);
+  private readonly confirm = injectConfirmation();
   private readonly leaveFor = injectLeaveFor();
   private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
 
@@ -33,14 +36,21 @@ export class TodayPage {
   protected readonly view = { art: ART, names: ROUTINE_NAMES, labels: LABELS, home: GROWN_UP_HOME };
 
   protected async mendRoutine(entry: RoutineToday): Promise<void> {
-    if (entry.action === 'doAgain') await this.saving.run(this.today.doAgain(entry));
+    if (entry.action === 'doAgain') await this.doAgain(entry, entry.routine.tasks);
     else if (await this.saving.run(this.today.startNow(entry))) this.leaveFor(childUrl(this.childId));
   }
 
-  protected mendTask(entry: RoutineToday, { task, action }: TaskToday): void {
-    if (!task || !action) return;
-    void this.saving.run(
-      action === 'doAgain' ? this.today.doAgain(entry, [task]) : this.today[action](entry, task),
-    );
+  protected async mendTask(entry: RoutineToday, { task, action }: TaskToday): Promise<void> {
+    if (task && action)
+      await (action === 'doAgain'
+        ? this.doAgain(entry, [task])
+        : this.saving.run(this.today[action](entry, task)));
+  }
+
+  private async doAgain(entry: RoutineToday, tasks: readonly Task[]): Promise<void> {
+    const message = repeatWarning(entry.run, tasks);
+    if (message && !(await this.confirm({ header: 'Do it again?', message, no: 'Cancel', yes: 'Do again' })))
+      return;
+    await this.saving.run(this.today.doAgain(entry, tasks));
   }
 }

@@ -1,0 +1,38 @@
+<main class="screen" [attr.data-tint]="tint()">
+  <div class="bar">
+    <h1>Whose turn is it?</h1>
+    <app-grown-up-lock [marked]="needsGrownUp()" />
+  </div>
+  <div class="stage">
+    <ul [style]="grid()" [class.scenic]="hasScenery()">
+      @for (tile of tiles(); track tile.child.id) {
+        <li>
+          <button
+            type="button"
+            class="raised"
+            [attr.aria-label]="tile.child.name"
+            [attr.aria-describedby]="tile.progress && 'progress-' + $index"
+            [routerLink]="view.childUrl(tile.child.id)"
+          >
+            <span class="picture">
+              @if (hasScenery()) {
+                <app-buddy [buddy]="tile.child.buddy" />
+                <img [src]="view.art.garden(tile.plant)" alt="" />
+              }
+              <app-ringed-avatar [child]="tile.child" [timerLeft]="tile.timerLeft" />
+            </span>
+            <span class="name" dir="auto">{{ tile.child.name }}</span>
+            @if (tile.progress; as progress) {
+              <app-dots
+                noun="Task"
+                [id]="'progress-' + $index"
+                [done]="progress.done"
+                [total]="progress.total"
+              />
+            }
+          </button>
+        </li>
+      }
+    </ul>
+  </div>
+</main>

@@ -1,0 +1,33 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
+import { Clock } from '../../../helpers/clock';
+import { isTimeUp, type QueuedTask } from '../../../models/run';
+import { TIMES_UP } from '../../../models/timer';
+import { ART } from '../../art';
+import { Dots } from '../dots';
+import { FittedText } from '../fitted-text';
+
+@Component({
+  selector: 'app-task-words',
+  imports: [Dots, FittedText],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { 'aria-live': 'polite' },
+  styleUrl: './task-words.css',
+  template: `
+    <h1 [appFittedText]="task().title">{{ task().title }}</h1>
+    @if (task().steps[task().step]; as step) {
+      <div class="step raised">
+        <p [appFittedText]="step.text">{{ step.text }}</p>
+        <app-dots noun="Step" [done]="task().step" [total]="task().steps.length" />
+      </div>
+    }
+    @if (timeIsUp()) {
+      <p class="times-up raised"><img [src]="view.art.timesUp" alt="" />{{ view.timesUp }}</p>
+    }
+  `,
+})
+export class TaskWords {
+  readonly task: InputSignal<QueuedTask> = input.required();
+  private readonly clock = inject(Clock);
+  protected readonly timeIsUp = computed(() => isTimeUp(this.task(), this.clock.now()));
+  protected readonly view = { art: ART, timesUp: TIMES_UP };
+}

@@ -1,0 +1,86 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  type InputSignal,
+  untracked,
+} from '@angular/core';
+import { Agendas } from '../../helpers/agendas';
+import { ChildSaves } from '../../helpers/child-saves';
+import { Children } from '../../helpers/children';
+import { Sound } from '../../helpers/device/sound';
+import type { Child } from '../../models/child';
+import { missedCheer } from '../../models/giving-way';
+import { RingedAvatar } from './ringed-avatar';
+import { TurnAvatar } from './turn-avatar';
+import { Ways } from './ways';
+
+/** Hands the device over: straight to the other child's task if there are two, and to the picker if more. */
+@Component({
+  selector: 'app-sibling-swap',
+  imports: [RingedAvatar, TurnAvatar],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (siblings().length > 1) {
+      <app-turn-avatar [child]="child()" />
+    } @else if (siblings()[0]; as sibling) {
+      @let left = timerLeft();
+      <button
+        type="button"
+        class="round raised"
+        [attr.aria-label]="
+          sibling.name + ': take a turn' + (left === null ? '' : left > 0 ? '. Timer running' : '. Time’s up')
+        "
+        (click)="handTo(sibling)"
+      >
+        <app-ringed-avatar [child]="sibling" [timerLeft]="left" />
+      </button>
+    }
+  `,
+  styles: `
+    :host(:empty) {
+      display: none;
+    }
+
+    app-ringed-avatar {
+      width: var(--control);
+    }
+  `,
+})
+export class SiblingSwap {
+  readonly child: InputSignal<Child> = input.required();
+  private readonly agendas = inject(Agendas);
+  private readonly children = inject(Children).all;
+  private readonly saves = inject(ChildSaves);
+  private readonly ways = inject(Ways);
+
+  protected readonly siblings = computed(() =>
+    this.children().filter(({ id }) => this.ways.takesTurns && id !== this.child().id),
+  );
+  protected readonly timerLeft = computed(
+    () => this.agendas.glanceAt(this.siblings()[0]?.id ?? '').timerLeft,
+  );
+
+  constructor() {
+    const sound = inject(Sound);
+    let ticking: string[] = [];
+    // A timer that ends during somebody else's turn still gets its chime.
+    effect(() => {
+      const timers = this.siblings().map(({ id }) => ({ id, left: this.agendas.glanceAt(id).timerLeft }));
+      const ended = timers.find(({ id, left }) => left === 0 && ticking.includes(id));
+      if (ended) untracked(() => sound.play('chime', this.agendas.of(ended.id).tint));
+      ticking = timers.flatMap(({ id, left }) => (left ? id : []));
+    });
+  }
+
+  protected async handTo({ id }: Child): Promise<void> {
+    if (this.saves.busy()) return;
+    const agenda = this.agendas.of(id);
+    const { state, offer } = agenda.lead;
+    if (state !== 'start' || missedCheer(agenda)) this.ways.toHome(id);
+    else if (await this.saves.run(this.agendas.start(offer))) this.ways.toRun(offer);
+  }
+}

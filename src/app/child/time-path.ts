@@ -1,0 +1,75 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  type InputSignal,
+  untracked,
+} from '@angular/core';
+import { Agendas } from '../../helpers/agendas';
+import { Speech } from '../../helpers/device/speech';
+import type { Child } from '../../models/child';
+import { own } from '../../models/line';
+import type { RunKey } from '../../models/run';
+import { NEARLY_TIME, type Walk } from '../../models/time-left';
+import { ART } from '../art';
+import { BuddyFigure } from '../buddy-figure';
+
+/** "Show the time left": the buddy strolls along a path to a door. It takes no room while that is off. */
+@Component({
+  selector: 'app-time-path',
+  imports: [BuddyFigure],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  styleUrl: './time-path.css',
+  template: `
+    @if (walk(); as walk) {
+      <div
+        class="path"
+        role="img"
+        [attr.aria-label]="walk.words"
+        [class]="walk.phase"
+        [style.--share]="walk.share"
+      >
+        <div class="ground">
+          @if (walk.phase === 'play') {
+            <img class="ball" [src]="art.picture('ball')" alt="" />
+          }
+          <app-buddy
+            [buddy]="child().buddy"
+            [pose]="cheering() || walk.phase === 'play' ? 'cheer' : 'wait'"
+          />
+        </div>
+        <svg viewBox="0 0 32 44">
+          <path d="M1 44V16a15 15 0 0 1 30 0v28z" fill="#f6e2c6" />
+          <path d="M5 44V16a11 11 0 0 1 22 0v28z" fill="#5c92cc" />
+          <circle cx="16" cy="16" r="4.500" fill="#fff3c9" />
+          <circle cx="22.500" cy="30" r="2" fill="#ffc53d" />
+        </svg>
+      </div>
+      @if (walk.phase === 'play') {
+        <p aria-hidden="true">{{ walk.words }}</p>
+      }
+    }
+  `,
+})
+export class TimePath {
+  readonly child: InputSignal<Child> = input.required();
+  readonly key: InputSignal<RunKey> = input.required();
+  readonly cheering: InputSignal<boolean> = input(false);
+  private readonly agendas = inject(Agendas);
+  protected readonly walk = computed(() => this.agendas.walkOf(this.key()));
+  protected readonly art = ART;
+
+  constructor() {
+    const speech = inject(Speech);
+    let previous: { childId: string; phase: Walk['phase'] | undefined } | undefined;
+    effect(() => {
+      const [{ childId }, phase] = [this.key(), this.walk()?.phase];
+      if (previous?.childId === childId && previous.phase === 'walking' && phase === 'nearly')
+        untracked(() => speech.announce(this.child(), own(NEARLY_TIME)));
+      previous = { childId, phase };
+    });
+  }
+}

@@ -1,0 +1,15 @@
+.halves {
+  grid-template-columns: 1fr 1fr;
+}
+
+.who {
+  grid-template-columns: repeat(auto-fit, minmax(5rem, 1fr));
+}
+
+.ranges {
+  grid-template-columns: repeat(auto-fit, minmax(min(45%, 7rem), 1fr));
+}
+
+ion-input {
+  text-align: end;
+}

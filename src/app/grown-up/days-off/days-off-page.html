@@ -1,0 +1,107 @@
+@let form = edit.form;
+@let value = form.getRawValue();
+<app-page-header heading="Days off" [backTo]="view.home" [problem]="edit.saving.problem()">
+  <ion-button color="primary" (click)="save()">Save</ion-button>
+</app-page-header>
+
+<ion-content>
+  @if (edits.current().length > 0) {
+    <h2 class="section">Planned</h2>
+    <ion-list inset lines="full">
+      @for (daysOff of edits.current(); track daysOff.id) {
+        @let range = view.describeRange(daysOff);
+        @let action = daysOff.firstDay < today ? 'End now' : 'Remove';
+        <ion-item>
+          <ion-label>
+            {{ range }}
+            <p>
+              <bdi>{{ children.find(daysOff.childId)?.name ?? 'Everyone' }}</bdi> ·
+              {{ view.describeKind(daysOff) }}
+            </p>
+          </ion-label>
+          <button
+            type="button"
+            class="text-button"
+            [attr.aria-label]="action + ': ' + range"
+            (click)="end(daysOff)"
+          >
+            {{ action }}
+          </button>
+        </ion-item>
+      }
+    </ion-list>
+  }
+
+  <h2 class="section">Add days off</h2>
+  <div class="choices halves" role="radiogroup" aria-label="Kind">
+    <label
+      >Holiday<input
+        type="radio"
+        name="kind"
+        [checked]="value.runsLike !== null"
+        (change)="form.patchValue({ runsLike: view.saturday })"
+    /></label>
+    <label
+      >Rest day<input
+        type="radio"
+        name="kind"
+        [checked]="value.runsLike === null"
+        (change)="form.patchValue({ runsLike: null })"
+    /></label>
+  </div>
+  @if (value.runsLike === null) {
+    <p class="note">For a sick day. Only tasks marked “With a grown-up” stay.</p>
+  }
+
+  @if (children.all().length > 1) {
+    <div class="choices who" role="radiogroup" aria-label="Who">
+      <label
+        >Everyone<input type="radio" name="who" [value]="null" [formControl]="form.controls.childId"
+      /></label>
+      @for (child of children.all(); track child.id) {
+        <label
+          ><bdi>{{ child.name }}</bdi
+          ><input type="radio" name="who" [value]="child.id" [formControl]="form.controls.childId"
+        /></label>
+      }
+    </div>
+  }
+
+  <h2 class="section">When</h2>
+  <div class="choices ranges">
+    @for (range of view.ranges; track range.name) {
+      <label>
+        {{ range.name }}
+        <input
+          type="radio"
+          [checked]="range.firstDay === value.firstDay && range.lastDay === value.lastDay"
+          (change)="form.patchValue({ firstDay: range.firstDay, lastDay: range.lastDay })"
+        />
+      </label>
+    }
+  </div>
+  <ion-list inset lines="full">
+    <ion-item><ion-input type="date" label="First day" [formControl]="form.controls.firstDay" /></ion-item>
+    <ion-item><ion-input type="date" label="Last day" [formControl]="form.controls.lastDay" /></ion-item>
+  </ion-list>
+  <p class="problem" role="alert">{{ view.firstDayProblem(value) ?? view.lastDayProblem(value, today) }}</p>
+
+  @if (value.runsLike !== null) {
+    <h2 class="section">Each day runs like</h2>
+    <div class="choices week" role="radiogroup" aria-label="Each day runs like">
+      @for (name of view.weekdays; track name) {
+        <label>
+          {{ name.slice(0, 3) }}
+          <input
+            type="radio"
+            name="like"
+            [attr.aria-label]="name"
+            [value]="$index"
+            [formControl]="form.controls.runsLike"
+          />
+        </label>
+      }
+    </div>
+  }
+  <p class="note">After the last day, everything goes back to usual by itself.</p>
+</ion-content>

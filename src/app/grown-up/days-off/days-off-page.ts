@@ -1,0 +1,73 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { Children } from '../../../helpers/children';
+import { DaysOffEdits } from '../../../helpers/days-off-edits';
+import { TapGuard } from '../../../helpers/tap-guard';
+import { WEEKDAY_NAMES } from '../../../models/day';
+import { type DaysOff, SATURDAY } from '../../../models/days-off';
+import {
+  type DaysOffDetails,
+  describeKind,
+  describeRange,
+  firstDayProblem,
+  lastDayProblem,
+  usualRanges,
+} from '../../../models/days-off-form';
+import { Edit } from '../edit';
+import { type FormOf, obeys } from '../form-rules';
+import { GROWN_UP_HOME } from '../links';
+import { PageHeader } from '../page-header';
+
+@Component({
+  selector: 'app-days-off-page',
+  imports: [ReactiveFormsModule, IonButton, IonContent, IonInput, IonItem, IonLabel, IonList, PageHeader],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './days-off-page.html',
+  styleUrl: './days-off-page.css',
+})
+export class DaysOffPage {
+  private readonly forms = inject(NonNullableFormBuilder);
+  private readonly guard = inject(TapGuard);
+  protected readonly children = inject(Children);
+  protected readonly edits = inject(DaysOffEdits);
+  protected readonly today = this.edits.todayOf();
+  protected readonly view = {
+    home: GROWN_UP_HOME,
+    ranges: usualRanges(this.today),
+    saturday: SATURDAY,
+    weekdays: WEEKDAY_NAMES,
+    describeKind,
+    describeRange,
+    firstDayProblem,
+    lastDayProblem,
+  };
+
+  readonly edit: Edit<DaysOffDetails, FormOf<DaysOffDetails>> = new Edit(
+    (): DaysOffDetails => ({ childId: null, firstDay: this.today, lastDay: this.today, runsLike: SATURDAY }),
+    (details) =>
+      this.forms.group(
+        { ...details },
+        {
+          validators: [
+            obeys(firstDayProblem),
+            obeys((range: DaysOffDetails) => lastDayProblem(range, this.today)),
+          ],
+        },
+      ),
+  );
+
+  protected save(): void {
+    void this.edit.submit(() => this.edits.add(this.edit.form.getRawValue()), GROWN_UP_HOME);
+  }
+
+  protected end(daysOff: DaysOff): void {
+    this.guard.sleep();
+    void this.edit.saving.run(this.edits.end(daysOff));
+  }
+}

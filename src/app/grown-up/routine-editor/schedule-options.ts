@@ -1,0 +1,78 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  input,
+  type InputSignal,
+  output,
+  type OutputEmitterRef,
+} from '@angular/core';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonToggle } from '@ionic/angular/ion-toggle';
+import type { RoutineKind } from '../../../models/routine';
+import { newOtherTimes, type OtherTimes, type Schedule, unusedTimesNote } from '../../../models/schedule';
+import { Fold } from '../fold';
+import { TimesFields } from '../times-fields';
+import { WeekdayBoxes } from '../weekday-boxes';
+
+@Component({
+  selector: 'app-schedule-options',
+  imports: [IonItem, IonList, IonToggle, Fold, TimesFields, WeekdayBoxes],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @let other = schedule().otherTimes;
+    <app-fold [inUse]="other !== null || schedule().showTimeLeft">
+      <ion-list inset lines="none">
+        <ion-item>
+          <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)"
+            >Second times on some days</ion-toggle
+          >
+        </ion-item>
+      </ion-list>
+      @if (other) {
+        <app-weekday-boxes
+          label="Days with second times"
+          [weekdays]="other.weekdays"
+          (changed)="change(other, { weekdays: $event })"
+        />
+        <app-times-fields
+          startLabel="Second start"
+          endLabel="Second end"
+          [times]="other"
+          [kind]="kind()"
+          (changed)="change(other, $event)"
+        />
+        @if (unusedTimesNote(schedule()); as note) {
+          <p class="note" role="status">{{ note }}</p>
+        }
+      }
+      <ion-list inset lines="none" class="apart">
+        <ion-item>
+          <ion-toggle
+            [checked]="schedule().showTimeLeft"
+            (ionChange)="changed.emit({ showTimeLeft: $event.detail.checked })"
+            >Show the time left</ion-toggle
+          >
+        </ion-item>
+      </ion-list>
+      <p class="note">
+        The buddy walks towards the end time, so set that to when you leave. With read-aloud on, it says one
+        soft word five minutes before. Being late costs nothing.
+      </p>
+    </app-fold>
+  `,
+})
+export class ScheduleOptions {
+  readonly schedule: InputSignal<Schedule> = input.required();
+  readonly kind: InputSignal<RoutineKind> = input.required();
+  readonly changed: OutputEmitterRef<Partial<Schedule>> = output();
+  protected readonly unusedTimesNote = unusedTimesNote;
+
+  protected useOtherTimes(use: boolean): void {
+    this.changed.emit({ otherTimes: use ? newOtherTimes(this.schedule()) : null });
+  }
+
+  protected change(other: OtherTimes, change: Partial<OtherTimes>): void {
+    this.changed.emit({ otherTimes: { ...other, ...change } });
+  }
+}
