@@ -97,7 +97,7 @@ test('check 10: siblings see only their own routine, place, stars and garden', a
   await app.tap('Back', 'Start', 'Done');
   await app.expectStars('26 stars');
 
-  await app.tap(/^Kit’s turn/, 'Sam');
+  await app.tap('Back', /^Kit’s turn/, 'Sam');
   await expect(app.text('Feed the cat')).toBeVisible();
   await expect(page.getByText(/Kit|Eat breakfast/)).toHaveCount(0);
   await app.expectStars('0 stars');

@@ -45,5 +45,6 @@ export function startRun(of: Routine, day: string, now: number): Run {
 }
 
 export function finishedRun(of: Routine, day: string, now: number): Run {
-  return of.tasks.reduce((run, { id }) => finishTask(run, id, now), startRun(of, day, now));
+  const started = startRun(of, day, now);
+  return started.queue.reduce((run, { id }) => finishTask(run, id, now), started);
 }
