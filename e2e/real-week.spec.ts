@@ -68,6 +68,7 @@ test('a task with a grown-up takes their answer, opens nothing else, and asks be
   await app.tap(/^Today/, 'Do again: Medicine');
   await expect(app.text('“Medicine” was done at 07:42.')).toBeVisible();
   await app.tap('Cancel');
+  await expect(app.button('Cancel')).toBeHidden();
   await expect(app.text('To do again')).toHaveCount(0);
   await app.tap('Do again: Morning', 'Do again');
   await expect(app.text('To do again')).toHaveCount(2);

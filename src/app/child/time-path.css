@@ -43,16 +43,11 @@
 }
 
 app-buddy,
-.ball {
+img {
   position: absolute;
   bottom: 20%;
   left: var(--at);
   width: var(--walker);
-}
-
-.ball {
-  left: calc((var(--at) + var(--walker) / 2 + 100%) / 2 - var(--walker) * 0.3);
-  width: calc(var(--walker) * 0.6);
 }
 
 svg {

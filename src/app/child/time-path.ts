@@ -34,12 +34,10 @@ import { BuddyFigure } from '../buddy-figure';
       >
         <div class="ground">
           @if (walk.phase === 'play') {
-            <img class="ball" [src]="art.picture('ball')" alt="" />
+            <img [src]="art.picture('ball')" alt="" />
+          } @else {
+            <app-buddy [buddy]="child().buddy" [pose]="cheering() ? 'cheer' : 'wait'" />
           }
-          <app-buddy
-            [buddy]="child().buddy"
-            [pose]="cheering() || walk.phase === 'play' ? 'cheer' : 'wait'"
-          />
         </div>
         <svg viewBox="0 0 32 44">
           <path d="M1 44V16a15 15 0 0 1 30 0v28z" fill="#f6e2c6" />

@@ -1,5 +1,7 @@
 <div class="panel" aria-live="polite">
-  <h1><app-icon name="lock" /><ng-content /></h1>
+  <h1>
+    <app-icon name="lock" /><span><ng-content /></span>
+  </h1>
   @if (gate.pauseSeconds() > 0) {
     <p class="question">Let's take a short pause.</p>
   } @else {

@@ -66,6 +66,7 @@ app-buddy {
 .places,
 ul {
   display: flex;
+  flex-wrap: wrap;
   justify-content: center;
   gap: var(--gap);
 }
@@ -100,6 +101,11 @@ li {
 li .tile {
   flex-flow: column;
   font-size: clamp(0.75rem, 3.4vmin, 1.15rem);
+}
+
+.panel:not(.starting) .places .tile {
+  padding-inline: 8px;
+  text-align: start;
 }
 
 .other {
@@ -182,6 +188,7 @@ div[role='status'] {
   .starting .places,
   .starting ul {
     flex: 1;
+    flex-wrap: nowrap;
     gap: 4px;
   }
 

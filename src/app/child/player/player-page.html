@@ -6,8 +6,8 @@
     @if (askingGrownUp()) {
       <div class="bar"><app-back-arrow (back)="askingGrownUp.set(false)" /></div>
       <app-gate-question strict (passed)="finish(run, task)"
-        >Grown-up: is “<bdi>{{ task.title }}</bdi
-        >” done?</app-gate-question
+        >A grown-up says when “<bdi>{{ task.title }}</bdi
+        >” is done</app-gate-question
       >
     } @else {
       <div class="bar">
@@ -24,7 +24,7 @@
         <div class="scene">
           <app-cue
             [look]="view.lookOf(task, task.step)"
-            [buddy]="buddyWalks() ? null : child().buddy"
+            [buddy]="$any(buddyWalks() ? null : child().buddy)"
             [pose]="burst() ? 'cheer' : 'wait'"
           >
             @if (task.timerSeconds > 0) {
