@@ -1,4 +1,5 @@
-const graphemes = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
+/** Slow to make, so it is made once, and not at start-up. */
+let graphemes: Intl.Segmenter | undefined;
 
 /** The longest emoji take 15 UTF-16 units. Piles of combining marks past this count as too long. */
 const MAX_UNITS_PER_GRAPHEME = 32;
@@ -14,6 +15,7 @@ export function cleanText(typed: string): string {
 }
 
 export function graphemeCount(text: string): number {
+  graphemes ??= new Intl.Segmenter(undefined, { granularity: 'grapheme' });
   return [...graphemes.segment(text)].length;
 }
 

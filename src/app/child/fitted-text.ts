@@ -1,5 +1,4 @@
 import { computed, Directive, input, type InputSignal } from '@angular/core';
-import { graphemeCount } from '../../models/text';
 
 const COMFORTABLE_LENGTH = 18;
 
@@ -11,6 +10,6 @@ const COMFORTABLE_LENGTH = 18;
 export class FittedText {
   readonly appFittedText: InputSignal<string> = input.required();
   protected readonly fit = computed(() =>
-    Math.min(1, Math.sqrt(COMFORTABLE_LENGTH / graphemeCount(this.appFittedText()))),
+    Math.min(1, Math.sqrt(COMFORTABLE_LENGTH / this.appFittedText().length)),
   );
 }
