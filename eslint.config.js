@@ -19,10 +19,13 @@ const PLUGIN_OWNERS = {
   '@angular/service-worker': 'device/offline-copy',
   '@capacitor-community/admob': 'online/ads',
   '@revenuecat/purchases-capacitor': 'online/tips',
+  '@sentry/(angular|capacitor)': 'online/sentry',
 };
 
 const UP = '(\\.\\./)+';
 const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs|es-toolkit|fflate';
+
+const NOT_ONLINE = { '(^|/)online/': 'Only grown-up screens may reach a network.' };
 
 const READS_TIME = {
   selector:
@@ -62,6 +65,7 @@ function helper(files, packages = HELPER_PACKAGES, syntax = [READS_TIME, USES_SY
   const banned = {
     [`^(?!\\.|(${packages})($|/))`]: "Helpers import Angular's core, rxjs and the plugin that they own.",
     [`^${UP}app/`]: 'Helpers know nothing of screens.',
+    ...NOT_ONLINE,
   };
   return boundary(`src/helpers/${files}`, banned, syntax);
 }
@@ -119,8 +123,16 @@ export default defineConfig(
   Object.entries(PLUGIN_OWNERS).map(([plugin, owner]) =>
     helper(`${owner}.ts`, `${HELPER_PACKAGES}|${plugin}`),
   ),
-  screens('**/*.ts', { ...NOT_GROWN_UP, ...NOT_CHILD }),
-  screens('child/**/*.ts', NOT_GROWN_UP),
+  screens('**/*.ts', { ...NOT_GROWN_UP, ...NOT_CHILD, ...NOT_ONLINE }),
+  screens('child/**/*.ts', { ...NOT_GROWN_UP, ...NOT_ONLINE }),
+  screens('after-start.ts', {
+    ...NOT_GROWN_UP,
+    ...NOT_CHILD,
+    '(^|/)online/(?!crash-reports$)': 'Ads and tips start only in grown-up mode.',
+  }),
   screens('grown-up/**/*.ts', NOT_CHILD),
-  screens('routes.ts', { '(^|/)grown-up/(?!routes$)': 'Grown-up screens hang from one lazy route.' }),
+  screens('routes.ts', {
+    '(^|/)grown-up/(?!routes$)': 'Grown-up screens hang from one lazy route.',
+    ...NOT_ONLINE,
+  }),
 );

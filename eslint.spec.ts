@@ -21,6 +21,15 @@ it.each([
   ['src/app/child/x.ts', `import('../grown-up/edit');`, true],
   ['src/app/grown-up/x.ts', `import '../child/dots';`, true],
   ['src/app/grown-up/x.ts', `import '../../models/child';`, false],
+  ['src/app/child/x.ts', `import '../../helpers/online/ads';`, true],
+  ['src/app/child/x.ts', `import('../../helpers/online/ads');`, true],
+  ['src/app/gate/x.ts', `import '../../helpers/online/tips';`, true],
+  ['src/app/routes.ts', `import '../helpers/online/tips';`, true],
+  ['src/helpers/x.ts', `import './online/ads';`, true],
+  ['src/app/after-start.ts', `import '../helpers/online/ads';`, true],
+  ['src/app/after-start.ts', `import '../helpers/online/crash-reports';`, false],
+  ['src/app/grown-up/x.ts', `import '../../helpers/online/ads';`, false],
+  ['src/helpers/online/ads.ts', `import '@sentry/capacitor';`, true],
   ['src/utils/x.ts', `export {};`, true],
 ])('in %s, `%s` crosses a boundary: %s', async (filePath, code, crosses) => {
   const [{ messages }] = await eslint.lintText(code, { filePath });

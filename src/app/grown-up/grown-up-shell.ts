@@ -11,13 +11,15 @@ import { Router } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
+import { Tips } from '../../helpers/online/tips';
 import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
+import { AdSlot } from './online/ad-slot';
 
 /** Leaving grown-up mode destroys this shell, and with it Ionic's whole stack of pages. */
 @Component({
   selector: 'app-grown-up-shell',
-  imports: [IonApp, IonRouterOutlet],
+  imports: [IonApp, IonRouterOutlet, AdSlot],
   changeDetection: ChangeDetectionStrategy.OnPush,
   // Ionic's global styles come and go with the shell.
   encapsulation: ViewEncapsulation.None,
@@ -28,7 +30,7 @@ import { gateUrl } from '../links';
     '(input)': 'access.noteActivity()',
     '(focusin)': 'access.noteActivity()',
   },
-  template: `<ion-app><ion-router-outlet /></ion-app>`,
+  template: `<ion-app><ion-router-outlet /><app-ad-slot /></ion-app>`,
 })
 export class GrownUpShell {
   protected readonly access = inject(GrownUpAccess);
@@ -38,6 +40,7 @@ export class GrownUpShell {
     effect(() => {
       if (this.access.state() === 'asking') leaveFor(gateUrl(untracked(() => router.url)));
     });
+    inject(Tips).resumePending();
     inject(DestroyRef).onDestroy(() => this.access.leave('open'));
   }
 }

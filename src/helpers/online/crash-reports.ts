@@ -1,8 +1,67 @@
-import { Injectable } from '@angular/core';
+import { computed, effect, inject, Injectable, Injector, type Signal } from '@angular/core';
+import { fromEvent, map, merge } from 'rxjs';
+import { type Crash, isWorthReporting } from '../../models/crash-report';
+import { Refusal } from '../../models/refusal';
+import { notedErrors, noteError } from '../errors';
+import { type Setting, Settings } from '../settings';
+import { readKeys } from './keys';
 
+const CRASH_REPORTS: Setting<boolean> = { name: 'crashReports', fallback: false };
+
+/** Sentry is loaded and running only while a grown-up has reports switched on. */
 @Injectable({ providedIn: 'root' })
 export class CrashReports {
+  private readonly injector = inject(Injector);
+  private readonly settings = inject(Settings);
+  private readonly dsn = readKeys().sentryDsn;
+  private readonly reported: Crash[] = [];
+
+  readonly offered: boolean = this.dsn !== undefined;
+  readonly on: Signal<boolean> = computed(() => this.settings.get(CRASH_REPORTS));
+
+  /** Follows the setting from now on, also through a restore or "Delete all data". */
   start(): void {
-    return;
+    const { dsn, injector } = this;
+    if (!dsn) return;
+    effect(
+      (onCleanup) => {
+        if (this.on()) onCleanup(this.report(dsn));
+      },
+      { injector },
+    );
+  }
+
+  switchTo(on: boolean): Promise<void> {
+    return this.settings.save(CRASH_REPORTS, on);
+  }
+
+  /** Reports errors until the returned function is called. */
+  private report(dsn: string): () => void {
+    const opened = import('./sentry')
+      .then(async (sentry) => {
+        await sentry.open(dsn, (crash) => this.admit(crash));
+        return sentry;
+      })
+      .catch(noteError);
+    const errors = merge(
+      notedErrors,
+      fromEvent<ErrorEvent>(window, 'error').pipe(map(({ error }): unknown => error)),
+      fromEvent<PromiseRejectionEvent>(window, 'unhandledrejection').pipe(
+        map(({ reason }): unknown => reason),
+      ),
+    ).subscribe((error) => {
+      // A refusal is the app's answer to bad input, and an event with no error is the browser's own notice.
+      if (error && !(error instanceof Refusal)) void opened.then((sentry) => sentry?.captureException(error));
+    });
+    return () => {
+      errors.unsubscribe();
+      void opened.then((sentry) => sentry?.close());
+    };
+  }
+
+  private admit(crash: Crash): boolean {
+    const admitted = this.on() && isWorthReporting(crash, this.reported);
+    if (admitted) this.reported.push(crash);
+    return admitted;
   }
 }

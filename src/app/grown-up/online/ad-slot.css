@@ -1,0 +1,17 @@
+/* A label that keeps fingers off the banner, then the banner's 50 px, then the home bar. */
+ion-app:has(> app-ad-slot > aside) {
+  --ad-slot: calc(20px + 50px + var(--safe-bottom, 0px));
+  --ion-safe-area-bottom: 0px;
+  bottom: var(--ad-slot);
+}
+
+app-ad-slot aside {
+  position: absolute;
+  inset: 100% 0 auto;
+  height: var(--ad-slot);
+  background: var(--row);
+  color: var(--soft);
+  font-size: 11px;
+  line-height: 20px;
+  text-align: center;
+}
