@@ -38,3 +38,7 @@ export function withStarterTasks(routine: Routine, newId: () => string): Routine
   if (!isEmpty(routine)) return routine;
   return { ...routine, tasks: STARTER_TASKS[routine.kind].map((task) => ({ ...task, id: newId() })) };
 }
+
+export const STARTER_WORDS: readonly string[] = Object.values(STARTER_TASKS)
+  .flat()
+  .flatMap(({ title, steps }) => [title, ...steps.map(({ text }) => text)]);

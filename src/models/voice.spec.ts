@@ -1,28 +1,102 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { chooseVoice } from './voice';
+import { englishFor, languageChoices, nameOfLanguage, sampleOf, voiceProblem, voicesFor } from './voice';
 
-const voice = (voiceURI, lang, localService = true) => ({ voiceURI, lang, localService, default: false });
+const voice = (voiceURI, lang, more = {}) => ({
+  voiceURI,
+  lang,
+  localService: true,
+  default: false,
+  ...more,
+});
+const ids = (voices, language) => voicesFor(voices, language).map(({ voiceURI }) => voiceURI);
 
-it('never chooses a network voice', () => {
-  expect(chooseVoice([voice('cloud', 'en-GB', false)], 'en-GB')).toBeUndefined();
-  expect(chooseVoice([voice('cloud', 'en-GB', false), voice('local', 'en-US')], 'en-GB').voiceURI).toBe(
-    'local',
+it('never offers a network voice, or one of another language', () => {
+  const voices = [
+    voice('cloud', 'en-GB', { localService: false }),
+    voice('de', 'de-DE'),
+    voice('us', 'en-US'),
+  ];
+  expect([ids(voices, 'en-GB'), ids(voices, 'cs')]).toEqual([['us'], []]);
+});
+
+it("prefers the same region, then the default, then the language's main region", () => {
+  const voices = [voice('au', 'en-AU'), voice('gb', 'en-GB'), voice('us', 'en-US')];
+  expect(ids(voices, 'en-GB')).toEqual(['gb', 'us', 'au']);
+  expect(ids(voices, 'en-CA')).toEqual(['us', 'au', 'gb']);
+  expect(ids([...voices, voice('in', 'en-IN', { default: true })], 'en-IE')[0]).toBe('in');
+});
+
+it("puts Apple's novelty voices last", () => {
+  const voices = [voice('com.apple.speech.synthesis.voice.BadNews', 'en-US'), voice('karen', 'en-AU')];
+  expect(ids(voices, 'en-US')[0]).toBe('karen');
+});
+
+it.each([
+  ['en_GB', 'en-GB'],
+  ['EN-gb', 'en-GB'],
+  ['eng-GBR', 'en-GB'],
+  ['eng_GBR_default', 'en-GB'],
+  ['en_GB_#Latn', 'en-GB'],
+  ['en-GB-x-rp', 'en-GB'],
+  ['eng', 'en-US'],
+  ['deu-DEU', 'de-AT'],
+  ['iw-IL', 'he'],
+  ['in_ID', 'id-ID'],
+  ['no-NO', 'nb'],
+  ['tl-PH', 'fil'],
+  ['cmn-Hans-CN', 'zh-CN'],
+  ['yue-HK', 'zh-HK'],
+  ['es_419', 'es-419'],
+])('a voice tagged %s speaks %s', (tag, language) => {
+  expect(ids([voice('other', 'fi-FI'), voice('it', tag)], language)).toEqual(['it']);
+});
+
+it('takes any text as a language tag', () => {
+  const tags = fc.oneof(fc.string(), fc.stringMatching(/^[a-zA-Z]{1,4}([-_#][a-zA-Z0-9]{0,4}){0,3}$/));
+  fc.assert(
+    fc.property(tags, (tag) => {
+      expect(ids([voice('it', tag)], tag)).toEqual(['it']);
+      expect(nameOfLanguage(tag)).not.toBe('');
+      expect(sampleOf(tag)).toContain('1, 2, 3');
+    }),
+    { seed: 8, numRuns: 300 },
   );
 });
 
-it("prefers the device's locale, then its language, then English", () => {
-  const voices = [voice('de', 'de-DE'), voice('en', 'en-US'), voice('pt', 'pt-PT'), voice('br', 'pt_BR')];
-  expect(['pt-BR', 'de-AT', 'cs'].map((lang) => chooseVoice(voices, lang).voiceURI)).toEqual([
-    'br',
-    'de',
+it("speaks the app's own words in the family's kind of English", () => {
+  expect([englishFor('en-IN', 'en-GB'), englishFor('hi-IN', 'en-GB'), englishFor('de', 'de')]).toEqual([
+    'en-IN',
+    'en-GB',
     'en',
   ]);
 });
 
-it("passes over Apple's novelty voices", () => {
+it('lists each offline language once, by name, with the chosen one', () => {
   const voices = [
-    voice('com.apple.speech.synthesis.voice.BadNews', 'en-US'),
-    voice('com.apple.voice.compact', 'en-AU'),
+    voice('a', 'de_DE'),
+    voice('b', 'deu-DEU'),
+    voice('c', 'en-GB'),
+    voice('d', 'fr-FR', { localService: false }),
+    voice('e', ''),
   ];
-  expect(chooseVoice(voices, 'en-US')).toBe(voices[1]);
+  expect(languageChoices(voices, 'cs-CZ')).toEqual([
+    { tag: 'cs-CZ', name: 'Czech (Czechia)' },
+    { tag: 'en-GB', name: 'English (United Kingdom)' },
+    { tag: 'de-DE', name: 'German (Germany)' },
+  ]);
+});
+
+it('gives a sample in the language itself', () => {
+  expect(sampleOf('de-AT')).toBe('Deutsch. 1, 2, 3.');
+});
+
+it.each([
+  [['de-DE', 'en'], null],
+  [['de-DE'], /for English, so starter tasks/],
+  [['en'], /for German, so an English voice/],
+  [[], /for German, so nothing is read aloud/],
+])('with voices for %j, a German family is told %s', (installed, told) => {
+  const problem = voiceProblem('de-DE', (language) => installed.includes(language));
+  expect(problem).toEqual(told && expect.stringMatching(told));
 });

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import type { RoutineKind } from '../../models/routine';
 import { Settings, SOUND_ON } from '../settings';
+import { AppState } from './app-state';
 
 interface Tune {
   readonly hertz: readonly number[];
@@ -26,20 +27,39 @@ export class Sound {
   private readonly settings = inject(Settings);
   private context: AudioContext | undefined;
   private readonly playing = new Set<OscillatorNode>();
+  /** Android keeps timers running in the background, so sounds are still asked for there. */
+  private away = false;
+
+  constructor() {
+    const { left, returned } = inject(AppState);
+    left.subscribe(() => {
+      this.away = true;
+      // iOS may never resume a context that went to the background, so the next sound opens a new one.
+      void this.context?.close();
+      this.context = undefined;
+      for (const tone of this.playing) tone.onended = null;
+      this.playing.clear();
+    });
+    returned.subscribe(() => (this.away = false));
+  }
 
   /** Opening the audio device takes several frames, so it is best done before a tap needs it. */
   prepare(): void {
-    if (this.context || !this.settings.get(SOUND_ON)) return;
+    if (this.context || !this.audible()) return;
     this.sound({ hertz: [], secondsApart: 0, secondsEach: 0 }, 0).catch(() => undefined);
   }
 
   play(name: keyof typeof TUNES, timeOfDay: RoutineKind): void {
-    if (!this.settings.get(SOUND_ON)) return;
+    if (!this.audible()) return;
     this.sound(TUNES[name], timeOfDay === 'bedtime' ? BEDTIME_VOLUME : VOLUME).catch(() => undefined);
   }
 
   stop(): void {
     for (const tone of this.playing) tone.stop();
+  }
+
+  private audible(): boolean {
+    return !this.away && this.settings.get(SOUND_ON);
   }
 
   private async sound({ hertz, secondsApart, secondsEach }: Tune, volume: number): Promise<void> {
@@ -56,7 +76,7 @@ export class Sound {
       tone.onended = () => {
         this.playing.delete(tone);
         // An idle context would keep the audio hardware awake.
-        if (this.playing.size === 0) void context.suspend();
+        if (this.playing.size === 0) context.suspend().catch(() => undefined);
       };
       tone.start(start);
       tone.stop(start + secondsEach);

@@ -1,21 +1,39 @@
-import { inject, Injectable } from '@angular/core';
-import { TextToSpeech } from '@capacitor-community/text-to-speech';
+import { inject, Injectable, Injector, signal } from '@angular/core';
 import type { Child } from '../../models/child';
 import type { Line } from '../../models/line';
-import { chooseVoice } from '../../models/voice';
-import { AppState } from './app-state';
+import { noteError } from '../errors';
+import type { Narrator } from '../narrator';
 import { Settings, SOUND_ON } from '../settings';
+import { AppState } from './app-state';
 
-const GENTLE_RATE = 0.9;
-
-/** Never awaited and never throws: speech can be missing, fail, or on Android never settle. */
+/**
+ * Never awaited and never throws. The first screen imports this file, so all the work is the
+ * narrator's, which is loaded once that screen has been drawn.
+ */
 @Injectable({ providedIn: 'root' })
 export class Speech {
   private readonly settings = inject(Settings);
-  private turn = 0;
+  private readonly narrator = signal<Narrator | null>(null);
+  private turn = new AbortController();
+  private away = false;
+  /** What was asked for before the narrator came, or in the background. */
+  private waiting: Parameters<Speech['say']> | null = null;
 
   constructor() {
-    inject(AppState).left.subscribe(() => this.stop());
+    const [injector, { left, returned }] = [inject(Injector), inject(AppState)];
+    left.subscribe(() => {
+      this.away = true;
+      this.stop();
+    });
+    returned.subscribe(() => {
+      this.away = false;
+      this.catchUp();
+    });
+    const load = async (): Promise<void> => {
+      this.narrator.set(injector.get((await import('../narrator')).Narrator));
+      this.catchUp();
+    };
+    requestAnimationFrame(() => setTimeout(() => void load().catch(noteError)));
   }
 
   /** Speaks unasked, if the child has read-aloud on and sound is on. */
@@ -25,24 +43,24 @@ export class Speech {
   }
 
   /** False if the speaker button would do nothing. A template that calls it is refreshed when that changes. */
-  canSay(_child: Child, lines: readonly Line[]): boolean {
-    return lines.length > 0;
+  canSay(child: Child, lines: readonly Line[]): boolean {
+    return this.narrator()?.canSay(child, lines) ?? false;
   }
 
-  say(_child: Child, lines: readonly Line[]): void {
-    this.speak(lines.map(({ text }) => text).join('. '), ++this.turn).catch(() => undefined);
+  say(child: Child, lines: readonly Line[]): void {
+    this.stop();
+    const narrator = this.narrator();
+    if (narrator && !this.away) narrator.say(child, lines, this.turn.signal).catch(noteError);
+    else this.waiting = [child, lines];
   }
 
   stop(): void {
-    this.turn++;
-    TextToSpeech.stop().catch(() => undefined);
+    this.waiting = null;
+    this.turn.abort();
+    this.turn = new AbortController();
   }
 
-  private async speak(text: string, turn: number): Promise<void> {
-    // The plugin takes a voice by its index, which shifts when one is installed, so ask each time.
-    const { voices } = await TextToSpeech.getSupportedVoices();
-    const voice = chooseVoice(voices, navigator.language);
-    if (!voice || turn !== this.turn) return;
-    await TextToSpeech.speak({ text, lang: voice.lang, voice: voices.indexOf(voice), rate: GENTLE_RATE });
+  private catchUp(): void {
+    if (this.waiting) this.say(...this.waiting);
   }
 }

@@ -16,6 +16,7 @@ import { Runs } from '../../../helpers/runs';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Settings, SOUND_ON } from '../../../helpers/settings';
 import { Sound } from '../../../helpers/device/sound';
+import { Speech } from '../../../helpers/device/speech';
 import { stopwatch } from '../../../helpers/stopwatch';
 import { sleepOnChange } from '../../../helpers/tap-guard';
 import {
@@ -27,6 +28,7 @@ import {
   MIN_CYCLES,
 } from '../../../models/breathing';
 import type { Child } from '../../../models/child';
+import { own } from '../../../models/line';
 import type { RunKey } from '../../../models/run';
 import { BackArrow } from '../../back-arrow';
 import { BuddyFigure } from '../../buddy-figure';
@@ -69,7 +71,12 @@ export class CalmPage {
   protected readonly view = { words: WORDS, min: MIN_CYCLES, max: MAX_CYCLES };
 
   constructor() {
-    const [calmSessions, runs, sound] = [inject(CalmSessions), inject(Runs), inject(Sound)];
+    const [calmSessions, runs, sound, speech] = [
+      inject(CalmSessions),
+      inject(Runs),
+      inject(Sound),
+      inject(Speech),
+    ];
     giveWayWhenLeft(this.child);
     sleepOnChange(() => `${this.withSound()} ${this.phase() === 'finished'}`);
     keepScreenAwake(() => this.stopwatch.seconds() < AWAKE_SECONDS);
@@ -80,6 +87,11 @@ export class CalmPage {
       return untracked(() => calmSessions.begin(id));
     });
     effect(() => void record()(this.cycles()).catch(noteError));
+    effect((onCleanup) => {
+      const words = WORDS[this.phase()];
+      untracked(() => speech.announce(this.child(), own(words)));
+      onCleanup(() => speech.stop());
+    });
     effect((onCleanup) => {
       const phase = this.phase();
       if (!this.withSound() || (phase !== 'in' && phase !== 'out')) return;
