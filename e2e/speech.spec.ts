@@ -1,0 +1,237 @@
+import { type App, expect, test } from './support/app';
+import { browserSpeech } from './support/browser-speech';
+import { familyFile } from './support/family-file';
+import { Phone } from './support/phone';
+import { voice } from './support/plugins/text-to-speech';
+import { listenForTones } from './support/tones';
+
+const DRESSING = [
+  { title: 'Get dressed', steps: ['Underwear and socks', 'Your top'] },
+  { title: 'Zähne putzen' },
+];
+const [ENGLISH, GERMAN] = [voice('english', 'en-US'), voice('german', 'de-DE')];
+
+async function onPhone(app: App, { tasks = DRESSING, platform = 'android', ...engineState } = {}) {
+  const phone = await Phone.around(app.page, familyFile({ name: 'Kit', tasks }), platform);
+  const engine = Object.assign(phone.plugins.TextToSpeech, { voices: [ENGLISH], ...engineState });
+  await app.open();
+  const expectLast = (...words) => expect.poll(() => engine.heard.slice(-words.length)).toEqual(words);
+  return { phone, engine, expectLast };
+}
+
+async function openChildEditor(app: App) {
+  await app.enterGrownUpMode();
+  await app.tap(/^Kit/);
+  await app.expectHeading('Edit child');
+}
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-DE' });
+
+  for (const platform of ['android', 'ios']) {
+    test(`${platform} reads starter words in English and typed words in German`, async ({ app }) => {
+      const { expectLast } = await onPhone(app, { platform, voices: [GERMAN, ENGLISH] });
+      await expectLast('english: Morning. Get dressed');
+      await app.tap('Start');
+      await expectLast('english: Get dressed. Underwear and socks');
+      await app.tap('Next', 'Done');
+      await expectLast('english: Your top', 'german: Zähne putzen');
+      await app.tap('Back');
+      await expectLast('english: Morning', 'german: Zähne putzen');
+    });
+  }
+
+  test('a grown-up hears and chooses another language, which reads what they typed', async ({
+    app,
+    page,
+  }) => {
+    const voices = [
+      GERMAN,
+      ENGLISH,
+      voice('czech', 'cs-CZ'),
+      voice('cloud', 'fr-FR', { localService: false }),
+    ];
+    const { expectLast } = await onPhone(app, { voices, tasks: [{ title: 'Vyčisti si zuby' }] });
+    await openChildEditor(app);
+    const language = page.getByRole('combobox', { name: 'Voice language' });
+    await expect(language.getByRole('option')).toHaveText([
+      'This device’s: German (Germany)',
+      'Czech (Czechia)',
+      'English (United States)',
+      'German (Germany)',
+    ]);
+    await language.selectOption('Czech (Czechia)');
+    await app.tap('Hear it');
+    await expectLast('czech: čeština. 1, 2, 3.');
+    await expect(app.text(/No offline voice/)).toHaveCount(0);
+    await app.tap('Save');
+    await app.expectHeading('Grown-ups');
+    await app.launch();
+    await expectLast('english: Morning', 'czech: Vyčisti si zuby');
+  });
+
+  test('a voice that is listed but not downloaded is found out, until one is installed', async ({ app }) => {
+    const { phone, engine, expectLast } = await onPhone(app, {
+      voices: [{ ...GERMAN, downloaded: false }, ENGLISH],
+    });
+    await openChildEditor(app);
+    await app.tap('Hear it');
+    await expect(app.text(/^No offline voice is installed for German, so an English voice/)).toBeVisible();
+    await expect(app.button('Hear it')).toBeHidden();
+    await phone.setActive(false);
+    engine.voices = [GERMAN, ENGLISH];
+    await phone.setActive(true);
+    await app.answerGate();
+    await app.tap('Hear it');
+    await expectLast('german: Deutsch. 1, 2, 3.');
+  });
+
+  test('speech that hangs does not cost the child the next words', async ({ app, page }) => {
+    const { expectLast } = await onPhone(app, {
+      voices: [GERMAN, ENGLISH],
+      tasks: [DRESSING[1]],
+      slow: true,
+    });
+    await expectLast('english: Morning');
+    await page.clock.fastForward(6000);
+    await expectLast('english: Morning', 'german: Zähne putzen');
+  });
+});
+
+test('the first task is spoken when a browser lists its voices late, and in two goes', async ({
+  app,
+  page,
+}) => {
+  const speech = await browserSpeech(page);
+  await app.open([{ name: 'Kit', tasks: DRESSING }]);
+  const cloud = voice('cloud', 'en-GB', { localService: false, default: true });
+  await speech.list(cloud);
+  await page.waitForTimeout(500);
+  await speech.list(cloud, voice('underscored', 'en_US'));
+  await expect.poll(speech.heard).toEqual(['underscored: Morning. Get dressed']);
+});
+
+test("a browser's refusal to speak unasked leaves the speaker button working", async ({ app, page }) => {
+  const speech = await browserSpeech(page);
+  await app.open([{ name: 'Kit', tasks: DRESSING }]);
+  await speech.allow(false);
+  await speech.list(ENGLISH);
+  await app.tap('Start', 'Read aloud');
+  await speech.allow(true);
+  await app.tap('Read aloud');
+  await expect.poll(speech.heard).toContain('english: Get dressed. Underwear and socks');
+});
+
+test("the first task is spoken when Android's engine starts late", async ({ app }) => {
+  const { phone, engine, expectLast } = await onPhone(app, { started: false });
+  await expect.poll(() => phone.lastCallTo('TextToSpeech')).toBe('getSupportedVoices');
+  engine.started = true;
+  await expectLast('english: Morning. Get dressed');
+});
+
+test('the best voice that works speaks, however it spells its language', async ({ app }) => {
+  const { phone, engine } = await onPhone(app, {
+    voices: [
+      voice('a-cloud', 'en-GB', { localService: false }),
+      voice('b-absent', 'en-GB', { downloaded: false }),
+      voice('c-three-letters', 'eng'),
+    ],
+  });
+  await expect.poll(() => engine.heard).toEqual(['c-three-letters: Morning. Get dressed']);
+  await app.tap('Start');
+  await expect.poll(() => engine.heard).toHaveLength(2);
+  const asked = phone.calls.filter(({ method }) => method === 'speak').map(({ options }) => options.voice);
+  expect(asked).toEqual([1, 2, 2]);
+});
+
+test('with no offline voice there is no speaker button, nothing is sent away, and the editor says so', async ({
+  app,
+  page,
+}) => {
+  const { phone } = await onPhone(app, { voices: [voice('cloud', 'en-GB', { localService: false })] });
+  await app.tap('Start');
+  await app.expectHeading('Get dressed');
+  await page.clock.fastForward(5000);
+  await expect(app.button('Read aloud')).toBeHidden();
+  await app.tap('Back');
+  await openChildEditor(app);
+  await expect(
+    app.text(/^No offline voice is installed for English, so nothing is read aloud/),
+  ).toBeVisible();
+  await expect(app.button('Hear it')).toBeHidden();
+  expect(phone.spoken).toEqual([]);
+});
+
+test('Calm Corner speaks its breaths, and coming back to step 2 says the task first', async ({
+  app,
+  page,
+}) => {
+  const { expectLast } = await onPhone(app);
+  await app.tap('Start', 'Next');
+  await expectLast('english: Your top');
+  await app.stopClock();
+  await app.tap('Calm Corner');
+  await expect(async () => {
+    await page.clock.runFor(50);
+    await expect(app.text('Breathe in')).toBeVisible({ timeout: 100 });
+  }).toPass();
+  for (const [words, ms] of [
+    ['Breathe in', 4200],
+    ['Hold', 2000],
+    ['Breathe out', 6000],
+    ['Breathe in', 48_000],
+    ['Well done', 0],
+  ]) {
+    await expectLast(`english: ${words}`);
+    await page.clock.runFor(ms);
+  }
+  await page.clock.resume();
+  await app.tap("I'm ready");
+  await expectLast('english: Get dressed. Your top');
+});
+
+test('a timer that ends is shown and spoken, but not until the app is back in front', async ({
+  app,
+  page,
+}) => {
+  const tones = await listenForTones(page);
+  const { phone, engine, expectLast } = await onPhone(app, { tasks: [{ title: 'Teeth', timerSeconds: 60 }] });
+  await app.tap('Start', /^Start timer/);
+  await expect(app.button(/^Pause/)).toBeVisible();
+  await phone.setActive(false);
+  await page.clock.fastForward(58_000);
+  await page.clock.runFor(3000);
+  await expect(page.locator('.times-up img')).toBeVisible();
+  expect([await tones(), engine.heard.at(-1)]).toEqual([[], 'english: Teeth']);
+  await phone.setActive(true);
+  await expectLast("english: Time's up — finish when ready");
+});
+
+for (const platform of ['android', 'ios']) {
+  test(`on ${platform} Calm Corner is silent in the background, and sounds again on return`, async ({
+    app,
+    page,
+  }) => {
+    const tones = await listenForTones(page);
+    await page.addInitScript(() => {
+      window.contexts = [];
+      window.AudioContext = class extends AudioContext {
+        index = window.contexts.push(this);
+      };
+    });
+    const contexts = () => page.evaluate(() => window.contexts.map(({ state }) => state));
+    const { phone, engine } = await onPhone(app, { platform, slow: true });
+    await app.tap('Calm Corner', 'Soft sound');
+    await expect.poll(contexts).toEqual(['running']);
+    await phone.setActive(false);
+    await expect.poll(contexts).toEqual(['closed']);
+    await expect.poll(() => engine.finish).toBeNull();
+    const before = [(await tones()).length, engine.heard.length];
+    await page.clock.runFor(12_000);
+    expect([(await tones()).length, engine.heard.length]).toEqual(before);
+    await phone.setActive(true);
+    await page.clock.runFor(7000);
+    await expect.poll(contexts).toEqual(['closed', 'running']);
+    await expect.poll(() => engine.heard.length).toBeGreaterThan(before[1]);
+  });
+}
