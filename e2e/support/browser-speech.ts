@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-/** Stands in for a browser's speech engine, which starts with no voices. */
-export async function browserSpeech(page: Page) {
-  await page.addInitScript(() => {
-    const engine = (window.engine = { voices: [], heard: [], allowed: true });
+/** Stands in for a browser's speech engine, which has no voices in headless Chromium. */
+export async function browserSpeech(page: Page, ...voices) {
+  await page.addInitScript((voices) => {
+    const engine = (window.engine = { voices, heard: [], allowed: true });
     const synthesis = Object.assign(new EventTarget(), {
       getVoices: () => [...engine.voices],
       cancel() {},
@@ -12,9 +12,9 @@ export async function browserSpeech(page: Page) {
         setTimeout(() => (engine.allowed ? utterance.onend() : utterance.onerror({ error: 'not-allowed' })));
       },
     });
-    Object.defineProperty(window, 'speechSynthesis', { value: synthesis });
+    Object.defineProperty(window, 'speechSynthesis', { value: synthesis, configurable: true });
     window.SpeechSynthesisUtterance = class {};
-  });
+  }, voices);
   return {
     heard: (): Promise<string[]> => page.evaluate(() => window.engine.heard),
     /** A browser refuses to speak before the page's first tap. */

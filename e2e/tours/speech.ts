@@ -5,9 +5,8 @@ import type { Look } from '../support/tours';
 
 export const grownUpTours = {
   async 'voice language'(app: App, look: Look) {
-    const speech = await browserSpeech(app.page);
+    await browserSpeech(app.page, voice('german', 'de-DE'));
     await app.open([{ name: 'Kit' }]);
-    await speech.list(voice('german', 'de-DE'));
     await app.enterGrownUpMode();
     await app.tap(/^Kit/);
     await app.expectHeading('Edit child');

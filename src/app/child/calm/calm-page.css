@@ -2,6 +2,16 @@ h1 {
   font-size: clamp(1.1rem, 5.4vmin, 2rem);
 }
 
+.notes {
+  width: 1em;
+  height: 1em;
+  fill: currentColor;
+  stroke: currentColor;
+  stroke-width: 2.2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
 .stage > * {
   --size: min(96cqw, 98cqh, 620px);
   grid-area: 1 / 1;

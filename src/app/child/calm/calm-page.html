@@ -10,7 +10,15 @@
         [attr.aria-pressed]="withSound()"
         (click)="withSound.set(!withSound())"
       >
-        <app-icon [name]="withSound() ? 'speaker' : 'quiet'" />
+        <!-- Notes, since a crossed-out speaker would promise silence while the breaths are spoken. -->
+        <svg class="notes" viewBox="0 0 24 24" aria-hidden="true">
+          <path d="M9 17.5V6l10-2v11.5" fill="none" />
+          <circle cx="6.8" cy="17.5" r="2.2" />
+          <circle cx="16.8" cy="15.5" r="2.2" />
+          @if (!withSound()) {
+            <path d="m3 4 18 17" />
+          }
+        </svg>
       </button>
     } @else {
       <span class="round"></span>
