@@ -9,6 +9,7 @@ const SQL = await initSqlJs();
 export class PhoneSqlite {
   private database;
   private connected = false;
+  private inTransaction = false;
   private busy = false;
   /** Makes the last statement of each write fail, as when the disk fills mid-transaction. */
   diskFull = false;
@@ -42,6 +43,7 @@ export class PhoneSqlite {
   }
 
   checkConnectionsConsistency() {
+    if (this.inTransaction) this.rollbackTransaction();
     this.connected = false;
     return { result: false };
   }
@@ -64,16 +66,40 @@ export class PhoneSqlite {
     this.database.run(statements);
   }
 
-  executeSet({ set }) {
+  beginTransaction() {
     this.database.run('BEGIN;');
+    this.inTransaction = true;
+  }
+
+  commitTransaction() {
+    this.database.run('COMMIT;');
+    this.inTransaction = false;
+  }
+
+  rollbackTransaction() {
+    this.database.run('ROLLBACK;');
+    this.inTransaction = false;
+  }
+
+  getUrl() {
+    return { url: 'file:///databases/children-routineSQLite.db' };
+  }
+
+  /** As when the file is removed from under the plugin. */
+  removeFile() {
+    this.database = new SQL.Database();
+  }
+
+  executeSet({ set, transaction = true }) {
+    if (transaction) this.beginTransaction();
     try {
       for (const entry of set) {
         if (this.diskFull && entry === set.at(-1)) throw new Error('database or disk is full');
         this.database.run(entry.statement, entry.values);
       }
-      this.database.run('COMMIT;');
+      if (transaction) this.commitTransaction();
     } catch (error) {
-      this.database.run('ROLLBACK;');
+      if (transaction) this.rollbackTransaction();
       throw error;
     }
     return { changes: { changes: 0 } };
@@ -87,4 +113,8 @@ export const SQLITE_METHODS = [
   'query',
   'execute',
   'executeSet',
+  'beginTransaction',
+  'commitTransaction',
+  'rollbackTransaction',
+  'getUrl',
 ];
