@@ -23,7 +23,7 @@ export const MAX_REPORTS_A_LAUNCH = 20;
 
 const ERROR_TYPE = /^[A-Za-z]{0,40}(Error|Exception)$/;
 /** A stack also names the page, whose URL holds ids, and a message's own lines can pass for frames. */
-const APP_SCRIPT = /^\w+:\/\/[^?#\s]+\/((?:main|chunk)-\w{8}\.js)$/;
+const APP_SCRIPT = /^\w+:\/\/[^?#\s]+\/((?:main|chunk)-[\w-]{8}\.js)$/;
 const FUNCTION_NAME = /^[\w$.]{1,80}$/;
 
 /** Builds the report from an allow-list: the kind of error, and places in the app's own scripts. */
