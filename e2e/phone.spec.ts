@@ -11,8 +11,8 @@ async function onPhone(app: App, platform?) {
   return phone;
 }
 
-async function finishRoutine(app: App) {
-  await app.tap('Start', 'Read aloud', 'Next', 'Calm Corner', "I'm ready", 'Done', 'Done');
+async function finishRoutine(app: App, speaker = ['Read aloud']) {
+  await app.tap('Start', ...speaker, 'Next', 'Calm Corner', "I'm ready", 'Done', 'Done');
   await expect(app.text('2 stars today')).toBeVisible();
   await expect(app.page.getByRole('alert')).toHaveCount(0);
 }
@@ -75,7 +75,7 @@ for (const [fault, answer] of Object.entries({
   test(`a routine finishes when speech and the wake lock ${fault}`, async ({ app }) => {
     const phone = await onPhone(app);
     Object.assign(phone.faults, { TextToSpeech: answer, KeepAwake: answer });
-    await finishRoutine(app);
+    await finishRoutine(app, []);
   });
 }
 
@@ -87,7 +87,7 @@ test('a routine finishes in a browser with no speech, wake lock or audio', async
   });
   await app.open([{ name: 'Kit', tasks: TASKS }]);
   expect(await page.evaluate(() => 'speechSynthesis' in window || 'wakeLock' in navigator)).toBe(false);
-  await finishRoutine(app);
+  await finishRoutine(app, []);
 });
 
 test('the screen stays awake in the player and Calm Corner, and the status bar shows only to grown-ups', async ({

@@ -1,7 +1,9 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
+import { browserSpeech } from './browser-speech';
 import { type ChildPlan, familyFile, TODAY } from './family-file';
 import { gateAnswer } from './gate';
+import { voice } from './plugins/text-to-speech';
 import { serve } from './server';
 import { storedFile } from './web-store';
 
@@ -201,6 +203,7 @@ export const test = base.extend<{ app: App }, { origin: string }>({
       if (!request.url().startsWith(`${origin}/`) && !request.url().startsWith('data:'))
         faults.push(request.url());
     });
+    await browserSpeech(page, voice('english', 'en-GB'));
     await use(new App(page, origin));
     expect(faults).toEqual([]);
   },

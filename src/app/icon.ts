@@ -1,7 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
 
-const SPEAKER = 'M4 9.500h3.500L12 5.500v13l-4.5-4H4z';
-
 /** Drawn on a 24-unit grid: `line` is stroked, and `solid` is filled as well. */
 const ICONS = {
   back: { line: 'M19 12H5m6-6.500L4.5 12l6.5 6.5' },
@@ -11,8 +9,10 @@ const ICONS = {
   pause: { solid: 'M7.5 6h1.500v12H7.500zM15 6h1.500v12H15z' },
   skip: { line: 'M3.5 16C5 7 15 5.5 20 13m.5-6v6.500H14', solid: 'M11.5 18h.5v.5h-.5z' },
   again: { line: 'M19.5 12A7.5 7.5 0 1 1 17 6.400m.8-3.400v4.200h-4.2' },
-  speaker: { solid: SPEAKER, line: 'M16 9.500a3.5 3.5 0 0 1 0 5M19 6.500a8 8 0 0 1 0 11' },
-  quiet: { solid: SPEAKER, line: 'm16.5 9.5 5 5m0-5-5 5' },
+  speaker: {
+    solid: 'M4 9.500h3.500L12 5.500v13l-4.5-4H4z',
+    line: 'M16 9.500a3.5 3.5 0 0 1 0 5M19 6.500a8 8 0 0 1 0 11',
+  },
   lock: { solid: 'M6.5 12h11v7.500h-11z', line: 'M8.5 11V8a3.5 3.5 0 0 1 7 0v3' },
   home: { solid: 'M12 4.5 4.5 11.500h2V19H9v-5.500h6V19h2.500v-7.500h2z' },
   star: { solid: 'm12 3.5 2.6 5.4 5.9.8-4.3 4.1 1.1 5.9-5.3-2.9-5.3 2.9 1.1-5.9-4.3-4.1 5.9-.8z' },
@@ -32,6 +32,7 @@ const ICONS = {
     line: 'M6 11.500a6 6 0 0 0 12 0M12 18v3',
   },
   stop: { solid: 'M7.5 7.500h9v9h-9z' },
+  grip: { line: 'M5 9.500h14M5 14.500h14' },
   plus: { line: 'M12 5v14M5 12h14' },
   minus: { line: 'M5 12h14' },
   close: { line: 'm6 6 12 12m0-12L6 18' },

@@ -80,8 +80,11 @@ ion-app ion-button[fill='outline'] {
 }
 
 /* The tap guard: something has just changed under the finger. */
-.asleep ion-app {
-  pointer-events: none;
+.asleep ion-app::after {
+  position: fixed;
+  inset: 0;
+  z-index: 100000;
+  content: '';
 }
 
 ion-app :is(button, ion-button, ion-back-button, ion-item[button])[data-pressed] {
@@ -133,6 +136,60 @@ ion-app h2.section {
 
 .card p {
   margin: 0;
+}
+
+/* An inset list of plain elements. It looks like Ionic's, and opens in a fraction of the time. */
+.rows {
+  display: block;
+  margin: 8px 16px;
+  overflow: hidden;
+  border-radius: 14px;
+  background: var(--row);
+}
+
+.rows > * {
+  display: flex;
+  align-items: center;
+  width: 100%;
+  min-height: 48px;
+  padding: 0 14px;
+  background: var(--row);
+  color: inherit;
+  font-size: 1rem;
+  line-height: 1.25;
+  text-align: start;
+}
+
+.rows > * + * {
+  border-top: 1px solid var(--line);
+}
+
+.rows > * > span {
+  flex: 1;
+  padding-block: 10px;
+}
+
+.rows > * > app-icon,
+.rows small {
+  color: var(--soft);
+}
+
+.rows small {
+  display: block;
+  font-size: 0.8125rem;
+}
+
+/* A time or a date, with the device's own picker. */
+.rows > label {
+  flex-wrap: wrap;
+}
+
+.rows > label > input {
+  min-height: 44px;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
 }
 
 aside.card {

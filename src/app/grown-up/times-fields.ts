@@ -6,43 +6,31 @@ import {
   output,
   type OutputEmitterRef,
 } from '@angular/core';
-import { IonInput } from '@ionic/angular/ion-input';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonList } from '@ionic/angular/ion-list';
 import type { RoutineKind } from '../../models/routine';
 import { endsNextDay, type Times, timesProblem, withStartTime } from '../../models/schedule';
 
 /** A window's start and end, with what is wrong with them. */
 @Component({
   selector: 'app-times-fields',
-  imports: [IonInput, IonItem, IonList],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <ion-list inset lines="full">
-      <ion-item>
-        <ion-input
+    <div class="rows">
+      <label>
+        <span>{{ startLabel() }}</span>
+        <input
+          #start
           type="time"
-          [label]="startLabel()"
           [value]="times().startTime"
-          (ionBlur)="anchor = undefined"
-          (ionInput)="setStart($event.detail.value ?? '')"
+          (blur)="anchor = undefined"
+          (input)="setStart(start.value)"
         />
-      </ion-item>
-      <ion-item>
-        <ion-input
-          type="time"
-          [label]="endLabel() + (view.endsNextDay(times()) ? ' (next day)' : '')"
-          [value]="times().endTime"
-          (ionInput)="setEnd($event.detail.value ?? '')"
-        />
-      </ion-item>
-    </ion-list>
+      </label>
+      <label>
+        <span>{{ endLabel() }}{{ view.endsNextDay(times()) ? ' (next day)' : '' }}</span>
+        <input #end type="time" [value]="times().endTime" (input)="setEnd(end.value)" />
+      </label>
+    </div>
     <p class="problem" role="alert">{{ view.timesProblem(times()) }}</p>
-  `,
-  styles: `
-    ion-input {
-      text-align: end;
-    }
   `,
 })
 export class TimesFields {

@@ -9,7 +9,3 @@
 .ranges {
   grid-template-columns: repeat(auto-fit, minmax(min(45%, 7rem), 1fr));
 }
-
-ion-input {
-  text-align: end;
-}

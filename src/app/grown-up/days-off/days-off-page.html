@@ -7,18 +7,18 @@
 <ion-content>
   @if (edits.current().length > 0) {
     <h2 class="section">Planned</h2>
-    <ion-list inset lines="full">
+    <div class="rows">
       @for (daysOff of edits.current(); track daysOff.id) {
         @let range = view.describeRange(daysOff);
         @let action = daysOff.firstDay < today ? 'End now' : 'Remove';
-        <ion-item>
-          <ion-label>
+        <div>
+          <span>
             {{ range }}
-            <p>
+            <small>
               <bdi>{{ children.find(daysOff.childId)?.name ?? 'Everyone' }}</bdi> ·
               {{ view.describeKind(daysOff) }}
-            </p>
-          </ion-label>
+            </small>
+          </span>
           <button
             type="button"
             class="text-button"
@@ -27,9 +27,9 @@
           >
             {{ action }}
           </button>
-        </ion-item>
+        </div>
       }
-    </ion-list>
+    </div>
   }
 
   <h2 class="section">Add days off</h2>
@@ -80,10 +80,10 @@
       </label>
     }
   </div>
-  <ion-list inset lines="full">
-    <ion-item><ion-input type="date" label="First day" [formControl]="form.controls.firstDay" /></ion-item>
-    <ion-item><ion-input type="date" label="Last day" [formControl]="form.controls.lastDay" /></ion-item>
-  </ion-list>
+  <div class="rows">
+    <label><span>First day</span><input type="date" [formControl]="form.controls.firstDay" /></label>
+    <label><span>Last day</span><input type="date" [formControl]="form.controls.lastDay" /></label>
+  </div>
   <p class="problem" role="alert">{{ view.firstDayProblem(value) ?? view.lastDayProblem(value, today) }}</p>
 
   @if (value.runsLike !== null) {

@@ -2,10 +2,6 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { IonInput } from '@ionic/angular/ion-input';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonLabel } from '@ionic/angular/ion-label';
-import { IonList } from '@ionic/angular/ion-list';
 import { Children } from '../../../helpers/children';
 import { DaysOffEdits } from '../../../helpers/days-off-edits';
 import { TapGuard } from '../../../helpers/tap-guard';
@@ -26,7 +22,7 @@ import { PageHeader } from '../page-header';
 
 @Component({
   selector: 'app-days-off-page',
-  imports: [ReactiveFormsModule, IonButton, IonContent, IonInput, IonItem, IonLabel, IonList, PageHeader],
+  imports: [ReactiveFormsModule, IonButton, IonContent, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './days-off-page.html',
   styleUrl: './days-off-page.css',

@@ -1,6 +1,5 @@
-ion-item {
-  --padding-start: 0;
-  --inner-padding-end: 0;
+.rows > div {
+  padding: 0;
 }
 
 ion-reorder {
@@ -8,11 +7,9 @@ ion-reorder {
   place-items: center;
   align-self: stretch;
   width: 44px;
-  margin: 0;
-}
-
-ion-reorder::part(icon) {
-  font-size: 30px;
+  flex: none;
+  color: var(--soft);
+  font-size: 20px;
 }
 
 .task {
@@ -34,10 +31,4 @@ ion-reorder::part(icon) {
 
 .thumb {
   margin-inline-end: 10px;
-}
-
-small {
-  display: block;
-  color: var(--soft);
-  font-size: 0.8rem;
 }

@@ -10,8 +10,6 @@ import {
   type OutputEmitterRef,
   signal,
 } from '@angular/core';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonList } from '@ionic/angular/ion-list';
 import { IonReorder } from '@ionic/angular/ion-reorder';
 import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
 import type { ReorderEndEventDetail } from '@ionic/core/components';
@@ -27,7 +25,7 @@ export interface Move {
 /** A routine's tasks, reordered by dragging or with buttons that a keyboard can reach. */
 @Component({
   selector: 'app-task-list',
-  imports: [IonItem, IonList, IonReorder, IonReorderGroup, Icon, PictureView],
+  imports: [IonReorder, IonReorderGroup, Icon, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './task-list.html',
   styleUrl: './task-list.css',

@@ -1,19 +1,17 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonLabel } from '@ionic/angular/ion-label';
-import { IonList } from '@ionic/angular/ion-list';
 import { Children } from '../../../helpers/children';
 import { Routines } from '../../../helpers/routines';
 import { describeRoutine, ROUTINE_NAMES } from '../../../models/routine';
 import { ART } from '../../art';
+import { Icon } from '../../icon';
 import { GROWN_UP_HOME, routineUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 
 @Component({
   selector: 'app-routines-page',
-  imports: [IonContent, IonItem, IonLabel, IonList, Opens, PageHeader],
+  imports: [IonContent, Icon, Opens, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page-header heading="Routines" [backTo]="view.home" />
@@ -23,28 +21,29 @@ import { PageHeader } from '../page-header';
           <h2 class="section">
             <bdi>{{ child.name }}</bdi>
           </h2>
-          <ion-list inset lines="full">
+          <div class="rows">
             @for (routine of routines.of(child.id); track routine.kind) {
-              <ion-item button detail [appOpens]="view.routineUrl(routine)">
+              <button type="button" [appOpens]="view.routineUrl(routine)">
                 <img class="thumb" [src]="view.art.routine(routine.kind)" alt="" />
-                <ion-label>
+                <span>
                   {{ view.names[routine.kind] }}
-                  <p class="facts">
+                  <small>
                     @for (fact of view.describeRoutine(routine); track fact) {
                       <span>{{ $last ? fact : fact + ' ·' }}</span>
                     }
-                  </p>
-                </ion-label>
-              </ion-item>
+                  </small>
+                </span>
+                <app-icon name="onward" />
+              </button>
             }
-          </ion-list>
+          </div>
         </section>
       }
     </ion-content>
   `,
   styles: `
     /* Lines break between facts, never inside a time range. */
-    .facts {
+    .rows small {
       display: flex;
       flex-wrap: wrap;
       column-gap: 0.3em;
