@@ -235,3 +235,60 @@ for (const platform of ['android', 'ios']) {
     await expect.poll(() => engine.heard.length).toBeGreaterThan(before[1]);
   });
 }
+
+test.describe('a voice-over', () => {
+  const TASK = { ...DRESSING[0], voice: { file: 'title.wav', mimeType: 'audio/wav' } };
+
+  /** Silence, as 8-bit mono at 8 kHz. */
+  function wav(seconds: number) {
+    const header = Buffer.from(
+      'RIFF____WAVEfmt \x10\0\0\0\x01\0\x01\0\x40\x1f\0\0\x40\x1f\0\0\x01\0\x08\0data____',
+    );
+    header.writeUInt32LE(36 + seconds * 8000, 4);
+    header.writeUInt32LE(seconds * 8000, 40);
+    return Buffer.concat([header, Buffer.alloc(seconds * 8000, 128)]);
+  }
+
+  async function withRecording(app: App, bytes: Buffer, voices = [ENGLISH]) {
+    await app.page.addInitScript(() => {
+      window.Audio = class extends Audio {
+        kept = (window.audio = this);
+      };
+    });
+    const device = await onPhone(app, { tasks: [TASK], voices });
+    device.phone.plugins.Filesystem.media.set('title.wav', bytes);
+    await app.launch();
+    const playing = () => app.page.evaluate(() => !window.audio?.paused && window.audio?.currentTime > 0);
+    return { ...device, playing };
+  }
+
+  test('plays in place of its words, and the step follows it', async ({ app }) => {
+    const { engine, playing } = await withRecording(app, wav(2));
+    await expect.poll(playing).toBe(true);
+    engine.heard.length = 0;
+    await app.tap('Start');
+    await expect.poll(() => engine.heard).toEqual(['english: Underwear and socks']);
+    expect(await app.page.evaluate(() => window.audio.ended)).toBe(true);
+  });
+
+  test('that cannot be played is spoken', async ({ app }) => {
+    const { expectLast } = await withRecording(app, Buffer.from('Not a recording'));
+    await app.tap('Start');
+    await expectLast('english: Get dressed', 'english: Underwear and socks');
+  });
+
+  test('needs no voice, stops in the background and goes with its file', async ({ app, page }) => {
+    const { phone, playing } = await withRecording(app, wav(30), []);
+    await app.tap('Start');
+    await app.expectHeading('Get dressed');
+    await expect.poll(playing).toBe(true);
+    await phone.setActive(false);
+    await expect.poll(playing).toBe(false);
+    await phone.setActive(true);
+    await app.tap('Read aloud');
+    await expect.poll(playing).toBe(true);
+    phone.plugins.Filesystem.media.delete('title.wav');
+    await app.tap('Read aloud');
+    await expect(page.getByRole('button', { name: 'Read aloud' })).toBeHidden();
+  });
+});

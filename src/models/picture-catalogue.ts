@@ -27,7 +27,7 @@ const LABELS = byPicture('label');
 export const PICTURES: readonly Picture[] = ENTRIES.map(({ picture }) => picture);
 
 /** The title that each picture suggests. */
-export const PICTURE_TITLES: Readonly<Record<Picture, string>> = byPicture('title');
+export const PICTURE_TITLES = byPicture('title');
 
 /** A word or two under the picture in the picker. */
 export function labelOf(picture: Picture): string {
