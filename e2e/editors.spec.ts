@@ -59,13 +59,11 @@ test('quotes, markup and emoji come back exactly', async ({ app }) => {
 
 test('a picture fills an empty title, and every picture loads', async ({ app, page }) => {
   await openMorning(app, []);
-  await app.tap('Add task');
-  await app.expectHeading('New task');
-  await page.getByRole('radio', { name: 'Brush your hair' }).check();
+  await app.tap('Add task', 'Choose picture', 'Hairbrush');
   await expect(app.field('Title')).toHaveValue('Brush your hair');
   await app.field('Title').fill('Plaits');
-  await page.getByRole('radio', { name: 'Get into bed' }).check();
-  await expect(app.field('Title')).toHaveValue('Plaits');
+  await app.tap('Choose picture');
+  await expect(app.button('Hairbrush')).toHaveAttribute('aria-current', 'true');
   const widths = await page
     .locator('app-picture-picker img')
     .evaluateAll((images) =>
@@ -75,7 +73,14 @@ test('a picture fills an empty title, and every picture loads', async ({ app, pa
           .map((image) => image.decode().then(() => image.naturalWidth)),
       ),
     );
-  expect(widths.filter(Boolean).length).toBeGreaterThanOrEqual(50);
+  expect(widths.filter(Boolean).length).toBeGreaterThanOrEqual(115);
+  await page.getByRole('searchbox').fill('xylophones');
+  await expect(app.text('No picture matches.')).toBeVisible();
+  await page.getByRole('searchbox').fill(' MOO');
+  await expect(app.button('Hairbrush')).toBeHidden();
+  await app.tap('Moon');
+  await expect(app.field('Title')).toHaveValue('Plaits');
+  await expect(app.button('Choose picture')).toBeFocused();
 
   await page.getByRole('radio', { name: '3 stars' }).check();
   await app.field('Timer minutes').fill('5');

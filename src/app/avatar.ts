@@ -1,25 +1,24 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
 import type { Child } from '../models/child';
 import { ART } from './art';
+import { photoSource } from './photo-source';
 
 /** A child's avatar. It is square, and as wide as it is styled to be. */
 @Component({
   selector: 'app-avatar',
   changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `<img [src]="art.avatar(child().avatar)" alt="" />`,
-  styles: `
-    :host,
-    img {
-      display: block;
-      aspect-ratio: 1;
-    }
-
-    img {
-      width: 100%;
+  host: { '[class.photo]': 'source.isPhoto()' },
+  styleUrl: './picture.css',
+  template: `
+    @if (source.url(); as url) {
+      <img [src]="url" alt="" (error)="source.fallBack()" />
     }
   `,
 })
 export class AvatarView {
-  readonly child: InputSignal<Child> = input.required();
-  protected readonly art = ART;
+  readonly child: InputSignal<Pick<Child, 'avatar' | 'photo'>> = input.required();
+  protected readonly source = photoSource(
+    () => this.child().photo,
+    () => ART.avatar(this.child().avatar),
+  );
 }

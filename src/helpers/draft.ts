@@ -7,6 +7,8 @@ export interface Kept {
   /** The editor that it was typed in. */
   readonly url: string;
   readonly edit: unknown;
+  /** The field that waits for a photo while the camera is open, as a path such as `steps.2.photo`. */
+  readonly photoField?: string;
 }
 
 export const DRAFT: Setting<Kept | null> = { name: 'draft', fallback: null };
@@ -28,8 +30,8 @@ export class Draft {
     this.latest = undefined;
   }
 
-  keep(url: string, edit: unknown): Promise<void> {
-    return this.store({ url, edit });
+  keep(url: string, edit: unknown, photoField?: string): Promise<void> {
+    return this.store({ url, edit, ...(photoField && { photoField }) });
   }
 
   async discard(): Promise<void> {

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { intersection, uniq } from 'es-toolkit';
 import { isPhoto, mediaIn, mediaNameFor } from '../models/media';
 import { Database } from './database/database';
 import { readMediaNames } from './database/media-rows';
@@ -65,6 +66,16 @@ export class Media {
   /** The files that the database names. Some may be missing. */
   named(): Promise<string[]> {
     return this.database.read(readMediaNames);
+  }
+
+  /** The photos that can be used again, those of the unsaved edit first. */
+  async photos(): Promise<string[]> {
+    const [named, stored] = await Promise.all([this.named(), this.files.list()]);
+    const names = uniq([...mediaIn(this.draft.kept), ...named]).filter(isPhoto);
+    return intersection(
+      names,
+      stored.map(({ name }) => name),
+    );
   }
 
   /** No file is removed while `job` runs. A sweep that falls due meanwhile follows it. */

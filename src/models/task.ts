@@ -2,6 +2,7 @@ import type { Look, Recording } from './media';
 import type { Picture } from './picture';
 import { refuseAny } from './refusal';
 import { describeWeekdays, EVERY_DAY, weekdaysProblem } from './schedule';
+import { STARTER_STEPS } from './starter-steps';
 import { cleanText, countOf, parseWholeNumber, textProblem } from './text';
 
 export const MAX_TITLE_LENGTH = 60;
@@ -57,13 +58,13 @@ export type PartialTask = Partial<Omit<TaskDetails, 'steps'>> & {
 /** Gives every field that is missing its default. */
 export function wholeTask<T extends PartialTask>(task: T): Omit<T, keyof TaskDetails> & TaskDetails {
   const steps = (task.steps ?? []).map((step) =>
-    typeof step === 'string' ? { ...NEW_STEP, text: step } : step,
+    typeof step === 'string' ? { ...NEW_STEP, text: step, picture: STARTER_STEPS.get(step) ?? null } : step,
   );
   return { ...NEW_TASK, ...task, steps };
 }
 
 /** What the child sees at a step. */
-export function lookOf(task: TaskDetails, step: number): Look {
+export function lookOf(task: Look & Pick<TaskDetails, 'steps'>, step: number): Look {
   const { picture = null, photo = null } = task.steps[step] ?? {};
   return picture || photo
     ? { picture: picture ?? task.picture, photo }

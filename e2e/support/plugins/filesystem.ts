@@ -62,6 +62,8 @@ export default class Filesystem {
     delete: (name: string) => this.files.delete(`${MEDIA}/${name}`),
   };
 
+  constructor(readonly phone?) {}
+
   async writeFile(options) {
     return { uri: `file://${save(this, options, false)}` };
   }
@@ -81,6 +83,7 @@ export default class Filesystem {
   }
 
   async deleteFile(options) {
+    if (!options.directory && options.path.endsWith('SQLite.db')) return void this.phone.sqlite.removeFile();
     if (!this.files.delete(existing(this, options))) throw failure(12, 'Cannot delete a directory.');
   }
 

@@ -26,6 +26,11 @@ app-picture {
   animation: arrive 0.35s ease-out;
 }
 
+/* A photo fills the plate up to its rim. */
+app-picture.photo {
+  width: 95%;
+}
+
 app-buddy {
   position: absolute;
   bottom: 0;

@@ -20,12 +20,14 @@ import { PictureView } from '../picture';
         }
       </div>
       <ng-content />
-      <app-buddy [buddy]="buddy()" [pose]="pose()" />
+      @if (buddy(); as buddy) {
+        <app-buddy [buddy]="buddy" [pose]="pose()" />
+      }
     </div>
   `,
 })
 export class Cue {
   readonly look: InputSignal<Look> = input.required();
-  readonly buddy: InputSignal<Buddy> = input.required();
+  readonly buddy: InputSignal<Buddy | null> = input.required();
   readonly pose: InputSignal<Pose> = input.required();
 }

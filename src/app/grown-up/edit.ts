@@ -21,6 +21,14 @@ export interface Discarding {
   revert(): Promise<void>;
 }
 
+const EDITS = new WeakMap<Element, Edit<unknown, AbstractControl>>();
+
+/** The edit of the page that holds `element`. */
+export function editAround(element: Element | null): Edit<unknown, AbstractControl> {
+  if (!element) throw new Error('Photos and voices can be added only inside an editor.');
+  return EDITS.get(element) ?? editAround(element.parentElement);
+}
+
 /** An editor's form, from opening to saving. It sees to it that nothing typed is lost unasked. */
 export class Edit<Value, Form extends AbstractControl> {
   readonly form: Form;
@@ -32,6 +40,9 @@ export class Edit<Value, Form extends AbstractControl> {
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly confirm = injectConfirmation();
   private readonly finished = signal(false);
+  /** Photos and recordings on their way into the form, each with a way to hurry it. */
+  private readonly arriving = new Map<Promise<unknown>, (() => void) | undefined>();
+  private photoField: string | undefined;
 
   /** The form opens with the edit that the gate interrupted, if there is one, or else with `saved`. */
   constructor(
@@ -39,6 +50,7 @@ export class Edit<Value, Form extends AbstractControl> {
     buildForm: (value: Value) => Form,
     private readonly discarding?: Discarding,
   ) {
+    EDITS.set(this.page, this);
     const { kept } = this.draft;
     this.form = buildForm(kept?.url === this.url ? (kept.edit as Value) : saved());
     merge(this.form.valueChanges.pipe(debounceTime(TYPING_PAUSE_MS)), inject(AppState).left)
@@ -54,8 +66,32 @@ export class Edit<Value, Form extends AbstractControl> {
     });
   }
 
+  /** Runs a trip to the camera. The draft says which field waits, in case the system closes the app. */
+  async leaveForPhoto<T>(field: string, trip: (draftStored: Promise<void>) => Promise<T>): Promise<T> {
+    this.photoField = field;
+    try {
+      return await trip(this.keepDraft());
+    } finally {
+      this.photoField = undefined;
+      void this.keepDraft();
+    }
+  }
+
+  /** Fills a field once its value is ready, even if the gate has closed the editor by then. Save waits for it. */
+  async fill<T>(field: string, ready: Promise<T>, hurry?: () => void): Promise<T> {
+    const control = this.form.get(field);
+    const filling = ready.then((value) => {
+      control?.setValue(value);
+      void this.keepDraft();
+      return value;
+    });
+    this.arriving.set(filling, hurry);
+    return filling.finally(() => this.arriving.delete(filling));
+  }
+
   /** Saves and goes back, or stays and shows what is wrong. */
   async submit(save: () => Promise<unknown>, backTo: string): Promise<void> {
+    if (this.arriving.size > 0 && !(await this.arrived())) return;
     this.form.markAllAsTouched();
     if (this.form.valid) await this.finish(save, backTo);
     else await this.page.querySelector<HTMLIonInputElement>('ion-input.ng-invalid')?.setFocus();
@@ -73,11 +109,18 @@ export class Edit<Value, Form extends AbstractControl> {
   async keepDraft(): Promise<void> {
     // A save that is under way is no draft.
     await this.saving.settled();
-    if (this.hasUnsaved()) await this.draft.keep(this.url, this.form.getRawValue());
+    if (this.hasUnsaved() || (this.photoField && !this.finished()))
+      await this.draft.keep(this.url, this.form.getRawValue(), this.photoField);
     else if (this.draft.kept?.url === this.url) await this.draft.discard();
   }
 
   async mayLeave(): Promise<boolean> {
+    // The gate waits for nothing, and what arrives later goes into the draft.
+    const arrived = this.arrived();
+    if (this.access.state() === 'open') {
+      this.photoField = undefined;
+      await arrived;
+    }
     await this.saving.settled();
     const mayLeave = !this.hasUnsaved() || this.access.state() !== 'open' || (await this.discard());
     void this.keepDraft();
@@ -88,6 +131,12 @@ export class Edit<Value, Form extends AbstractControl> {
     const value = this.form.getRawValue() as object;
     // What was saved can hold more than the form does, such as an id.
     return !this.finished() && !isEqual({ ...this.saved(), ...value }, this.saved());
+  }
+
+  /** False if one failed, which its field says. */
+  private async arrived(): Promise<boolean> {
+    for (const hurry of this.arriving.values()) hurry?.();
+    return (await Promise.allSettled(this.arriving.keys())).every(({ status }) => status === 'fulfilled');
   }
 
   private async discard(): Promise<boolean> {

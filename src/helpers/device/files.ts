@@ -51,6 +51,11 @@ export class Files {
     await Filesystem.deleteFile(placeOf(name));
   }
 
+  /** Removes a file of the app's by its `file://` address. */
+  async removeAt(uri: string): Promise<void> {
+    await Filesystem.deleteFile({ path: uri });
+  }
+
   /** Starts an empty scratch file in place of any earlier one. Only phones need one. */
   async startScratch(name: string): Promise<ScratchFile> {
     await this.removeScratch();

@@ -17,3 +17,21 @@ app-buddy {
   width: 60px;
   margin-top: 6px;
 }
+
+.card.photo {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin-top: 8px;
+  padding: 4px 8px;
+}
+
+app-avatar {
+  flex: none;
+  width: 84px;
+  margin: 6px;
+}
+
+app-photo-buttons {
+  flex: 1;
+}

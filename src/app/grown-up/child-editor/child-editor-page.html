@@ -32,9 +32,9 @@
         <input
           type="radio"
           name="avatar"
-          [checked]="controls.avatar.value === avatar"
+          [checked]="!controls.photo.value && controls.avatar.value === avatar"
           [disabled]="!free.includes(avatar)"
-          (change)="controls.avatar.setValue(avatar)"
+          (change)="edit.form.patchValue({ avatar, photo: null })"
         />
       </label>
     }
@@ -43,6 +43,17 @@
   @if (free.length < view.avatars.length) {
     <p class="note">Faded animals belong to a brother or sister.</p>
   }
+
+  <div class="card photo">
+    @if (controls.photo.value) {
+      <app-avatar role="img" aria-label="The child’s photo" [child]="edit.form.getRawValue()" />
+    }
+    <app-photo-buttons
+      instead="choose an animal"
+      [photo]="controls.photo.value"
+      (changed)="controls.photo.setValue($event)"
+    />
+  </div>
 
   <h2 class="section">Buddy</h2>
   <div class="choices buddies" role="radiogroup" aria-label="Buddy">
@@ -58,11 +69,15 @@
   <ion-list inset lines="none" class="apart">
     <ion-item><ion-toggle [formControl]="controls.readAloud">Read aloud</ion-toggle></ion-item>
   </ion-list>
-  <p class="note">Speaks each task as it appears, if this device has an offline voice.</p>
+  <p class="note">Speaks each task as it appears.</p>
+  <app-voice-language
+    [language]="controls.voiceLanguage.value"
+    (changed)="controls.voiceLanguage.setValue($event)"
+  />
 
   @if (child) {
     <app-delete-section action="Delete child" (confirmed)="delete(child.id)">
-      This erases <bdi>{{ child.name }}</bdi>’s routines, stars and garden.
+      This erases <bdi>{{ child.name }}</bdi>’s routines, stars, garden, photos and recordings.
     </app-delete-section>
   }
 </ion-content>

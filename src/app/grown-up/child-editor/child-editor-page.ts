@@ -18,12 +18,15 @@ import {
   newChildDetails,
 } from '../../../models/child';
 import { ART } from '../../art';
+import { AvatarView } from '../../avatar';
 import { BuddyFigure } from '../../buddy-figure';
 import { DeleteSection } from '../delete-section';
 import { Edit } from '../edit';
 import { type FormOf, obeys, problemOf } from '../form-rules';
 import { GROWN_UP_HOME } from '../links';
+import { PhotoButtons } from '../look/photo-buttons';
 import { PageHeader } from '../page-header';
+import { VoiceLanguage } from './voice-language';
 
 @Component({
   selector: 'app-child-editor-page',
@@ -35,7 +38,10 @@ import { PageHeader } from '../page-header';
     IonItem,
     IonList,
     IonToggle,
+    AvatarView,
     BuddyFigure,
+    PhotoButtons,
+    VoiceLanguage,
     DeleteSection,
     PageHeader,
   ],
@@ -71,10 +77,10 @@ export class ChildEditorPage {
   }
 
   protected save(): void {
-    const details = this.edit.form.getRawValue();
+    const details = (): ChildDetails => this.edit.form.getRawValue();
     const { child, children } = this;
     void this.edit.submit(
-      () => (child ? children.update(child.id, details) : children.add(details)),
+      () => (child ? children.update(child.id, details()) : children.add(details())),
       GROWN_UP_HOME,
     );
   }

@@ -1,71 +1,61 @@
 import {
+  afterNextRender,
   ChangeDetectionStrategy,
   Component,
-  ElementRef,
+  computed,
+  type ElementRef,
   inject,
   input,
   type InputSignal,
   output,
   type OutputEmitterRef,
   signal,
+  viewChild,
 } from '@angular/core';
+import { onBackButton } from '../../../helpers/device/app-state';
+import { noteError } from '../../../helpers/errors';
+import { Media } from '../../../helpers/media';
+import type { Look } from '../../../models/media';
 import type { Picture } from '../../../models/picture';
-import { PICTURE_TITLES, PICTURES } from '../../../models/picture-catalogue';
+import { findPictures, labelOf } from '../../../models/picture-catalogue';
 import { ART } from '../../art';
+import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
 
+/** Each photo is a file to read and decode, so the rest wait to be asked for. */
+const PHOTOS_AT_A_TIME = 8;
+
+/** A dialog of the built-in pictures and the family's photos. It opens as it is created, and a choice closes it. */
 @Component({
   selector: 'app-picture-picker',
+  imports: [Icon, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'choices', role: 'radiogroup', 'aria-label': 'Picture' },
-  template: `
-    @for (each of view.pictures; track each) {
-      <label [title]="view.titles[each]">
-        @if (revealed()) {
-          <img loading="lazy" [src]="view.art.picture(each)" alt="" />
-        }
-        <input
-          type="radio"
-          name="picture"
-          [attr.aria-label]="view.titles[each]"
-          [checked]="each === picture()"
-          (change)="chosen.emit(each)"
-        />
-      </label>
-    }
-  `,
-  styles: `
-    /* Three rows that scroll sideways; the column cut off at the edge shows that there are more. */
-    :host {
-      grid-auto-columns: 58px;
-      grid-auto-flow: column;
-      grid-template-rows: repeat(3, 58px);
-      overflow-x: auto;
-    }
-
-    /* Each picture is a document to parse, so those out of sight wait until they scroll in. */
-    label {
-      content-visibility: auto;
-    }
-
-    @media (min-width: 700px) {
-      :host {
-        grid-auto-flow: row;
-        grid-template: none / repeat(auto-fill, minmax(58px, 1fr));
-      }
-    }
-  `,
+  templateUrl: './picture-picker.html',
+  styleUrl: './picture-picker.css',
 })
 export class PicturePicker {
-  readonly picture: InputSignal<Picture> = input.required();
-  readonly chosen: OutputEmitterRef<Picture> = output();
-  protected readonly view = { art: ART, pictures: PICTURES, titles: PICTURE_TITLES };
-  protected readonly revealed = signal(false);
-  private readonly strip = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  readonly look: InputSignal<Look> = input.required();
+  readonly pictureChosen: OutputEmitterRef<Picture> = output();
+  readonly photoChosen: OutputEmitterRef<string> = output();
+  readonly closed: OutputEmitterRef<void> = output();
+  protected readonly view = { art: ART, labelOf };
+  protected readonly search = signal('');
+  protected readonly groups = computed(() => findPictures(this.search()));
+  /** Null until they are known, so that their arrival moves no picture from under a finger. */
+  protected readonly photos = signal<readonly string[] | null>(null);
+  protected readonly photosShown = signal(PHOTOS_AT_A_TIME);
+  private readonly dialog = viewChild.required<ElementRef<HTMLDialogElement>>('dialog');
 
-  /** Call once the page has slid in: loading the pictures earlier would hold it up. */
-  reveal(): void {
-    this.revealed.set(true);
-    const left = this.strip.querySelector<HTMLElement>('label:has(:checked)')?.offsetLeft ?? 0;
-    this.strip.scrollLeft = left - this.strip.clientWidth / 2;
+  constructor() {
+    afterNextRender(() => this.dialog().nativeElement.showModal());
+    onBackButton(() => this.dialog().nativeElement.close());
+    void inject(Media)
+      .photos()
+      .catch(noteError)
+      .then((photos) => this.photos.set(photos ?? []));
+  }
+
+  protected showMorePhotos(): void {
+    this.photosShown.update((count) => count + 3 * PHOTOS_AT_A_TIME);
   }
 }

@@ -1,5 +1,66 @@
+.card.steps {
+  margin-top: 8px;
+  padding: 0;
+}
+
 .step {
-  --inner-padding-end: 0;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 2px 2px 2px 10px;
+}
+
+.step:not(:first-child) {
+  border-top: 1px solid var(--line);
+}
+
+.step ion-input[class] {
+  --highlight-color-focused: var(--accent);
+  --highlight-color-valid: var(--accent);
+  --highlight-height: 0;
+  --border-color: transparent;
+  min-width: 0;
+}
+
+.step-picture {
+  position: relative;
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 48px;
+  height: 48px;
+  padding: 0;
+  border-radius: 50%;
+  background: var(--ground);
+}
+
+.step-picture app-picture {
+  width: 70%;
+}
+
+.step-picture app-picture.photo {
+  width: 100%;
+}
+
+.step-picture app-icon {
+  position: absolute;
+  right: -3px;
+  bottom: -1px;
+  padding: 3px;
+  border-radius: 50%;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-size: 13px;
+}
+
+.step-media {
+  --card-inset: 8px;
+  display: flow-root;
+  background: rgb(var(--accent-rgb), 0.1);
+}
+
+.step-media .text-button {
+  margin: -8px 10px;
 }
 
 .stars {

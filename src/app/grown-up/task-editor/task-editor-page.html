@@ -1,4 +1,5 @@
 @let controls = edit.form.controls;
+@let typed = edit.form.getRawValue();
 <app-page-header
   [heading]="task ? 'Edit task' : 'New task'"
   [about]="about"
@@ -23,34 +24,80 @@
     </ion-item>
   </ion-list>
 
-  <h2 class="section">Picture</h2>
-  <app-look-field [look]="edit.form.getRawValue()" (changed)="chooseLook($event)" />
+  <app-look-field
+    [look]="typed"
+    (changed)="controls.photo.setValue($event.photo)"
+    (pictureChosen)="choosePicture($event)"
+  >
+    <app-task-preview [task]="typed" [kind]="slot.kind" [buddy]="child?.buddy" />
+  </app-look-field>
+
+  <app-voice-field [voice]="typed.voice" (changed)="controls.voice.setValue($event)" />
 
   <h2 class="section">Steps</h2>
   @if (controls.steps.length > 0) {
-    <ion-list inset lines="full">
+    <div class="card steps">
       @for (step of controls.steps.controls; track step) {
-        <ion-item class="step">
+        @let name = 'step ' + ($index + 1);
+        @let open = step === openStep();
+        @let look = view.lookOf(typed, $index);
+        @let own = step.getRawValue();
+        <div class="step">
+          <button
+            type="button"
+            class="step-picture"
+            [attr.aria-label]="'Picture and voice for ' + name"
+            [attr.aria-expanded]="open"
+            (click)="openStep.set(open ? null : step)"
+          >
+            <app-picture [look]="look" />
+            <app-icon [name]="open ? 'up' : own.voice ? 'speaker' : 'down'" />
+          </button>
           <ion-input
             labelPlacement="stacked"
             autocapitalize="sentences"
             autocomplete="off"
             [label]="'Step ' + ($index + 1)"
             [appAutofocus]="step === addedStep()"
-            [formControl]="step"
-            [errorText]="view.problemOf(step)"
+            [formControl]="step.controls.text"
+            [errorText]="view.problemOf(step.controls.text)"
           />
           <button
             type="button"
             class="icon-button"
-            [attr.aria-label]="'Remove step ' + ($index + 1)"
+            [attr.aria-label]="'Remove ' + name"
             (click)="removeStep($index)"
           >
             <app-icon name="close" />
           </button>
-        </ion-item>
+        </div>
+        @if (open) {
+          <div class="step-media">
+            <app-look-field
+              [owner]="name"
+              [field]="'steps.' + $index + '.photo'"
+              [look]="{ picture: look.picture, photo: own.photo }"
+              (changed)="step.controls.photo.setValue($event.photo)"
+              (pictureChosen)="chooseStepPicture(step, $event)"
+            >
+              <app-task-preview [task]="typed" [step]="$index" [kind]="slot.kind" [buddy]="child?.buddy" />
+            </app-look-field>
+            @if (own.picture && !own.photo) {
+              <button type="button" class="text-button" (click)="step.controls.picture.setValue(null)">
+                Use the task’s picture
+              </button>
+            }
+            <app-voice-field
+              [owner]="name"
+              [field]="'steps.' + $index + '.voice'"
+              [voice]="own.voice"
+              (changed)="step.controls.voice.setValue($event)"
+            />
+          </div>
+        }
       }
-    </ion-list>
+    </div>
+    <p class="note">Tap a step’s picture to give it its own picture, photo or voice.</p>
   } @else {
     <p class="note">Optional. Steps break a big task into small ones, shown one at a time.</p>
   }
@@ -89,7 +136,7 @@
     }
   </div>
 
-  <app-task-options [options]="edit.form.getRawValue()" (changed)="edit.form.patchValue($event)" />
+  <app-task-options [options]="typed" (changed)="edit.form.patchValue($event)" />
 
   @if (task) {
     <app-copy-button [slot]="slot" [taskId]="task.id" />

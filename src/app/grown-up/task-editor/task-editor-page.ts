@@ -1,11 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
-import {
-  type FormArray,
-  type FormControl,
-  type FormGroup,
-  NonNullableFormBuilder,
-  ReactiveFormsModule,
-} from '@angular/forms';
+import { type FormArray, type FormGroup, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
@@ -15,14 +9,17 @@ import { IonList } from '@ionic/angular/ion-list';
 import { Children } from '../../../helpers/children';
 import { RoutineEdits } from '../../../helpers/routine-edits';
 import { Routines } from '../../../helpers/routines';
-import type { Look } from '../../../models/media';
+import type { Picture } from '../../../models/picture';
 import { PICTURE_TITLES, titleAfterChoosing } from '../../../models/picture-catalogue';
 import { ROUTINE_NAMES } from '../../../models/routine';
 import { weekdaysProblem } from '../../../models/schedule';
 import {
+  lookOf,
   needsGrownUp,
+  NEW_STEP,
   NEW_TASK,
   STAR_CHOICES,
+  type Step,
   stepCountProblem,
   stepProblem,
   type Task,
@@ -34,22 +31,22 @@ import {
 } from '../../../models/task';
 import { countOf } from '../../../models/text';
 import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
 import { Autofocus } from '../autofocus';
 import { CopyButton } from '../copy/copy-button';
 import { Edit } from '../edit';
-import { type ControlsOf, obeys, problemOf } from '../form-rules';
+import { type ControlsOf, type FormOf, obeys, problemOf } from '../form-rules';
 import { routineUrl } from '../links';
 import { LookField } from '../look/look-field';
 import { PageHeader } from '../page-header';
 import { injectSlot } from '../route-slot';
 import { injectUndoToast } from '../undo-toast';
 import { TaskOptions } from './task-options';
+import { TaskPreview } from './task-preview';
+import { VoiceField } from './voice-field';
 
-type TypedTask = Omit<TaskDetails, 'timerSeconds' | 'steps'> & {
-  readonly minutes: string;
-  readonly steps: readonly string[];
-};
-type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormArray<FormControl<string>> }>;
+type TypedTask = Omit<TaskDetails, 'timerSeconds'> & { readonly minutes: string };
+type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormArray<FormOf<Step>> }>;
 
 @Component({
   selector: 'app-task-editor-page',
@@ -65,7 +62,10 @@ type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormAr
     PageHeader,
     CopyButton,
     LookField,
+    PictureView,
     TaskOptions,
+    TaskPreview,
+    VoiceField,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './task-editor-page.html',
@@ -81,11 +81,14 @@ export class TaskEditorPage {
   private filledInTitle: string | null = null;
 
   protected readonly task = this.routines.in(this.slot).tasks.find(({ id }) => id === this.taskId);
-  protected readonly about = `${inject(Children).find(this.slot.childId)?.name} · ${ROUTINE_NAMES[this.slot.kind]}`;
+  protected readonly child = inject(Children).find(this.slot.childId);
+  protected readonly about = `${this.child?.name} · ${ROUTINE_NAMES[this.slot.kind]}`;
   protected readonly backUrl = routineUrl(this.slot);
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly addedStep = signal<FormControl<string> | null>(null);
-  protected readonly view = { starChoices: STAR_CHOICES, countOf, problemOf };
+  protected readonly addedStep = signal<FormOf<Step> | null>(null);
+  /** The step whose picture and voice are unfolded. */
+  protected readonly openStep = signal<FormOf<Step> | null>(null);
+  protected readonly view = { starChoices: STAR_CHOICES, countOf, lookOf, problemOf };
 
   readonly edit: Edit<TypedTask, TaskForm> = new Edit(
     () => asTyped(this.task ?? NEW_TASK),
@@ -93,7 +96,8 @@ export class TaskEditorPage {
       this.forms.group({
         title: this.forms.control(title, obeys(titleProblem)),
         picture: this.forms.control(picture),
-        steps: this.forms.array(steps.map((step) => this.stepControl(step))),
+        // A draft that 0.1 stored has its steps as bare text.
+        steps: this.forms.array(wholeTask({ steps }).steps.map((step) => this.stepForm(step))),
         minutes: this.forms.control(
           minutes,
           obeys((typed: string) => timerProblem(timerSecondsOf(typed))),
@@ -106,18 +110,23 @@ export class TaskEditorPage {
       }),
   );
 
-  protected chooseLook({ picture, photo }: Look): void {
+  protected choosePicture(picture: Picture): void {
     const title = titleAfterChoosing(picture, this.edit.form.controls.title.value, this.filledInTitle);
     this.filledInTitle = PICTURE_TITLES[picture];
-    this.edit.form.patchValue({ picture, photo, title });
-    if (needsGrownUp(picture)) this.edit.form.patchValue({ withGrownUp: true });
+    this.edit.form.patchValue({ picture, title });
+    this.followMedicine(picture);
+  }
+
+  protected chooseStepPicture(step: FormOf<Step>, picture: Picture): void {
+    step.patchValue({ picture, text: titleAfterChoosing(picture, step.controls.text.value, null) });
+    this.followMedicine(picture);
   }
 
   protected addStep(): void {
     const { steps } = this.edit.form.controls;
     this.limitProblem.set(stepCountProblem(steps.length + 1));
     if (this.limitProblem()) return;
-    const step = this.stepControl('');
+    const step = this.stepForm(NEW_STEP);
     steps.push(step);
     this.addedStep.set(step);
   }
@@ -128,9 +137,14 @@ export class TaskEditorPage {
   }
 
   protected save(): void {
-    const { minutes, ...typed } = this.edit.form.getRawValue();
-    const details = wholeTask({ ...typed, timerSeconds: timerSecondsOf(minutes) });
-    void this.edit.submit(() => this.edits.saveTask(this.slot, details, this.task?.id), this.backUrl);
+    void this.edit.submit(() => {
+      const { minutes, ...typed } = this.edit.form.getRawValue();
+      return this.edits.saveTask(
+        this.slot,
+        { ...typed, timerSeconds: timerSecondsOf(minutes) },
+        this.task?.id,
+      );
+    }, this.backUrl);
   }
 
   protected delete({ id }: Task): void {
@@ -139,15 +153,20 @@ export class TaskEditorPage {
     }, this.backUrl);
   }
 
-  private stepControl(text: string): FormControl<string> {
-    return this.forms.control(text, obeys(stepProblem));
+  private followMedicine(picture: Picture): void {
+    if (needsGrownUp(picture)) this.edit.form.patchValue({ withGrownUp: true });
+  }
+
+  private stepForm({ text, picture, photo, voice }: Step): FormOf<Step> {
+    return this.forms.group({
+      text: this.forms.control(text, obeys(stepProblem)),
+      picture: this.forms.control(picture),
+      photo: this.forms.control(photo),
+      voice: this.forms.control(voice),
+    });
   }
 }
 
-function asTyped({ steps, timerSeconds, ...task }: TaskDetails): TypedTask {
-  return {
-    ...task,
-    steps: steps.map(({ text }) => text),
-    minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60),
-  };
+function asTyped({ timerSeconds, ...task }: TaskDetails): TypedTask {
+  return { ...task, minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60) };
 }

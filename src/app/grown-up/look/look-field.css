@@ -1,0 +1,36 @@
+.card {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px;
+  margin: 8px var(--card-inset, 16px);
+  padding: 8px 4px 8px 8px;
+}
+
+.preview {
+  flex: 1 1 104px;
+  max-width: 200px;
+}
+
+.ways {
+  --buttons-direction: column;
+  flex: 1 1 9.5rem;
+}
+
+.plate {
+  display: grid;
+  place-items: center;
+  max-width: 132px;
+  aspect-ratio: 1;
+  margin: auto;
+  border-radius: 50%;
+  background: var(--ground);
+}
+
+app-picture {
+  width: 62%;
+}
+
+app-picture.photo {
+  width: 100%;
+}

@@ -1,0 +1,43 @@
+:host {
+  display: block;
+}
+
+.buttons {
+  display: flex;
+  flex-flow: var(--buttons-direction, row) wrap;
+}
+
+.buttons button {
+  display: flex;
+  align-items: center;
+  gap: 0.45em;
+  min-height: 44px;
+  padding: 0 10px 0 8px;
+  border-radius: 10px;
+  background: none;
+  color: var(--accent);
+  font-size: 0.9375rem;
+  font-weight: 600;
+  text-align: start;
+}
+
+.buttons button.quiet {
+  color: var(--soft);
+}
+
+.buttons button[data-pressed] {
+  background: var(--line);
+}
+
+.buttons app-icon {
+  font-size: 1.2em;
+}
+
+:host p.note:not(:empty),
+:host p.problem:not(:empty) {
+  margin: 2px 8px 8px;
+}
+
+:host p:empty {
+  margin: 0;
+}

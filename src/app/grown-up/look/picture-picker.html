@@ -1,0 +1,60 @@
+<dialog #dialog aria-labelledby="picker-heading" (close)="closed.emit()">
+  <header>
+    <h2 id="picker-heading">Choose picture</h2>
+    <button type="button" class="icon-button" aria-label="Close" (click)="dialog.close()">
+      <app-icon name="close" />
+    </button>
+    <input
+      #field
+      type="search"
+      aria-label="Search pictures"
+      placeholder="Search: teeth, shoes, swimming…"
+      autocomplete="off"
+      autocapitalize="none"
+      enterkeyhint="search"
+      (input)="search.set(field.value); list.scrollTop = 0"
+      (keydown.enter)="field.blur()"
+    />
+  </header>
+  <div #list class="list">
+    @if (photos(); as photos) {
+      @if (photos.length > 0 && !search().trim()) {
+        <h3>Your photos</h3>
+        <div class="tiles photos">
+          @for (photo of photos.slice(0, photosShown()); track photo) {
+            <button
+              type="button"
+              [attr.aria-label]="'Photo ' + ($index + 1)"
+              [attr.aria-current]="photo === look().photo"
+              (click)="photoChosen.emit(photo); dialog.close()"
+            >
+              <app-picture [look]="{ picture: look().picture, photo }" />
+            </button>
+          }
+        </div>
+        @if (photos.length > photosShown()) {
+          <button type="button" class="text-button" (click)="showMorePhotos()">More photos</button>
+        }
+      }
+      @for (group of groups(); track group.name) {
+        <h3>{{ group.name }}</h3>
+        <div class="tiles">
+          @for (picture of group.pictures; track picture) {
+            <button
+              type="button"
+              [attr.aria-current]="picture === look().picture && !look().photo"
+              (click)="pictureChosen.emit(picture); dialog.close()"
+            >
+              <img loading="lazy" [src]="view.art.picture(picture)" alt="" />{{ view.labelOf(picture) }}
+            </button>
+          }
+        </div>
+      }
+    }
+    <p class="note" role="status">
+      @if (groups().length === 0) {
+        No picture matches. Try another English word, or close this and take a photo.
+      }
+    </p>
+  </div>
+</dialog>

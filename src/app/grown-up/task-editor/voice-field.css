@@ -1,0 +1,21 @@
+.card {
+  margin: 8px var(--card-inset, 16px);
+  padding: 6px 8px 2px;
+}
+
+.buttons button.stop {
+  margin-bottom: 4px;
+  padding-inline: 14px 18px;
+  background: var(--warning);
+  color: var(--on-accent);
+}
+
+.countdown {
+  display: grid;
+  flex: 1 1 6rem;
+  align-content: center;
+  gap: 4px;
+  padding: 0 8px 4px 14px;
+  font-variant-numeric: tabular-nums;
+  font-weight: 600;
+}

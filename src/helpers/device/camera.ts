@@ -1,0 +1,73 @@
+import { Injectable } from '@angular/core';
+import { Camera as Plugin, CameraResultType, CameraSource } from '@capacitor/camera';
+import { Capacitor } from '@capacitor/core';
+import { MAX_PHOTO_SIDE, type PhotoSource } from '../../models/photo';
+import { Refusal } from '../../models/refusal';
+import { noteError } from '../errors';
+import { fromBase64 } from './base64';
+
+const PLACES: Record<PhotoSource, string> = { camera: 'the camera', library: 'your photos' };
+
+/** The camera or the library cannot be used at all, so another photo would not help. */
+export class NoPhotos extends Refusal {}
+
+/** The camera and the photo library. */
+@Injectable({ providedIn: 'root' })
+export class Camera {
+  /** The picture as it comes, or null if cancelled. A phone leaves the app only once `ready` has settled. */
+  async get(source: PhotoSource, ready: Promise<void>): Promise<Blob | null> {
+    if (!Capacitor.isNativePlatform()) return fromFileInput(source);
+    await ready;
+    try {
+      return await (source === 'camera' ? take() : choose());
+    } catch (error) {
+      // Only the plugin's newer calls have error codes.
+      const { message } = error as Error;
+      if (/cancel/i.test(message)) return null;
+      noteError(error);
+      throw new NoPhotos(
+        /denied|access/i.test(message)
+          ? `The app is not allowed to use ${PLACES[source]}. You can allow it in this device’s settings.`
+          : `The app could not get a picture from ${PLACES[source]}.`,
+      );
+    }
+  }
+}
+
+async function take(): Promise<Blob> {
+  // Its successor, `takePhoto`, keeps its call in memory, and loses the photo if Android closes the app.
+  // eslint-disable-next-line @typescript-eslint/no-deprecated
+  const { base64String = '' } = await Plugin.getPhoto({
+    /* eslint-disable @typescript-eslint/no-deprecated */
+    source: CameraSource.Camera,
+    // With a URI as its result the plugin would leave the original, and its location, on the disk.
+    resultType: CameraResultType.Base64,
+    /* eslint-enable @typescript-eslint/no-deprecated */
+    width: MAX_PHOTO_SIDE,
+    height: MAX_PHOTO_SIDE,
+    quality: 95,
+  });
+  return fromBase64(base64String);
+}
+
+/** `getPhoto` would make a JPEG of it first, with its clear areas black. */
+async function choose(): Promise<Blob | null> {
+  const [chosen] = (await Plugin.chooseFromGallery({})).results;
+  return chosen?.webPath ? (await fetch(chosen.webPath)).blob() : null;
+}
+
+/** The plugin's web half is this same input, but reads the whole file as text before its size can be checked. */
+function fromFileInput(source: PhotoSource): Promise<Blob | null> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    hidden: true,
+  });
+  if (source === 'camera') input.setAttribute('capture', 'environment');
+  // Safari may drop an input that is outside the document before it answers.
+  document.body.append(input);
+  return new Promise<Blob | null>((resolve) => {
+    input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
+    input.click();
+  }).finally(() => input.remove());
+}

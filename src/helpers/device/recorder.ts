@@ -1,0 +1,51 @@
+import { Injectable } from '@angular/core';
+import { Capacitor } from '@capacitor/core';
+import { VoiceRecorder } from '@independo/capacitor-voice-recorder';
+import { Refusal } from '../../models/refusal';
+import { noteError } from '../errors';
+import { fromBase64 } from './base64';
+
+const NOT_ALLOWED =
+  'The app is not allowed to use the microphone. You can allow it in the settings of this device or browser. The task works without a recording.';
+
+/** By the plugin's error code, or the name of the browser's error. */
+const PROBLEMS: Readonly<Record<string, string>> = {
+  MISSING_PERMISSION: NOT_ALLOWED,
+  NotAllowedError: NOT_ALLOWED,
+  NotFoundError: 'This device has no microphone. The task works without a recording.',
+  DEVICE_CANNOT_VOICE_RECORD: 'Sound cannot be recorded here. The task works without a recording.',
+  MICROPHONE_BEING_USED: 'Another app is using the microphone. Try again when it has finished.',
+  EMPTY_RECORDING: 'Nothing was recorded. Tap Record, say the words, then tap Stop.',
+};
+
+/** The microphone. Whatever goes wrong is a `Refusal`. */
+@Injectable({ providedIn: 'root' })
+export class Recorder {
+  /** Asks for permission first, if need be. */
+  start(): Promise<void> {
+    return (Capacitor.isNativePlatform() ? startOnPhone() : startOnWeb()).catch(refuse);
+  }
+
+  async stop(): Promise<Blob> {
+    const { value } = await VoiceRecorder.stopRecording().catch(refuse);
+    return fromBase64(value.recordDataBase64, value.mimeType);
+  }
+}
+
+async function startOnPhone(): Promise<void> {
+  // After a refusal, starting says that the permission is missing.
+  await VoiceRecorder.requestAudioRecordingPermission();
+  await VoiceRecorder.startRecording();
+}
+
+/** The plugin's own request leaves the microphone on until the page closes. */
+async function startOnWeb(): Promise<void> {
+  const asked = await navigator.mediaDevices.getUserMedia({ audio: true });
+  await VoiceRecorder.startRecording().finally(() => asked.getTracks().forEach((track) => track.stop()));
+}
+
+function refuse(error: unknown): never {
+  noteError(error);
+  const { code = '', name } = error as Error & { code?: string };
+  throw new Refusal(PROBLEMS[code] ?? PROBLEMS[name] ?? 'The microphone did not work. Try again.');
+}
