@@ -1,8 +1,10 @@
 import {
+  booleanAttribute,
   ChangeDetectionStrategy,
   Component,
   input,
   type InputSignal,
+  type InputSignalWithTransform,
   output,
   type OutputEmitterRef,
   signal,
@@ -47,7 +49,11 @@ import { obeys, problemOf } from './form-rules';
       </div>
     } @else {
       <div>
-        <ion-button fill="clear" color="danger" (click)="asking.set(true)">{{ action() }}</ion-button>
+        @if (prominent()) {
+          <ion-button (click)="asking.set(true)">{{ action() }}</ion-button>
+        } @else {
+          <ion-button fill="clear" color="danger" (click)="asking.set(true)">{{ action() }}</ion-button>
+        }
       </div>
     }
   `,
@@ -65,6 +71,10 @@ import { obeys, problemOf } from './form-rules';
 })
 export class DeleteSection {
   readonly action: InputSignal<string> = input.required();
+  /** For when it is the page's main action. */
+  readonly prominent: InputSignalWithTransform<boolean, unknown> = input(false, {
+    transform: booleanAttribute,
+  });
   readonly confirmed: OutputEmitterRef<void> = output();
   protected readonly asking = signal(false);
   protected readonly word = new FormControl('', obeys(deleteWordProblem));

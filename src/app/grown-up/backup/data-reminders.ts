@@ -1,4 +1,54 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, effect, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { Backups } from '../../../helpers/backup/backups';
+import { noteError } from '../../../helpers/errors';
+import { InstallAdvice } from '../../../helpers/install-advice';
+import { ShiftingSave } from '../shifting-save';
+import { BackingUp } from './backing-up';
+import { InstallSteps } from './install-steps';
+import { JobProgress } from './job-progress';
 
-@Component({ selector: 'app-data-reminders', changeDetection: ChangeDetectionStrategy.OnPush, template: '' })
-export class DataReminders {}
+/** Quiet cards about keeping the data safe. They block nothing. */
+@Component({
+  selector: 'app-data-reminders',
+  imports: [IonButton, InstallSteps, JobProgress],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (job.wasSent()) {
+      <aside class="card" aria-label="Backup">
+        <p role="status">Backup made. Keep the file somewhere other than this device.</p>
+      </aside>
+    } @else if (isDue()) {
+      <aside class="card" aria-label="Backup">
+        <p>A month or more of stars is only on this device. A backup keeps it safe if the device is lost.</p>
+        <div class="actions">
+          <ion-button fill="clear" [disabled]="job.busy()" (click)="job.backUp()">Back up</ion-button>
+        </div>
+      </aside>
+    }
+    <app-job-progress label="Backing up" [job]="job" />
+    @if (job.problem() ?? saving.problem(); as problem) {
+      <p class="problem" role="alert">{{ problem }}</p>
+    }
+    @if (install.isNew()) {
+      <aside class="card" aria-label="Install">
+        <p><app-install-steps /></p>
+        <div class="actions">
+          <ion-button fill="clear" (click)="saving.run(install.noteSeen())">Got it</ion-button>
+        </div>
+      </aside>
+    }
+  `,
+})
+export class DataReminders {
+  protected readonly install = inject(InstallAdvice);
+  protected readonly job = new BackingUp();
+  protected readonly saving = new ShiftingSave();
+  protected readonly isDue = signal(false);
+
+  constructor() {
+    const backups = inject(Backups);
+    // Asking reads when the last backup was made, so it is asked again after a backup or a restore.
+    effect(() => void backups.isDue().then((isDue) => this.isDue.set(isDue), noteError));
+  }
+}

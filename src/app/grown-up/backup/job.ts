@@ -1,0 +1,24 @@
+import { inject, type Signal, signal } from '@angular/core';
+import type { OnProgress } from '../../../helpers/backup/progress';
+import { GrownUpAccess } from '../../../helpers/grown-up-access';
+import { SaveAttempt } from '../../../helpers/save-attempt';
+
+/** Work that is long enough to show its progress. The gate does not count the wait as idle. */
+export class Job extends SaveAttempt {
+  private readonly access = inject(GrownUpAccess);
+  private readonly done = signal(0);
+
+  /** From 0 to 1. */
+  readonly share: Signal<number> = this.done.asReadonly();
+
+  /** Null if it failed, or was running already. */
+  async start<Result>(work: (onProgress: OnProgress) => Promise<Result>): Promise<Result | null> {
+    if (this.busy()) return null;
+    this.done.set(0);
+    const working = work((share) => {
+      this.done.set(share);
+      this.access.noteActivity();
+    });
+    return (await this.run(working)) ? working : null;
+  }
+}

@@ -1,0 +1,61 @@
+<app-page-header
+  heading="Restore"
+  [backTo]="hasFamily() ? view.settings : '/'"
+  [problem]="checking.cause() ?? restoring.problem()"
+/>
+
+<ion-content (pointerdown)="noteReturn()">
+  <!-- No `accept`: a backup may have been renamed. -->
+  <input #picker type="file" hidden (change)="check(picker.files?.[0])" (cancel)="noteReturn()" />
+
+  @if (backup(); as backup) {
+    <h2 class="section">Backup of {{ view.describeMoment(backup.createdAt) }}</h2>
+    <ion-list inset lines="full">
+      @for (child of backup.children; track $index) {
+        <ion-item>
+          <ion-label>
+            <bdi>{{ child.name }}</bdi>
+            <p>{{ view.countOf(child.stars, 'star') }}</p>
+          </ion-label>
+        </ion-item>
+      }
+    </ion-list>
+    <p class="note">{{ view.describeMedia(backup.mediaNames) }}</p>
+
+    @if (isRestored()) {
+      <aside class="card" aria-label="Restored">
+        <p role="status"><strong>Restored.</strong> The routines, stars and gardens are back.</p>
+      </aside>
+      <ion-button expand="block" (click)="finish()">Continue</ion-button>
+    } @else if (!restoring.busy()) {
+      @if (hasFamily()) {
+        <app-delete-section action="Restore" prominent (confirmed)="restore(backup)">
+          Every child, routine and star on this device is erased, and the backup’s take their place.
+        </app-delete-section>
+      } @else if (openProblem === 'unreadable') {
+        <app-delete-section action="Restore" prominent (confirmed)="restore(backup)">
+          The data that could not be read is erased, and the backup takes its place.
+        </app-delete-section>
+      } @else {
+        <ion-button expand="block" (click)="restore(backup)">Restore</ion-button>
+      }
+      <ion-button expand="block" fill="clear" (click)="choose(picker)">Choose another file</ion-button>
+    }
+  } @else {
+    <div class="card">
+      <p>
+        Choose the zip file that “Back up” made, on this device or any other. You will see its date, children
+        and stars before anything changes.
+      </p>
+    </div>
+    <ion-button expand="block" [disabled]="checking.busy()" (click)="choose(picker)">Choose file</ion-button>
+    @if (openProblem && !checking.busy()) {
+      <h2 class="section">No backup?</h2>
+      <app-delete-section action="Start again" (confirmed)="startAgain()">
+        This erases whatever is left of the old data, and leads to set-up.
+      </app-delete-section>
+    }
+  }
+  <app-job-progress label="Checking the backup" [job]="checking" />
+  <app-job-progress label="Restoring" [job]="restoring" />
+</ion-content>

@@ -1,0 +1,121 @@
+import { inject, Injectable } from '@angular/core';
+import { damaged, DEVICE_SETTINGS, PRIVATE_SETTINGS } from '../../models/backup';
+import { BackupAudit, type ChildSummary, rowsOf } from '../../models/backup-audit';
+import type { Instant } from '../../models/day';
+import { Database } from '../database/database';
+import { markFamily } from '../database/family-mark';
+import type { Statement } from '../database/sql';
+import { insertRows } from '../database/table-pages';
+import { emptyEveryTable } from '../database/tables';
+import { removeWebStore } from '../database/web-store';
+import { Files } from '../device/files';
+import { Family } from '../family';
+import { Media } from '../media';
+import { Settings } from '../settings';
+import { BackupReader } from './backup-reader';
+import { LAST_BACKUP } from './backups';
+import { counting, type OnProgress } from './progress';
+
+const NOT_RESTORED = [...PRIVATE_SETTINGS, ...DEVICE_SETTINGS, LAST_BACKUP.name];
+
+/** A backup whose every file and row has passed its checks. */
+export interface CheckedBackup {
+  readonly createdAt: Instant;
+  readonly children: readonly ChildSummary[];
+  readonly mediaNames: readonly string[];
+  readonly reader: BackupReader;
+}
+
+/** Replaces the family with a backup's. */
+@Injectable({ providedIn: 'root' })
+export class Restores {
+  private readonly database = inject(Database);
+  private readonly family = inject(Family);
+  private readonly files = inject(Files);
+  private readonly media = inject(Media);
+  private readonly settings = inject(Settings);
+
+  /** Reads all of the file and changes nothing. */
+  async check(file: Blob, onProgress: OnProgress): Promise<CheckedBackup> {
+    const reader = await BackupReader.open(file);
+    const [audit, count] = [new BackupAudit(), counting(reader.fileCount, onProgress)];
+    for await (const { table, text } of reader.pages()) {
+      audit.check(table, text);
+      count();
+    }
+    const children = audit.summary();
+    const mediaNames = [];
+    for await (const { name } of reader.media()) {
+      mediaNames.push(name);
+      count();
+    }
+    return { createdAt: reader.manifest.createdAt, children, mediaNames, reader };
+  }
+
+  /**
+   * The files go in beside the old family's, then one transaction swaps the rows. Wherever it stops, the
+   * stored rows have all of their files, and the sweep removes the others.
+   */
+  async restore({ reader, createdAt }: CheckedBackup, onProgress: OnProgress): Promise<void> {
+    const count = counting(reader.fileCount, onProgress);
+    try {
+      await this.media.withoutSweeping(async () => {
+        await this.addFiles(reader, count);
+        await this.dropUnreadable();
+        await this.database.commit(
+          async (query) => [
+            { statements: [...(await emptyEveryTable(query)), ...this.deviceSettings()] },
+            this.settings.planSave(LAST_BACKUP, createdAt),
+            { statements: [], show: () => this.family.load(query) },
+          ],
+          { scrub: true, more: statementsOf(reader, count) },
+        );
+      });
+    } catch (error) {
+      throw /constraint/i.test(String(error)) ? damaged('something is in it twice') : error;
+    } finally {
+      // Damaged data cannot say which files it needs.
+      if (!this.family.problem) await this.media.sweep();
+    }
+  }
+
+  /** For a family whose data is lost or unreadable, and who have no backup. */
+  async startAgain(): Promise<void> {
+    await this.dropUnreadable();
+    await this.family.deleteEverything();
+    markFamily(false);
+  }
+
+  private async addFiles(reader: BackupReader, count: () => void): Promise<void> {
+    const sizes = new Map((await this.files.list()).map(({ name, size }) => [name, size]));
+    for await (const { name, content } of reader.media()) {
+      // A name never gets other content, and writing over a file that is in use could leave it cut short.
+      if (sizes.get(name) !== content.size) await this.files.write(name, content);
+      count();
+    }
+  }
+
+  private async dropUnreadable(): Promise<void> {
+    if (this.family.problem === 'unreadable')
+      await this.database.startAfresh((url) => (url ? this.files.removeAt(url) : removeWebStore()));
+  }
+
+  /** From memory, which outlasts a database that had to be dropped. */
+  private deviceSettings(): Statement[] {
+    return DEVICE_SETTINGS.flatMap((name) => {
+      const setting = { name, fallback: null };
+      const value = this.settings.get<unknown>(setting);
+      return value === null ? [] : this.settings.planSave<unknown>(setting, value).statements;
+    });
+  }
+}
+
+async function* statementsOf(reader: BackupReader, count: () => void): AsyncGenerator<Statement[]> {
+  for await (const { table, text } of reader.pages()) {
+    const rows = rowsOf(text).filter(
+      ({ name }) => table !== 'settings' || !NOT_RESTORED.includes(String(name)),
+    );
+    if (rows.length > 0) yield insertRows(table, rows);
+    count();
+  }
+}
