@@ -35,6 +35,7 @@ const UNCHANGED = 'Nothing was changed.';
 
 export const REFUSALS = {
   notABackup: `This file is not a Children Routine backup. Choose the zip file that “Back up” made. ${UNCHANGED}`,
+  zipInZip: `This zip has another zip inside it. Unpack it, and choose the one inside. ${UNCHANGED}`,
   severalBackups: `This zip holds more than one backup. Zip just one of them. ${UNCHANGED}`,
   unreadable: `The file could not be read. Save a copy of it on this device, and choose that. ${UNCHANGED}`,
   cutShort: `This file is cut short. Download or copy it again. ${UNCHANGED}`,
@@ -124,7 +125,8 @@ export function isOverLimit(sizes: readonly number[]): boolean {
 export function backupFolder(paths: readonly string[]): string {
   if (paths.some((path) => /^\/|^\w:|(^|\/)\.\.(\/|$)/.test(path))) throw new Refusal(REFUSALS.unsafeName);
   const [manifest, another] = paths.filter((path) => path.split('/').at(-1) === MANIFEST);
-  if (manifest === undefined) throw new Refusal(REFUSALS.notABackup);
+  if (manifest === undefined)
+    throw new Refusal(paths.some((path) => /\.zip$/i.test(path)) ? REFUSALS.zipInZip : REFUSALS.notABackup);
   if (another !== undefined) throw new Refusal(REFUSALS.severalBackups);
   return manifest.slice(0, -MANIFEST.length);
 }

@@ -1,0 +1,191 @@
+import { phoneWith } from './phone.fixture';
+import { readFileSync } from 'node:fs';
+import { strFromU8, unzipSync } from 'fflate';
+import { describe, expect, it, vi } from 'vitest';
+import { allRows, fullFamily } from '../../../e2e/support/full-family';
+import { BACKUP_FORMAT } from '../../models/backup';
+import { ROWS } from '../../models/backup-rows';
+import { HOUR } from '../../models/day';
+import { MIGRATIONS } from '../database/migrations';
+import { Backups } from './backups';
+import { Restores } from './restores';
+
+const CRASH_REPORTS = { name: 'crashReports', fallback: false };
+
+async function expectRoundTrip(app) {
+  const before = app.stored();
+  const zip = await app.backUp();
+  await app.family.deleteEverything();
+  await vi.waitFor(() => expect([...app.disk.files.keys()]).toEqual([]));
+  expect(Object.values(allRows(app.sqlite)).flat()).toEqual([]);
+  await app.restore(zip);
+  expect(app.stored()).toEqual(before);
+}
+
+describe('back up, Delete all data, restore', () => {
+  it('knows every table and column of the schema', async () => {
+    const { sqlite } = await phoneWith();
+    const columns = (table) => sqlite.rows(`PRAGMA table_info(${table});`).map(({ name }) => name);
+    expect(Object.entries(ROWS).map(([table, { entries }]) => [table, Object.keys(entries).sort()])).toEqual(
+      Object.keys(allRows(sqlite)).map((table) => [table, columns(table).sort()]),
+    );
+    expect(BACKUP_FORMAT).toBe(MIGRATIONS.length);
+  });
+
+  it('keeps a new family the same', async () => {
+    const app = await phoneWith();
+    await app.addChild(`'); DROP "🦄" ? --`);
+    await expectRoundTrip(app);
+    expect(app.children.all()).toHaveLength(1);
+  });
+
+  it('keeps every row and file of three years and 200 photos the same', async () => {
+    const app = await phoneWith(fullFamily({ days: 1096, photos: 200, photoBytes: 20_000 }));
+    const earned = app.runs.earningsOf('child-00');
+    expect(Object.entries(allRows(app.sqlite)).filter(([, rows]) => rows.length === 0)).toEqual([]);
+    expect(app.disk.media.names()).toHaveLength(201);
+    await expectRoundTrip(app);
+    expect(app.runs.earningsOf('child-00')).toEqual(earned);
+  });
+
+  it('keeps a family that release 0.1 wrote the same, mid-run and after an edit', async () => {
+    const file = readFileSync(`${import.meta.dirname}/../database/released/format-1.db`);
+    const app = await phoneWith({ file }, Date.parse('2027-01-16T12:00Z'));
+    const [{ id }] = app.children.all();
+    const [, , bedtime] = app.routines.of(id);
+    await app.edits.deleteTask(bedtime, bedtime.tasks[0].id);
+    await app.runs.start(app.routines.of(id)[0], '2027-01-16');
+    const { rows } = app.stored();
+    const zip = await app.backUp();
+    await app.restore(zip);
+    expect(app.stored().rows).toEqual(rows);
+  });
+});
+
+describe('a backup', () => {
+  it('leaves out the gate, the PIN and drafts', async () => {
+    const app = await phoneWith(fullFamily());
+    await app.gate.setPin('4821');
+    app.gate.answer('0000');
+    await app.draft.keep('/grown-up/child', { name: 'Half-typed' });
+    const files = Object.entries(unzipSync(await app.backUp()));
+    const [, settings] = files.find(([path]) => path.endsWith('settings.json'));
+    expect(JSON.parse(strFromU8(settings)).map(({ name }) => name)).toEqual(['soundOn', 'usualTimes']);
+  });
+
+  it('is made without a photo that has gone missing', async () => {
+    const app = await phoneWith(fullFamily());
+    app.disk.media.delete(app.disk.media.names()[1]);
+    await expectRoundTrip(app);
+  });
+
+  it('reports its progress, and crosses the bridge in pieces', async () => {
+    const app = await phoneWith(fullFamily({ photos: 40, photoBytes: 200_000 }));
+    const [shares, append] = [[], vi.spyOn(app.disk, 'appendFile')];
+    await app.backUp((share) => shares.push(share));
+    expect([shares.length > 40, shares.at(-1), shares]).toEqual([true, 1, shares.toSorted((a, b) => a - b)]);
+    expect(Math.max(...append.mock.calls.map(([{ data }]) => data.length))).toBeLessThan(2_000_000);
+  });
+
+  it('does not count if the share sheet is closed, the gate has closed or the disk is full', async () => {
+    const app = await phoneWith(fullFamily());
+    const files = [...app.disk.files.keys()];
+    app.share.cancels = true;
+    expect(await app.backUp()).toBeNull();
+    app.share.cancels = false;
+    expect(await app.backUp(() => app.appState.left.next(null))).toBeNull();
+    app.disk.freeBytes = 1000;
+    await expect(app.backUp()).rejects.toThrow('No space');
+    expect([app.get(Backups).lastMade(), app.share.sent, [...app.disk.files.keys()]]).toEqual([null, [], files]);
+  });
+
+  it('is due once there is a month of history that none holds', async () => {
+    expect(await (await phoneWith(fullFamily({ days: 28 }))).get(Backups).isDue()).toBe(false);
+    const app = await phoneWith(fullFamily({ days: 31 }));
+    const backups = app.get(Backups);
+    expect(await backups.isDue()).toBe(true);
+    await app.backUp();
+    await app.setClock(Date.parse('2027-06-01T12:00Z'));
+    expect(await backups.isDue()).toBe(false);
+    await app.runs.start(app.routines.of('child-00')[0], '2027-06-01');
+    expect(await backups.isDue()).toBe(false);
+    await app.setClock(Date.now() + 31 * 24 * HOUR);
+    expect(await backups.isDue()).toBe(true);
+  });
+});
+
+describe('a restore', () => {
+  it("keeps this device's PIN, gate and choice of crash reports, and drops its draft and files", async () => {
+    const first = await phoneWith(fullFamily());
+    await first.settings.save(CRASH_REPORTS, true);
+    const [zip, { files }] = [await first.backUp(), first.stored()];
+    const app = await phoneWith(fullFamily({ names: ['Old'] }));
+    await app.gate.setPin('4821');
+    app.gate.answer('0000');
+    await app.draft.keep('/grown-up/child', { name: 'Half-typed' });
+    await app.restore(zip);
+    expect(app.sqlite.rows('SELECT name FROM settings;').map(({ name }) => name)).toEqual(['gate', 'lastBackup', 'pin', 'pinOffered', 'soundOn', 'usualTimes']);
+    expect([app.gate.answer('4821'), app.draft.kept, app.stored().files]).toEqual([true, null, files]);
+    expect(app.sqlite.file().includes('Old')).toBe(false);
+  });
+
+  it.each(['files', 'rows'])('changes nothing if the disk fills while it writes the %s', async (part) => {
+    const zip = await (await phoneWith(fullFamily())).backUp();
+    const app = await phoneWith(fullFamily({ names: ['Old'] }));
+    const before = app.stored();
+    if (part === 'files') app.disk.freeBytes = 5000;
+    else app.sqlite.diskFull = true;
+    await expect(app.restore(zip)).rejects.toThrow(/space|full/);
+    expect([app.stored(), app.children.all()[0].name]).toEqual([before, 'Old']);
+  });
+
+  it.each([
+    ['header', 0, 100],
+    ['tables', 4096, undefined],
+  ])('replaces a database with damaged %s', async (_, from, to) => {
+    const first = await phoneWith(fullFamily());
+    const [zip, wanted] = [await first.backUp(), first.stored()];
+    const app = await phoneWith({ file: fullFamily({ names: ['Old'] }).file.fill(7, from, to) });
+    vi.spyOn(app.disk, 'deleteFile').mockImplementationOnce(async ({ path }) => {
+      expect(path).toBe(app.sqlite.getUrl().url);
+      app.sqlite.removeFile();
+    });
+    expect(app.problem).toBe('unreadable');
+    await app.restore(zip);
+    expect(app.stored()).toEqual(wanted);
+  });
+
+  it('leaves the old family or the new one, whole, wherever the app is closed', async () => {
+    const old = fullFamily({ names: ['Old'], photos: 5 });
+    const source = await phoneWith(fullFamily({ photos: 5 }));
+    const [zip, wanted, before] = [await source.backUp(), source.stored(), (await phoneWith(old)).stored()];
+    const outcomes = [];
+    // The app is closed at each call to a plugin in turn, until a restore gets through them all.
+    for (let moment = 0, finished = false; !finished; moment++) {
+      const app = await phoneWith(old);
+      const backup = await app.check(zip);
+      let calls = 0;
+      finished = await new Promise((resolve) => {
+        for (const [plugin, method] of [[app.sqlite, 'call'], ...['writeFile', 'stat', 'deleteFile'].map((name) => [app.disk, name])]) {
+          const real = plugin[method].bind(plugin);
+          plugin[method] = (...values) => {
+            if (calls++ < moment) return real(...values);
+            if (method === 'writeFile') void real({ ...values[0], data: values[0].data.slice(0, 400) });
+            resolve(false);
+            return new Promise(() => undefined);
+          };
+        }
+        void app.get(Restores).restore(backup, () => undefined).then(() => resolve(true));
+      });
+      // Exporting closes the database, which drops an open transaction.
+      const media = new Map(app.disk.media.names().map((name) => [name, app.disk.media.get(name)]));
+      const after = (await phoneWith({ file: app.sqlite.file(), media })).stored();
+      const isNew = after.rows.children === wanted.rows.children;
+      expect(after).toEqual(isNew ? wanted : before);
+      outcomes.push(isNew);
+    }
+    expect(outcomes.length).toBeGreaterThan(40);
+    expect(outcomes).toEqual(outcomes.toSorted());
+    expect([outcomes[0], outcomes.at(-1)]).toEqual([false, true]);
+  });
+});
