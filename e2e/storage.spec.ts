@@ -1,7 +1,7 @@
 import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
 import { App, expect, test, THREE_TASKS } from './support/app';
 import { familyFile, seededRandom } from './support/family-file';
-import { storedFile } from './support/web-store';
+import { evictStore, storedFile } from './support/web-store';
 
 const starsShown = async (app: App) =>
   parseInt(await app.page.locator('app-star-total').getAttribute('aria-label'));
@@ -77,6 +77,43 @@ test('on a full disk the task stays, nothing is overwritten, and Done pays once 
   await app.expectStars('6 stars');
 });
 
+test('a store evicted after a failed save gets the copy in memory again', async ({ app, page }) => {
+  await app.play(THREE_TASKS, { runs: 1 });
+  await app.setDiskFull(true);
+  await app.tap('Done');
+  await expect(page.getByRole('alert')).toContainText('out of storage space');
+  await evictStore(page);
+  await app.setDiskFull(false);
+  await app.tap('Done');
+  await app.expectStars('6 stars');
+  await app.launch();
+  await app.expectStars('6 stars');
+});
+
+test('after IndexedDB fails to reconnect once, the next try works', async ({ app, page }) => {
+  await app.play(THREE_TASKS, { runs: 1 });
+  await page.evaluate(() => {
+    const [{ transaction }, { open }] = [IDBDatabase.prototype, IDBFactory.prototype];
+    IDBDatabase.prototype.transaction = function (...values) {
+      IDBDatabase.prototype.transaction = transaction;
+      this.close();
+      return transaction.apply(this, values);
+    };
+    IDBFactory.prototype.open = function () {
+      IDBFactory.prototype.open = open;
+      const request = open.call(this, 'doomed');
+      request.addEventListener('upgradeneeded', () => request.transaction.abort());
+      return request;
+    };
+  });
+  await app.tap('Done');
+  await expect(page.getByRole('alert')).toContainText('storage did not answer');
+  await app.tap('Done');
+  await app.expectStars('6 stars');
+  await app.launch();
+  await app.expectStars('6 stars');
+});
+
 test('on a full disk a form stays as typed, and a failed delete-all deletes nothing', async ({
   app,
   page,
@@ -130,6 +167,7 @@ for (const [trouble, file, heading] of [
   ['a damaged header', () => withVersion(2).fill(7, 0, 100), 'Your data could not be read'],
   ['damaged tables', () => withVersion(2).fill(0xff, 4096), 'Your data could not be read'],
   ['a file cut short', () => withVersion(2).subarray(0, 5000), 'Your data could not be read'],
+  ['a file cut to one byte', () => withVersion(2).subarray(0, 1), 'Your data could not be read'],
   ['a failed migration', () => withVersion(0), 'Your data could not be made ready'],
   ['a newer version', () => withVersion(99), 'This app needs an update'],
 ]) {

@@ -28,17 +28,40 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
   const plan = JSON.stringify({ schedule: { ...schedule, otherTimes }, tasks: [] });
   sqlite.executeSet({
     set: [
-      ...tasks.slice(0, photos).map(({ id }, index) =>
-        sql('UPDATE tasks SET steps = ? WHERE id = ?;', JSON.stringify(steps.filter((_, at) => at % tasks.length === index)), id),
+      ...tasks
+        .slice(0, photos)
+        .map(({ id }, index) =>
+          sql(
+            'UPDATE tasks SET steps = ? WHERE id = ?;',
+            JSON.stringify(steps.filter((_, at) => at % tasks.length === index)),
+            id,
+          ),
+        ),
+      sql(
+        'UPDATE tasks SET voice = ? WHERE id = ?;',
+        JSON.stringify({ file: file(`${mark}.aac`), mimeType: 'audio/aac' }),
+        tasks[0].id,
       ),
-      sql('UPDATE tasks SET voice = ? WHERE id = ?;', JSON.stringify({ file: file(`${mark}.aac`), mimeType: 'audio/aac' }), tasks[0].id),
       sql("UPDATE routines SET other_times = ? WHERE kind = 'morning';", JSON.stringify(otherTimes)),
       insert('past_plans', { child_id, kind: 'morning', until_day: '2020-01-01', plan }),
-      insert('days_off', { id: 'off', position: 0, first_day: '2027-02-01', last_day: '2027-02-05', runs_like: 5 }),
+      insert('days_off', {
+        id: 'off',
+        position: 0,
+        first_day: '2027-02-01',
+        last_day: '2027-02-05',
+        runs_like: 5,
+      }),
       insert('rewards', { ...reward, id: 'zoo', position: 0, for_everyone: 0 }),
       insert('reward_children', { reward_id: 'zoo', child_id }),
       insert('goals', { reward_id: 'zoo', child_id }),
-      insert('redemptions', { ...reward, id: 'once', child_id, reward_id: 'zoo', redeemed_at: 1, cheer_due: 0 }),
+      insert('redemptions', {
+        ...reward,
+        id: 'once',
+        child_id,
+        reward_id: 'zoo',
+        redeemed_at: 1,
+        cheer_due: 0,
+      }),
       insert('calm_sessions', { id: 'calm', child_id, day: '2027-01-10', started_at: 1, cycles: 3 }),
       insert('settings', { name: 'soundOn', value: 'false' }),
       insert('settings', { name: 'usualTimes', value: JSON.stringify(STARTER_TIMES) }),
@@ -51,6 +74,9 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
 export function allRows(sqlite: PhoneSqlite) {
   const tables = sqlite.rows("SELECT name FROM sqlite_master WHERE type = 'table';");
   return Object.fromEntries(
-    tables.map(({ name }) => [name, sqlite.rows(`SELECT * FROM ${name};`).filter((row) => row.name !== 'lastBackup')]),
+    tables.map(({ name }) => [
+      name,
+      sqlite.rows(`SELECT * FROM ${name};`).filter((row) => row.name !== 'lastBackup'),
+    ]),
   );
 }

@@ -25,3 +25,11 @@ export async function storedFile(page: Page, file?: Buffer): Promise<Buffer> {
   );
   return file ?? Buffer.from(base64, 'base64');
 }
+
+/** As the browser does to a store that it finds damaged, or when the disk runs low. */
+export function evictStore(page: Page): Promise<void> {
+  return page.evaluate(
+    (name) => new Promise((resolve) => (indexedDB.deleteDatabase(name).onsuccess = () => resolve())),
+    PLACE.database,
+  );
+}

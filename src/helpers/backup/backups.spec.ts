@@ -96,7 +96,11 @@ describe('a backup', () => {
     expect(await app.backUp(() => app.appState.left.next(null))).toBeNull();
     app.disk.freeBytes = 1000;
     await expect(app.backUp()).rejects.toThrow('No space');
-    expect([app.get(Backups).lastMade(), app.share.sent, [...app.disk.files.keys()]]).toEqual([null, [], files]);
+    expect([app.get(Backups).lastMade(), app.share.sent, [...app.disk.files.keys()]]).toEqual([
+      null,
+      [],
+      files,
+    ]);
   });
 
   it('is due once there is a month of history that none holds', async () => {
@@ -124,7 +128,14 @@ describe('a restore', () => {
     app.gate.answer('0000');
     await app.draft.keep('/grown-up/child', { name: 'Half-typed' });
     await app.restore(zip);
-    expect(app.sqlite.rows('SELECT name FROM settings;').map(({ name }) => name)).toEqual(['gate', 'lastBackup', 'pin', 'pinOffered', 'soundOn', 'usualTimes']);
+    expect(app.sqlite.rows('SELECT name FROM settings;').map(({ name }) => name)).toEqual([
+      'gate',
+      'lastBackup',
+      'pin',
+      'pinOffered',
+      'soundOn',
+      'usualTimes',
+    ]);
     expect([app.gate.answer('4821'), app.draft.kept, app.stored().files]).toEqual([true, null, files]);
     expect(app.sqlite.file().includes('Old')).toBe(false);
   });
@@ -166,7 +177,10 @@ describe('a restore', () => {
       const backup = await app.check(zip);
       let calls = 0;
       finished = await new Promise((resolve) => {
-        for (const [plugin, method] of [[app.sqlite, 'call'], ...['writeFile', 'stat', 'deleteFile'].map((name) => [app.disk, name])]) {
+        for (const [plugin, method] of [
+          [app.sqlite, 'call'],
+          ...['writeFile', 'stat', 'deleteFile'].map((name) => [app.disk, name]),
+        ]) {
           const real = plugin[method].bind(plugin);
           plugin[method] = (...values) => {
             if (calls++ < moment) return real(...values);
@@ -175,7 +189,10 @@ describe('a restore', () => {
             return new Promise(() => undefined);
           };
         }
-        void app.get(Restores).restore(backup, () => undefined).then(() => resolve(true));
+        void app
+          .get(Restores)
+          .restore(backup, () => undefined)
+          .then(() => resolve(true));
       });
       // Exporting closes the database, which drops an open transaction.
       const media = new Map(app.disk.media.names().map((name) => [name, app.disk.media.get(name)]));

@@ -15,8 +15,10 @@ const PHOTO = Object.keys(FILES).find((path) => path.endsWith('.jpg'));
 
 const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const manifest = () => JSON.parse(strFromU8(FILES['backup.json']));
-const renamed = (rename) => Object.fromEntries(Object.entries(FILES).map(([path, bytes]) => [rename(path), bytes]));
-const withManifest = (changes) => zipSync({ ...FILES, 'backup.json': strToU8(JSON.stringify({ ...manifest(), ...changes })) });
+const renamed = (rename) =>
+  Object.fromEntries(Object.entries(FILES).map(([path, bytes]) => [rename(path), bytes]));
+const withManifest = (changes) =>
+  zipSync({ ...FILES, 'backup.json': strToU8(JSON.stringify({ ...manifest(), ...changes })) });
 
 /** Changes a table and makes the hashes agree, as a careful person with a text editor might. */
 function withRows(table, change) {
@@ -25,10 +27,19 @@ function withRows(table, change) {
   const bytes = strToU8(JSON.stringify(change(JSON.parse(strFromU8(FILES[pagePath(table, index)])))));
   contents.pages[index] = { table, size: bytes.length, sha256: sha256(bytes) };
   contents.checksum = sha256(summedText(contents));
-  return zipSync({ ...FILES, [pagePath(table, index)]: bytes, 'backup.json': strToU8(JSON.stringify(contents)) });
+  return zipSync({
+    ...FILES,
+    [pagePath(table, index)]: bytes,
+    'backup.json': strToU8(JSON.stringify(contents)),
+  });
 }
-const withFirst = (table, fields) => withRows(table, ([first, ...rest]) => [{ ...first, ...fields }, ...rest]);
-const withCopies = (table, count) => withRows(table, (rows) => [...rows, ...Array.from({ length: count }, (_, at) => ({ ...rows[0], id: `copy${at}` }))]);
+const withFirst = (table, fields) =>
+  withRows(table, ([first, ...rest]) => [{ ...first, ...fields }, ...rest]);
+const withCopies = (table, count) =>
+  withRows(table, (rows) => [
+    ...rows,
+    ...Array.from({ length: count }, (_, at) => ({ ...rows[0], id: `copy${at}` })),
+  ]);
 
 /** Sizes follow each file, as macOS writes them. */
 function streamed(files) {
@@ -61,9 +72,14 @@ describe('a backup still restores', () => {
           ...renamed((path) => `Zálohy 2/${path}`),
           ...renamed((path) => `__MACOSX/Zálohy 2/${path.replace(/[^/]+$/, '._$&')}`),
         }),
-      'zipped again by Windows': () => zipSync({ 'backup (1)/media/Thumbs.db': empty, ...renamed((path) => `backup (1)/backup/${path}`) }),
+      'zipped again by Windows': () =>
+        zipSync({ 'backup (1)/media/Thumbs.db': empty, ...renamed((path) => `backup (1)/backup/${path}`) }),
       'zipped again by PowerShell': () => zipSync(renamed((path) => `backup/${path}`.replaceAll('/', '\\'))),
-      'with its list saved by Notepad': () => zipSync({ ...FILES, 'backup.json': strToU8(`\ufeff${strFromU8(FILES['backup.json']).replaceAll('\n', '\r\n')}`) }),
+      'with its list saved by Notepad': () =>
+        zipSync({
+          ...FILES,
+          'backup.json': strToU8(`\ufeff${strFromU8(FILES['backup.json']).replaceAll('\n', '\r\n')}`),
+        }),
     }),
   )('%s', async (_, zip) => {
     const app = await phoneWith(OLD);
@@ -80,20 +96,56 @@ describe('a file is refused by its cause, and nothing changes', () => {
     ['without its last byte', () => ZIP.subarray(0, -1), 'cut short'],
     ['a photo', () => FILES[PHOTO], 'not a Children Routine backup'],
     ['another zip', () => zipSync({ 'notes.txt': strToU8('Hi') }), 'not a Children Routine backup'],
-    ["another app's backup", () => zipSync({ 'backup.json': strToU8('{"app":"x"}') }), 'not a Children Routine'],
-    ['a zip of the zip', () => zipSync({ 'old/children-routine-backup-2027-01-11.zip': ZIP }), 'another zip inside'],
+    [
+      "another app's backup",
+      () => zipSync({ 'backup.json': strToU8('{"app":"x"}') }),
+      'not a Children Routine',
+    ],
+    [
+      'a zip of the zip',
+      () => zipSync({ 'old/children-routine-backup-2027-01-11.zip': ZIP }),
+      'another zip inside',
+    ],
     ['two backups', () => zipSync({ ...FILES, ...renamed((path) => `copy/${path}`) }), 'more than one'],
-    ['a newer format', () => withManifest({ format: 99, release: '7.1.0', pages: 0 }), 'newer release, Children Routine 7.1.0'],
-    ['a newer release', () => withManifest({ release: '0.100.0' }), 'newer release, Children Routine 0.100.0'],
+    [
+      'a newer format',
+      () => withManifest({ format: 99, release: '7.1.0', pages: 0 }),
+      'newer release, Children Routine 7.1.0',
+    ],
+    [
+      'a newer release',
+      () => withManifest({ release: '0.100.0' }),
+      'newer release, Children Routine 0.100.0',
+    ],
     ['a ../ name', () => zipSync({ ...FILES, 'media/../../x.jpg': FILES[PHOTO] }), '“../”'],
     ['a ..\\ name', () => zipSync({ ...FILES, '..\\x.jpg': FILES[PHOTO] }), '“../”'],
     ['over 1 GB unpacked', () => withManifest({ media: gigabyte }), 'at most 1 GB'],
-    ['over 1 GB by its directory', () => withEntry(ZIP, (entry) => entry.writeUInt32LE(2 ** 31, 24)), 'at most 1 GB'],
-    ['larger than it says', () => withEntry(zipSync({ 'backup.json': new Uint8Array(4e7) }), (entry) => entry.writeUInt32LE(9, 24)), 'does not unpack'],
+    [
+      'over 1 GB by its directory',
+      () => withEntry(ZIP, (entry) => entry.writeUInt32LE(2 ** 31, 24)),
+      'at most 1 GB',
+    ],
+    [
+      'larger than it says',
+      () => withEntry(zipSync({ 'backup.json': new Uint8Array(4e7) }), (entry) => entry.writeUInt32LE(9, 24)),
+      'does not unpack',
+    ],
     ['with a password', () => withEntry(ZIP, (entry) => (entry[8] |= 1)), 'password'],
-    ['with another photo', () => zipSync({ ...FILES, [PHOTO]: FILES[PHOTO].toReversed() }), `“${PHOTO}” has changed`],
-    ['without a photo', () => zipSync(renamed((path) => (path === PHOTO ? 'x' : path))), `“${PHOTO}” is missing`],
-    ['with a table struck off', () => withManifest({ pages: manifest().pages.slice(0, -1) }), 'list of contents has changed'],
+    [
+      'with another photo',
+      () => zipSync({ ...FILES, [PHOTO]: FILES[PHOTO].toReversed() }),
+      `“${PHOTO}” has changed`,
+    ],
+    [
+      'without a photo',
+      () => zipSync(renamed((path) => (path === PHOTO ? 'x' : path))),
+      `“${PHOTO}” is missing`,
+    ],
+    [
+      'with a table struck off',
+      () => withManifest({ pages: manifest().pages.slice(0, -1) }),
+      'list of contents has changed',
+    ],
     ['with a long name', () => withFirst('children', { name: 'x'.repeat(31) }), 'at most 30 characters'],
     ['with a path for a photo', () => withFirst('children', { photo: '../a.jpg' }), 'children.photo'],
     ['with an unknown column', () => withFirst('children', { 'id) --': 1 }), 'children.id) --'],
@@ -123,7 +175,11 @@ it('random damage gives a refusal and the old family, or else the whole new one'
   const outcomes = { refused: 0, restored: 0 };
   // Half of the edits fall in the zip's directory, where any byte steers the reader.
   const place = fc.oneof(fc.nat(ZIP.length), fc.integer({ min: ZIP.length - 1400, max: ZIP.length }));
-  const edit = fc.record({ at: fc.noBias(place), cut: fc.constantFrom(1, 1, 1, 1, 0, 300), byte: fc.nat(255) });
+  const edit = fc.record({
+    at: fc.noBias(place),
+    cut: fc.constantFrom(1, 1, 1, 1, 0, 300),
+    byte: fc.nat(255),
+  });
   await fc.assert(
     fc.asyncProperty(fc.array(edit, { minLength: 1, maxLength: 2 }), async (edits) => {
       const bytes = edits.reduce((all, { at, cut, byte }) => all.toSpliced(at, cut, byte), [...ZIP]);

@@ -1,0 +1,139 @@
+import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
+import { App, at, expect, test } from './support/app';
+import { chooseFile, confirmWithWord, downloadBackup, openRestore } from './support/backups';
+import { familyFile } from './support/family-file';
+import { allRows, fullFamily } from './support/full-family';
+import { Phone } from './support/phone';
+import { evictStore, storedFile } from './support/web-store';
+
+const rowsOf = (file: Buffer) => allRows(new PhoneSqlite(file));
+
+async function backupOfKit(app: App) {
+  await app.open([{ name: 'Kit', runs: 3 }]);
+  await app.enterGrownUpMode();
+  await app.tap('Settings');
+  return (await downloadBackup(app)).buffer;
+}
+
+test('a family goes from Android to the web, through Delete all data, and on to an iPhone', async ({
+  app,
+  browser,
+  origin,
+}) => {
+  const family = fullFamily({ days: 40, photos: 5 });
+  const wanted = rowsOf(family.file);
+  async function onPhone(platform, file?: Buffer) {
+    const page = await browser.newPage();
+    return { phone: await Phone.around(page, file, platform), app: new App(page, origin) };
+  }
+
+  const android = await onPhone('android', family.file);
+  for (const [name, bytes] of family.media) android.phone.plugins.Filesystem.media.set(name, bytes);
+  await android.app.open([], at('12:30'));
+  await android.app.enterGrownUpMode();
+  await expect(android.app.text('A month or more of stars is only on this device')).toBeVisible();
+  await expect(android.app.text('unless the app is installed')).toHaveCount(0);
+  await android.app.tap('Back up');
+  await android.app.passCheck();
+  await expect(android.app.text('Backup made.')).toBeVisible();
+  const [sent] = android.phone.plugins.Share.sent;
+  expect(sent.name).toBe('children-routine-backup-2027-01-11.zip');
+
+  await app.open([], at('12:35'));
+  await openRestore(app);
+  await chooseFile(app, sent.bytes, 'Copy of stars (1)');
+  await expect(app.text('Backup of 11 January 2027 at 12:30')).toBeVisible();
+  await expect(app.page.locator('ion-item')).toHaveText([/Štěpán 🦄\s*\d+ stars/, /Sam\s*\d+ stars/]);
+  await expect(app.text('With 5 photos and 1 voice-over.')).toBeVisible();
+  expect(await app.rows('SELECT id FROM children;')).toEqual([]);
+  await app.tap('Restore', 'Continue');
+  await app.expectHeading('Grown-ups');
+  await expect(app.text('A month or more')).toHaveCount(0);
+  await app.tap('Settings');
+  await expect(app.text('Last backup: 11 January 2027 at 12:30')).toBeVisible();
+  const first = await downloadBackup(app);
+  await confirmWithWord(app, 'Delete all data');
+  await app.expectHeading('Welcome');
+  await openRestore(app);
+  await chooseFile(app, first.buffer);
+  await app.tap('Restore', 'Continue', 'Settings');
+  expect(rowsOf(await storedFile(app.page))).toEqual(wanted);
+  const second = await downloadBackup(app);
+
+  const iPhone = await onPhone('ios', familyFile({ name: 'Old', runs: 2 }));
+  await iPhone.app.open([], at('12:40'));
+  await iPhone.app.enterGrownUpMode();
+  await iPhone.app.tap('Settings', 'Restore from backup');
+  const [chooser] = await Promise.all([
+    iPhone.app.page.waitForEvent('filechooser'),
+    iPhone.app.tap('Choose file'),
+  ]);
+  await iPhone.phone.setActive(false);
+  await iPhone.phone.setActive(true);
+  await chooser.setFiles({ ...second, mimeType: 'application/zip' });
+  await iPhone.app.tap('Restore', 'Restore');
+  await expect(iPhone.app.text('Type DELETE to confirm.')).toBeVisible();
+  await iPhone.app.field('Type DELETE').fill('Delete');
+  await iPhone.app.tap('Restore', 'Continue', 'Back to child mode');
+  await expect(iPhone.app.button(/^Sam/)).toBeVisible();
+  const { media } = iPhone.phone.plugins.Filesystem;
+  expect(allRows(iPhone.phone.sqlite)).toEqual(wanted);
+  expect(new Map(media.names().map((name) => [name, media.get(name)]))).toEqual(family.media);
+  await Promise.all([android, iPhone].map(({ app }) => app.page.close()));
+});
+
+test('a bad file or a full disk changes nothing, and the next try works', async ({ app, page }) => {
+  const zip = await backupOfKit(app);
+  await app.replaceData([{ name: 'Old', runs: 1 }]);
+  await app.launch();
+  await app.enterGrownUpMode();
+  await app.tap('Settings', 'Restore from backup');
+  const before = await storedFile(page);
+  await chooseFile(app, zip.subarray(0, 900));
+  await expect(app.text('This file is cut short')).toBeInViewport();
+  await chooseFile(app, zip);
+  await app.setDiskFull(true);
+  await confirmWithWord(app, 'Restore');
+  await expect(app.text('out of storage space')).toBeInViewport();
+  expect((await storedFile(page)).equals(before)).toBe(true);
+  await app.setDiskFull(false);
+  await confirmWithWord(app, 'Restore');
+  await app.tap('Continue');
+  expect(await app.rows('SELECT name FROM children;')).toEqual([{ name: 'Kit' }]);
+});
+
+test('lost, cut and damaged data each say so, and are restored through the gate', async ({ app, page }) => {
+  const zip = await backupOfKit(app);
+  await evictStore(page);
+  await app.launch();
+  await app.expectHeading('Your data was lost');
+  await page.goto(`${app.origin}/#/grown-up/restore`);
+  await page.reload();
+  await app.expectHeading('Your data was lost');
+  await openRestore(app);
+  await app.tap('Back');
+  await app.expectHeading('Your data was lost');
+  await openRestore(app);
+  await chooseFile(app, zip);
+  await app.tap('Restore');
+  await app.expectHeading('Morning');
+
+  for (const damaged of [Buffer.from('S'), familyFile({ name: 'Old' }).fill(0xff, 4096)]) {
+    await app.replaceData(damaged);
+    await app.launch();
+    await app.expectHeading('Your data could not be read');
+    await openRestore(app);
+    await chooseFile(app, zip);
+    await expect(app.text('Kit')).toBeVisible();
+    expect((await storedFile(page)).equals(damaged)).toBe(true);
+    await confirmWithWord(app, 'Restore');
+    await app.expectHeading('Morning');
+    expect(await app.rows('SELECT id FROM runs;')).toHaveLength(3);
+  }
+
+  await app.replaceData(Buffer.from('S'));
+  await app.launch();
+  await openRestore(app);
+  await confirmWithWord(app, 'Start again');
+  await app.expectHeading('Welcome');
+});
