@@ -1,12 +1,13 @@
 import { inject } from '@angular/core';
 import { ToastController } from '@ionic/angular/toast-controller';
+import { Media } from '../../helpers/media';
 import { SaveAttempt } from '../../helpers/save-attempt';
 
 const TOAST_MS = 10_000;
 
 /** Returns a function that says what was done and offers to undo it. The toast outlives the calling page. */
 export function injectUndoToast(): (message: string, undo: () => Promise<unknown>) => Promise<void> {
-  const toasts = inject(ToastController);
+  const [toasts, media] = [inject(ToastController), inject(Media)];
   const offer = async (message: string, undo: () => Promise<unknown>): Promise<void> => {
     await (await toasts.getTop())?.dismiss();
     const toast = await toasts.create({
@@ -18,5 +19,6 @@ export function injectUndoToast(): (message: string, undo: () => Promise<unknown
     const undoing = new SaveAttempt();
     if (role === 'undo' && !(await undoing.run(undo()))) await offer(undoing.problem() ?? message, undo);
   };
-  return offer;
+  // What is undone can name photos and recordings.
+  return (message, undo) => media.withoutSweeping(() => offer(message, undo));
 }

@@ -1,5 +1,5 @@
 import { DestroyRef, inject, Injectable } from '@angular/core';
-import { App } from '@capacitor/app';
+import { App, type RestoredListenerEvent } from '@capacitor/app';
 import { Capacitor } from '@capacitor/core';
 import { filter, type Observable, Subject } from 'rxjs';
 
@@ -25,6 +25,11 @@ export class AppState {
       if (action) action();
       else void App.minimizeApp();
     });
+  }
+
+  /** Hears the result of a plugin call that Android closed the app behind. It is held until someone listens. */
+  onRestoredResult(listener: (result: RestoredListenerEvent) => void): void {
+    void App.addListener('appRestoredResult', listener);
   }
 
   /** Takes the back button until the returned function is called. The latest taker wins. */
