@@ -20,7 +20,7 @@ import { Icon } from '../../icon';
   imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <div class="card">
+    <div class="card chooser">
       <label>
         <span>Voice language</span>
         <select #list (change)="choose(list.value)">
@@ -36,10 +36,14 @@ import { Icon } from '../../icon';
       }
     </div>
     <p class="note">For the words that you type. The app’s own words are spoken in English.</p>
-    <p class="problem" aria-live="polite">{{ problem() }}</p>
+    <div aria-live="polite">
+      @if (problem(); as problem) {
+        <aside class="card">{{ problem }}</aside>
+      }
+    </div>
   `,
   styles: `
-    .card {
+    .chooser {
       display: flex;
       flex-wrap: wrap;
       align-items: end;
