@@ -33,7 +33,6 @@ export class Media {
   }
 
   async load(query: Query): Promise<void> {
-    for (const name of this.urls.keys()) this.forgetUrl(name);
     this.added.clear();
     await this.beginSweep(query);
   }
@@ -106,8 +105,11 @@ export class Media {
   }
 
   private async removeAllBut(kept: ReadonlySet<string>): Promise<void> {
-    for (const { name } of await this.files.list())
-      if (!kept.has(name) && !this.added.has(name)) await this.files.remove(name).catch(noteError);
+    for (const { name } of await this.files.list()) {
+      if (kept.has(name) || this.added.has(name)) continue;
+      this.forgetUrl(name);
+      await this.files.remove(name).catch(noteError);
+    }
     await this.files.removeScratch();
   }
 

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { set } from 'es-toolkit/compat';
 import {
   PHOTO_QUALITY,
   photoSizeProblem,
@@ -9,6 +10,8 @@ import {
 } from '../models/photo';
 import { Refusal, refuseAny } from '../models/refusal';
 import { Camera } from './device/camera';
+import { Draft } from './draft';
+import { noteError } from './errors';
 import { GrownUpAccess } from './grown-up-access';
 import { Media } from './media';
 
@@ -17,6 +20,7 @@ import { Media } from './media';
 export class Photos {
   private readonly camera = inject(Camera);
   private readonly access = inject(GrownUpAccess);
+  private readonly draft = inject(Draft);
   private readonly media = inject(Media);
 
   /** Null if cancelled. Grown-up mode stays unlocked for the trip. */
@@ -28,6 +32,20 @@ export class Photos {
   async store(picture: Blob): Promise<string> {
     refuseAny(photoSizeProblem(picture.size));
     return this.media.add(await redraw(picture));
+  }
+
+  /** Puts a photo that the app was closed behind into the draft that waits for it. */
+  recover(): void {
+    this.camera.onRestored((picture) => {
+      this.media.withoutSweeping(() => this.fillDraft(picture)).catch(noteError);
+    });
+  }
+
+  private async fillDraft(picture: Blob): Promise<void> {
+    const { kept } = this.draft;
+    if (!kept?.photoField) return;
+    const edit = set(structuredClone(kept.edit as object), kept.photoField, await this.store(picture));
+    if (this.draft.kept === kept) await this.draft.keep(kept.url, edit);
   }
 }
 

@@ -71,6 +71,11 @@ export function lookOf(task: Look & Pick<TaskDetails, 'steps'>, step: number): L
     : { picture: task.picture, photo: task.photo };
 }
 
+/** True if no step is left to show the task's own picture. */
+export function isHiddenBySteps({ steps }: Pick<TaskDetails, 'steps'>): boolean {
+  return steps.length > 0 && steps.every(({ picture, photo }) => picture ?? photo);
+}
+
 export function titleProblem(typed: string): string | null {
   return textProblem(typed, 'title', MAX_TITLE_LENGTH);
 }

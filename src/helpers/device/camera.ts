@@ -1,9 +1,10 @@
-import { Injectable } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
 import { Camera as Plugin, CameraResultType, CameraSource } from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
 import { MAX_PHOTO_SIDE, type PhotoSource } from '../../models/photo';
 import { Refusal } from '../../models/refusal';
 import { noteError } from '../errors';
+import { AppState } from './app-state';
 import { fromBase64 } from './base64';
 
 const PLACES: Record<PhotoSource, string> = { camera: 'the camera', library: 'your photos' };
@@ -14,6 +15,8 @@ export class NoPhotos extends Refusal {}
 /** The camera and the photo library. */
 @Injectable({ providedIn: 'root' })
 export class Camera {
+  private readonly appState = inject(AppState);
+
   /** The picture as it comes, or null if cancelled. A phone leaves the app only once `ready` has settled. */
   async get(source: PhotoSource, ready: Promise<void>): Promise<Blob | null> {
     if (!Capacitor.isNativePlatform()) return fromFileInput(source);
@@ -31,6 +34,14 @@ export class Camera {
           : `The app could not get a picture from ${PLACES[source]}.`,
       );
     }
+  }
+
+  /** Hears of a photo that was taken while Android had closed the app. */
+  onRestored(listener: (picture: Blob) => void): void {
+    this.appState.onRestoredResult(({ pluginId, data }) => {
+      const base64: unknown = data?.['base64String'];
+      if (pluginId === 'Camera' && typeof base64 === 'string') listener(fromBase64(base64));
+    });
   }
 }
 

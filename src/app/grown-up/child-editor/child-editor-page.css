@@ -20,8 +20,8 @@ app-buddy {
 
 .card.photo {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 8px;
   margin-top: 8px;
   padding: 4px 8px;
 }
@@ -30,8 +30,4 @@ app-avatar {
   flex: none;
   width: 84px;
   margin: 6px;
-}
-
-app-photo-buttons {
-  flex: 1;
 }

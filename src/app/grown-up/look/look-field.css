@@ -1,8 +1,8 @@
 .card {
+  --buttons-direction: column;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 4px;
   margin: 8px var(--card-inset, 16px);
   padding: 8px 4px 8px 8px;
 }
@@ -10,11 +10,7 @@
 .preview {
   flex: 1 1 104px;
   max-width: 200px;
-}
-
-.ways {
-  --buttons-direction: column;
-  flex: 1 1 9.5rem;
+  margin-inline-end: 4px;
 }
 
 .plate {

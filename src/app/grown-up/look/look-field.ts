@@ -28,25 +28,22 @@ import { PicturePicker } from './picture-picker';
           ><div class="plate"><app-picture [look]="look()" /></div
         ></ng-content>
       </div>
-      <div class="ways">
-        <div class="buttons">
-          <button
-            type="button"
-            aria-haspopup="dialog"
-            [attr.aria-label]="nameFor('Choose picture', owner())"
-            (click)="picking.set(true)"
-          >
-            <app-icon name="star" />Choose picture
-          </button>
-        </div>
-        <app-photo-buttons
-          #buttons
-          [photo]="look().photo"
-          [field]="field()"
-          [owner]="owner()"
-          (changed)="setPhoto($event)"
-        />
-      </div>
+      <app-photo-buttons
+        #buttons
+        [photo]="look().photo"
+        [field]="field()"
+        [owner]="owner()"
+        (changed)="setPhoto($event)"
+      >
+        <button
+          type="button"
+          aria-haspopup="dialog"
+          [attr.aria-label]="nameFor('Choose picture', owner())"
+          (click)="picking.set(true)"
+        >
+          <app-icon name="star" />Choose picture
+        </button>
+      </app-photo-buttons>
     </div>
     @if (picking()) {
       <app-picture-picker

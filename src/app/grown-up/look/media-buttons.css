@@ -1,13 +1,9 @@
-:host {
-  display: block;
-}
-
 .buttons {
   display: flex;
-  flex-flow: var(--buttons-direction, row) wrap;
+  flex-wrap: wrap;
 }
 
-.buttons button {
+button {
   display: flex;
   align-items: center;
   gap: 0.45em;
@@ -21,15 +17,15 @@
   text-align: start;
 }
 
-.buttons button.quiet {
+button.quiet {
   color: var(--soft);
 }
 
-.buttons button[data-pressed] {
+button[data-pressed] {
   background: var(--line);
 }
 
-.buttons app-icon {
+app-icon {
   font-size: 1.2em;
 }
 

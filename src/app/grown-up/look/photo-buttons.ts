@@ -25,12 +25,38 @@ import { nameFor } from './name-for';
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: './media-buttons.css',
+  styles: `
+    /* In the row of a card that wraps, the buttons sit beside a preview and messages take a line of their own. */
+    :host {
+      display: contents;
+    }
+
+    .buttons {
+      flex: 1 1 9.5rem;
+      flex-direction: var(--buttons-direction, row);
+    }
+
+    p:not(:empty) {
+      flex: 100%;
+    }
+  `,
   template: `
     <div class="buttons">
-      <button type="button" [attr.aria-label]="nameFor('Take photo', owner())" (click)="get('camera')">
+      <ng-content />
+      <button
+        type="button"
+        [attr.aria-label]="nameFor('Take photo', owner())"
+        [attr.aria-disabled]="attempt.busy()"
+        (click)="get('camera')"
+      >
         <app-icon name="camera" />Take photo
       </button>
-      <button type="button" [attr.aria-label]="nameFor('Choose photo', owner())" (click)="get('library')">
+      <button
+        type="button"
+        [attr.aria-label]="nameFor('Choose photo', owner())"
+        [attr.aria-disabled]="attempt.busy()"
+        (click)="get('library')"
+      >
         <app-icon name="photo" />Choose photo
       </button>
       @if (photo()) {

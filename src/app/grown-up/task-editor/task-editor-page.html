@@ -31,6 +31,9 @@
   >
     <app-task-preview [task]="typed" [kind]="slot.kind" [buddy]="child?.buddy" />
   </app-look-field>
+  @if (view.isHiddenBySteps(typed)) {
+    <p class="note">Each step has its own picture, which your child sees in place of this one.</p>
+  }
 
   <app-voice-field [voice]="typed.voice" (changed)="controls.voice.setValue($event)" />
 

@@ -14,6 +14,7 @@ import { PICTURE_TITLES, titleAfterChoosing } from '../../../models/picture-cata
 import { ROUTINE_NAMES } from '../../../models/routine';
 import { weekdaysProblem } from '../../../models/schedule';
 import {
+  isHiddenBySteps,
   lookOf,
   needsGrownUp,
   NEW_STEP,
@@ -88,7 +89,7 @@ export class TaskEditorPage {
   protected readonly addedStep = signal<FormOf<Step> | null>(null);
   /** The step whose picture and voice are unfolded. */
   protected readonly openStep = signal<FormOf<Step> | null>(null);
-  protected readonly view = { starChoices: STAR_CHOICES, countOf, lookOf, problemOf };
+  protected readonly view = { starChoices: STAR_CHOICES, countOf, isHiddenBySteps, lookOf, problemOf };
 
   readonly edit: Edit<TypedTask, TaskForm> = new Edit(
     () => asTyped(this.task ?? NEW_TASK),

@@ -3,7 +3,7 @@
   padding: 6px 8px 2px;
 }
 
-.buttons button.stop {
+button.stop {
   margin-bottom: 4px;
   padding-inline: 14px 18px;
   background: var(--warning);
