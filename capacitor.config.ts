@@ -1,4 +1,26 @@
 import type { CapacitorConfig } from '@capacitor/cli';
+import { loadKeys, type PhoneKeys } from './scripts/keys';
+
+/**
+ * A plugin that is not named here stays out of the phone projects. Sentry's always does: reports go
+ * through its JavaScript alone.
+ */
+export function pluginsFor({ adAppId, tipsKey }: PhoneKeys): string[] {
+  return [
+    '@capacitor-community/keep-awake',
+    '@capacitor-community/sqlite',
+    '@capacitor-community/text-to-speech',
+    '@capacitor/app',
+    '@capacitor/camera',
+    '@capacitor/filesystem',
+    '@capacitor/share',
+    '@independo/capacitor-voice-recorder',
+    ...(adAppId ? ['@capacitor-community/admob'] : []),
+    ...(tipsKey ? ['@revenuecat/purchases-capacitor'] : []),
+  ];
+}
+
+const keys = loadKeys();
 
 const config: CapacitorConfig = {
   appId: 'org.childrenroutine.app',
@@ -7,8 +29,10 @@ const config: CapacitorConfig = {
   backgroundColor: '#fff4de',
   // Capacitor's debug log prints every plugin call, children's names included.
   loggingBehavior: 'none',
-  // The oldest engine that Angular 21 supports.
-  android: { minWebViewVersion: 111 },
+  // The oldest engine that Angular 21 supports. Without `errorPath`, an older one is only logged.
+  android: { minWebViewVersion: 111, includePlugins: pluginsFor(keys.android) },
+  ios: { includePlugins: pluginsFor(keys.ios) },
+  server: { errorPath: 'update-device.html' },
   plugins: {
     CapacitorSQLite: {
       // The plugin keeps a folder that it creates out of iCloud backups. Its default, Documents, is backed up.

@@ -11,12 +11,13 @@
         android:supportsRtl="true"
         android:theme="@style/AppTheme">
 
+        <!-- A bank's app may confirm a tip, and `singleTask` would cancel the purchase on the way back. -->
         <activity
             android:configChanges="orientation|keyboardHidden|keyboard|screenSize|locale|smallestScreenSize|screenLayout|uiMode|navigation|density"
             android:name=".MainActivity"
             android:label="@string/title_activity_main"
             android:theme="@style/AppTheme.NoActionBarLaunch"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:windowSoftInputMode="adjustResize"
             android:exported="true">
 
@@ -45,8 +46,18 @@
         </intent>
     </queries>
 
-    <!-- Capacitor's default, granted without a prompt. The content security policy allows no outside request. -->
+    <!-- Capacitor's default, granted without a prompt. Only ads, tips and crash reports use it. -->
     <uses-permission android:name="android.permission.INTERNET" />
+
+    <!-- Asked for at the first tap on "Record". Photos come from the system's camera and picker, which need none. -->
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
+
+    <!-- AdMob brings these along in a build that has ads. A children's app may not use them. -->
+    <uses-permission android:name="com.google.android.gms.permission.AD_ID" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_ADSERVICES_AD_ID" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_ADSERVICES_ATTRIBUTION" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_ADSERVICES_TOPICS" tools:node="remove" />
 
     <!-- The SQLite plugin brings these along for encryption, which the app does not use. -->
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />

@@ -13,6 +13,10 @@
         <item name="windowActionBar">false</item>
         <item name="windowNoTitle">true</item>
         <item name="android:background">@null</item>
+        <!-- Below WebView 140 the page stops short of the system bars, and this shows behind them. -->
+        <item name="android:windowBackground">@color/app_ground</item>
+        <item name="android:statusBarColor">@color/app_ground</item>
+        <item name="android:navigationBarColor">@color/navigation_bar</item>
     </style>
 
 
