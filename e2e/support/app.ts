@@ -200,7 +200,7 @@ export const test = base.extend<{ app: App }, { origin: string }>({
         faults.push(message.text());
     });
     context.on('request', (request) => {
-      if (!request.url().startsWith(`${origin}/`) && !request.url().startsWith('data:'))
+      if (![`${origin}/`, `blob:${origin}/`, 'data:'].some((start) => request.url().startsWith(start)))
         faults.push(request.url());
     });
     await browserSpeech(page, voice('english', 'en-GB'));

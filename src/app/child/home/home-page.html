@@ -15,7 +15,7 @@
       @if (task) {
         <app-cue
           [look]="view.lookOf(task, task.step)"
-          [buddy]="$any(walking() ? null : child().buddy)"
+          [buddy]="walking() ? null : child().buddy"
           pose="wait"
         />
       } @else {

@@ -24,7 +24,7 @@
         <div class="scene">
           <app-cue
             [look]="view.lookOf(task, task.step)"
-            [buddy]="$any(buddyWalks() ? null : child().buddy)"
+            [buddy]="buddyWalks() ? null : child().buddy"
             [pose]="burst() ? 'cheer' : 'wait'"
           >
             @if (task.timerSeconds > 0) {
