@@ -1,8 +1,9 @@
 import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
 import { App, at, expect, test } from './support/app';
 import { chooseFile, confirmWithWord, downloadBackup, openRestore } from './support/backups';
-import { familyFile } from './support/family-file';
+import { familyFile, seededRandom } from './support/family-file';
 import { allRows, fullFamily } from './support/full-family';
+import { webMedia } from './support/media';
 import { Phone } from './support/phone';
 import { evictStore, storedFile } from './support/web-store';
 
@@ -43,7 +44,7 @@ test('a family goes from Android to the web, through Delete all data, and on to 
   await openRestore(app);
   await chooseFile(app, sent.bytes, 'Copy of stars (1)');
   await expect(app.text('Backup of 11 January 2027 at 12:30')).toBeVisible();
-  await expect(app.page.locator('ion-item')).toHaveText([/Štěpán 🦄\s*\d+ stars/, /Sam\s*\d+ stars/]);
+  await expect(app.page.getByRole('listitem')).toHaveText([/Štěpán 🦄\s*\d+ stars/, /Sam\s*\d+ stars/]);
   await expect(app.text('With 5 photos and 1 voice-over.')).toBeVisible();
   expect(await app.rows('SELECT id FROM children;')).toEqual([]);
   await app.tap('Restore', 'Continue');
@@ -100,6 +101,74 @@ test('a bad file or a full disk changes nothing, and the next try works', async 
   await confirmWithWord(app, 'Restore');
   await app.tap('Continue');
   expect(await app.rows('SELECT name FROM children;')).toEqual([{ name: 'Kit' }]);
+});
+
+test('closing the tab at 40 random moments of a restore leaves the old family or the new one', async ({
+  app,
+  context,
+}) => {
+  test.slow();
+  const random = seededRandom(47);
+  const family = fullFamily({ photos: 4 });
+  const source = new App(await context.newPage(), app.origin);
+  const phone = await Phone.around(source.page, family.file);
+  for (const [name, bytes] of family.media) phone.plugins.Filesystem.media.set(name, bytes);
+  await source.open();
+  await source.enterGrownUpMode();
+  await source.tap('Settings', /^Back up/);
+  await source.passCheck();
+  await expect(source.text('Backup made.')).toBeVisible();
+  await source.page.close();
+
+  const old = familyFile({ name: 'Old', runs: 2 });
+  const outcomes = new Set();
+  for (let round = 0; round < 40; round++) {
+    await app.replaceData(old);
+    await app.launch();
+    await app.holdLock();
+    await app.page.evaluate(() => (location.hash = '/gate?next=/grown-up/restore'));
+    await app.answerGate();
+    await chooseFile(app, phone.plugins.Share.sent[0].bytes);
+    await app.tap('Restore');
+    await app.field('Type DELETE').fill('delete');
+    // Stalls at a step of the restore, or else after it, and has the tab closed then.
+    await app.page.evaluate(
+      (steps) => {
+        const stall = () => {
+          console.log('stalled');
+          for (const end = new Event('').timeStamp + 100; new Event('').timeStamp < end;);
+        };
+        for (const [owner, method] of [
+          [IDBObjectStore.prototype, 'put'],
+          [SubtleCrypto.prototype, 'digest'],
+        ]) {
+          const real = owner[method];
+          owner[method] = function (...values) {
+            const result = real.apply(this, values);
+            if (steps-- === 0) stall();
+            return result;
+          };
+        }
+        new MutationObserver(() => document.querySelector('[aria-label=Restored]') && stall()).observe(
+          document,
+          { childList: true, subtree: true },
+        );
+        setTimeout(() => document.querySelector('form').requestSubmit(), 30);
+      },
+      Math.floor(random() * 30),
+    );
+    await app.page.waitForEvent('console', (message) => message.text() === 'stalled');
+    await app.page.close();
+
+    app.page = await context.newPage();
+    await app.page.goto(`${app.origin}/fonts/LICENSE.txt`);
+    const rows = rowsOf(await storedFile(app.page));
+    const isNew = rows.children.length === 2;
+    expect(rows).toEqual(rowsOf(isNew ? family.file : old));
+    if (isNew) expect(await webMedia(app.page)).toEqual(Object.fromEntries(family.media));
+    outcomes.add(isNew);
+  }
+  expect(outcomes.size).toBe(2);
 });
 
 test('lost, cut and damaged data each say so, and are restored through the gate', async ({ app, page }) => {

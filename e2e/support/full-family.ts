@@ -2,13 +2,14 @@ import { createHash } from 'node:crypto';
 import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
 import { insert, sql } from '../../src/helpers/database/sql';
 import { STARTER_TIMES } from '../../src/models/routine';
+import { MAX_STEPS } from '../../src/models/task';
 import { familyFile } from './family-file';
 
 /** Bytes that do not compress, as a photo's do not. They are no real picture. */
 const noise = (name: string, outputLength: number) =>
   createHash('shake256', { outputLength }).update(name).digest();
 
-/** A family with a row in every table. Each photo is on a step of one of the starter tasks. */
+/** A family with a row in every table. Photos are on steps while those have room, then on old rewards. */
 export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photos = 3, photoBytes = 2000 } = {}) {
   const sqlite = new PhoneSqlite(familyFile(...names.map((name) => ({ name, days }))));
   const media = new Map<string, Buffer>();
@@ -21,8 +22,9 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
     photo: file(`${mark}-${at}.jpg`),
     voice: null,
   }));
+  const onSteps = steps.splice(0, tasks.length * MAX_STEPS);
   const child_id = 'child-00';
-  const reward = { title: 'Zoo "trip"', picture: 'star', photo: steps[0]?.photo ?? null, cost: 2 };
+  const reward = { title: 'Zoo "trip"', picture: 'star', photo: onSteps[0]?.photo ?? null, cost: 2 };
   const schedule = { ...STARTER_TIMES.morning, enabled: true, weekdays: 1, showTimeLeft: false };
   const otherTimes = { ...STARTER_TIMES.morning, weekdays: 96 };
   const plan = JSON.stringify({ schedule: { ...schedule, otherTimes }, tasks: [] });
@@ -33,7 +35,7 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
         .map(({ id }, index) =>
           sql(
             'UPDATE tasks SET steps = ? WHERE id = ?;',
-            JSON.stringify(steps.filter((_, at) => at % tasks.length === index)),
+            JSON.stringify(onSteps.filter((_, at) => at % tasks.length === index)),
             id,
           ),
         ),
@@ -62,6 +64,17 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
         redeemed_at: 1,
         cheer_due: 0,
       }),
+      ...steps.map(({ photo }, at) =>
+        insert('redemptions', {
+          ...reward,
+          photo,
+          id: `old${at}`,
+          child_id,
+          reward_id: 'gone',
+          redeemed_at: at,
+          cheer_due: 0,
+        }),
+      ),
       insert('calm_sessions', { id: 'calm', child_id, day: '2027-01-10', started_at: 1, cycles: 3 }),
       insert('settings', { name: 'soundOn', value: 'false' }),
       insert('settings', { name: 'usualTimes', value: JSON.stringify(STARTER_TIMES) }),

@@ -25,7 +25,7 @@ export class BackupWriter {
   private readonly contents: Contents;
   private readonly zip = new Zip((error, bytes) => {
     if (error) throw error;
-    this.waiting.push(bytes as Uint8Array<ArrayBuffer>);
+    this.waiting.push(bytes);
   });
   private waiting: Uint8Array<ArrayBuffer>[] = [];
   private size = 0;

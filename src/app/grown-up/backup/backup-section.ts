@@ -1,11 +1,9 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonLabel } from '@ionic/angular/ion-label';
-import { IonList } from '@ionic/angular/ion-list';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { Backups } from '../../../helpers/backup/backups';
 import { InstallAdvice } from '../../../helpers/install-advice';
 import { describeMoment } from '../../../models/backup';
 import { RESTORE_URL } from '../../gate/gate-opener';
+import { Icon } from '../../icon';
 import { Opens } from '../opens';
 import { BackingUp } from './backing-up';
 import { InstallSteps } from './install-steps';
@@ -13,25 +11,22 @@ import { JobProgress } from './job-progress';
 
 @Component({
   selector: 'app-backup-section',
-  imports: [IonItem, IonLabel, IonList, InstallSteps, JobProgress, Opens],
+  imports: [Icon, InstallSteps, JobProgress, Opens],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <h2 class="section">Backup</h2>
-    <ion-list inset lines="full">
-      <ion-item button [detail]="false" [disabled]="job.busy()" (click)="job.backUp()">
-        <ion-label>
+    <div class="rows">
+      <button type="button" [disabled]="job.busy()" (click)="job.backUp()">
+        <span>
           Back up
-          @if (lastMade(); as lastMade) {
-            <p>Last backup: {{ view.describeMoment(lastMade) }}</p>
-          } @else {
-            <p>No backup yet</p>
-          }
-        </ion-label>
-      </ion-item>
-      <ion-item button detail [disabled]="job.busy()" [appOpens]="view.restoreUrl">
-        <ion-label>Restore from backup</ion-label>
-      </ion-item>
-    </ion-list>
+          <small>{{ lastMade() ? 'Last backup: ' + lastMade() : 'No backup yet' }}</small>
+        </span>
+      </button>
+      <button type="button" [disabled]="job.busy()" [appOpens]="restoreUrl">
+        <span>Restore from backup</span>
+        <app-icon name="onward" />
+      </button>
+    </div>
     <app-job-progress label="Backing up" [job]="job" />
     <p class="problem" role="alert">{{ job.problem() }}</p>
     <p class="note" role="status">
@@ -47,8 +42,12 @@ import { JobProgress } from './job-progress';
   `,
 })
 export class BackupSection {
-  protected readonly lastMade = inject(Backups).lastMade;
+  private readonly backups = inject(Backups);
+  protected readonly lastMade = computed(() => {
+    const instant = this.backups.lastMade();
+    return instant && describeMoment(instant);
+  });
   protected readonly install = inject(InstallAdvice);
   protected readonly job = new BackingUp();
-  protected readonly view = { describeMoment, restoreUrl: RESTORE_URL };
+  protected readonly restoreUrl = RESTORE_URL;
 }

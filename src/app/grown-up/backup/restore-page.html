@@ -10,16 +10,16 @@
 
   @if (backup(); as backup) {
     <h2 class="section">Backup of {{ view.describeMoment(backup.createdAt) }}</h2>
-    <ion-list inset lines="full">
+    <div class="rows" role="list">
       @for (child of backup.children; track $index) {
-        <ion-item>
-          <ion-label>
-            <bdi>{{ child.name }}</bdi>
-            <p>{{ view.countOf(child.stars, 'star') }}</p>
-          </ion-label>
-        </ion-item>
+        <div role="listitem">
+          <span
+            ><bdi>{{ child.name }}</bdi
+            ><small>{{ view.countOf(child.stars, 'star') }}</small></span
+          >
+        </div>
       }
-    </ion-list>
+    </div>
     <p class="note">{{ view.describeMedia(backup.mediaNames) }}</p>
 
     @if (isRestored()) {

@@ -1,9 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonLabel } from '@ionic/angular/ion-label';
-import { IonList } from '@ionic/angular/ion-list';
 import { NavController } from '@ionic/angular/nav-controller';
 import { type CheckedBackup, Restores } from '../../../helpers/backup/restores';
 import { Children } from '../../../helpers/children';
@@ -20,7 +17,7 @@ import { JobProgress } from './job-progress';
 
 @Component({
   selector: 'app-restore-page',
-  imports: [IonButton, IonContent, IonItem, IonLabel, IonList, DeleteSection, JobProgress, PageHeader],
+  imports: [IonButton, IonContent, DeleteSection, JobProgress, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './restore-page.html',
 })

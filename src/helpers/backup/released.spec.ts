@@ -1,0 +1,42 @@
+import { phoneWith } from './phone.fixture';
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect, it } from 'vitest';
+import { BACKUP_FORMAT } from '../../models/backup';
+import { Files } from '../device/files';
+import { SOUND_ON } from '../settings';
+
+const FOLDER = `${import.meta.dirname}/released`;
+
+it('has a backup of every format', () => {
+  expect(readdirSync(FOLDER)).toHaveLength(BACKUP_FORMAT - 1);
+});
+
+// The web app made this file from the database of release 0.1.0, after two photos and a voice-over were
+// added on its screens and a reward and a holiday in SQL. It must never be regenerated.
+it('restores the backup of format 2 whole', async () => {
+  const app = await phoneWith({}, Date.parse('2027-01-16T18:00Z'));
+  const zip = readFileSync(`${FOLDER}/format-2.zip`);
+  expect((await app.check(zip)).children).toEqual([
+    { name: 'Štěpán 🦄', stars: 3 },
+    { name: 'Sam', stars: 9 },
+  ]);
+  await app.restore(zip);
+
+  const [first, second] = app.children.all();
+  expect(app.routines.of(first.id).map(({ tasks }) => tasks.length)).toEqual([5, 4, 5]);
+  expect(app.runs.earningsOf(second.id)).toEqual({ stars: 9, gardenRuns: 3 });
+  expect(app.runs.of(first.id)[0].queue.map(({ skipped }) => skipped)).toEqual([false, false, true]);
+  expect(app.settings.get(SOUND_ON)).toBe(false);
+  expect(app.routines.of(second.id)[0].daysOff).toMatchObject([{ firstDay: '2027-02-15', runsLike: 5 }]);
+  expect(app.sqlite.rows('SELECT title, cost FROM redemptions;')).toEqual([
+    { title: 'Trip to the zoo', cost: 6 },
+  ]);
+
+  const { photo, voice } = app.routines.of(first.id)[0].tasks[1];
+  const files = await Promise.all([second.photo, photo, voice.file].map((name) => app.get(Files).read(name)));
+  expect(files.map(({ type, size }) => [type, size])).toEqual([
+    ['image/jpeg', 1194],
+    ['image/jpeg', 1637],
+    ['audio/webm', 18_511],
+  ]);
+});
