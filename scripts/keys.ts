@@ -77,6 +77,6 @@ export function withKeys(page: string, { android, ios, sentryDsn }: BuildKeys): 
     web: { sentryDsn },
   });
   return page
-    .replace('</head>', `<meta name="keys" content='${byPlatform}'></head>`)
+    .replace(/<meta name="keys"[^>]*>/, `<meta name="keys" content='${byPlatform}'>`)
     .replace("connect-src 'self'", (own) => (sentryDsn ? `${own} ${new URL(sentryDsn).origin}` : own));
 }

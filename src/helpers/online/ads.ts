@@ -68,6 +68,8 @@ export class Ads {
       position: BannerAdPosition.BOTTOM_CENTER,
       npa: true,
     });
+    // The grown-up may have left while the banner was being made.
+    if (!this.slot()) this.remove(plugin);
   }
 
   private async start(): Promise<Plugin> {
@@ -80,7 +82,7 @@ export class Ads {
     });
     await AdMob.addListener(BannerAdPluginEvents.FailedToLoad, () => this.giveUp());
     await AdMob.addListener(BannerAdPluginEvents.Loaded, () => {
-      if (this.asked) clearTimeout(this.deadline);
+      if (this.slot()) clearTimeout(this.deadline);
       else this.remove(plugin);
     });
     return plugin;
