@@ -92,11 +92,11 @@ describe('the sweep', () => {
     const slot = await app.addChild('Kit', { title: 'Socks' }, { title: 'Shoes', photo: 'old.jpg' });
     const [offer] = app.agendas.of(slot.childId).offers;
     await app.agendas.start(offer);
-    await app.runs.finish(offer, 'Kit-Socks');
+    await app.runs.finishTask(offer, 'Kit-Socks');
     await app.edits.saveTask(slot, wholeTask({ title: 'Shoes' }), 'Kit-Shoes');
     app = await start(app.sqlite);
     expect(stored()).toEqual(['old.jpg']);
-    await app.runs.finish(offer, 'Kit-Shoes');
+    await app.runs.finishTask(offer, 'Kit-Shoes');
     await start(app.sqlite);
     expect(stored()).toEqual([]);
   });

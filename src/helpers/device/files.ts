@@ -30,7 +30,9 @@ export class Files {
     const data = Capacitor.isNativePlatform() ? await toBase64(content) : content;
     await Filesystem.writeFile({ ...place, data, recursive: true });
     // On the web the plugin answers before its transaction commits, which is when a full disk shows.
-    await Filesystem.stat(place);
+    await Filesystem.stat(place).catch((cause: unknown) => {
+      throw new Error('There was no space for the file.', { cause });
+    });
   }
 
   /** Rejects if the file is missing. */
