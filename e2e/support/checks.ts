@@ -40,6 +40,8 @@ function layoutFaults({ mayScroll, insets }) {
     const outSideways = left < insets.left - 1 || right > innerWidth - insets.right + 1;
     if (outSideways || (!mayScroll && (top < insets.top - 1 || bottom > innerHeight - insets.bottom + 1)))
       faults.push(`${name} is off screen`);
+    if (part.matches('app-star-total, .round') && part.scrollWidth > part.clientWidth + 8)
+      faults.push(`${name} spills over`);
     if (part.tagName !== 'BUTTON') continue;
     const words = document.createTreeWalker(part, NodeFilter.SHOW_TEXT);
     while (words.nextNode())
@@ -66,6 +68,32 @@ function layoutFaults({ mayScroll, insets }) {
   return faults;
 }
 
+/**
+ * iOS sets the root font size, 17 px by default. Android's WebView leaves that alone and enlarges
+ * every piece of text, whatever unit its size is in.
+ */
+const TEXT_SIZES = {
+  'iOS at 200%': { root: 34, zoom: 1, mayScroll: true },
+  'Android at 200%': { root: 16, zoom: 2, mayScroll: true },
+  'iOS at its default': { root: 17, zoom: 1, mayScroll: false },
+};
+
+function setTextSize({ root, zoom }) {
+  document.documentElement.style.fontSize = `${root}px`;
+  for (const zoomed of document.querySelectorAll('zoomed-text')) zoomed.replaceWith(...zoomed.childNodes);
+  if (zoom === 1) return;
+  const [walker, texts] = [
+    document.createTreeWalker(document.querySelector('app-root'), NodeFilter.SHOW_TEXT),
+    [],
+  ];
+  while (walker.nextNode()) if (walker.currentNode.data.trim()) texts.push(walker.currentNode);
+  for (const text of texts) {
+    const zoomed = Object.assign(document.createElement('zoomed-text'), { style: `font-size: ${zoom}em` });
+    text.replaceWith(zoomed);
+    zoomed.append(text);
+  }
+}
+
 /** Declares the axe and layout tests for a tour of child screens. */
 export function checkChildTour(name: string, tour) {
   test(`axe finds nothing in ${name}`, async ({ app, page }) => {
@@ -88,14 +116,14 @@ export function checkChildTour(name: string, tour) {
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await tour(app, async (screen) => {
       await page.evaluate(() => document.fonts.ready);
-      for (const textSize of ['200%', '100%']) {
-        await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+      for (const [textSize, text] of Object.entries(TEXT_SIZES)) {
+        await page.evaluate(setTextSize, text);
         for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
           await page.setViewportSize(viewport);
           expect
             .soft(
               await page.evaluate(layoutFaults, {
-                mayScroll: textSize === '200%',
+                mayScroll: text.mayScroll,
                 insets: NOTCHES[size] ?? NO_NOTCH,
               }),
               `${screen}, ${size}, ${textSize}`,

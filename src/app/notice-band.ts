@@ -19,7 +19,7 @@ import { Icon, type IconName } from './icon';
       background: #3d3450;
       color: #fffdf7;
       font:
-        700 clamp(0.8rem, 3.6vmin, 1.2rem) / 1.15 Andika,
+        700 clamp(0.75rem, 3.6vmin, 1.2rem) / 1.15 Andika,
         system-ui,
         sans-serif;
     }

@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
-import { SaveAttempt } from './save-attempt';
+import { ShiftingSave } from './shifting-save';
 
 /** Child mode's latest save. It outlives the screen that began it, so a failure shows wherever the child is. */
 @Injectable({ providedIn: 'root' })
-export class ChildSaves extends SaveAttempt {}
+export class ChildSaves extends ShiftingSave {}

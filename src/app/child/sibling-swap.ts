@@ -77,7 +77,6 @@ export class SiblingSwap {
   }
 
   protected async handTo({ id }: Child): Promise<void> {
-    if (this.saves.busy()) return;
     const agenda = this.agendas.of(id);
     const { state, offer } = agenda.lead;
     if (state !== 'start' || missedCheer(agenda)) this.ways.toHome(id);

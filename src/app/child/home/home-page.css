@@ -30,7 +30,7 @@ app-buddy {
   align-items: center;
   justify-content: center;
   gap: 0.35em;
-  font-size: clamp(0.95rem, 4.4vmin, 1.6rem);
+  font-size: clamp(0.88rem, 4.4vmin, 1.6rem);
 }
 
 .routine img {
@@ -39,7 +39,7 @@ app-buddy {
 }
 
 .title {
-  font-size: max(1rem, clamp(1.6rem, 8.4vmin, 3.5rem) * var(--fit));
+  font-size: max(0.93rem, clamp(1.6rem, 8.4vmin, 3.5rem) * var(--fit));
 }
 
 .bubble {
@@ -196,7 +196,7 @@ div[role='status'] {
     flex-flow: column;
     padding-inline: 0;
     border-radius: 14px;
-    font-size: clamp(0.75rem, 3.4vmin, 0.9rem);
+    font-size: clamp(max(12px, 0.7rem), 3.4vmin, 0.9rem);
     line-height: 0.95;
   }
 

@@ -118,7 +118,7 @@ export class HomePage {
   protected async start(tapped: Offer): Promise<void> {
     // The screen can be up to a second behind the clock.
     const offer = this.agendas.offerFor(tapped);
-    if (offer?.state !== 'open' || this.saves.busy()) return;
+    if (offer?.state !== 'open') return;
     if (await this.saves.run(this.agendas.start(offer))) await this.ways.start(offer);
   }
 

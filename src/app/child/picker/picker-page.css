@@ -7,8 +7,9 @@ ul {
   --columns: var(--short);
   --rows: var(--long);
   --space: calc(var(--edge) / var(--short) * 1.4);
-  --high: max(64px, min(100cqw / var(--columns) * 1.15, 100cqh / var(--rows), 440px) - var(--space));
-  --wide: max(64px, min(100cqw / var(--columns) - var(--space), var(--high) * 1.35));
+  --room: calc(min(100cqw / var(--columns) * 1.15, 100cqh / var(--rows), 440px) - var(--space));
+  --high: max(64px, var(--room));
+  --wide: max(64px, min(100cqw / var(--columns) - var(--space), var(--room) * 1.35));
   --tile: min(var(--high), var(--wide));
   display: flex;
   flex-wrap: wrap;
@@ -31,7 +32,7 @@ button {
   min-height: var(--high);
   padding: calc(var(--tile) * 0.025) calc(var(--tile) * 0.025) calc(var(--tile) * 0.05);
   border-radius: calc(var(--tile) * 0.15);
-  font-size: max(0.75rem, var(--tile) * 0.115);
+  font-size: max(12px, 0.7rem, var(--tile) * 0.115);
 }
 
 .picture {
@@ -84,7 +85,7 @@ img {
 .name {
   max-width: 100%;
   overflow: hidden;
-  line-height: 1.45;
+  line-height: 1.3;
   text-overflow: ellipsis;
   white-space: nowrap;
 }

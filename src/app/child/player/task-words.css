@@ -5,7 +5,7 @@
 }
 
 h1 {
-  font-size: max(1rem, clamp(1.75rem, 9.2vmin, 4rem) * var(--fit));
+  font-size: max(0.93rem, clamp(1.75rem, 9.2vmin, 4rem) * var(--fit));
 }
 
 .step {
@@ -19,7 +19,7 @@ h1 {
 }
 
 .step p {
-  font-size: max(0.875rem, clamp(1.25rem, 6.4vmin, 2.5rem) * var(--fit));
+  font-size: max(0.8rem, clamp(1.25rem, 6.4vmin, 2.5rem) * var(--fit));
 }
 
 .step app-dots {
@@ -32,7 +32,7 @@ h1 {
   gap: 0.4em;
   padding: 0.25em 0.8em 0.25em 0.5em;
   border-radius: 1.2em;
-  font-size: clamp(0.875rem, 4.2vmin, 1.5rem);
+  font-size: clamp(0.8rem, 4.2vmin, 1.5rem);
 }
 
 .times-up img {
@@ -45,6 +45,7 @@ h1 {
   :host {
     flex: 1;
     align-content: center;
+    min-height: min-content;
     max-height: 20rem;
   }
 }

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children';
+import { ShiftingSave } from '../../../helpers/shifting-save';
 import { Today } from '../../../helpers/today';
 import { ROUTINE_NAMES } from '../../../models/routine';
 import type { Task } from '../../../models/task';
@@ -13,7 +14,6 @@ import { childUrl } from '../../links';
 import { injectConfirmation } from '../confirmation';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
-import { ShiftingSave } from '../shifting-save';
 
 const LABELS = { startNow: 'Start now', doAgain: 'Do again', letGo: 'Not today', putBack: 'Put back' };
 
