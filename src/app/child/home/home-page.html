@@ -35,7 +35,7 @@
       @if (walking(); as key) {
         <app-time-path [child]="child()" [key]="key" />
       }
-      <ng-container *ngComponentOutlet="jar(); inputs: { child: child() }" />
+      <ng-container [appJarCorner]="child()" />
     </div>
 
     <div class="panel" [class.starting]="lead.state === 'start'">

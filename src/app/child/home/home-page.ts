@@ -1,4 +1,3 @@
-import { NgComponentOutlet } from '@angular/common';
 import {
   ChangeDetectionStrategy,
   Component,
@@ -9,14 +8,12 @@ import {
   input,
   type InputSignal,
   signal,
-  type Type,
   untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agendas';
 import { ChildSaves } from '../../../helpers/child-saves';
 import { Speech } from '../../../helpers/device/speech';
-import { noteError } from '../../../helpers/errors';
 import { Runs } from '../../../helpers/runs';
 import { sleepOnChange } from '../../../helpers/tap-guard';
 import { describeStart, kindWordFor, linesOfLead, othersOf } from '../../../models/agenda';
@@ -26,7 +23,6 @@ import { own } from '../../../models/line';
 import type { Offer } from '../../../models/offer';
 import { ROUTINE_NAMES } from '../../../models/routine';
 import { lookOf } from '../../../models/task';
-import { afterPaint } from '../../after-paint';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -39,6 +35,7 @@ import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
 import { TurnAvatar } from '../turn-avatar';
 import { Ways } from '../ways';
+import { JarCorner } from './jar-corner';
 import { WaitSky } from './wait-sky';
 
 const KIND_WORD_MS = 4000;
@@ -46,7 +43,6 @@ const KIND_WORD_MS = 4000;
 @Component({
   selector: 'app-home-page',
   imports: [
-    NgComponentOutlet,
     RouterLink,
     BuddyFigure,
     CalmIcon,
@@ -55,6 +51,7 @@ const KIND_WORD_MS = 4000;
     GardenThumbnail,
     GrownUpLock,
     Icon,
+    JarCorner,
     StarTotal,
     TimePath,
     TurnAvatar,
@@ -81,16 +78,11 @@ export class HomePage {
     const { state, offer } = this.agenda().lead;
     return offer && state !== 'later' && this.agendas.walkOf(offer) ? offer : null;
   });
-  protected readonly jar = signal<Type<unknown> | null>(null);
   protected readonly kindWord = signal<string | null>(null);
   protected readonly view = { art: ART, names: ROUTINE_NAMES, describeStart, lookOf };
   private kindWordTimeout?: number;
 
   constructor() {
-    // The jar's code is no part of the first screen. `@defer` would add more than it saves.
-    afterPaint(
-      () => void import('../jar/jar-button').then(({ JarButton }) => this.jar.set(JarButton), noteError),
-    );
     sleepOnChange(() => {
       const { lead, offers } = this.agenda();
       return [lead.state, lead.offer?.kind, ...offers.map(({ day, state }) => day + state)].join();
