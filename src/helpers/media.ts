@@ -42,6 +42,7 @@ export class Media {
     const name = mediaNameFor(newId(), content.type);
     this.added.add(name);
     await this.files.write(name, content);
+    if (isPhoto(name)) this.urls.set(name, URL.createObjectURL(content));
     return name;
   }
 

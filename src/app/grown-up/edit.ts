@@ -67,13 +67,18 @@ export class Edit<Value, Form extends AbstractControl> {
   }
 
   /** Runs a trip to the camera. The draft says which field waits, in case the system closes the app. */
-  async leaveForPhoto<T>(field: string, trip: (draftStored: Promise<void>) => Promise<T>): Promise<T> {
+  async leaveForPhoto(
+    field: string,
+    trip: (draftStored: Promise<void>) => Promise<Blob | null>,
+  ): Promise<Blob | null> {
     this.photoField = field;
+    let picture: Blob | null = null;
     try {
-      return await trip(this.keepDraft());
+      return (picture = await trip(this.keepDraft()));
     } finally {
       this.photoField = undefined;
-      void this.keepDraft();
+      // With a picture, `fill` stores the draft, and doing so now as well would only hold it up.
+      if (!picture) void this.keepDraft();
     }
   }
 
@@ -82,11 +87,13 @@ export class Edit<Value, Form extends AbstractControl> {
     const control = this.form.get(field);
     const filling = ready.then((value) => {
       control?.setValue(value);
-      void this.keepDraft();
       return value;
     });
     this.arriving.set(filling, hurry);
-    return filling.finally(() => this.arriving.delete(filling));
+    return filling.finally(() => {
+      this.arriving.delete(filling);
+      void this.keepDraft();
+    });
   }
 
   /** Saves and goes back, or stays and shows what is wrong. */
