@@ -103,7 +103,8 @@ test('a bad file or a full disk changes nothing, and the next try works', async 
   expect(await app.rows('SELECT name FROM children;')).toEqual([{ name: 'Kit' }]);
 });
 
-test('closing the tab at 40 random moments of a restore leaves the old family or the new one', async ({
+// The unit tests close the app at every step on a phone. MOMENTS=40 makes this one longer.
+test('closing the tab at random moments of a restore leaves the old family or the new one', async ({
   app,
   context,
 }) => {
@@ -122,7 +123,7 @@ test('closing the tab at 40 random moments of a restore leaves the old family or
 
   const old = familyFile({ name: 'Old', runs: 2 });
   const outcomes = new Set();
-  for (let round = 0; round < 40; round++) {
+  for (let round = 0; round < Number(process.env.MOMENTS ?? 8); round++) {
     await app.replaceData(old);
     await app.launch();
     await app.holdLock();

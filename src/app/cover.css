@@ -67,3 +67,15 @@ p {
 .aside[data-pressed] {
   opacity: 0.6;
 }
+
+@media (max-height: 400px) {
+  .screen .panel {
+    gap: 2px;
+    padding-block: 0;
+  }
+
+  p {
+    font-size: 0.875rem;
+    line-height: 1.2;
+  }
+}
