@@ -70,7 +70,7 @@ p {
 
 @media (max-height: 400px) {
   .screen .panel {
-    gap: 2px;
+    gap: 5px;
     padding-block: 0;
   }
 

@@ -73,6 +73,7 @@ const WORDS: Record<OpenProblem, { heading: string; advice: string }> = {
   styles: `
     .screen h1.sentence {
       font-size: clamp(1.3rem, 7vmin, 3.25rem);
+      text-wrap: balance;
     }
 
     .screen .big.sentence {

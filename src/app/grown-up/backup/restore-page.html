@@ -30,7 +30,7 @@
     } @else if (!restoring.busy()) {
       @if (hasFamily()) {
         <app-delete-section action="Restore" prominent (confirmed)="restore(backup)">
-          Every child, routine and star on this device is erased, and the backup’s take their place.
+          Every child, routine and star on this device is erased, and the backup takes their place.
         </app-delete-section>
       } @else if (openProblem === 'unreadable') {
         <app-delete-section action="Restore" prominent (confirmed)="restore(backup)">
