@@ -97,6 +97,8 @@ export default defineConfig(
     languageOptions: { parserOptions: { project: 'tsconfig.app.json' } },
     processor: angular.processInlineTemplates,
     rules: {
+      // Caught errors go to `noteError`, so that crash reports hear of them.
+      'no-console': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-confusing-void-expression': 'off',
       '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],

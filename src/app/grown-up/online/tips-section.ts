@@ -74,7 +74,9 @@ export class TipsSection {
   }
 
   protected async showPrices(): Promise<void> {
-    if (await this.check()) this.choices.set(await this.tips.list());
+    if (!(await this.check())) return;
+    this.choices.set(await this.tips.list());
+    this.guard.sleep();
   }
 
   protected buy(tip: StoreTip): void {
