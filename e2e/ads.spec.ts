@@ -1,0 +1,182 @@
+import { type App, expect, test } from './support/app';
+import { holdUp, keyedPhone, STORE_KEYS, useKeys } from './support/keyed';
+
+const slot = (app: App) => app.page.getByRole('complementary', { name: 'Advertisement' });
+
+async function showAd(app: App, ads) {
+  await expect.poll(() => ads.banner).toBe('loading');
+  await ads.load();
+  await expect(slot(app)).toBeVisible();
+}
+
+test('check 6: two minutes on each child screen and at the gate bring no ad and no request', async ({
+  app,
+  page,
+}) => {
+  const family = [{ name: 'Kit', tasks: [{ title: 'Socks' }] }, { name: 'Sam' }];
+  const { ads, callsTo } = await keyedPhone(app, { family });
+  const wait = async () => {
+    for (let step = 0; step < 12; step++) await page.clock.fastForward(10_000);
+    await expect(slot(app)).toHaveCount(0);
+  };
+  for (const [taps, heading] of [
+    [[], 'Whose turn is it?'],
+    [[/^Kit/], 'Morning'],
+    [['Garden'], /garden/],
+    [['Back', 'Calm Corner'], 'Calm Corner'],
+    [['Back', 'Start'], 'Socks'],
+    [['Done'], 'All done!'],
+  ]) {
+    await app.tap(...taps);
+    await app.expectHeading(heading);
+    await wait();
+  }
+  await app.tap('Back home');
+  await app.holdLock();
+  await wait();
+  expect([callsTo('AdMob'), callsTo('Purchases')]).toEqual([[], []]);
+
+  // The build does have ads, and they stop again with the grown-up's visit.
+  await app.answerGate();
+  await showAd(app, ads);
+  await app.backToChildMode();
+  await app.expectHeading('Whose turn is it?');
+  await wait();
+  expect(callsTo('AdMob').map(({ method }) => method)).toEqual(['initialize', 'showBanner', 'removeBanner']);
+});
+
+for (const platform of ['android', 'ios']) {
+  test(`${platform}: one child-directed banner keeps clear of the pages, and leaves before any other screen`, async ({
+    app,
+    page,
+  }) => {
+    const { phone, ads, callsTo } = await keyedPhone(app, { platform });
+    const screensUnderBanner = [];
+    ads.before.removeBanner = async () => {
+      await page.waitForTimeout(100);
+      screensUnderBanner.push(await page.locator('.screen').count());
+    };
+    await app.enterGrownUpMode();
+    await showAd(app, ads);
+    const button = await app.button('Back to child mode').boundingBox();
+    expect(page.viewportSize().height - 50 - (button.y + button.height)).toBeGreaterThanOrEqual(24);
+
+    await app.openRoutine('Morning');
+    expect(callsTo('AdMob').map(({ options }) => options)).toEqual([
+      { tagForChildDirectedTreatment: true, tagForUnderAgeOfConsent: true, maxAdContentRating: 'General' },
+      {
+        adId: `ca-app-pub-3940256099942544/${platform === 'ios' ? 2934735716 : 6300978111}`,
+        adSize: 'BANNER',
+        position: 'BOTTOM_CENTER',
+        npa: true,
+      },
+    ]);
+    await app.tap('Try it');
+    await expect(app.text('Trying it out')).toBeVisible();
+    expect(ads.banner).toBe('none');
+    await app.tap('Back');
+    await showAd(app, ads);
+
+    await phone.setActive(false);
+    await phone.setActive(true);
+    await app.expectHeading('Grown-ups only');
+    expect(ads.banner).toBe('none');
+    await app.answerGate();
+    await showAd(app, ads);
+
+    await app.backToChildMode();
+    await app.expectHeading('Morning');
+    expect([ads.banner, screensUnderBanner]).toEqual(['none', [0, 0, 0]]);
+    expect(callsTo('AdMob').filter(({ method }) => method === 'initialize')).toHaveLength(1);
+  });
+}
+
+test('the slot collapses when AdMob refuses, has no ad, is slow or is offline, and is not retried', async ({
+  app,
+  page,
+}) => {
+  const { ads, callsTo } = await keyedPhone(app);
+  const loading = () => expect.poll(() => ads.banner).toBe('loading');
+  const refuse = () => Promise.reject(new Error('Refused'));
+  for (const [before, during] of [
+    [{ initialize: refuse }, () => undefined],
+    [{ showBanner: refuse }, () => undefined],
+    [{}, () => loading().then(ads.fail)],
+    [{}, () => loading().then(() => page.clock.fastForward(8000))],
+  ]) {
+    ads.before = before;
+    await app.enterGrownUpMode();
+    await during();
+    await expect(slot(app)).toHaveCount(0);
+    const calls = callsTo('AdMob').filter(({ method }) => method !== 'removeBanner');
+    await page.clock.fastForward(60_000);
+    await ads.load();
+    const footer = await page.locator('ion-footer').boundingBox();
+    expect([ads.banner, footer.y + footer.height]).toEqual(['none', page.viewportSize().height]);
+    expect(callsTo('AdMob').filter(({ method }) => method !== 'removeBanner')).toEqual(calls);
+    await app.backToChildMode();
+  }
+  await page.evaluate(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  const calls = callsTo('AdMob').length;
+  await app.enterGrownUpMode();
+  await expect(slot(app)).toHaveCount(0);
+  expect(callsTo('AdMob')).toHaveLength(calls);
+});
+
+test('a banner that comes after the grown-up has left, or after the idle lock, is never seen', async ({
+  app,
+  page,
+}) => {
+  const { ads, callsTo } = await keyedPhone(app, { platform: 'ios' });
+  const starting = holdUp(ads, 'initialize');
+  await app.enterGrownUpMode();
+  await starting.reached;
+  await app.backToChildMode();
+  await app.expectHeading('Morning');
+  starting.release();
+  await app.holdLock();
+  expect([ads.initialized, callsTo('AdMob').length]).toEqual([true, 1]);
+
+  await app.answerGate();
+  await expect.poll(() => ads.banner).toBe('loading');
+  await app.backToChildMode();
+  await app.expectHeading('Morning');
+  await ads.load();
+  expect(ads.banner).toBe('none');
+
+  const showing = holdUp(ads, 'showBanner');
+  await app.enterGrownUpMode();
+  await showing.reached;
+  await page.clock.fastForward('05:01');
+  await app.expectHeading('Grown-ups only');
+  const calls = callsTo('AdMob').length;
+  showing.release();
+  await expect.poll(() => callsTo('AdMob')[calls]?.method).toBe('removeBanner');
+  await ads.load();
+  expect(ads.banner).toBe('none');
+});
+
+test('a plugin that never answers a removal does not keep the child waiting', async ({ app }) => {
+  const { ads } = await keyedPhone(app);
+  await app.enterGrownUpMode();
+  await showAd(app, ads);
+  holdUp(ads, 'removeBanner');
+  await app.backToChildMode();
+  await app.expectHeading('Morning');
+});
+
+for (const [build, open] of Object.entries({
+  'a phone with no keys': (app) => keyedPhone(app, { keys: '' }),
+  'an iPhone whose ads are left out': (app) =>
+    keyedPhone(app, { platform: 'ios', keys: 'ADMOB_TEST_IDS=android' }),
+  'the web': (app) => useKeys(app, STORE_KEYS).then(() => app.open([{ name: 'Kit' }])),
+})) {
+  test(`${build} shows no slot and no word of ads, tips or reports`, async ({ app }) => {
+    const opened = await open(app);
+    await app.enterGrownUpMode();
+    await app.tap('Settings');
+    await app.expectHeading('Settings');
+    await expect(app.text(/\b(ads?|advertisement|tips?|crash)\b/i)).toHaveCount(0);
+    expect(opened?.callsTo('AdMob') ?? []).toEqual([]);
+  });
+}
