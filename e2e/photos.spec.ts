@@ -175,6 +175,12 @@ test('on a phone the editor stays open and whole through a trip, a cancel, a ref
     await app.tap(button);
     await expect(preview(app)).toHaveJSProperty('naturalWidth', width);
   }
+  // The picker's copy goes, and an original never does.
+  expect(disk.files.has(camera.libraryPath)).toBe(false);
+  Object.assign(camera, { next: picture, libraryPath: '/storage/emulated/0/DCIM/shoes.jpg' });
+  await app.tap('Choose photo');
+  await expect(preview(app)).toHaveJSProperty('naturalWidth', 80);
+  expect(disk.files.has(camera.libraryPath)).toBe(true);
   await save(app);
   const [task] = phone.sqlite.rows('SELECT title, photo FROM tasks;');
   expect(task.title).toBe('Red shoes');

@@ -31,6 +31,8 @@ async function trip({ phone, next }: Camera, method: string): Promise<Buffer> {
 export default class Camera {
   /** What the grown-up does on the next trip. A promise keeps them away until it settles. */
   next: Buffer | Promise<Buffer> | 'cancel' | 'refuse' | 'fail' = 'cancel';
+  /** Where the picker says the chosen file is: a copy of the app's, or the library's own. */
+  libraryPath = '/data/user/0/app/cache/chosen.jpg';
 
   constructor(readonly phone) {}
 
@@ -41,8 +43,10 @@ export default class Camera {
 
   async chooseFromGallery() {
     const body = await trip(this, 'chooseFromGallery');
-    const webPath = new URL('/_capacitor_file_/app/cache/chosen', this.phone.page.url()).href;
+    const uri = this.libraryPath;
+    this.phone.plugins.Filesystem.files.set(uri, body);
+    const webPath = new URL(`/_capacitor_file_${uri}`, this.phone.page.url()).href;
     await this.phone.page.route(webPath, (route) => route.fulfill({ body }), { times: 1 });
-    return { results: [{ type: 0, uri: '/app/cache/chosen', webPath, saved: false }] };
+    return { results: [{ type: 0, uri, webPath, saved: false }] };
   }
 }

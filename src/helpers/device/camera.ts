@@ -6,8 +6,11 @@ import { Refusal } from '../../models/refusal';
 import { noteError } from '../errors';
 import { AppState } from './app-state';
 import { fromBase64 } from './base64';
+import { Files } from './files';
 
 const PLACES: Record<PhotoSource, string> = { camera: 'the camera', library: 'your photos' };
+/** The app's private storage on Android and on iOS, where no photo library lies. */
+const OWN_FOLDERS = /^\/data\/(user|data)\/|\/Containers\/Data\/Application\//;
 
 /** The camera or the library cannot be used at all, so another photo would not help. */
 export class NoPhotos extends Refusal {}
@@ -16,13 +19,14 @@ export class NoPhotos extends Refusal {}
 @Injectable({ providedIn: 'root' })
 export class Camera {
   private readonly appState = inject(AppState);
+  private readonly files = inject(Files);
 
   /** The picture as it comes, or null if cancelled. A phone leaves the app only once `ready` has settled. */
   async get(source: PhotoSource, ready: Promise<void>): Promise<Blob | null> {
     if (!Capacitor.isNativePlatform()) return fromFileInput(source);
     await ready;
     try {
-      return await (source === 'camera' ? take() : choose());
+      return await (source === 'camera' ? take() : this.choose());
     } catch (error) {
       // Only the plugin's newer calls have error codes.
       const { message } = error as Error;
@@ -43,6 +47,17 @@ export class Camera {
       if (pluginId === 'Camera' && typeof base64 === 'string') listener(fromBase64(base64));
     });
   }
+
+  /** `getPhoto` would make a JPEG of it first, with its clear areas black. */
+  private async choose(): Promise<Blob | null> {
+    const { uri = '', webPath } = (await Plugin.chooseFromGallery({})).results[0] ?? {};
+    if (!webPath) return null;
+    const picture = await (await fetch(webPath)).blob();
+    // The plugin hands over either the original or a copy, which would keep its location for good.
+    const copy = uri.replace('file://', '');
+    if (OWN_FOLDERS.test(copy)) await this.files.removeAt(`file://${copy}`).catch(noteError);
+    return picture;
+  }
 }
 
 async function take(): Promise<Blob> {
@@ -59,12 +74,6 @@ async function take(): Promise<Blob> {
     quality: 95,
   });
   return fromBase64(base64String);
-}
-
-/** `getPhoto` would make a JPEG of it first, with its clear areas black. */
-async function choose(): Promise<Blob | null> {
-  const [chosen] = (await Plugin.chooseFromGallery({})).results;
-  return chosen?.webPath ? (await fetch(chosen.webPath)).blob() : null;
 }
 
 /** The plugin's web half is this same input, but reads the whole file as text before its size can be checked. */

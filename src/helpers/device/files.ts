@@ -11,7 +11,7 @@ const SCRATCH = { directory: Directory.Cache, path: 'scratch' };
 
 export interface StoredFile {
   readonly name: string;
-  /** In bytes. */
+  /** In bytes, or a third more where a browser holds it as text. */
   readonly size: number;
 }
 
@@ -27,8 +27,11 @@ export class Files {
   /** Settles once the file is stored. If it rejects, a part of the file may be left. */
   async write(name: string, content: Blob): Promise<void> {
     const place = placeOf(name);
-    const data = Capacitor.isNativePlatform() ? await toBase64(content) : content;
-    await Filesystem.writeFile({ ...place, data, recursive: true });
+    const put = (data: string | Blob): Promise<unknown> =>
+      Filesystem.writeFile({ ...place, data, recursive: true });
+    const putAsText = async (): Promise<unknown> => put(await toBase64(content));
+    // Listing text reads all of it, so a browser gets a Blob, unless it is WebKit in a private window and refuses.
+    await (Capacitor.isNativePlatform() ? putAsText() : put(content).catch(putAsText));
     // On the web the plugin answers before its transaction commits, which is when a full disk shows.
     await Filesystem.stat(place).catch((cause: unknown) => {
       throw new Error('There was no space for the file.', { cause });

@@ -7,12 +7,14 @@ import { fromBase64 } from './base64';
 
 const NOT_ALLOWED =
   'The app is not allowed to use the microphone. You can allow it in the settings of this device or browser. The task works without a recording.';
+const NO_MICROPHONE = 'This device has no microphone. The task works without a recording.';
 
 /** By the plugin's error code, or the name of the browser's error. */
 const PROBLEMS: Readonly<Record<string, string>> = {
   MISSING_PERMISSION: NOT_ALLOWED,
   NotAllowedError: NOT_ALLOWED,
-  NotFoundError: 'This device has no microphone. The task works without a recording.',
+  NotFoundError: NO_MICROPHONE,
+  OverconstrainedError: NO_MICROPHONE,
   DEVICE_CANNOT_VOICE_RECORD: 'Sound cannot be recorded here. The task works without a recording.',
   MICROPHONE_BEING_USED: 'Another app is using the microphone. Try again when it has finished.',
   EMPTY_RECORDING: 'Nothing was recorded. Tap Record, say the words, then tap Stop.',
