@@ -86,6 +86,7 @@ test('on a phone a recording is kept at 30 s, on Save and in the background, and
   const phone = await Phone.around(
     page,
     familyFile({ name: 'Kit', tasks: [{ title: 'Shoes', steps: ['Left', 'Right'] }] }),
+    'ios',
   );
   const { VoiceRecorder: recorder, Filesystem: disk } = phone.plugins;
   const record = async (button: string, sound: string) => {
@@ -130,4 +131,5 @@ test('on a phone a recording is kept at 30 s, on Save and in the background, and
   const voices = [JSON.parse(task.voice), ...JSON.parse(task.steps).map(({ voice }) => voice)];
   expect(voices.map(({ file }) => disk.media.get(file).toString())).toEqual(['task', 'left', 'right']);
   expect(voices[0].mimeType).toBe('audio/aac');
+  expect(disk.files.size, 'no copy outside the media folder').toBe(disk.media.names().length);
 });

@@ -1,6 +1,6 @@
 import { posix } from 'node:path';
 
-const ROOTS = { LIBRARY_NO_CLOUD: '/app/files', CACHE: '/app/cache' };
+const ROOTS = { LIBRARY_NO_CLOUD: '/app/files', CACHE: '/app/cache', TEMPORARY: '/app/tmp' };
 const MEDIA = `${ROOTS.LIBRARY_NO_CLOUD}/media`;
 
 const failure = (code: number, message: string) =>

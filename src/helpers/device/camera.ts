@@ -43,8 +43,8 @@ export class Camera {
   /** Hears of a photo that was taken while Android had closed the app. */
   onRestored(listener: (picture: Blob) => void): void {
     this.appState.onRestoredResult(({ pluginId, data }) => {
-      const base64: unknown = data?.['base64String'];
-      if (pluginId === 'Camera' && typeof base64 === 'string') listener(fromBase64(base64));
+      const base64 = (data as { base64String?: string } | undefined)?.base64String;
+      if (pluginId === 'Camera' && base64) listener(fromBase64(base64));
     });
   }
 

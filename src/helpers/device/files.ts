@@ -61,6 +61,12 @@ export class Files {
     await Filesystem.deleteFile({ path: uri });
   }
 
+  /** Removes the files whose names start with `prefix` from iOS's temporary folder. */
+  async removeTemporary(prefix: string): Promise<void> {
+    const { files } = await Filesystem.readdir({ directory: Directory.Temporary, path: '' });
+    for (const { name, uri } of files) if (name.startsWith(prefix)) await this.removeAt(uri);
+  }
+
   /** Starts an empty scratch file in place of any earlier one. Only phones need one. */
   async startScratch(name: string): Promise<ScratchFile> {
     await this.removeScratch();

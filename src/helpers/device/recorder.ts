@@ -1,9 +1,10 @@
-import { Injectable } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { VoiceRecorder } from '@independo/capacitor-voice-recorder';
 import { Refusal } from '../../models/refusal';
 import { noteError } from '../errors';
 import { fromBase64 } from './base64';
+import { Files } from './files';
 
 const NOT_ALLOWED =
   'The app is not allowed to use the microphone. You can allow it in the settings of this device or browser. The task works without a recording.';
@@ -23,6 +24,8 @@ const PROBLEMS: Readonly<Record<string, string>> = {
 /** The microphone. Whatever goes wrong is a `Refusal`. */
 @Injectable({ providedIn: 'root' })
 export class Recorder {
+  private readonly files = inject(Files);
+
   /** Asks for permission first, if need be. */
   start(): Promise<void> {
     return (Capacitor.isNativePlatform() ? startOnPhone() : startOnWeb()).catch(refuse);
@@ -30,6 +33,8 @@ export class Recorder {
 
   async stop(): Promise<Blob> {
     const { value } = await VoiceRecorder.stopRecording().catch(refuse);
+    // There the plugin leaves its own copy behind, which would outlive Delete all data.
+    if (Capacitor.getPlatform() === 'ios') await this.files.removeTemporary('recording-').catch(noteError);
     return fromBase64(value.recordDataBase64, value.mimeType);
   }
 }

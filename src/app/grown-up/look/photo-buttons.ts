@@ -38,6 +38,7 @@ import { nameFor } from './name-for';
 
     p:not(:empty) {
       flex: 100%;
+      padding-top: 6px;
     }
   `,
   template: `
