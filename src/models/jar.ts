@@ -1,8 +1,11 @@
+import { chunk } from 'es-toolkit';
 import { type Line, own } from './line';
 import type { Reward } from './reward';
 
 /** The first star shows, and the last one leaves a gap that a child can see. */
 const [LOWEST_LEVEL, HIGHEST_UNFILLED] = [0.08, 0.85];
+
+const PICTURES_ON_SCREEN = 8;
 
 /** How a child sees their spendable stars. */
 export interface Jar {
@@ -31,6 +34,15 @@ export function describeLevel({ goal, stars }: Jar): string {
   if (share >= 0.75) return 'Your jar is nearly full!';
   if (share >= 0.4) return 'Your jar is filling up!';
   return share > 0 ? 'Your jar has started to fill!' : 'Your stars will fill the jar!';
+}
+
+export function labelOfJar(jar: Jar): string {
+  return `Reward jar: ${linesOfJar(jar).map(({ text }) => text).join('. ')}`;
+}
+
+/** Child screens do not scroll. With more than one page, the way to the next takes a picture's place. */
+export function pagesOf(choices: readonly Reward[]): Reward[][] {
+  return chunk(choices, PICTURES_ON_SCREEN - Number(choices.length > PICTURES_ON_SCREEN));
 }
 
 export function lineOfReward({ title }: Pick<Reward, 'title'>): Line {

@@ -67,7 +67,13 @@ export function forChildrenAmong<T extends RewardDetails>(reward: T, childIds: r
   return { ...reward, childIds: reward.childIds && childIds.filter((id) => isFor(reward, id)) };
 }
 
-export function isFor({ childIds }: RewardDetails, childId: string): boolean {
+/** Ticking every child makes it everyone's, a later sibling's too. */
+export function toggleChild(childIds: RewardDetails['childIds'], toggled: string, family: readonly string[]): string[] | null {
+  const after = family.filter((id) => isFor({ childIds }, id) !== (id === toggled));
+  return after.length === family.length ? null : after;
+}
+
+export function isFor({ childIds }: Pick<RewardDetails, 'childIds'>, childId: string): boolean {
   return childIds?.includes(childId) ?? true;
 }
 

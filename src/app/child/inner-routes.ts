@@ -1,8 +1,12 @@
+import { inject } from '@angular/core';
 import type { ResolveFn, Routes } from '@angular/router';
+import { Rewards } from '../../helpers/rewards';
 import type { RunKey } from '../../models/run';
 import { CalmPage } from './calm/calm-page';
 import { CompletePage } from './complete/complete-page';
 import { GardenPage } from './garden/garden-page';
+import { JarPage } from './jar/jar-page';
+import { RewardPage } from './jar/reward-page';
 import { PlayerPage } from './player/player-page';
 
 /** A key that names no run makes its screen give way. */
@@ -11,9 +15,13 @@ const key: ResolveFn<RunKey> = ({ params }) => {
   return { childId, kind, day };
 };
 
+const rewardsLoaded: ResolveFn<void> = () => inject(Rewards).loaded;
+
 /** The screens that Routine Home leads to. */
 export const innerRoutes: Routes = [
   { path: 'garden', title: 'Garden', component: GardenPage },
+  { path: 'jar', title: 'Reward jar', resolve: { rewardsLoaded }, component: JarPage },
+  { path: 'reward', title: 'You earned it', resolve: { rewardsLoaded }, component: RewardPage },
   { path: 'calm', title: 'Calm Corner', component: CalmPage },
   {
     path: 'run/:kind/:day',

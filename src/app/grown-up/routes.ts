@@ -11,11 +11,14 @@ import { daysOffRoutes } from './days-off/routes';
 import { mayLeaveEditor } from './edit';
 import { GrownUpShell } from './grown-up-shell';
 import { GrownUpHomePage } from './home/grown-up-home-page';
+import { InsightsPage } from './insights/insights-page';
 import { GROWN_UP_HOME } from './links';
 import { PinPage } from './pin/pin-page';
+import { rewardRoutes } from './rewards/routes';
 import { RoutineEditorPage } from './routine-editor/routine-editor-page';
 import { RoutinesPage } from './routines/routines-page';
 import { SettingsPage } from './settings/settings-page';
+import { UsualTimesPage } from './settings/usual-times-page';
 import { TaskEditorPage } from './task-editor/task-editor-page';
 import { TodayPage } from './today/today-page';
 
@@ -50,10 +53,13 @@ export const grownUpRoutes: Routes = [
       { path: '', title: 'Grown-ups', canActivate: [hasAChild], component: GrownUpHomePage },
       { path: 'today/:childId', title: 'Today', canActivate: [namesWhatExists], component: TodayPage },
       { path: 'routines', title: 'Routines', component: RoutinesPage },
+      { path: 'insights', title: 'Insights', canActivate: [hasAChild], component: InsightsPage },
+      ...rewardRoutes,
       ...backupRoutes,
       ...daysOffRoutes,
       { path: 'pin', title: 'PIN', component: PinPage },
       { path: 'settings', title: 'Settings', component: SettingsPage },
+      { path: 'settings/times', title: 'Default times', component: UsualTimesPage },
       { path: 'child', title: 'New child', canDeactivate: [mayLeaveEditor], component: ChildEditorPage },
       { path: 'child/:childId', title: 'Edit child', ...editor, component: ChildEditorPage },
       { path: 'child/:childId/:kind', title: 'Routine', ...editor, component: RoutineEditorPage },

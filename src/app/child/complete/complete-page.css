@@ -1,9 +1,3 @@
-app-garden-scene {
-  border: 5px solid var(--surface);
-  border-radius: 36px;
-  box-shadow: 0 5px 0 var(--shade);
-}
-
 .praise {
   display: flex;
   align-items: center;
@@ -11,12 +5,15 @@ app-garden-scene {
   gap: var(--edge);
   margin-top: var(--gap);
   font-size: clamp(0.95rem, 4.6vmin, 1.75rem);
+}
+
+app-jar + div {
   text-align: start;
 }
 
-app-buddy {
+app-jar {
   flex: none;
-  width: clamp(76px, 25vmin, 180px);
+  width: clamp(64px, 21vmin, 140px);
 }
 
 .stars {

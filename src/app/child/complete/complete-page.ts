@@ -9,23 +9,25 @@ import {
   type OnInit,
 } from '@angular/core';
 import { onBackButton } from '../../../helpers/device/app-state';
+import { Rewards } from '../../../helpers/rewards';
 import { Runs } from '../../../helpers/runs';
 import { Speech } from '../../../helpers/device/speech';
 import type { Child } from '../../../models/child';
 import { gardenRunsAt, starsOn } from '../../../models/earnings';
 import { AGAIN, describeChange, gardenAfter, latestChange } from '../../../models/garden';
+import { describeLevel, labelOfJar, levelOf } from '../../../models/jar';
 import { own } from '../../../models/line';
-import type { RunKey } from '../../../models/run';
+import { type RunKey, starsOf } from '../../../models/run';
 import { countOf } from '../../../models/text';
-import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
-import { GardenScene } from '../garden/garden-scene';
 import { giveWay } from '../giving-way';
+import { JarFigure } from '../jar/jar-figure';
 import { Ways } from '../ways';
+import { GardenNews } from './garden-news';
 
 @Component({
   selector: 'app-complete-page',
-  imports: [BuddyFigure, GardenScene, Icon],
+  imports: [GardenNews, Icon, JarFigure],
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: './complete-page.css',
   template: `
@@ -33,11 +35,13 @@ import { Ways } from '../ways';
       <main class="screen" [attr.data-tint]="key().kind">
         <div class="spread">
           <div class="stage">
-            <app-garden-scene [garden]="garden()" [tint]="key().kind" [news]="news()" />
+            <app-garden-news [buddy]="child().buddy" [stars]="stars()" [garden]="garden()" [tint]="key().kind" [news]="news()" />
           </div>
           <div class="panel">
             <div class="praise">
-              <app-buddy [buddy]="child().buddy" pose="cheer" />
+              @if (jar(); as jar) {
+<app-jar role="img" [attr.aria-label]="labelOfJar(jar)" [jar]="jar" [gained]="gained()" />
+}
               <div>
                 <h1>All done!</h1>
                 <p>{{ words() }}</p>
@@ -54,6 +58,7 @@ import { Ways } from '../ways';
 export class CompletePage implements OnInit {
   readonly child: InputSignal<Child> = input.required();
   readonly key: InputSignal<RunKey> = input.required();
+  private readonly rewards = inject(Rewards);
   private readonly runs = inject(Runs);
   private readonly speech = inject(Speech);
   private readonly ways = inject(Ways);
@@ -67,6 +72,17 @@ export class CompletePage implements OnInit {
   protected readonly news = computed(() => (this.run()?.repeated ? AGAIN : latestChange(this.garden())));
   protected readonly words = computed(() => describeChange(this.news()));
   protected readonly starsToday = computed(() => countOf(starsOn(this.key().day, this.recentRuns()), 'star'));
+  protected readonly stars = computed(() => {
+    const run = this.run();
+    return run ? starsOf(run) : 0;
+  });
+  protected readonly gained = computed(() => (this.run()?.repeated ? 0 : this.stars()));
+  /** Without a goal there is nothing to fill, and picking one is for Routine Home. */
+  protected readonly jar = computed(() => {
+    const jar = this.rewards.jarOf(this.child().id, this.runs.earningsOf(this.child().id).stars);
+    return jar?.goal ? jar : null;
+  });
+  protected readonly labelOfJar = labelOfJar;
 
   constructor() {
     onBackButton(() => this.goHome());
@@ -75,7 +91,9 @@ export class CompletePage implements OnInit {
 
   ngOnInit(): void {
     if (this.way() !== 'stay') return;
-    this.speech.announce(this.child(), own(`All done! ${this.words()}`));
+    const jar = this.jar();
+    const ofJar = jar && levelOf(jar) === 1 ? [describeLevel(jar)] : [];
+    this.speech.announce(this.child(), own(`All done! ${this.words()}`, ...ofJar));
     void this.runs.markCheered(this.key());
   }
 

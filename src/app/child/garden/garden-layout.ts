@@ -1,4 +1,4 @@
-import type { Plant } from '../../../models/garden';
+import { type Garden, nextPlantOf, type Plant } from '../../../models/garden';
 
 /** Where something stands: percentages across and down to its foot, in a tall scene and in a wide one. */
 export interface Spot {
@@ -56,6 +56,14 @@ export const PERCHES: readonly Spot[] = [
   { tall: [14, 25], wide: [9, 42], size: 0.44 },
   { tall: [68, 53], wide: [27, 70], size: 0.32 },
 ];
+
+/** What the next runs will water. */
+export function thirstyIn(garden: Garden): { name: string; spot: Spot; isSprout: boolean } {
+  const next = nextPlantOf(garden);
+  return next
+    ? { name: `sprout-${garden.waterings}`, spot: { ...PLANT_SPOTS[next], size: 1 }, isSprout: true }
+    : { name: `bird-bath-${garden.waterings}`, spot: BIRD_BATH_SPOT, isSprout: false };
+}
 
 export function styleOf({ tall, wide, size }: Spot): Record<string, number> {
   return {

@@ -28,7 +28,6 @@
   content: '';
 }
 
-.scene,
 .placed {
   --x: var(--tall-x);
   --y: var(--tall-y);
@@ -40,7 +39,6 @@
     --horizon: 35%;
   }
 
-  .scene,
   .placed {
     --x: var(--wide-x);
     --y: var(--wide-y);
@@ -51,8 +49,7 @@
 .hills,
 .grass,
 .fence,
-.placed,
-.can {
+.placed {
   position: absolute;
 }
 
@@ -103,10 +100,6 @@
   z-index: 100;
 }
 
-.thirsty {
-  pointer-events: none;
-}
-
 .placed img {
   width: 100%;
   aspect-ratio: 1;
@@ -124,36 +117,11 @@ button[data-pressed] img {
   animation: sway 1.2s ease-out;
 }
 
-.close-up {
-  transform-origin: 0 0;
-  /* Twice the size, centred on the spot as far as the scene's edges allow. */
-  translate: clamp(-100%, 50% - var(--x) * 2%, 0%) clamp(-100%, 64% - var(--y) * 2%, 0%);
-  scale: 2;
-  animation: close-in 1.2s ease-in-out;
-}
-
-/* What changed stands in front of everything, the dusk included. */
-.glow,
-.placed.new,
-.thirsty:has(.new) {
-  z-index: 103;
-}
-
-.glow {
-  aspect-ratio: 1;
-  background: radial-gradient(closest-side, #fffbe0cc 30%, transparent);
-  scale: 1.7;
-}
-
-.new {
-  animation: grow 1.2s 0.5s ease-out backwards;
-}
-
-.placed .can {
-  top: -22%;
-  left: 42%;
-  width: 62%;
-  animation: pour 1.6s ease-in-out 2;
+@media (prefers-reduced-motion: reduce) {
+  .swaying {
+    scale: 1.18;
+    filter: drop-shadow(0 0 6px #fffbe0) drop-shadow(0 0 14px #ffe27a);
+  }
 }
 
 @keyframes sway {
@@ -168,28 +136,5 @@ button[data-pressed] img {
 
   75% {
     rotate: -3deg;
-  }
-}
-
-@keyframes close-in {
-  from {
-    translate: 0 0;
-    scale: 1;
-  }
-}
-
-@keyframes grow {
-  from {
-    scale: 0.4;
-  }
-
-  70% {
-    scale: 1.1;
-  }
-}
-
-@keyframes pour {
-  50% {
-    rotate: -12deg;
   }
 }

@@ -10,9 +10,6 @@ import {
 import { Sound } from '../../../helpers/device/sound';
 import {
   type Garden,
-  type GardenChange,
-  nextPlantOf,
-  type Plant,
   plantsOf,
   type Visitor,
 } from '../../../models/garden';
@@ -26,7 +23,11 @@ import {
   SCENERY,
   type Spot,
   styleOf,
+  thirstyIn,
 } from './garden-layout';
+
+/** As long as the animation. With reduced motion there is none to end, and the plant glows this long. */
+const SWAY_MS = 1200;
 
 @Component({
   selector: 'app-garden-scene',
@@ -38,38 +39,28 @@ import {
 export class GardenScene {
   readonly garden: InputSignal<Garden> = input.required();
   readonly tint: InputSignal<RoutineKind> = input.required();
-  /** If given, the scene is a still picture that closes in on this change. */
-  readonly news: InputSignal<GardenChange | undefined> = input();
   private readonly sound = inject(Sound);
+  private swayTimeout?: number;
 
-  protected readonly plants = computed(() => plantsOf(this.garden()));
+  protected readonly thirsty = computed(() => thirstyIn(this.garden()));
+  /** Everything that answers a tap. */
+  protected readonly plants = computed(() => [
+    ...plantsOf(this.garden()).map((name) => ({ name, label: name.replace('-', ' '), spot: PLANT_SPOTS[name] })),
+    ...(this.thirsty().isSprout ? [{ ...this.thirsty(), label: 'sprout' }] : []),
+  ]);
   protected readonly scenery = computed(() => SCENERY.filter(({ stage }) => stage <= this.garden().stage));
   protected readonly fenced = computed(() => this.garden().stage >= FENCE_STAGE);
-  protected readonly swaying = signal<Plant | null>(null);
-  protected readonly view = { art: ART, spots: PLANT_SPOTS, styleOf };
-
-  /** What the next runs will water. */
-  protected readonly thirsty = computed(() => {
-    const { waterings } = this.garden();
-    const next = nextPlantOf(this.garden());
-    return next
-      ? { name: `sprout-${waterings}`, spot: { ...PLANT_SPOTS[next], size: 1 } }
-      : { name: `bird-bath-${waterings}`, spot: BIRD_BATH_SPOT };
-  });
-
-  protected readonly focus = computed(() => {
-    const change = this.news();
-    if (change?.type === 'grew') return PLANT_SPOTS[change.plant];
-    if (change?.type === 'visited') return this.perchOf(change.visitor);
-    return change && this.thirsty().spot;
-  });
+  protected readonly swaying = signal<string | null>(null);
+  protected readonly view = { art: ART, styleOf };
 
   protected perchOf({ number }: Visitor): Spot {
     return PERCHES[number % PERCHES.length] ?? BIRD_BATH_SPOT;
   }
 
-  protected sway(plant: Plant): void {
-    this.swaying.set(plant);
+  protected sway(name: string): void {
+    this.swaying.set(name);
+    clearTimeout(this.swayTimeout);
+    this.swayTimeout = setTimeout(() => this.swaying.set(null), SWAY_MS);
     this.sound.play('plant', this.tint());
   }
 }

@@ -1,4 +1,6 @@
-<app-page-header heading="Grown-ups" [problem]="saving.problem()" />
+<app-page-header heading="Grown-ups" [problem]="saving.problem()">
+  <ion-button color="primary" [appOpens]="view.settingsUrl">Settings</ion-button>
+</app-page-header>
 
 <ion-content>
   <nav aria-label="Grown-up pages">

@@ -13,7 +13,7 @@ import { isEmpty } from '../../../models/routine';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { DataReminders } from '../backup/data-reminders';
-import { childEditorUrl, DAYS_OFF_URL, PIN_URL, ROUTINES_URL, SETTINGS_URL } from '../links';
+import { childEditorUrl, DAYS_OFF_URL, INSIGHTS_URL, PIN_URL, REWARDS_URL, ROUTINES_URL, SETTINGS_URL } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { ShiftingSave } from '../shifting-save';
@@ -21,8 +21,9 @@ import { ChildCard } from './child-card';
 
 const PLACES = [
   { name: 'Routines', icon: 'list', url: ROUTINES_URL },
+  { name: 'Rewards', icon: 'gift', url: REWARDS_URL },
+  { name: 'Insights', icon: 'chart', url: INSIGHTS_URL },
   { name: 'Days off', icon: 'calendar', url: DAYS_OFF_URL },
-  { name: 'Settings', icon: 'sliders', url: SETTINGS_URL },
 ] as const;
 
 @Component({
@@ -42,7 +43,7 @@ export class GrownUpHomePage {
   protected readonly today = inject(Today);
   protected readonly saving = new ShiftingSave();
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly view = { places: PLACES, pinUrl: PIN_URL, isEmpty };
+  protected readonly view = { places: PLACES, pinUrl: PIN_URL, settingsUrl: SETTINGS_URL, isEmpty };
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);

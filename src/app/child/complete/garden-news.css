@@ -1,0 +1,110 @@
+:host {
+  --unit: min(100cqw, 108cqh);
+  --ray: #ffffff59;
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+  border: 5px solid var(--surface);
+  border-radius: 36px;
+  background:
+    repeating-conic-gradient(at 50% calc(100% - var(--unit) * 0.3), var(--ray) 0 9deg, transparent 9deg 18deg),
+    linear-gradient(#a9dcf2, #fff3c4 70%);
+  box-shadow: 0 5px 0 var(--shade);
+  isolation: isolate;
+}
+
+:host(.night) {
+  background:
+    repeating-conic-gradient(at 50% calc(100% - var(--unit) * 0.3), #ffffff0f 0 9deg, transparent 9deg 18deg),
+    linear-gradient(#33376e, #8d82bd 70%);
+}
+
+:host(.night) :is(.hills, .behind) {
+  filter: brightness(0.72) saturate(0.8);
+}
+
+div,
+app-buddy,
+app-star-arch,
+.can {
+  position: absolute;
+}
+
+.hills {
+  inset: auto 0 0;
+  height: calc(var(--unit) * 0.46);
+  background-size: 100% 100%;
+}
+
+.behind {
+  inset: auto 1% calc(var(--unit) * 0.35);
+  display: flex;
+  justify-content: space-around;
+}
+
+.behind img {
+  width: calc(var(--unit) * 0.2);
+}
+
+.behind img:only-child {
+  margin-inline: auto 2%;
+}
+
+.front {
+  inset: 0 calc(50% - var(--unit) / 2);
+}
+
+app-star-arch {
+  inset: calc((100% - var(--unit) * 0.92) * 0.4) 4% auto;
+}
+
+app-buddy {
+  bottom: calc(var(--unit) * 0.02);
+  left: 1%;
+  width: 54%;
+}
+
+.changed {
+  right: 4%;
+  bottom: calc(var(--unit) * 0.05);
+  width: 48%;
+  aspect-ratio: 1;
+  background: radial-gradient(closest-side, #fffbe0cc 40%, transparent);
+}
+
+.changed > :first-child {
+  width: 100%;
+  transform-origin: 50% 95%;
+}
+
+.changed[data-change='visited'] {
+  bottom: calc(var(--unit) * 0.12);
+  width: 40%;
+}
+
+.new {
+  animation: grow 1.2s 0.5s ease-out backwards;
+}
+
+.can {
+  top: -12%;
+  left: 40%;
+  width: 62%;
+  animation: pour 1.6s ease-in-out 2;
+}
+
+@keyframes grow {
+  from {
+    scale: 0.4;
+  }
+
+  70% {
+    scale: 1.1;
+  }
+}
+
+@keyframes pour {
+  50% {
+    rotate: -12deg;
+  }
+}

@@ -1,0 +1,33 @@
+import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { type Jar, levelOf } from '../../../models/jar';
+import { ART } from '../../art';
+import { PictureView } from '../../picture';
+
+/** Stars that pile up towards the reward on the lid. It is two thirds as wide as it is tall. */
+@Component({
+  selector: 'app-jar',
+  imports: [PictureView],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { '[class.full]': 'level() === 1', '[style.--level]': 'level()', '[style.--before]': 'before()' },
+  styleUrl: './jar-figure.css',
+  template: `
+    <span class="glass"><span class="pile" [style.background-image]="pattern"></span></span>
+    <span class="lid"></span>
+    <span class="goal">
+      @if (jar().goal; as goal) {
+        <app-picture [look]="goal" />
+      } @else {
+        <span aria-hidden="true">?</span>
+      }
+    </span>
+  `,
+})
+export class JarFigure {
+  readonly jar: InputSignal<Jar> = input.required();
+  /** Stars that have just been earned, which are seen to go in. */
+  readonly gained: InputSignal<number> = input(0);
+
+  protected readonly level = computed(() => levelOf(this.jar()));
+  protected readonly before = computed(() => levelOf({ ...this.jar(), stars: this.jar().stars - this.gained() }));
+  protected readonly pattern = `url(${ART.garden('jar-stars')})`;
+}

@@ -1,0 +1,37 @@
+@if (jar(); as jar) {
+  <main class="screen" [attr.data-tint]="tint()">
+    <div class="spread">
+      <div class="stage"><app-jar [jar]="jar" /></div>
+      <div class="panel">
+        <div class="words" aria-live="polite">
+          @let title = jar.goal?.title ?? describeLevel(jar);
+          <h1 [appFittedText]="title">{{ title }}</h1>
+          @if (jar.goal) {
+            <p>{{ describeLevel(jar) }}</p>
+          }
+        </div>
+        @if (jar.choices.length > 1) {
+          <div class="goals" role="group" aria-label="Rewards">
+            @for (reward of shown(); track reward.id) {
+              <button
+                type="button"
+                class="raised"
+                [attr.aria-label]="reward.title"
+                [attr.aria-pressed]="reward.id === jar.goal?.id"
+                (click)="pick(reward)"
+              >
+                <app-picture [look]="reward" />
+              </button>
+            }
+            @if (pages().length > 1) {
+              <button type="button" class="more" aria-label="More rewards" (click)="showMore()">
+                <app-icon name="next" />
+              </button>
+            }
+          </div>
+        }
+        <button type="button" class="big" (click)="goHome()"><app-icon name="home" />Back home</button>
+      </div>
+    </div>
+  </main>
+}

@@ -1,0 +1,89 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  inject,
+  input,
+  type InputSignal,
+  type OnInit,
+  signal,
+} from '@angular/core';
+import { Agendas } from '../../../helpers/agendas';
+import { ChildSaves } from '../../../helpers/child-saves';
+import { onBackButton } from '../../../helpers/device/app-state';
+import { Speech } from '../../../helpers/device/speech';
+import { Rewards } from '../../../helpers/rewards';
+import { sleepOnChange } from '../../../helpers/tap-guard';
+import type { Child } from '../../../models/child';
+import { describeLevel, linesOfJar, pagesOf } from '../../../models/jar';
+import type { Reward } from '../../../models/reward';
+import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
+import { FittedText } from '../fitted-text';
+import { giveWayWhenLeft } from '../giving-way';
+import { Ways } from '../ways';
+import { JarFigure } from './jar-figure';
+
+/** The jar close up, and the pictures that a child picks its goal from. */
+@Component({
+  selector: 'app-jar-page',
+  imports: [FittedText, Icon, JarFigure, PictureView],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './jar-page.html',
+  styleUrl: './jar-page.css',
+})
+export class JarPage implements OnInit {
+  readonly child: InputSignal<Child> = input.required();
+  private readonly agendas = inject(Agendas);
+  private readonly rewards = inject(Rewards);
+  private readonly saves = inject(ChildSaves);
+  private readonly speech = inject(Speech);
+  private readonly ways = inject(Ways);
+  /** Shows a pick at once, while it is being saved. */
+  private readonly picking = signal<Reward | null>(null);
+  private readonly page = signal(0);
+
+  protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
+  protected readonly jar = computed(() => {
+    const jar = this.rewards.jarOf(this.child().id);
+    return jar && { ...jar, goal: this.picking() ?? jar.goal };
+  });
+  protected readonly pages = computed(() => pagesOf(this.jar()?.choices ?? []));
+  protected readonly shown = computed(() => this.pages()[this.page()] ?? []);
+  protected readonly describeLevel = describeLevel;
+
+  constructor() {
+    giveWayWhenLeft(this.child);
+    sleepOnChange(this.page);
+    onBackButton(() => this.goHome());
+    inject(DestroyRef).onDestroy(() => this.speech.stop());
+  }
+
+  ngOnInit(): void {
+    const jar = this.jar();
+    if (!jar) return this.goHome();
+    this.page.set(Math.max(0, this.pages().findIndex((page) => page.some(({ id }) => id === jar.goal?.id))));
+    this.announce();
+  }
+
+  protected async pick(reward: Reward): Promise<void> {
+    this.picking.set(reward);
+    this.announce();
+    await this.saves.run(this.rewards.pickGoal(this.child().id, reward.id));
+    if (this.picking() === reward) this.picking.set(null);
+  }
+
+  protected showMore(): void {
+    this.page.update((page) => (page + 1) % this.pages().length);
+  }
+
+  protected goHome(): void {
+    this.ways.toHome(this.child().id);
+  }
+
+  private announce(): void {
+    const jar = this.jar();
+    if (jar) this.speech.announce(this.child(), linesOfJar(jar));
+  }
+}

@@ -1,0 +1,34 @@
+import { ChangeDetectionStrategy, Component, inject, linkedSignal, model, type ModelSignal, type WritableSignal } from '@angular/core';
+import { Children } from '../../helpers/children';
+import type { Child } from '../../models/child';
+import { AvatarView } from '../avatar';
+
+/** The child whom a page is about, the first until another is chosen. */
+export function injectChosenChild(): WritableSignal<Child | undefined> {
+  const children = inject(Children);
+  return linkedSignal(() => children.all()[0]);
+}
+
+/** Chooses whose page it is. With one child there is nothing to choose. */
+@Component({
+  selector: 'app-child-tabs',
+  imports: [AvatarView],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (children().length > 1) {
+      <div class="choices" role="radiogroup" aria-label="Child">
+        @for (child of children(); track child.id) {
+          <label>
+            <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
+            <input type="radio" [checked]="child.id === chosen()?.id" name="child" (change)="chosen.set(child)" />
+          </label>
+        }
+      </div>
+    }
+  `,
+  styleUrl: './child-tiles.css',
+})
+export class ChildTabs {
+  readonly chosen: ModelSignal<Child | undefined> = model.required();
+  protected readonly children = inject(Children).all;
+}

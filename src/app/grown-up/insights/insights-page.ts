@@ -1,0 +1,83 @@
+import { ChangeDetectionStrategy, Component, computed, inject, resource, signal } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { Agendas } from '../../../helpers/agendas';
+import { History } from '../../../helpers/history';
+import { Routines } from '../../../helpers/routines';
+import { type Day, shiftDay } from '../../../models/day';
+import { isDay } from '../../../models/days-off';
+import { datesOfWeek, describeRoutineFigures, describeTally, nameOfWeek, percentOf } from '../../../models/insight-words';
+import { insightsOf, isQuiet, mondayOf } from '../../../models/insights';
+import { describeDuration } from '../../../models/pace';
+import { countOf } from '../../../models/text';
+import { ART } from '../../art';
+import { BuddyFigure } from '../../buddy-figure';
+import { Icon } from '../../icon';
+import { ChildTabs, injectChosenChild } from '../child-tabs';
+import { lastLoaded } from '../last-loaded';
+import { GROWN_UP_HOME } from '../links';
+import { PageHeader } from '../page-header';
+import { TaskHint } from './task-hint';
+import { WeekChart } from './week-chart';
+
+@Component({
+  selector: 'app-insights-page',
+  imports: [IonContent, BuddyFigure, ChildTabs, Icon, PageHeader, TaskHint, WeekChart],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './insights-page.html',
+  styleUrl: './insights-page.css',
+})
+export class InsightsPage {
+  private readonly agendas = inject(Agendas);
+  private readonly history = inject(History);
+  private readonly routines = inject(Routines);
+  /** Null follows the calendar. */
+  private readonly earlierMonday = signal<Day | null>(null);
+
+  protected readonly chosen = injectChosenChild();
+  private readonly childId = computed(() => this.chosen()?.id ?? '');
+  protected readonly today = computed(() => this.routines.todayOf(this.childId()));
+  protected readonly monday = computed(() => this.earlierMonday() ?? mondayOf(this.today()));
+  protected readonly dates = computed(() => datesOfWeek(this.monday()));
+  protected readonly isThisWeek = computed(() => this.earlierMonday() === null);
+  protected readonly reading = resource({
+    params: () => ({ childId: this.childId(), monday: this.monday() }),
+    loader: async ({ params: { childId, monday } }) => ({
+      childId,
+      monday,
+      ...(await this.history.between(childId, monday, shiftDay(monday, 6))),
+    }),
+  });
+  protected readonly week = lastLoaded(this.reading);
+  protected readonly insights = computed(() => {
+    const week = this.week();
+    return week && insightsOf(week.monday, this.routines.of(week.childId), week, this.agendas.of(week.childId));
+  });
+  protected readonly view = {
+    art: ART,
+    home: GROWN_UP_HOME,
+    countOf,
+    describeDuration,
+    describeRoutineFigures,
+    describeTally,
+    isQuiet,
+    nameOfWeek,
+    percentOf,
+  };
+
+  /** An edit made from here can have changed today's run. */
+  ionViewWillEnter(): void {
+    this.reading.reload();
+  }
+
+  protected stepBack(): void {
+    if (this.week()?.hasEarlier) this.showWeekOf(shiftDay(this.monday(), -7));
+  }
+
+  protected stepForward(): void {
+    this.showWeekOf(shiftDay(this.monday(), 7));
+  }
+
+  protected showWeekOf(day: string): void {
+    if (isDay(day)) this.earlierMonday.set(day < mondayOf(this.today()) ? mondayOf(day) : null);
+  }
+}

@@ -1,0 +1,75 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  inject,
+  input,
+  type InputSignal,
+  linkedSignal,
+  output,
+  type OutputEmitterRef,
+  resource,
+} from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { RewardEdits } from '../../../helpers/reward-edits';
+import { Rewards } from '../../../helpers/rewards';
+import type { Redemption } from '../../../models/reward';
+import { countOf } from '../../../models/text';
+import { PictureView } from '../../picture';
+import { lastLoaded } from '../last-loaded';
+
+const PAGE = 10;
+
+/** What a child has redeemed, newest first and a page at a time. */
+@Component({
+  selector: 'app-redemption-log',
+  imports: [IonButton, PictureView],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  styleUrl: './reward-rows.css',
+  template: `
+    @let entries = log() ?? [];
+    @if (reading.error()) {
+      <p class="problem" role="alert">The log could not be read. Go back and open Rewards again.</p>
+    } @else if (entries.length > 0) {
+      <h2 class="section">Redeemed</h2>
+      <ul class="card rows" aria-label="Redeemed">
+        @for (entry of entries.slice(0, count()); track entry.id) {
+          <li>
+            <div class="about">
+              <app-picture class="thumb" [look]="entry" />
+              <span>
+                <bdi>{{ entry.title }}</bdi>&ngsp;
+                <small>{{ countOf(entry.cost, 'star') }} · {{ dates.format(entry.redeemedAt) }}</small>
+              </span>
+            </div>
+            <button type="button" class="action" [attr.aria-label]="'Undo ' + entry.title" (click)="undone.emit(entry)">
+              Undo
+            </button>
+          </li>
+        }
+      </ul>
+      @if (entries.length > count()) {
+        <ion-button expand="block" fill="clear" (click)="showEarlier()">Show earlier</ion-button>
+      }
+    }
+  `,
+})
+export class RedemptionLog {
+  readonly childId: InputSignal<string> = input.required();
+  readonly undone: OutputEmitterRef<Redemption> = output();
+  private readonly edits = inject(RewardEdits);
+  private readonly rewards = inject(Rewards);
+
+  protected readonly count = linkedSignal({ source: this.childId, computation: () => PAGE });
+  protected readonly reading = resource({
+    // Every change to the log changes the balance.
+    params: () => ({ childId: this.childId(), count: this.count(), balance: this.rewards.balanceOf(this.childId()) }),
+    loader: ({ params }) => this.edits.logOf(params.childId, params.count + 1),
+  });
+  protected readonly log = lastLoaded(this.reading);
+  protected readonly dates = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
+  protected readonly countOf = countOf;
+
+  protected showEarlier(): void {
+    this.count.update((count) => count + PAGE);
+  }
+}

@@ -1,0 +1,56 @@
+@let controls = edit.form.controls;
+<app-page-header
+  [heading]="reward ? 'Edit reward' : 'New reward'"
+  [backTo]="view.rewards"
+  [problem]="edit.saving.problem()"
+>
+  <ion-button color="primary" (click)="save()">Save</ion-button>
+</app-page-header>
+
+<ion-content>
+  <ion-list inset lines="full" class="apart">
+    <ion-item>
+      <ion-input
+        label="Title"
+        labelPlacement="stacked"
+        placeholder="Such as baking together"
+        autocapitalize="sentences"
+        autocomplete="off"
+        [formControl]="controls.title"
+        [errorText]="view.problemOf(controls.title)"
+      />
+    </ion-item>
+    <ion-item>
+      <ion-input
+        label="Cost"
+        labelPlacement="stacked"
+        placeholder="In stars"
+        inputmode="numeric"
+        autocomplete="off"
+        [formControl]="controls.cost"
+        [errorText]="view.problemOf(controls.cost)"
+      />
+    </ion-item>
+  </ion-list>
+  <p class="note">A young child does best with something a day or two away.</p>
+
+  @if (children.length > 1 || reward?.childIds?.length === 0) {
+    <h2 class="section">For</h2>
+    <div class="choices" role="group" aria-label="For">
+      @for (child of children; track child.id) {
+        <label>
+          <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
+          <input type="checkbox" [checked]="view.isFor(edit.form.getRawValue(), child.id)" (change)="toggle(child.id)" />
+        </label>
+      }
+    </div>
+    <p class="problem" role="alert">{{ view.problemOf(controls.childIds) }}</p>
+  }
+
+  <h2 class="section">Picture</h2>
+  <app-look-field [look]="edit.form.getRawValue()" (changed)="edit.form.patchValue($event)" />
+
+  @if (reward) {
+    <ion-button expand="block" fill="clear" color="danger" (click)="delete(reward.id)">Delete reward</ion-button>
+  }
+</ion-content>

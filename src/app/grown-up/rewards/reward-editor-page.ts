@@ -1,0 +1,75 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonList } from '@ionic/angular/ion-list';
+import { Children } from '../../../helpers/children';
+import { RewardEdits } from '../../../helpers/reward-edits';
+import { Rewards } from '../../../helpers/rewards';
+import {
+  costOf,
+  costProblem,
+  isFor,
+  rewardChildrenProblem,
+  type RewardDetails,
+  rewardTitleProblem,
+  toggleChild,
+} from '../../../models/reward';
+import { AvatarView } from '../../avatar';
+import { Edit } from '../edit';
+import { type FormOf, obeys, problemOf } from '../form-rules';
+import { REWARDS_URL } from '../links';
+import { LookField } from '../look/look-field';
+import { PageHeader } from '../page-header';
+import { injectUndoToast } from '../undo-toast';
+
+type TypedReward = Omit<RewardDetails, 'cost'> & { readonly cost: string };
+
+const NEW_REWARD: TypedReward = { title: '', picture: 'present', photo: null, cost: '', childIds: null };
+
+@Component({
+  selector: 'app-reward-editor-page',
+  imports: [ReactiveFormsModule, IonButton, IonContent, IonInput, IonItem, IonList, AvatarView, LookField, PageHeader],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './reward-editor-page.html',
+  styleUrl: '../child-tiles.css',
+})
+export class RewardEditorPage {
+  private readonly edits = inject(RewardEdits);
+  private readonly forms = inject(NonNullableFormBuilder);
+  private readonly offerUndo = injectUndoToast();
+  protected readonly children = inject(Children).all();
+  protected readonly reward = inject(Rewards).find(inject(ActivatedRoute).snapshot.paramMap.get('rewardId'));
+  protected readonly view = { rewards: REWARDS_URL, isFor, problemOf };
+
+  readonly edit: Edit<TypedReward, FormOf<TypedReward>> = new Edit(
+    () => (this.reward ? { ...this.reward, cost: String(this.reward.cost) } : NEW_REWARD),
+    ({ title, picture, photo, cost, childIds }) =>
+      this.forms.group({
+        title: this.forms.control(title, obeys(rewardTitleProblem)),
+        cost: this.forms.control(cost, obeys((typed: string) => costProblem(costOf(typed)))),
+        childIds: this.forms.control(childIds, obeys(rewardChildrenProblem)),
+        picture,
+        photo,
+      }),
+  );
+
+  protected toggle(childId: string): void {
+    const { childIds } = this.edit.form.controls;
+    childIds.setValue(toggleChild(childIds.value, childId, this.children.map(({ id }) => id)));
+  }
+
+  protected save(): void {
+    const typed = this.edit.form.getRawValue();
+    void this.edit.submit(() => this.edits.save({ ...typed, cost: costOf(typed.cost) }, this.reward?.id), REWARDS_URL);
+  }
+
+  protected delete(id: string): void {
+    void this.edit.finish(async () => {
+      void this.offerUndo('Reward deleted. Stars and the log are kept.', await this.edits.delete(id));
+    }, REWARDS_URL);
+  }
+}

@@ -1,0 +1,90 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { NavController } from '@ionic/angular/nav-controller';
+import { RewardEdits } from '../../../helpers/reward-edits';
+import { Rewards } from '../../../helpers/rewards';
+import { Runs } from '../../../helpers/runs';
+import type { Child } from '../../../models/child';
+import {
+  describeBalance,
+  describeNeed,
+  isFor,
+  type Redemption,
+  type Reward,
+  type RewardDetails,
+  roomForRewardProblem,
+  starsNeeded,
+} from '../../../models/reward';
+import { ideasBeside } from '../../../models/reward-ideas';
+import { countOf } from '../../../models/text';
+import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
+import { ChildTabs, injectChosenChild } from '../child-tabs';
+import { injectConfirmation, type Question } from '../confirmation';
+import { GROWN_UP_HOME, rewardUrl } from '../links';
+import { Opens } from '../opens';
+import { PageHeader } from '../page-header';
+import { ShiftingSave } from '../shifting-save';
+import { RedemptionLog } from './redemption-log';
+
+@Component({
+  selector: 'app-rewards-page',
+  imports: [IonButton, IonContent, ChildTabs, Icon, Opens, PageHeader, PictureView, RedemptionLog],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './rewards-page.html',
+  styleUrls: ['./reward-rows.css', './rewards-page.css'],
+})
+export class RewardsPage {
+  private readonly edits = inject(RewardEdits);
+  private readonly navigation = inject(NavController);
+  private readonly confirm = injectConfirmation();
+  private asking = false;
+  protected readonly rewards = inject(Rewards);
+  protected readonly runs = inject(Runs);
+
+  protected readonly chosen = injectChosenChild();
+  protected readonly others = computed(() =>
+    this.rewards.all().filter((reward) => !isFor(reward, this.chosen()?.id ?? '')),
+  );
+  protected readonly ideas = computed(() => ideasBeside(this.rewards.all()));
+  protected readonly saving = new ShiftingSave();
+  protected readonly limitProblem = signal<string | null>(null);
+  protected readonly view = { home: GROWN_UP_HOME, countOf, describeBalance, describeNeed, rewardUrl, starsNeeded };
+
+  ionViewWillEnter(): void {
+    this.limitProblem.set(null);
+  }
+
+  protected addReward(): void {
+    this.limitProblem.set(roomForRewardProblem(this.rewards.all()));
+    if (!this.limitProblem()) void this.navigation.navigateForward(rewardUrl());
+  }
+
+  protected addIdea(idea: RewardDetails): void {
+    if (!this.saving.busy()) void this.saving.run(this.edits.save(idea));
+  }
+
+  protected redeem(child: Child, { id, title, cost }: Reward): void {
+    const left = describeBalance(this.rewards.balanceOf(child.id) - cost);
+    const message = `This uses ${countOf(cost, 'star')}, and leaves ${child.name} ${left}.`;
+    void this.askThen({ header: `Redeem “${title}”?`, message, no: 'Cancel', yes: 'Redeem' }, () =>
+      this.edits.redeem(child.id, id),
+    );
+  }
+
+  protected undo(child: Child, { id, title, cost }: Redemption): void {
+    const message = `${child.name} gets ${countOf(cost, 'star')} back to spend.`;
+    void this.askThen({ header: `Undo “${title}”?`, message, no: 'Keep it', yes: 'Undo' }, () =>
+      this.edits.undoRedemption(id),
+    );
+  }
+
+  /** A double tap lands twice before the question is up, and must ask once. */
+  private async askThen(question: Question, save: () => Promise<void>): Promise<void> {
+    if (this.asking) return;
+    this.asking = true;
+    if (await this.confirm(question)) await this.saving.run(save());
+    this.asking = false;
+  }
+}
