@@ -1,11 +1,13 @@
 import { MIGRATIONS } from '../../src/helpers/database/migrations';
 import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
+import { insertRedemption, writeReward } from '../../src/helpers/database/reward-rows';
 import { writeRoutine } from '../../src/helpers/database/routine-rows';
 import { writeRun } from '../../src/helpers/database/run-rows';
 import { insert, sql } from '../../src/helpers/database/sql';
 import { AVATARS, BUDDIES } from '../../src/models/child';
-import { shiftDay } from '../../src/models/day';
+import { SECOND, shiftDay } from '../../src/models/day';
 import { dueOn } from '../../src/models/due';
+import type { RewardDetails } from '../../src/models/reward';
 import { emptyRoutine, ROUTINE_KINDS } from '../../src/models/routine';
 import { afterCheer, finishTask, isOnLastStep, nextStep, resumeRun, skipTask } from '../../src/models/run';
 import { runOf } from '../../src/models/run-tasks';
@@ -24,6 +26,8 @@ export interface ChildPlan {
   /** History, as a number of finished runs or of days. */
   runs?: number;
   days?: number;
+  /** This child's own. One that is `redeemed` has not been celebrated yet. */
+  rewards?: (Pick<RewardDetails, 'title' | 'picture' | 'cost'> & { redeemed?: boolean })[];
 }
 
 /** A repeatable stream of numbers from 0 up to 1. */
@@ -66,6 +70,13 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
     const set = [
       insert('children', child),
       ...routines.flatMap(writeRoutine),
+      ...(plan.rewards ?? []).flatMap(({ redeemed, ...details }, index) => {
+        const reward = { ...details, id: newId(), photo: null };
+        return [
+          ...writeReward({ ...reward, position: index, childIds: [childId] }),
+          ...(redeemed ? [insertRedemption({ ...reward, childId, rewardId: reward.id, redeemedAt: 0 })] : []),
+        ];
+      }),
       ...past.flatMap(({ routine, day }) => {
         const now = Date.parse(`${day}T12:00Z`);
         const run = resumeRun(runOf(routine, day, [], now), now);
@@ -92,7 +103,8 @@ function pastRoutines(routines, { runs, days }: ChildPlan) {
 
 function playThrough(run, now, random, givesUp) {
   while (run.queue.length > (givesUp ? 2 : 0)) {
-    const [{ id, step }] = run.queue;
+    const [{ id, step, title }] = run.queue;
+    now += title.length * 7 * SECOND;
     if (random() < 0.1) run = skipTask(run, id, now);
     else run = isOnLastStep(run.queue[0]) ? finishTask(run, id, now) : nextStep(run, id, step, now);
   }

@@ -11,7 +11,12 @@ export class Copies {
   private readonly routines = inject(Routines);
 
   /** Copies a task, or the whole routine, into a sibling's routine of that kind. Settles with its undo. */
-  async copy(from: Slot, taskId: string | undefined, childId: string, mode: CopyMode): Promise<() => Promise<void>> {
+  async copy(
+    from: Slot,
+    taskId: string | undefined,
+    childId: string,
+    mode: CopyMode,
+  ): Promise<() => Promise<void>> {
     const to = { childId, kind: from.kind };
     const { schedule, tasks } = this.routines.in(to);
     await this.edits.edit(to, (target) => withCopies(target, this.routines.in(from), taskId, mode, newId));

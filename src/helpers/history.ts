@@ -17,8 +17,9 @@ export class History {
 
   between(childId: string, from: Day, to: Day): Promise<StoredStretch> {
     return this.database.read(async (query) => {
+      // The plus keeps SQLite on the index by day. The one by child would sort all of their runs.
       const [counts] = await query<{ calmVisits: number; hasEarlier: number }>(
-        'SELECT (SELECT COUNT(*) FROM calm_sessions WHERE child_id = ? AND day BETWEEN ? AND ?) AS calmVisits, COALESCE((SELECT 1 FROM calm_sessions WHERE child_id = ? AND day < ? LIMIT 1), (SELECT 1 FROM runs WHERE child_id = ? AND day < ? ORDER BY day DESC LIMIT 1), 0) AS hasEarlier;',
+        'SELECT (SELECT COUNT(*) FROM calm_sessions WHERE child_id = ? AND day BETWEEN ? AND ?) AS calmVisits, COALESCE((SELECT 1 FROM calm_sessions WHERE child_id = ? AND day < ? LIMIT 1), (SELECT 1 FROM runs WHERE +child_id = ? AND day < ? ORDER BY day DESC LIMIT 1), 0) AS hasEarlier;',
         ...[childId, from, to],
         ...[childId, from],
         ...[childId, from],

@@ -3,7 +3,14 @@ import { sumBy } from 'es-toolkit';
 import { type Jar, jarOf } from '../models/jar';
 import { isFor, type Redemption, type Reward } from '../models/reward';
 import { Database } from './database/database';
-import { readGoals, readRewards, readSpent, readUncheered, type StoredReward, writeGoal } from './database/reward-rows';
+import {
+  readGoals,
+  readRewards,
+  readSpent,
+  readUncheered,
+  type StoredReward,
+  writeGoal,
+} from './database/reward-rows';
 import { type Query, sql } from './database/sql';
 import { noteError } from './errors';
 import { Family } from './family';
@@ -21,7 +28,12 @@ interface Stored {
 export class Rewards {
   private readonly database = inject(Database);
   private readonly runs = inject(Runs);
-  private readonly stored = signal<Stored>({ rewards: [], goals: new Map(), spent: new Map(), uncheered: [] });
+  private readonly stored = signal<Stored>({
+    rewards: [],
+    goals: new Map(),
+    spent: new Map(),
+    uncheered: [],
+  });
 
   readonly all: Signal<readonly StoredReward[]> = computed(() => this.stored().rewards);
   readonly loaded: Promise<void> = inject(Family).join(this).catch(noteError);
@@ -65,7 +77,8 @@ export class Rewards {
     return this.database.commit(() => [
       {
         statements: [writeGoal(childId, rewardId)],
-        show: () => this.stored.update((all) => ({ ...all, goals: new Map(all.goals).set(childId, rewardId) })),
+        show: () =>
+          this.stored.update((all) => ({ ...all, goals: new Map(all.goals).set(childId, rewardId) })),
       },
     ]);
   }

@@ -41,7 +41,9 @@ export class UsualWindows {
   /** Weekdays and second times stay as they are. */
   apply(kind: RoutineKind): Promise<void> {
     return this.edits.editAll(() =>
-      this.differing(kind).map((routine) => withSchedule(routine, { ...routine.schedule, ...this.all()[kind] })),
+      this.differing(kind).map((routine) =>
+        withSchedule(routine, { ...routine.schedule, ...this.all()[kind] }),
+      ),
     );
   }
 }

@@ -16,7 +16,9 @@ export function withCopies(
   newId: () => string,
 ): Routine {
   const kept = mode === 'add' ? target.tasks : [];
-  const copies = source.tasks.filter(({ id }) => (taskId ?? id) === id).map((task) => ({ ...task, id: newId() }));
+  const copies = source.tasks
+    .filter(({ id }) => (taskId ?? id) === id)
+    .map((task) => ({ ...task, id: newId() }));
   refuseAny(
     copies.length > 0 ? null : 'There is nothing to copy.',
     kept.length + copies.length <= MAX_TASKS

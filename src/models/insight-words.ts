@@ -27,7 +27,10 @@ export function describeRoutineFigures(figures: RoutineFigures): string {
 /** A bar of the chart, in words. */
 export function describeDay(figures: DayFigures, today: Day): string {
   const { day, off, due, besides } = figures;
-  const facts = [...(off ? ['day off'] : []), ...(due + besides > 0 ? [describeTally(figures, 'routine')] : [])];
+  const facts = [
+    ...(off ? ['day off'] : []),
+    ...(due + besides > 0 ? [describeTally(figures, 'routine')] : []),
+  ];
   return `${WEEKDAY_NAMES[weekdayOf(day)]}: ${facts.join(', ') || (day >= today ? 'still to come' : 'a quiet day')}`;
 }
 

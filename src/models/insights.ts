@@ -68,7 +68,12 @@ export function daysOfWeek(monday: Day): Day[] {
 }
 
 /** `routines` are one child's as they stand now, and `past` is that child's week. */
-export function insightsOf(monday: Day, routines: readonly Routine[], past: Stretch, present: Present): Insights {
+export function insightsOf(
+  monday: Day,
+  routines: readonly Routine[],
+  past: Stretch,
+  present: Present,
+): Insights {
   const isOff = (day: Day): boolean => routines.some(({ daysOff }) => dayOffOn(daysOff, day));
   const week = daysOfWeek(monday);
   const cells = week
@@ -142,7 +147,10 @@ function total(tallies: readonly Tally[]): Tally {
 
 /** A task that a grown-up let go or deleted leaves no mark. */
 function skipsOf(run: Run): TaskFigure[] {
-  return [...run.closed.filter(({ outcome }) => outcome === 'done'), ...run.queue.filter(({ id }) => !closedAs(run, id))]
+  return [
+    ...run.closed.filter(({ outcome }) => outcome === 'done'),
+    ...run.queue.filter(({ id }) => !closedAs(run, id)),
+  ]
     .filter(({ skipped }) => skipped)
     .map(({ id, title }) => ({ kind: run.kind, id, title, amount: 1 }));
 }
@@ -163,7 +171,10 @@ function usualTimeOf(runs: readonly Run[]): number | null {
   return times.length > 0 ? median(times) : null;
 }
 
-function topTask(figures: readonly TaskFigure[], combine: (amounts: number[]) => number): TaskFigure | undefined {
+function topTask(
+  figures: readonly TaskFigure[],
+  combine: (amounts: number[]) => number,
+): TaskFigure | undefined {
   const byTask = Object.values(groupBy(figures, ({ id }) => `task ${id}`)).flatMap((each) =>
     each.slice(-1).map((latest) => ({ ...latest, amount: combine(each.map(({ amount }) => amount)) })),
   );

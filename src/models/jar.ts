@@ -18,7 +18,11 @@ export interface Jar {
 /** There is no jar without rewards, and nothing to pick among one. */
 export function jarOf(choices: readonly Reward[], goalId: string | undefined, stars: number): Jar | null {
   if (choices.length === 0) return null;
-  return { choices, stars, goal: choices.length === 1 ? choices[0] : choices.find(({ id }) => id === goalId) };
+  return {
+    choices,
+    stars,
+    goal: choices.length === 1 ? choices[0] : choices.find(({ id }) => id === goalId),
+  };
 }
 
 /** From 0 for empty to 1 for full. */
@@ -37,7 +41,9 @@ export function describeLevel({ goal, stars }: Jar): string {
 }
 
 export function labelOfJar(jar: Jar): string {
-  return `Reward jar: ${linesOfJar(jar).map(({ text }) => text).join('. ')}`;
+  return `Reward jar: ${linesOfJar(jar)
+    .map(({ text }) => text)
+    .join('. ')}`;
 }
 
 /** Child screens do not scroll. With more than one page, the way to the next takes a picture's place. */

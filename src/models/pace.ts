@@ -11,11 +11,15 @@ const LONGEST_TURN = MAX_TIMER_MINUTES * MINUTE + ATTENTION_SPAN;
  * A task that spans a break, or a clock set back, has no time.
  */
 export function taskTimesOf(run: Run): Map<string, number> {
-  const skips = [...run.closed, ...run.queue.filter(({ id }) => !closedAs(run, id))].flatMap(({ id, skippedAt }) =>
-    skippedAt === null || skippedAt < run.startedAt ? [] : { id, at: skippedAt },
+  const skips = [...run.closed, ...run.queue.filter(({ id }) => !closedAs(run, id))].flatMap(
+    ({ id, skippedAt }) => (skippedAt === null || skippedAt < run.startedAt ? [] : { id, at: skippedAt }),
   );
-  const closings = run.closed.filter(({ outcome, closedAt }) => outcome === 'done' || closedAt >= run.startedAt);
-  const taps = [...skips, ...closings.map(({ id, closedAt }) => ({ id, at: closedAt }))].sort((a, b) => a.at - b.at);
+  const closings = run.closed.filter(
+    ({ outcome, closedAt }) => outcome === 'done' || closedAt >= run.startedAt,
+  );
+  const taps = [...skips, ...closings.map(({ id, closedAt }) => ({ id, at: closedAt }))].sort(
+    (a, b) => a.at - b.at,
+  );
   const times = new Map<string, number>();
   taps.forEach(({ id, at }, index) => {
     const turn = at - (taps[index - 1]?.at ?? run.startedAt);

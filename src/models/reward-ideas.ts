@@ -12,9 +12,13 @@ const COSTS: readonly (readonly [Picture, number])[] = [
   ['present', 100],
 ];
 
-const IDEAS = COSTS.map(
-  ([picture, cost]): RewardDetails => ({ title: PICTURE_TITLES[picture], picture, photo: null, cost, childIds: null }),
-);
+const IDEAS = COSTS.map(([picture, cost]): RewardDetails => ({
+  title: PICTURE_TITLES[picture],
+  picture,
+  photo: null,
+  cost,
+  childIds: null,
+}));
 
 /** The ideas not taken yet. They stop once the family has a reward of its own. */
 export function ideasBeside(rewards: readonly RewardDetails[]): RewardDetails[] {

@@ -68,7 +68,11 @@ export function forChildrenAmong<T extends RewardDetails>(reward: T, childIds: r
 }
 
 /** Ticking every child makes it everyone's, a later sibling's too. */
-export function toggleChild(childIds: RewardDetails['childIds'], toggled: string, family: readonly string[]): string[] | null {
+export function toggleChild(
+  childIds: RewardDetails['childIds'],
+  toggled: string,
+  family: readonly string[],
+): string[] | null {
   const after = family.filter((id) => isFor({ childIds }, id) !== (id === toggled));
   return after.length === family.length ? null : after;
 }

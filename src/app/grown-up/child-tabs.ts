@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, inject, linkedSignal, model, type ModelSignal, type WritableSignal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  inject,
+  linkedSignal,
+  model,
+  type ModelSignal,
+  type WritableSignal,
+} from '@angular/core';
 import { Children } from '../../helpers/children';
 import type { Child } from '../../models/child';
 import { AvatarView } from '../avatar';
@@ -20,7 +28,12 @@ export function injectChosenChild(): WritableSignal<Child | undefined> {
         @for (child of children(); track child.id) {
           <label>
             <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
-            <input type="radio" [checked]="child.id === chosen()?.id" name="child" (change)="chosen.set(child)" />
+            <input
+              type="radio"
+              [checked]="child.id === chosen()?.id"
+              name="child"
+              (change)="chosen.set(child)"
+            />
           </label>
         }
       </div>

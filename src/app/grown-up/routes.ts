@@ -13,6 +13,7 @@ import { GrownUpShell } from './grown-up-shell';
 import { GrownUpHomePage } from './home/grown-up-home-page';
 import { InsightsPage } from './insights/insights-page';
 import { GROWN_UP_HOME } from './links';
+import { afterBannerIsGone } from './online/ad-slot';
 import { PinPage } from './pin/pin-page';
 import { rewardRoutes } from './rewards/routes';
 import { RoutineEditorPage } from './routine-editor/routine-editor-page';
@@ -43,6 +44,7 @@ export const grownUpRoutes: Routes = [
   {
     path: '',
     component: GrownUpShell,
+    canDeactivate: [afterBannerIsGone],
     providers: [
       // Only grown-up screens use Ionic's components, so it starts here and not with the app.
       // A route does not run the app initializer in `provideIonicAngular`, hence the call to it.

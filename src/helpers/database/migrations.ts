@@ -44,6 +44,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE TABLE goals (child_id TEXT PRIMARY KEY NOT NULL REFERENCES children (id) ON DELETE CASCADE, reward_id TEXT NOT NULL REFERENCES rewards (id) ON DELETE CASCADE) WITHOUT ROWID;',
     'CREATE TABLE redemptions (id TEXT PRIMARY KEY NOT NULL, child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, reward_id TEXT NOT NULL, title TEXT NOT NULL, picture TEXT NOT NULL, photo TEXT, cost INTEGER NOT NULL, redeemed_at INTEGER NOT NULL, cheer_due INTEGER NOT NULL) WITHOUT ROWID;',
     'CREATE INDEX redemptions_by_time ON redemptions (child_id, redeemed_at);',
+    'CREATE INDEX runs_by_child ON runs (child_id, stars, completed_at);',
     'CREATE INDEX calm_sessions_by_day ON calm_sessions (child_id, day);',
   ],
 ];

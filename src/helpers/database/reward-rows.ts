@@ -19,13 +19,27 @@ export async function readRewards(query: Query): Promise<StoredReward[]> {
   return rows.map(({ forEveryone, ...reward }) => ({
     ...reward,
     childIds:
-      forEveryone === 1 ? null : links.flatMap(({ rewardId, childId }) => (rewardId === reward.id ? childId : [])),
+      forEveryone === 1
+        ? null
+        : links.flatMap(({ rewardId, childId }) => (rewardId === reward.id ? childId : [])),
   }));
 }
 
-export function writeReward({ id, position, title, picture, photo, cost, childIds }: StoredReward): Statement[] {
+export function writeReward({
+  id,
+  position,
+  title,
+  picture,
+  photo,
+  cost,
+  childIds,
+}: StoredReward): Statement[] {
   return [
-    upsert('rewards', { id }, { position, title, picture, photo, cost, for_everyone: Number(childIds === null) }),
+    upsert(
+      'rewards',
+      { id },
+      { position, title, picture, photo, cost, for_everyone: Number(childIds === null) },
+    ),
     sql('DELETE FROM reward_children WHERE reward_id = ?;', id),
     ...(childIds ?? []).map((childId) => insert('reward_children', { reward_id: id, child_id: childId })),
   ];
@@ -58,7 +72,11 @@ export function readUncheered(query: Query): Promise<Redemption[]> {
 
 /** Newest first. */
 export function readLog(query: Query, childId: string, count: number): Promise<Redemption[]> {
-  return query<Redemption>(`${REDEMPTIONS} WHERE child_id = ? ORDER BY redeemed_at DESC LIMIT ?;`, childId, count);
+  return query<Redemption>(
+    `${REDEMPTIONS} WHERE child_id = ? ORDER BY redeemed_at DESC LIMIT ?;`,
+    childId,
+    count,
+  );
 }
 
 export function insertRedemption({ childId, rewardId, redeemedAt, ...kept }: Redemption): Statement {

@@ -29,3 +29,9 @@ app-jar {
   color: var(--star);
   font-size: 1.5em;
 }
+
+app-sibling-swap {
+  position: absolute;
+  top: 0;
+  right: 0;
+}

@@ -22,12 +22,14 @@ import { countOf } from '../../../models/text';
 import { Icon } from '../../icon';
 import { giveWay } from '../giving-way';
 import { JarFigure } from '../jar/jar-figure';
+import { SiblingSwap } from '../sibling-swap';
+import { TimePath } from '../time-path';
 import { Ways } from '../ways';
 import { GardenNews } from './garden-news';
 
 @Component({
   selector: 'app-complete-page',
-  imports: [GardenNews, Icon, JarFigure],
+  imports: [GardenNews, Icon, JarFigure, SiblingSwap, TimePath],
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: './complete-page.css',
   template: `
@@ -35,19 +37,27 @@ import { GardenNews } from './garden-news';
       <main class="screen" [attr.data-tint]="key().kind">
         <div class="spread">
           <div class="stage">
-            <app-garden-news [buddy]="child().buddy" [stars]="stars()" [garden]="garden()" [tint]="key().kind" [news]="news()" />
+            <app-garden-news
+              [buddy]="child().buddy"
+              [stars]="stars()"
+              [garden]="garden()"
+              [tint]="key().kind"
+              [news]="news()"
+            />
+            <app-sibling-swap [child]="child()" />
           </div>
           <div class="panel">
             <div class="praise">
               @if (jar(); as jar) {
-<app-jar role="img" [attr.aria-label]="labelOfJar(jar)" [jar]="jar" [gained]="gained()" />
-}
+                <app-jar role="img" [attr.aria-label]="labelOfJar(jar)" [jar]="jar" [gained]="gained()" />
+              }
               <div>
                 <h1>All done!</h1>
                 <p>{{ words() }}</p>
                 <p class="stars raised"><app-icon name="star" />{{ starsToday() }} today</p>
               </div>
             </div>
+            <app-time-path [child]="child()" [key]="key()" />
             <button type="button" class="big" (click)="goHome()"><app-icon name="home" />Back home</button>
           </div>
         </div>

@@ -7,7 +7,11 @@
   border: 5px solid var(--surface);
   border-radius: 36px;
   background:
-    repeating-conic-gradient(at 50% calc(100% - var(--unit) * 0.3), var(--ray) 0 9deg, transparent 9deg 18deg),
+    repeating-conic-gradient(
+      at 50% calc(100% - var(--unit) * 0.3),
+      var(--ray) 0 9deg,
+      transparent 9deg 18deg
+    ),
     linear-gradient(#a9dcf2, #fff3c4 70%);
   box-shadow: 0 5px 0 var(--shade);
   isolation: isolate;

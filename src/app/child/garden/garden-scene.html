@@ -17,7 +17,13 @@
   }
 
   @for (plant of plants(); track plant.name) {
-    <button type="button" class="placed" data-wakeful [style]="view.styleOf(plant.spot)" (click)="sway(plant.name)">
+    <button
+      type="button"
+      class="placed"
+      data-wakeful
+      [style]="view.styleOf(plant.spot)"
+      (click)="sway(plant.name)"
+    >
       <img [class.swaying]="swaying() === plant.name" [src]="art.garden(plant.name)" [alt]="plant.label" />
     </button>
   }

@@ -8,11 +8,7 @@ import {
   signal,
 } from '@angular/core';
 import { Sound } from '../../../helpers/device/sound';
-import {
-  type Garden,
-  plantsOf,
-  type Visitor,
-} from '../../../models/garden';
+import { type Garden, plantsOf, type Visitor } from '../../../models/garden';
 import type { RoutineKind } from '../../../models/routine';
 import { ART } from '../../art';
 import {
@@ -45,7 +41,11 @@ export class GardenScene {
   protected readonly thirsty = computed(() => thirstyIn(this.garden()));
   /** Everything that answers a tap. */
   protected readonly plants = computed(() => [
-    ...plantsOf(this.garden()).map((name) => ({ name, label: name.replace('-', ' '), spot: PLANT_SPOTS[name] })),
+    ...plantsOf(this.garden()).map((name) => ({
+      name,
+      label: name.replace('-', ' '),
+      spot: PLANT_SPOTS[name],
+    })),
     ...(this.thirsty().isSprout ? [{ ...this.thirsty(), label: 'sprout' }] : []),
   ]);
   protected readonly scenery = computed(() => SCENERY.filter(({ stage }) => stage <= this.garden().stage));

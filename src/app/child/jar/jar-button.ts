@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input, type InputSignal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  type InputSignal,
+} from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agendas';
 import { Rewards } from '../../../helpers/rewards';
@@ -29,7 +37,7 @@ import { JarFigure } from './jar-figure';
     button {
       position: absolute;
       right: max(0px, 50% - 24rem);
-      bottom: 0;
+      top: 0;
       width: clamp(64px, 19vmin, 140px);
     }
 

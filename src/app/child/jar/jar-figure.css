@@ -79,4 +79,3 @@ app-picture {
     translate: 0 -8cqw;
   }
 }
-

@@ -28,6 +28,8 @@ export class JarFigure {
   readonly gained: InputSignal<number> = input(0);
 
   protected readonly level = computed(() => levelOf(this.jar()));
-  protected readonly before = computed(() => levelOf({ ...this.jar(), stars: this.jar().stars - this.gained() }));
+  protected readonly before = computed(() =>
+    levelOf({ ...this.jar(), stars: this.jar().stars - this.gained() }),
+  );
   protected readonly pattern = `url(${ART.garden('jar-stars')})`;
 }

@@ -63,7 +63,12 @@ export class JarPage implements OnInit {
   ngOnInit(): void {
     const jar = this.jar();
     if (!jar) return this.goHome();
-    this.page.set(Math.max(0, this.pages().findIndex((page) => page.some(({ id }) => id === jar.goal?.id))));
+    this.page.set(
+      Math.max(
+        0,
+        this.pages().findIndex((page) => page.some(({ id }) => id === jar.goal?.id)),
+      ),
+    );
     this.announce();
   }
 

@@ -1,5 +1,7 @@
 @if (targets().length > 0) {
-  <button type="button" class="opener" [attr.aria-expanded]="open()" (click)="toggle()">Copy to another child</button>
+  <button type="button" class="opener" [attr.aria-expanded]="open()" (click)="toggle()">
+    Copy to another child
+  </button>
   @if (open()) {
     <p class="problem" role="alert">{{ saving.problem() }}</p>
     <ul class="card">
@@ -9,16 +11,27 @@
           <app-avatar class="thumb" [child]="child" />
           <p>
             <bdi>{{ child.name }}</bdi>&ngsp;
-            <small>{{ name() }} has {{ target.count > 0 ? countOf(target.count, 'task') : 'no tasks yet' }}</small>
+            <small
+              >{{ name() }} has {{ target.count > 0 ? countOf(target.count, 'task') : 'no tasks yet' }}</small
+            >
           </p>
           <div>
             @if (target.count > 0) {
-              <button type="button" [attr.aria-label]="'Replace ' + child.name + '’s tasks'" (click)="copy(child, 'replace')">
+              <button
+                type="button"
+                [attr.aria-label]="'Replace ' + child.name + '’s tasks'"
+                (click)="copy(child, 'replace')"
+              >
                 Replace
               </button>
             }
             @let verb = target.count > 0 ? 'Add' : 'Copy';
-            <button type="button" class="filled" [attr.aria-label]="verb + ' to ' + child.name" (click)="copy(child, 'add')">
+            <button
+              type="button"
+              class="filled"
+              [attr.aria-label]="verb + ' to ' + child.name"
+              (click)="copy(child, 'add')"
+            >
               {{ verb }}
             </button>
           </div>

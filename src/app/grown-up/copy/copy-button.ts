@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  type InputSignal,
+  signal,
+} from '@angular/core';
 import { Children } from '../../../helpers/children';
 import { Copies } from '../../../helpers/copies';
 import { Routines } from '../../../helpers/routines';
@@ -36,7 +44,10 @@ export class CopyButton {
       : this.children
           .all()
           .filter(({ id }) => id !== this.slot().childId)
-          .map((child) => ({ child, count: this.routines.in({ ...this.slot(), childId: child.id }).tasks.length })),
+          .map((child) => ({
+            child,
+            count: this.routines.in({ ...this.slot(), childId: child.id }).tasks.length,
+          })),
   );
   protected readonly countOf = countOf;
 

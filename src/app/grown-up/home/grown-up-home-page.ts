@@ -13,7 +13,15 @@ import { isEmpty } from '../../../models/routine';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { DataReminders } from '../backup/data-reminders';
-import { childEditorUrl, DAYS_OFF_URL, INSIGHTS_URL, PIN_URL, REWARDS_URL, ROUTINES_URL, SETTINGS_URL } from '../links';
+import {
+  childEditorUrl,
+  DAYS_OFF_URL,
+  INSIGHTS_URL,
+  PIN_URL,
+  REWARDS_URL,
+  ROUTINES_URL,
+  SETTINGS_URL,
+} from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { ShiftingSave } from '../shifting-save';

@@ -96,7 +96,9 @@
           >Usually {{ view.describeDuration(task.amount) }}</app-task-hint
         >
       }
-      <p class="note">Days off, tasks that you let go and routines still to come or open count neither way.</p>
+      <p class="note">
+        Days off, tasks that you let go and routines still to come or open count neither way.
+      </p>
     }
   }
 </ion-content>

@@ -5,7 +5,13 @@ import { History } from '../../../helpers/history';
 import { Routines } from '../../../helpers/routines';
 import { type Day, shiftDay } from '../../../models/day';
 import { isDay } from '../../../models/days-off';
-import { datesOfWeek, describeRoutineFigures, describeTally, nameOfWeek, percentOf } from '../../../models/insight-words';
+import {
+  datesOfWeek,
+  describeRoutineFigures,
+  describeTally,
+  nameOfWeek,
+  percentOf,
+} from '../../../models/insight-words';
 import { insightsOf, isQuiet, mondayOf } from '../../../models/insights';
 import { describeDuration } from '../../../models/pace';
 import { countOf } from '../../../models/text';
@@ -50,7 +56,9 @@ export class InsightsPage {
   protected readonly week = lastLoaded(this.reading);
   protected readonly insights = computed(() => {
     const week = this.week();
-    return week && insightsOf(week.monday, this.routines.of(week.childId), week, this.agendas.of(week.childId));
+    return (
+      week && insightsOf(week.monday, this.routines.of(week.childId), week, this.agendas.of(week.childId))
+    );
   });
   protected readonly view = {
     art: ART,

@@ -71,6 +71,8 @@ export class TaskHint {
   private readonly routines = inject(Routines);
 
   protected readonly slot = computed(() => ({ childId: this.childId(), kind: this.figure().kind }));
-  protected readonly task = computed(() => this.routines.in(this.slot()).tasks.find(({ id }) => id === this.figure().id));
+  protected readonly task = computed(() =>
+    this.routines.in(this.slot()).tasks.find(({ id }) => id === this.figure().id),
+  );
   protected readonly view = { names: ROUTINE_NAMES, suggestionFor, taskUrl };
 }

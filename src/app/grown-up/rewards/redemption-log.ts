@@ -31,7 +31,7 @@ const PAGE = 10;
       <p class="problem" role="alert">The log could not be read. Go back and open Rewards again.</p>
     } @else if (entries.length > 0) {
       <h2 class="section">Redeemed</h2>
-      <ul class="card rows" aria-label="Redeemed">
+      <ul class="card entries" aria-label="Redeemed">
         @for (entry of entries.slice(0, count()); track entry.id) {
           <li>
             <div class="about">
@@ -41,7 +41,12 @@ const PAGE = 10;
                 <small>{{ countOf(entry.cost, 'star') }} · {{ dates.format(entry.redeemedAt) }}</small>
               </span>
             </div>
-            <button type="button" class="action" [attr.aria-label]="'Undo ' + entry.title" (click)="undone.emit(entry)">
+            <button
+              type="button"
+              class="action"
+              [attr.aria-label]="'Undo ' + entry.title"
+              (click)="undone.emit(entry)"
+            >
               Undo
             </button>
           </li>
@@ -62,7 +67,11 @@ export class RedemptionLog {
   protected readonly count = linkedSignal({ source: this.childId, computation: () => PAGE });
   protected readonly reading = resource({
     // Every change to the log changes the balance.
-    params: () => ({ childId: this.childId(), count: this.count(), balance: this.rewards.balanceOf(this.childId()) }),
+    params: () => ({
+      childId: this.childId(),
+      count: this.count(),
+      balance: this.rewards.balanceOf(this.childId()),
+    }),
     loader: ({ params }) => this.edits.logOf(params.childId, params.count + 1),
   });
   protected readonly log = lastLoaded(this.reading);

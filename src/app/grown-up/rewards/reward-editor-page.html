@@ -40,7 +40,11 @@
       @for (child of children; track child.id) {
         <label>
           <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
-          <input type="checkbox" [checked]="view.isFor(edit.form.getRawValue(), child.id)" (change)="toggle(child.id)" />
+          <input
+            type="checkbox"
+            [checked]="view.isFor(edit.form.getRawValue(), child.id)"
+            (change)="toggle(child.id)"
+          />
         </label>
       }
     </div>
@@ -51,6 +55,8 @@
   <app-look-field [look]="edit.form.getRawValue()" (changed)="edit.form.patchValue($event)" />
 
   @if (reward) {
-    <ion-button expand="block" fill="clear" color="danger" (click)="delete(reward.id)">Delete reward</ion-button>
+    <ion-button expand="block" fill="clear" color="danger" (click)="delete(reward.id)"
+      >Delete reward</ion-button
+    >
   }
 </ion-content>

@@ -32,7 +32,17 @@ const NEW_REWARD: TypedReward = { title: '', picture: 'present', photo: null, co
 
 @Component({
   selector: 'app-reward-editor-page',
-  imports: [ReactiveFormsModule, IonButton, IonContent, IonInput, IonItem, IonList, AvatarView, LookField, PageHeader],
+  imports: [
+    ReactiveFormsModule,
+    IonButton,
+    IonContent,
+    IonInput,
+    IonItem,
+    IonList,
+    AvatarView,
+    LookField,
+    PageHeader,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './reward-editor-page.html',
   styleUrl: '../child-tiles.css',
@@ -50,7 +60,10 @@ export class RewardEditorPage {
     ({ title, picture, photo, cost, childIds }) =>
       this.forms.group({
         title: this.forms.control(title, obeys(rewardTitleProblem)),
-        cost: this.forms.control(cost, obeys((typed: string) => costProblem(costOf(typed)))),
+        cost: this.forms.control(
+          cost,
+          obeys((typed: string) => costProblem(costOf(typed))),
+        ),
         childIds: this.forms.control(childIds, obeys(rewardChildrenProblem)),
         picture,
         photo,
@@ -59,12 +72,20 @@ export class RewardEditorPage {
 
   protected toggle(childId: string): void {
     const { childIds } = this.edit.form.controls;
-    childIds.setValue(toggleChild(childIds.value, childId, this.children.map(({ id }) => id)));
+    childIds.setValue(
+      toggleChild(
+        childIds.value,
+        childId,
+        this.children.map(({ id }) => id),
+      ),
+    );
   }
 
   protected save(): void {
-    const typed = this.edit.form.getRawValue();
-    void this.edit.submit(() => this.edits.save({ ...typed, cost: costOf(typed.cost) }, this.reward?.id), REWARDS_URL);
+    void this.edit.submit(() => {
+      const typed = this.edit.form.getRawValue();
+      return this.edits.save({ ...typed, cost: costOf(typed.cost) }, this.reward?.id);
+    }, REWARDS_URL);
   }
 
   protected delete(id: string): void {

@@ -1,4 +1,4 @@
-ul.rows {
+ul.entries {
   margin-top: 8px;
   padding: 0;
 }

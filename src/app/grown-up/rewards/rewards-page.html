@@ -10,14 +10,14 @@
       <div>
         <p role="status">{{ view.describeBalance(balance) }}</p>
         <small
-          ><bdi>{{ child.name }}</bdi> has earned {{ runs.earningsOf(child.id).stars }} in all. Spending never lowers
-          that.</small
+          ><bdi>{{ child.name }}</bdi> has earned {{ runs.earningsOf(child.id).stars }} in all. Spending never
+          lowers that.</small
         >
       </div>
     </section>
 
     @if (jar) {
-      <ul class="card rows" aria-label="Rewards">
+      <ul class="card entries" aria-label="Rewards">
         @for (reward of jar.choices; track reward.id) {
           @let needed = view.starsNeeded(reward, balance);
           <li>
@@ -25,7 +25,10 @@
               <app-picture class="thumb" [look]="reward" />
               <span>
                 <bdi>{{ reward.title }}</bdi>&ngsp;
-                <small>{{ view.countOf(reward.cost, 'star') }}{{ reward === jar.goal ? ' · In the jar' : '' }}</small>
+                <small
+                  >{{ view.countOf(reward.cost, 'star')
+                  }}{{ reward === jar.goal ? ' · In the jar' : '' }}</small
+                >
                 @if (needed > 0) {
                   &ngsp;<small [id]="'need-' + reward.id">{{ view.describeNeed(needed) }}</small>
                   <span class="meter" [style.--share]="balance / reward.cost"></span>
@@ -47,8 +50,8 @@
       </ul>
     } @else {
       <p class="note">
-        Add a real treat to save up for. <bdi>{{ child.name }}</bdi> then picks one by its picture, and watches a jar
-        fill with stars.
+        Add a real treat to save up for. <bdi>{{ child.name }}</bdi> then picks one by its picture, and
+        watches a jar fill with stars.
       </p>
     }
 
@@ -70,8 +73,10 @@
     }
 
     @if (others().length > 0) {
-      <h2 class="section">Not for <bdi>{{ child.name }}</bdi></h2>
-      <ul class="card rows">
+      <h2 class="section">
+        Not for <bdi>{{ child.name }}</bdi>
+      </h2>
+      <ul class="card entries">
         @for (reward of others(); track reward.id) {
           <li>
             <button type="button" class="about" [appOpens]="view.rewardUrl(reward.id)">

@@ -50,7 +50,14 @@ export class RewardsPage {
   protected readonly ideas = computed(() => ideasBeside(this.rewards.all()));
   protected readonly saving = new ShiftingSave();
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly view = { home: GROWN_UP_HOME, countOf, describeBalance, describeNeed, rewardUrl, starsNeeded };
+  protected readonly view = {
+    home: GROWN_UP_HOME,
+    countOf,
+    describeBalance,
+    describeNeed,
+    rewardUrl,
+    starsNeeded,
+  };
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);

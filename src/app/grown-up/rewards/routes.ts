@@ -13,7 +13,11 @@ const namesWhatExists: CanActivateFn = async ({ paramMap }) => {
   return id === null || rewards.find(id) ? true : router.parseUrl(REWARDS_URL);
 };
 
-const editor = { canActivate: [namesWhatExists], canDeactivate: [mayLeaveEditor], component: RewardEditorPage };
+const editor = {
+  canActivate: [namesWhatExists],
+  canDeactivate: [mayLeaveEditor],
+  component: RewardEditorPage,
+};
 
 export const rewardRoutes: Routes = [
   { path: 'rewards', title: 'Rewards', canActivate: [namesWhatExists], component: RewardsPage },

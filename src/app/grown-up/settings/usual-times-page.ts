@@ -25,7 +25,9 @@ import { TimesFields } from '../times-fields';
           <h2 class="section">{{ view.names[kind] }}</h2>
           <app-times-fields [kind]="kind" [times]="typed()[kind]" (changed)="change(kind, $event)" />
           @if (!view.timesProblem(typed()[kind]) && windows.differing(kind).length > 0) {
-            <ion-button expand="block" fill="outline" (click)="apply(kind)">Use for existing routines</ion-button>
+            <ion-button expand="block" fill="outline" (click)="apply(kind)"
+              >Use for existing routines</ion-button
+            >
           }
         </section>
       }
@@ -48,7 +50,12 @@ export class UsualTimesPage {
 
   protected readonly typed = signal(this.windows.all());
   protected readonly saving = new SaveAttempt();
-  protected readonly view = { kinds: ROUTINE_KINDS, names: ROUTINE_NAMES, settings: SETTINGS_URL, timesProblem };
+  protected readonly view = {
+    kinds: ROUTINE_KINDS,
+    names: ROUTINE_NAMES,
+    settings: SETTINGS_URL,
+    timesProblem,
+  };
 
   protected change(kind: RoutineKind, times: Times): void {
     this.typed.update((all) => ({ ...all, [kind]: times }));

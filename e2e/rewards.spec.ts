@@ -1,0 +1,59 @@
+import { expect, test, THREE_TASKS } from './support/app';
+
+const FIVE_STARS = [
+  { title: 'A', stars: 3 },
+  { title: 'B', stars: 2 },
+];
+
+test('check 4: redeeming 8 of 10 stars leaves 2 to spend, and the total and garden as they were', async ({
+  app,
+}) => {
+  await app.open([{ name: 'Kit', tasks: FIVE_STARS, runs: 2 }]);
+  await app.expectStars('10 stars');
+  await expect(app.button(/^Reward jar/)).toHaveCount(0);
+  await app.enterGrownUpMode();
+  await app.tap('Rewards', 'Add reward');
+  await app.field('Title').fill('Swimming');
+  await app.field('Cost').fill('8');
+  await app.tap('Save');
+  await expect(app.text('10 stars to spend')).toBeVisible();
+  await app.tap('Redeem Swimming', 'Redeem');
+  await expect(app.text(/^2 stars to spend$/)).toBeVisible();
+  await expect(app.button('Redeem Swimming')).toBeDisabled();
+  await expect(app.text('6 more stars needed')).toBeVisible();
+
+  await app.backToChildMode();
+  await app.expectHeading('You earned it!');
+  await app.tap('Back home');
+  await app.expectHeading('Morning');
+  await app.launch();
+  await app.expectStars('10 stars');
+  await expect(app.button(/^Reward jar: Swimming/)).toBeVisible();
+  expect(await app.rows('SELECT COUNT(completed_at) AS fed FROM runs;')).toEqual([{ fed: 2 }]);
+
+  await app.enterGrownUpMode();
+  await app.tap('Rewards', 'Undo Swimming', 'Undo');
+  await expect(app.text('10 stars to spend')).toBeVisible();
+  await app.tap(/^Swimming/, 'Delete reward', 'Undo');
+  await expect(app.button('Redeem Swimming')).toBeEnabled();
+});
+
+test('a routine is copied to a sibling, and a skipped task leads from Insights to its editor', async ({
+  app,
+}) => {
+  await app.open([
+    { name: 'Kit', tasks: [...THREE_TASKS] },
+    { name: 'Sam', tasks: FIVE_STARS },
+  ]);
+  await app.tap('Kit', 'Start', 'Skip for now', 'Done', 'Back');
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning', 'Kit');
+  await app.tap('Copy to another child', 'Replace Sam’s tasks');
+  await expect(app.text('Copied to Sam’s Morning.')).toBeVisible();
+  expect(await app.rows("SELECT title FROM tasks WHERE child_id = 'child-01' ORDER BY position;")).toEqual(
+    THREE_TASKS.map(({ title }) => ({ title })),
+  );
+  await app.backToGrownUpHome();
+  await app.tap('Insights', 'Edit task');
+  await expect(app.field('Title')).toHaveValue('Get dressed');
+});
