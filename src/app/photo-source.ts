@@ -1,5 +1,9 @@
 import { computed, effect, inject, Injector, type Signal, signal } from '@angular/core';
 import { noteError } from '../helpers/errors';
+import type { Media } from '../helpers/media';
+
+/** Once it is loaded, a photo that has been read before shows in the same frame as its words. */
+let media: Media | undefined;
 
 export interface PhotoSource {
   /** False without a photo, and once it turns out to be missing or damaged. */
@@ -18,8 +22,10 @@ export function photoSource(photo: () => string | null, builtIn: () => string): 
   effect(() => {
     const wanted = name();
     if (!wanted) return;
+    const ready = media?.readyUrlOf(wanted);
+    if (ready) return read.set({ name: wanted, url: ready });
     void import('../helpers/media')
-      .then(({ Media }) => injector.get(Media).urlOf(wanted))
+      .then(({ Media }) => (media = injector.get(Media)).urlOf(wanted))
       .catch(noteError)
       .then((url) => {
         if (name() === wanted) read.set({ name: wanted, url: url ?? null });

@@ -46,13 +46,16 @@ export class Media {
     return name;
   }
 
+  /** Of a photo that has been read before. A recording is read again for each play. */
+  readyUrlOf(name: string): string | undefined {
+    return isPhoto(name) ? this.urls.get(name) : undefined;
+  }
+
   /** An address to show or play the file from, or null if it is missing. Never rejects. */
   async urlOf(name: string): Promise<string | null> {
-    // A photo is shown again and again. A recording is read for each play, so that only one copy is held.
-    const shown = (): string | undefined => (isPhoto(name) ? this.urls.get(name) : undefined);
     try {
-      const content = shown() ? null : await this.files.read(name);
-      if (content && !shown()) {
+      const content = this.readyUrlOf(name) ? null : await this.files.read(name);
+      if (content && !this.readyUrlOf(name)) {
         this.forgetUrl(name);
         this.urls.set(name, URL.createObjectURL(content));
       }
