@@ -72,6 +72,9 @@ export class WebKit {
   }
 
   async clickIfShown(selector: string, name = '') {
+    if (!(await this.run(findShown, selector, name))) return false;
+    // A new screen is in the page a moment before its controls are marked as sleeping.
+    await this.run(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
     const found = await this.run(findShown, selector, name);
     if (found) await this.send(`${pathOf(found)}/click`, {});
     return found !== null;
