@@ -4,6 +4,9 @@ import { expect, it } from 'vitest';
 import { HOUR, MINUTE } from '../models/day';
 import { at, inZone } from '../models/examples.fixture';
 import { NEW_TASK } from '../models/task';
+import { DaysOffEdits } from './days-off-edits';
+import { RewardEdits } from './reward-edits';
+import { Rewards } from './rewards';
 
 const action = fc.record({
   type: fc.oneof(
@@ -28,6 +31,19 @@ const action = fc.record({
         'undelete',
       ),
     },
+    {
+      weight: 3,
+      arbitrary: fc.constantFrom(
+        'redeem',
+        'redeem',
+        'redeem',
+        'unredeem',
+        'saveReward',
+        'saveReward',
+        'deleteReward',
+      ),
+    },
+    { weight: 1, arbitrary: fc.constantFrom('secondTimes', 'dayOff') },
   ),
   child: fc.nat(1),
   pick: fc.nat(11),
@@ -59,7 +75,13 @@ async function perform(app, childId, { type, pick }) {
   );
   const routine = pickFrom(app.routines.of(childId), pick);
   const task = pickFrom(routine.tasks, pick);
-  const details = { ...NEW_TASK, title: `Task ${pick}`, stars: 1 + (pick % 3) };
+  const details = {
+    ...NEW_TASK,
+    title: `Task ${pick}`,
+    stars: 1 + (pick % 3),
+    weekdays: pick % 4 === 0 ? 1 + pick * 11 : 127,
+    withGrownUp: pick % 5 === 0,
+  };
 
   if (type === 'start' && offer) await app.runs.start(app.routines.in(offer), offer.day);
   if (type === 'skip' && run) await app.runs.skipTask(run, run.queue[0].id);
@@ -72,6 +94,16 @@ async function perform(app, childId, { type, pick }) {
   if (type === 'mendTask' && row)
     await app.today[row.action](entry, row.action === 'doAgain' ? [row.task] : row.task);
   if (type === 'useChanges' && entry?.run.queue.length > 0) await app.today.useChanges(entry);
+  if (type === 'secondTimes') {
+    const otherTimes = { weekdays: 127 - pick * 10, startTime: '08:00', endTime: '10:00' };
+    await app.edits.saveSchedule(routine, { ...routine.schedule, otherTimes });
+  }
+  if (type === 'dayOff') {
+    const day = app.routines.todayOf(childId);
+    await app
+      .get(DaysOffEdits)
+      .add({ childId, firstDay: day, lastDay: day, runsLike: pick < 7 ? pick : null });
+  }
   if (type === 'full' && run) {
     app.sqlite.diskFull = true;
     await expect(app.runs.finishTask(run, run.queue[0].id)).rejects.toThrow('full');
@@ -85,12 +117,29 @@ async function perform(app, childId, { type, pick }) {
   return undefined;
 }
 
+/** Does what Rewards would. Returns by how many stars the child's spending must have changed. */
+async function spend(app, childId, { type, pick }) {
+  const [rewards, edits] = [app.get(Rewards), app.get(RewardEdits)];
+  const reward = pickFrom(rewards.of(childId), pick);
+  const details = { title: 'Treat', picture: 'pizza', photo: null, cost: 1 + (pick % 4), childIds: null };
+  if (type === 'saveReward') await edits.save(details, `reward-${pick % 3}`);
+  if (type === 'deleteReward' && reward) await edits.delete(reward.id);
+  if (type === 'redeem' && reward) {
+    const affordable = Math.min(2, Math.floor(rewards.balanceOf(childId) / reward.cost));
+    await Promise.allSettled([edits.redeem(childId, reward.id), edits.redeem(childId, reward.id)]);
+    return affordable * reward.cost;
+  }
+  const entry = type === 'unredeem' && pickFrom(await edits.logOf(childId, 99), pick);
+  if (entry) await Promise.all([edits.undoRedemption(entry.id), edits.undoRedemption(entry.id)]);
+  return entry ? -entry.cost : 0;
+}
+
 for (const zone of ['America/New_York', 'Pacific/Auckland']) {
   inZone(zone, () => {
-    it('stars never fall, no task pays twice, and one child never affects another', async () => {
-      let [payments, repeats] = [0, 0];
+    it('stars never fall, no task pays twice, no balance is overspent, and one child never affects another', async () => {
+      let [payments, repeats, redemptions, undoings] = [0, 0, 0, 0];
       await fc.assert(
-        fc.asyncProperty(fc.array(action, { minLength: 30, maxLength: 80 }), async (actions) => {
+        fc.asyncProperty(fc.array(action, { minLength: 45, maxLength: 100 }), async (actions) => {
           let app = await launch(undefined, at('2027-11-06 07:30'));
           const tasks = [{ title: 'A', stars: 2 }, { title: 'B' }];
           const ids = [
@@ -98,12 +147,18 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
             (await app.addChild('Sam', ...tasks)).childId,
           ];
           const paid = new Set();
+          const spent = [0, 0];
 
           for (const step of actions) {
             const before = ids.map((id) => viewOf(app, id));
             if (step.type === 'restart') app = await launch(app.sqlite);
             if (step.type === 'clock') await app.setClock(Date.now() + step.jump);
             const payment = await perform(app, ids[step.child], step);
+            await app.get(Rewards).loaded;
+            const spending = await spend(app, ids[step.child], step);
+            spent[step.child] += spending;
+            redemptions += Number(spending > 0);
+            undoings += Number(spending < 0);
             const after = ids.map((id) => viewOf(app, id));
 
             const owed = payment && !paid.has(payment.what) ? payment.stars : 0;
@@ -114,6 +169,9 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
               const due = child === step.child ? owed : 0;
               expect(after[child].earnings.stars).toBe(before[child].earnings.stars + due);
               expect([0, 1]).toContain(after[child].earnings.gardenRuns - before[child].earnings.gardenRuns);
+              const balance = app.get(Rewards).balanceOf(ids[child]);
+              expect(balance).toBe(after[child].earnings.stars - spent[child]);
+              expect(balance).toBeGreaterThanOrEqual(0);
               const untouched = step.type === 'restart' || (child !== step.child && step.type !== 'clock');
               if (untouched) expect(after[child]).toEqual(before[child]);
             }
@@ -129,6 +187,8 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
       );
       expect(payments).toBeGreaterThan(200);
       expect(repeats).toBeGreaterThan(20);
+      expect(redemptions).toBeGreaterThan(20);
+      expect(undoings).toBeGreaterThan(3);
     });
   });
 }
