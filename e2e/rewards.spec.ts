@@ -54,6 +54,21 @@ test('a routine is copied to a sibling, and a skipped task leads from Insights t
     THREE_TASKS.map(({ title }) => ({ title })),
   );
   await app.backToGrownUpHome();
-  await app.tap('Insights', 'Edit task');
+  await app.tap('Insights');
+  await app.expectHeading('Insights');
+  await app.page.getByRole('region', { name: 'Most often skipped' }).getByRole('button').tap();
   await expect(app.field('Title')).toHaveValue('Get dressed');
+});
+
+test('the sprout answers a tap, visibly even with reduced motion', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.open([{ name: 'Kit' }]);
+  await app.tap('Garden');
+  await app.expectHeading(/garden/);
+  await app.stopClock();
+  await app.tap('sprout');
+  await page.clock.runFor(100);
+  await expect(app.button('sprout').locator('img')).toHaveCSS('scale', '1.18');
+  await page.clock.runFor(1300);
+  await expect(app.button('sprout').locator('img')).toHaveCSS('scale', 'none');
 });

@@ -59,6 +59,9 @@ export const grownUpTours = {
     await look('insights');
     await app.text('Takes the longest').scrollIntoViewIfNeeded();
     await look('insights-tasks');
+    await app.page.getByRole('radio', { name: 'Sam' }).check();
+    await expect(app.button('Earlier week')).toBeDisabled();
+    await look('insights-one-day');
     await app.backToGrownUpHome();
     await app.openRoutine('Morning', 'Kit');
     await app.tap('Copy to another child');

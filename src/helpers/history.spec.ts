@@ -1,7 +1,7 @@
 import { launch } from './launch.fixture';
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { MINUTE, shiftDay } from '../models/day';
 import { at, inEveryZone } from '../models/examples.fixture';
 import { describeRoutineFigures } from '../models/insight-words';
@@ -110,4 +110,17 @@ it('a family from 0.1 has all its stars to spend, and its old weeks without an "
   expect(routines.length).toBeGreaterThan(0);
   for (const words of routines.map(describeRoutineFigures)) expect(words).toMatch(/^\d [a-z -]+ finished$/);
   expect(routines.filter(({ due }) => due > 0)).toEqual([]);
+});
+
+it('reads a week by index, however long the history', async () => {
+  const app = await launch();
+  const { childId } = await app.addChild('Kit');
+  const call = vi.spyOn(app.sqlite, 'call');
+  await app.get(History).between(childId, '2027-01-11', '2027-01-17');
+  const plans = call.mock.calls
+    .flatMap(([, { statement }]) => app.sqlite.rows(`EXPLAIN QUERY PLAN ${statement.replaceAll('?', "''")}`))
+    .map(({ detail }) => detail)
+    .filter((detail) => /\b(runs|closed_tasks|calm_sessions)\b/.test(detail));
+  expect(plans.length).toBeGreaterThanOrEqual(6);
+  for (const plan of plans) expect(plan).toMatch(/^SEARCH .*\b(day[<>]|run_id=)/);
 });

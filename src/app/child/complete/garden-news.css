@@ -51,7 +51,7 @@ app-star-arch,
 }
 
 .behind img:only-child {
-  margin-inline: auto 2%;
+  margin-left: 12%;
 }
 
 .front {

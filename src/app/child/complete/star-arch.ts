@@ -21,8 +21,8 @@ const MOST = 7;
     span {
       position: absolute;
       top: 4%;
-      left: 43%;
-      width: 14%;
+      left: 43.75%;
+      width: 12.5%;
       height: 116%;
       transform-origin: 50% 100%;
       rotate: calc(var(--offset) * 17.5deg);

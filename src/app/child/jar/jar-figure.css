@@ -79,3 +79,7 @@ app-picture {
     translate: 0 -8cqw;
   }
 }
+
+app-picture.photo {
+  width: 100%;
+}

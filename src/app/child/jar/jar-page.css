@@ -40,6 +40,10 @@ app-picture {
   width: 72%;
 }
 
+app-picture.photo {
+  width: 82%;
+}
+
 .goals button[aria-pressed='true'] {
   box-shadow:
     inset 0 0 0 5px var(--go),

@@ -49,3 +49,7 @@ p {
     scale: 1.06;
   }
 }
+
+app-picture.photo {
+  width: 100%;
+}

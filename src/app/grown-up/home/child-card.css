@@ -78,3 +78,41 @@ small {
 .meter {
   grid-column: 2 / 4;
 }
+
+:host(.brief) .who {
+  padding-block: 6px;
+}
+
+:host(.brief) .today {
+  grid-template-columns: repeat(3, minmax(0, 1fr));
+  gap: 2px 8px;
+  padding-block: 6px 10px;
+}
+
+:host(.brief) .heading {
+  grid-column: 1 / -1;
+  font-size: 0.875rem;
+}
+
+:host(.brief) .routine {
+  position: relative;
+  grid-template-columns: 22px 1fr;
+  align-content: start;
+  gap: 2px 6px;
+
+  img {
+    grid-row: 1;
+    width: 22px;
+    height: 22px;
+  }
+
+  .meter {
+    grid-area: 1 / 2;
+  }
+
+  small {
+    grid-area: 2 / 1 / 3 / 3;
+    font-size: 0.75rem;
+    text-align: start;
+  }
+}

@@ -13,7 +13,7 @@ import { Opens } from '../opens';
   selector: 'app-child-card',
   imports: [AvatarView, Icon, Opens],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card' },
+  host: { class: 'card', '[class.brief]': 'brief()' },
   styleUrl: './child-card.css',
   template: `
     <button type="button" class="who" [appOpens]="view.childEditorUrl(child().id)">
@@ -26,7 +26,7 @@ import { Opens } from '../opens';
         @for (entry of today(); track entry.routine.kind) {
           <span class="routine">
             <img [src]="view.art.routine(entry.routine.kind)" alt="" />
-            <span>{{ view.names[entry.routine.kind] }}&ngsp;</span>
+            <span [class.unseen]="brief()">{{ view.names[entry.routine.kind] }}&ngsp;</span>
             <small>{{ entry.summary }}&ngsp;</small>
             @if (entry.offered) {
               <span class="meter" [style.--share]="entry.done / entry.total"></span>
@@ -42,5 +42,7 @@ import { Opens } from '../opens';
 export class ChildCard {
   readonly child: InputSignal<Child> = input.required();
   readonly today: InputSignal<readonly RoutineToday[]> = input.required();
+  /** Sets the routines side by side, so that a big family fits on the page. */
+  readonly brief: InputSignal<boolean> = input.required();
   protected readonly view = { art: ART, names: ROUTINE_NAMES, childEditorUrl, todayUrl };
 }

@@ -11,7 +11,7 @@
 
   @for (child of children(); track child.id) {
     <section [attr.aria-label]="child.name">
-      <app-child-card [child]="child" [today]="today.of(child.id)" />
+      <app-child-card [brief]="children().length > 2" [child]="child" [today]="today.of(child.id)" />
       @if (routines.of(child.id).some(view.isEmpty)) {
         <ion-button expand="block" fill="outline" (click)="addStarters(child.id)"
           >Add starter routines</ion-button
