@@ -188,11 +188,9 @@ test('on a phone the editor stays open and whole through a trip, a cancel, a ref
   await expect.poll(disk.media.names).toEqual([task.photo]);
 });
 
-test('an app closed behind the camera gets its photo back, on the step that asked', async ({ app, page }) => {
-  const { phone, camera, disk } = await openOnPhone(app);
-  const base64String = (await pictureFile(page, 80, 60)).toString('base64');
-  camera.next = new Promise(() => {});
-  await app.tap('Picture and voice for step 2', 'Take photo for step 2');
+/** Android closes the app while its camera is open, and the grown-up comes back through the gate. */
+async function comeBackAfterRestart(app: App, phone: Phone) {
+  const base64String = (await pictureFile(app.page, 80, 60)).toString('base64');
   await expect.poll(() => phone.lastCallTo('Camera')).toBe('getPhoto');
 
   await app.launch();
@@ -202,6 +200,30 @@ test('an app closed behind the camera gets its photo back, on the step that aske
   await expect.poll(() => JSON.stringify(phone.sqlite.rows('SELECT value FROM settings;'))).toContain('.jpg');
   await app.holdLock();
   await app.answerGate();
+}
+
+test("a reward's editor gets its photo back too", async ({ app, page }) => {
+  const phone = await Phone.around(page, familyFile(...FAMILY));
+  await app.open();
+  await app.enterGrownUpMode();
+  await app.tap('Rewards', 'Add reward');
+  await app.field('Title').fill('Park');
+  await app.field('Cost').fill('5');
+  phone.plugins.Camera.next = new Promise(() => {});
+  await app.tap('Take photo');
+  await comeBackAfterRestart(app, phone);
+  await expect(app.button('Remove photo')).toBeVisible();
+  await app.tap('Save');
+  await app.expectHeading('Rewards');
+  const [photo] = phone.plugins.Filesystem.media.names();
+  expect(phone.sqlite.rows('SELECT title, photo FROM rewards;')).toEqual([{ title: 'Park', photo }]);
+});
+
+test('an app closed behind the camera gets its photo back, on the step that asked', async ({ app }) => {
+  const { phone, camera, disk } = await openOnPhone(app);
+  camera.next = new Promise(() => {});
+  await app.tap('Picture and voice for step 2', 'Take photo for step 2');
+  await comeBackAfterRestart(app, phone);
   await app.expectHeading('Edit task');
   await save(app);
   const [{ steps }] = phone.sqlite.rows('SELECT steps FROM tasks;');
