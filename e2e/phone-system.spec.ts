@@ -1,0 +1,23 @@
+import { expect, test } from './support/app';
+import { familyFile } from './support/family-file';
+import { Phone } from './support/phone';
+
+test('the status bar is hidden again when a child comes back from another app', async ({ app, page }) => {
+  const phone = await Phone.around(page, familyFile({ name: 'Kit' }));
+  await app.open();
+  const calls = () => phone.calls.filter(({ plugin }) => plugin === 'SystemBars').map(({ method }) => method);
+  await expect.poll(calls).toEqual(['hide']);
+  await phone.setActive(false);
+  await phone.setActive(true);
+  await expect.poll(calls).toEqual(['hide', 'hide']);
+});
+
+test.describe('an old WebView', () => {
+  test.use({ javaScriptEnabled: false, viewport: { width: 320, height: 568 } });
+
+  test('gets a page that says what to update, and fits a small phone', async ({ page, origin }) => {
+    await page.goto(`${origin}/update-device.html`);
+    await expect(page.getByRole('heading', { name: 'Please update this device' })).toBeVisible();
+    await expect(page.getByText('stars on this device are safe')).toBeInViewport({ ratio: 1 });
+  });
+});
