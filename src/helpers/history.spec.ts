@@ -124,3 +124,14 @@ it('reads a week by index, however long the history', async () => {
   expect(plans.length).toBeGreaterThanOrEqual(6);
   for (const plan of plans) expect(plan).toMatch(/^SEARCH .*\b(day[<>]|run_id=)/);
 });
+
+it('days before set-up, and a task that was let go, count neither way', async () => {
+  const app = await launch(undefined, at('2027-01-13 06:30'));
+  const slot = await app.addChild('Kit', { title: 'A' }, { title: 'B' });
+  await play(app, slot, '2027-01-13', [SKIP, done(1)]);
+  const [entry] = app.today.of(slot.childId);
+  await app.today.letGo(entry, entry.run.queue[0]);
+  const week = await weekOf(app, slot.childId, '2027-01-11');
+  expect(week.routines.map(describeRoutineFigures)).toEqual(['1 of 1 morning finished']);
+  expect(week).toMatchObject({ tasks: { finished: 1, due: 1 }, mostSkipped: undefined });
+});

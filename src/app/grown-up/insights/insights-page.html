@@ -88,7 +88,7 @@
 
       @if (figures.mostSkipped; as task) {
         <app-task-hint heading="Most often skipped" why="skipped" [childId]="child.id" [figure]="task"
-          >Left for later {{ view.countOf(task.amount, 'time') }}</app-task-hint
+          >Left for later {{ task.amount === 1 ? 'once' : task.amount + ' times' }}</app-task-hint
         >
       }
       @if (figures.slowest; as task) {
