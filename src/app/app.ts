@@ -7,6 +7,7 @@ import { noteError } from '../helpers/errors';
 import { Family } from '../helpers/family';
 import { GrownUpAccess } from '../helpers/grown-up-access';
 import { TapGuard } from '../helpers/tap-guard';
+import { afterPaint } from './after-paint';
 import { NoticeBand } from './notice-band';
 import { Presses } from './presses';
 import { preloadNextScreens } from './routes';
@@ -72,8 +73,7 @@ export class App {
   }
 
   protected noteStarted(): void {
-    if (!this.started() && !this.family.problem)
-      requestAnimationFrame(() => setTimeout(() => this.catchUp()));
+    if (!this.started() && !this.family.problem) afterPaint(() => this.catchUp());
     this.started.set(true);
   }
 
@@ -82,7 +82,7 @@ export class App {
   }
 
   private catchUp(): void {
-    preloadNextScreens();
+    preloadNextScreens(this.injector);
     import('./after-start').then(({ afterStart }) => afterStart(this.injector)).catch(noteError);
   }
 }

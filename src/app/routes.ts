@@ -1,10 +1,11 @@
-import { inject, type Type } from '@angular/core';
+import { inject, type Injector, type Type } from '@angular/core';
 import { type CanActivateFn, type CanMatchFn, Router, type Routes } from '@angular/router';
 import { Children } from '../helpers/children';
 import { noteError } from '../helpers/errors';
 import { Family } from '../helpers/family';
 import { type AccessState, GrownUpAccess } from '../helpers/grown-up-access';
-import { childRoutes, loadInnerRoutes } from './child/routes';
+import { describeTime } from '../models/day';
+import { childRoutes, readyInnerScreens } from './child/routes';
 import { childUrl } from './links';
 import { RESTORE_URL } from './gate/gate-opener';
 import { WelcomePage } from './welcome/welcome-page';
@@ -19,13 +20,14 @@ const loadGrownUpRoutes = (): Promise<Routes> =>
 const loadGate = (): Promise<Type<unknown>> => import('./gate/gate-page').then((module) => module.GatePage);
 
 /** Fetches what the first screen leads to, once it has been drawn. */
-export function preloadNextScreens(): void {
-  Promise.all([loadInnerRoutes(), loadGate()]).catch(noteError);
+export function preloadNextScreens(injector: Injector): void {
+  Promise.all([readyInnerScreens(injector), loadGate()]).catch(noteError);
 }
 
 /** Gets grown-up mode ready while the question is being read. */
 const preloadGrownUpMode: CanActivateFn = () => {
-  loadGrownUpRoutes().catch(noteError);
+  // The first time to be written is slow, and Grown-up Home writes several.
+  loadGrownUpRoutes().then(() => describeTime(0), noteError);
   return true;
 };
 

@@ -1,4 +1,4 @@
-import { addDays, formatISO, getISODay, parseISO } from 'date-fns';
+import { addDays, formatISO, getISODay } from 'date-fns';
 
 /** A local calendar date, `YYYY-MM-DD`. Days compare correctly as strings. */
 export type Day = string;
@@ -26,13 +26,18 @@ export function dayOf(instant: Instant): Day {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** Noon, because some clocks skip midnight. date-fns's own parser would add its weight to the first screen. */
+function noonOf(day: Day): Date {
+  return new Date(`${day}T12:00`);
+}
+
 export function shiftDay(day: Day, days: number): Day {
-  return formatISO(addDays(parseISO(day), days), { representation: 'date' });
+  return formatISO(addDays(noonOf(day), days), { representation: 'date' });
 }
 
 /** 0 for Monday to 6 for Sunday. */
 export function weekdayOf(day: Day): number {
-  return getISODay(parseISO(day)) - 1;
+  return getISODay(noonOf(day)) - 1;
 }
 
 /** What the wall clock reads, in minutes since midnight. */

@@ -1,4 +1,3 @@
-import { isValid, parseISO } from 'date-fns';
 import type { Day } from './day';
 
 export const SATURDAY = 5;
@@ -18,8 +17,4 @@ export interface DaysOff {
 export function dayOffOn(daysOff: readonly DaysOff[], day: Day): DaysOff | undefined {
   const covering = daysOff.filter(({ firstDay, lastDay }) => day >= firstDay && day <= lastDay);
   return covering.find(({ runsLike }) => runsLike === null) ?? covering.at(-1);
-}
-
-export function isDay(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 }

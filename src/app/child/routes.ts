@@ -1,4 +1,4 @@
-import { inject } from '@angular/core';
+import { inject, type Injector } from '@angular/core';
 import { RedirectCommand, type ResolveFn, Router, type Routes } from '@angular/router';
 import { Children } from '../../helpers/children';
 import { GrownUpAccess } from '../../helpers/grown-up-access';
@@ -10,9 +10,15 @@ const child: ResolveFn<Child> = ({ paramMap }) =>
   inject(Children).find(paramMap.get('childId')) ??
   new RedirectCommand(inject(Router).parseUrl('/'), { replaceUrl: true });
 
-/** Only a screen that can be the first is loaded with the app. The shell fetches the rest straight after. */
-export const loadInnerRoutes = (): Promise<Routes> =>
+/** Only a screen that can be the first is loaded with the app. */
+const loadInnerRoutes = (): Promise<Routes> =>
   import('./inner-routes').then((module) => module.innerRoutes);
+
+/** Gets the code and pictures of the screens that follow ready. */
+export async function readyInnerScreens(injector: Injector): Promise<void> {
+  const [{ ReadyPictures }] = await Promise.all([import('./ready-pictures'), loadInnerRoutes()]);
+  injector.get(ReadyPictures);
+}
 
 export const childRoutes: Routes = [
   {

@@ -1,0 +1,49 @@
+import { computed, effect, inject, Injectable } from '@angular/core';
+import { Agendas } from '../../helpers/agendas';
+import { Children } from '../../helpers/children';
+import { Runs } from '../../helpers/runs';
+import { type Garden, plantsOf } from '../../models/garden';
+import { ROUTINE_KINDS } from '../../models/routine';
+import { lookOf } from '../../models/task';
+import { ART } from '../art';
+import { SCENERY, thirstyIn } from './garden/garden-layout';
+
+/**
+ * A browser parses each SVG as a document of its own, and a full garden has some 25. This has them
+ * parsed one by one while nothing else is happening, and holds on to them, so that a tap need not wait.
+ */
+@Injectable({ providedIn: 'root' })
+export class ReadyPictures {
+  private readonly held = new Map<string, HTMLImageElement>();
+  private last: Promise<unknown> = Promise.resolve();
+
+  constructor() {
+    const [agendas, children, runs] = [inject(Agendas), inject(Children), inject(Runs)];
+    const wanted = computed(() => {
+      const tasks = children.all().flatMap(({ id }) => agendas.of(id).lead.offer?.run.queue.slice(0, 2) ?? []);
+      return [
+        ...tasks.flatMap((task) => [task.step, task.step + 1].map((step) => ART.picture(lookOf(task, step).picture))),
+        ...ROUTINE_KINDS.map((kind) => ART.routine(kind)),
+        ...children.all().flatMap(({ id }) => partsOf(runs.gardenOf(id)).map((name) => ART.garden(name))),
+      ];
+    });
+    effect(() => wanted().forEach((url) => this.hold(url)));
+  }
+
+  private hold(url: string): void {
+    if (this.held.has(url)) return;
+    const image = new Image();
+    this.held.set(url, image);
+    // One that does not load is asked for again where it is shown.
+    this.last = this.last.then(() => Object.assign(image, { src: url }).decode()).catch(() => undefined);
+  }
+}
+
+function partsOf(garden: Garden): string[] {
+  return [
+    ...plantsOf(garden).reverse(),
+    ...SCENERY.filter(({ stage }) => stage <= garden.stage).map(({ name }) => name),
+    ...garden.visitors.map(({ kind }) => kind),
+    ...[thirstyIn(garden).name, 'sun', 'hills', 'grass', 'fence', 'watering-can'],
+  ];
+}
