@@ -14,7 +14,9 @@ export class NextPhotos {
   constructor() {
     const [children, runs] = [inject(Children), inject(Runs)];
     effect(() => {
-      const tasks = children.all().flatMap(({ id }) => maxBy(runs.of(id), ({ touchedAt }) => touchedAt)?.queue.slice(0, 2) ?? []);
+      const tasks = children
+        .all()
+        .flatMap(({ id }) => maxBy(runs.of(id), ({ touchedAt }) => touchedAt)?.queue.slice(0, 2) ?? []);
       const names = mediaIn(tasks).filter(isPhoto);
       this.ready = new Map(names.map((name) => [name, this.ready.get(name) ?? this.decode(name)]));
     });

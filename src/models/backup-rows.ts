@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { AVATARS, BUDDIES, nameProblem } from './child';
-import { isDay } from './days-off';
+import { isDay } from './typed-day';
 import { isMediaName } from './media';
 import { PICTURE_TITLES } from './picture-catalogue';
 import { costProblem, rewardTitleProblem } from './reward';

@@ -1,7 +1,8 @@
-import { format, isValid, parseISO } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import { type Day, shiftDay, WEEKDAY_NAMES, weekdayOf } from './day';
 import type { DaysOff } from './days-off';
 import { refuseAny } from './refusal';
+import { isDay } from './typed-day';
 
 /** Long enough for any holiday, and short enough to catch a mistyped year. */
 const MAX_DAYS = 366;
@@ -50,8 +51,4 @@ export function describeRange({ firstDay, lastDay }: DayRange): string {
 
 export function describeKind({ runsLike }: DaysOffDetails): string {
   return runsLike === null ? 'Rest' : `Holiday, like a ${WEEKDAY_NAMES[runsLike] ?? ''}`;
-}
-
-export function isDay(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 }

@@ -20,9 +20,13 @@ export class ReadyPictures {
   constructor() {
     const [agendas, children, runs] = [inject(Agendas), inject(Children), inject(Runs)];
     const wanted = computed(() => {
-      const tasks = children.all().flatMap(({ id }) => agendas.of(id).lead.offer?.run.queue.slice(0, 2) ?? []);
+      const tasks = children
+        .all()
+        .flatMap(({ id }) => agendas.of(id).lead.offer?.run.queue.slice(0, 2) ?? []);
       return [
-        ...tasks.flatMap((task) => [task.step, task.step + 1].map((step) => ART.picture(lookOf(task, step).picture))),
+        ...tasks.flatMap((task) =>
+          [task.step, task.step + 1].map((step) => ART.picture(lookOf(task, step).picture)),
+        ),
         ...ROUTINE_KINDS.map((kind) => ART.routine(kind)),
         ...children.all().flatMap(({ id }) => partsOf(runs.gardenOf(id)).map((name) => ART.garden(name))),
       ];

@@ -11,8 +11,7 @@ const child: ResolveFn<Child> = ({ paramMap }) =>
   new RedirectCommand(inject(Router).parseUrl('/'), { replaceUrl: true });
 
 /** Only a screen that can be the first is loaded with the app. */
-const loadInnerRoutes = (): Promise<Routes> =>
-  import('./inner-routes').then((module) => module.innerRoutes);
+const loadInnerRoutes = (): Promise<Routes> => import('./inner-routes').then((module) => module.innerRoutes);
 
 /** Gets the code and pictures of the screens that follow ready. */
 export async function readyInnerScreens(injector: Injector): Promise<void> {

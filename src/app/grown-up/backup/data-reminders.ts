@@ -3,7 +3,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { Backups } from '../../../helpers/backup/backups';
 import { noteError } from '../../../helpers/errors';
 import { InstallAdvice } from '../../../helpers/install-advice';
-import { ShiftingSave } from '../shifting-save';
+import { ShiftingSave } from '../../../helpers/shifting-save';
 import { BackingUp } from './backing-up';
 import { InstallSteps } from './install-steps';
 import { JobProgress } from './job-progress';

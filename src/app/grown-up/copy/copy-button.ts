@@ -15,7 +15,7 @@ import type { CopyMode } from '../../../models/copy';
 import { isEmpty, ROUTINE_NAMES, type Slot } from '../../../models/routine';
 import { countOf } from '../../../models/text';
 import { AvatarView } from '../../avatar';
-import { ShiftingSave } from '../shifting-save';
+import { ShiftingSave } from '../../../helpers/shifting-save';
 import { injectUndoToast } from '../undo-toast';
 
 /** Copies to a sibling's routine of the same kind. An only child has no such button. */

@@ -24,7 +24,7 @@ import {
 } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
-import { ShiftingSave } from '../shifting-save';
+import { ShiftingSave } from '../../../helpers/shifting-save';
 import { ChildCard } from './child-card';
 
 const PLACES = [

@@ -4,7 +4,7 @@ import { Agendas } from '../../../helpers/agendas';
 import { History } from '../../../helpers/history';
 import { Routines } from '../../../helpers/routines';
 import { type Day, shiftDay } from '../../../models/day';
-import { isDay } from '../../../models/days-off';
+import { isDay } from '../../../models/typed-day';
 import {
   datesOfWeek,
   describeRoutineFigures,

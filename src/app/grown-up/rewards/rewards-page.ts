@@ -25,7 +25,7 @@ import { injectConfirmation, type Question } from '../confirmation';
 import { GROWN_UP_HOME, rewardUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
-import { ShiftingSave } from '../shifting-save';
+import { ShiftingSave } from '../../../helpers/shifting-save';
 import { RedemptionLog } from './redemption-log';
 
 @Component({

@@ -1,1 +1,0 @@
-export { ShiftingSave } from '../../helpers/shifting-save';
