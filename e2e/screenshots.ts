@@ -3,7 +3,7 @@ import { copyFileSync, mkdirSync } from 'node:fs';
 import { type App, test } from './support/app';
 import { CHILD_TOURS, GROWN_UP_TOURS, SCREEN_SIZES } from './support/tours';
 
-const IN_README = ['home', 'player-timer', 'garden-stage-10', 'routine-editor'];
+const IN_README = ['home', 'player-timer', 'garden-stage-10', 'today'];
 
 const shooter = (app: App, folder: string) => async (name: string) => {
   const path = `screenshots/${folder}/${name}.png`;
