@@ -26,6 +26,7 @@ async function setUpTheWeek(app: App) {
   await page.getByLabel('Second end').fill('10:00');
 
   await app.tap(/^Swimming bag/, 'More options');
+  await expect(page.getByRole('checkbox')).toHaveCount(7);
   for (const day of await page.getByRole('checkbox', { name: /^(?!Tuesday)/ }).all()) await day.uncheck();
   await app.tap('Save', /^Medicine/, 'More options');
   await page.getByRole('switch', { name: 'With a grown-up' }).click();

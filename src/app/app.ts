@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
 import { ActivationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
+import { afterPaint } from '../helpers/after-paint';
 import { ChildSaves } from '../helpers/child-saves';
 import { isMissingFile } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
@@ -7,7 +8,6 @@ import { noteError } from '../helpers/errors';
 import { Family } from '../helpers/family';
 import { GrownUpAccess } from '../helpers/grown-up-access';
 import { TapGuard } from '../helpers/tap-guard';
-import { afterPaint } from './after-paint';
 import { NoticeBand } from './notice-band';
 import { Presses } from './presses';
 import { preloadNextScreens } from './routes';

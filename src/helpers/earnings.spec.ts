@@ -1,6 +1,8 @@
 import { launch } from './launch.fixture';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { BackupAudit } from '../models/backup-audit';
+import { TABLES } from '../models/backup-rows';
 import { HOUR, MINUTE } from '../models/day';
 import { at, inZone } from '../models/examples.fixture';
 import { NEW_TASK } from '../models/task';
@@ -176,6 +178,10 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
               if (untouched) expect(after[child]).toEqual(before[child]);
             }
           }
+          // Whatever a family has done, its backup must pass the checks of a restore.
+          const audit = new BackupAudit();
+          for (const table of TABLES)
+            audit.check(table, JSON.stringify(app.sqlite.rows(`SELECT * FROM ${table};`)));
           const [{ fed }] = app.sqlite.rows(
             'SELECT COUNT(*) AS fed FROM runs WHERE completed_at AND stars > 0;',
           );

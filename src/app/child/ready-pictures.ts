@@ -23,10 +23,9 @@ export class ReadyPictures {
       const tasks = children
         .all()
         .flatMap(({ id }) => agendas.of(id).lead.offer?.run.queue.slice(0, 2) ?? []);
+      const looks = tasks.flatMap((task) => [lookOf(task, task.step), lookOf(task, task.step + 1)]);
       return [
-        ...tasks.flatMap((task) =>
-          [task.step, task.step + 1].map((step) => ART.picture(lookOf(task, step).picture)),
-        ),
+        ...looks.flatMap(({ picture, photo }) => (photo ? [] : ART.picture(picture))),
         ...ROUTINE_KINDS.map((kind) => ART.routine(kind)),
         ...children.all().flatMap(({ id }) => partsOf(runs.gardenOf(id)).map((name) => ART.garden(name))),
       ];

@@ -23,7 +23,12 @@ import { AdSlot } from './online/ad-slot';
   changeDetection: ChangeDetectionStrategy.OnPush,
   // Ionic's global styles come and go with the shell.
   encapsulation: ViewEncapsulation.None,
-  styleUrl: './grown-up-shell.css',
+  styleUrls: [
+    './styles/theme.css',
+    './styles/ionic-parts.css',
+    './styles/lists.css',
+    './styles/controls.css',
+  ],
   host: {
     '(pointerdown)': 'access.noteActivity()',
     '(keydown)': 'access.noteActivity()',

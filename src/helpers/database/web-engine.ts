@@ -1,3 +1,4 @@
+import { afterPaint } from '../after-paint';
 import { noteError } from '../errors';
 import { OpenFailure } from './open-failure';
 
@@ -42,7 +43,7 @@ async function loadWebEngine(): Promise<void> {
 /** Saving copies the whole database on the main thread, so the answer to a tap is drawn first. */
 export function letFramePass(): Promise<void> {
   return new Promise((resolve) => {
-    requestAnimationFrame(() => setTimeout(resolve));
+    afterPaint(resolve);
     // A hidden tab draws no frames.
     setTimeout(resolve, WAIT_FOR_FRAME_MS);
   });

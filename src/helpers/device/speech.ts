@@ -1,6 +1,7 @@
 import { inject, Injectable, Injector, signal } from '@angular/core';
 import type { Child } from '../../models/child';
 import type { Line } from '../../models/line';
+import { afterPaint } from '../after-paint';
 import { noteError } from '../errors';
 import type { Narrator } from '../narrator';
 import { Settings, SOUND_ON } from '../settings';
@@ -33,7 +34,7 @@ export class Speech {
       this.narrator.set(injector.get((await import('../narrator')).Narrator));
       this.catchUp();
     };
-    requestAnimationFrame(() => setTimeout(() => void load().catch(noteError)));
+    afterPaint(() => void load().catch(noteError));
   }
 
   /** Speaks unasked, if the child has read-aloud on and sound is on. */

@@ -52,7 +52,7 @@
           <button type="button" class="big" (click)="start(offer)"><app-icon name="play" />Start</button>
         }
       } @else {
-        <h1 class="bubble raised">No routine yet — ask a grown-up</h1>
+        <h1 class="bubble raised">{{ view.noRoutine }}</h1>
       }
 
       <div class="tiles">

@@ -16,7 +16,7 @@ import { ChildSaves } from '../../../helpers/child-saves';
 import { Speech } from '../../../helpers/device/speech';
 import { Runs } from '../../../helpers/runs';
 import { sleepOnChange } from '../../../helpers/tap-guard';
-import { describeStart, kindWordFor, linesOfLead, othersOf } from '../../../models/agenda';
+import { describeStart, kindWordFor, linesOfLead, NO_ROUTINE, othersOf } from '../../../models/agenda';
 import type { Child } from '../../../models/child';
 import { missedCheer } from '../../../models/giving-way';
 import { own } from '../../../models/line';
@@ -79,7 +79,7 @@ export class HomePage {
     return offer && state !== 'later' && this.agendas.walkOf(offer) ? offer : null;
   });
   protected readonly kindWord = signal<string | null>(null);
-  protected readonly view = { art: ART, names: ROUTINE_NAMES, describeStart, lookOf };
+  protected readonly view = { art: ART, names: ROUTINE_NAMES, noRoutine: NO_ROUTINE, describeStart, lookOf };
   private kindWordTimeout?: number;
 
   constructor() {

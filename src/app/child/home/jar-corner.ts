@@ -9,9 +9,9 @@ import {
   signal,
   ViewContainerRef,
 } from '@angular/core';
+import { afterPaint } from '../../../helpers/after-paint';
 import { noteError } from '../../../helpers/errors';
 import type { Child } from '../../../models/child';
-import { afterPaint } from '../../after-paint';
 
 /** Adds the jar once Routine Home is drawn, since its code is no part of the first screen. `@defer` would add more. */
 @Directive({ selector: '[appJarCorner]' })

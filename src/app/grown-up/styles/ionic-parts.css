@@ -1,0 +1,79 @@
+/* Ionic's own parts, as this app uses them. */
+ion-content {
+  --ion-safe-area-left: 0px;
+  --ion-safe-area-right: 0px;
+  --padding-start: var(--side);
+  --padding-end: var(--side);
+  --padding-bottom: calc(24px + var(--ion-safe-area-bottom, 0px));
+}
+
+ion-app ion-button {
+  min-height: 44px;
+  letter-spacing: 0;
+  text-transform: none;
+  --border-radius: 12px;
+  --box-shadow: none;
+}
+
+ion-app ion-button[fill='outline'] {
+  --border-width: 1px;
+}
+
+/* The tap guard: something has just changed under the finger. */
+.asleep ion-app::after {
+  position: fixed;
+  inset: 0;
+  z-index: 100000;
+  content: '';
+}
+
+ion-app :is(button, ion-button, ion-back-button, ion-item[button])[data-pressed] {
+  opacity: 0.7;
+}
+
+ion-content > ion-button {
+  margin: 16px;
+}
+
+ion-app ion-list.list-inset[inset] {
+  margin-block: 8px;
+  padding: 0;
+  border-radius: 14px;
+}
+
+.secret input {
+  -webkit-text-security: disc;
+}
+
+ion-app ion-toast {
+  --background: var(--ink);
+  --color: var(--ground);
+  --button-color: var(--ground);
+}
+
+ion-toast::part(button) {
+  font-weight: 700;
+}
+
+/* Right-to-left names and titles are typed in their own direction. */
+ion-input input[type='text'] {
+  unicode-bidi: plaintext;
+}
+
+ion-app ion-item ion-input[class] {
+  --highlight-color-focused: var(--accent);
+  --highlight-color-valid: var(--accent);
+  --border-color: transparent;
+}
+
+ion-item ion-input .input-bottom:has(.error-text:not(:empty)) {
+  padding-bottom: 8px;
+}
+
+ion-button app-icon {
+  margin-inline-end: 0.4em;
+}
+
+ion-app ion-list.list-inset.apart {
+  margin-top: 16px;
+}
