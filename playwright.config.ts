@@ -4,7 +4,7 @@ import { launchOptions } from './scripts/browser';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 10_000 },

@@ -11,11 +11,13 @@ const NOTCHES = {
   'phone-sideways': { top: 0, right: 47, bottom: 21, left: 47 },
 };
 
-const axeOn = (page: Page) => async (screen: string) => {
+const axeOn = (page: Page) => async (screen: string, onlyRule?: string) => {
   await page.evaluate(() =>
     Promise.allSettled(document.getAnimations().map((animation) => animation.finished)),
   );
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
+  // The app has no frames, which is all that the slower mode is for.
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await (onlyRule ? axe.withRules(onlyRule) : axe.withTags(WCAG_22_AA)).analyze();
   expect
     .soft(
       violations.flatMap(({ id, nodes }) =>
@@ -94,43 +96,37 @@ function setTextSize({ root, zoom }) {
   }
 }
 
-/** Declares the axe and layout tests for a tour of child screens. */
+/** Declares the axe and layout test for a tour of child screens. */
 export function checkChildTour(name: string, tour) {
-  test(`axe finds nothing in ${name}`, async ({ app, page }) => {
-    // axe cannot judge text on a gradient, so each page is given the sky's top colour, and then the nearer hill's.
-    await tour(app, async (screen) => {
-      await app.wake();
-      for (const colour of ['--sky-top', '--hill-near']) {
-        await page
-          .locator('main')
-          .evaluate((main, colour) => (main.style.background = `var(${colour})`), colour);
-        await axeOn(page)(screen);
-      }
-    });
-  });
-
-  test(`every screen in ${name} fits at every size, and can be used with text at 200%`, async ({
+  test(`every screen in ${name} passes axe, fits at every size, and can be used with text at 200%`, async ({
     app,
     page,
   }) => {
+    test.slow();
     await page.emulateMedia({ reducedMotion: 'reduce' });
+    const own = page.viewportSize();
     await tour(app, async (screen) => {
+      await app.wake();
       await page.evaluate(() => document.fonts.ready);
-      for (const [textSize, text] of Object.entries(TEXT_SIZES)) {
-        await page.evaluate(setTextSize, text);
-        for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
-          await page.setViewportSize(viewport);
-          expect
-            .soft(
-              await page.evaluate(layoutFaults, {
-                mayScroll: text.mayScroll,
-                insets: NOTCHES[size] ?? NO_NOTCH,
-              }),
-              `${screen}, ${size}, ${textSize}`,
-            )
-            .toEqual([]);
+      // axe cannot judge text on a gradient, so the page is given the sky's top colour, and then the nearer hill's.
+      for (const [colour, onlyRule] of [['--sky-top'], ['--hill-near', 'color-contrast']]) {
+        await page
+          .locator('main')
+          .evaluate((main, colour) => (main.style.background = `var(${colour})`), colour);
+        await axeOn(page)(screen, onlyRule);
+      }
+      for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
+        await page.setViewportSize(viewport);
+        for (const [textSize, text] of Object.entries(TEXT_SIZES)) {
+          await page.evaluate(setTextSize, text);
+          const faults = await page.evaluate(layoutFaults, {
+            mayScroll: text.mayScroll,
+            insets: NOTCHES[size] ?? NO_NOTCH,
+          });
+          expect.soft(faults, `${screen}, ${size}, ${textSize}`).toEqual([]);
         }
       }
+      await page.setViewportSize(own);
     });
   });
 }

@@ -28,7 +28,7 @@
   <div class="choices avatars" role="radiogroup" aria-label="Avatar">
     @for (avatar of view.avatars; track avatar) {
       <label>
-        <img [src]="view.art.avatar(avatar)" [alt]="avatar" />
+        <img [appSrcWhenSeen]="view.art.avatar(avatar)" [alt]="avatar" />
         <input
           type="radio"
           name="avatar"

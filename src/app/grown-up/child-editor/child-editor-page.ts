@@ -26,6 +26,7 @@ import { type FormOf, obeys, problemOf } from '../form-rules';
 import { GROWN_UP_HOME } from '../links';
 import { PhotoButtons } from '../look/photo-buttons';
 import { PageHeader } from '../page-header';
+import { SrcWhenSeen } from '../src-when-seen';
 import { VoiceLanguage } from './voice-language';
 
 @Component({
@@ -44,6 +45,7 @@ import { VoiceLanguage } from './voice-language';
     VoiceLanguage,
     DeleteSection,
     PageHeader,
+    SrcWhenSeen,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './child-editor-page.html',

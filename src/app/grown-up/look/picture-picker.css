@@ -79,7 +79,7 @@ h3 {
   padding: 6px;
   border-radius: 14px;
   background: var(--row);
-  /* Each picture is a document to parse, so groups out of sight wait until they scroll in. */
+  /* Groups out of sight are not laid out until they scroll in. */
   content-visibility: auto;
   contain-intrinsic-height: auto 340px;
 }

@@ -21,6 +21,7 @@ import { findPictures, labelOf } from '../../../models/picture-catalogue';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
+import { SrcWhenSeen } from '../src-when-seen';
 
 /** Each photo is a file to read and decode, so the rest wait to be asked for. */
 const PHOTOS_AT_A_TIME = 8;
@@ -28,7 +29,7 @@ const PHOTOS_AT_A_TIME = 8;
 /** A dialog of the built-in pictures and the family's photos. It opens as it is created, and a choice closes it. */
 @Component({
   selector: 'app-picture-picker',
-  imports: [Icon, PictureView],
+  imports: [Icon, PictureView, SrcWhenSeen],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './picture-picker.html',
   styleUrl: './picture-picker.css',
