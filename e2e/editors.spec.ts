@@ -64,16 +64,16 @@ test('a picture fills an empty title, and every picture loads', async ({ app, pa
   await app.field('Title').fill('Plaits');
   await app.tap('Choose picture');
   await expect(app.button('Hairbrush')).toHaveAttribute('aria-current', 'true');
-  const widths = await page
-    .locator('app-picture-picker img')
-    .evaluateAll((images) =>
-      Promise.all(
-        images
-          .map((image) => Object.assign(new Image(), { src: image.src }))
-          .map((image) => image.decode().then(() => image.naturalWidth)),
-      ),
-    );
-  expect(widths.filter(Boolean).length).toBeGreaterThanOrEqual(115);
+  const pictures = page.locator('app-picture-picker img');
+  for (const row of (await pictures.all()).filter((_, index) => index % 6 === 0)) {
+    await row.scrollIntoViewIfNeeded();
+    await expect(row).toHaveAttribute('src');
+  }
+  await pictures.last().scrollIntoViewIfNeeded();
+  const loaded = () =>
+    pictures.evaluateAll((images) => images.filter((image) => image.naturalWidth > 0).length);
+  await expect.poll(loaded).toBe(await pictures.count());
+  expect(await loaded()).toBeGreaterThanOrEqual(115);
   await page.getByRole('searchbox').fill('xylophones');
   await expect(app.text('No picture matches.')).toBeVisible();
   await page.getByRole('searchbox').fill(' MOO');

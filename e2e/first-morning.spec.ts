@@ -34,7 +34,10 @@ for (const [time, start, task] of [
   });
 }
 
-test('checks 2 and 3: one task shows at a time, and its stars outlive a restart', async ({ app, page }) => {
+test('check 2 and check 3: one task shows at a time, and its stars outlive a restart', async ({
+  app,
+  page,
+}) => {
   await app.open([{ name: 'Kit', tasks: THREE_TASKS }]);
   for (const tap of ['Start', 'Done']) {
     await expect(app.button(tap)).toBeVisible();

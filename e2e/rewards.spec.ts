@@ -60,6 +60,36 @@ test('a routine is copied to a sibling, and a skipped task leads from Insights t
   await expect(app.field('Title')).toHaveValue('Get dressed');
 });
 
+test('a long list of rewards pages in the jar and in the log, and "Try it" fills a pretend jar', async ({
+  app,
+  page,
+}) => {
+  const rewards = Array.from({ length: 12 }, (_, at) => ({
+    title: `Treat ${at}`,
+    picture: 'star',
+    cost: at < 11 ? 1 : 14,
+    redeemed: at < 11,
+  }));
+  await app.open([{ name: 'Kit', tasks: FIVE_STARS, runs: 4, rewards }]);
+  for (let cheer = 0; cheer < 11; cheer++) {
+    await app.expectHeading('You earned it!');
+    await app.tap('Back home');
+  }
+  await app.tap(/^Reward jar/, 'More rewards', 'Treat 11', 'Back home');
+  await app.enterGrownUpMode();
+  await app.tap('Rewards');
+  await expect(app.button(/^Undo/)).toHaveCount(10);
+  await app.tap('Show earlier');
+  await expect(app.button(/^Undo/)).toHaveCount(11);
+  await app.backToGrownUpHome();
+  await app.openRoutine('Morning');
+  await app.tap('Try it', 'Done', 'Done');
+  await expect(page.getByRole('img', { name: /Your jar is full/ })).toBeVisible();
+  await app.tap('Back home');
+  await app.backToChildMode();
+  await expect(app.button(/^Reward jar: Treat 11. Your jar is filling up/)).toBeVisible();
+});
+
 test('the sprout answers a tap, visibly even with reduced motion', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open([{ name: 'Kit' }]);

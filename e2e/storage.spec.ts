@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
 import { App, expect, test, THREE_TASKS } from './support/app';
 import { familyFile, seededRandom } from './support/family-file';
@@ -41,6 +42,21 @@ test('closing the tab mid-save 40 times never loses an earlier star', async ({ a
     shown = await starsShown(app);
     expect([before, before + 1]).toContain(shown);
   }
+});
+
+test("what release 0.1.0 left in the browser opens whole, with the child's place", async ({ app }) => {
+  await app.open(
+    readFileSync('src/helpers/database/released/format-1.db'),
+    new Date('2027-01-14T07:35:30-05:00'),
+  );
+  await app.tap('Sam');
+  await app.expectStars('9 stars');
+  await app.tap(/turn/, /^Štěpán/, 'Start');
+  await app.expectHeading('Brush your teeth');
+  await expect(app.button('Pause timer')).toBeVisible();
+  await app.tap('Done');
+  await app.expectStars('4 stars');
+  expect(await app.rows('PRAGMA user_version;')).toEqual([{ user_version: 2 }]);
 });
 
 test('a second tab cannot overwrite the first, and takes over once it closes', async ({ app, context }) => {

@@ -3,6 +3,7 @@ import { launch } from './launch.fixture';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { mediaIn } from '../models/media';
 import { NEW_STEP, wholeTask } from '../models/task';
+import { Copies } from './copies';
 import { Database } from './database/database';
 import { PhoneSqlite } from './database/phone-sqlite.fixture';
 import { sql } from './database/sql';
@@ -34,6 +35,20 @@ async function start(sqlite?: PhoneSqlite) {
 }
 
 describe('files', () => {
+  it("of a copied task outlive its original's child", async () => {
+    const app = await start();
+    plant('a.jpg', 'a.aac', 'b.jpg');
+    const kit = await app.addChild(
+      'Kit',
+      { title: 'A', photo: 'a.jpg', voice: voice('a.aac') },
+      { title: 'B', photo: 'b.jpg' },
+    );
+    await app.get(Copies).copy(kit, 'Kit-A', (await app.addChild('Sam')).childId, 'add');
+    await app.family.deleteChild(kit.childId);
+    await app.swept();
+    expect(stored()).toEqual(['a.aac', 'a.jpg']);
+  });
+
   it('come back as they were written, with their type and size', async () => {
     const app = await start();
     const bytes = Uint8Array.from({ length: 100_001 }, (_, at) => at * 7);
