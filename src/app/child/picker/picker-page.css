@@ -44,7 +44,8 @@ button {
 }
 
 app-ringed-avatar {
-  width: calc(var(--tile) * 0.56);
+  width: calc(var(--tile) * 0.72);
+  margin-block: calc(var(--tile) * -0.08);
   border-radius: 50%;
 }
 
@@ -61,6 +62,8 @@ app-ringed-avatar {
 }
 
 .scenic app-ringed-avatar {
+  width: calc(var(--tile) * 0.56);
+  margin: 0;
   background: var(--plate);
   box-shadow: 0 3px 0 var(--shade);
 }

@@ -12,40 +12,40 @@
     When off, there are no chimes and nothing is read aloud unasked. The speaker button still speaks.
   </p>
 
-  <ion-list inset lines="none" class="apart">
-    <ion-item button detail [appOpens]="view.pin">
-      <ion-label
-        >{{ gate.hasPin() ? 'Change PIN' : 'Set a PIN' }}
-        <p>{{ gate.hasPin() ? 'The gate asks for your PIN' : 'The gate asks for a sum' }}</p></ion-label
-      >
-    </ion-item>
-  </ion-list>
+  <div class="rows">
+    <button type="button" [appOpens]="view.pin">
+      <span>
+        {{ gate.hasPin() ? 'Change PIN' : 'Set a PIN' }}
+        <small>The gate asks for {{ gate.hasPin() ? 'your PIN' : 'a sum' }}</small>
+      </span>
+      <app-icon name="onward" />
+    </button>
+    <button type="button" [appOpens]="view.usualTimes">
+      <span>Default times <small>The time windows that new routines get</small></span>
+      <app-icon name="onward" />
+    </button>
+  </div>
 
-  <app-usual-times-section />
   <app-backup-section />
   <app-online-section />
 
   <h2 class="section">About</h2>
-  <ion-list inset lines="full">
-    <ion-item>
-      <ion-label
-        >Children Routine
-        <p>Version {{ view.version }}</p></ion-label
+  <div class="rows">
+    <div>
+      <span
+        >Children Routine <small>Version {{ view.version }}</small></span
       >
-    </ion-item>
-    <ion-item>
-      <ion-label
-        >Task pictures and avatars
-        <p>Noto Emoji by Google, with reds recoloured. Apache License 2.0.</p></ion-label
+    </div>
+    <div>
+      <span
+        >Pictures and avatars
+        <small>Mostly Noto Emoji by Google, with reds recoloured. Apache License 2.0.</small></span
       >
-    </ion-item>
-    <ion-item>
-      <ion-label
-        >Lettering
-        <p>Andika by SIL International. SIL Open Font License 1.1.</p></ion-label
-      >
-    </ion-item>
-  </ion-list>
+    </div>
+    <div>
+      <span>Lettering <small>Andika by SIL International. SIL Open Font License 1.1.</small></span>
+    </div>
+  </div>
 
   <h2 class="section">Your data</h2>
   <p class="note">
@@ -53,6 +53,6 @@
     that you ask for. Cloud backup is off, so without one, removing the app removes the stars and gardens too.
   </p>
   <app-delete-section action="Delete all data" (confirmed)="deleteEverything()">
-    This erases every child, routine, star and garden.
+    This erases every child, routine, star, garden, reward, photo and recording.
   </app-delete-section>
 </ion-content>

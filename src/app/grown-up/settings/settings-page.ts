@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
-import { IonLabel } from '@ionic/angular/ion-label';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { version } from '../../../../package.json';
@@ -9,29 +8,28 @@ import { Family } from '../../../helpers/family';
 import { Gate } from '../../../helpers/gate';
 import { SaveAttempt } from '../../../helpers/save-attempt';
 import { Settings, SOUND_ON } from '../../../helpers/settings';
+import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { BackupSection } from '../backup/backup-section';
 import { DeleteSection } from '../delete-section';
-import { GROWN_UP_HOME, PIN_URL } from '../links';
+import { GROWN_UP_HOME, PIN_URL, USUAL_TIMES_URL } from '../links';
 import { OnlineSection } from '../online/online-section';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
-import { UsualTimesSection } from './usual-times-section';
 
 @Component({
   selector: 'app-settings-page',
   imports: [
     IonContent,
     IonItem,
-    IonLabel,
     IonList,
     IonToggle,
     BackupSection,
     DeleteSection,
+    Icon,
     OnlineSection,
     Opens,
     PageHeader,
-    UsualTimesSection,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './settings-page.html',
@@ -43,7 +41,13 @@ export class SettingsPage {
   protected readonly settings = inject(Settings);
 
   protected readonly saving = new SaveAttempt();
-  protected readonly view = { home: GROWN_UP_HOME, pin: PIN_URL, soundOn: SOUND_ON, version };
+  protected readonly view = {
+    home: GROWN_UP_HOME,
+    pin: PIN_URL,
+    usualTimes: USUAL_TIMES_URL,
+    soundOn: SOUND_ON,
+    version,
+  };
 
   protected async setSound(toggle: IonToggle): Promise<void> {
     const saved = await this.saving.run(this.settings.save(SOUND_ON, toggle.checked));
