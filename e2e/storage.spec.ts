@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
 import { App, expect, test, THREE_TASKS } from './support/app';
 import { familyFile, seededRandom } from './support/family-file';
+import { Phone } from './support/phone';
 import { evictStore, storedFile } from './support/web-store';
 
 const starsShown = async (app: App) =>
@@ -57,6 +58,16 @@ test("what release 0.1.0 left in the browser opens whole, with the child's place
   await app.tap('Done');
   await app.expectStars('4 stars');
   expect(await app.rows('PRAGMA user_version;')).toEqual([{ user_version: 2 }]);
+});
+
+test('a first launch on a full disk says so, in place of Welcome', async ({ app, page }) => {
+  const phone = await Phone.around(page);
+  phone.sqlite.diskFull = true;
+  await app.open();
+  await app.expectHeading('Your data could not be made ready');
+  phone.sqlite.diskFull = false;
+  await app.tap('Try again');
+  await app.expectHeading('Welcome');
 });
 
 test('a second tab cannot overwrite the first, and takes over once it closes', async ({ app, context }) => {

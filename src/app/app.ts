@@ -52,7 +52,7 @@ export class App {
 
   constructor() {
     const [router, access, statusBar] = [inject(Router), inject(GrownUpAccess), inject(StatusBar)];
-    void this.family.loaded.then(() => router.initialNavigation());
+    void this.showFirstScreen(router);
     effect(() => {
       const isOpen = access.state() === 'open';
       statusBar.setVisible(isOpen);
@@ -79,6 +79,14 @@ export class App {
 
   protected reload(): void {
     location.reload();
+  }
+
+  /** Welcome does not wait for the tables to be made, and gives way if they cannot be. */
+  private async showFirstScreen(router: Router): Promise<void> {
+    const isFirstLaunch = await this.family.isFirstLaunch;
+    if (!isFirstLaunch) await this.family.loaded;
+    router.initialNavigation();
+    if (isFirstLaunch && (await this.family.loaded)) await router.navigateByUrl('/', { replaceUrl: true });
   }
 
   private catchUp(): void {

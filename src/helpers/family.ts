@@ -39,6 +39,9 @@ export class Family {
   /** Settles with null once everything is loaded, or with what went wrong. */
   readonly loaded: Promise<OpenProblem | null> = this.start().then((problem) => (this.problem = problem));
 
+  /** True as soon as it is known that there is nothing to load. */
+  readonly isFirstLaunch: Promise<boolean> = this.database.isFirstLaunch;
+
   /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
   async load(query: Query): Promise<void> {
     for (const part of this.parts) await part.load(query);

@@ -2,8 +2,10 @@ import { inject, Injectable } from '@angular/core';
 import { dayOf } from '../../models/day';
 import { Clock } from '../clock';
 import { connect, type LongWriteOptions, type OpenConnection, type RemoveFile } from './connection';
+import { hadFamily } from './family-mark';
 import { migrate } from './migrations';
 import type { Query, Statement } from './sql';
+import { readTableNames } from './tables';
 
 /** What to store, and how to show it once it is stored. */
 export interface Change {
@@ -18,7 +20,14 @@ export interface Change {
 @Injectable({ providedIn: 'root' })
 export class Database {
   private readonly clock = inject(Clock);
-  private opening = this.open();
+  private readonly connecting = connect();
+
+  /** Settles before the tables have been made. A database that has vanished is no first launch. */
+  readonly isFirstLaunch: Promise<boolean> = this.connecting
+    .then(async ({ query }) => !hadFamily() && (await readTableNames(query)).length === 0)
+    .catch(() => false);
+
+  private opening = this.isFirstLaunch.then(() => this.open(this.connecting));
   private last: Promise<unknown> = this.opening.catch(() => undefined);
 
   read<T>(job: (query: Query) => Promise<T>): Promise<T> {
@@ -38,11 +47,11 @@ export class Database {
 
   /** Gives up a database that cannot be read, for an empty one. Only a grown-up's typed word leads here. */
   startAfresh(removeFile: RemoveFile): Promise<unknown> {
-    return this.inTurn(() => (this.opening = this.open(removeFile)));
+    return this.inTurn(() => (this.opening = this.open(connect(removeFile))));
   }
 
-  private async open(removeFile?: RemoveFile): Promise<OpenConnection> {
-    const connection = await connect(removeFile);
+  private async open(connecting: Promise<OpenConnection>): Promise<OpenConnection> {
+    const connection = await connecting;
     await migrate(connection, dayOf(this.clock.now()));
     return connection;
   }
