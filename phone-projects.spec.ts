@@ -50,7 +50,7 @@ describe('the Android project', () => {
     );
     for (const item of ['windowBackground', 'statusBarColor'])
       expect(resource('values/styles')).toContain(`"android:${item}">@color/app_ground<`);
-    const grounds = [...read('src/app/grown-up/grown-up-shell.css').matchAll(/--ground: (#\w+);/g)];
+    const grounds = [...read('src/app/grown-up/styles/theme.css').matchAll(/--ground: (#\w+);/g)];
     expect(
       ['values', 'values-night'].map(
         (folder) => /"app_ground">(#\w+)</.exec(resource(`${folder}/colors`))[1],
