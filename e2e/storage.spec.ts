@@ -121,12 +121,16 @@ test('after IndexedDB fails to reconnect once, the next try works', async ({ app
   await app.play(THREE_TASKS, { runs: 1 });
   await page.evaluate(() => {
     const [{ transaction }, { open }] = [IDBDatabase.prototype, IDBFactory.prototype];
+    // The sweep of media files uses IndexedDB too, and must not take the fault.
+    const store = 'jeepSqliteStore';
     IDBDatabase.prototype.transaction = function (...values) {
+      if (this.name !== store) return transaction.apply(this, values);
       IDBDatabase.prototype.transaction = transaction;
       this.close();
       return transaction.apply(this, values);
     };
-    IDBFactory.prototype.open = function () {
+    IDBFactory.prototype.open = function (name, ...rest) {
+      if (name !== store) return open.call(this, name, ...rest);
       IDBFactory.prototype.open = open;
       const request = open.call(this, 'doomed');
       request.addEventListener('upgradeneeded', () => request.transaction.abort());
