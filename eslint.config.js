@@ -24,7 +24,7 @@ const PLUGIN_OWNERS = {
 const UP = '(\\.\\./)+';
 const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs|es-toolkit|fflate';
 
-const NOT_ONLINE = { '(^|/)online/': 'Only grown-up screens may reach a network.' };
+const NOT_ONLINE = { '(?<!models)(^|/)online/': 'Only grown-up screens may reach a network.' };
 
 const READS_TIME = {
   selector:
@@ -115,7 +115,10 @@ export default defineConfig(
   ]),
   boundary(
     'src/models/**/*.ts',
-    { '^(?!\\./|(date-fns|es-toolkit|valibot)$)': 'Models import only models and pure libraries.' },
+    {
+      '^(?!\\.|(date-fns|es-toolkit|valibot|@lingui/core)$)|(^|/)(helpers|app)/':
+        'Models import only models and pure libraries.',
+    },
     [READS_TIME, USES_RANDOMNESS],
   ),
   helper('**/*.ts'),

@@ -1,8 +1,8 @@
 import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
+import { familyFile, seededRandom } from '../src/helpers/family/family-file.fixture';
+import { allRows, fullFamily } from '../src/helpers/family/full-family.fixture';
 import { App, at, expect, test } from './support/app';
 import { chooseFile, confirmWithWord, downloadBackup, openRestore } from './support/backups';
-import { familyFile, seededRandom } from './support/family-file';
-import { allRows, fullFamily } from './support/full-family';
 import { webMedia } from './support/media';
 import { Phone } from './support/phone';
 import { evictStore, storedFile } from './support/web-store';

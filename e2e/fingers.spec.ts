@@ -1,5 +1,5 @@
+import { familyFile } from '../src/helpers/family/family-file.fixture';
 import { type App, expect, test, THREE_TASKS } from './support/app';
-import { familyFile } from './support/family-file';
 import { centreOf, fingersOn } from './support/fingers';
 import { gateAnswer } from './support/gate';
 import { Phone } from './support/phone';

@@ -1,5 +1,5 @@
+import { familyFile, seededRandom } from '../src/helpers/family/family-file.fixture';
 import { at, expect, test } from './support/app';
-import { familyFile, seededRandom } from './support/family-file';
 import { fingersOn } from './support/fingers';
 import { Phone } from './support/phone';
 

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
-import { test } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 import { App, at, expect, THREE_TASKS } from './support/app';
 import { serve } from './support/server';
 

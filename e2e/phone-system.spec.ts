@@ -1,5 +1,5 @@
+import { familyFile } from '../src/helpers/family/family-file.fixture';
 import { expect, test } from './support/app';
-import { familyFile } from './support/family-file';
 import { Phone } from './support/phone';
 
 test('the status bar is hidden again when a child comes back from another app', async ({ app, page }) => {

@@ -1,5 +1,5 @@
+import { familyFile } from '../src/helpers/family/family-file.fixture';
 import { type App, expect, test } from './support/app';
-import { familyFile } from './support/family-file';
 import { Phone } from './support/phone';
 import { listenForTones } from './support/tones';
 

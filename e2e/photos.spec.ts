@@ -1,5 +1,5 @@
+import { familyFile } from '../src/helpers/family/family-file.fixture';
 import { type App, expect, test } from './support/app';
-import { familyFile } from './support/family-file';
 import { chooseFile, describePicture, pictureFile, webMedia, withExif } from './support/media';
 import { Phone } from './support/phone';
 

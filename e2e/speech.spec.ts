@@ -1,6 +1,6 @@
+import { familyFile } from '../src/helpers/family/family-file.fixture';
 import { type App, expect, test } from './support/app';
 import { browserSpeech } from './support/browser-speech';
-import { familyFile } from './support/family-file';
 import { Phone } from './support/phone';
 import { voice } from './support/plugins/text-to-speech';
 import { listenForTones } from './support/tones';

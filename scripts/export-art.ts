@@ -2,8 +2,8 @@
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import noto from '@iconify-json/noto/icons.json' with { type: 'json' };
 import { colord } from 'colord';
-import type { Avatar } from '../src/models/child';
-import type { Picture } from '../src/models/picture';
+import type { Avatar } from '../src/models/children/child';
+import type { Picture } from '../src/models/pictures/picture';
 
 /** A picture that is neither here nor among the scenes was drawn for the app, and its file is its source. */
 const PICTURES: Partial<Record<Picture, string>> = {

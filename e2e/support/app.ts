@@ -1,7 +1,7 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
+import { type ChildPlan, familyFile, TODAY } from '../../src/helpers/family/family-file.fixture';
 import { browserSpeech } from './browser-speech';
-import { type ChildPlan, familyFile, TODAY } from './family-file';
 import { gateAnswer } from './gate';
 import { voice } from './plugins/text-to-speech';
 import { serve } from './server';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parseKeys, withKeys } from '../../scripts/keys';
+import { type ChildPlan, familyFile } from '../../src/helpers/family/family-file.fixture';
 import type { App } from './app';
-import { type ChildPlan, familyFile } from './family-file';
 import { Phone } from './phone';
 
 export const STORE_KEYS = `

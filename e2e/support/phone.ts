@@ -1,16 +1,22 @@
 import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { PhoneSqlite, SQLITE_METHODS } from '../../src/helpers/database/phone-sqlite.fixture';
+import { Filesystem } from '../../src/helpers/device/phone-filesystem.fixture';
+import { Share } from '../../src/helpers/device/phone-share.fixture';
 
 /**
  * Each file in `plugins/` exports one class for the native half of a plugin, named as the plugin is
- * registered. Its methods are the plugin's, and its constructor gets the phone.
+ * registered. Its methods are the plugin's, and its constructor gets the phone. Those that unit tests also use sit beside their helpers.
  */
-const STAND_INS = await Promise.all(
-  readdirSync(`${import.meta.dirname}/plugins`).map(
-    async (file) => (await import(`./plugins/${file}`)).default,
-  ),
-);
+const STAND_INS = [
+  Filesystem,
+  Share,
+  ...(await Promise.all(
+    readdirSync(`${import.meta.dirname}/plugins`).map(
+      async (file) => (await import(`./plugins/${file}`)).default,
+    ),
+  )),
+];
 
 const METHODS = {
   CapacitorSQLite: SQLITE_METHODS,

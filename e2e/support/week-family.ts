@@ -1,5 +1,5 @@
 import { PhoneSqlite } from '../../src/helpers/database/phone-sqlite.fixture';
-import { type ChildPlan, familyFile } from './family-file';
+import { type ChildPlan, familyFile } from '../../src/helpers/family/family-file.fixture';
 
 /** A family that leaves at 08:10, with the time left showing. */
 export function familyLeavingAt0810(...plans: ChildPlan[]): Buffer {

@@ -1,10 +1,10 @@
 import type { Injector } from '@angular/core';
 import { OfflineCopy } from '../helpers/device/offline-copy';
-import { LossWatch } from '../helpers/loss-watch';
-import { Media } from '../helpers/media';
-import { NextPhotos } from '../helpers/next-photos';
+import { LossWatch } from '../helpers/family/loss-watch';
+import { Media } from '../helpers/media/media';
+import { NextPhotos } from '../helpers/media/next-photos';
+import { Photos } from '../helpers/media/photos';
 import { CrashReports } from '../helpers/online/crash-reports';
-import { Photos } from '../helpers/photos';
 
 /** The work that can wait until the first screen has been drawn. This file is loaded only then. */
 export function afterStart(injector: Injector): void {

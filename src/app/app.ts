@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
 import { ActivationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
 import { afterPaint } from '../helpers/after-paint';
-import { ChildSaves } from '../helpers/child-saves';
 import { isMissingFile } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
 import { noteError } from '../helpers/errors';
-import { Family } from '../helpers/family';
-import { GrownUpAccess } from '../helpers/grown-up-access';
-import { TapGuard } from '../helpers/tap-guard';
+import { Family } from '../helpers/family/family';
+import { GrownUpAccess } from '../helpers/gate/grown-up-access';
+import { ChildSaves } from '../helpers/saves/child-saves';
+import { TapGuard } from '../helpers/taps/tap-guard';
 import { NoticeBand } from './notice-band';
 import { Presses } from './presses';
 import { preloadNextScreens } from './routes';
@@ -51,7 +51,9 @@ export class App {
   protected readonly started = signal(false);
 
   constructor() {
-    const [router, access, statusBar] = [inject(Router), inject(GrownUpAccess), inject(StatusBar)];
+    const router = inject(Router);
+    const access = inject(GrownUpAccess);
+    const statusBar = inject(StatusBar);
     void this.showFirstScreen(router);
     effect(() => {
       const isOpen = access.state() === 'open';

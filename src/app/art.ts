@@ -1,8 +1,8 @@
-import type { Avatar } from '../models/child';
-import type { Picture } from '../models/picture';
-import type { RoutineKind } from '../models/routine';
+import type { Avatar } from '../models/children/child';
+import type { Picture } from '../models/pictures/picture';
+import type { Tint } from '../models/routines/routine';
 
-const ROUTINE_PICTURES: Record<RoutineKind, Picture> = {
+const ROUTINE_PICTURES: Record<Tint, Picture> = {
   morning: 'wake-up',
   afterSchool: 'home',
   bedtime: 'moon',
@@ -12,7 +12,7 @@ export interface Art {
   readonly timesUp: string;
   picture(picture: Picture): string;
   avatar(avatar: Avatar): string;
-  routine(kind: RoutineKind): string;
+  routine(kind: Tint): string;
   garden(name: string): string;
 }
 

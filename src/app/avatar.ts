@@ -1,5 +1,5 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import type { Child } from '../models/child';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { Child } from '../models/children/child';
 import { ART } from './art';
 import { photoSource } from './photo-source';
 
@@ -16,7 +16,7 @@ import { photoSource } from './photo-source';
   `,
 })
 export class AvatarView {
-  readonly child: InputSignal<Pick<Child, 'avatar' | 'photo'>> = input.required();
+  readonly child = input.required<Pick<Child, 'avatar' | 'photo'>>();
   protected readonly source = photoSource(
     () => this.child().photo,
     () => ART.avatar(this.child().avatar),

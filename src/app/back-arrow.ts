@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, output, type OutputEmitterRef } from '@angular/core';
+import { ChangeDetectionStrategy, Component, output } from '@angular/core';
 import { onBackButton } from '../helpers/device/app-state';
 import { Icon } from './icon';
 
@@ -12,7 +12,7 @@ import { Icon } from './icon';
   </button>`,
 })
 export class BackArrow {
-  readonly back: OutputEmitterRef<void> = output();
+  readonly back = output();
 
   constructor() {
     onBackButton(() => this.back.emit());

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import type { Buddy } from '../models/child';
+import type { Buddy } from '../models/children/child';
 
 export type Pose = 'wait' | 'cheer' | 'rest';
 
@@ -11,6 +11,6 @@ export type Pose = 'wait' | 'cheer' | 'rest';
   styleUrl: './buddy-figure.css',
 })
 export class BuddyFigure {
-  readonly buddy: InputSignal<Buddy> = input.required();
+  readonly buddy = input.required<Buddy>();
   readonly pose: InputSignal<Pose> = input<Pose>('wait');
 }

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 
 /** Drawn on a 24-unit grid: `line` is stroked, and `solid` is filled as well. */
 const ICONS = {
@@ -73,6 +73,6 @@ export type IconName = keyof typeof ICONS;
   `,
 })
 export class Icon {
-  readonly name: InputSignal<IconName> = input.required();
+  readonly name = input.required<IconName>();
   protected readonly icons: Record<IconName, Shape> = ICONS;
 }

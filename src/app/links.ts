@@ -1,4 +1,4 @@
-import type { RunKey } from '../models/run';
+import type { RunKey } from '../models/runs/run';
 
 // The ways from one mode into the other.
 

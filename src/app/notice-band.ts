@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { Icon, type IconName } from './icon';
 
 /** A few words above a child screen. The screen makes room, so that nothing is covered. */
@@ -34,5 +34,5 @@ import { Icon, type IconName } from './icon';
   `,
 })
 export class NoticeBand {
-  readonly icon: InputSignal<IconName> = input.required();
+  readonly icon = input.required<IconName>();
 }

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import type { OpenProblem } from '../helpers/database/open-failure';
-import { Family } from '../helpers/family';
+import { Family } from '../helpers/family/family';
 import { BuddyFigure } from './buddy-figure';
 import { injectGateOpener, RESTORE_URL } from './gate/gate-opener';
 import { Icon } from './icon';

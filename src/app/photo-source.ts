@@ -1,6 +1,6 @@
-import { computed, effect, inject, Injector, type Signal, signal } from '@angular/core';
+import { computed, effect, inject, Injector, signal, type Signal } from '@angular/core';
 import { noteError } from '../helpers/errors';
-import type { Media } from '../helpers/media';
+import type { Media } from '../helpers/media/media';
 
 /** Once it is loaded, a photo that has been read before shows in the same frame as its words. */
 let media: Media | undefined;
@@ -24,7 +24,7 @@ export function photoSource(photo: () => string | null, builtIn: () => string): 
     if (!wanted) return;
     const ready = media?.readyUrlOf(wanted);
     if (ready) return read.set({ name: wanted, url: ready });
-    void import('../helpers/media')
+    void import('../helpers/media/media')
       .then(({ Media }) => (media = injector.get(Media)).urlOf(wanted))
       .catch(noteError)
       .then((url) => {

@@ -1,5 +1,5 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import type { Look } from '../models/media';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { Look } from '../models/media/media';
 import { ART } from './art';
 import { photoSource } from './photo-source';
 
@@ -16,7 +16,7 @@ import { photoSource } from './photo-source';
   `,
 })
 export class PictureView {
-  readonly look: InputSignal<Look> = input.required();
+  readonly look = input.required<Look>();
   protected readonly source = photoSource(
     () => this.look().photo,
     () => ART.picture(this.look().picture),

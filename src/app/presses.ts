@@ -1,6 +1,6 @@
 import { afterEveryRender, DestroyRef, Directive, ElementRef, inject } from '@angular/core';
-import { TapGuard } from '../helpers/tap-guard';
-import { liftsNear } from '../models/press';
+import { TapGuard } from '../helpers/taps/tap-guard';
+import { liftsNear } from '../models/taps/press';
 
 const CONTROLS = 'button, ion-button, ion-back-button, ion-item[button], .choices label';
 const CHILD_CONTROLS = '.screen button';
@@ -25,10 +25,8 @@ export class Presses {
   private readonly presses = new Map<number, Press>();
 
   constructor() {
-    const [root, listening] = [
-      inject<ElementRef<HTMLElement>>(ElementRef).nativeElement,
-      new AbortController(),
-    ];
+    const root = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    const listening = new AbortController();
     inject(DestroyRef).onDestroy(() => listening.abort());
     const options = { capture: true, signal: listening.signal };
     addEventListener('pointerdown', (event) => this.mark(event), options);

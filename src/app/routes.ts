@@ -1,13 +1,13 @@
 import { inject, type Injector, type Type } from '@angular/core';
 import { type CanActivateFn, type CanMatchFn, Router, type Routes } from '@angular/router';
-import { Children } from '../helpers/children';
+import { Children } from '../helpers/children/children';
 import { noteError } from '../helpers/errors';
-import { Family } from '../helpers/family';
-import { type AccessState, GrownUpAccess } from '../helpers/grown-up-access';
+import { Family } from '../helpers/family/family';
+import { type AccessState, GrownUpAccess } from '../helpers/gate/grown-up-access';
 import { describeTime } from '../models/day';
 import { childRoutes, readyInnerScreens } from './child/routes';
-import { childUrl } from './links';
 import { RESTORE_URL } from './gate/gate-opener';
+import { childUrl } from './links';
 import { WelcomePage } from './welcome/welcome-page';
 
 function onlyWhile(state: AccessState): CanMatchFn {

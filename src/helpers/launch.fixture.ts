@@ -3,23 +3,23 @@ import { createEnvironmentInjector, Injector, ɵINJECTOR_SCOPE } from '@angular/
 import { Capacitor } from '@capacitor/core';
 import { Subject } from 'rxjs';
 import { vi } from 'vitest';
-import { newChildDetails } from '../models/child';
-import { wholeTask } from '../models/task';
-import { Agendas } from './agendas';
-import { AppState } from './device/app-state';
-import { CalmSessions } from './calm-sessions';
-import { Children } from './children';
+import { newChildDetails } from '../models/children/child';
+import { wholeTask } from '../models/routines/task';
+import { Agendas } from './agenda/agendas';
+import { CalmSessions } from './calm-corner/calm-sessions';
+import { Children } from './children/children';
 import { Database } from './database/database';
 import { PhoneSqlite } from './database/phone-sqlite.fixture';
-import { Draft } from './draft';
-import { Family } from './family';
-import { Gate } from './gate';
-import { GrownUpAccess } from './grown-up-access';
-import { RoutineEdits } from './routine-edits';
-import { Routines } from './routines';
-import { Runs } from './runs';
-import { Settings } from './settings';
-import { Today } from './today';
+import { AppState } from './device/app-state';
+import { Family } from './family/family';
+import { Gate } from './gate/gate';
+import { GrownUpAccess } from './gate/grown-up-access';
+import { RoutineEdits } from './routines/routine-edits';
+import { Routines } from './routines/routines';
+import { Runs } from './runs/runs';
+import { Draft } from './saves/draft';
+import { Settings } from './settings/settings';
+import { Today } from './today/today';
 
 const device = vi.hoisted(() => ({ sqlite: null }));
 
@@ -77,9 +77,9 @@ export async function launch(sqlite = new PhoneSqlite(), time?: number) {
     /** Adds a child with a morning routine of the given tasks. */
     async addChild(name: string, ...tasks) {
       await children.add({ ...newChildDetails(children.all()), name });
-      const slot = { childId: children.all().at(-1).id, kind: 'morning' } as const;
-      for (const task of tasks) await edits.saveTask(slot, wholeTask(task), `${name}-${task.title}`);
-      return slot;
+      const routineKey = { childId: children.all().at(-1).id, kind: 'morning' } as const;
+      for (const task of tasks) await edits.saveTask(routineKey, wholeTask(task), `${name}-${task.title}`);
+      return routineKey;
     },
   };
 }

@@ -1,9 +1,9 @@
 import { beforeEach, describe, vi } from 'vitest';
-import { emptyRoutine, type Routine, type RoutineKind } from './routine';
-import { finishTask, resumeRun, type Run } from './run';
-import { runOf } from './run-tasks';
-import type { Schedule } from './schedule';
-import { type PartialTask, type Task, wholeTask } from './task';
+import { emptyRoutine, type Routine, type Tint } from './routines/routine';
+import type { Schedule } from './routines/schedule';
+import { type PartialTask, type Task, wholeTask } from './routines/task';
+import { finishTask, resumeRun, type Run } from './runs/run';
+import { runOf } from './runs/run-tasks';
 
 /** Both sides of the date line, half-hour offsets, and a zone whose clocks skip midnight. */
 const ZONES = [
@@ -32,7 +32,7 @@ export const at = (time: string) => new Date(time.replace(' ', 'T')).getTime();
 export const task = (id: string, details: PartialTask = {}): Task => wholeTask({ id, title: id, ...details });
 
 export function routine(
-  kind: RoutineKind,
+  kind: Tint,
   schedule: Partial<Schedule> = {},
   tasks = [task('A'), task('B')],
 ): Routine {

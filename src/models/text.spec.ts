@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { checkedChild, nameProblem, newChildDetails } from './child';
+import { checkedChild, nameProblem, newChildDetails } from './children/child';
 import { cleanText, deleteWordProblem, parseWholeNumber } from './text';
 
 describe('typed text', () => {

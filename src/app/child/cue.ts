@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import type { Buddy } from '../../models/child';
-import type { Look } from '../../models/media';
+import type { Buddy } from '../../models/children/child';
+import type { Look } from '../../models/media/media';
 import { BuddyFigure, type Pose } from '../buddy-figure';
 import { PictureView } from '../picture';
 
@@ -27,7 +27,7 @@ import { PictureView } from '../picture';
   `,
 })
 export class Cue {
-  readonly look: InputSignal<Look> = input.required();
+  readonly look = input.required<Look>();
   readonly buddy: InputSignal<Buddy | null> = input.required();
   readonly pose: InputSignal<Pose> = input.required();
 }

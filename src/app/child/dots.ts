@@ -39,7 +39,7 @@ import { ChangeDetectionStrategy, Component, computed, input, type InputSignal }
   `,
 })
 export class Dots {
-  readonly noun: InputSignal<string> = input.required();
+  readonly noun = input.required<string>();
   readonly done: InputSignal<number> = input.required();
   readonly total: InputSignal<number> = input.required();
 

@@ -1,4 +1,4 @@
-import { computed, Directive, input, type InputSignal } from '@angular/core';
+import { computed, Directive, input } from '@angular/core';
 
 const COMFORTABLE_LENGTH = 18;
 
@@ -8,7 +8,7 @@ const COMFORTABLE_LENGTH = 18;
   host: { dir: 'auto', '[style.--fit]': 'fit()', '[class.long]': 'fit() < 0.75' },
 })
 export class FittedText {
-  readonly appFittedText: InputSignal<string> = input.required();
+  readonly appFittedText = input.required<string>();
   protected readonly fit = computed(() =>
     Math.min(1, Math.sqrt(COMFORTABLE_LENGTH / this.appFittedText().length)),
   );

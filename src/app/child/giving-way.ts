@@ -1,29 +1,32 @@
-import { computed, effect, ElementRef, inject, type Signal, signal, untracked } from '@angular/core';
+import { computed, effect, ElementRef, inject, signal, type Signal, untracked } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { fromEvent } from 'rxjs';
-import { Agendas } from '../../helpers/agendas';
+import { Agendas } from '../../helpers/agenda/agendas';
 import { Clock } from '../../helpers/clock';
-import type { Child } from '../../models/child';
-import { type Way, wayFrom, type Whereabouts } from '../../models/giving-way';
-import { Ways } from './ways';
+import { type Way, wayFrom, type Whereabouts } from '../../models/agenda/next-screen';
+import type { Child } from '../../models/children/child';
+import { ChildNavigation } from './child-navigation';
 
 /**
  * Takes the child home once the calling screen gives way. The returned function asks the rule afresh,
  * so that a tap in the second before the clock's next tick cannot act on an old screen.
  */
 export function giveWay(child: Signal<Child>, whereabouts: () => Whereabouts): () => Way {
-  const [agendas, clock, ways] = [inject(Agendas), inject(Clock), inject(Ways)];
+  const agendas = inject(Agendas);
+  const clock = inject(Clock);
+  const navigation = inject(ChildNavigation);
   const way = (): Way => wayFrom(whereabouts(), agendas.of(child().id), clock.now());
   const current = computed(way);
   effect(() => {
-    if (current() === 'home') ways.toHome(child().id);
+    if (current() === 'home') navigation.toHome(child().id);
   });
   return way;
 }
 
 /** For the garden and Calm Corner, where a child stays for as long as they keep tapping. */
 export function giveWayWhenLeft(child: Signal<Child>): void {
-  const [agendas, clock] = [inject(Agendas), inject(Clock)];
+  const agendas = inject(Agendas);
+  const clock = inject(Clock);
   const taps = signal(0);
   fromEvent(inject<ElementRef<HTMLElement>>(ElementRef).nativeElement, 'click')
     .pipe(takeUntilDestroyed())

@@ -1,13 +1,5 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  DestroyRef,
-  inject,
-  input,
-  type InputSignal,
-  signal,
-} from '@angular/core';
-import { HOLD_TO_OPEN } from '../../models/gate';
+import { ChangeDetectionStrategy, Component, DestroyRef, inject, input, signal } from '@angular/core';
+import { HOLD_TO_OPEN } from '../../models/gate/gate';
 import { injectGateOpener } from '../gate/gate-opener';
 import { Icon } from '../icon';
 
@@ -49,7 +41,7 @@ const HINT_MS = 3000;
 })
 export class GrownUpLock {
   /** A quiet mark, for a task that waits for a grown-up. */
-  readonly marked: InputSignal<boolean> = input.required();
+  readonly marked = input.required<boolean>();
   protected readonly state = signal<'idle' | 'holding' | 'hinting'>('idle');
   protected readonly holdMs = HOLD_TO_OPEN;
   private readonly openGate = injectGateOpener();

@@ -1,7 +1,7 @@
 import { inject } from '@angular/core';
 import type { ResolveFn, Routes } from '@angular/router';
-import { Rewards } from '../../helpers/rewards';
-import type { RunKey } from '../../models/run';
+import { Rewards } from '../../helpers/rewards/rewards';
+import type { RunKey } from '../../models/runs/run';
 import { CalmPage } from './calm/calm-page';
 import { CompletePage } from './complete/complete-page';
 import { GardenPage } from './garden/garden-page';

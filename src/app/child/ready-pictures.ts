@@ -1,10 +1,10 @@
 import { computed, effect, inject, Injectable } from '@angular/core';
-import { Agendas } from '../../helpers/agendas';
-import { Children } from '../../helpers/children';
-import { Runs } from '../../helpers/runs';
-import { type Garden, plantsOf } from '../../models/garden';
-import { ROUTINE_KINDS } from '../../models/routine';
-import { lookOf } from '../../models/task';
+import { Agendas } from '../../helpers/agenda/agendas';
+import { Children } from '../../helpers/children/children';
+import { Runs } from '../../helpers/runs/runs';
+import { type Garden, plantsOf } from '../../models/garden/garden';
+import { STANDARD_IDS } from '../../models/routines/routine';
+import { lookOf } from '../../models/routines/task';
 import { ART } from '../art';
 import { SCENERY, thirstyIn } from './garden/garden-layout';
 
@@ -18,7 +18,9 @@ export class ReadyPictures {
   private last: Promise<unknown> = Promise.resolve();
 
   constructor() {
-    const [agendas, children, runs] = [inject(Agendas), inject(Children), inject(Runs)];
+    const agendas = inject(Agendas);
+    const children = inject(Children);
+    const runs = inject(Runs);
     const wanted = computed(() => {
       const tasks = children
         .all()
@@ -26,7 +28,7 @@ export class ReadyPictures {
       const looks = tasks.flatMap((task) => [lookOf(task, task.step), lookOf(task, task.step + 1)]);
       return [
         ...looks.flatMap(({ picture, photo }) => (photo ? [] : ART.picture(picture))),
-        ...ROUTINE_KINDS.map((kind) => ART.routine(kind)),
+        ...STANDARD_IDS.map((kind) => ART.routine(kind)),
         ...children.all().flatMap(({ id }) => partsOf(runs.gardenOf(id)).map((name) => ART.garden(name))),
       ];
     });

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import type { Child } from '../../models/child';
+import type { Child } from '../../models/children/child';
 import { ART } from '../art';
 import { AvatarView } from '../avatar';
 
@@ -52,7 +52,7 @@ import { AvatarView } from '../avatar';
   `,
 })
 export class RingedAvatar {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   readonly timerLeft: InputSignal<number | null> = input.required();
   protected readonly art = ART;
 }

@@ -1,8 +1,8 @@
 import { inject, type Injector } from '@angular/core';
 import { RedirectCommand, type ResolveFn, Router, type Routes } from '@angular/router';
-import { Children } from '../../helpers/children';
-import { GrownUpAccess } from '../../helpers/grown-up-access';
-import type { Child } from '../../models/child';
+import { Children } from '../../helpers/children/children';
+import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
+import type { Child } from '../../models/children/child';
 import { HomePage } from './home/home-page';
 import { PickerPage } from './picker/picker-page';
 

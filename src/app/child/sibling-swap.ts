@@ -5,18 +5,17 @@ import {
   effect,
   inject,
   input,
-  type InputSignal,
   untracked,
 } from '@angular/core';
-import { Agendas } from '../../helpers/agendas';
-import { ChildSaves } from '../../helpers/child-saves';
-import { Children } from '../../helpers/children';
+import { Agendas } from '../../helpers/agenda/agendas';
+import { Children } from '../../helpers/children/children';
 import { Sound } from '../../helpers/device/sound';
-import type { Child } from '../../models/child';
-import { missedCheer } from '../../models/giving-way';
+import { ChildSaves } from '../../helpers/saves/child-saves';
+import { missedCheer } from '../../models/agenda/next-screen';
+import type { Child } from '../../models/children/child';
+import { ChildNavigation } from './child-navigation';
 import { RingedAvatar } from './ringed-avatar';
 import { TurnAvatar } from './turn-avatar';
-import { Ways } from './ways';
 
 /** Hands the device over: straight to the other child's task if there are two, and to the picker if more. */
 @Component({
@@ -51,14 +50,14 @@ import { Ways } from './ways';
   `,
 })
 export class SiblingSwap {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly children = inject(Children).all;
   private readonly saves = inject(ChildSaves);
-  private readonly ways = inject(Ways);
+  private readonly navigation = inject(ChildNavigation);
 
   protected readonly siblings = computed(() =>
-    this.children().filter(({ id }) => this.ways.takesTurns && id !== this.child().id),
+    this.children().filter(({ id }) => this.navigation.takesTurns && id !== this.child().id),
   );
   protected readonly timerLeft = computed(
     () => this.agendas.glanceAt(this.siblings()[0]?.id ?? '').timerLeft,
@@ -79,7 +78,7 @@ export class SiblingSwap {
   protected async handTo({ id }: Child): Promise<void> {
     const agenda = this.agendas.of(id);
     const { state, offer } = agenda.lead;
-    if (state !== 'start' || missedCheer(agenda)) this.ways.toHome(id);
-    else if (await this.saves.run(this.agendas.start(offer))) this.ways.toRun(offer);
+    if (state !== 'start' || missedCheer(agenda)) this.navigation.toHome(id);
+    else if (await this.saves.run(this.agendas.start(offer))) this.navigation.toRun(offer);
   }
 }

@@ -1,5 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
-import { Runs } from '../../helpers/runs';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Runs } from '../../helpers/runs/runs';
 import { countOf } from '../../models/text';
 import { Icon } from '../icon';
 
@@ -32,7 +32,7 @@ import { Icon } from '../icon';
   `,
 })
 export class StarTotal {
-  readonly childId: InputSignal<string> = input.required();
+  readonly childId = input.required<string>();
   private readonly runs = inject(Runs);
   protected readonly stars = computed(() => this.runs.earningsOf(this.childId()).stars);
   protected readonly label = computed(() => countOf(this.stars(), 'star'));

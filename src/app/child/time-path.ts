@@ -8,12 +8,12 @@ import {
   type InputSignal,
   untracked,
 } from '@angular/core';
-import { Agendas } from '../../helpers/agendas';
-import { Speech } from '../../helpers/device/speech';
-import type { Child } from '../../models/child';
-import { own } from '../../models/line';
-import type { RunKey } from '../../models/run';
-import { NEARLY_TIME, type Walk } from '../../models/time-left';
+import { Agendas } from '../../helpers/agenda/agendas';
+import { Speech } from '../../helpers/speech/speech';
+import { NEARLY_TIME, type Walk } from '../../models/agenda/time-left';
+import type { Child } from '../../models/children/child';
+import type { RunKey } from '../../models/runs/run';
+import { appPhrases } from '../../models/speech/phrase';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 
@@ -53,7 +53,7 @@ import { BuddyFigure } from '../buddy-figure';
   `,
 })
 export class TimePath {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   readonly key: InputSignal<RunKey> = input.required();
   readonly cheering: InputSignal<boolean> = input(false);
   private readonly agendas = inject(Agendas);
@@ -66,7 +66,7 @@ export class TimePath {
     effect(() => {
       const [{ childId }, phase] = [this.key(), this.walk()?.phase];
       if (previous?.childId === childId && previous.phase === 'walking' && phase === 'nearly')
-        untracked(() => speech.announce(this.child(), own(NEARLY_TIME)));
+        untracked(() => speech.announce(this.child(), appPhrases(NEARLY_TIME)));
       previous = { childId, phase };
     });
   }

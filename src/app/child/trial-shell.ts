@@ -8,16 +8,16 @@ import {
   signal,
 } from '@angular/core';
 import { ActivatedRoute, RouterOutlet } from '@angular/router';
-import { GrownUpAccess } from '../../helpers/grown-up-access';
-import { Trial, TRIAL_HELPERS } from '../../helpers/trial';
-import type { RunKey } from '../../models/run';
+import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
+import { Trial, TRIAL_HELPERS } from '../../helpers/routines/trial';
+import type { RunKey } from '../../models/runs/run';
 import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
 import { NoticeBand } from '../notice-band';
-import { Ways } from './ways';
+import { ChildNavigation } from './child-navigation';
 
 @Injectable()
-class TrialWays extends Ways {
+class TrialNavigation extends ChildNavigation {
   private readonly access = inject(GrownUpAccess);
   override readonly takesTurns = false;
 
@@ -35,7 +35,7 @@ class TrialWays extends Ways {
   selector: 'app-trial-shell',
   imports: [RouterOutlet, NoticeBand],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  providers: [TRIAL_HELPERS, { provide: Ways, useClass: TrialWays }],
+  providers: [TRIAL_HELPERS, { provide: ChildNavigation, useClass: TrialNavigation }],
   host: { class: 'banded' },
   template: `
     <app-notice-band role="note" icon="play">Trying it out. Nothing is saved.</app-notice-band>
@@ -50,11 +50,9 @@ export class TrialShell {
   protected readonly begun = signal(false);
 
   constructor() {
-    const [access, leaveFor, { snapshot }] = [
-      inject(GrownUpAccess),
-      injectLeaveFor(),
-      inject(ActivatedRoute),
-    ];
+    const access = inject(GrownUpAccess);
+    const leaveFor = injectLeaveFor();
+    const { snapshot } = inject(ActivatedRoute);
     const next = snapshot.queryParamMap.get('next') ?? '/';
     void inject(Trial)
       .begin(snapshot.firstChild?.data['key'] as RunKey)

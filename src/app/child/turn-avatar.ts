@@ -1,7 +1,7 @@
-import { ChangeDetectionStrategy, Component, inject, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Children } from '../../helpers/children';
-import type { Child } from '../../models/child';
+import { Children } from '../../helpers/children/children';
+import type { Child } from '../../models/children/child';
 import { AvatarView } from '../avatar';
 
 /** Whose turn it is. With siblings, a tap hands the device over. */
@@ -30,6 +30,6 @@ import { AvatarView } from '../avatar';
   `,
 })
 export class TurnAvatar {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   protected readonly children = inject(Children);
 }

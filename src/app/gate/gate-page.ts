@@ -5,11 +5,10 @@ import {
   effect,
   inject,
   input,
-  type InputSignal,
   untracked,
 } from '@angular/core';
-import { Draft } from '../../helpers/draft';
-import { GrownUpAccess } from '../../helpers/grown-up-access';
+import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
+import { Draft } from '../../helpers/saves/draft';
 import { BackArrow } from '../back-arrow';
 import { injectLeaveFor } from '../leave-for';
 import { RESTORE_URL } from './gate-opener';
@@ -28,7 +27,7 @@ import { GateQuestion } from './gate-question';
   `,
 })
 export class GatePage {
-  readonly next: InputSignal<string> = input.required();
+  readonly next = input.required<string>();
   protected readonly access = inject(GrownUpAccess);
 
   constructor() {

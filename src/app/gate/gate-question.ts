@@ -7,15 +7,14 @@ import {
   type ElementRef,
   inject,
   input,
-  type InputSignalWithTransform,
   output,
   type OutputEmitterRef,
   signal,
   viewChild,
 } from '@angular/core';
-import { Gate } from '../../helpers/gate';
-import { sleepOnChange } from '../../helpers/tap-guard';
-import { answerProblem } from '../../models/gate';
+import { Gate } from '../../helpers/gate/gate';
+import { sleepOnChange } from '../../helpers/taps/tap-guard';
+import { answerProblem } from '../../models/gate/gate';
 import { countOf } from '../../models/text';
 import { Icon } from '../icon';
 
@@ -30,7 +29,7 @@ import { Icon } from '../icon';
 })
 export class GateQuestion {
   /** Offers no buttons to guess among. */
-  readonly strict: InputSignalWithTransform<boolean, unknown> = input(false, { transform: booleanAttribute });
+  readonly strict = input(false, { transform: booleanAttribute });
   readonly passed: OutputEmitterRef<void> = output();
   protected readonly gate = inject(Gate);
   private readonly field = viewChild<ElementRef<HTMLInputElement>>('field');

@@ -1,18 +1,10 @@
-import {
-  afterNextRender,
-  booleanAttribute,
-  Directive,
-  ElementRef,
-  inject,
-  input,
-  type InputSignalWithTransform,
-} from '@angular/core';
+import { afterNextRender, booleanAttribute, Directive, ElementRef, inject, input } from '@angular/core';
 import { componentOnReady } from '@ionic/core/components';
 
 /** Focuses a field that a tap has just added. Browsers honour `autofocus` only once a page. */
 @Directive({ selector: 'ion-input[appAutofocus]' })
 export class Autofocus {
-  readonly appAutofocus: InputSignalWithTransform<boolean, unknown> = input(true, {
+  readonly appAutofocus = input(true, {
     transform: booleanAttribute,
   });
 

@@ -4,11 +4,10 @@ import {
   inject,
   linkedSignal,
   model,
-  type ModelSignal,
   type WritableSignal,
 } from '@angular/core';
-import { Children } from '../../helpers/children';
-import type { Child } from '../../models/child';
+import { Children } from '../../helpers/children/children';
+import type { Child } from '../../models/children/child';
 import { AvatarView } from '../avatar';
 
 /** The child whom a page is about, the first until another is chosen. */
@@ -42,6 +41,6 @@ export function injectChosenChild(): WritableSignal<Child | undefined> {
   styleUrl: './child-tiles.css',
 })
 export class ChildTabs {
-  readonly chosen: ModelSignal<Child | undefined> = model.required();
+  readonly chosen = model.required<Child | undefined>();
   protected readonly children = inject(Children).all;
 }

@@ -11,7 +11,9 @@ export interface Question {
 
 /** Returns a function that asks before something is lost. Android's back button answers no. */
 export function injectConfirmation(): (question: Question) => Promise<boolean> {
-  const [alerts, appState, page] = [inject(AlertController), inject(AppState), inject(DestroyRef)];
+  const alerts = inject(AlertController);
+  const appState = inject(AppState);
+  const page = inject(DestroyRef);
   return async ({ header, message, no, yes }) => {
     const buttons = [
       { text: no, role: 'cancel' },

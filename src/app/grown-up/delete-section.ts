@@ -3,7 +3,6 @@ import {
   ChangeDetectionStrategy,
   Component,
   input,
-  type InputSignal,
   type InputSignalWithTransform,
   output,
   type OutputEmitterRef,
@@ -16,7 +15,7 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { deleteWordProblem } from '../../models/text';
 import { Autofocus } from './autofocus';
-import { obeys, problemOf } from './form-rules';
+import { obeys, problemOf } from './editing/form-rules';
 
 /** Erasing history takes a typed word, which a child who got past the gate cannot stumble on. */
 @Component({
@@ -70,7 +69,7 @@ import { obeys, problemOf } from './form-rules';
   `,
 })
 export class DeleteSection {
-  readonly action: InputSignal<string> = input.required();
+  readonly action = input.required<string>();
   /** For when it is the page's main action. */
   readonly prominent: InputSignalWithTransform<boolean, unknown> = input(false, {
     transform: booleanAttribute,

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal, linkedSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, linkedSignal } from '@angular/core';
 import { Icon } from '../icon';
 
 /** Options that most families never need. They stay folded away unless one is in use. */
@@ -30,7 +30,7 @@ import { Icon } from '../icon';
   `,
 })
 export class Fold {
-  readonly inUse: InputSignal<boolean> = input.required();
+  readonly inUse = input.required<boolean>();
   protected readonly open = linkedSignal<boolean, boolean>({
     source: this.inUse,
     computation: (inUse, previous) => inUse || (previous?.value ?? false),

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, DestroyRef, inject } from '@angular/core';
 import { ModalController } from '@ionic/angular/modal-controller';
-import { GrownUpAccess } from '../../helpers/grown-up-access';
-import { TapGuard } from '../../helpers/tap-guard';
+import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
+import { TapGuard } from '../../helpers/taps/tap-guard';
 import { BackArrow } from '../back-arrow';
 import { GateQuestion } from '../gate/gate-question';
 
@@ -25,7 +25,9 @@ class GrownUpCheck {
  * A lucky guess among the gate's four buttons gets no further than this.
  */
 export function injectGrownUpCheck(): () => Promise<boolean> {
-  const [modals, access, guard] = [inject(ModalController), inject(GrownUpAccess), inject(TapGuard)];
+  const modals = inject(ModalController);
+  const access = inject(GrownUpAccess);
+  const guard = inject(TapGuard);
   // The gate can take the page away, check and all, before there is an answer.
   inject(DestroyRef).onDestroy(() => access.checking.set(false));
   return async () => {

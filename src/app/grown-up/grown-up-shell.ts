@@ -10,7 +10,7 @@ import {
 import { Router } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { GrownUpAccess } from '../../helpers/grown-up-access';
+import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Tips } from '../../helpers/online/tips';
 import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
@@ -41,7 +41,8 @@ export class GrownUpShell {
   protected readonly access = inject(GrownUpAccess);
 
   constructor() {
-    const [router, leaveFor] = [inject(Router), injectLeaveFor()];
+    const router = inject(Router);
+    const leaveFor = injectLeaveFor();
     effect(() => {
       if (this.access.state() === 'asking') leaveFor(gateUrl(untracked(() => router.url)));
     });

@@ -1,9 +1,9 @@
-import type { Slot } from '../../models/routine';
+import type { RoutineKey } from '../../models/routines/routine';
 
 export const GROWN_UP_HOME = '/grown-up';
 export const ROUTINES_URL = `${GROWN_UP_HOME}/routines`;
 export const SETTINGS_URL = `${GROWN_UP_HOME}/settings`;
-export const USUAL_TIMES_URL = `${SETTINGS_URL}/times`;
+export const DEFAULT_TIMES_URL = `${SETTINGS_URL}/times`;
 export const REWARDS_URL = `${GROWN_UP_HOME}/rewards`;
 export const INSIGHTS_URL = `${GROWN_UP_HOME}/insights`;
 export const DAYS_OFF_URL = `${GROWN_UP_HOME}/days-off`;
@@ -23,11 +23,11 @@ export function todayUrl(childId: string): string {
   return `${GROWN_UP_HOME}/today/${childId}`;
 }
 
-export function routineUrl({ childId, kind }: Slot): string {
+export function routineUrl({ childId, kind }: RoutineKey): string {
   return `${childEditorUrl(childId)}/${kind}`;
 }
 
 /** Without an id, the editor for a new task. */
-export function taskUrl(slot: Slot, taskId?: string): string {
-  return taskId ? `${routineUrl(slot)}/task/${taskId}` : `${routineUrl(slot)}/task`;
+export function taskUrl(routineKey: RoutineKey, taskId?: string): string {
+  return taskId ? `${routineUrl(routineKey)}/task/${taskId}` : `${routineUrl(routineKey)}/task`;
 }

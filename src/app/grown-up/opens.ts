@@ -1,10 +1,10 @@
-import { Directive, inject, input, type InputSignal } from '@angular/core';
+import { Directive, inject, input } from '@angular/core';
 import { NavController } from '@ionic/angular/nav-controller';
 
 /** Makes a button slide another grown-up page in. */
 @Directive({ selector: '[appOpens]', host: { '(click)': 'open()' } })
 export class Opens {
-  readonly appOpens: InputSignal<string> = input.required();
+  readonly appOpens = input.required<string>();
   private readonly navigation = inject(NavController);
 
   protected open(): void {

@@ -62,11 +62,11 @@ import { onBackButton } from '../../helpers/device/app-state';
   `,
 })
 export class PageHeader {
-  readonly heading: InputSignal<string> = input.required();
+  readonly heading = input.required<string>();
   /** Whose page it is, under the toolbar. */
-  readonly about: InputSignal<string | undefined> = input();
+  readonly about = input<string>();
   /** Without it there is no arrow, and Android's back button leads to child mode. */
-  readonly backTo: InputSignal<string | undefined> = input();
+  readonly backTo = input<string>();
   readonly problem: InputSignal<string | null> = input<string | null>(null);
 
   constructor() {

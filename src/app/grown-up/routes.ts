@@ -2,13 +2,13 @@ import { inject, provideEnvironmentInitializer } from '@angular/core';
 import { type CanActivateFn, Router, type Routes } from '@angular/router';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { initialize } from '@ionic/core/components';
-import { Children } from '../../helpers/children';
-import { Routines } from '../../helpers/routines';
-import { isRoutineKind } from '../../models/routine';
+import { Children } from '../../helpers/children/children';
+import { Routines } from '../../helpers/routines/routines';
+import { isRoutineKind } from '../../models/routines/routine';
 import { backupRoutes } from './backup/routes';
 import { ChildEditorPage } from './child-editor/child-editor-page';
 import { daysOffRoutes } from './days-off/routes';
-import { mayLeaveEditor } from './edit';
+import { mayLeaveEditor } from './editing/edit';
 import { GrownUpShell } from './grown-up-shell';
 import { GrownUpHomePage } from './home/grown-up-home-page';
 import { InsightsPage } from './insights/insights-page';
@@ -18,8 +18,8 @@ import { PinPage } from './pin/pin-page';
 import { rewardRoutes } from './rewards/routes';
 import { RoutineEditorPage } from './routine-editor/routine-editor-page';
 import { RoutinesPage } from './routines/routines-page';
+import { DefaultTimesPage } from './settings/default-times-page';
 import { SettingsPage } from './settings/settings-page';
-import { UsualTimesPage } from './settings/usual-times-page';
 import { TaskEditorPage } from './task-editor/task-editor-page';
 import { TodayPage } from './today/today-page';
 
@@ -27,12 +27,10 @@ const hasAChild: CanActivateFn = () => inject(Children).all().length > 0 || inje
 
 /** The browser's history can name a child or task that has since been deleted. */
 const namesWhatExists: CanActivateFn = ({ paramMap }) => {
-  const [child, kind, taskId] = [
-    inject(Children).find(paramMap.get('childId')),
-    paramMap.get('kind'),
-    paramMap.get('taskId'),
-  ];
-  const routine = child && isRoutineKind(kind) && inject(Routines).in({ childId: child.id, kind });
+  const child = inject(Children).find(paramMap.get('childId'));
+  const kind = paramMap.get('kind');
+  const taskId = paramMap.get('taskId');
+  const routine = child && isRoutineKind(kind) && inject(Routines).get({ childId: child.id, kind });
   const exists =
     kind === null ? child : routine && (taskId === null || routine.tasks.some(({ id }) => id === taskId));
   return exists ? true : inject(Router).parseUrl(GROWN_UP_HOME);
@@ -61,7 +59,7 @@ export const grownUpRoutes: Routes = [
       ...daysOffRoutes,
       { path: 'pin', title: 'PIN', component: PinPage },
       { path: 'settings', title: 'Settings', component: SettingsPage },
-      { path: 'settings/times', title: 'Default times', component: UsualTimesPage },
+      { path: 'settings/times', title: 'Default times', component: DefaultTimesPage },
       { path: 'child', title: 'New child', canDeactivate: [mayLeaveEditor], component: ChildEditorPage },
       { path: 'child/:childId', title: 'Edit child', ...editor, component: ChildEditorPage },
       { path: 'child/:childId/:kind', title: 'Routine', ...editor, component: RoutineEditorPage },

@@ -1,4 +1,4 @@
-import { DestroyRef, Directive, ElementRef, inject, input, type InputSignal, signal } from '@angular/core';
+import { DestroyRef, Directive, ElementRef, inject, input, signal } from '@angular/core';
 
 /**
  * Loads a picture once it has come into sight. Each SVG is a document to parse, and `loading="lazy"`
@@ -9,7 +9,7 @@ import { DestroyRef, Directive, ElementRef, inject, input, type InputSignal, sig
   host: { '[attr.src]': 'seen() ? appSrcWhenSeen() : null', '[style.opacity]': 'seen() ? null : 0' },
 })
 export class SrcWhenSeen {
-  readonly appSrcWhenSeen: InputSignal<string> = input.required();
+  readonly appSrcWhenSeen = input.required<string>();
   protected readonly seen = signal(false);
 
   constructor() {

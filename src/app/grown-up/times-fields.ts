@@ -6,8 +6,8 @@ import {
   output,
   type OutputEmitterRef,
 } from '@angular/core';
-import type { RoutineKind } from '../../models/routine';
-import { endsNextDay, type Times, timesProblem, withStartTime } from '../../models/schedule';
+import type { Tint } from '../../models/routines/routine';
+import { endsNextDay, type Times, timesProblem, withStartTime } from '../../models/routines/schedule';
 
 /** A window's start and end, with what is wrong with them. */
 @Component({
@@ -26,16 +26,16 @@ import { endsNextDay, type Times, timesProblem, withStartTime } from '../../mode
         />
       </label>
       <label>
-        <span>{{ endLabel() }}{{ view.endsNextDay(times()) ? ' (next day)' : '' }}</span>
+        <span>{{ endLabel() }}{{ endsNextDay(times()) ? ' (next day)' : '' }}</span>
         <input #end type="time" [value]="times().endTime" (input)="setEnd(end.value)" />
       </label>
     </div>
-    <p class="problem" role="alert">{{ view.timesProblem(times()) }}</p>
+    <p class="problem" role="alert">{{ timesProblem(times()) }}</p>
   `,
 })
 export class TimesFields {
-  readonly times: InputSignal<Times> = input.required();
-  readonly kind: InputSignal<RoutineKind> = input.required();
+  readonly times = input.required<Times>();
+  readonly kind: InputSignal<Tint> = input.required();
   readonly startLabel: InputSignal<string> = input('Start time');
   readonly endLabel: InputSignal<string> = input('End time');
   readonly changed: OutputEmitterRef<Times> = output();

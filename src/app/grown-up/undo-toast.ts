@@ -1,13 +1,14 @@
 import { inject } from '@angular/core';
 import { ToastController } from '@ionic/angular/toast-controller';
-import { Media } from '../../helpers/media';
-import { SaveAttempt } from '../../helpers/save-attempt';
+import { Media } from '../../helpers/media/media';
+import { SaveAttempt } from '../../helpers/saves/save-attempt';
 
 const TOAST_MS = 10_000;
 
 /** Returns a function that says what was done and offers to undo it. The toast outlives the calling page. */
 export function injectUndoToast(): (message: string, undo: () => Promise<unknown>) => Promise<void> {
-  const [toasts, media] = [inject(ToastController), inject(Media)];
+  const toasts = inject(ToastController);
+  const media = inject(Media);
   const offer = async (message: string, undo: () => Promise<unknown>): Promise<void> => {
     await (await toasts.getTop())?.dismiss();
     const toast = await toasts.create({

@@ -7,30 +7,30 @@ import {
   type OutputEmitterRef,
 } from '@angular/core';
 import { WEEKDAY_NAMES } from '../../models/day';
-import { hasWeekday, toggleWeekday, weekdaysProblem } from '../../models/schedule';
+import { hasWeekday, toggleWeekday, weekdaysProblem } from '../../models/routines/schedule';
 
 @Component({
   selector: 'app-weekday-boxes',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="choices week" role="group" [attr.aria-label]="label()">
-      @for (name of view.names; track name) {
+      @for (name of names; track name) {
         <label>
           {{ name.slice(0, 3) }}
           <input
             type="checkbox"
             [attr.aria-label]="name"
-            [checked]="view.hasWeekday(weekdays(), $index)"
-            (change)="changed.emit(view.toggleWeekday(weekdays(), $index))"
+            [checked]="hasWeekday(weekdays(), $index)"
+            (change)="changed.emit(toggleWeekday(weekdays(), $index))"
           />
         </label>
       }
     </div>
-    <p class="problem" role="alert">{{ view.weekdaysProblem(weekdays()) }}</p>
+    <p class="problem" role="alert">{{ weekdaysProblem(weekdays()) }}</p>
   `,
 })
 export class WeekdayBoxes {
-  readonly label: InputSignal<string> = input.required();
+  readonly label = input.required<string>();
   readonly weekdays: InputSignal<number> = input.required();
   readonly changed: OutputEmitterRef<number> = output();
   protected readonly view = { names: WEEKDAY_NAMES, hasWeekday, toggleWeekday, weekdaysProblem };

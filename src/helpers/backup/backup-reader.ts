@@ -3,14 +3,14 @@ import {
   backupFolder,
   checkedManifest,
   damaged,
-  MANIFEST,
   type Manifest,
+  MANIFEST,
   mediaPath,
   pagePath,
   summedText,
-} from '../../models/backup';
-import type { Table } from '../../models/backup-rows';
-import { mediaTypeOf } from '../../models/media';
+} from '../../models/backup/backup';
+import type { Table } from '../../models/backup/backup-rows';
+import { mediaTypeOf } from '../../models/media/media';
 import { sha256 } from './sha256';
 import { listZip, unzip, type ZipEntry } from './zip-reader';
 

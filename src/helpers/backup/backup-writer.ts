@@ -11,8 +11,8 @@ import {
   pagePath,
   REFUSALS,
   summedText,
-} from '../../models/backup';
-import type { Table } from '../../models/backup-rows';
+} from '../../models/backup/backup';
+import type { Table } from '../../models/backup/backup-rows';
 import type { Instant } from '../../models/day';
 import { Refusal } from '../../models/refusal';
 import { sha256 } from './sha256';

@@ -2,11 +2,11 @@ import { phoneWith } from './phone.fixture';
 import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
-import { allRows, fullFamily } from '../../../e2e/support/full-family';
-import { BACKUP_FORMAT } from '../../models/backup';
-import { ROWS } from '../../models/backup-rows';
+import { BACKUP_FORMAT } from '../../models/backup/backup';
+import { ROWS } from '../../models/backup/backup-rows';
 import { HOUR } from '../../models/day';
 import { MIGRATIONS } from '../database/migrations';
+import { allRows, fullFamily } from '../family/full-family.fixture';
 import { Backups } from './backups';
 import { Restores } from './restores';
 

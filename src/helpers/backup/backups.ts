@@ -1,6 +1,6 @@
-import { computed, inject, Injectable, type Signal } from '@angular/core';
-import { backupFileName, isBackupDue, PRIVATE_SETTINGS } from '../../models/backup';
-import { TABLES } from '../../models/backup-rows';
+import { computed, inject, Injectable } from '@angular/core';
+import { backupFileName, isBackupDue, PRIVATE_SETTINGS } from '../../models/backup/backup';
+import { TABLES } from '../../models/backup/backup-rows';
 import { type Day, dayOf, type Instant } from '../../models/day';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
@@ -10,9 +10,9 @@ import { countRows, readPages } from '../database/table-pages';
 import { Files } from '../device/files';
 import { ShareSheet } from '../device/share-sheet';
 import { noteError } from '../errors';
-import { GrownUpAccess } from '../grown-up-access';
-import { Media } from '../media';
-import { type Setting, Settings } from '../settings';
+import { GrownUpAccess } from '../gate/grown-up-access';
+import { Media } from '../media/media';
+import { type Setting, Settings } from '../settings/settings';
 import { BackupWriter } from './backup-writer';
 import { counting, type OnProgress } from './progress';
 
@@ -32,7 +32,7 @@ export class Backups {
   private readonly settings = inject(Settings);
   private readonly shareSheet = inject(ShareSheet);
 
-  readonly lastMade: Signal<Instant | null> = computed(() => this.settings.get(LAST_BACKUP));
+  readonly lastMade = computed(() => this.settings.get(LAST_BACKUP));
 
   /** True once there is a month of history that no backup holds. */
   async isDue(): Promise<boolean> {

@@ -2,10 +2,10 @@ import { newDisk } from '../device/files.fixture';
 import { launch } from '../launch.fixture';
 import { createHash } from 'node:crypto';
 import { vi } from 'vitest';
-import { allRows } from '../../../e2e/support/full-family';
-import Share from '../../../e2e/support/plugins/share';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
-import { Media } from '../media';
+import { Share } from '../device/phone-share.fixture';
+import { allRows } from '../family/full-family.fixture';
+import { Media } from '../media/media';
 import { Backups } from './backups';
 import { Restores } from './restores';
 

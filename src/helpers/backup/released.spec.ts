@@ -1,9 +1,9 @@
 import { phoneWith } from './phone.fixture';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { BACKUP_FORMAT } from '../../models/backup';
+import { BACKUP_FORMAT } from '../../models/backup/backup';
 import { Files } from '../device/files';
-import { SOUND_ON } from '../settings';
+import { SOUND_ON } from '../settings/settings';
 
 const FOLDER = `${import.meta.dirname}/released`;
 

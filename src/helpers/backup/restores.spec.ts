@@ -3,9 +3,9 @@ import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { fullFamily } from '../../../e2e/support/full-family';
-import { pagePath, summedText } from '../../models/backup';
+import { pagePath, summedText } from '../../models/backup/backup';
 import { Refusal } from '../../models/refusal';
+import { fullFamily } from '../family/full-family.fixture';
 
 const source = await phoneWith(fullFamily());
 const [ZIP, WANTED] = [await source.backUp(), source.stored()];

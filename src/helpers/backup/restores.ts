@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { damaged, DEVICE_SETTINGS, PRIVATE_SETTINGS } from '../../models/backup';
-import { BackupAudit, type ChildSummary, rowsOf } from '../../models/backup-audit';
+import { damaged, DEVICE_SETTINGS, PRIVATE_SETTINGS } from '../../models/backup/backup';
+import { BackupAudit, type ChildSummary, rowsOf } from '../../models/backup/backup-audit';
 import type { Instant } from '../../models/day';
 import { Database } from '../database/database';
 import { markFamily } from '../database/family-mark';
@@ -9,9 +9,9 @@ import { insertRows } from '../database/table-pages';
 import { emptyEveryTable } from '../database/tables';
 import { removeWebStore } from '../database/web-store';
 import { Files } from '../device/files';
-import { Family } from '../family';
-import { Media } from '../media';
-import { Settings } from '../settings';
+import { Family } from '../family/family';
+import { Media } from '../media/media';
+import { Settings } from '../settings/settings';
 import { BackupReader } from './backup-reader';
 import { LAST_BACKUP } from './backups';
 import { counting, type OnProgress } from './progress';
@@ -38,7 +38,8 @@ export class Restores {
   /** Reads all of the file and changes nothing. */
   async check(file: Blob, onProgress: OnProgress): Promise<CheckedBackup> {
     const reader = await BackupReader.open(file);
-    const [audit, count] = [new BackupAudit(), counting(reader.fileCount, onProgress)];
+    const audit = new BackupAudit();
+    const count = counting(reader.fileCount, onProgress);
     for await (const { table, text } of reader.pages()) {
       audit.check(table, text);
       count();

@@ -1,5 +1,5 @@
 import { Inflate } from 'fflate';
-import { damaged, isOverLimit, MAX_BACKUP_BYTES, MAX_FILE_BYTES, REFUSALS } from '../../models/backup';
+import { damaged, isOverLimit, MAX_BACKUP_BYTES, MAX_FILE_BYTES, REFUSALS } from '../../models/backup/backup';
 import { Refusal } from '../../models/refusal';
 
 // fflate reads a zip either whole in memory, or as a stream that it searches for signatures, which a photo
@@ -9,7 +9,8 @@ const SIGNATURES = { local: 0x04034b50, entry: 0x02014b50, end: 0x06054b50, end6
 const END_BYTES = 22;
 const MAX_COMMENT_BYTES = 0xffff;
 const IN_ZIP64 = 0xffffffff;
-const [STORED, DEFLATED] = [0, 8];
+const STORED = 0;
+const DEFLATED = 8;
 /** Deflate unpacks to at most about a thousand times its size. */
 const PIECE_BYTES = 16 * 1024;
 /** Headers, and what macOS adds beside each file. */

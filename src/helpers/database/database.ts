@@ -31,12 +31,12 @@ export class Database {
   private last: Promise<unknown> = this.opening.catch(() => undefined);
 
   read<T>(job: (query: Query) => Promise<T>): Promise<T> {
-    return this.inTurn(async () => job((await this.opening).query));
+    return this.enqueue(async () => job((await this.opening).query));
   }
 
   /** Stores the planned changes in one transaction. If that fails, none of them is shown. */
   commit(plan: (query: Query) => Change[] | Promise<Change[]>, options?: LongWriteOptions): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       const connection = await this.opening;
       const changes = await plan(connection.query);
       const statements = changes.flatMap((change) => change.statements);
@@ -47,7 +47,7 @@ export class Database {
 
   /** Gives up a database that cannot be read, for an empty one. Only a grown-up's typed word leads here. */
   startAfresh(removeFile: RemoveFile): Promise<unknown> {
-    return this.inTurn(() => (this.opening = this.open(connect(removeFile))));
+    return this.enqueue(() => (this.opening = this.open(connect(removeFile))));
   }
 
   private async open(connecting: Promise<OpenConnection>): Promise<OpenConnection> {
@@ -56,7 +56,7 @@ export class Database {
     return connection;
   }
 
-  private inTurn<T>(job: () => Promise<T>): Promise<T> {
+  private enqueue<T>(job: () => Promise<T>): Promise<T> {
     const result = this.last.then(job);
     this.last = result.catch(() => undefined);
     return result;

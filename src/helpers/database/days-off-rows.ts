@@ -1,4 +1,4 @@
-import type { DaysOff } from '../../models/days-off';
+import type { DaysOff } from '../../models/days-off/days-off';
 import { type Query, sql, type Statement } from './sql';
 
 export function readDaysOff(query: Query): Promise<DaysOff[]> {

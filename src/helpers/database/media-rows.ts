@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { isMediaName, mediaIn } from '../../models/media';
+import { isMediaName, mediaIn } from '../../models/media/media';
 import type { Query } from './sql';
 
 /** Every media file that a child, task, reward or run names, each once. Drafts are not looked at. */

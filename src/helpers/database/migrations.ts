@@ -1,6 +1,6 @@
 import type { Day } from '../../models/day';
-import { type Connection, sql } from './sql';
 import { OpenFailure } from './open-failure';
+import { type Connection, sql } from './sql';
 
 /**
  * Entry n takes the format from version n to n + 1. Never edit a released entry, and only add:

@@ -1,7 +1,7 @@
 import type { Day } from '../../models/day';
-import type { Plan } from '../../models/due';
-import type { PastPlan, PlanHistory } from '../../models/plan-history';
-import type { Routine } from '../../models/routine';
+import type { Plan } from '../../models/routines/due';
+import type { PastPlan, PlanHistory } from '../../models/routines/plan-history';
+import type { Routine } from '../../models/routines/routine';
 import { type Query, sql, type Statement } from './sql';
 
 /** The plans that any of a child's days from `from` on were under. */

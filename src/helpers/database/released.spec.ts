@@ -1,13 +1,13 @@
 import { launch } from '../launch.fixture';
-import { unzipSync } from 'fflate';
 import { readdirSync, readFileSync } from 'node:fs';
+import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { dueThen } from '../../models/plan-history';
-import { timeLeft } from '../../models/timer';
-import { History } from '../history';
-import { Media } from '../media';
-import { Rewards } from '../rewards';
-import { SOUND_ON } from '../settings';
+import { dueThen } from '../../models/routines/plan-history';
+import { timeLeft } from '../../models/runs/timer';
+import { History } from '../insights/history';
+import { Media } from '../media/media';
+import { Rewards } from '../rewards/rewards';
+import { SOUND_ON } from '../settings/settings';
 import { MIGRATIONS } from './migrations';
 import { PhoneSqlite } from './phone-sqlite.fixture';
 

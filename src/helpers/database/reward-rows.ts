@@ -1,4 +1,4 @@
-import type { Redemption, Reward } from '../../models/reward';
+import type { Redemption, Reward } from '../../models/rewards/reward';
 import { insert, type Query, sql, type Statement, upsert } from './sql';
 
 const REDEMPTIONS =

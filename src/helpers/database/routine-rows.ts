@@ -1,15 +1,15 @@
-import { type Routine, sameSlot, type Slot } from '../../models/routine';
-import type { OtherTimes, Schedule } from '../../models/schedule';
-import { type Task, type TaskDetails, wholeTask } from '../../models/task';
+import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
+import type { OtherTimes, Schedule } from '../../models/routines/schedule';
+import { type Task, type TaskDetails, wholeTask } from '../../models/routines/task';
 import { insert, type Query, sql, type Statement, upsert } from './sql';
 
-type RoutineRow = Slot &
+type RoutineRow = RoutineKey &
   Pick<Schedule, 'startTime' | 'endTime' | 'weekdays'> & {
     enabled: number;
     showTimeLeft: number;
     otherTimes: string | null;
   };
-type TaskRow = Slot &
+type TaskRow = RoutineKey &
   Omit<Task, 'steps' | 'voice' | 'withGrownUp'> & {
     steps: string;
     voice: string | null;
@@ -33,7 +33,7 @@ export async function readRoutines(query: Query): Promise<Routine[]> {
       showTimeLeft: row.showTimeLeft === 1,
       otherTimes: JSON.parse(row.otherTimes ?? 'null') as OtherTimes | null,
     },
-    tasks: tasks.filter((task) => sameSlot(task, { childId, kind })).map(taskOf),
+    tasks: tasks.filter((task) => sameRoutine(task, { childId, kind })).map(taskOf),
     daysOff: [],
   }));
 }

@@ -1,7 +1,7 @@
 import type { Day } from '../../models/day';
-import type { Earnings } from '../../models/earnings';
-import { type ClosedTask, closedAs, queued, type QueuedTask, type Run, starsOf } from '../../models/run';
-import { type Task, wholeTask } from '../../models/task';
+import { type Task, wholeTask } from '../../models/routines/task';
+import type { Earnings } from '../../models/runs/earnings';
+import { closedAs, type ClosedTask, queued, type QueuedTask, type Run, starsOf } from '../../models/runs/run';
 import { type Query, sql, type Statement, upsert } from './sql';
 
 /** The tasks still to do. Format 1 kept the first one's step and timer beside the list. */

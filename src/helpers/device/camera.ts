@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { Camera as Plugin, CameraResultType, CameraSource } from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
-import { MAX_PHOTO_SIDE, type PhotoSource } from '../../models/photo';
+import { MAX_PHOTO_SIDE, type PhotoSource } from '../../models/media/photo';
 import { Refusal } from '../../models/refusal';
 import { noteError } from '../errors';
 import { AppState } from './app-state';

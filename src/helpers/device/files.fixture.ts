@@ -1,5 +1,5 @@
 import { vi } from 'vitest';
-import Filesystem from '../../../e2e/support/plugins/filesystem';
+import { Filesystem } from './phone-filesystem.fixture';
 
 const device = vi.hoisted(() => ({ disk: null }));
 

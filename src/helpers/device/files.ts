@@ -1,7 +1,7 @@
 import { Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
-import { isMediaName, mediaTypeOf } from '../../models/media';
+import { isMediaName, mediaTypeOf } from '../../models/media/media';
 import { fromBase64, toBase64 } from './base64';
 
 /** `Documents` is public on Android and goes into the cloud backup on iOS. */

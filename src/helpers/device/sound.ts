@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import type { RoutineKind } from '../../models/routine';
-import { Settings, SOUND_ON } from '../settings';
+import type { Tint } from '../../models/routines/routine';
+import { Settings, SOUND_ON } from '../settings/settings';
 import { AppState } from './app-state';
 
 interface Tune {
@@ -49,7 +49,7 @@ export class Sound {
     this.sound({ hertz: [], secondsApart: 0, secondsEach: 0 }, 0).catch(() => undefined);
   }
 
-  play(name: keyof typeof TUNES, timeOfDay: RoutineKind): void {
+  play(name: keyof typeof TUNES, timeOfDay: Tint): void {
     if (!this.audible()) return;
     this.sound(TUNES[name], timeOfDay === 'bedtime' ? BEDTIME_VOLUME : VOLUME).catch(() => undefined);
   }

@@ -1,9 +1,9 @@
-import { inject, Injectable, type Signal, signal } from '@angular/core';
+import { inject, Injectable, signal, type Signal } from '@angular/core';
 import { TextToSpeech } from '@capacitor-community/text-to-speech';
 import { Capacitor } from '@capacitor/core';
 import { delay, sortBy, withTimeout } from 'es-toolkit';
 import { SECOND } from '../../models/day';
-import { patienceFor, type Voice, voicesFor } from '../../models/voice';
+import { patienceFor, type Voice, voicesFor } from '../../models/speech/voice';
 import { AppState } from './app-state';
 
 const GENTLE_RATE = 0.9;
@@ -20,7 +20,7 @@ export class Voices {
   private readonly warm = signal(false);
   private readonly warmedUp = this.warmUp();
 
-  readonly all: Signal<readonly Voice[]> = this.listed.asReadonly();
+  readonly all = this.listed.asReadonly();
   /** False while an empty list may only mean that the engine is still starting. */
   readonly known: Signal<boolean> = this.warm.asReadonly();
   readonly deviceLanguage: string = navigator.language;

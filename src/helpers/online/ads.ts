@@ -1,4 +1,4 @@
-import { Injectable, type Signal, signal } from '@angular/core';
+import { Injectable, signal, type Signal } from '@angular/core';
 import { withTimeout } from 'es-toolkit';
 import { SECOND } from '../../models/day';
 import { noteError } from '../errors';
@@ -25,7 +25,7 @@ export class Ads {
   private deadline: ReturnType<typeof setTimeout> | undefined;
   private gaveUp = false;
 
-  readonly offered: boolean = this.bannerId !== undefined;
+  readonly offered = this.bannerId !== undefined;
   readonly slotOpen: Signal<boolean> = this.slot.asReadonly();
 
   /** An ad that failed or was slow is not asked for again until the next visit to grown-up mode. */

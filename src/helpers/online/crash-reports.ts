@@ -1,9 +1,9 @@
 import { computed, effect, inject, Injectable, Injector, type Signal } from '@angular/core';
 import { fromEvent, map, merge } from 'rxjs';
-import { type Crash, isWorthReporting } from '../../models/crash-report';
+import { type Crash, isWorthReporting } from '../../models/online/crash-report';
 import { Refusal } from '../../models/refusal';
 import { notedErrors, noteError } from '../errors';
-import { type Setting, Settings } from '../settings';
+import { type Setting, Settings } from '../settings/settings';
 import { readKeys } from './keys';
 
 const CRASH_REPORTS: Setting<boolean> = { name: 'crashReports', fallback: false };
@@ -16,7 +16,7 @@ export class CrashReports {
   private readonly dsn = readKeys().sentryDsn;
   private readonly reported: Crash[] = [];
 
-  readonly offered: boolean = this.dsn !== undefined;
+  readonly offered = this.dsn !== undefined;
   readonly on: Signal<boolean> = computed(() => this.settings.get(CRASH_REPORTS));
 
   /** Follows the setting from now on, also through a restore or "Delete all data". */

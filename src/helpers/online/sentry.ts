@@ -1,7 +1,7 @@
 import { init as initAngular } from '@sentry/angular';
 import { captureException, close, init } from '@sentry/capacitor';
 import { version } from '../../../package.json';
-import { type Crash, crashOf } from '../../models/crash-report';
+import { type Crash, crashOf } from '../../models/online/crash-report';
 
 // Importing the SDK by name here, and this file lazily, lets the bundler drop replay and tracing.
 export { captureException, close };

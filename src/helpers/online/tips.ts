@@ -1,14 +1,20 @@
-import { computed, inject, Injectable, type Signal, signal } from '@angular/core';
+import { computed, inject, Injectable, signal, type Signal } from '@angular/core';
 import type { PurchasesStoreProduct } from '@revenuecat/purchases-capacitor';
 import { withTimeout } from 'es-toolkit';
 import { type Instant, SECOND } from '../../models/day';
-import { IDLE_LIMIT } from '../../models/gate';
-import { mayYetBeApproved, outcomeOfRejection, type Tip, type TipOutcome, tipsAmong } from '../../models/tip';
+import { IDLE_LIMIT } from '../../models/gate/gate';
+import {
+  mayYetBeApproved,
+  outcomeOfRejection,
+  type Tip,
+  type TipOutcome,
+  tipsAmong,
+} from '../../models/online/tip';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
 import { noteError } from '../errors';
-import { GrownUpAccess } from '../grown-up-access';
-import { type Setting, Settings } from '../settings';
+import { GrownUpAccess } from '../gate/grown-up-access';
+import { type Setting, Settings } from '../settings/settings';
 import { readKeys } from './keys';
 
 type Plugin = typeof import('@revenuecat/purchases-capacitor');
@@ -30,7 +36,7 @@ export class Tips {
   private readonly latest = signal<TipOutcome | null>(null);
   private configured = false;
 
-  readonly offered: boolean = this.apiKey !== undefined;
+  readonly offered = this.apiKey !== undefined;
   readonly made: Signal<number> = computed(() => this.settings.get(TIPS_MADE));
   readonly busy: Signal<boolean> = this.waiting.asReadonly();
   /** It outlives Settings, since the store may answer after the gate has closed. */

@@ -38,14 +38,14 @@
     </div>
 
     <div class="panel">
-      <p role="status">{{ view.words[phase()] }}</p>
+      <p role="status">{{ words[phase()] }}</p>
       <div class="cycles">
         <button
           type="button"
           class="round raised"
           aria-label="Fewer breaths"
           data-wakeful
-          [disabled]="cycles() === view.min"
+          [disabled]="cycles() === min"
           (click)="changeCycles(-1)"
         >
           <app-icon name="minus" />
@@ -56,7 +56,7 @@
           class="round raised"
           aria-label="More breaths"
           data-wakeful
-          [disabled]="cycles() === view.max"
+          [disabled]="cycles() === max"
           (click)="changeCycles(1)"
         >
           <app-icon name="plus" />

@@ -9,16 +9,16 @@ import {
   signal,
   untracked,
 } from '@angular/core';
-import { Agendas } from '../../../helpers/agendas';
-import { CalmSessions } from '../../../helpers/calm-sessions';
-import { noteError } from '../../../helpers/errors';
-import { Runs } from '../../../helpers/runs';
+import { Agendas } from '../../../helpers/agenda/agendas';
+import { CalmSessions } from '../../../helpers/calm-corner/calm-sessions';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
-import { Settings, SOUND_ON } from '../../../helpers/settings';
 import { Sound } from '../../../helpers/device/sound';
-import { Speech } from '../../../helpers/device/speech';
+import { noteError } from '../../../helpers/errors';
+import { Runs } from '../../../helpers/runs/runs';
+import { Settings, SOUND_ON } from '../../../helpers/settings/settings';
+import { Speech } from '../../../helpers/speech/speech';
 import { stopwatch } from '../../../helpers/stopwatch';
-import { sleepOnChange } from '../../../helpers/tap-guard';
+import { sleepOnChange } from '../../../helpers/taps/tap-guard';
 import {
   breathAt,
   type BreathPhase,
@@ -26,16 +26,16 @@ import {
   DEFAULT_CYCLES,
   MAX_CYCLES,
   MIN_CYCLES,
-} from '../../../models/breathing';
-import type { Child } from '../../../models/child';
-import { own } from '../../../models/line';
-import type { RunKey } from '../../../models/run';
+} from '../../../models/calm-corner/breathing';
+import type { Child } from '../../../models/children/child';
+import type { RunKey } from '../../../models/runs/run';
+import { appPhrases } from '../../../models/speech/phrase';
 import { BackArrow } from '../../back-arrow';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
+import { ChildNavigation } from '../child-navigation';
 import { Dots } from '../dots';
 import { giveWayWhenLeft } from '../giving-way';
-import { Ways } from '../ways';
 
 /** Long after the last breath, but not all night if the child falls asleep here. */
 const AWAKE_SECONDS = 30 * 60;
@@ -55,11 +55,11 @@ const WORDS: Record<BreathPhase, string> = {
   styleUrl: './calm-page.css',
 })
 export class CalmPage {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   /** The run that the child stepped out of, if any. */
-  readonly key: InputSignal<RunKey | undefined> = input();
+  readonly key = input<RunKey>();
   private readonly agendas = inject(Agendas);
-  private readonly ways = inject(Ways);
+  private readonly navigation = inject(ChildNavigation);
   private readonly stopwatch = stopwatch();
 
   protected readonly soundOn = inject(Settings).get(SOUND_ON);
@@ -89,7 +89,7 @@ export class CalmPage {
     effect(() => void record()(this.cycles()).catch(noteError));
     effect((onCleanup) => {
       const words = WORDS[this.phase()];
-      untracked(() => speech.announce(this.child(), own(words)));
+      untracked(() => speech.announce(this.child(), appPhrases(words)));
       onCleanup(() => speech.stop());
     });
     effect((onCleanup) => {
@@ -111,7 +111,7 @@ export class CalmPage {
 
   protected goBack(): void {
     const key = this.key();
-    if (key) this.ways.toRun(key);
-    else this.ways.toHome(this.child().id);
+    if (key) this.navigation.toRun(key);
+    else this.navigation.toHome(this.child().id);
   }
 }

@@ -9,22 +9,22 @@ import {
   type OnInit,
 } from '@angular/core';
 import { onBackButton } from '../../../helpers/device/app-state';
-import { Rewards } from '../../../helpers/rewards';
-import { Runs } from '../../../helpers/runs';
-import { Speech } from '../../../helpers/device/speech';
-import type { Child } from '../../../models/child';
-import { gardenRunsAt, starsOn } from '../../../models/earnings';
-import { AGAIN, describeChange, gardenAfter, latestChange } from '../../../models/garden';
-import { describeLevel, labelOfJar, levelOf } from '../../../models/jar';
-import { own } from '../../../models/line';
-import { type RunKey, starsOf } from '../../../models/run';
+import { Rewards } from '../../../helpers/rewards/rewards';
+import { Runs } from '../../../helpers/runs/runs';
+import { Speech } from '../../../helpers/speech/speech';
+import type { Child } from '../../../models/children/child';
+import { AGAIN, describeChange, gardenAfter, latestChange } from '../../../models/garden/garden';
+import { describeLevel, labelOfJar, levelOf } from '../../../models/rewards/jar';
+import { gardenRunsAt, starsOn } from '../../../models/runs/earnings';
+import { type RunKey, starsOf } from '../../../models/runs/run';
+import { appPhrases } from '../../../models/speech/phrase';
 import { countOf } from '../../../models/text';
 import { Icon } from '../../icon';
+import { ChildNavigation } from '../child-navigation';
 import { giveWay } from '../giving-way';
 import { JarFigure } from '../jar/jar-figure';
 import { SiblingSwap } from '../sibling-swap';
 import { TimePath } from '../time-path';
-import { Ways } from '../ways';
 import { GardenNews } from './garden-news';
 
 @Component({
@@ -66,12 +66,12 @@ import { GardenNews } from './garden-news';
   `,
 })
 export class CompletePage implements OnInit {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   readonly key: InputSignal<RunKey> = input.required();
   private readonly rewards = inject(Rewards);
   private readonly runs = inject(Runs);
   private readonly speech = inject(Speech);
-  private readonly ways = inject(Ways);
+  private readonly navigation = inject(ChildNavigation);
 
   private readonly run = computed(() => this.runs.find(this.key()));
   private readonly recentRuns = computed(() => this.runs.of(this.child().id));
@@ -103,11 +103,11 @@ export class CompletePage implements OnInit {
     if (this.way() !== 'stay') return;
     const jar = this.jar();
     const ofJar = jar && levelOf(jar) === 1 ? [describeLevel(jar)] : [];
-    this.speech.announce(this.child(), own(`All done! ${this.words()}`, ...ofJar));
+    this.speech.announce(this.child(), appPhrases(`All done! ${this.words()}`, ...ofJar));
     void this.runs.markCheered(this.key());
   }
 
   protected goHome(): void {
-    this.ways.toHome(this.child().id);
+    this.navigation.toHome(this.child().id);
   }
 }

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
-import type { Buddy } from '../../../models/child';
-import { type Garden, type GardenChange, plantsOf } from '../../../models/garden';
-import type { RoutineKind } from '../../../models/routine';
+import type { Buddy } from '../../../models/children/child';
+import { type Garden, type GardenChange, plantsOf } from '../../../models/garden/garden';
+import type { Tint } from '../../../models/routines/routine';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { thirstyIn } from '../garden/garden-layout';
@@ -36,11 +36,11 @@ const PLANTS_BEHIND = 5;
   `,
 })
 export class GardenNews {
-  readonly garden: InputSignal<Garden> = input.required();
+  readonly garden = input.required<Garden>();
   readonly news: InputSignal<GardenChange> = input.required();
   readonly buddy: InputSignal<Buddy> = input.required();
   readonly stars: InputSignal<number> = input.required();
-  readonly tint: InputSignal<RoutineKind> = input.required();
+  readonly tint: InputSignal<Tint> = input.required();
   protected readonly art = ART;
 
   protected readonly subject = computed(() => {

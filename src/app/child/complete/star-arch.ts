@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { ART } from '../../art';
 
 const MOST = 7;
@@ -45,7 +45,7 @@ const MOST = 7;
   `,
 })
 export class StarArch {
-  readonly count: InputSignal<number> = input.required();
+  readonly count = input.required<number>();
   protected readonly star = ART.picture('star');
   /** How many places each star is from the middle. */
   protected readonly offsets = computed(() => {

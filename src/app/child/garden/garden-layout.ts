@@ -1,4 +1,4 @@
-import { type Garden, nextPlantOf, type Plant } from '../../../models/garden';
+import { type Garden, nextPlantOf, type Plant } from '../../../models/garden/garden';
 
 /** Where something stands: percentages across and down to its foot, in a tall scene and in a wide one. */
 export interface Spot {

@@ -1,11 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
-import { Agendas } from '../../../helpers/agendas';
-import { Runs } from '../../../helpers/runs';
-import type { Child } from '../../../models/child';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Agendas } from '../../../helpers/agenda/agendas';
+import { Runs } from '../../../helpers/runs/runs';
+import type { Child } from '../../../models/children/child';
 import { countOf } from '../../../models/text';
 import { BackArrow } from '../../back-arrow';
+import { ChildNavigation } from '../child-navigation';
 import { giveWayWhenLeft } from '../giving-way';
-import { Ways } from '../ways';
 import { GardenScene } from './garden-scene';
 
 @Component({
@@ -15,7 +15,7 @@ import { GardenScene } from './garden-scene';
   template: `
     <main class="screen" [attr.data-tint]="tint()">
       <h1 class="unseen">{{ child().name }}’s garden: {{ countOf(garden().plantCount, 'plant') }}</h1>
-      <app-back-arrow (back)="ways.toHome(child().id)" />
+      <app-back-arrow (back)="navigation.toHome(child().id)" />
       <app-garden-scene [garden]="garden()" [tint]="tint()" />
     </main>
   `,
@@ -33,14 +33,14 @@ import { GardenScene } from './garden-scene';
   `,
 })
 export class GardenPage {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly runs = inject(Runs);
 
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
   protected readonly countOf = countOf;
-  protected readonly ways = inject(Ways);
+  protected readonly navigation = inject(ChildNavigation);
 
   constructor() {
     giveWayWhenLeft(this.child);

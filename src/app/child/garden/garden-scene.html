@@ -1,11 +1,10 @@
-@let art = view.art;
 <div class="scene">
   <img class="sun" [src]="tint() === 'bedtime' ? art.picture('moon') : art.garden('sun')" alt="" />
   @for (piece of scenery(); track piece) {
     <img
       class="placed"
       [class.far]="piece.behindHills"
-      [style]="view.styleOf(piece)"
+      [style]="styleOf(piece)"
       [src]="art.garden(piece.name)"
       alt=""
     />
@@ -21,20 +20,20 @@
       type="button"
       class="placed"
       data-wakeful
-      [style]="view.styleOf(plant.spot)"
+      [style]="styleOf(plant.spot)"
       (click)="sway(plant.name)"
     >
       <img [class.swaying]="swaying() === plant.name" [src]="art.garden(plant.name)" [alt]="plant.label" />
     </button>
   }
   @if (!thirsty().isSprout) {
-    <img class="placed" [style]="view.styleOf(thirsty().spot)" [src]="art.garden(thirsty().name)" alt="" />
+    <img class="placed" [style]="styleOf(thirsty().spot)" [src]="art.garden(thirsty().name)" alt="" />
   }
 
   @for (visitor of garden().visitors; track visitor.number) {
     <img
       class="placed visitor"
-      [style]="view.styleOf(perchOf(visitor))"
+      [style]="styleOf(perchOf(visitor))"
       [src]="art.garden(visitor.kind)"
       [alt]="visitor.kind"
     />

@@ -8,8 +8,8 @@ import {
   signal,
 } from '@angular/core';
 import { Sound } from '../../../helpers/device/sound';
-import { type Garden, plantsOf, type Visitor } from '../../../models/garden';
-import type { RoutineKind } from '../../../models/routine';
+import { type Garden, plantsOf, type Visitor } from '../../../models/garden/garden';
+import type { Tint } from '../../../models/routines/routine';
 import { ART } from '../../art';
 import {
   BIRD_BATH_SPOT,
@@ -33,8 +33,8 @@ const SWAY_MS = 1200;
   styleUrl: './garden-scene.css',
 })
 export class GardenScene {
-  readonly garden: InputSignal<Garden> = input.required();
-  readonly tint: InputSignal<RoutineKind> = input.required();
+  readonly garden = input.required<Garden>();
+  readonly tint: InputSignal<Tint> = input.required();
   private readonly sound = inject(Sound);
   private swayTimeout?: number;
 

@@ -1,5 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
-import { type Garden, plantsOf } from '../../../models/garden';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { type Garden, plantsOf } from '../../../models/garden/garden';
 import { ART } from '../../art';
 
 /** The whole scene would be specks at this size, so it shows the three newest plants. */
@@ -43,7 +43,7 @@ import { ART } from '../../art';
   `,
 })
 export class GardenThumbnail {
-  readonly garden: InputSignal<Garden> = input.required();
+  readonly garden = input.required<Garden>();
   protected readonly newest = computed(() => plantsOf(this.garden()).slice(-3).reverse());
   protected readonly art = ART;
 }

@@ -13,11 +13,7 @@
   <div class="spread">
     <div class="scene">
       @if (task) {
-        <app-cue
-          [look]="view.lookOf(task, task.step)"
-          [buddy]="walking() ? null : child().buddy"
-          pose="wait"
-        />
+        <app-cue [look]="lookOf(task, task.step)" [buddy]="walking() ? null : child().buddy" pose="wait" />
       } @else {
         <div class="stage" [class.waiting]="lead.state === 'later'">
           @if (lead.state === 'later') {
@@ -42,8 +38,8 @@
       @if (lead.offer; as offer) {
         <div>
           <h1 class="routine">
-            <img [src]="view.art.routine(offer.kind)" alt="" />{{ view.names[offer.kind] }}
-            {{ lead.state === 'later' ? view.describeStart(offer) : '' }}
+            <img [src]="art.routine(offer.kind)" alt="" />{{ names[offer.kind] }}
+            {{ lead.state === 'later' ? describeStart(offer) : '' }}
           </h1>
           @let title = lead.state === 'later' ? 'Later' : (task?.title ?? 'All done');
           <p class="title" [appFittedText]="title">{{ title }}</p>
@@ -52,7 +48,7 @@
           <button type="button" class="big" (click)="start(offer)"><app-icon name="play" />Start</button>
         }
       } @else {
-        <h1 class="bubble raised">{{ view.noRoutine }}</h1>
+        <h1 class="bubble raised">{{ noRoutine }}</h1>
       }
 
       <div class="tiles">
@@ -66,11 +62,11 @@
           <ul aria-label="Other routines">
             @for (other of others(); track other.kind + other.day) {
               <li>
-                @let name = view.names[other.kind];
+                @let name = names[other.kind];
                 @if (other.state === 'done') {
                   <p class="tile finished">
                     <span class="badged"
-                      ><img [src]="view.art.routine(other.kind)" [alt]="name" /><app-icon name="done"
+                      ><img [src]="art.routine(other.kind)" [alt]="name" /><app-icon name="done"
                     /></span>
                     All done
                   </p>
@@ -84,7 +80,7 @@
                     (click)="open ? start(other) : explain(other)"
                   >
                     <span class="badged"
-                      ><img [src]="view.art.routine(other.kind)" alt="" /><app-icon
+                      ><img [src]="art.routine(other.kind)" alt="" /><app-icon
                         [name]="open ? 'play' : 'sleep'"
                     /></span>
                     {{ name }}

@@ -6,27 +6,33 @@ import {
   effect,
   inject,
   input,
-  type InputSignal,
   signal,
   untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Agendas } from '../../../helpers/agendas';
-import { ChildSaves } from '../../../helpers/child-saves';
-import { Speech } from '../../../helpers/device/speech';
-import { Runs } from '../../../helpers/runs';
-import { sleepOnChange } from '../../../helpers/tap-guard';
-import { describeStart, kindWordFor, linesOfLead, NO_ROUTINE, othersOf } from '../../../models/agenda';
-import type { Child } from '../../../models/child';
-import { missedCheer } from '../../../models/giving-way';
-import { own } from '../../../models/line';
-import type { Offer } from '../../../models/offer';
-import { ROUTINE_NAMES } from '../../../models/routine';
-import { lookOf } from '../../../models/task';
+import { Agendas } from '../../../helpers/agenda/agendas';
+import { Runs } from '../../../helpers/runs/runs';
+import { ChildSaves } from '../../../helpers/saves/child-saves';
+import { Speech } from '../../../helpers/speech/speech';
+import { sleepOnChange } from '../../../helpers/taps/tap-guard';
+import {
+  describeStart,
+  kindWordFor,
+  NO_ROUTINE,
+  othersOf,
+  phrasesOfLead,
+} from '../../../models/agenda/agenda';
+import { missedCheer } from '../../../models/agenda/next-screen';
+import type { Offer } from '../../../models/agenda/offer';
+import type { Child } from '../../../models/children/child';
+import { ROUTINE_NAMES } from '../../../models/routines/routine';
+import { lookOf } from '../../../models/routines/task';
+import { appPhrases } from '../../../models/speech/phrase';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
 import { CalmIcon } from '../calm-icon';
+import { ChildNavigation } from '../child-navigation';
 import { Cue } from '../cue';
 import { FittedText } from '../fitted-text';
 import { GardenThumbnail } from '../garden/garden-thumbnail';
@@ -34,7 +40,6 @@ import { GrownUpLock } from '../grown-up-lock';
 import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
 import { TurnAvatar } from '../turn-avatar';
-import { Ways } from '../ways';
 import { JarCorner } from './jar-corner';
 import { WaitSky } from './wait-sky';
 
@@ -62,12 +67,12 @@ const KIND_WORD_MS = 4000;
   styleUrl: './home-page.css',
 })
 export class HomePage {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly runs = inject(Runs);
   private readonly saves = inject(ChildSaves);
   private readonly speech = inject(Speech);
-  private readonly ways = inject(Ways);
+  private readonly navigation = inject(ChildNavigation);
 
   protected readonly agenda = computed(() => this.agendas.of(this.child().id));
   protected readonly others = computed(() => othersOf(this.agenda()));
@@ -90,16 +95,16 @@ export class HomePage {
     const missed = computed(() => missedCheer(this.agenda()));
     effect(() => {
       const run = missed();
-      if (run) this.ways.toRun(run, '/complete');
+      if (run) this.navigation.toRun(run, '/complete');
     });
     const words = computed(() =>
-      linesOfLead(this.agenda().lead)
+      phrasesOfLead(this.agenda().lead)
         .map(({ text }) => text)
         .join(),
     );
     effect(() => {
       words();
-      untracked(() => missed() ?? this.speech.announce(this.child(), linesOfLead(this.agenda().lead)));
+      untracked(() => missed() ?? this.speech.announce(this.child(), phrasesOfLead(this.agenda().lead)));
     });
     inject(DestroyRef).onDestroy(() => {
       clearTimeout(this.kindWordTimeout);
@@ -111,13 +116,13 @@ export class HomePage {
     // The screen can be up to a second behind the clock.
     const offer = this.agendas.offerFor(tapped);
     if (offer?.state !== 'open') return;
-    if (await this.saves.run(this.agendas.start(offer))) await this.ways.start(offer);
+    if (await this.saves.run(this.agendas.start(offer))) await this.navigation.start(offer);
   }
 
   protected explain(offer: Offer): void {
     const words = kindWordFor(offer);
     this.kindWord.set(words);
-    this.speech.announce(this.child(), own(words));
+    this.speech.announce(this.child(), appPhrases(words));
     clearTimeout(this.kindWordTimeout);
     this.kindWordTimeout = setTimeout(() => this.kindWord.set(null), KIND_WORD_MS);
   }

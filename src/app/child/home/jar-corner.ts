@@ -5,18 +5,17 @@ import {
   effect,
   inject,
   input,
-  type InputSignal,
   signal,
   ViewContainerRef,
 } from '@angular/core';
 import { afterPaint } from '../../../helpers/after-paint';
 import { noteError } from '../../../helpers/errors';
-import type { Child } from '../../../models/child';
+import type { Child } from '../../../models/children/child';
 
 /** Adds the jar once Routine Home is drawn, since its code is no part of the first screen. `@defer` would add more. */
 @Directive({ selector: '[appJarCorner]' })
 export class JarCorner {
-  readonly appJarCorner: InputSignal<Child> = input.required();
+  readonly appJarCorner = input.required<Child>();
 
   constructor() {
     const [place, page] = [inject(ViewContainerRef), inject(DestroyRef)];

@@ -1,6 +1,6 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
-import { waitFor } from '../../../models/agenda';
-import type { Offer } from '../../../models/offer';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { waitFor } from '../../../models/agenda/agenda';
+import type { Offer } from '../../../models/agenda/offer';
 import { ART } from '../../art';
 
 /** Shows how long "Later" is: the sun, or the moon if a sleep comes first, crosses the sky to the routine. */
@@ -56,7 +56,7 @@ import { ART } from '../../art';
   `,
 })
 export class WaitSky {
-  readonly offer: InputSignal<Offer> = input.required();
+  readonly offer = input.required<Offer>();
   protected readonly wait = computed(() => waitFor(this.offer()));
   protected readonly art = ART;
 }

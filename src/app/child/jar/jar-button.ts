@@ -1,18 +1,10 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  effect,
-  inject,
-  input,
-  type InputSignal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Agendas } from '../../../helpers/agendas';
-import { Rewards } from '../../../helpers/rewards';
-import type { Child } from '../../../models/child';
-import { missedCheer } from '../../../models/giving-way';
-import { labelOfJar } from '../../../models/jar';
+import { Agendas } from '../../../helpers/agenda/agendas';
+import { Rewards } from '../../../helpers/rewards/rewards';
+import { missedCheer } from '../../../models/agenda/next-screen';
+import type { Child } from '../../../models/children/child';
+import { labelOfJar } from '../../../models/rewards/jar';
 import { injectLeaveFor } from '../../leave-for';
 import { childUrl } from '../../links';
 import { JarFigure } from './jar-figure';
@@ -47,7 +39,7 @@ import { JarFigure } from './jar-figure';
   `,
 })
 export class JarButton {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   private readonly rewards = inject(Rewards);
 
   protected readonly jar = computed(() => this.rewards.jarOf(this.child().id));

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
-import { type Jar, levelOf } from '../../../models/jar';
+import { type Jar, levelOf } from '../../../models/rewards/jar';
 import { ART } from '../../art';
 import { PictureView } from '../../picture';
 
@@ -23,7 +23,7 @@ import { PictureView } from '../../picture';
   `,
 })
 export class JarFigure {
-  readonly jar: InputSignal<Jar> = input.required();
+  readonly jar = input.required<Jar>();
   /** Stars that have just been earned, which are seen to go in. */
   readonly gained: InputSignal<number> = input(0);
 

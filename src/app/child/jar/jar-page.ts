@@ -5,24 +5,23 @@ import {
   DestroyRef,
   inject,
   input,
-  type InputSignal,
   type OnInit,
   signal,
 } from '@angular/core';
-import { Agendas } from '../../../helpers/agendas';
-import { ChildSaves } from '../../../helpers/child-saves';
+import { Agendas } from '../../../helpers/agenda/agendas';
 import { onBackButton } from '../../../helpers/device/app-state';
-import { Speech } from '../../../helpers/device/speech';
-import { Rewards } from '../../../helpers/rewards';
-import { sleepOnChange } from '../../../helpers/tap-guard';
-import type { Child } from '../../../models/child';
-import { describeLevel, linesOfJar, pagesOf } from '../../../models/jar';
-import type { Reward } from '../../../models/reward';
+import { Rewards } from '../../../helpers/rewards/rewards';
+import { ChildSaves } from '../../../helpers/saves/child-saves';
+import { Speech } from '../../../helpers/speech/speech';
+import { sleepOnChange } from '../../../helpers/taps/tap-guard';
+import type { Child } from '../../../models/children/child';
+import { describeLevel, pagesOf, phrasesOfJar } from '../../../models/rewards/jar';
+import type { Reward } from '../../../models/rewards/reward';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
+import { ChildNavigation } from '../child-navigation';
 import { FittedText } from '../fitted-text';
 import { giveWayWhenLeft } from '../giving-way';
-import { Ways } from '../ways';
 import { JarFigure } from './jar-figure';
 
 /** The jar close up, and the pictures that a child picks its goal from. */
@@ -34,12 +33,12 @@ import { JarFigure } from './jar-figure';
   styleUrl: './jar-page.css',
 })
 export class JarPage implements OnInit {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly rewards = inject(Rewards);
   private readonly saves = inject(ChildSaves);
   private readonly speech = inject(Speech);
-  private readonly ways = inject(Ways);
+  private readonly navigation = inject(ChildNavigation);
   /** Shows a pick at once, while it is being saved. */
   private readonly picking = signal<Reward | null>(null);
   private readonly page = signal(0);
@@ -84,11 +83,11 @@ export class JarPage implements OnInit {
   }
 
   protected goHome(): void {
-    this.ways.toHome(this.child().id);
+    this.navigation.toHome(this.child().id);
   }
 
   private announce(): void {
     const jar = this.jar();
-    if (jar) this.speech.announce(this.child(), linesOfJar(jar));
+    if (jar) this.speech.announce(this.child(), phrasesOfJar(jar));
   }
 }

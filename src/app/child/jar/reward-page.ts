@@ -5,25 +5,24 @@ import {
   DestroyRef,
   inject,
   input,
-  type InputSignal,
   type OnInit,
 } from '@angular/core';
-import { Agendas } from '../../../helpers/agendas';
+import { Agendas } from '../../../helpers/agenda/agendas';
 import { onBackButton } from '../../../helpers/device/app-state';
 import { Sound } from '../../../helpers/device/sound';
-import { Speech } from '../../../helpers/device/speech';
-import { Rewards } from '../../../helpers/rewards';
-import type { Child } from '../../../models/child';
-import { lineOfReward } from '../../../models/jar';
-import { own } from '../../../models/line';
-import type { Redemption } from '../../../models/reward';
+import { Rewards } from '../../../helpers/rewards/rewards';
+import { Speech } from '../../../helpers/speech/speech';
+import type { Child } from '../../../models/children/child';
+import { phraseOfReward } from '../../../models/rewards/jar';
+import type { Redemption } from '../../../models/rewards/reward';
+import { appPhrases } from '../../../models/speech/phrase';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
+import { ChildNavigation } from '../child-navigation';
 import { StarArch } from '../complete/star-arch';
 import { FittedText } from '../fitted-text';
 import { giveWayWhenLeft } from '../giving-way';
-import { Ways } from '../ways';
 
 const PRAISE = 'You earned it!';
 
@@ -57,12 +56,12 @@ const PRAISE = 'You earned it!';
   `,
 })
 export class RewardPage implements OnInit {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly rewards = inject(Rewards);
   private readonly sound = inject(Sound);
   private readonly speech = inject(Speech);
-  private readonly ways = inject(Ways);
+  private readonly navigation = inject(ChildNavigation);
 
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
   protected readonly praise = PRAISE;
@@ -78,11 +77,11 @@ export class RewardPage implements OnInit {
     [this.redemption] = this.rewards.uncheeredOf(this.child().id);
     if (!this.redemption) return this.goHome();
     this.sound.play('star', this.tint());
-    this.speech.announce(this.child(), [...own(PRAISE), lineOfReward(this.redemption)]);
+    this.speech.announce(this.child(), [...appPhrases(PRAISE), phraseOfReward(this.redemption)]);
     void this.rewards.markCheered(this.redemption);
   }
 
   protected goHome(): void {
-    this.ways.toHome(this.child().id);
+    this.navigation.toHome(this.child().id);
   }
 }

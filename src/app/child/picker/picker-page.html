@@ -12,12 +12,12 @@
             class="raised"
             [attr.aria-label]="tile.child.name"
             [attr.aria-describedby]="tile.progress && 'progress-' + $index"
-            [routerLink]="view.childUrl(tile.child.id)"
+            [routerLink]="childUrl(tile.child.id)"
           >
             <span class="picture">
               @if (hasScenery()) {
                 <app-buddy [buddy]="tile.child.buddy" />
-                <img [src]="view.art.garden(tile.plant)" alt="" />
+                <img [src]="art.garden(tile.plant)" alt="" />
               }
               <app-ringed-avatar [child]="tile.child" [timerLeft]="tile.timerLeft" />
             </span>

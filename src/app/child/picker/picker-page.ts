@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Agendas } from '../../../helpers/agendas';
-import { Children } from '../../../helpers/children';
+import { Agendas } from '../../../helpers/agenda/agendas';
+import { Children } from '../../../helpers/children/children';
 import { Clock } from '../../../helpers/clock';
-import { Runs } from '../../../helpers/runs';
-import { timeOfDay } from '../../../models/agenda';
-import { plantsOf } from '../../../models/garden';
+import { Runs } from '../../../helpers/runs/runs';
+import { timeOfDay } from '../../../models/agenda/agenda';
+import { plantsOf } from '../../../models/garden/garden';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { childUrl } from '../../links';
@@ -41,7 +41,8 @@ export class PickerPage {
     this.tiles().some(({ waitsForGrownUp }) => waitsForGrownUp),
   );
   protected readonly hasScenery = computed(() => this.children().length <= MOST_WITH_SCENERY);
-  protected readonly view = { art: ART, childUrl };
+  protected readonly art = ART;
+  protected readonly childUrl = childUrl;
 
   /** How many tiles go along the screen's short side and its long side, so that all fit. */
   protected readonly grid = computed(() => {

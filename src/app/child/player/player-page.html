@@ -1,7 +1,7 @@
 @let run = shown();
 @let task = run?.queue?.[0];
 @if (run && task) {
-  @let progress = view.progressOf(run);
+  @let progress = progressOf(run);
   <main class="screen" [attr.data-tint]="run.kind">
     @if (askingGrownUp()) {
       <div class="bar"><app-back-arrow (back)="askingGrownUp.set(false)" /></div>
@@ -11,7 +11,7 @@
       >
     } @else {
       <div class="bar">
-        <app-back-arrow (back)="ways.toHome(child().id)" />
+        <app-back-arrow (back)="navigation.toHome(child().id)" />
         <app-sibling-swap [child]="child()" />
         <app-dots class="progress" noun="Task" [done]="progress.done" [total]="progress.total" />
         <app-star-total [childId]="child().id" />
@@ -23,7 +23,7 @@
       <div class="spread" [attr.data-saving]="saves.busy() || null">
         <div class="scene">
           <app-cue
-            [look]="view.lookOf(task, task.step)"
+            [look]="lookOf(task, task.step)"
             [buddy]="buddyWalks() ? null : child().buddy"
             [pose]="burst() ? 'cheer' : 'wait'"
           >
@@ -61,7 +61,7 @@
           <app-task-words [task]="task" />
           <app-task-buttons
             [task]="task"
-            [canSkip]="view.canSkip(run)"
+            [canSkip]="canSkip(run)"
             (next)="nextStep(task)"
             (done)="task.withGrownUp ? askingGrownUp.set(true) : finish(run, task)"
             (skip)="skip(task)"

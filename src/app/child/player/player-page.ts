@@ -12,19 +12,18 @@ import {
   untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Agendas } from '../../../helpers/agendas';
-import { ChildSaves } from '../../../helpers/child-saves';
-import { Children } from '../../../helpers/children';
+import { Agendas } from '../../../helpers/agenda/agendas';
+import { Children } from '../../../helpers/children/children';
 import { Clock } from '../../../helpers/clock';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Sound } from '../../../helpers/device/sound';
-import { Speech } from '../../../helpers/device/speech';
 import { noteError } from '../../../helpers/errors';
-import { Runs } from '../../../helpers/runs';
-import { sleepOnChange, TapGuard } from '../../../helpers/tap-guard';
-import type { Child } from '../../../models/child';
-import { linesOf, own } from '../../../models/line';
-import { LOOK_MS } from '../../../models/press';
+import { Runs } from '../../../helpers/runs/runs';
+import { ChildSaves } from '../../../helpers/saves/child-saves';
+import { Speech } from '../../../helpers/speech/speech';
+import { sleepOnChange, TapGuard } from '../../../helpers/taps/tap-guard';
+import type { Child } from '../../../models/children/child';
+import { lookOf } from '../../../models/routines/task';
 import {
   canSkip,
   isAtIt,
@@ -35,21 +34,22 @@ import {
   sameRun,
   starsFor,
   type TimerChange,
-} from '../../../models/run';
-import { lookOf } from '../../../models/task';
-import { TIMES_UP } from '../../../models/timer';
+} from '../../../models/runs/run';
+import { TIMES_UP } from '../../../models/runs/timer';
+import { appPhrases, phrasesOf } from '../../../models/speech/phrase';
+import { LOOK_MS } from '../../../models/taps/press';
 import { AvatarView } from '../../avatar';
 import { BackArrow } from '../../back-arrow';
 import { GateQuestion } from '../../gate/gate-question';
 import { Icon } from '../../icon';
 import { CalmIcon } from '../calm-icon';
+import { ChildNavigation } from '../child-navigation';
 import { Cue } from '../cue';
 import { Dots } from '../dots';
 import { giveWay } from '../giving-way';
 import { SiblingSwap } from '../sibling-swap';
 import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
-import { Ways } from '../ways';
 import { RingTimer } from './ring-timer';
 import { StarBurst } from './star-burst';
 import { TaskButtons } from './task-buttons';
@@ -79,7 +79,7 @@ import { TaskWords } from './task-words';
   styleUrl: './player-page.css',
 })
 export class PlayerPage {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   readonly key: InputSignal<RunKey> = input.required();
   private readonly agendas = inject(Agendas);
   private readonly clock = inject(Clock);
@@ -88,7 +88,7 @@ export class PlayerPage {
   private readonly sound = inject(Sound);
   private readonly speech = inject(Speech);
   protected readonly children = inject(Children).all;
-  protected readonly ways = inject(Ways);
+  protected readonly navigation = inject(ChildNavigation);
 
   private readonly run = computed(() => this.runs.find(this.key()));
   private readonly way = giveWay(this.child, () => ({ screen: 'player', run: this.run() }));
@@ -128,7 +128,7 @@ export class PlayerPage {
       });
     });
     effect(() => {
-      if (this.way() === 'complete' && !this.burst()) this.ways.toRun(this.key(), '/complete');
+      if (this.way() === 'complete' && !this.burst()) this.navigation.toRun(this.key(), '/complete');
     });
     effect(() => {
       if (!guard.asleep()) this.sound.prepare();
@@ -137,11 +137,11 @@ export class PlayerPage {
   }
 
   protected readAloud(task: QueuedTask): void {
-    this.speech.say(this.child(), linesOf(task, task.step));
+    this.speech.say(this.child(), phrasesOf(task, task.step));
   }
 
   protected canRead(task: QueuedTask): boolean {
-    return this.speech.canSay(this.child(), linesOf(task, task.step));
+    return this.speech.canSay(this.child(), phrasesOf(task, task.step));
   }
 
   protected async finish(run: Run, task: QueuedTask): Promise<void> {
@@ -170,7 +170,7 @@ export class PlayerPage {
 
   protected ring(): void {
     this.sound.play('chime', this.key().kind);
-    this.speech.announce(this.child(), own(TIMES_UP));
+    this.speech.announce(this.child(), appPhrases(TIMES_UP));
   }
 
   private async save(change: () => Promise<void>): Promise<boolean> {
@@ -181,7 +181,7 @@ export class PlayerPage {
     const task = this.run()?.queue[0];
     if (!task || this.way() !== 'stay') return;
     // The title comes first unless the child has just heard it, with the step before.
-    this.speech.announce(this.child(), linesOf(task, task.step).slice(task.id === this.announced ? 1 : 0));
+    this.speech.announce(this.child(), phrasesOf(task, task.step).slice(task.id === this.announced ? 1 : 0));
     this.announced = task.id;
   }
 }

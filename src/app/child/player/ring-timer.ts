@@ -5,13 +5,12 @@ import {
   effect,
   inject,
   input,
-  type InputSignal,
   output,
   type OutputEmitterRef,
 } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
-import { sleepOnChange } from '../../../helpers/tap-guard';
-import { type QueuedTask, type TimerChange, timerLength } from '../../../models/run';
+import { sleepOnChange } from '../../../helpers/taps/tap-guard';
+import { type QueuedTask, type TimerChange, timerLength } from '../../../models/runs/run';
 import {
   describeTimeLeft,
   isStalled,
@@ -19,7 +18,7 @@ import {
   startTimer,
   timeLeft,
   timerPhase,
-} from '../../../models/timer';
+} from '../../../models/runs/timer';
 import { Icon } from '../../icon';
 
 const CONTROLS = {
@@ -38,7 +37,7 @@ const CONTROLS = {
   styleUrl: './ring-timer.css',
 })
 export class RingTimer {
-  readonly task: InputSignal<QueuedTask> = input.required();
+  readonly task = input.required<QueuedTask>();
   readonly changed: OutputEmitterRef<TimerChange> = output();
   /** It reached zero while on screen. */
   readonly rang: OutputEmitterRef<void> = output();

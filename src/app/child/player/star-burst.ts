@@ -4,11 +4,10 @@ import {
   DestroyRef,
   inject,
   input,
-  type InputSignal,
   output,
   type OutputEmitterRef,
 } from '@angular/core';
-import { LOOK_MS } from '../../../models/press';
+import { LOOK_MS } from '../../../models/taps/press';
 import { Icon } from '../../icon';
 
 @Component({
@@ -30,7 +29,7 @@ import { Icon } from '../../icon';
   `,
 })
 export class StarBurst {
-  readonly stars: InputSignal<number> = input.required();
+  readonly stars = input.required<number>();
   readonly faded: OutputEmitterRef<void> = output();
   protected readonly angles = [-35, -10, 15, 38, 142, 165, 190, 215];
   /** Over just as the next task starts taking taps. */

@@ -7,7 +7,7 @@ import {
   output,
   type OutputEmitterRef,
 } from '@angular/core';
-import { isOnLastStep, type QueuedTask } from '../../../models/run';
+import { isOnLastStep, type QueuedTask } from '../../../models/runs/run';
 import { Icon } from '../../icon';
 
 /** Next or Done, and Skip. What is projected lies over the big button. */
@@ -37,7 +37,7 @@ import { Icon } from '../../icon';
   `,
 })
 export class TaskButtons {
-  readonly task: InputSignal<QueuedTask> = input.required();
+  readonly task = input.required<QueuedTask>();
   readonly canSkip: InputSignal<boolean> = input.required();
   readonly next: OutputEmitterRef<void> = output();
   readonly done: OutputEmitterRef<void> = output();

@@ -1,7 +1,7 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
-import { isTimeUp, type QueuedTask } from '../../../models/run';
-import { TIMES_UP } from '../../../models/timer';
+import { isTimeUp, type QueuedTask } from '../../../models/runs/run';
+import { TIMES_UP } from '../../../models/runs/timer';
 import { ART } from '../../art';
 import { Dots } from '../dots';
 import { FittedText } from '../fitted-text';
@@ -21,12 +21,12 @@ import { FittedText } from '../fitted-text';
       </div>
     }
     @if (timeIsUp()) {
-      <p class="times-up raised"><img [src]="view.art.timesUp" alt="" />{{ view.timesUp }}</p>
+      <p class="times-up raised"><img [src]="art.timesUp" alt="" />{{ timesUp }}</p>
     }
   `,
 })
 export class TaskWords {
-  readonly task: InputSignal<QueuedTask> = input.required();
+  readonly task = input.required<QueuedTask>();
   private readonly clock = inject(Clock);
   protected readonly timeIsUp = computed(() => isTimeUp(this.task(), this.clock.now()));
   protected readonly view = { art: ART, timesUp: TIMES_UP };

@@ -1,4 +1,4 @@
-import { computed, inject, type Signal, signal } from '@angular/core';
+import { computed, inject, signal, type Signal } from '@angular/core';
 import { Backups } from '../../../helpers/backup/backups';
 import { injectGrownUpCheck } from '../grown-up-check';
 import { Job } from './job';
@@ -9,7 +9,7 @@ export class BackingUp extends Job {
   private readonly check = injectGrownUpCheck();
   private readonly sent = signal(false);
 
-  readonly wasSent: Signal<boolean> = this.sent.asReadonly();
+  readonly wasSent = this.sent.asReadonly();
   override readonly problem: Signal<string | null> = computed(() => {
     const cause = this.cause();
     return cause && `No backup was made. ${cause}`;

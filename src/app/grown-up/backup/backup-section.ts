@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { Backups } from '../../../helpers/backup/backups';
-import { InstallAdvice } from '../../../helpers/install-advice';
-import { describeMoment } from '../../../models/backup';
+import { InstallAdvice } from '../../../helpers/backup/install-advice';
+import { describeDateAndTime } from '../../../models/backup/backup';
 import { RESTORE_URL } from '../../gate/gate-opener';
 import { Icon } from '../../icon';
 import { Opens } from '../opens';
@@ -45,7 +45,7 @@ export class BackupSection {
   private readonly backups = inject(Backups);
   protected readonly lastMade = computed(() => {
     const instant = this.backups.lastMade();
-    return instant && describeMoment(instant);
+    return instant && describeDateAndTime(instant);
   });
   protected readonly install = inject(InstallAdvice);
   protected readonly job = new BackingUp();

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, effect, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Backups } from '../../../helpers/backup/backups';
+import { InstallAdvice } from '../../../helpers/backup/install-advice';
 import { noteError } from '../../../helpers/errors';
-import { InstallAdvice } from '../../../helpers/install-advice';
-import { ShiftingSave } from '../../../helpers/shifting-save';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { BackingUp } from './backing-up';
 import { InstallSteps } from './install-steps';
 import { JobProgress } from './job-progress';
@@ -43,7 +43,7 @@ import { JobProgress } from './job-progress';
 export class DataReminders {
   protected readonly install = inject(InstallAdvice);
   protected readonly job = new BackingUp();
-  protected readonly saving = new ShiftingSave();
+  protected readonly saving = new TapGuardedSave();
   protected readonly isDue = signal(false);
 
   constructor() {

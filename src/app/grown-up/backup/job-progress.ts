@@ -22,7 +22,7 @@ import type { Job } from './job';
   `,
 })
 export class JobProgress {
-  readonly job: InputSignal<Job> = input.required();
+  readonly job = input.required<Job>();
   readonly label: InputSignal<string> = input.required();
   protected readonly percent = computed(() => Math.floor(this.job().share() * 100));
 }

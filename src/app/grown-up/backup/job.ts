@@ -1,7 +1,7 @@
-import { inject, type Signal, signal } from '@angular/core';
+import { inject, signal } from '@angular/core';
 import type { OnProgress } from '../../../helpers/backup/progress';
-import { GrownUpAccess } from '../../../helpers/grown-up-access';
-import { SaveAttempt } from '../../../helpers/save-attempt';
+import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 
 /** Work that is long enough to show its progress. The gate does not count the wait as idle. */
 export class Job extends SaveAttempt {
@@ -9,7 +9,7 @@ export class Job extends SaveAttempt {
   private readonly done = signal(0);
 
   /** From 0 to 1. */
-  readonly share: Signal<number> = this.done.asReadonly();
+  readonly share = this.done.asReadonly();
 
   /** Null if it failed, or was running already. */
   async start<Result>(work: (onProgress: OnProgress) => Promise<Result>): Promise<Result | null> {

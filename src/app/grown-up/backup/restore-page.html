@@ -1,6 +1,6 @@
 <app-page-header
   heading="Restore"
-  [backTo]="hasFamily() ? view.settings : '/'"
+  [backTo]="hasFamily() ? settingsUrl : '/'"
   [problem]="checking.cause() ?? restoring.problem()"
 />
 
@@ -9,18 +9,18 @@
   <input #picker type="file" hidden (change)="check(picker.files?.[0])" (cancel)="noteReturn()" />
 
   @if (backup(); as backup) {
-    <h2 class="section">Backup of {{ view.describeMoment(backup.createdAt) }}</h2>
+    <h2 class="section">Backup of {{ describeDateAndTime(backup.createdAt) }}</h2>
     <div class="rows" role="list">
       @for (child of backup.children; track $index) {
         <div role="listitem">
           <span
             ><bdi>{{ child.name }}</bdi
-            ><small>{{ view.countOf(child.stars, 'star') }}</small></span
+            ><small>{{ countOf(child.stars, 'star') }}</small></span
           >
         </div>
       }
     </div>
-    <p class="note">{{ view.describeMedia(backup.mediaNames) }}</p>
+    <p class="note">{{ describeMedia(backup.mediaNames) }}</p>
 
     @if (isRestored()) {
       <aside class="card" aria-label="Restored">

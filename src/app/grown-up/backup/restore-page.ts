@@ -3,11 +3,11 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
 import { type CheckedBackup, Restores } from '../../../helpers/backup/restores';
-import { Children } from '../../../helpers/children';
-import { Family } from '../../../helpers/family';
-import { GrownUpAccess } from '../../../helpers/grown-up-access';
-import { TapGuard } from '../../../helpers/tap-guard';
-import { describeMedia, describeMoment } from '../../../models/backup';
+import { Children } from '../../../helpers/children/children';
+import { Family } from '../../../helpers/family/family';
+import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
+import { TapGuard } from '../../../helpers/taps/tap-guard';
+import { describeDateAndTime, describeMedia } from '../../../models/backup/backup';
 import { countOf } from '../../../models/text';
 import { DeleteSection } from '../delete-section';
 import { GROWN_UP_HOME, SETTINGS_URL } from '../links';
@@ -35,7 +35,10 @@ export class RestorePage {
   protected readonly restoring = new Job();
   protected readonly backup = signal<CheckedBackup | null>(null);
   protected readonly isRestored = signal(false);
-  protected readonly view = { countOf, describeMedia, describeMoment, settings: SETTINGS_URL };
+  protected readonly countOf = countOf;
+  protected readonly describeMedia = describeMedia;
+  protected readonly describeDateAndTime = describeDateAndTime;
+  protected readonly settingsUrl = SETTINGS_URL;
 
   constructor() {
     inject(DestroyRef).onDestroy(() => this.endTrip());

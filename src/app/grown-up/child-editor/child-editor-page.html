@@ -1,7 +1,7 @@
 @let controls = edit.form.controls;
 <app-page-header
   [heading]="child ? 'Edit child' : 'New child'"
-  [backTo]="view.home"
+  [backTo]="homeUrl"
   [problem]="edit.saving.problem()"
 >
   <ion-button color="primary" (click)="save()">Save</ion-button>
@@ -18,7 +18,7 @@
           autocomplete="off"
           enterkeyhint="done"
           [formControl]="controls.name"
-          [errorText]="view.problemOf(controls.name)"
+          [errorText]="problemOf(controls.name)"
         />
       </ion-item>
     </ion-list>
@@ -26,9 +26,9 @@
 
   <h2 class="section">Avatar</h2>
   <div class="choices avatars" role="radiogroup" aria-label="Avatar">
-    @for (avatar of view.avatars; track avatar) {
+    @for (avatar of avatars; track avatar) {
       <label>
-        <img [appSrcWhenSeen]="view.art.avatar(avatar)" [alt]="avatar" />
+        <img [appSrcWhenSeen]="art.avatar(avatar)" [alt]="avatar" />
         <input
           type="radio"
           name="avatar"
@@ -40,7 +40,7 @@
     }
   </div>
 
-  @if (free.length < view.avatars.length) {
+  @if (free.length < avatars.length) {
     <p class="note">Faded animals belong to a brother or sister.</p>
   }
 
@@ -57,7 +57,7 @@
 
   <h2 class="section">Buddy</h2>
   <div class="choices buddies" role="radiogroup" aria-label="Buddy">
-    @for (buddy of view.buddies; track buddy) {
+    @for (buddy of buddies; track buddy) {
       <label>
         <app-buddy [buddy]="buddy" [pose]="controls.buddy.value === buddy ? 'cheer' : 'wait'" />
         {{ buddy }}

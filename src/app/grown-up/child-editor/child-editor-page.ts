@@ -7,8 +7,8 @@ import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
-import { Children } from '../../../helpers/children';
-import { Family } from '../../../helpers/family';
+import { Children } from '../../../helpers/children/children';
+import { Family } from '../../../helpers/family/family';
 import {
   AVATARS,
   BUDDIES,
@@ -16,13 +16,13 @@ import {
   freeAvatars,
   nameProblem,
   newChildDetails,
-} from '../../../models/child';
+} from '../../../models/children/child';
 import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
 import { BuddyFigure } from '../../buddy-figure';
 import { DeleteSection } from '../delete-section';
-import { Edit } from '../edit';
-import { type FormOf, obeys, problemOf } from '../form-rules';
+import { Edit } from '../editing/edit';
+import { type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { GROWN_UP_HOME } from '../links';
 import { PhotoButtons } from '../look/photo-buttons';
 import { PageHeader } from '../page-header';
@@ -59,7 +59,11 @@ export class ChildEditorPage {
   protected readonly child = this.children.find(inject(ActivatedRoute).snapshot.paramMap.get('childId'));
   private readonly original = this.child ?? newChildDetails(this.children.all());
   protected readonly free = freeAvatars(this.children.all(), this.child);
-  protected readonly view = { art: ART, avatars: AVATARS, buddies: BUDDIES, home: GROWN_UP_HOME, problemOf };
+  protected readonly art = ART;
+  protected readonly avatars = AVATARS;
+  protected readonly buddies = BUDDIES;
+  protected readonly homeUrl = GROWN_UP_HOME;
+  protected readonly problemOf = problemOf;
 
   readonly edit: Edit<ChildDetails, FormOf<ChildDetails>> = new Edit(
     () => this.original,

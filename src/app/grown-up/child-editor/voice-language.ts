@@ -5,13 +5,12 @@ import {
   DestroyRef,
   inject,
   input,
-  type InputSignal,
   output,
   type OutputEmitterRef,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Voices } from '../../../helpers/device/voices';
-import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from '../../../models/voice';
+import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from '../../../models/speech/voice';
 import { Icon } from '../../icon';
 
 /** Chooses the language that a child's typed tasks are spoken in. */
@@ -88,7 +87,7 @@ import { Icon } from '../../icon';
 })
 export class VoiceLanguage {
   /** Null for the device's. */
-  readonly language: InputSignal<string | null> = input.required();
+  readonly language = input.required<string | null>();
   readonly changed: OutputEmitterRef<string | null> = output();
   protected readonly voices = inject(Voices);
   private sample = new AbortController();

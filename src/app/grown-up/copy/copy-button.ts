@@ -7,15 +7,15 @@ import {
   type InputSignal,
   signal,
 } from '@angular/core';
-import { Children } from '../../../helpers/children';
-import { Copies } from '../../../helpers/copies';
-import { Routines } from '../../../helpers/routines';
-import type { Child } from '../../../models/child';
-import type { CopyMode } from '../../../models/copy';
-import { isEmpty, ROUTINE_NAMES, type Slot } from '../../../models/routine';
+import { Children } from '../../../helpers/children/children';
+import { Copies } from '../../../helpers/routines/copies';
+import { Routines } from '../../../helpers/routines/routines';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import type { Child } from '../../../models/children/child';
+import type { CopyMode } from '../../../models/routines/copy';
+import { isEmpty, ROUTINE_NAMES, type RoutineKey } from '../../../models/routines/routine';
 import { countOf } from '../../../models/text';
 import { AvatarView } from '../../avatar';
-import { ShiftingSave } from '../../../helpers/shifting-save';
 import { injectUndoToast } from '../undo-toast';
 
 /** Copies to a sibling's routine of the same kind. An only child has no such button. */
@@ -27,26 +27,26 @@ import { injectUndoToast } from '../undo-toast';
   styleUrl: './copy-button.css',
 })
 export class CopyButton {
-  readonly slot: InputSignal<Slot> = input.required();
+  readonly routineKey = input.required<RoutineKey>();
   /** Without it, the whole routine is copied. */
-  readonly taskId: InputSignal<string | undefined> = input();
+  readonly taskId = input<string>();
   private readonly children = inject(Children);
   private readonly copies = inject(Copies);
   private readonly routines = inject(Routines);
   private readonly offerUndo = injectUndoToast();
 
   protected readonly open = signal(false);
-  protected readonly saving = new ShiftingSave();
-  protected readonly name = computed(() => ROUTINE_NAMES[this.slot().kind]);
+  protected readonly saving = new TapGuardedSave();
+  protected readonly name = computed(() => ROUTINE_NAMES[this.routineKey().kind]);
   protected readonly targets = computed(() =>
-    isEmpty(this.routines.in(this.slot()))
+    isEmpty(this.routines.get(this.routineKey()))
       ? []
       : this.children
           .all()
-          .filter(({ id }) => id !== this.slot().childId)
+          .filter(({ id }) => id !== this.routineKey().childId)
           .map((child) => ({
             child,
-            count: this.routines.in({ ...this.slot(), childId: child.id }).tasks.length,
+            count: this.routines.get({ ...this.routineKey(), childId: child.id }).tasks.length,
           })),
   );
   protected readonly countOf = countOf;
@@ -58,7 +58,7 @@ export class CopyButton {
 
   protected async copy({ id, name }: Child, mode: CopyMode): Promise<void> {
     if (this.saving.busy()) return;
-    const copying = this.copies.copy(this.slot(), this.taskId(), id, mode);
+    const copying = this.copies.copy(this.routineKey(), this.taskId(), id, mode);
     if (!(await this.saving.run(copying))) return;
     this.open.set(false);
     await this.offerUndo(`Copied to ${name}’s ${this.name()}.`, await copying);

@@ -1,6 +1,6 @@
 @let form = edit.form;
 @let value = form.getRawValue();
-<app-page-header heading="Days off" [backTo]="view.home" [problem]="edit.saving.problem()">
+<app-page-header heading="Days off" [backTo]="homeUrl" [problem]="edit.saving.problem()">
   <ion-button color="primary" (click)="save()">Save</ion-button>
 </app-page-header>
 
@@ -9,14 +9,14 @@
     <h2 class="section">Planned</h2>
     <div class="rows">
       @for (daysOff of edits.current(); track daysOff.id) {
-        @let range = view.describeRange(daysOff);
+        @let range = describeRange(daysOff);
         @let action = daysOff.firstDay < today ? 'End now' : 'Remove';
         <div>
           <span>
             {{ range }}
             <small>
               <bdi>{{ children.find(daysOff.childId)?.name ?? 'Everyone' }}</bdi> ·
-              {{ view.describeKind(daysOff) }}
+              {{ describeKind(daysOff) }}
             </small>
           </span>
           <button
@@ -39,7 +39,7 @@
         type="radio"
         name="kind"
         [checked]="value.runsLike !== null"
-        (change)="form.patchValue({ runsLike: view.saturday })"
+        (change)="form.patchValue({ runsLike: saturday })"
     /></label>
     <label
       >Rest day<input
@@ -69,7 +69,7 @@
 
   <h2 class="section">When</h2>
   <div class="choices ranges">
-    @for (range of view.ranges; track range.name) {
+    @for (range of ranges; track range.name) {
       <label>
         {{ range.name }}
         <input
@@ -84,12 +84,12 @@
     <label><span>First day</span><input type="date" [formControl]="form.controls.firstDay" /></label>
     <label><span>Last day</span><input type="date" [formControl]="form.controls.lastDay" /></label>
   </div>
-  <p class="problem" role="alert">{{ view.firstDayProblem(value) ?? view.lastDayProblem(value, today) }}</p>
+  <p class="problem" role="alert">{{ firstDayProblem(value) ?? lastDayProblem(value, today) }}</p>
 
   @if (value.runsLike !== null) {
     <h2 class="section">Each day runs like</h2>
     <div class="choices week" role="radiogroup" aria-label="Each day runs like">
-      @for (name of view.weekdays; track name) {
+      @for (name of weekdays; track name) {
         <label>
           {{ name.slice(0, 3) }}
           <input

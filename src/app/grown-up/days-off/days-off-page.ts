@@ -2,11 +2,11 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { Children } from '../../../helpers/children';
-import { DaysOffEdits } from '../../../helpers/days-off-edits';
-import { TapGuard } from '../../../helpers/tap-guard';
+import { Children } from '../../../helpers/children/children';
+import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
+import { TapGuard } from '../../../helpers/taps/tap-guard';
 import { WEEKDAY_NAMES } from '../../../models/day';
-import { type DaysOff, SATURDAY } from '../../../models/days-off';
+import { type DaysOff, SATURDAY } from '../../../models/days-off/days-off';
 import {
   type DaysOffDetails,
   describeKind,
@@ -14,9 +14,9 @@ import {
   firstDayProblem,
   lastDayProblem,
   usualRanges,
-} from '../../../models/days-off-form';
-import { Edit } from '../edit';
-import { type FormOf, obeys } from '../form-rules';
+} from '../../../models/days-off/days-off-form';
+import { Edit } from '../editing/edit';
+import { type FormOf, obeys } from '../editing/form-rules';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
 
@@ -33,16 +33,14 @@ export class DaysOffPage {
   protected readonly children = inject(Children);
   protected readonly edits = inject(DaysOffEdits);
   protected readonly today = this.edits.todayOf();
-  protected readonly view = {
-    home: GROWN_UP_HOME,
-    ranges: usualRanges(this.today),
-    saturday: SATURDAY,
-    weekdays: WEEKDAY_NAMES,
-    describeKind,
-    describeRange,
-    firstDayProblem,
-    lastDayProblem,
-  };
+  protected readonly homeUrl = GROWN_UP_HOME;
+  protected readonly ranges = usualRanges(this.today);
+  protected readonly saturday = SATURDAY;
+  protected readonly weekdays = WEEKDAY_NAMES;
+  protected readonly describeKind = describeKind;
+  protected readonly describeRange = describeRange;
+  protected readonly firstDayProblem = firstDayProblem;
+  protected readonly lastDayProblem = lastDayProblem;
 
   readonly edit: Edit<DaysOffDetails, FormOf<DaysOffDetails>> = new Edit(
     (): DaysOffDetails => ({ childId: null, firstDay: this.today, lastDay: this.today, runsLike: SATURDAY }),

@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { mayLeaveEditor } from '../edit';
+import { mayLeaveEditor } from '../editing/edit';
 import { DaysOffPage } from './days-off-page';
 
 export const daysOffRoutes: Routes = [

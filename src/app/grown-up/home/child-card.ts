@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import type { Child } from '../../../models/child';
-import { ROUTINE_NAMES } from '../../../models/routine';
-import type { RoutineToday } from '../../../models/today';
+import type { Child } from '../../../models/children/child';
+import { ROUTINE_NAMES } from '../../../models/routines/routine';
+import type { RoutineToday } from '../../../models/today/today';
 import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
 import { Icon } from '../../icon';
@@ -16,17 +16,17 @@ import { Opens } from '../opens';
   host: { class: 'card', '[class.brief]': 'brief()' },
   styleUrl: './child-card.css',
   template: `
-    <button type="button" class="who" [appOpens]="view.childEditorUrl(child().id)">
+    <button type="button" class="who" [appOpens]="childEditorUrl(child().id)">
       <app-avatar class="thumb" [child]="child()" />
       <bdi>{{ child().name }}</bdi> <small>Edit</small><app-icon name="onward" />
     </button>
     @if (today().length > 0) {
-      <button type="button" class="today" [appOpens]="view.todayUrl(child().id)">
+      <button type="button" class="today" [appOpens]="todayUrl(child().id)">
         <span class="heading">Today <app-icon name="onward" /></span>
         @for (entry of today(); track entry.routine.kind) {
           <span class="routine">
-            <img [src]="view.art.routine(entry.routine.kind)" alt="" />
-            <span [class.unseen]="brief()">{{ view.names[entry.routine.kind] }}&ngsp;</span>
+            <img [src]="art.routine(entry.routine.kind)" alt="" />
+            <span [class.unseen]="brief()">{{ names[entry.routine.kind] }}&ngsp;</span>
             <small>{{ entry.summary }}&ngsp;</small>
             @if (entry.offered) {
               <span class="meter" [style.--share]="entry.done / entry.total"></span>
@@ -40,7 +40,7 @@ import { Opens } from '../opens';
   `,
 })
 export class ChildCard {
-  readonly child: InputSignal<Child> = input.required();
+  readonly child = input.required<Child>();
   readonly today: InputSignal<readonly RoutineToday[]> = input.required();
   /** Sets the routines side by side, so that a big family fits on the page. */
   readonly brief: InputSignal<boolean> = input.required();

@@ -1,10 +1,10 @@
 <app-page-header heading="Grown-ups" [problem]="saving.problem()">
-  <ion-button color="primary" [appOpens]="view.settingsUrl">Settings</ion-button>
+  <ion-button color="primary" [appOpens]="settingsUrl">Settings</ion-button>
 </app-page-header>
 
 <ion-content>
   <nav aria-label="Grown-up pages">
-    @for (place of view.places; track place.name) {
+    @for (place of places; track place.name) {
       <button type="button" [appOpens]="place.url"><app-icon [name]="place.icon" />{{ place.name }}</button>
     }
   </nav>
@@ -12,7 +12,7 @@
   @for (child of children(); track child.id) {
     <section [attr.aria-label]="child.name">
       <app-child-card [brief]="children().length > 2" [child]="child" [today]="today.of(child.id)" />
-      @if (routines.of(child.id).some(view.isEmpty)) {
+      @if (routines.of(child.id).some(isEmpty)) {
         <ion-button expand="block" fill="outline" (click)="addStarters(child.id)"
           >Add starter routines</ion-button
         >
@@ -30,7 +30,7 @@
       <p>Can a child in your family multiply? A four-digit PIN can guard these pages in place of the sum.</p>
       <div class="actions">
         <ion-button fill="clear" (click)="declinePin()">No thanks</ion-button>
-        <ion-button fill="clear" [appOpens]="view.pinUrl">Set a PIN</ion-button>
+        <ion-button fill="clear" [appOpens]="pinUrl">Set a PIN</ion-button>
       </div>
     </aside>
   }

@@ -3,13 +3,14 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
 import { NavController } from '@ionic/angular/nav-controller';
-import { Children } from '../../../helpers/children';
-import { Gate } from '../../../helpers/gate';
-import { RoutineEdits } from '../../../helpers/routine-edits';
-import { Routines } from '../../../helpers/routines';
-import { Today } from '../../../helpers/today';
-import { roomForChildProblem } from '../../../models/child';
-import { isEmpty } from '../../../models/routine';
+import { Children } from '../../../helpers/children/children';
+import { Gate } from '../../../helpers/gate/gate';
+import { RoutineEdits } from '../../../helpers/routines/routine-edits';
+import { Routines } from '../../../helpers/routines/routines';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import { Today } from '../../../helpers/today/today';
+import { roomForChildProblem } from '../../../models/children/child';
+import { isEmpty } from '../../../models/routines/routine';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { DataReminders } from '../backup/data-reminders';
@@ -24,7 +25,6 @@ import {
 } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
-import { ShiftingSave } from '../../../helpers/shifting-save';
 import { ChildCard } from './child-card';
 
 const PLACES = [
@@ -49,9 +49,12 @@ export class GrownUpHomePage {
   protected readonly gate = inject(Gate);
   protected readonly routines = inject(Routines);
   protected readonly today = inject(Today);
-  protected readonly saving = new ShiftingSave();
+  protected readonly saving = new TapGuardedSave();
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly view = { places: PLACES, pinUrl: PIN_URL, settingsUrl: SETTINGS_URL, isEmpty };
+  protected readonly places = PLACES;
+  protected readonly pinUrl = PIN_URL;
+  protected readonly settingsUrl = SETTINGS_URL;
+  protected readonly isEmpty = isEmpty;
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);

@@ -1,4 +1,4 @@
-<app-page-header heading="Insights" [backTo]="view.home" />
+<app-page-header heading="Insights" [backTo]="homeUrl" />
 
 <ion-content>
   <app-child-tabs [(chosen)]="chosen" />
@@ -15,7 +15,7 @@
     </button>
     <div class="week">
       <h2 aria-live="polite">
-        {{ view.nameOfWeek(monday(), today()) }} <small>{{ dates() }} <app-icon name="calendar" /></small>
+        {{ nameOfWeek(monday(), today()) }} <small>{{ dates() }} <app-icon name="calendar" /></small>
       </h2>
       <input
         #date
@@ -42,7 +42,7 @@
   @if (reading.error()) {
     <p class="problem" role="alert">This week could not be read. Go back and open Insights again.</p>
   } @else if (figures && child) {
-    @if (view.isQuiet(figures)) {
+    @if (isQuiet(figures)) {
       <section class="card quiet">
         <app-buddy [buddy]="child.buddy" [pose]="isThisWeek() ? 'wait' : 'rest'" />
         <p>{{ isThisWeek() ? 'Insights appear after the first routine.' : 'This was a quiet week.' }}</p>
@@ -53,11 +53,11 @@
         <app-week-chart [days]="figures.days" [today]="today()" />
         @for (routine of figures.routines; track routine.kind) {
           <div class="routine">
-            <img class="thumb" [src]="view.art.routine(routine.kind)" alt="" />
+            <img class="thumb" [src]="art.routine(routine.kind)" alt="" />
             <div>
-              <p>{{ view.describeRoutineFigures(routine) }}</p>
+              <p>{{ describeRoutineFigures(routine) }}</p>
               @if (routine.usualTime; as time) {
-                <small>Usually takes {{ view.describeDuration(time) }}</small>
+                <small>Usually takes {{ describeDuration(time) }}</small>
               }
             </div>
           </div>
@@ -69,16 +69,16 @@
         @if (tasks.due + tasks.besides > 0) {
           <section class="card" aria-label="Tasks">
             <h3>Tasks</h3>
-            @if (view.percentOf(tasks); as percent) {
+            @if (percentOf(tasks); as percent) {
               <strong>{{ percent }}%</strong>
             }
-            <p>{{ view.describeTally(tasks, 'task') }}</p>
+            <p>{{ describeTally(tasks, 'task') }}</p>
           </section>
         }
         <section class="card" aria-label="Calm Corner">
           <h3>Calm Corner</h3>
           @if (figures.calmVisits > 0) {
-            <strong>{{ view.countOf(figures.calmVisits, 'visit') }}</strong>
+            <strong>{{ countOf(figures.calmVisits, 'visit') }}</strong>
             <p>Taking a break is a skill too.</p>
           } @else {
             <p>There whenever it is wanted.</p>
@@ -93,7 +93,7 @@
       }
       @if (figures.slowest; as task) {
         <app-task-hint heading="Takes the longest" why="slow" [childId]="child.id" [figure]="task"
-          >Usually {{ view.describeDuration(task.amount) }}</app-task-hint
+          >Usually {{ describeDuration(task.amount) }}</app-task-hint
         >
       }
       <p class="note">

@@ -1,20 +1,20 @@
 import { ChangeDetectionStrategy, Component, computed, inject, resource, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
-import { Agendas } from '../../../helpers/agendas';
-import { History } from '../../../helpers/history';
-import { Routines } from '../../../helpers/routines';
+import { Agendas } from '../../../helpers/agenda/agendas';
+import { History } from '../../../helpers/insights/history';
+import { Routines } from '../../../helpers/routines/routines';
 import { type Day, shiftDay } from '../../../models/day';
-import { isDay } from '../../../models/typed-day';
 import {
   datesOfWeek,
   describeRoutineFigures,
   describeTally,
   nameOfWeek,
   percentOf,
-} from '../../../models/insight-words';
-import { insightsOf, isQuiet, mondayOf } from '../../../models/insights';
-import { describeDuration } from '../../../models/pace';
+} from '../../../models/insights/insight-words';
+import { insightsOf, isQuiet, mondayOf } from '../../../models/insights/insights';
+import { describeDuration } from '../../../models/insights/task-times';
 import { countOf } from '../../../models/text';
+import { isDay } from '../../../models/typed-day';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -60,17 +60,15 @@ export class InsightsPage {
       week && insightsOf(week.monday, this.routines.of(week.childId), week, this.agendas.of(week.childId))
     );
   });
-  protected readonly view = {
-    art: ART,
-    home: GROWN_UP_HOME,
-    countOf,
-    describeDuration,
-    describeRoutineFigures,
-    describeTally,
-    isQuiet,
-    nameOfWeek,
-    percentOf,
-  };
+  protected readonly art = ART;
+  protected readonly homeUrl = GROWN_UP_HOME;
+  protected readonly countOf = countOf;
+  protected readonly describeDuration = describeDuration;
+  protected readonly describeRoutineFigures = describeRoutineFigures;
+  protected readonly describeTally = describeTally;
+  protected readonly isQuiet = isQuiet;
+  protected readonly nameOfWeek = nameOfWeek;
+  protected readonly percentOf = percentOf;
 
   /** An edit made from here can have changed today's run. */
   ionViewWillEnter(): void {

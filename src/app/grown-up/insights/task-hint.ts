@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { Routines } from '../../../helpers/routines';
-import { suggestionFor } from '../../../models/insight-words';
-import type { TaskFigure } from '../../../models/insights';
-import { ROUTINE_NAMES } from '../../../models/routine';
+import { Routines } from '../../../helpers/routines/routines';
+import { suggestionFor } from '../../../models/insights/insight-words';
+import type { TaskFigure } from '../../../models/insights/insights';
+import { ROUTINE_NAMES } from '../../../models/routines/routine';
 import { PictureView } from '../../picture';
 import { taskUrl } from '../links';
 import { Opens } from '../opens';
@@ -22,13 +22,13 @@ import { Opens } from '../opens';
         }
         <p>
           <bdi>{{ figure().title }}</bdi>&ngsp;
-          <small>{{ view.names[figure().kind] }} · <ng-content /></small>
+          <small>{{ names[figure().kind] }} · <ng-content /></small>
         </p>
       </div>
       @if (task(); as task) {
-        <p class="idea">{{ view.suggestionFor(task, why()) }}</p>
+        <p class="idea">{{ suggestionFor(task, why()) }}</p>
         <div class="actions">
-          <ion-button fill="clear" [appOpens]="view.taskUrl(slot(), task.id)">Edit task</ion-button>
+          <ion-button fill="clear" [appOpens]="taskUrl(routineKey(), task.id)">Edit task</ion-button>
         </div>
       }
     </section>
@@ -64,15 +64,15 @@ import { Opens } from '../opens';
   `,
 })
 export class TaskHint {
-  readonly heading: InputSignal<string> = input.required();
+  readonly heading = input.required<string>();
   readonly why: InputSignal<'skipped' | 'slow'> = input.required();
   readonly childId: InputSignal<string> = input.required();
   readonly figure: InputSignal<TaskFigure> = input.required();
   private readonly routines = inject(Routines);
 
-  protected readonly slot = computed(() => ({ childId: this.childId(), kind: this.figure().kind }));
+  protected readonly routineKey = computed(() => ({ childId: this.childId(), kind: this.figure().kind }));
   protected readonly task = computed(() =>
-    this.routines.in(this.slot()).tasks.find(({ id }) => id === this.figure().id),
+    this.routines.get(this.routineKey()).tasks.find(({ id }) => id === this.figure().id),
   );
   protected readonly view = { names: ROUTINE_NAMES, suggestionFor, taskUrl };
 }

@@ -1,24 +1,24 @@
 import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
 import { type Day, WEEKDAY_NAMES } from '../../../models/day';
-import { describeDay } from '../../../models/insight-words';
-import { allFinished, type DayFigures } from '../../../models/insights';
-import { ROUTINE_KINDS } from '../../../models/routine';
+import { describeDay } from '../../../models/insights/insight-words';
+import { allFinished, type DayFigures } from '../../../models/insights/insights';
+import { STANDARD_IDS } from '../../../models/routines/routine';
 
 /** A bar for each day's finished routines, in a pale one for those due. A screen reader gets each in words. */
 @Component({
   selector: 'app-week-chart',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <ul aria-label="Routines finished by day" [style.--most]="view.most">
+    <ul aria-label="Routines finished by day" [style.--most]="most">
       @for (figures of days(); track $index) {
-        @let finished = view.allFinished(figures);
+        @let finished = allFinished(figures);
         <li [class.today]="figures.day === today()">
-          <span class="unseen">{{ view.describeDay(figures, today()) }}</span>
+          <span class="unseen">{{ describeDay(figures, today()) }}</span>
           <span class="plot" aria-hidden="true">
             <span class="bar due" [style.--count]="figures.due + figures.besides"></span>
             <span class="bar" [style.--count]="finished">{{ finished || '' }}</span>
           </span>
-          <span aria-hidden="true">{{ view.names[$index]?.slice(0, 3) }}</span>
+          <span aria-hidden="true">{{ names[$index]?.slice(0, 3) }}</span>
           @if (figures.off) {
             <span aria-hidden="true">off</span>
           }
@@ -75,7 +75,7 @@ import { ROUTINE_KINDS } from '../../../models/routine';
   `,
 })
 export class WeekChart {
-  readonly days: InputSignal<readonly DayFigures[]> = input.required();
+  readonly days = input.required<readonly DayFigures[]>();
   readonly today: InputSignal<Day> = input.required();
-  protected readonly view = { most: ROUTINE_KINDS.length, names: WEEKDAY_NAMES, allFinished, describeDay };
+  protected readonly view = { most: STANDARD_IDS.length, names: WEEKDAY_NAMES, allFinished, describeDay };
 }

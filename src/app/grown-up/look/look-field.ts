@@ -7,8 +7,8 @@ import {
   type OutputEmitterRef,
   signal,
 } from '@angular/core';
-import type { Look } from '../../../models/media';
-import type { Picture } from '../../../models/picture';
+import type { Look } from '../../../models/media/media';
+import type { Picture } from '../../../models/pictures/picture';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { nameFor } from './name-for';
@@ -56,11 +56,11 @@ import { PicturePicker } from './picture-picker';
   `,
 })
 export class LookField {
-  readonly look: InputSignal<Look> = input.required();
+  readonly look = input.required<Look>();
   /** The path of the form's control for the photo. */
   readonly field: InputSignal<string> = input('photo');
   /** Such as "step 2", where a page has several of these. */
-  readonly owner: InputSignal<string | undefined> = input();
+  readonly owner = input<string>();
   readonly changed: OutputEmitterRef<Look> = output();
   /** Follows `changed` when the change was the choice of a built-in picture. */
   readonly pictureChosen: OutputEmitterRef<Picture> = output();

@@ -11,12 +11,12 @@ import {
   signal,
 } from '@angular/core';
 import { NoPhotos } from '../../../helpers/device/camera';
-import { Photos } from '../../../helpers/photos';
-import { SaveAttempt } from '../../../helpers/save-attempt';
-import type { PhotoSource } from '../../../models/photo';
+import { Photos } from '../../../helpers/media/photos';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import type { PhotoSource } from '../../../models/media/photo';
 import { Refusal } from '../../../models/refusal';
 import { Icon } from '../../icon';
-import { editAround } from '../edit';
+import { editAround } from '../editing/edit';
 import { nameFor } from './name-for';
 
 /** Gets a photo for a field of the editor around it. */
@@ -76,10 +76,10 @@ import { nameFor } from './name-for';
   `,
 })
 export class PhotoButtons {
-  readonly photo: InputSignal<string | null> = input.required();
+  readonly photo = input.required<string | null>();
   /** The path of the form's control. */
   readonly field: InputSignal<string> = input('photo');
-  readonly owner: InputSignal<string | undefined> = input();
+  readonly owner = input<string>();
   /** What to offer when there is no way to a photo. */
   readonly instead: InputSignal<string> = input('choose a built-in picture');
   readonly changed: OutputEmitterRef<string | null> = output();

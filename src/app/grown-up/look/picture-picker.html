@@ -45,7 +45,7 @@
               [attr.aria-current]="picture === look().picture && !look().photo"
               (click)="pictureChosen.emit(picture); dialog.close()"
             >
-              <img [appSrcWhenSeen]="view.art.picture(picture)" alt="" />{{ view.labelOf(picture) }}
+              <img [appSrcWhenSeen]="art.picture(picture)" alt="" />{{ labelOf(picture) }}
             </button>
           }
         </div>

@@ -6,7 +6,6 @@ import {
   type ElementRef,
   inject,
   input,
-  type InputSignal,
   output,
   type OutputEmitterRef,
   signal,
@@ -14,10 +13,10 @@ import {
 } from '@angular/core';
 import { onBackButton } from '../../../helpers/device/app-state';
 import { noteError } from '../../../helpers/errors';
-import { Media } from '../../../helpers/media';
-import type { Look } from '../../../models/media';
-import type { Picture } from '../../../models/picture';
-import { findPictures, labelOf } from '../../../models/picture-catalogue';
+import { Media } from '../../../helpers/media/media';
+import type { Look } from '../../../models/media/media';
+import type { Picture } from '../../../models/pictures/picture';
+import { findPictures, labelOf } from '../../../models/pictures/picture-catalogue';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
@@ -35,7 +34,7 @@ const PHOTOS_AT_A_TIME = 8;
   styleUrl: './picture-picker.css',
 })
 export class PicturePicker {
-  readonly look: InputSignal<Look> = input.required();
+  readonly look = input.required<Look>();
   readonly pictureChosen: OutputEmitterRef<Picture> = output();
   readonly photoChosen: OutputEmitterRef<string> = output();
   readonly closed: OutputEmitterRef<void> = output();

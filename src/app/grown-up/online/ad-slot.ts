@@ -8,7 +8,7 @@ import {
   ViewEncapsulation,
 } from '@angular/core';
 import { type CanDeactivateFn, Router } from '@angular/router';
-import { GrownUpAccess } from '../../../helpers/grown-up-access';
+import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { Ads } from '../../../helpers/online/ads';
 import { GROWN_UP_HOME } from '../links';
 

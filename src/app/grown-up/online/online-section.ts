@@ -5,7 +5,7 @@ import { IonToggle } from '@ionic/angular/ion-toggle';
 import { Ads } from '../../../helpers/online/ads';
 import { CrashReports } from '../../../helpers/online/crash-reports';
 import { Tips } from '../../../helpers/online/tips';
-import { SaveAttempt } from '../../../helpers/save-attempt';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { injectGrownUpCheck } from '../grown-up-check';
 import { TipsSection } from './tips-section';
 

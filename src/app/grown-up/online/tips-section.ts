@@ -4,8 +4,8 @@ import { IonLabel } from '@ionic/angular/ion-label';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { type StoreTip, Tips } from '../../../helpers/online/tips';
-import { TapGuard } from '../../../helpers/tap-guard';
-import { TIP_MESSAGES } from '../../../models/tip';
+import { TapGuard } from '../../../helpers/taps/tap-guard';
+import { TIP_MESSAGES } from '../../../models/online/tip';
 import { injectGrownUpCheck } from '../grown-up-check';
 
 /** The prices show only after the check, and each check is good for one payment. */

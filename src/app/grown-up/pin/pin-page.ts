@@ -6,10 +6,10 @@ import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { NavController } from '@ionic/angular/nav-controller';
-import { Gate } from '../../../helpers/gate';
-import { SaveAttempt } from '../../../helpers/save-attempt';
-import { pinProblem, repeatedPinProblem } from '../../../models/gate';
-import { obeys, problemOf } from '../form-rules';
+import { Gate } from '../../../helpers/gate/gate';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { pinProblem, repeatedPinProblem } from '../../../models/gate/gate';
+import { obeys, problemOf } from '../editing/form-rules';
 import { SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
 
@@ -21,7 +21,7 @@ import { PageHeader } from '../page-header';
   template: `
     <app-page-header
       [heading]="hadPin ? 'Change PIN' : 'Set a PIN'"
-      [backTo]="view.settings"
+      [backTo]="settingsUrl"
       [problem]="saving.problem()"
     >
       <ion-button color="primary" (click)="save()">Save</ion-button>
@@ -37,7 +37,7 @@ import { PageHeader } from '../page-header';
               autocomplete="off"
               [label]="field.label"
               [formControl]="field.control"
-              [errorText]="view.problemOf(field.control)"
+              [errorText]="problemOf(field.control)"
               (keydown.enter)="save()"
             />
           </ion-item>
@@ -71,7 +71,8 @@ export class PinPage {
     { label: 'PIN', control: this.pin },
     { label: 'PIN again', control: this.again },
   ];
-  protected readonly view = { settings: SETTINGS_URL, problemOf };
+  protected readonly settingsUrl = SETTINGS_URL;
+  protected readonly problemOf = problemOf;
   private hasFinished = false;
 
   ionViewDidEnter(): void {

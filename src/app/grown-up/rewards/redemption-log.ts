@@ -3,16 +3,15 @@ import {
   Component,
   inject,
   input,
-  type InputSignal,
   linkedSignal,
   output,
   type OutputEmitterRef,
   resource,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { RewardEdits } from '../../../helpers/reward-edits';
-import { Rewards } from '../../../helpers/rewards';
-import type { Redemption } from '../../../models/reward';
+import { RewardEdits } from '../../../helpers/rewards/reward-edits';
+import { Rewards } from '../../../helpers/rewards/rewards';
+import type { Redemption } from '../../../models/rewards/reward';
 import { countOf } from '../../../models/text';
 import { PictureView } from '../../picture';
 import { lastLoaded } from '../last-loaded';
@@ -59,7 +58,7 @@ const PAGE = 10;
   `,
 })
 export class RedemptionLog {
-  readonly childId: InputSignal<string> = input.required();
+  readonly childId = input.required<string>();
   readonly undone: OutputEmitterRef<Redemption> = output();
   private readonly edits = inject(RewardEdits);
   private readonly rewards = inject(Rewards);

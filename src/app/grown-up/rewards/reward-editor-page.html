@@ -1,7 +1,7 @@
 @let controls = edit.form.controls;
 <app-page-header
   [heading]="reward ? 'Edit reward' : 'New reward'"
-  [backTo]="view.rewards"
+  [backTo]="rewardsUrl"
   [problem]="edit.saving.problem()"
 >
   <ion-button color="primary" (click)="save()">Save</ion-button>
@@ -17,7 +17,7 @@
         autocapitalize="sentences"
         autocomplete="off"
         [formControl]="controls.title"
-        [errorText]="view.problemOf(controls.title)"
+        [errorText]="problemOf(controls.title)"
       />
     </ion-item>
     <ion-item>
@@ -28,7 +28,7 @@
         inputmode="numeric"
         autocomplete="off"
         [formControl]="controls.cost"
-        [errorText]="view.problemOf(controls.cost)"
+        [errorText]="problemOf(controls.cost)"
       />
     </ion-item>
   </ion-list>
@@ -42,13 +42,13 @@
           <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
           <input
             type="checkbox"
-            [checked]="view.isFor(edit.form.getRawValue(), child.id)"
+            [checked]="isFor(edit.form.getRawValue(), child.id)"
             (change)="toggle(child.id)"
           />
         </label>
       }
     </div>
-    <p class="problem" role="alert">{{ view.problemOf(controls.childIds) }}</p>
+    <p class="problem" role="alert">{{ problemOf(controls.childIds) }}</p>
   }
 
   <h2 class="section">Picture</h2>

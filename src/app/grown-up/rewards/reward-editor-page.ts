@@ -6,9 +6,9 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
-import { Children } from '../../../helpers/children';
-import { RewardEdits } from '../../../helpers/reward-edits';
-import { Rewards } from '../../../helpers/rewards';
+import { Children } from '../../../helpers/children/children';
+import { RewardEdits } from '../../../helpers/rewards/reward-edits';
+import { Rewards } from '../../../helpers/rewards/rewards';
 import {
   costOf,
   costProblem,
@@ -17,10 +17,10 @@ import {
   type RewardDetails,
   rewardTitleProblem,
   toggleChild,
-} from '../../../models/reward';
+} from '../../../models/rewards/reward';
 import { AvatarView } from '../../avatar';
-import { Edit } from '../edit';
-import { type FormOf, obeys, problemOf } from '../form-rules';
+import { Edit } from '../editing/edit';
+import { type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { REWARDS_URL } from '../links';
 import { LookField } from '../look/look-field';
 import { PageHeader } from '../page-header';
@@ -53,7 +53,9 @@ export class RewardEditorPage {
   private readonly offerUndo = injectUndoToast();
   protected readonly children = inject(Children).all();
   protected readonly reward = inject(Rewards).find(inject(ActivatedRoute).snapshot.paramMap.get('rewardId'));
-  protected readonly view = { rewards: REWARDS_URL, isFor, problemOf };
+  protected readonly rewardsUrl = REWARDS_URL;
+  protected readonly isFor = isFor;
+  protected readonly problemOf = problemOf;
 
   readonly edit: Edit<TypedReward, FormOf<TypedReward>> = new Edit(
     () => (this.reward ? { ...this.reward, cost: String(this.reward.cost) } : NEW_REWARD),

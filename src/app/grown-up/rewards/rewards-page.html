@@ -1,4 +1,4 @@
-<app-page-header heading="Rewards" [backTo]="view.home" [problem]="saving.problem()" />
+<app-page-header heading="Rewards" [backTo]="homeUrl" [problem]="saving.problem()" />
 
 <ion-content>
   <app-child-tabs [(chosen)]="chosen" />
@@ -8,7 +8,7 @@
     <section class="card balance" [attr.aria-label]="child.name">
       <app-icon name="star" />
       <div>
-        <p role="status">{{ view.describeBalance(balance) }}</p>
+        <p role="status">{{ describeBalance(balance) }}</p>
         <small
           ><bdi>{{ child.name }}</bdi> has earned {{ runs.earningsOf(child.id).stars }} in all. Spending never
           lowers that.</small
@@ -19,18 +19,17 @@
     @if (jar) {
       <ul class="card entries" aria-label="Rewards">
         @for (reward of jar.choices; track reward.id) {
-          @let needed = view.starsNeeded(reward, balance);
+          @let needed = starsNeeded(reward, balance);
           <li>
-            <button type="button" class="about" [appOpens]="view.rewardUrl(reward.id)">
+            <button type="button" class="about" [appOpens]="rewardUrl(reward.id)">
               <app-picture class="thumb" [look]="reward" />
               <span>
                 <bdi>{{ reward.title }}</bdi>&ngsp;
                 <small
-                  >{{ view.countOf(reward.cost, 'star')
-                  }}{{ reward === jar.goal ? ' · In the jar' : '' }}</small
+                  >{{ countOf(reward.cost, 'star') }}{{ reward === jar.goal ? ' · In the jar' : '' }}</small
                 >
                 @if (needed > 0) {
-                  &ngsp;<small [id]="'need-' + reward.id">{{ view.describeNeed(needed) }}</small>
+                  &ngsp;<small [id]="'need-' + reward.id">{{ describeNeed(needed) }}</small>
                   <span class="meter" [style.--share]="balance / reward.cost"></span>
                 }
               </span>
@@ -66,7 +65,7 @@
         @for (idea of ideas(); track idea.picture) {
           <button type="button" (click)="addIdea(idea)">
             <span class="unseen">Add&ngsp;</span><app-picture [look]="idea" />{{ idea.title }}
-            <small>{{ view.countOf(idea.cost, 'star') }}</small>
+            <small>{{ countOf(idea.cost, 'star') }}</small>
           </button>
         }
       </div>
@@ -79,12 +78,12 @@
       <ul class="card entries">
         @for (reward of others(); track reward.id) {
           <li>
-            <button type="button" class="about" [appOpens]="view.rewardUrl(reward.id)">
+            <button type="button" class="about" [appOpens]="rewardUrl(reward.id)">
               <app-picture class="thumb" [look]="reward" />
               <span>
                 <bdi>{{ reward.title }}</bdi>&ngsp;
                 <small
-                  >{{ view.countOf(reward.cost, 'star')
+                  >{{ countOf(reward.cost, 'star')
                   }}{{ reward.childIds?.length ? '' : ' · For nobody at the moment' }}</small
                 >
               </span>

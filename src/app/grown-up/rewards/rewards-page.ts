@@ -2,10 +2,11 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
-import { RewardEdits } from '../../../helpers/reward-edits';
-import { Rewards } from '../../../helpers/rewards';
-import { Runs } from '../../../helpers/runs';
-import type { Child } from '../../../models/child';
+import { RewardEdits } from '../../../helpers/rewards/reward-edits';
+import { Rewards } from '../../../helpers/rewards/rewards';
+import { Runs } from '../../../helpers/runs/runs';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import type { Child } from '../../../models/children/child';
 import {
   describeBalance,
   describeNeed,
@@ -15,8 +16,8 @@ import {
   type RewardDetails,
   roomForRewardProblem,
   starsNeeded,
-} from '../../../models/reward';
-import { ideasBeside } from '../../../models/reward-ideas';
+} from '../../../models/rewards/reward';
+import { ideasBeside } from '../../../models/rewards/reward-ideas';
 import { countOf } from '../../../models/text';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
@@ -25,7 +26,6 @@ import { injectConfirmation, type Question } from '../confirmation';
 import { GROWN_UP_HOME, rewardUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
-import { ShiftingSave } from '../../../helpers/shifting-save';
 import { RedemptionLog } from './redemption-log';
 
 @Component({
@@ -48,16 +48,14 @@ export class RewardsPage {
     this.rewards.all().filter((reward) => !isFor(reward, this.chosen()?.id ?? '')),
   );
   protected readonly ideas = computed(() => ideasBeside(this.rewards.all()));
-  protected readonly saving = new ShiftingSave();
+  protected readonly saving = new TapGuardedSave();
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly view = {
-    home: GROWN_UP_HOME,
-    countOf,
-    describeBalance,
-    describeNeed,
-    rewardUrl,
-    starsNeeded,
-  };
+  protected readonly homeUrl = GROWN_UP_HOME;
+  protected readonly countOf = countOf;
+  protected readonly describeBalance = describeBalance;
+  protected readonly describeNeed = describeNeed;
+  protected readonly rewardUrl = rewardUrl;
+  protected readonly starsNeeded = starsNeeded;
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);

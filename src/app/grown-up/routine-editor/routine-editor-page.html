@@ -1,8 +1,8 @@
 @let schedule = edit.form.getRawValue();
 <app-page-header
-  [heading]="view.names[routine().kind]"
+  [heading]="names[routine().kind]"
   [about]="child?.name"
-  [backTo]="view.routines"
+  [backTo]="routinesUrl"
   [problem]="edit.saving.problem()"
 >
   @if (edit.form.valid && !edit.saving.busy() && edit.hasUnsaved()) {
@@ -36,7 +36,7 @@
   }
   <p class="problem" role="alert">{{ limitProblem() }}</p>
   <ion-button expand="block" (click)="addTask()"><app-icon name="plus" />Add task</ion-button>
-  <app-copy-button [slot]="slot" />
+  <app-copy-button [routineKey]="routineKey" />
 
   <h2 class="section">When</h2>
   <ion-list inset lines="none">

@@ -7,24 +7,24 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { NavController } from '@ionic/angular/nav-controller';
-import { Children } from '../../../helpers/children';
-import { GrownUpAccess } from '../../../helpers/grown-up-access';
-import { RoutineEdits } from '../../../helpers/routine-edits';
-import { Routines } from '../../../helpers/routines';
-import { Today } from '../../../helpers/today';
-import { roomForTaskProblem, ROUTINE_NAMES, withTaskMoved } from '../../../models/routine';
-import { hasBegun } from '../../../models/run';
-import { describeSchedule, type Schedule, scheduleProblem } from '../../../models/schedule';
-import type { RoutineToday } from '../../../models/today';
+import { Children } from '../../../helpers/children/children';
+import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
+import { RoutineEdits } from '../../../helpers/routines/routine-edits';
+import { Routines } from '../../../helpers/routines/routines';
+import { Today } from '../../../helpers/today/today';
+import { roomForTaskProblem, ROUTINE_NAMES, withTaskMoved } from '../../../models/routines/routine';
+import { describeSchedule, type Schedule, scheduleProblem } from '../../../models/routines/schedule';
+import { hasBegun } from '../../../models/runs/run';
+import type { RoutineToday } from '../../../models/today/today';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { trialUrl } from '../../links';
 import { CopyButton } from '../copy/copy-button';
-import { Edit } from '../edit';
-import { type FormOf, obeys } from '../form-rules';
+import { Edit } from '../editing/edit';
+import { type FormOf, obeys } from '../editing/form-rules';
 import { ROUTINES_URL, routineUrl, taskUrl } from '../links';
 import { PageHeader } from '../page-header';
-import { injectSlot } from '../route-slot';
+import { injectRoutineInUrl } from '../routine-in-url';
 import { TimesFields } from '../times-fields';
 import { WeekdayBoxes } from '../weekday-boxes';
 import { ScheduleOptions } from './schedule-options';
@@ -59,17 +59,20 @@ export class RoutineEditorPage {
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
   private readonly forms = inject(NonNullableFormBuilder);
-  protected readonly slot = injectSlot();
+  protected readonly routineKey = injectRoutineInUrl();
 
-  protected readonly child = inject(Children).find(this.slot.childId);
-  protected readonly routine = computed(() => this.routines.in(this.slot));
+  protected readonly child = inject(Children).find(this.routineKey.childId);
+  protected readonly routine = computed(() => this.routines.get(this.routineKey));
   /** Moves at once, so that a dropped row does not jump back while it is being saved. */
   protected readonly shown = linkedSignal(this.routine);
   protected readonly begun = computed(() =>
-    this.today.of(this.slot.childId).find(({ run }) => run.kind === this.slot.kind && hasBegun(run)),
+    this.today
+      .of(this.routineKey.childId)
+      .find(({ run }) => run.kind === this.routineKey.kind && hasBegun(run)),
   );
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly view = { names: ROUTINE_NAMES, routines: ROUTINES_URL };
+  protected readonly names = ROUTINE_NAMES;
+  protected readonly routinesUrl = ROUTINES_URL;
   private readonly original = this.routine().schedule;
 
   readonly edit: Edit<Schedule, FormOf<Schedule>> = new Edit(
@@ -80,7 +83,7 @@ export class RoutineEditorPage {
         `The days and times go back to what they were: ${describeSchedule(this.original).join(', ')}.`,
       revert: async () => {
         if (this.routine().schedule !== this.original)
-          await this.edits.saveSchedule(this.slot, this.original);
+          await this.edits.saveSchedule(this.routineKey, this.original);
       },
     },
   );
@@ -95,12 +98,12 @@ export class RoutineEditorPage {
 
   protected saveSchedule(): void {
     const { form, saving } = this.edit;
-    if (form.valid) void saving.run(this.edits.saveSchedule(this.slot, form.getRawValue()));
+    if (form.valid) void saving.run(this.edits.saveSchedule(this.routineKey, form.getRawValue()));
   }
 
   protected async moveTask({ taskId, position }: Move): Promise<void> {
     this.shown.update((routine) => withTaskMoved(routine, taskId, position));
-    if (!(await this.edit.saving.run(this.edits.moveTask(this.slot, taskId, position))))
+    if (!(await this.edit.saving.run(this.edits.moveTask(this.routineKey, taskId, position))))
       this.shown.set(this.routine());
   }
 
@@ -111,12 +114,15 @@ export class RoutineEditorPage {
   protected tryIt(): void {
     this.access.beginTrial();
     this.leaveFor(
-      trialUrl({ ...this.slot, day: this.routines.todayOf(this.slot.childId) }, routineUrl(this.slot)),
+      trialUrl(
+        { ...this.routineKey, day: this.routines.todayOf(this.routineKey.childId) },
+        routineUrl(this.routineKey),
+      ),
     );
   }
 
   protected openTask(taskId?: string): void {
-    void this.navigation.navigateForward(taskUrl(this.slot, taskId));
+    void this.navigation.navigateForward(taskUrl(this.routineKey, taskId));
   }
 
   protected addTask(): void {

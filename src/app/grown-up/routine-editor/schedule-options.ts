@@ -9,8 +9,13 @@ import {
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
-import type { RoutineKind } from '../../../models/routine';
-import { newOtherTimes, type OtherTimes, type Schedule, unusedTimesNote } from '../../../models/schedule';
+import type { Tint } from '../../../models/routines/routine';
+import {
+  newOtherTimes,
+  type OtherTimes,
+  type Schedule,
+  unusedTimesNote,
+} from '../../../models/routines/schedule';
 import { Fold } from '../fold';
 import { TimesFields } from '../times-fields';
 import { WeekdayBoxes } from '../weekday-boxes';
@@ -63,8 +68,8 @@ import { WeekdayBoxes } from '../weekday-boxes';
   `,
 })
 export class ScheduleOptions {
-  readonly schedule: InputSignal<Schedule> = input.required();
-  readonly kind: InputSignal<RoutineKind> = input.required();
+  readonly schedule = input.required<Schedule>();
+  readonly kind: InputSignal<Tint> = input.required();
   readonly changed: OutputEmitterRef<Partial<Schedule>> = output();
   protected readonly unusedTimesNote = unusedTimesNote;
 

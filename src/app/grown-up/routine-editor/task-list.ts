@@ -5,7 +5,6 @@ import {
   inject,
   Injector,
   input,
-  type InputSignal,
   output,
   type OutputEmitterRef,
   signal,
@@ -13,7 +12,7 @@ import {
 import { IonReorder } from '@ionic/angular/ion-reorder';
 import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
 import type { ReorderEndEventDetail } from '@ionic/core/components';
-import { describeTask, type Task } from '../../../models/task';
+import { describeTask, type Task } from '../../../models/routines/task';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 
@@ -31,7 +30,7 @@ export interface Move {
   styleUrl: './task-list.css',
 })
 export class TaskList {
-  readonly tasks: InputSignal<readonly Task[]> = input.required();
+  readonly tasks = input.required<readonly Task[]>();
   readonly opened: OutputEmitterRef<string> = output();
   readonly moved: OutputEmitterRef<Move> = output();
   private readonly injector = inject(Injector);

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
-import { Children } from '../../../helpers/children';
-import { Routines } from '../../../helpers/routines';
-import { describeRoutine, ROUTINE_NAMES } from '../../../models/routine';
+import { Children } from '../../../helpers/children/children';
+import { Routines } from '../../../helpers/routines/routines';
+import { describeRoutine, ROUTINE_NAMES } from '../../../models/routines/routine';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { GROWN_UP_HOME, routineUrl } from '../links';
@@ -14,7 +14,7 @@ import { PageHeader } from '../page-header';
   imports: [IonContent, Icon, Opens, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page-header heading="Routines" [backTo]="view.home" />
+    <app-page-header heading="Routines" [backTo]="homeUrl" />
     <ion-content>
       @for (child of children(); track child.id) {
         <section [attr.aria-label]="child.name">
@@ -23,12 +23,12 @@ import { PageHeader } from '../page-header';
           </h2>
           <div class="rows">
             @for (routine of routines.of(child.id); track routine.kind) {
-              <button type="button" [appOpens]="view.routineUrl(routine)">
-                <img class="thumb" [src]="view.art.routine(routine.kind)" alt="" />
+              <button type="button" [appOpens]="routineUrl(routine)">
+                <img class="thumb" [src]="art.routine(routine.kind)" alt="" />
                 <span>
-                  {{ view.names[routine.kind] }}
+                  {{ names[routine.kind] }}
                   <small>
-                    @for (fact of view.describeRoutine(routine); track fact) {
+                    @for (fact of describeRoutine(routine); track fact) {
                       <span>{{ $last ? fact : fact + ' ·' }}</span>
                     }
                   </small>
@@ -53,11 +53,9 @@ import { PageHeader } from '../page-header';
 export class RoutinesPage {
   protected readonly children = inject(Children).all;
   protected readonly routines = inject(Routines);
-  protected readonly view = {
-    art: ART,
-    names: ROUTINE_NAMES,
-    home: GROWN_UP_HOME,
-    describeRoutine,
-    routineUrl,
-  };
+  protected readonly art = ART;
+  protected readonly names = ROUTINE_NAMES;
+  protected readonly homeUrl = GROWN_UP_HOME;
+  protected readonly describeRoutine = describeRoutine;
+  protected readonly routineUrl = routineUrl;
 }

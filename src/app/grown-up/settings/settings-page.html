@@ -1,11 +1,9 @@
-<app-page-header heading="Settings" [backTo]="view.home" [problem]="saving.problem()" />
+<app-page-header heading="Settings" [backTo]="homeUrl" [problem]="saving.problem()" />
 
 <ion-content>
   <ion-list inset lines="none" class="apart">
     <ion-item>
-      <ion-toggle #sound [checked]="settings.get(view.soundOn)" (ionChange)="setSound(sound)"
-        >Sound</ion-toggle
-      >
+      <ion-toggle #sound [checked]="settings.get(soundOn)" (ionChange)="setSound(sound)">Sound</ion-toggle>
     </ion-item>
   </ion-list>
   <p class="note">
@@ -13,14 +11,14 @@
   </p>
 
   <div class="rows">
-    <button type="button" [appOpens]="view.pin">
+    <button type="button" [appOpens]="pinUrl">
       <span>
         {{ gate.hasPin() ? 'Change PIN' : 'Set a PIN' }}
         <small>The gate asks for {{ gate.hasPin() ? 'your PIN' : 'a sum' }}</small>
       </span>
       <app-icon name="onward" />
     </button>
-    <button type="button" [appOpens]="view.usualTimes">
+    <button type="button" [appOpens]="usualTimesUrl">
       <span>Default times <small>The time windows that new routines get</small></span>
       <app-icon name="onward" />
     </button>
@@ -33,7 +31,7 @@
   <div class="rows">
     <div>
       <span
-        >Children Routine <small>Version {{ view.version }}</small></span
+        >Children Routine <small>Version {{ version }}</small></span
       >
     </div>
     <div>

@@ -4,15 +4,15 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { version } from '../../../../package.json';
-import { Family } from '../../../helpers/family';
-import { Gate } from '../../../helpers/gate';
-import { SaveAttempt } from '../../../helpers/save-attempt';
-import { Settings, SOUND_ON } from '../../../helpers/settings';
+import { Family } from '../../../helpers/family/family';
+import { Gate } from '../../../helpers/gate/gate';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { Settings, SOUND_ON } from '../../../helpers/settings/settings';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { BackupSection } from '../backup/backup-section';
 import { DeleteSection } from '../delete-section';
-import { GROWN_UP_HOME, PIN_URL, USUAL_TIMES_URL } from '../links';
+import { DEFAULT_TIMES_URL, GROWN_UP_HOME, PIN_URL } from '../links';
 import { OnlineSection } from '../online/online-section';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
@@ -41,13 +41,11 @@ export class SettingsPage {
   protected readonly settings = inject(Settings);
 
   protected readonly saving = new SaveAttempt();
-  protected readonly view = {
-    home: GROWN_UP_HOME,
-    pin: PIN_URL,
-    usualTimes: USUAL_TIMES_URL,
-    soundOn: SOUND_ON,
-    version,
-  };
+  protected readonly homeUrl = GROWN_UP_HOME;
+  protected readonly pinUrl = PIN_URL;
+  protected readonly usualTimesUrl = DEFAULT_TIMES_URL;
+  protected readonly soundOn = SOUND_ON;
+  protected readonly version = version;
 
   protected async setSound(toggle: IonToggle): Promise<void> {
     const saved = await this.saving.run(this.settings.save(SOUND_ON, toggle.checked));

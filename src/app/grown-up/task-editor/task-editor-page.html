@@ -19,7 +19,7 @@
         autocapitalize="sentences"
         autocomplete="off"
         [formControl]="controls.title"
-        [errorText]="view.problemOf(controls.title)"
+        [errorText]="problemOf(controls.title)"
       />
     </ion-item>
   </ion-list>
@@ -29,9 +29,9 @@
     (changed)="controls.photo.setValue($event.photo)"
     (pictureChosen)="choosePicture($event)"
   >
-    <app-task-preview [task]="typed" [kind]="slot.kind" [buddy]="child?.buddy" />
+    <app-task-preview [task]="typed" [kind]="routineKey.kind" [buddy]="child?.buddy" />
   </app-look-field>
-  @if (view.isHiddenBySteps(typed)) {
+  @if (isHiddenBySteps(typed)) {
     <p class="note">Each step has its own picture, which your child sees in place of this one.</p>
   }
 
@@ -43,7 +43,7 @@
       @for (step of controls.steps.controls; track step) {
         @let name = 'step ' + ($index + 1);
         @let open = step === openStep();
-        @let look = view.lookOf(typed, $index);
+        @let look = lookOf(typed, $index);
         @let own = step.getRawValue();
         <div class="step">
           <button
@@ -63,7 +63,7 @@
             [label]="'Step ' + ($index + 1)"
             [appAutofocus]="step === addedStep()"
             [formControl]="step.controls.text"
-            [errorText]="view.problemOf(step.controls.text)"
+            [errorText]="problemOf(step.controls.text)"
           />
           <button
             type="button"
@@ -83,7 +83,12 @@
               (changed)="step.controls.photo.setValue($event.photo)"
               (pictureChosen)="chooseStepPicture(step, $event)"
             >
-              <app-task-preview [task]="typed" [step]="$index" [kind]="slot.kind" [buddy]="child?.buddy" />
+              <app-task-preview
+                [task]="typed"
+                [step]="$index"
+                [kind]="routineKey.kind"
+                [buddy]="child?.buddy"
+              />
             </app-look-field>
             @if (own.picture && !own.photo) {
               <button type="button" class="text-button" (click)="step.controls.picture.setValue(null)">
@@ -116,22 +121,22 @@
         inputmode="numeric"
         autocomplete="off"
         [formControl]="controls.minutes"
-        [errorText]="view.problemOf(controls.minutes)"
+        [errorText]="problemOf(controls.minutes)"
       />
     </ion-item>
   </ion-list>
 
   <h2 class="section">Stars</h2>
   <div class="choices stars" role="radiogroup" aria-label="Stars">
-    @for (stars of view.starChoices; track stars) {
+    @for (stars of starChoices; track stars) {
       <label>
-        @for (star of view.starChoices.slice(0, stars); track star) {
+        @for (star of starChoices.slice(0, stars); track star) {
           <app-icon name="star" />
         }
         <input
           type="radio"
           name="stars"
-          [attr.aria-label]="view.countOf(stars, 'star')"
+          [attr.aria-label]="countOf(stars, 'star')"
           [value]="stars"
           [formControl]="controls.stars"
         />
@@ -142,7 +147,7 @@
   <app-task-options [options]="typed" (changed)="edit.form.patchValue($event)" />
 
   @if (task) {
-    <app-copy-button [slot]="slot" [taskId]="task.id" />
+    <app-copy-button [routineKey]="routineKey" [taskId]="task.id" />
     <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">Delete task</ion-button>
   }
 </ion-content>

@@ -6,13 +6,13 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
-import { Children } from '../../../helpers/children';
-import { RoutineEdits } from '../../../helpers/routine-edits';
-import { Routines } from '../../../helpers/routines';
-import type { Picture } from '../../../models/picture';
-import { PICTURE_TITLES, titleAfterChoosing } from '../../../models/picture-catalogue';
-import { ROUTINE_NAMES } from '../../../models/routine';
-import { weekdaysProblem } from '../../../models/schedule';
+import { Children } from '../../../helpers/children/children';
+import { RoutineEdits } from '../../../helpers/routines/routine-edits';
+import { Routines } from '../../../helpers/routines/routines';
+import type { Picture } from '../../../models/pictures/picture';
+import { PICTURE_TITLES, titleAfterChoosing } from '../../../models/pictures/picture-catalogue';
+import { ROUTINE_NAMES } from '../../../models/routines/routine';
+import { weekdaysProblem } from '../../../models/routines/schedule';
 import {
   isHiddenBySteps,
   lookOf,
@@ -29,18 +29,18 @@ import {
   timerSecondsOf,
   titleProblem,
   wholeTask,
-} from '../../../models/task';
+} from '../../../models/routines/task';
 import { countOf } from '../../../models/text';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { Autofocus } from '../autofocus';
 import { CopyButton } from '../copy/copy-button';
-import { Edit } from '../edit';
-import { type ControlsOf, type FormOf, obeys, problemOf } from '../form-rules';
+import { Edit } from '../editing/edit';
+import { type ControlsOf, type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { routineUrl } from '../links';
 import { LookField } from '../look/look-field';
 import { PageHeader } from '../page-header';
-import { injectSlot } from '../route-slot';
+import { injectRoutineInUrl } from '../routine-in-url';
 import { injectUndoToast } from '../undo-toast';
 import { TaskOptions } from './task-options';
 import { TaskPreview } from './task-preview';
@@ -77,19 +77,23 @@ export class TaskEditorPage {
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly edits = inject(RoutineEdits);
   private readonly offerUndo = injectUndoToast();
-  protected readonly slot = injectSlot();
+  protected readonly routineKey = injectRoutineInUrl();
   private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
   private filledInTitle: string | null = null;
 
-  protected readonly task = this.routines.in(this.slot).tasks.find(({ id }) => id === this.taskId);
-  protected readonly child = inject(Children).find(this.slot.childId);
-  protected readonly about = `${this.child?.name} · ${ROUTINE_NAMES[this.slot.kind]}`;
-  protected readonly backUrl = routineUrl(this.slot);
+  protected readonly task = this.routines.get(this.routineKey).tasks.find(({ id }) => id === this.taskId);
+  protected readonly child = inject(Children).find(this.routineKey.childId);
+  protected readonly about = `${this.child?.name} · ${ROUTINE_NAMES[this.routineKey.kind]}`;
+  protected readonly backUrl = routineUrl(this.routineKey);
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly addedStep = signal<FormOf<Step> | null>(null);
   /** The step whose picture and voice are unfolded. */
   protected readonly openStep = signal<FormOf<Step> | null>(null);
-  protected readonly view = { starChoices: STAR_CHOICES, countOf, isHiddenBySteps, lookOf, problemOf };
+  protected readonly starChoices = STAR_CHOICES;
+  protected readonly countOf = countOf;
+  protected readonly isHiddenBySteps = isHiddenBySteps;
+  protected readonly lookOf = lookOf;
+  protected readonly problemOf = problemOf;
 
   readonly edit: Edit<TypedTask, TaskForm> = new Edit(
     () => asTyped(this.task ?? NEW_TASK),
@@ -141,7 +145,7 @@ export class TaskEditorPage {
     void this.edit.submit(() => {
       const { minutes, ...typed } = this.edit.form.getRawValue();
       return this.edits.saveTask(
-        this.slot,
+        this.routineKey,
         { ...typed, timerSeconds: timerSecondsOf(minutes) },
         this.task?.id,
       );
@@ -150,7 +154,10 @@ export class TaskEditorPage {
 
   protected delete({ id }: Task): void {
     void this.edit.finish(async () => {
-      void this.offerUndo('Task deleted. Its stars are kept.', await this.edits.deleteTask(this.slot, id));
+      void this.offerUndo(
+        'Task deleted. Its stars are kept.',
+        await this.edits.deleteTask(this.routineKey, id),
+      );
     }, this.backUrl);
   }
 

@@ -1,16 +1,9 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  input,
-  type InputSignal,
-  output,
-  type OutputEmitterRef,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, output, type OutputEmitterRef } from '@angular/core';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
-import { EVERY_DAY } from '../../../models/schedule';
-import type { TaskDetails } from '../../../models/task';
+import { EVERY_DAY } from '../../../models/routines/schedule';
+import type { TaskDetails } from '../../../models/routines/task';
 import { Fold } from '../fold';
 import { WeekdayBoxes } from '../weekday-boxes';
 
@@ -46,7 +39,7 @@ type Options = Pick<TaskDetails, 'weekdays' | 'withGrownUp'>;
   `,
 })
 export class TaskOptions {
-  readonly options: InputSignal<Options> = input.required();
+  readonly options = input.required<Options>();
   readonly changed: OutputEmitterRef<Partial<Options>> = output();
   protected readonly everyDay = EVERY_DAY;
 }

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
-import type { Buddy } from '../../../models/child';
-import type { RoutineKind } from '../../../models/routine';
-import { lookOf, type TaskDetails } from '../../../models/task';
+import type { Buddy } from '../../../models/children/child';
+import type { Tint } from '../../../models/routines/routine';
+import { lookOf, type TaskDetails } from '../../../models/routines/task';
 import { BuddyFigure } from '../../buddy-figure';
 import { PictureView } from '../../picture';
 
@@ -24,10 +24,10 @@ import { PictureView } from '../../picture';
   `,
 })
 export class TaskPreview {
-  readonly task: InputSignal<Pick<TaskDetails, 'title' | 'picture' | 'photo' | 'steps'>> = input.required();
+  readonly task = input.required<Pick<TaskDetails, 'title' | 'picture' | 'photo' | 'steps'>>();
   /** Left out for the task itself. */
   readonly step: InputSignal<number> = input(-1);
-  readonly kind: InputSignal<RoutineKind> = input.required();
+  readonly kind: InputSignal<Tint> = input.required();
   readonly buddy: InputSignal<Buddy | undefined> = input.required();
   protected readonly look = computed(() => lookOf(this.task(), this.step()));
 }

@@ -5,20 +5,20 @@
     <button
       type="button"
       [class.stop]="left !== null"
-      [attr.aria-label]="view.nameFor(action, owner())"
+      [attr.aria-label]="nameFor(action, owner())"
       (click)="recordOrStop()"
     >
       <app-icon [name]="left !== null ? 'stop' : 'microphone'" />{{ action }}
     </button>
     @if (left !== null) {
       <div class="countdown" role="timer">
-        {{ left }} s left<span class="meter" [style.--share]="left / view.limit"></span>
+        {{ left }} s left<span class="meter" [style.--share]="left / limit"></span>
       </div>
     } @else if (voice(); as voice) {
       @let playing = voiceOvers.playing() === voice.file;
       <button
         type="button"
-        [attr.aria-label]="view.nameFor(playing ? 'Pause' : 'Replay', owner())"
+        [attr.aria-label]="nameFor(playing ? 'Pause' : 'Replay', owner())"
         (click)="replayOrHush(voice)"
       >
         <app-icon [name]="playing ? 'pause' : 'play'" />{{ playing ? 'Pause' : 'Replay' }}
@@ -26,7 +26,7 @@
       <button
         type="button"
         class="quiet"
-        [attr.aria-label]="view.nameFor('Delete recording', owner())"
+        [attr.aria-label]="nameFor('Delete recording', owner())"
         (click)="delete()"
       >
         <app-icon name="close" />Delete recording
@@ -39,7 +39,7 @@
     } @else if (voice()) {
       Your child hears this recording.
     } @else {
-      Say it in your own voice, in up to {{ view.limit }} seconds.
+      Say it in your own voice, in up to {{ limit }} seconds.
     }
   </p>
   <p class="problem" role="alert">{{ attempt.problem() }}</p>

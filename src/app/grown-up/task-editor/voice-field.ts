@@ -11,12 +11,12 @@ import {
   type OutputEmitterRef,
   signal,
 } from '@angular/core';
-import { SaveAttempt } from '../../../helpers/save-attempt';
-import { type Take, VoiceOvers } from '../../../helpers/voice-overs';
-import type { Recording } from '../../../models/media';
-import { MAX_RECORDING_SECONDS } from '../../../models/voice-over';
+import { type Take, VoiceOvers } from '../../../helpers/media/voice-overs';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import type { Recording } from '../../../models/media/media';
+import { MAX_RECORDING_SECONDS } from '../../../models/media/voice-over';
 import { Icon } from '../../icon';
-import { editAround } from '../edit';
+import { editAround } from '../editing/edit';
 import { nameFor } from '../look/name-for';
 
 /** Records, replays and deletes the voice-over in a field of the editor around it. */
@@ -28,11 +28,11 @@ import { nameFor } from '../look/name-for';
   styleUrls: ['../look/media-buttons.css', './voice-field.css'],
 })
 export class VoiceField {
-  readonly voice: InputSignal<Recording | null> = input.required();
+  readonly voice = input.required<Recording | null>();
   /** The path of the form's control. */
   readonly field: InputSignal<string> = input('voice');
   /** Such as "step 2", where a page has several of these. */
-  readonly owner: InputSignal<string | undefined> = input();
+  readonly owner = input<string>();
   readonly changed: OutputEmitterRef<Recording | null> = output();
   protected readonly voiceOvers = inject(VoiceOvers);
   protected readonly attempt = new SaveAttempt();

@@ -1,11 +1,11 @@
-<app-page-header heading="Today" [about]="child?.name" [backTo]="view.home" [problem]="saving.problem()" />
+<app-page-header heading="Today" [about]="child?.name" [backTo]="homeUrl" [problem]="saving.problem()" />
 
 <ion-content>
   @for (entry of entries(); track entry.routine.kind) {
-    @let name = view.names[entry.routine.kind];
+    @let name = names[entry.routine.kind];
     <section class="card" [attr.aria-label]="name">
       <div class="row">
-        <img class="thumb" [src]="view.art.routine(entry.routine.kind)" alt="" />
+        <img class="thumb" [src]="art.routine(entry.routine.kind)" alt="" />
         <div>
           <h2>{{ name }}</h2>
           <p>{{ entry.summary }}</p>
@@ -14,10 +14,10 @@
           <button
             type="button"
             class="text-button pill"
-            [attr.aria-label]="view.labels[action] + ': ' + name"
-            (click)="mendRoutine(entry)"
+            [attr.aria-label]="labels[action] + ': ' + name"
+            (click)="correctRoutine(entry)"
           >
-            {{ view.labels[action] }}
+            {{ labels[action] }}
           </button>
         }
       </div>
@@ -34,10 +34,10 @@
                 <button
                   type="button"
                   class="text-button"
-                  [attr.aria-label]="view.labels[action] + ': ' + row.title"
-                  (click)="mendTask(entry, row)"
+                  [attr.aria-label]="labels[action] + ': ' + row.title"
+                  (click)="correctTask(entry, row)"
                 >
-                  {{ view.labels[action] }}
+                  {{ labels[action] }}
                 </button>
               }
             </li>

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
-import { Children } from '../../../helpers/children';
-import { ShiftingSave } from '../../../helpers/shifting-save';
-import { Today } from '../../../helpers/today';
-import { ROUTINE_NAMES } from '../../../models/routine';
-import type { Task } from '../../../models/task';
-import { repeatWarning, type RoutineToday, type TaskToday } from '../../../models/today';
+import { Children } from '../../../helpers/children/children';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import { Today } from '../../../helpers/today/today';
+import { ROUTINE_NAMES } from '../../../models/routines/routine';
+import type { Task } from '../../../models/routines/task';
+import { repeatWarning, type RoutineToday, type TaskToday } from '../../../models/today/today';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
@@ -32,15 +32,18 @@ export class TodayPage {
 
   protected readonly child = inject(Children).find(this.childId);
   protected readonly entries = computed(() => this.today.of(this.childId));
-  protected readonly saving = new ShiftingSave();
-  protected readonly view = { art: ART, names: ROUTINE_NAMES, labels: LABELS, home: GROWN_UP_HOME };
+  protected readonly saving = new TapGuardedSave();
+  protected readonly art = ART;
+  protected readonly names = ROUTINE_NAMES;
+  protected readonly labels = LABELS;
+  protected readonly homeUrl = GROWN_UP_HOME;
 
-  protected async mendRoutine(entry: RoutineToday): Promise<void> {
+  protected async correctRoutine(entry: RoutineToday): Promise<void> {
     if (entry.action === 'doAgain') await this.doAgain(entry, entry.routine.tasks);
     else if (await this.saving.run(this.today.startNow(entry))) this.leaveFor(childUrl(this.childId));
   }
 
-  protected async mendTask(entry: RoutineToday, { task, action }: TaskToday): Promise<void> {
+  protected async correctTask(entry: RoutineToday, { task, action }: TaskToday): Promise<void> {
     if (task && action)
       await (action === 'doAgain'
         ? this.doAgain(entry, [task])

@@ -1,0 +1,24 @@
+import { inject, Injectable } from '@angular/core';
+import { Clock } from '../clock';
+import { Database } from '../database/database';
+import { newId } from '../database/new-id';
+import { upsert } from '../database/sql';
+import { Routines } from '../routines/routines';
+
+@Injectable({ providedIn: 'root' })
+export class CalmSessions {
+  private readonly database = inject(Database);
+  private readonly clock = inject(Clock);
+  private readonly routines = inject(Routines);
+
+  /** Returns a function that records this visit, and updates it when the child picks another count. */
+  begin(childId: string): (cycles: number) => Promise<void> {
+    const id = newId();
+    const now = this.clock.now();
+    const day = this.routines.todayOf(childId);
+    return (cycles) => {
+      const record = upsert('calm_sessions', { id }, { child_id: childId, day, started_at: now, cycles });
+      return this.database.commit(() => [{ statements: [record] }]);
+    };
+  }
+}

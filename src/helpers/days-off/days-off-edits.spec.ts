@@ -1,0 +1,56 @@
+import { launch } from '../launch.fixture';
+import { expect, it } from 'vitest';
+import { at } from '../../models/examples.fixture';
+import { dueThen } from '../../models/routines/plan-history';
+import { History } from '../insights/history';
+import { DaysOffEdits } from './days-off-edits';
+
+const [MON, TUE, WED] = ['2027-01-11', '2027-01-12', '2027-01-13'];
+const TASKS = [{ title: 'A' }, { title: 'B' }, { title: 'Pill', withGrownUp: true }];
+
+async function family() {
+  const app = await launch(undefined, at(`${MON} 07:00`));
+  return { app, kit: await app.addChild('Kit', ...TASKS), sam: await app.addChild('Sam', ...TASKS) };
+}
+
+const toDo = (app, { childId }) =>
+  app.agendas
+    .of(childId)
+    .offers[0].run.queue.map(({ title }) => title)
+    .join();
+
+it('spares one sick child the rest of a begun routine, and keeps their star', async () => {
+  const { app, kit, sam } = await family();
+  await app.runs.start(app.routines.get(kit), MON);
+  await app.runs.finishTask({ ...kit, day: MON }, 'Kit-A');
+  await app.get(DaysOffEdits).add({ childId: kit.childId, firstDay: MON, lastDay: MON, runsLike: null });
+  const again = await launch(app.sqlite);
+  expect([toDo(again, kit), toDo(again, sam), again.runs.earningsOf(kit.childId).stars]).toEqual([
+    'Pill',
+    'A,B,Pill',
+    1,
+  ]);
+  await again.setClock(at(`${TUE} 07:00`));
+  expect(toDo(again, kit)).toBe('A,B,Pill');
+});
+
+it('gives the day back when ended early, and leaves the days gone by as they were', async () => {
+  const { app, kit } = await family();
+  const edits = app.get(DaysOffEdits);
+  await edits.add({ childId: null, firstDay: MON, lastDay: WED, runsLike: null });
+  await app.setClock(at(`${TUE} 07:00`));
+  await app.runs.start(app.routines.get(kit), TUE);
+  await edits.end(edits.current()[0]);
+  for (const each of [app, await launch(app.sqlite)]) {
+    expect([toDo(each, kit), each.get(DaysOffEdits).current()]).toEqual(['A,B,Pill', []]);
+    const { plans } = await each.get(History).between(kit.childId, MON, MON);
+    expect(dueThen(each.routines.get(kit), plans, MON).tasks).toHaveLength(1);
+  }
+});
+
+it("never turns a deleted child's days off into everyone's", async () => {
+  const { app, kit, sam } = await family();
+  await app.get(DaysOffEdits).add({ childId: kit.childId, firstDay: MON, lastDay: WED, runsLike: null });
+  await app.family.deleteChild(kit.childId);
+  expect(toDo(app, sam)).toBe('A,B,Pill');
+});

@@ -1,0 +1,89 @@
+import { inject, Injectable } from '@angular/core';
+import { Children } from '../children/children';
+import { Clock } from '../clock';
+import { Database } from '../database/database';
+import { hadFamily } from '../database/family-mark';
+import { type OpenProblem, openProblemOf } from '../database/open-failure';
+import { type Query, sql, type Statement } from '../database/sql';
+import { emptyEveryTable } from '../database/tables';
+import { noteError } from '../errors';
+import { Routines } from '../routines/routines';
+import { Runs } from '../runs/runs';
+import { Draft, DRAFT } from '../saves/draft';
+import { Settings } from '../settings/settings';
+
+/** A helper that keeps some of the family's data in memory. */
+export interface Part {
+  load(query: Query): void | Promise<void>;
+}
+
+/** The family's data as a whole: loading it into memory, and the only two ways of erasing history. */
+@Injectable({ providedIn: 'root' })
+export class Family {
+  private readonly database = inject(Database);
+  private readonly clock = inject(Clock);
+  private readonly runs = inject(Runs);
+  private readonly children = inject(Children);
+  /** Settings come first, so that the PIN still guards a database whose other tables are damaged. */
+  private readonly parts: Part[] = [
+    inject(Settings),
+    this.children,
+    inject(Routines),
+    this.runs,
+    inject(Draft),
+  ];
+
+  /** Why the data did not load. It stays so until the app is started again. */
+  problem: OpenProblem | null = null;
+
+  /** Settles with null once everything is loaded, or with what went wrong. */
+  readonly loaded: Promise<OpenProblem | null> = this.start().then((problem) => (this.problem = problem));
+
+  /** True as soon as it is known that there is nothing to load. */
+  readonly isFirstLaunch: Promise<boolean> = this.database.isFirstLaunch;
+
+  /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
+  async load(query: Query): Promise<void> {
+    for (const part of this.parts) await part.load(query);
+  }
+
+  /** For a part that the first screen can do without. It is loaded now, and from then on with the rest. */
+  join(part: Part): Promise<void> {
+    this.parts.push(part);
+    return this.database.read(async (query) => part.load(query));
+  }
+
+  /** Takes the child's routines and history with it, and any draft, which could name them. */
+  deleteChild(id: string): Promise<void> {
+    return this.erase(() => [
+      sql('DELETE FROM children WHERE id = ?;', id),
+      sql('DELETE FROM settings WHERE name = ?;', DRAFT.name),
+    ]);
+  }
+
+  deleteEverything(): Promise<void> {
+    return this.erase(emptyEveryTable);
+  }
+
+  private erase(plan: (query: Query) => Statement[] | Promise<Statement[]>): Promise<void> {
+    return this.database.commit(
+      async (query) => [{ statements: await plan(query), show: () => this.load(query) }],
+      { scrub: true },
+    );
+  }
+
+  private async start(): Promise<OpenProblem | null> {
+    try {
+      await this.database.read((query) => this.load(query));
+    } catch (error) {
+      noteError(error);
+      return openProblemOf(error);
+    }
+    if (this.children.all().length === 0 && hadFamily()) return 'lost';
+    // A read that fails is tried again on the next tick, and before any write.
+    this.clock.ticks.subscribe(
+      () => void this.database.read((query) => this.runs.followToday(query)).catch(noteError),
+    );
+    return null;
+  }
+}

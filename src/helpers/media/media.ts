@@ -1,0 +1,125 @@
+import { inject, Injectable } from '@angular/core';
+import { intersection, uniq } from 'es-toolkit';
+import { isPhoto, mediaIn, mediaNameFor } from '../../models/media/media';
+import { Database } from '../database/database';
+import { readMediaNames } from '../database/media-rows';
+import { newId } from '../database/new-id';
+import type { Query } from '../database/sql';
+import { Files } from '../device/files';
+import { noteError } from '../errors';
+import { Family } from '../family/family';
+import { Draft } from '../saves/draft';
+
+/**
+ * The family's photos and recordings. A file is written before any row names it and never changes, so
+ * rows may share it. Files that nothing names are swept after a start, a deletion and a restore.
+ */
+@Injectable({ providedIn: 'root' })
+export class Media {
+  private readonly database = inject(Database);
+  private readonly family = inject(Family);
+  private readonly draft = inject(Draft);
+  private readonly files = inject(Files);
+  private readonly urls = new Map<string, string>();
+  /** Files that an open editor may be alone in naming. */
+  private readonly added = new Set<string>();
+  private holds = 0;
+  private sweepDue = false;
+  private sweeping = Promise.resolve();
+
+  start(): void {
+    // A database that did not open names nothing, and its files may be all that is left.
+    this.family.loaded.then((problem) => (problem ? undefined : this.family.join(this))).catch(noteError);
+  }
+
+  async load(query: Query): Promise<void> {
+    this.added.clear();
+    await this.beginSweep(query);
+  }
+
+  /** Stores a new file, and gives its name. */
+  async add(content: Blob): Promise<string> {
+    const name = mediaNameFor(newId(), content.type);
+    this.added.add(name);
+    await this.files.write(name, content);
+    if (isPhoto(name)) this.urls.set(name, URL.createObjectURL(content));
+    return name;
+  }
+
+  /** Of a photo that has been read before. A recording is read again for each play. */
+  readyUrlOf(name: string): string | undefined {
+    return isPhoto(name) ? this.urls.get(name) : undefined;
+  }
+
+  /** An address to show or play the file from, or null if it is missing. Never rejects. */
+  async urlOf(name: string): Promise<string | null> {
+    try {
+      const content = this.readyUrlOf(name) ? null : await this.files.read(name);
+      if (content && !this.readyUrlOf(name)) {
+        this.forgetUrl(name);
+        this.urls.set(name, URL.createObjectURL(content));
+      }
+      return this.urls.get(name) ?? null;
+    } catch (error) {
+      noteError(error);
+      return null;
+    }
+  }
+
+  /** The files that the database names. Some may be missing. */
+  named(): Promise<string[]> {
+    return this.database.read(readMediaNames);
+  }
+
+  /** The photos that can be used again, those of the unsaved edit first. */
+  async photos(): Promise<string[]> {
+    const [named, stored] = await Promise.all([this.named(), this.files.list()]);
+    const names = uniq([...mediaIn(this.draft.kept), ...named]).filter(isPhoto);
+    return intersection(
+      names,
+      stored.map(({ name }) => name),
+    );
+  }
+
+  /** No file is removed while `job` runs. A sweep that falls due meanwhile follows it. */
+  async withoutSweeping<T>(job: () => Promise<T>): Promise<T> {
+    this.holds++;
+    try {
+      await this.sweeping;
+      return await job();
+    } finally {
+      this.holds--;
+      if (this.sweepDue) await this.sweep();
+    }
+  }
+
+  /** Removes the files that nothing names. Never rejects. Do not wait for it in the database's turn. */
+  async sweep(): Promise<void> {
+    await this.database.read((query) => this.beginSweep(query)).catch(noteError);
+    await this.sweeping;
+  }
+
+  /** Only the names are read in the database's turn, so that a child's tap never waits for the disk. */
+  private async beginSweep(query: Query): Promise<void> {
+    const named = await readMediaNames(query).catch(noteError);
+    this.sweepDue = this.holds > 0;
+    if (!named || this.sweepDue) return;
+    const kept = new Set([...named, ...mediaIn(this.draft.kept)]);
+    this.sweeping = this.sweeping.then(() => this.removeAllBut(kept)).catch(noteError);
+  }
+
+  private async removeAllBut(kept: ReadonlySet<string>): Promise<void> {
+    for (const { name } of await this.files.list()) {
+      if (kept.has(name) || this.added.has(name)) continue;
+      this.forgetUrl(name);
+      await this.files.remove(name).catch(noteError);
+    }
+    await this.files.removeScratch();
+  }
+
+  private forgetUrl(name: string): void {
+    const url = this.urls.get(name);
+    if (url) URL.revokeObjectURL(url);
+    this.urls.delete(name);
+  }
+}

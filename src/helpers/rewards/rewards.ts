@@ -1,0 +1,106 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { sumBy } from 'es-toolkit';
+import { type Jar, jarOf } from '../../models/rewards/jar';
+import { isFor, type Redemption, type Reward } from '../../models/rewards/reward';
+import { Database } from '../database/database';
+import {
+  readGoals,
+  readRewards,
+  readSpent,
+  readUncheered,
+  type StoredReward,
+  writeGoal,
+} from '../database/reward-rows';
+import { type Query, sql } from '../database/sql';
+import { noteError } from '../errors';
+import { Family } from '../family/family';
+import { Runs } from '../runs/runs';
+
+interface Stored {
+  readonly rewards: readonly StoredReward[];
+  readonly goals: ReadonlyMap<string, string>;
+  readonly spent: ReadonlyMap<string, number>;
+  readonly uncheered: readonly Redemption[];
+}
+
+/** The rewards as they stand, and what a child does with them. Grown-ups go through `RewardEdits`. */
+@Injectable({ providedIn: 'root' })
+export class Rewards {
+  private readonly database = inject(Database);
+  private readonly runs = inject(Runs);
+  private readonly stored = signal<Stored>({
+    rewards: [],
+    goals: new Map(),
+    spent: new Map(),
+    uncheered: [],
+  });
+
+  readonly all = computed(() => this.stored().rewards);
+  readonly loaded: Promise<void> = inject(Family).join(this).catch(noteError);
+
+  async load(query: Query): Promise<void> {
+    this.stored.set({
+      rewards: await readRewards(query),
+      goals: await readGoals(query),
+      spent: await readSpent(query),
+      uncheered: await readUncheered(query),
+    });
+  }
+
+  find(id: string | null): StoredReward | undefined {
+    return this.all().find((reward) => reward.id === id);
+  }
+
+  of(childId: string): Reward[] {
+    return this.all().filter((reward) => isFor(reward, childId));
+  }
+
+  balanceOf(childId: string): number {
+    return this.runs.earningsOf(childId).stars - this.spentBy(childId);
+  }
+
+  goalIdOf(childId: string): string | undefined {
+    return this.stored().goals.get(childId);
+  }
+
+  /** Stars stay in the jar until their reward has been celebrated. "Try it" brings its own `lifetimeStars`. */
+  jarOf(childId: string, lifetimeStars: number = this.runs.earningsOf(childId).stars): Jar | null {
+    const spent = this.spentBy(childId) - sumBy(this.uncheeredOf(childId), ({ cost }) => cost);
+    return jarOf(this.of(childId), this.goalIdOf(childId), lifetimeStars - spent);
+  }
+
+  uncheeredOf(childId: string): Redemption[] {
+    return this.stored().uncheered.filter((redemption) => redemption.childId === childId);
+  }
+
+  pickGoal(childId: string, rewardId: string): Promise<void> {
+    return this.database.commit(() => [
+      {
+        statements: [writeGoal(childId, rewardId)],
+        show: () =>
+          this.stored.update((all) => ({ ...all, goals: new Map(all.goals).set(childId, rewardId) })),
+      },
+    ]);
+  }
+
+  /**
+   * A goal that has been reached makes way for the next, so that the child never sees its jar emptied.
+   * This holds in memory even if it cannot be saved, or a full disk would celebrate for ever.
+   */
+  markCheered({ id, childId, rewardId }: Redemption): Promise<void> {
+    this.stored.update((all) => ({
+      ...all,
+      goals: new Map([...all.goals].filter(([child, goal]) => child !== childId || goal !== rewardId)),
+      uncheered: all.uncheered.filter((each) => each.id !== id),
+    }));
+    const statements = [
+      sql('UPDATE redemptions SET cheer_due = 0 WHERE id = ?;', id),
+      sql('DELETE FROM goals WHERE child_id = ? AND reward_id = ?;', childId, rewardId),
+    ];
+    return this.database.commit(() => [{ statements }]).catch(noteError);
+  }
+
+  private spentBy(childId: string): number {
+    return this.stored().spent.get(childId) ?? 0;
+  }
+}

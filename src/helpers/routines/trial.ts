@@ -1,0 +1,33 @@
+import { inject, Injectable, type Provider } from '@angular/core';
+import { forTrial } from '../../models/routines/routine';
+import type { RunKey } from '../../models/runs/run';
+import { Agendas } from '../agenda/agendas';
+import { CalmSessions } from '../calm-corner/calm-sessions';
+import { Database } from '../database/database';
+import { PretendDatabase } from '../database/pretend-database';
+import { Runs } from '../runs/runs';
+import { Routines } from './routines';
+
+/** "Try it": a second set of the helpers that child screens write through, over a database that stores nothing. */
+@Injectable()
+export class Trial {
+  private readonly real = {
+    routines: inject(Routines, { skipSelf: true }),
+    runs: inject(Runs, { skipSelf: true }),
+  };
+  private readonly database = inject(Database);
+  private readonly routines = inject(Routines);
+  private readonly runs = inject(Runs);
+
+  async begin(key: RunKey): Promise<void> {
+    const routine = forTrial(this.real.routines.get(key));
+    this.runs.countFrom(key.childId, this.real.runs.earningsOf(key.childId));
+    await this.database.commit(() => [this.routines.planSave(routine)]);
+    await this.runs.start(routine, key.day);
+  }
+}
+
+export const TRIAL_HELPERS: Provider[] = [
+  { provide: Database, useClass: PretendDatabase },
+  [Agendas, CalmSessions, Routines, Runs, Trial],
+];

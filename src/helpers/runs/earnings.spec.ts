@@ -1,0 +1,200 @@
+import { launch } from '../launch.fixture';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { BackupAudit } from '../../models/backup/backup-audit';
+import { TABLES } from '../../models/backup/backup-rows';
+import { HOUR, MINUTE } from '../../models/day';
+import { at, inZone } from '../../models/examples.fixture';
+import { NEW_TASK } from '../../models/routines/task';
+import { DaysOffEdits } from '../days-off/days-off-edits';
+import { RewardEdits } from '../rewards/reward-edits';
+import { Rewards } from '../rewards/rewards';
+
+const action = fc.record({
+  type: fc.oneof(
+    { weight: 5, arbitrary: fc.constant('done') },
+    {
+      weight: 9,
+      arbitrary: fc.constantFrom(
+        'start',
+        'start',
+        'skip',
+        'add',
+        'edit',
+        'delete',
+        'restart',
+        'clock',
+        'full',
+        'startNow',
+        'correctRoutine',
+        'correctTask',
+        'correctTask',
+        'useChanges',
+        'undelete',
+      ),
+    },
+    {
+      weight: 3,
+      arbitrary: fc.constantFrom(
+        'redeem',
+        'redeem',
+        'redeem',
+        'unredeem',
+        'saveReward',
+        'saveReward',
+        'deleteReward',
+      ),
+    },
+    { weight: 1, arbitrary: fc.constantFrom('secondTimes', 'dayOff') },
+  ),
+  child: fc.nat(1),
+  pick: fc.nat(11),
+  jump: fc.oneof(
+    fc.integer({ min: -180, max: 180 }).map((n) => n * MINUTE),
+    fc.integer({ min: -120, max: 120 }).map((n) => n * HOUR),
+  ),
+});
+
+const viewOf = (app, childId) => ({
+  earnings: app.runs.earningsOf(childId),
+  routines: app.routines.of(childId),
+  runs: app.runs.of(childId).toSorted((a, b) => `${a.day}${a.kind}`.localeCompare(`${b.day}${b.kind}`)),
+});
+
+const pickFrom = (items, pick) => items[pick % items.length];
+
+/** Does what a screen would. Returns the task that the child finished, if any. */
+async function perform(app, childId, { type, pick }) {
+  const offer = pickFrom(
+    app.agendas.of(childId).offers.filter(({ state }) => state === 'open'),
+    pick,
+  );
+  const entry = pickFrom(app.today.of(childId), pick);
+  const row = pickFrom(entry?.tasks.filter(({ action }) => action) ?? [], pick);
+  const run = pickFrom(
+    app.runs.of(childId).filter(({ queue }) => queue.length > 0),
+    pick,
+  );
+  const routine = pickFrom(app.routines.of(childId), pick);
+  const task = pickFrom(routine.tasks, pick);
+  const details = {
+    ...NEW_TASK,
+    title: `Task ${pick}`,
+    stars: 1 + (pick % 3),
+    weekdays: pick % 4 === 0 ? 1 + pick * 11 : 127,
+    withGrownUp: pick % 5 === 0,
+  };
+
+  if (type === 'start' && offer) await app.runs.start(app.routines.get(offer), offer.day);
+  if (type === 'skip' && run) await app.runs.skipTask(run, run.queue[0].id);
+  if (type === 'add') await app.edits.saveTask(routine, details);
+  if (type === 'edit' && task) await app.edits.saveTask(routine, details, task.id);
+  if (type === 'delete' && task) await app.edits.deleteTask(routine, task.id);
+  if (type === 'undelete' && task) await (await app.edits.deleteTask(routine, task.id))();
+  if (type === 'startNow' && entry?.action === 'startNow') await app.today.startNow(entry);
+  if (type === 'correctRoutine' && entry?.action) await app.today[entry.action](entry);
+  if (type === 'correctTask' && row)
+    await app.today[row.action](entry, row.action === 'doAgain' ? [row.task] : row.task);
+  if (type === 'useChanges' && entry?.run.queue.length > 0) await app.today.useChanges(entry);
+  if (type === 'secondTimes') {
+    const otherTimes = { weekdays: 127 - pick * 10, startTime: '08:00', endTime: '10:00' };
+    await app.edits.saveSchedule(routine, { ...routine.schedule, otherTimes });
+  }
+  if (type === 'dayOff') {
+    const day = app.routines.todayOf(childId);
+    await app
+      .get(DaysOffEdits)
+      .add({ childId, firstDay: day, lastDay: day, runsLike: pick < 7 ? pick : null });
+  }
+  if (type === 'full' && run) {
+    app.sqlite.diskFull = true;
+    await expect(app.runs.finishTask(run, run.queue[0].id)).rejects.toThrow('full');
+    app.sqlite.diskFull = false;
+  }
+  if (type === 'done' && run) {
+    const [{ id, stars }] = run.queue;
+    await Promise.all([app.runs.finishTask(run, id), app.runs.finishTask(run, id)]);
+    return { what: `${run.day} ${id}`, stars };
+  }
+  return undefined;
+}
+
+/** Does what Rewards would. Returns by how many stars the child's spending must have changed. */
+async function spend(app, childId, { type, pick }) {
+  const [rewards, edits] = [app.get(Rewards), app.get(RewardEdits)];
+  const reward = pickFrom(rewards.of(childId), pick);
+  const details = { title: 'Treat', picture: 'pizza', photo: null, cost: 1 + (pick % 4), childIds: null };
+  if (type === 'saveReward') await edits.save(details, `reward-${pick % 3}`);
+  if (type === 'deleteReward' && reward) await edits.delete(reward.id);
+  if (type === 'redeem' && reward) {
+    const affordable = Math.min(2, Math.floor(rewards.balanceOf(childId) / reward.cost));
+    await Promise.allSettled([edits.redeem(childId, reward.id), edits.redeem(childId, reward.id)]);
+    return affordable * reward.cost;
+  }
+  const entry = type === 'unredeem' && pickFrom(await edits.logOf(childId, 99), pick);
+  if (entry) await Promise.all([edits.undoRedemption(entry.id), edits.undoRedemption(entry.id)]);
+  return entry ? -entry.cost : 0;
+}
+
+for (const zone of ['America/New_York', 'Pacific/Auckland']) {
+  inZone(zone, () => {
+    it('stars never fall, no task pays twice, no balance is overspent, and one child never affects another', async () => {
+      let [payments, repeats, redemptions, undoings] = [0, 0, 0, 0];
+      await fc.assert(
+        fc.asyncProperty(fc.array(action, { minLength: 45, maxLength: 100 }), async (actions) => {
+          let app = await launch(undefined, at('2027-11-06 07:30'));
+          const tasks = [{ title: 'A', stars: 2 }, { title: 'B' }];
+          const ids = [
+            (await app.addChild('Kit', ...tasks)).childId,
+            (await app.addChild('Sam', ...tasks)).childId,
+          ];
+          const paid = new Set();
+          const spent = [0, 0];
+
+          for (const step of actions) {
+            const before = ids.map((id) => viewOf(app, id));
+            if (step.type === 'restart') app = await launch(app.sqlite);
+            if (step.type === 'clock') await app.setClock(Date.now() + step.jump);
+            const payment = await perform(app, ids[step.child], step);
+            await app.get(Rewards).loaded;
+            const spending = await spend(app, ids[step.child], step);
+            spent[step.child] += spending;
+            redemptions += Number(spending > 0);
+            undoings += Number(spending < 0);
+            const after = ids.map((id) => viewOf(app, id));
+
+            const owed = payment && !paid.has(payment.what) ? payment.stars : 0;
+            if (payment) paid.add(payment.what);
+            if (owed > 0) payments++;
+            else if (payment) repeats++;
+            for (const child of [0, 1]) {
+              const due = child === step.child ? owed : 0;
+              expect(after[child].earnings.stars).toBe(before[child].earnings.stars + due);
+              expect([0, 1]).toContain(after[child].earnings.gardenRuns - before[child].earnings.gardenRuns);
+              const balance = app.get(Rewards).balanceOf(ids[child]);
+              expect(balance).toBe(after[child].earnings.stars - spent[child]);
+              expect(balance).toBeGreaterThanOrEqual(0);
+              const untouched = step.type === 'restart' || (child !== step.child && step.type !== 'clock');
+              if (untouched) expect(after[child]).toEqual(before[child]);
+            }
+          }
+          // Whatever a family has done, its backup must pass the checks of a restore.
+          const audit = new BackupAudit();
+          for (const table of TABLES)
+            audit.check(table, JSON.stringify(app.sqlite.rows(`SELECT * FROM ${table};`)));
+          const [{ fed }] = app.sqlite.rows(
+            'SELECT COUNT(*) AS fed FROM runs WHERE completed_at AND stars > 0;',
+          );
+          expect(fed).toBe(app.runs.earningsOf(ids[0]).gardenRuns + app.runs.earningsOf(ids[1]).gardenRuns);
+          const [{ stars }] = app.sqlite.rows('SELECT TOTAL(stars) AS stars FROM closed_tasks;');
+          expect(stars).toBe(app.runs.earningsOf(ids[0]).stars + app.runs.earningsOf(ids[1]).stars);
+        }),
+        { seed: 2027, numRuns: 80 },
+      );
+      expect(payments).toBeGreaterThan(200);
+      expect(repeats).toBeGreaterThan(20);
+      expect(redemptions).toBeGreaterThan(20);
+      expect(undoings).toBeGreaterThan(3);
+    });
+  });
+}

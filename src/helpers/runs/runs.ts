@@ -1,0 +1,149 @@
+import { inject, Injectable, signal } from '@angular/core';
+import { type Day, dayOf, type Instant, shiftDay } from '../../models/day';
+import { type Garden, gardenAfter } from '../../models/garden/garden';
+import type { Routine } from '../../models/routines/routine';
+import { type Earnings, earningsAfter, NO_EARNINGS } from '../../models/runs/earnings';
+import {
+  afterCheer,
+  changeTimer,
+  finishTask,
+  nextStep,
+  pauseForBreak,
+  restartStalledTimer,
+  resumeRun,
+  type Run,
+  type RunKey,
+  sameRun,
+  skipTask,
+  type TimerChange,
+} from '../../models/runs/run';
+import { runOf } from '../../models/runs/run-tasks';
+import { Clock } from '../clock';
+import { type Change, Database } from '../database/database';
+import { readEarnings, readRuns, writeRun } from '../database/run-rows';
+import type { Query } from '../database/sql';
+import { noteError } from '../errors';
+
+/** Covers a run that crosses midnight and a change of time zone. Older history stays on disk. */
+const DAYS_AROUND = 2;
+
+export type Rule = (run: Run, now: Instant) => Run;
+
+@Injectable({ providedIn: 'root' })
+export class Runs {
+  private readonly database = inject(Database);
+  private readonly clock = inject(Clock);
+  private readonly recent = signal<readonly Run[]>([]);
+  private readonly earnings = signal<ReadonlyMap<string, Earnings>>(new Map());
+  private recentAround: Day | null = null;
+
+  async load(query: Query): Promise<void> {
+    this.earnings.set(await readEarnings(query));
+    this.recentAround = null;
+    await this.followToday(query);
+  }
+
+  /** Reads the runs around the date again once it has changed. */
+  async followToday(query: Query): Promise<void> {
+    const today = dayOf(this.clock.now());
+    if (today === this.recentAround) return;
+    this.recent.set(await readRuns(query, shiftDay(today, -DAYS_AROUND), shiftDay(today, DAYS_AROUND)));
+    this.recentAround = today;
+  }
+
+  of(childId: string): Run[] {
+    return this.recent().filter((run) => run.childId === childId);
+  }
+
+  find(key: RunKey): Run | undefined {
+    return this.recent().find((run) => sameRun(run, key));
+  }
+
+  earningsOf(childId: string): Earnings {
+    return this.earnings().get(childId) ?? NO_EARNINGS;
+  }
+
+  /** Sets a child's totals in memory. "Try it" starts from the real ones. */
+  countFrom(childId: string, earnings: Earnings): void {
+    this.earnings.update((all) => new Map(all).set(childId, earnings));
+  }
+
+  gardenOf(childId: string): Garden {
+    return gardenAfter(this.earningsOf(childId).gardenRuns);
+  }
+
+  /** Puts the day's run in front of the child, new or where they left it. */
+  start(routine: Routine, day: Day): Promise<void> {
+    return this.change(routine, day, resumeRun);
+  }
+
+  /** Applies a rule to the routine's run for the day, which need not have been started. */
+  change(routine: Routine, day: Day, rule: Rule): Promise<void> {
+    return this.database.commit(async (query) => {
+      await this.followToday(query);
+      const now = this.clock.now();
+      const before = runOf(routine, day, this.recent(), now);
+      const after = rule(before, now);
+      return after === before ? [] : [this.planSave(after)];
+    });
+  }
+
+  nextStep(key: RunKey, taskId: string, step: number): Promise<void> {
+    return this.apply(key, (run, now) => nextStep(run, taskId, step, now));
+  }
+
+  finishTask(key: RunKey, taskId: string): Promise<void> {
+    return this.apply(key, (run, now) => finishTask(run, taskId, now));
+  }
+
+  skipTask(key: RunKey, taskId: string): Promise<void> {
+    return this.apply(key, (run, now) => skipTask(run, taskId, now));
+  }
+
+  changeTimer(key: RunKey, taskId: string, change: TimerChange): Promise<void> {
+    return this.apply(key, (run, now) => changeTimer(run, taskId, change, now));
+  }
+
+  restartStalledTimer(key: RunKey): Promise<void> {
+    return this.apply(key, restartStalledTimer);
+  }
+
+  pauseTimersOf(childId: string): Promise<void> {
+    return this.database.commit((query) => this.plan(query, (run) => run.childId === childId, pauseForBreak));
+  }
+
+  /** Holds in memory even if it cannot be saved, or a full disk would show Routine Complete for ever. */
+  async markCheered(key: RunKey): Promise<void> {
+    await this.apply(key, afterCheer).catch((error: unknown) => {
+      noteError(error);
+      const run = this.find(key);
+      if (run) this.show(afterCheer(run, this.clock.now()));
+    });
+  }
+
+  /** One change for each chosen run that the rule does not hand back as it was. */
+  async plan(query: Query, isChosen: (run: Run) => boolean, rule: Rule): Promise<Change[]> {
+    await this.followToday(query);
+    const now = this.clock.now();
+    return this.recent()
+      .filter(isChosen)
+      .flatMap((before) => {
+        const after = rule(before, now);
+        return after === before ? [] : this.planSave(after);
+      });
+  }
+
+  private apply(key: RunKey, rule: Rule): Promise<void> {
+    return this.database.commit((query) => this.plan(query, (run) => sameRun(run, key), rule));
+  }
+
+  private planSave(run: Run): Change {
+    return { statements: writeRun(this.find(run), run), show: () => this.show(run) };
+  }
+
+  private show(run: Run): void {
+    const before = this.find(run);
+    this.countFrom(run.childId, earningsAfter(this.earningsOf(run.childId), before ?? run, run));
+    this.recent.update((all) => [...all.filter((each) => each !== before), run]);
+  }
+}

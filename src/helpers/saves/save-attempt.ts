@@ -1,0 +1,65 @@
+import { computed, signal, type Signal } from '@angular/core';
+import { Refusal } from '../../models/refusal';
+import { isMissingFile } from '../database/open-failure';
+import { noteError } from '../errors';
+
+/** The plugins pass a cause on only in words. */
+function causeOf(error: unknown): string {
+  if (/quota|full|space/i.test(String(error)))
+    return 'The device is out of storage space: free some and try again.';
+  if (/malformed|corrupt|not a database/i.test(String(error)))
+    return 'The stored data is damaged: restore a backup.';
+  return isMissingFile(error)
+    ? 'A file of the app is missing: close the app and open it again.'
+    : 'The device’s storage did not answer: try again.';
+}
+
+/** How a screen's latest save went. */
+export class SaveAttempt {
+  private readonly pending = signal(0);
+  private readonly failure = signal<{ error: unknown } | null>(null);
+  private latest = Promise.resolve(true);
+
+  readonly busy = computed(() => this.pending() > 0);
+  /** Why it failed, with what to do about it. */
+  readonly cause: Signal<string | null> = computed(() => {
+    const failure = this.failure();
+    return failure && (failure.error instanceof Refusal ? failure.error.message : causeOf(failure.error));
+  });
+  /** The whole message for a grown-up. */
+  readonly problem: Signal<string | null> = computed(() => {
+    const cause = this.cause();
+    return cause && !(this.failure()?.error instanceof Refusal)
+      ? `This could not be saved, and nothing was lost. ${cause}`
+      : cause;
+  });
+
+  /** True if it was saved. */
+  run(saving: Promise<unknown>): Promise<boolean> {
+    this.latest = this.watch(saving);
+    return this.latest;
+  }
+
+  dismiss(): void {
+    this.failure.set(null);
+  }
+
+  async settled(): Promise<void> {
+    await this.latest;
+  }
+
+  private async watch(saving: Promise<unknown>): Promise<boolean> {
+    this.failure.set(null);
+    this.pending.update((count) => count + 1);
+    try {
+      await saving;
+      return true;
+    } catch (error) {
+      noteError(error);
+      this.failure.set({ error });
+      return false;
+    } finally {
+      this.pending.update((count) => count - 1);
+    }
+  }
+}

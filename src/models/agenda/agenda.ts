@@ -1,0 +1,118 @@
+import {
+  type Day,
+  describeTime,
+  type Instant,
+  minuteOfDay,
+  MINUTES_IN_DAY,
+  shiftDay,
+  WEEKDAY_NAMES,
+  weekdayOf,
+} from '../day';
+import type { DaysOff } from '../days-off/days-off';
+import { EARLY_MINUTES, todayOf } from '../routines/due';
+import { type Routine, ROUTINE_NAMES, type Tint } from '../routines/routine';
+import { isAtIt, type Run } from '../runs/run';
+import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
+import { isInWindow, type Offer, offersOn } from './offer';
+
+const DAYS_AHEAD = 7;
+
+/** An unfinished routine still leads for this many minutes after its window. */
+const LATE_MINUTES = 60;
+
+const LONGEST_WAIT_SHOWN = 8 * 60;
+
+export type Lead =
+  | { readonly state: 'start' | 'done' | 'later'; readonly offer: Offer }
+  | { readonly state: 'none'; readonly offer: null };
+
+export interface Agenda {
+  readonly today: Day;
+  readonly lead: Lead;
+  /** Today's routines, after any of yesterday's that is still going. */
+  readonly offers: readonly Offer[];
+  /** The time of day that child mode is tinted for. */
+  readonly tint: Tint;
+}
+
+/** `routines` and `runs` are one child's, the routines in order of precedence. */
+export function agendaOf(routines: readonly Routine[], runs: readonly Run[], now: Instant): Agenda {
+  const today = todayOf(routines, now);
+  const on = (day: Day): Offer[] => offersOn(day, routines, runs, today, now);
+  const offers = [
+    ...on(shiftDay(today, -1)).filter((offer) => offer.state === 'open' || isInWindow(offer)),
+    ...on(today),
+  ];
+  const lead = currentLead(offers, now) ?? nextLead(on, today, routines[0]?.daysOff ?? []);
+  const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.kind : timeOfDay(now);
+  return { today, lead, offers, tint };
+}
+
+/** The routines that Routine Home shows small. */
+export function othersOf({ lead, offers }: Agenda): Offer[] {
+  return offers.filter((offer) => lead.state === 'later' || offer !== lead.offer);
+}
+
+export function timeOfDay(now: Instant): Tint {
+  const hour = minuteOfDay(now) / 60;
+  if (hour < 5 || hour >= 19) return 'bedtime';
+  return hour < 12 ? 'morning' : 'afterSchool';
+}
+
+/** Like "tomorrow at 06:00", by the calendar. */
+export function describeStart({ day, window, minute }: Offer): string {
+  const startDate = Math.floor(window.start / MINUTES_IN_DAY);
+  const date = Math.floor(minute / MINUTES_IN_DAY);
+  if (startDate - date > DAYS_AHEAD) return 'after the days off';
+  const weekday = WEEKDAY_NAMES[weekdayOf(shiftDay(day, startDate))] ?? '';
+  return `${['today', 'tomorrow'][startDate - date] ?? `on ${weekday}`} at ${describeTime(window.start)}`;
+}
+
+/** How far the wait for a routine has got, from 0 to 1, and whether the child goes to sleep first. */
+export function waitFor({ kind, window, minute }: Offer): { share: number; afterSleep: boolean } {
+  const afterSleep = minute < (kind === 'morning' ? window.start - EARLY_MINUTES : 0);
+  return { share: Math.max(0, 1 - (window.start - minute) / LONGEST_WAIT_SHOWN), afterSleep };
+}
+
+export const NO_ROUTINE = 'No routine yet — ask a grown-up';
+
+/** What Routine Home says aloud. */
+export function phrasesOfLead({ state, offer }: Lead): Phrase[] {
+  if (!offer) return appPhrases(NO_ROUTINE);
+  const name = ROUTINE_NAMES[offer.kind];
+  const [task] = offer.run.queue;
+  if (state === 'later') return appPhrases(`${name} is later`);
+  return task
+    ? [...appPhrases(name), ...phrasesOf(task, task.step).slice(0, 1)]
+    : appPhrases(`${name}: all done!`);
+}
+
+/** The buddy's answer to a tap on a routine that is resting. */
+export function kindWordFor({ kind, state }: Offer): string {
+  return `${ROUTINE_NAMES[kind]} is resting. ${state === 'early' ? 'It wakes up later!' : 'See you next time!'}`;
+}
+
+function currentLead(offers: readonly Offer[], now: Instant): Lead | undefined {
+  const open = offers.filter(({ state }) => state === 'open');
+  const [atIt] = open.filter(({ run }) => isAtIt(run, now)).sort((a, b) => b.run.touchedAt - a.run.touchedAt);
+  const toStart =
+    atIt ??
+    open.find(isInWindow) ??
+    open.find(({ window, minute }) => minute >= window.end && minute < window.end + LATE_MINUTES);
+  if (toStart) return { state: 'start', offer: toStart };
+  const finished = offers.findLast(isInWindow);
+  return finished && { state: 'done', offer: finished };
+}
+
+/** Looks a week ahead, and a week past each stretch of days off. */
+function nextLead(on: (day: Day) => Offer[], today: Day, daysOff: readonly DaysOff[]): Lead {
+  const ends = daysOff.map(({ lastDay }) => lastDay).filter((day) => day > today);
+  for (const from of [today, ...ends.sort()])
+    for (let daysAhead = 0; daysAhead <= DAYS_AHEAD; daysAhead++) {
+      const [offer] = on(shiftDay(from, daysAhead))
+        .filter(({ state, window, minute }) => state !== 'done' && minute < window.start)
+        .sort((a, b) => a.window.start - b.window.start);
+      if (offer) return { state: 'later', offer };
+    }
+  return { state: 'none', offer: null };
+}

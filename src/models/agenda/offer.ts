@@ -1,0 +1,54 @@
+import { type Day, type Instant, MINUTES_IN_DAY, minutesInto, shiftDay } from '../day';
+import { dueOn, EARLY_MINUTES, startOfDay } from '../routines/due';
+import type { Routine } from '../routines/routine';
+import type { TimeWindow } from '../routines/schedule';
+import { hasBegun, isAtIt, isFinished, type Run, type RunKey } from '../runs/run';
+import { runOf } from '../runs/run-tasks';
+
+/** Only an `open` routine can be started by the child. The others rest, or are `done`. */
+export type OfferState = 'early' | 'open' | 'over' | 'done';
+
+/** A routine on one day, at one moment. */
+export interface Offer extends RunKey {
+  readonly run: Run;
+  readonly state: OfferState;
+  readonly window: TimeWindow;
+  /** What the wall clock reads, on the window's scale. */
+  readonly minute: number;
+}
+
+export function isInWindow({ window, minute }: Offer): boolean {
+  return minute >= window.start && minute < window.end;
+}
+
+/**
+ * One child's routines for a day, in the order given: those that are due, and any other that was started.
+ * `today` is the day that the child is in; nothing dated later is open.
+ */
+export function offersOn(
+  day: Day,
+  routines: readonly Routine[],
+  runs: readonly Run[],
+  today: Day,
+  now: Instant,
+): Offer[] {
+  const minute = minutesInto(day, now);
+  const dues = routines.map((routine) => ({ routine, ...dueOn(routine, day) }));
+  const dayEnd = MINUTES_IN_DAY + startOfDay(routines, shiftDay(day, 1));
+
+  return dues.flatMap(({ routine, expected, window }) => {
+    const key = { childId: routine.childId, kind: routine.kind, day };
+    const run = runOf(routine, day, day > today ? [] : runs, now);
+    if (!routine.schedule.enabled || !(expected || hasBegun(run) || isAtIt(run, now))) return [];
+    if (isFinished(run)) return { ...key, run, window, minute, state: 'done' };
+    if (run.queue.length === 0) return [];
+
+    const laterStarts = dues
+      .filter((due) => due.expected && due.window.start > window.start)
+      .map((due) => due.window.start);
+    const closes = Math.max(window.end, Math.min(dayEnd, ...laterStarts));
+    const byClock =
+      day > today || minute < window.start - EARLY_MINUTES ? 'early' : minute < closes ? 'open' : 'over';
+    return { ...key, run, window, minute, state: isAtIt(run, now) ? 'open' : byClock };
+  });
+}

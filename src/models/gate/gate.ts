@@ -1,0 +1,130 @@
+import { HOUR, type Instant, MINUTE, SECOND } from '../day';
+import { cleanText, parseWholeNumber } from '../text';
+
+export const HOLD_TO_OPEN = 2 * SECOND;
+export const IDLE_LIMIT = 5 * MINUTE;
+const PAUSE = 30 * SECOND;
+const MISSES_BEFORE_PAUSE = 3;
+
+const LOWEST_FACTOR = 6;
+const FACTOR_WORDS = ['six', 'seven', 'eight', 'nine', 'ten', 'eleven', 'twelve'];
+
+/** How long a grown-up who forgot the PIN waits for a sum in its place. */
+const FORGOT_WAIT = HOUR;
+const PIN_LENGTH = 4;
+
+export interface Sum {
+  readonly text: string;
+  readonly answer: number;
+}
+
+export interface Question extends Sum {
+  readonly choices: readonly number[];
+  /** Asked in place of a forgotten PIN. */
+  readonly harder: Sum;
+}
+
+export interface GateRecord {
+  /** Since the last pause or right answer. */
+  readonly misses: number;
+  readonly pausedUntil: Instant | null;
+  /** True from a miss until a right answer, through any pause. */
+  readonly mustType: boolean;
+  /** When a forgotten PIN gives way to a sum. */
+  readonly sumFrom: Instant | null;
+}
+
+export const CLEAN_RECORD: GateRecord = { misses: 0, pausedUntil: null, mustType: false, sumFrom: null };
+
+/** How the gate is answered: a button, the typed sum, the PIN, or the harder sum for a forgotten PIN. */
+export type Challenge = 'choose' | 'type' | 'pin' | 'harder';
+
+export function challengeOf(record: GateRecord, pin: string | null, now: Instant): Challenge {
+  if (pin === null) return record.mustType ? 'type' : 'choose';
+  return record.sumFrom !== null && now >= record.sumFrom ? 'harder' : 'pin';
+}
+
+/** `recovered` is the harder sum answered, which ends the forgotten PIN. The PIN itself always opens. */
+export type Verdict = 'right' | 'recovered' | 'wrong';
+
+export function judge(typed: string, challenge: Challenge, question: Question, pin: string | null): Verdict {
+  const number = parseWholeNumber(typed);
+  if (pin === null) return number === question.answer ? 'right' : 'wrong';
+  if (pinOf(typed) === pin) return 'right';
+  return challenge === 'harder' && number === question.harder.answer ? 'recovered' : 'wrong';
+}
+
+/** The four digits typed, in any script, as ASCII. */
+export function pinOf(typed: string): string | null {
+  const digits = Array.from(cleanText(typed), parseWholeNumber);
+  return digits.length === PIN_LENGTH && !digits.includes(null) ? digits.join('') : null;
+}
+
+export function pinProblem(typed: string): string | null {
+  return pinOf(typed) === null ? 'Enter four digits.' : null;
+}
+
+export function repeatedPinProblem(first: string, second: string): string | null {
+  return pinOf(first) === pinOf(second) ? null : 'The two PINs are different.';
+}
+
+/** A slip of the finger that is no number costs no try. */
+export function answerProblem(typed: string, challenge: Challenge): string | null {
+  if (challenge === 'pin') return pinProblem(typed);
+  return parseWholeNumber(typed) === null ? 'Enter the answer in digits.' : null;
+}
+
+/** `random` returns a number from 0 up to 1. The question never repeats `previous`. */
+export function newQuestion(random: () => number, previous?: Question): Question {
+  const questions = FACTOR_WORDS.flatMap((first, a) =>
+    FACTOR_WORDS.map((second, b) => ({
+      text: `What is ${first} times ${second}?`,
+      answer: (LOWEST_FACTOR + a) * (LOWEST_FACTOR + b),
+    })),
+  );
+  const { text, answer } = takeAny(
+    questions.filter((each) => each.text !== previous?.text),
+    random,
+  );
+  // Four neighbouring products of the same tables, placed so that the right one may be any of them by size.
+  const products = [...new Set(questions.map((each) => each.answer))].sort((a, b) => a - b);
+  const first = products.indexOf(answer) - Math.floor(random() * 4);
+  const from = Math.min(products.length - 4, Math.max(0, first));
+  const neighbours = products.slice(from, from + 4);
+  const choices = Array.from({ length: 4 }, () => takeAny(neighbours, random));
+  const [a = 0, b = 0] = [22, 12].map((lowest) => lowest + Math.floor(random() * 8));
+  return { text, answer, choices, harder: { text: `What is ${a} times ${b}?`, answer: a * b } };
+}
+
+export function afterMiss(record: GateRecord, now: Instant): GateRecord {
+  const misses = (record.misses + 1) % MISSES_BEFORE_PAUSE;
+  return { ...record, misses, mustType: true, pausedUntil: misses === 0 ? now + PAUSE : null };
+}
+
+export function afterForgetting(record: GateRecord, now: Instant): GateRecord {
+  return record.sumFrom === null ? { ...record, sumFrom: now + FORGOT_WAIT } : record;
+}
+
+export function pauseSecondsLeft({ pausedUntil }: GateRecord, now: Instant): number {
+  return Math.ceil(timeUntil(pausedUntil, PAUSE, now) / SECOND);
+}
+
+export function waitMinutesLeft({ sumFrom }: GateRecord, now: Instant): number {
+  return Math.ceil(timeUntil(sumFrom, FORGOT_WAIT, now) / MINUTE);
+}
+
+/** Clears a pause that is over, and shortens a pause or wait that a clock set back has stretched. */
+export function settle(record: GateRecord, now: Instant): GateRecord {
+  const { pausedUntil, sumFrom } = record;
+  if (pausedUntil !== null && pausedUntil <= now) return { ...record, pausedUntil: null };
+  if (pausedUntil !== null && pausedUntil > now + PAUSE) return { ...record, pausedUntil: now + PAUSE };
+  return sumFrom !== null && sumFrom > now + FORGOT_WAIT ? { ...record, sumFrom: now + FORGOT_WAIT } : record;
+}
+
+function timeUntil(end: Instant | null, longest: number, now: Instant): number {
+  return Math.min(longest, Math.max(0, (end ?? now) - now));
+}
+
+function takeAny<T>(items: T[], random: () => number): T {
+  return items.splice(Math.floor(random() * items.length), 1)[0] as T;
+}

@@ -1,0 +1,103 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { emptyRoutine, STANDARD_IDS } from '../routines/routine';
+import { withStarterTasks } from '../routines/starter-routine';
+import { lookOf, titleProblem, wholeTask } from '../routines/task';
+import { findPictures, labelOf, PICTURE_TITLES, PICTURES } from './picture-catalogue';
+
+const found = (typed) => findPictures(typed).flatMap(({ pictures }) => pictures);
+
+const RELEASED_IN_0_1 =
+  `star wake-up make-bed toilet soap sponge toothbrush hairbrush shirt trousers dress socks
+  glasses breakfast milk medicine lotion lunchbox backpack shoes coat cap gloves wave car bus bicycle school home
+  snack sandwich pencil books keyboard paints puzzle ball slide television dog cat plant teddy broom laundry dinner
+  bath shower pyjamas story music hug moon`.split(/\s+/);
+
+describe('the catalogue', () => {
+  it('keeps every key that a family may have stored', () => {
+    expect(RELEASED_IN_0_1).toHaveLength(53);
+    expect(PICTURES).toEqual(expect.arrayContaining(RELEASED_IN_0_1));
+  });
+
+  it('has one file for each picture, each different, and no other', () => {
+    const files = readdirSync('public/pictures').filter((file) => file.endsWith('.svg'));
+    expect(files.sort()).toEqual(PICTURES.map((picture) => `${picture}.svg`).sort());
+    expect(new Set(files.map((file) => readFileSync(`public/pictures/${file}`, 'utf8'))).size).toBe(
+      files.length,
+    );
+  });
+
+  it('gives each picture a label and a valid title of its own', () => {
+    const titles = Object.values(PICTURE_TITLES);
+    expect([new Set(PICTURES.map(labelOf)).size, new Set(titles).size]).toEqual([
+      PICTURES.length,
+      PICTURES.length,
+    ]);
+    expect(titles.filter(titleProblem)).toEqual([]);
+  });
+});
+
+describe('searching', () => {
+  it('shows everything, in groups, for a blank', () => {
+    expect(found('  ')).toEqual(PICTURES);
+    expect(findPictures('').map(({ name }) => name)).toContain('Treats');
+  });
+
+  it('finds every picture by its title, and by its label as it is being typed', () => {
+    for (const picture of PICTURES) {
+      const label = labelOf(picture);
+      expect(found(PICTURE_TITLES[picture])).toContain(picture);
+      for (let end = 1; end <= label.length; end++) expect(found(label.slice(0, end))).toContain(picture);
+    }
+  });
+
+  it.each([
+    ['  PÓTTY ', ['potty']],
+    ['ｉｎｈａｌｅｒ', ['inhaler']],
+    ['asthma', ['inhaler']],
+    ['diaper', ['nappy', 'underwear']],
+    ['nappies', ['nappy', 'underwear']],
+    ['pants', ['nappy', 'underwear', 'underwear-and-socks', 'trousers', 'trousers-or-skirt']],
+    ['pajamas', ['pyjamas']],
+    ['sneakers', ['shoes']],
+    ['brushing   teeth', ['toothbrush']],
+    ['PE kit', ['sports-kit']],
+    ['swimming bag', ['swimming-kit']],
+    ['put on my purple jumper', ['jumper']],
+    ['zebra', []],
+    ['(*', []],
+    ['🦄', []],
+  ])('%j finds %j', (typed, pictures) => {
+    expect(found(typed)).toEqual(pictures);
+  });
+
+  it("finds a whole group by the group's name", () => {
+    expect(found('treats')).toEqual(findPictures('').at(-1).pictures);
+    expect(found('wash')).not.toContain('toilet');
+  });
+
+  it('takes any text, whatever its case and the spaces around it', () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.constantFrom(...PICTURES)), (typed) => {
+        expect(findPictures(` ${typed.toUpperCase()}\t`)).toEqual(findPictures(typed));
+      }),
+      { seed: 8 },
+    );
+  });
+});
+
+describe('the starters', () => {
+  it.each(STANDARD_IDS)('never show one picture for two things in the %s routine', (kind) => {
+    const { tasks } = withStarterTasks(emptyRoutine({ childId: 'kit', kind }), () => 'id');
+    const shown = tasks.flatMap((task) =>
+      Array.from({ length: task.steps.length || 1 }, (_, step) => lookOf(task, step).picture),
+    );
+    expect(new Set(shown).size).toBe(shown.length);
+  });
+
+  it('get their step pictures in a family from 0.1, where a grown-up has not changed the words', () => {
+    const { steps } = wholeTask({ steps: ['Underwear and socks', 'Your blue top', 'Trousers or skirt'] });
+    expect(steps.map(({ picture }) => picture)).toEqual(['underwear-and-socks', null, 'trousers-or-skirt']);
+  });
+});

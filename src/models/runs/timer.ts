@@ -1,0 +1,43 @@
+import { type Instant, SECOND } from '../day';
+
+/** Storing the end, not a countdown, lets a timer outlive the app being closed. */
+export type Timer =
+  | { readonly state: 'ready' }
+  | { readonly state: 'running'; readonly endsAt: Instant }
+  | { readonly state: 'paused'; readonly leftMs: number };
+
+export type TimerPhase = Timer['state'] | 'up';
+
+export const READY_TIMER: Timer = { state: 'ready' };
+
+export function timeLeft(timer: Timer, lengthMs: number, now: Instant): number {
+  if (timer.state === 'ready') return lengthMs;
+  const left = timer.state === 'running' ? timer.endsAt - now : timer.leftMs;
+  return Math.min(lengthMs, Math.max(0, left));
+}
+
+export function timerPhase(timer: Timer, lengthMs: number, now: Instant): TimerPhase {
+  return timeLeft(timer, lengthMs, now) === 0 ? 'up' : timer.state;
+}
+
+/** Once time is up it starts again from the top. */
+export function startTimer(timer: Timer, lengthMs: number, now: Instant): Timer {
+  return { state: 'running', endsAt: now + (timeLeft(timer, lengthMs, now) || lengthMs) };
+}
+
+export function pauseTimer(timer: Timer, lengthMs: number, now: Instant): Timer {
+  return timer.state === 'running' ? { state: 'paused', leftMs: timeLeft(timer, lengthMs, now) } : timer;
+}
+
+/** True once the clock has been set back so far that the ring would stand still. Starting it again cures that. */
+export function isStalled(timer: Timer, lengthMs: number, now: Instant): boolean {
+  return timer.state === 'running' && timer.endsAt - now > lengthMs;
+}
+
+/** Like `1:05`. It rounds up, so it reads `0:00` only once time is up. */
+export function describeTimeLeft(leftMs: number): string {
+  const seconds = Math.ceil(leftMs / SECOND);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export const TIMES_UP = "Time's up — finish when ready";

@@ -1,0 +1,38 @@
+import { expect, it } from 'vitest';
+import { task } from '../examples.fixture';
+import { appPhrases, phrasesOf } from './phrase';
+import { utterancesOf } from './utterance';
+
+const said = (phrases, voiceLanguage = null) =>
+  utterancesOf(phrases, voiceLanguage, 'de-DE').map(
+    ({ text, languages }) => `${languages.join('/')}: ${text}`,
+  );
+const linesFor = (title, ...steps) => phrasesOf(task(title, { steps }), 0);
+
+it("sends the app's own words, starter tasks and picture titles to English, in one go", () => {
+  expect(
+    said([...appPhrases('Morning'), ...linesFor('Get dressed', 'Your top'), ...linesFor('Feed the cat')]),
+  ).toEqual(['en: Morning. Get dressed. Your top. Feed the cat']);
+});
+
+it("sends typed words to the child's language, which is the device's by default", () => {
+  expect(said(linesFor('Get dressed', 'Unterhose'))).toEqual(['en: Get dressed', 'de-DE/en: Unterhose']);
+  expect(said(linesFor('Obléknout se'), 'cs-CZ')).toEqual(['cs-CZ/en: Obléknout se']);
+  expect(said([...appPhrases('Morning'), ...linesFor('Wellies')], 'en-GB')).toEqual([
+    'en-GB: Morning. Wellies',
+  ]);
+});
+
+it('never leaves another script to an English voice', () => {
+  expect(said(linesFor('Одягнися'), 'uk')).toEqual(['uk: Одягнися']);
+});
+
+it('keeps a phrase with a voice-over apart from its neighbours', () => {
+  const voice = { file: 'a.aac', mimeType: 'audio/aac' };
+  const phrases = [
+    ...appPhrases('Morning'),
+    { text: 'Get dressed', voice, typed: true },
+    ...appPhrases('Your top'),
+  ];
+  expect(utterancesOf(phrases, null, 'en').map((each) => each.voice)).toEqual([null, voice, null]);
+});
