@@ -2,11 +2,13 @@ import js from '@eslint/js';
 import angular from 'angular-eslint';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import words from './scripts/lint-words.js';
 
 const TESTS = ['**/*.spec.ts', '**/*.fixture.ts', 'e2e/**', 'bench/**'];
 
 /** The one helper that may import each plugin, or each plugin that is part of Capacitor's core. */
 const PLUGIN_OWNERS = {
+  '@lingui/core': 'words',
   '@capacitor-community/sqlite': 'database/connection',
   'jeep-sqlite': 'database/web-engine',
   '@capacitor-community/text-to-speech': 'device/voices',
@@ -81,7 +83,7 @@ const NOT_GROWN_UP = { '(^|/)grown-up/': 'Grown-up screens load only through the
 const NOT_CHILD = { '(^|/)child/': 'A part that both modes use sits directly under app/.' };
 
 export default defineConfig(
-  { ignores: ['www', 'android', 'ios', '.angular', 'out-tsc', 'test-results'] },
+  { ignores: ['www', 'www-pseudo', 'android', 'ios', '.angular', 'out-tsc', 'test-results'] },
   { files: ['**/*.{js,ts}'], extends: [js.configs.recommended] },
   {
     files: ['**/*.ts'],
@@ -99,7 +101,7 @@ export default defineConfig(
     rules: {
       // Caught errors go to `noteError`, so that crash reports hear of them.
       'no-console': 'error',
-      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': 'off',
       '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
@@ -108,6 +110,22 @@ export default defineConfig(
   {
     files: ['src/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
+  },
+
+  {
+    files: ['src/**/*.{ts,html}'],
+    ignores: [...TESTS, 'src/index.html'],
+    plugins: { words },
+    rules: { 'words/translated': 'error' },
+  },
+  {
+    files: ['src/**/*.{spec,fixture}.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '/e2e/', message: 'What both kinds of test use is a fixture in src/.' }] },
+      ],
+    },
   },
 
   boundary('src/*/**/*.ts', {}, [

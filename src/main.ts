@@ -9,6 +9,9 @@ import {
 } from '@angular/router';
 import { App } from './app/app';
 import { routes } from './app/routes';
+import { startWords } from './helpers/words';
+
+startWords();
 
 void bootstrapApplication(App, {
   providers: [

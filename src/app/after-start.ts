@@ -1,7 +1,7 @@
 import type { Injector } from '@angular/core';
 import { OfflineCopy } from '../helpers/device/offline-copy';
+import { Family } from '../helpers/family/family';
 import { LossWatch } from '../helpers/family/loss-watch';
-import { Media } from '../helpers/media/media';
 import { NextPhotos } from '../helpers/media/next-photos';
 import { Photos } from '../helpers/media/photos';
 import { CrashReports } from '../helpers/online/crash-reports';
@@ -10,7 +10,7 @@ import { CrashReports } from '../helpers/online/crash-reports';
 export function afterStart(injector: Injector): void {
   injector.get(LossWatch);
   injector.get(OfflineCopy).start();
-  injector.get(Media).start();
+  void injector.get(Family).sweepMedia();
   injector.get(Photos).recover();
   injector.get(NextPhotos);
   injector.get(CrashReports).start();

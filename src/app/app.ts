@@ -8,6 +8,7 @@ import { Family } from '../helpers/family/family';
 import { GrownUpAccess } from '../helpers/gate/grown-up-access';
 import { ChildSaves } from '../helpers/saves/child-saves';
 import { TapGuard } from '../helpers/taps/tap-guard';
+import { t } from '../models/words';
 import { NoticeBand } from './notice-band';
 import { Presses } from './presses';
 import { preloadNextScreens } from './routes';
@@ -21,12 +22,12 @@ import { preloadNextScreens } from './routes';
   template: `
     @if (saves.cause(); as cause) {
       <app-notice-band role="alert" icon="again">
-        That didn't save, but your stars are safe. Ask a grown-up. {{ cause }}
+        {{ t("That didn't save, but your stars are safe. Ask a grown-up.") }} {{ cause }}
       </app-notice-band>
     } @else if (missingFile()) {
       <app-notice-band role="alert" icon="again">
-        A file of the app is missing. It may have been updated, or you may be offline.
-        <button type="button" (click)="reload()">Reload</button>
+        {{ t('A file of the app is missing. It may have been updated, or you may be offline.') }}
+        <button type="button" (click)="reload()">{{ t('Reload') }}</button>
       </app-notice-band>
     }
     <div><router-outlet (activate)="noteStarted()" /></div>
@@ -46,6 +47,7 @@ import { preloadNextScreens } from './routes';
 export class App {
   private readonly injector = inject(Injector);
   private readonly family = inject(Family);
+  protected readonly t = t;
   protected readonly saves = inject(ChildSaves);
   protected readonly missingFile = signal(false);
   protected readonly started = signal(false);

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Buddy } from '../models/children/child';
 
 export type Pose = 'wait' | 'cheer' | 'rest';
@@ -12,5 +12,5 @@ export type Pose = 'wait' | 'cheer' | 'rest';
 })
 export class BuddyFigure {
   readonly buddy = input.required<Buddy>();
-  readonly pose: InputSignal<Pose> = input<Pose>('wait');
+  readonly pose = input<Pose>('wait');
 }

@@ -8,7 +8,7 @@
 .sun {
   position: absolute;
   top: 4cqh;
-  right: 4cqw;
+  inset-inline-end: 4cqw;
   width: min(30cqw, 32cqh);
 }
 

@@ -6,11 +6,16 @@ export function childUrl(childId: string): string {
   return `/child/${childId}`;
 }
 
+/** The player's place under a child's URL. */
+export function runPath({ routineId, day }: RunKey): string {
+  return `/run/${routineId}/${day}`;
+}
+
 export function gateUrl(next: string): string {
   return `/gate?next=${encodeURIComponent(next)}`;
 }
 
 /** "Try it", and the grown-up screen that it leads back to. */
-export function trialUrl({ childId, kind, day }: RunKey, next: string): string {
-  return `/try/${childId}/run/${kind}/${day}?next=${encodeURIComponent(next)}`;
+export function trialUrl(key: RunKey, next: string): string {
+  return `/try/${key.childId}${runPath(key)}?next=${encodeURIComponent(next)}`;
 }

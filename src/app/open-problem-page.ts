@@ -1,47 +1,53 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import type { OpenProblem } from '../helpers/database/open-failure';
 import { Family } from '../helpers/family/family';
+import { type Message, msg, t } from '../models/words';
 import { BuddyFigure } from './buddy-figure';
 import { injectGateOpener, RESTORE_URL } from './gate/gate-opener';
 import { Icon } from './icon';
 
-const WORDS: Record<OpenProblem, { heading: string; advice: string }> = {
+const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
   otherTab: {
-    heading: 'The app is open in another tab',
-    advice: 'Only one tab can save stars. Close the other one, then try again.',
+    heading: msg('The app is open in another tab'),
+    advice: msg('Only one tab can save stars. Close the other one, then try again.'),
   },
   newerVersion: {
-    heading: 'This app needs an update',
-    advice: 'Your data was saved by a newer version and has been left as it is. Update the app to open it.',
+    heading: msg('This app needs an update'),
+    advice: msg(
+      'Your data was saved by a newer version and has been left as it is. Update the app to open it.',
+    ),
   },
   upgradeFailed: {
-    heading: 'Your data could not be made ready',
-    advice: 'Nothing was changed. The device may be out of storage space: free some, then try again.',
+    heading: msg('Your data could not be made ready'),
+    advice: msg('Nothing was changed. The device may be out of storage space: free some, then try again.'),
   },
   unreadable: {
-    heading: 'Your data could not be read',
-    advice: 'It may be damaged. Nothing was deleted. Restart the device and try again, or restore a backup.',
+    heading: msg('Your data could not be read'),
+    advice: msg(
+      'It may be damaged. Nothing was deleted. Restart the device and try again, or restore a backup.',
+    ),
   },
   lost: {
-    heading: 'Your data was lost',
-    advice: 'This device has cleared or damaged what the app had stored. A backup brings it back.',
+    heading: msg('Your data was lost'),
+    advice: msg('This device has cleared or damaged what the app had stored. A backup brings it back.'),
   },
   missingFile: {
-    heading: 'A file of the app is missing',
-    advice: 'Your data has not been touched. Check the internet connection, then try again.',
+    heading: msg('A file of the app is missing'),
+    advice: msg('Your data has not been touched. Check the internet connection, then try again.'),
   },
   insecure: {
-    heading: 'This address is not secure',
-    advice: 'Browsers let the app store data safely only at an address that starts with https.',
+    heading: msg('This address is not secure'),
+    advice: msg('Browsers let the app store data safely only at an address that starts with https.'),
   },
   oldBrowser: {
-    heading: 'This browser cannot run the app',
-    advice:
+    heading: msg('This browser cannot run the app'),
+    advice: msg(
       'Your data has not been touched. Update the browser, or turn off its lockdown mode for this site.',
+    ),
   },
   noStorage: {
-    heading: 'The browser’s storage is not available',
-    advice: 'Allow this site to store data, or restart the browser, then try again.',
+    heading: msg('The browser’s storage is not available'),
+    advice: msg('Allow this site to store data, or restart the browser, then try again.'),
   },
 };
 
@@ -55,16 +61,20 @@ const WORDS: Record<OpenProblem, { heading: string; advice: string }> = {
       <div class="spread">
         <div class="stage"><app-buddy buddy="bunny" pose="rest" /></div>
         <div class="panel">
-          <h1 class="sentence">{{ words.heading }}</h1>
-          <p>{{ words.advice }}</p>
+          <h1 class="sentence">{{ t(words.heading) }}</h1>
+          <p>{{ t(words.advice) }}</p>
           @if (problem === 'lost') {
-            <button type="button" class="big sentence" (click)="restore()">Restore from backup</button>
-            <button type="button" class="aside" (click)="restore()">I have no backup</button>
+            <button type="button" class="big sentence" (click)="restore()">
+              {{ t('Restore from backup') }}
+            </button>
+            <button type="button" class="aside" (click)="restore()">{{ t('I have no backup') }}</button>
           } @else {
-            <button type="button" class="big" (click)="tryAgain()"><app-icon name="again" />Try again</button>
+            <button type="button" class="big" (click)="tryAgain()">
+              <app-icon name="again" />{{ t('Try again') }}
+            </button>
           }
           @if (problem === 'unreadable') {
-            <button type="button" class="aside" (click)="restore()">Restore from backup</button>
+            <button type="button" class="aside" (click)="restore()">{{ t('Restore from backup') }}</button>
           }
         </div>
       </div>
@@ -83,6 +93,7 @@ const WORDS: Record<OpenProblem, { heading: string; advice: string }> = {
 })
 export class OpenProblemPage {
   private readonly openGate = injectGateOpener();
+  protected readonly t = t;
   protected readonly problem = inject(Family).problem ?? 'unreadable';
   protected readonly words = WORDS[this.problem];
 

@@ -1,9 +1,5 @@
-import { computed, effect, inject, Injector, signal, type Signal } from '@angular/core';
-import { noteError } from '../helpers/errors';
-import type { Media } from '../helpers/media/media';
-
-/** Once it is loaded, a photo that has been read before shows in the same frame as its words. */
-let media: Media | undefined;
+import { computed, effect, inject, signal, type Signal } from '@angular/core';
+import { Media } from '../helpers/media/media';
 
 export interface PhotoSource {
   /** False without a photo, and once it turns out to be missing or damaged. */
@@ -13,23 +9,20 @@ export interface PhotoSource {
   fallBack(): void;
 }
 
-/** What an image shows: a photo, or else the built-in picture. Only a photo loads the code for files. */
+/** What an image shows: a photo, or else the built-in picture. A photo that has been read before shows in the same frame as its words. */
 export function photoSource(photo: () => string | null, builtIn: () => string): PhotoSource {
-  const injector = inject(Injector);
+  const media = inject(Media);
   const name = computed(photo);
   const read = signal<{ name: string | null; url: string | null } | null>(null);
   const isPhoto = computed(() => !!name() && (read()?.name !== name() || !!read()?.url));
   effect(() => {
     const wanted = name();
     if (!wanted) return;
-    const ready = media?.readyUrlOf(wanted);
+    const ready = media.readyUrlOf(wanted);
     if (ready) return read.set({ name: wanted, url: ready });
-    void import('../helpers/media/media')
-      .then(({ Media }) => (media = injector.get(Media)).urlOf(wanted))
-      .catch(noteError)
-      .then((url) => {
-        if (name() === wanted) read.set({ name: wanted, url: url ?? null });
-      });
+    void media.urlOf(wanted).then((url) => {
+      if (name() === wanted) read.set({ name: wanted, url });
+    });
   });
   return {
     isPhoto,

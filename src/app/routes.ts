@@ -4,7 +4,9 @@ import { Children } from '../helpers/children/children';
 import { noteError } from '../helpers/errors';
 import { Family } from '../helpers/family/family';
 import { type AccessState, GrownUpAccess } from '../helpers/gate/grown-up-access';
+import { loadGrownUpWords } from '../helpers/words';
 import { describeTime } from '../models/day';
+import { t } from '../models/words';
 import { childRoutes, readyInnerScreens } from './child/routes';
 import { RESTORE_URL } from './gate/gate-opener';
 import { childUrl } from './links';
@@ -15,7 +17,7 @@ function onlyWhile(state: AccessState): CanMatchFn {
 }
 
 const loadGrownUpRoutes = (): Promise<Routes> =>
-  import('./grown-up/routes').then((module) => module.grownUpRoutes);
+  Promise.all([import('./grown-up/routes'), loadGrownUpWords()]).then(([module]) => module.grownUpRoutes);
 
 const loadGate = (): Promise<Type<unknown>> => import('./gate/gate-page').then((module) => module.GatePage);
 
@@ -45,19 +47,19 @@ function firstScreen(): string {
 export const routes: Routes = [
   {
     path: '**',
-    title: 'Children Routine',
+    title: () => t('Children Routine'),
     canMatch: [isBarredByProblem],
     loadComponent: () => import('./open-problem-page').then((module) => module.OpenProblemPage),
   },
   {
     path: 'welcome',
-    title: 'Children Routine',
-    canMatch: [(): boolean => inject(Children).all().length === 0],
+    title: () => t('Children Routine'),
+    canMatch: [() => inject(Children).all().length === 0],
     component: WelcomePage,
   },
   {
     path: 'gate',
-    title: 'Grown-ups only',
+    title: () => t('Grown-ups only'),
     canMatch: [onlyWhile('asking')],
     canActivate: [preloadGrownUpMode],
     loadComponent: loadGate,

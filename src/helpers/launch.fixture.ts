@@ -4,7 +4,7 @@ import { Capacitor } from '@capacitor/core';
 import { Subject } from 'rxjs';
 import { vi } from 'vitest';
 import { newChildDetails } from '../models/children/child';
-import { wholeTask } from '../models/routines/task';
+import { wholeTask } from '../models/routines/task.fixture';
 import { Agendas } from './agenda/agendas';
 import { CalmSessions } from './calm-corner/calm-sessions';
 import { Children } from './children/children';
@@ -77,7 +77,7 @@ export async function launch(sqlite = new PhoneSqlite(), time?: number) {
     /** Adds a child with a morning routine of the given tasks. */
     async addChild(name: string, ...tasks) {
       await children.add({ ...newChildDetails(children.all()), name });
-      const routineKey = { childId: children.all().at(-1).id, kind: 'morning' } as const;
+      const routineKey = { childId: children.all().at(-1).id, routineId: 'morning' } as const;
       for (const task of tasks) await edits.saveTask(routineKey, wholeTask(task), `${name}-${task.title}`);
       return routineKey;
     },

@@ -1,4 +1,5 @@
-import { addDays, formatISO, getISODay } from 'date-fns';
+import { addDays, formatISO, getISODay, isValid } from 'date-fns';
+import { msg, t } from './words';
 
 /** A local calendar date, `YYYY-MM-DD`. Days compare correctly as strings. */
 export type Day = string;
@@ -12,22 +13,35 @@ export const HOUR = 60 * MINUTE;
 export const MINUTES_IN_DAY = 24 * 60;
 
 /** Monday first in every locale, like the bits of a routine's weekdays. */
-export const WEEKDAY_NAMES: readonly string[] = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
+const WEEKDAY_NAMES = [
+  [msg('Monday'), msg('Mon')],
+  [msg('Tuesday'), msg('Tue')],
+  [msg('Wednesday'), msg('Wed')],
+  [msg('Thursday'), msg('Thu')],
+  [msg('Friday'), msg('Fri')],
+  [msg('Saturday'), msg('Sat')],
+  [msg('Sunday'), msg('Sun')],
+] as const;
+
+/** 0 for Monday to 6 for Sunday. */
+export const WEEKDAYS: readonly number[] = WEEKDAY_NAMES.map((_, weekday) => weekday);
+
+export function nameOfWeekday(weekday: number, length: 'long' | 'short' = 'long'): string {
+  const [long, short] = WEEKDAY_NAMES[weekday] ?? WEEKDAY_NAMES[0];
+  return t(length === 'long' ? long : short);
+}
+
+/** False for 30 February, which a `Date` would roll over into March. */
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && isValid(noonOf(text)) && shiftDay(text, 0) === text;
+}
 
 export function dayOf(instant: Instant): Day {
   return formatISO(instant, { representation: 'date' });
 }
 
-/** Noon, because some clocks skip midnight. date-fns's own parser would add its weight to the first screen. */
-function noonOf(day: Day): Date {
+/** Noon, because some clocks skip midnight.  */
+export function noonOf(day: Day): Date {
   return new Date(`${day}T12:00`);
 }
 
@@ -69,4 +83,13 @@ let timeFormat: Intl.DateTimeFormat | undefined;
 export function describeTime(minutes: number): string {
   timeFormat ??= new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' });
   return timeFormat.format(minutes * MINUTE);
+}
+
+/** Like "07:31". */
+export function describeClockTime(instant: Instant): string {
+  return describeTime(minuteOfDay(instant));
+}
+
+export function describeDateAndTime(instant: Instant): string {
+  return new Date(instant).toLocaleString(undefined, { dateStyle: 'long', timeStyle: 'short' });
 }

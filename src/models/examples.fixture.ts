@@ -1,7 +1,9 @@
 import { beforeEach, describe, vi } from 'vitest';
-import { emptyRoutine, type Routine, type Tint } from './routines/routine';
+import type { Routine } from './routines/routine';
 import type { Schedule } from './routines/schedule';
-import { type PartialTask, type Task, wholeTask } from './routines/task';
+import { emptyRoutine, type StandardId } from './routines/standard-routines';
+import type { Task } from './routines/task';
+import { type PartialTask, wholeTask } from './routines/task.fixture';
 import { finishTask, resumeRun, type Run } from './runs/run';
 import { runOf } from './runs/run-tasks';
 
@@ -32,11 +34,11 @@ export const at = (time: string) => new Date(time.replace(' ', 'T')).getTime();
 export const task = (id: string, details: PartialTask = {}): Task => wholeTask({ id, title: id, ...details });
 
 export function routine(
-  kind: Tint,
+  id: StandardId,
   schedule: Partial<Schedule> = {},
   tasks = [task('A'), task('B')],
 ): Routine {
-  const empty = emptyRoutine({ childId: 'child', kind });
+  const empty = emptyRoutine('child', id);
   return { ...empty, schedule: { ...empty.schedule, ...schedule }, tasks };
 }
 
@@ -46,5 +48,5 @@ export function startRun(of: Routine, day: string, now: number): Run {
 
 export function finishedRun(of: Routine, day: string, now: number): Run {
   const started = startRun(of, day, now);
-  return started.queue.reduce((run, { id }) => finishTask(run, id, now), started);
+  return started.queue.reduce((run, { id }) => finishTask(run, id, now, 'grownUp'), started);
 }

@@ -1,3 +1,5 @@
+import { t } from './words';
+
 /** Slow to make, so it is made once, and not at start-up. */
 let graphemes: Intl.Segmenter | undefined;
 
@@ -19,17 +21,30 @@ export function graphemeCount(text: string): number {
   return [...graphemes.segment(text)].length;
 }
 
-/** Why `typed` cannot be stored, or null if it can. `noun` reads like "name". */
-export function textProblem(typed: string, noun: string, maxLength: number): string | null {
+/** Which of the two problems keeps `typed` from being stored, or null if it can be. */
+export function textProblem(
+  typed: string,
+  maxLength: number,
+  problems: { blank: string; tooLong: string },
+): string | null {
   const text = cleanText(typed);
-  if (text.length > maxLength * MAX_UNITS_PER_GRAPHEME || graphemeCount(text) > maxLength) {
-    return `This ${noun} is too long. Use at most ${maxLength} characters.`;
-  }
-  return VISIBLE.test(text) ? null : `Enter a ${noun}.`;
+  if (text.length > maxLength * MAX_UNITS_PER_GRAPHEME || graphemeCount(text) > maxLength)
+    return problems.tooLong;
+  return VISIBLE.test(text) ? null : problems.blank;
+}
+
+export function titleTextProblem(typed: string, max: number): string | null {
+  return textProblem(typed, max, {
+    blank: t('Enter a title.'),
+    tooLong: t('This title is too long. Use at most {max} characters.', { max }),
+  });
 }
 
 export function deleteWordProblem(typed: string): string | null {
-  return cleanText(typed).toLowerCase() === 'delete' ? null : 'Type DELETE to confirm.';
+  const word = t('DELETE');
+  return cleanText(typed).toLowerCase() === word.toLowerCase()
+    ? null
+    : t('Type {word} to confirm.', { word });
 }
 
 /** Reads digits of any script, since number keypads follow the device's language. */
@@ -45,8 +60,4 @@ function digitValue(digit: string): number {
   let zero = code;
   while (/\p{Nd}/u.test(String.fromCodePoint(zero - 1))) zero--;
   return (code - zero) % 10;
-}
-
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -1,10 +1,11 @@
 import { inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
+import type { Destination } from '../../models/agenda/next-screen';
 import type { RunKey } from '../../models/runs/run';
 import { injectLeaveFor } from '../leave-for';
-import { childUrl } from '../links';
+import { childUrl, runPath } from '../links';
 
-/** The ways between child screens. "Try it" plays the same screens with ways of its own. */
+/** Goes from one child screen to another. "Try it" plays the same screens with a navigation of its own. */
 @Injectable({ providedIn: 'root' })
 export class ChildNavigation {
   private readonly router = inject(Router);
@@ -13,20 +14,27 @@ export class ChildNavigation {
   /** False where the device cannot be handed to a sibling. */
   readonly takesTurns: boolean = true;
 
-  /** The only way that adds to the browser's history, so that its back button leads home. */
+  /** Only this adds to the browser's history, so that its back button leads home. */
   async start(key: RunKey): Promise<void> {
-    await this.router.navigateByUrl(this.runUrl(key));
+    await this.router.navigateByUrl(this.baseUrl(key.childId) + runPath(key));
   }
 
   toHome(childId: string): void {
     this.leaveFor(childUrl(childId));
   }
 
-  toRun(key: RunKey, screen: '' | '/complete' = ''): void {
-    this.leaveFor(this.runUrl(key) + screen);
+  toRun(key: RunKey): void {
+    this.leaveFor(this.baseUrl(key.childId) + runPath(key));
   }
 
-  protected runUrl({ childId, kind, day }: RunKey): string {
-    return `${childUrl(childId)}/run/${kind}/${day}`;
+  to(destination: Destination, childId: string): void {
+    if (destination.name === 'complete')
+      this.leaveFor(`${this.baseUrl(childId)}${runPath(destination.key)}/complete`);
+    else if (destination.name === 'reward') this.leaveFor(`${this.baseUrl(childId)}/reward`);
+    else this.toHome(childId);
+  }
+
+  protected baseUrl(childId: string): string {
+    return childUrl(childId);
   }
 }

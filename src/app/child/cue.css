@@ -34,7 +34,7 @@ app-picture.photo {
 app-buddy {
   position: absolute;
   bottom: 0;
-  left: 0;
+  inset-inline-start: 0;
   width: max(60px, var(--size) * 0.29);
 }
 

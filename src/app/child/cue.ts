@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Buddy } from '../../models/children/child';
 import type { Look } from '../../models/media/media';
 import { BuddyFigure, type Pose } from '../buddy-figure';
@@ -28,6 +28,6 @@ import { PictureView } from '../picture';
 })
 export class Cue {
   readonly look = input.required<Look>();
-  readonly buddy: InputSignal<Buddy | null> = input.required();
-  readonly pose: InputSignal<Pose> = input.required();
+  readonly buddy = input.required<Buddy | null>();
+  readonly pose = input.required<Pose>();
 }

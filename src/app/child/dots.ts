@@ -1,4 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { t } from '../../models/words';
+
+const LABELS = {
+  tasks: (number: number, total: number) => t('Task {number} of {total}', { number, total }),
+  steps: (number: number, total: number) => t('Step {number} of {total}', { number, total }),
+  breaths: (number: number, total: number) => t('Breath {number} of {total}', { number, total }),
+};
 
 /** Shows that the end is near without showing a list. */
 @Component({
@@ -39,12 +46,12 @@ import { ChangeDetectionStrategy, Component, computed, input, type InputSignal }
   `,
 })
 export class Dots {
-  readonly noun = input.required<string>();
-  readonly done: InputSignal<number> = input.required();
-  readonly total: InputSignal<number> = input.required();
+  readonly counts = input.required<keyof typeof LABELS>();
+  readonly done = input.required<number>();
+  readonly total = input.required<number>();
 
-  protected readonly label = computed(
-    () => `${this.noun()} ${Math.min(this.done() + 1, this.total())} of ${this.total()}`,
+  protected readonly label = computed(() =>
+    LABELS[this.counts()](Math.min(this.done() + 1, this.total()), this.total()),
   );
   protected readonly states = computed(() =>
     Array.from(

@@ -35,7 +35,7 @@ circle {
 p {
   position: absolute;
   top: 100%;
-  right: 0;
+  inset-inline-end: 0;
   z-index: 2;
   width: max-content;
   max-width: 80vw;
@@ -47,7 +47,7 @@ p {
 #lock-mark {
   position: absolute;
   top: 16%;
-  right: 16%;
+  inset-inline-end: 16%;
   width: 24%;
   height: 24%;
   border: 2px solid var(--surface);

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, DestroyRef, inject, input, signal } from '@angular/core';
-import { HOLD_TO_OPEN } from '../../models/gate/gate';
+import { HOLD_TO_OPEN } from '../../models/gate/gate-record';
+import { t } from '../../models/words';
 import { injectGateOpener } from '../gate/gate-opener';
 import { Icon } from '../icon';
 
@@ -14,7 +15,7 @@ const HINT_MS = 3000;
     <button
       type="button"
       class="round"
-      aria-label="Grown-ups"
+      [attr.aria-label]="t('Grown-ups')"
       data-wakeful
       [attr.aria-describedby]="marked() ? 'lock-mark' : null"
       [class.holding]="state() === 'holding'"
@@ -29,12 +30,12 @@ const HINT_MS = 3000;
       <svg viewBox="0 0 64 64" aria-hidden="true"><circle cx="32" cy="32" r="29" pathLength="1" /></svg>
       <app-icon name="lock" />
       @if (marked()) {
-        <span id="lock-mark" role="img" aria-label="A task is waiting for a grown-up"></span>
+        <span id="lock-mark" role="img" [attr.aria-label]="t('A task is waiting for a grown-up')"></span>
       }
     </button>
     <div role="status">
       @if (state() === 'hinting') {
-        <p class="raised">Grown-ups: press and hold</p>
+        <p class="raised">{{ t('Grown-ups: press and hold') }}</p>
       }
     </div>
   `,
@@ -42,6 +43,7 @@ const HINT_MS = 3000;
 export class GrownUpLock {
   /** A quiet mark, for a task that waits for a grown-up. */
   readonly marked = input.required<boolean>();
+  protected readonly t = t;
   protected readonly state = signal<'idle' | 'holding' | 'hinting'>('idle');
   protected readonly holdMs = HOLD_TO_OPEN;
   private readonly openGate = injectGateOpener();

@@ -1,9 +1,10 @@
 import { computed, effect, inject, Injectable } from '@angular/core';
 import { Agendas } from '../../helpers/agenda/agendas';
 import { Children } from '../../helpers/children/children';
+import { Routines } from '../../helpers/routines/routines';
 import { Runs } from '../../helpers/runs/runs';
+import { nextTasks } from '../../models/agenda/agenda';
 import { type Garden, plantsOf } from '../../models/garden/garden';
-import { STANDARD_IDS } from '../../models/routines/routine';
 import { lookOf } from '../../models/routines/task';
 import { ART } from '../art';
 import { SCENERY, thirstyIn } from './garden/garden-layout';
@@ -20,15 +21,14 @@ export class ReadyPictures {
   constructor() {
     const agendas = inject(Agendas);
     const children = inject(Children);
+    const routines = inject(Routines);
     const runs = inject(Runs);
     const wanted = computed(() => {
-      const tasks = children
-        .all()
-        .flatMap(({ id }) => agendas.of(id).lead.offer?.run.queue.slice(0, 2) ?? []);
+      const tasks = children.all().flatMap(({ id }) => nextTasks(agendas.of(id)));
       const looks = tasks.flatMap((task) => [lookOf(task, task.step), lookOf(task, task.step + 1)]);
       return [
         ...looks.flatMap(({ picture, photo }) => (photo ? [] : ART.picture(picture))),
-        ...STANDARD_IDS.map((kind) => ART.routine(kind)),
+        ...children.all().flatMap(({ id }) => routines.of(id).map(({ picture }) => ART.picture(picture))),
         ...children.all().flatMap(({ id }) => partsOf(runs.gardenOf(id)).map((name) => ART.garden(name))),
       ];
     });

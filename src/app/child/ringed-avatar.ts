@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Child } from '../../models/children/child';
 import { ART } from '../art';
 import { AvatarView } from '../avatar';
@@ -42,7 +42,7 @@ import { AvatarView } from '../avatar';
 
     img {
       position: absolute;
-      right: -6%;
+      inset-inline-end: -6%;
       bottom: -6%;
       width: 46%;
       padding: 5%;
@@ -53,6 +53,6 @@ import { AvatarView } from '../avatar';
 })
 export class RingedAvatar {
   readonly child = input.required<Child>();
-  readonly timerLeft: InputSignal<number | null> = input.required();
+  readonly timerLeft = input.required<number | null>();
   protected readonly art = ART;
 }

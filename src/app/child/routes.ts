@@ -3,6 +3,8 @@ import { RedirectCommand, type ResolveFn, Router, type Routes } from '@angular/r
 import { Children } from '../../helpers/children/children';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import type { Child } from '../../models/children/child';
+import { t } from '../../models/words';
+import { ChildShell } from './child-shell';
 import { HomePage } from './home/home-page';
 import { PickerPage } from './picker/picker-page';
 
@@ -22,23 +24,24 @@ export async function readyInnerScreens(injector: Injector): Promise<void> {
 export const childRoutes: Routes = [
   {
     path: 'children',
-    title: 'Whose turn is it?',
-    canMatch: [(): boolean => inject(Children).all().length > 1],
+    title: () => t('Whose turn is it?'),
+    canMatch: [() => inject(Children).all().length > 1],
     component: PickerPage,
   },
   {
     path: 'child/:childId',
     resolve: { child },
+    component: ChildShell,
     children: [
-      { path: '', pathMatch: 'full', title: 'Children Routine', component: HomePage },
+      { path: '', pathMatch: 'full', title: () => t('Children Routine'), component: HomePage },
       { path: '', loadChildren: loadInnerRoutes },
     ],
   },
   {
     path: 'try/:childId',
-    canMatch: [(): boolean => inject(GrownUpAccess).state() === 'trying'],
+    canMatch: [() => inject(GrownUpAccess).state() === 'trying'],
     resolve: { child },
     loadComponent: () => import('./trial-shell').then((module) => module.TrialShell),
-    loadChildren: loadInnerRoutes,
+    children: [{ path: '', component: ChildShell, loadChildren: loadInnerRoutes }],
   },
 ];

@@ -11,8 +11,9 @@ import { Agendas } from '../../helpers/agenda/agendas';
 import { Children } from '../../helpers/children/children';
 import { Sound } from '../../helpers/device/sound';
 import { ChildSaves } from '../../helpers/saves/child-saves';
-import { missedCheer } from '../../models/agenda/next-screen';
+import { runForHandover } from '../../models/agenda/next-screen';
 import type { Child } from '../../models/children/child';
+import { t } from '../../models/words';
 import { ChildNavigation } from './child-navigation';
 import { RingedAvatar } from './ringed-avatar';
 import { TurnAvatar } from './turn-avatar';
@@ -30,9 +31,7 @@ import { TurnAvatar } from './turn-avatar';
       <button
         type="button"
         class="round raised"
-        [attr.aria-label]="
-          sibling.name + ': take a turn' + (left === null ? '' : left > 0 ? '. Timer running' : '. Time’s up')
-        "
+        [attr.aria-label]="labelFor(sibling, left)"
         (click)="handTo(sibling)"
       >
         <app-ringed-avatar [child]="sibling" [timerLeft]="left" />
@@ -59,9 +58,10 @@ export class SiblingSwap {
   protected readonly siblings = computed(() =>
     this.children().filter(({ id }) => this.navigation.takesTurns && id !== this.child().id),
   );
-  protected readonly timerLeft = computed(
-    () => this.agendas.glanceAt(this.siblings()[0]?.id ?? '').timerLeft,
-  );
+  protected readonly timerLeft = computed(() => {
+    const [sibling] = this.siblings();
+    return sibling ? this.agendas.glanceAt(sibling.id).timerLeft : null;
+  });
 
   constructor() {
     const sound = inject(Sound);
@@ -75,10 +75,16 @@ export class SiblingSwap {
     });
   }
 
+  protected labelFor({ name }: Child, timerLeft: number | null): string {
+    if (timerLeft === null) return t('{name}: take a turn', { name });
+    return timerLeft > 0
+      ? t('{name}: take a turn. Timer running', { name })
+      : t('{name}: take a turn. Time’s up', { name });
+  }
+
   protected async handTo({ id }: Child): Promise<void> {
-    const agenda = this.agendas.of(id);
-    const { state, offer } = agenda.lead;
-    if (state !== 'start' || missedCheer(agenda)) this.navigation.toHome(id);
+    const offer = runForHandover(this.agendas.exactlyNow(id));
+    if (!offer) this.navigation.toHome(id);
     else if (await this.saves.run(this.agendas.start(offer))) this.navigation.toRun(offer);
   }
 }

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Runs } from '../../helpers/runs/runs';
-import { countOf } from '../../models/text';
+import { describeStars } from '../../models/stars';
 import { Icon } from '../icon';
 
 @Component({
@@ -35,5 +35,5 @@ export class StarTotal {
   readonly childId = input.required<string>();
   private readonly runs = inject(Runs);
   protected readonly stars = computed(() => this.runs.earningsOf(this.childId()).stars);
-  protected readonly label = computed(() => countOf(this.stars(), 'star'));
+  protected readonly label = computed(() => describeStars(this.stars()));
 }

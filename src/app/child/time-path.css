@@ -46,7 +46,7 @@ app-buddy,
 img {
   position: absolute;
   bottom: 20%;
-  left: var(--at);
+  inset-inline-start: var(--at);
   width: var(--walker);
 }
 

@@ -5,7 +5,6 @@ import {
   effect,
   inject,
   input,
-  type InputSignal,
   untracked,
 } from '@angular/core';
 import { Agendas } from '../../helpers/agenda/agendas';
@@ -14,6 +13,7 @@ import { NEARLY_TIME, type Walk } from '../../models/agenda/time-left';
 import type { Child } from '../../models/children/child';
 import type { RunKey } from '../../models/runs/run';
 import { appPhrases } from '../../models/speech/phrase';
+import { t } from '../../models/words';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 
@@ -54,8 +54,8 @@ import { BuddyFigure } from '../buddy-figure';
 })
 export class TimePath {
   readonly child = input.required<Child>();
-  readonly key: InputSignal<RunKey> = input.required();
-  readonly cheering: InputSignal<boolean> = input(false);
+  readonly key = input.required<RunKey>();
+  readonly cheering = input(false);
   private readonly agendas = inject(Agendas);
   protected readonly walk = computed(() => this.agendas.walkOf(this.key()));
   protected readonly art = ART;
@@ -64,9 +64,10 @@ export class TimePath {
     const speech = inject(Speech);
     let previous: { childId: string; phase: Walk['phase'] | undefined } | undefined;
     effect(() => {
-      const [{ childId }, phase] = [this.key(), this.walk()?.phase];
+      const { childId } = this.key();
+      const phase = this.walk()?.phase;
       if (previous?.childId === childId && previous.phase === 'walking' && phase === 'nearly')
-        untracked(() => speech.announce(this.child(), appPhrases(NEARLY_TIME)));
+        untracked(() => speech.announce(this.child(), appPhrases(t(NEARLY_TIME))));
       previous = { childId, phase };
     });
   }

@@ -11,6 +11,7 @@ import { ActivatedRoute, RouterOutlet } from '@angular/router';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Trial, TRIAL_HELPERS } from '../../helpers/routines/trial';
 import type { RunKey } from '../../models/runs/run';
+import { t } from '../../models/words';
 import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
 import { NoticeBand } from '../notice-band';
@@ -25,8 +26,8 @@ class TrialNavigation extends ChildNavigation {
     this.access.endTrial();
   }
 
-  protected override runUrl({ childId, kind, day }: RunKey): string {
-    return `/try/${childId}/run/${kind}/${day}`;
+  protected override baseUrl(childId: string): string {
+    return `/try/${childId}`;
   }
 }
 
@@ -38,7 +39,7 @@ class TrialNavigation extends ChildNavigation {
   providers: [TRIAL_HELPERS, { provide: ChildNavigation, useClass: TrialNavigation }],
   host: { class: 'banded' },
   template: `
-    <app-notice-band role="note" icon="play">Trying it out. Nothing is saved.</app-notice-band>
+    <app-notice-band role="note" icon="play">{{ t('Trying it out. Nothing is saved.') }}</app-notice-band>
     <div>
       @if (begun()) {
         <router-outlet />
@@ -47,6 +48,7 @@ class TrialNavigation extends ChildNavigation {
   `,
 })
 export class TrialShell {
+  protected readonly t = t;
   protected readonly begun = signal(false);
 
   constructor() {
@@ -55,7 +57,7 @@ export class TrialShell {
     const { snapshot } = inject(ActivatedRoute);
     const next = snapshot.queryParamMap.get('next') ?? '/';
     void inject(Trial)
-      .begin(snapshot.firstChild?.data['key'] as RunKey)
+      .begin(snapshot.firstChild?.firstChild?.data['key'] as RunKey)
       .then(() => this.begun.set(true));
     effect(() => {
       const state = access.state();

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import { RouterLink } from '@angular/router';
 import { Children } from '../../helpers/children/children';
 import type { Child } from '../../models/children/child';
+import { t } from '../../models/words';
 import { AvatarView } from '../avatar';
 
 /** Whose turn it is. With siblings, a tap hands the device over. */
@@ -15,7 +16,7 @@ import { AvatarView } from '../avatar';
         type="button"
         class="round raised"
         routerLink="/children"
-        [attr.aria-label]="child().name + '’s turn. Change child'"
+        [attr.aria-label]="t('{name}’s turn. Change child', { name: child().name })"
       >
         <app-avatar [child]="child()" />
       </button>
@@ -31,5 +32,6 @@ import { AvatarView } from '../avatar';
 })
 export class TurnAvatar {
   readonly child = input.required<Child>();
+  protected readonly t = t;
   protected readonly children = inject(Children);
 }

@@ -9,6 +9,7 @@ import {
 } from '@angular/core';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Draft } from '../../helpers/saves/draft';
+import { t } from '../../models/words';
 import { BackArrow } from '../back-arrow';
 import { injectLeaveFor } from '../leave-for';
 import { RESTORE_URL } from './gate-opener';
@@ -22,16 +23,18 @@ import { GateQuestion } from './gate-question';
   template: `
     <main class="screen" data-tint="afterSchool">
       <div class="bar"><app-back-arrow (back)="access.leave('asking')" /></div>
-      <app-gate-question (passed)="access.unlock()">Grown-ups only</app-gate-question>
+      <app-gate-question (passed)="access.unlock()">{{ t('Grown-ups only') }}</app-gate-question>
     </main>
   `,
 })
 export class GatePage {
   readonly next = input.required<string>();
+  protected readonly t = t;
   protected readonly access = inject(GrownUpAccess);
 
   constructor() {
-    const [leaveFor, draft] = [injectLeaveFor(), inject(Draft)];
+    const leaveFor = injectLeaveFor();
+    const draft = inject(Draft);
     effect(() => {
       const state = this.access.state();
       const unsaved = untracked(() => (this.next() === RESTORE_URL ? null : draft.kept?.url));

@@ -3,7 +3,7 @@
     <app-icon name="lock" /><span><ng-content /></span>
   </h1>
   @if (gate.pauseSeconds() > 0) {
-    <p class="question">Let's take a short pause.</p>
+    <p class="question">{{ t("Let's take a short pause.") }}</p>
   } @else {
     <p class="question" id="gate-prompt">{{ prompt() }}</p>
     <p class="hint" id="gate-hint">{{ hint() }}</p>
@@ -11,7 +11,9 @@
 </div>
 <div class="panel">
   @if (gate.pauseSeconds(); as seconds) {
-    <p class="pause raised" role="timer">Try again in {{ countOf(seconds, 'second') }}</p>
+    <p class="pause raised" role="timer">
+      {{ t('Try again in {seconds, plural, one {# second} other {# seconds}}', { seconds }) }}
+    </p>
   } @else if (challenge() === 'choose') {
     <div class="answers">
       @for (choice of gate.question().choices; track $index) {
@@ -21,7 +23,7 @@
   } @else {
     <div class="typed">
       <label>
-        {{ challenge() === 'pin' ? 'PIN' : 'Answer' }}
+        {{ challenge() === 'pin' ? t('PIN') : t('Answer') }}
         <input
           #field
           inputmode="numeric"
@@ -32,16 +34,21 @@
           (keydown.enter)="answer(field.value)"
         />
       </label>
-      <button type="button" class="big" (click)="answer(field.value)">Enter</button>
+      <button type="button" class="big" (click)="answer(field.value)">{{ t('Enter') }}</button>
     </div>
     @if (gate.waitMinutes(); as minutes) {
       <p role="timer">
-        In {{ countOf(minutes, 'minute') }} a sum will let you in. The right PIN cancels that.
+        {{
+          t(
+            'In {minutes, plural, one {# minute} other {# minutes}} a sum will let you in. The right PIN cancels that.',
+            { minutes }
+          )
+        }}
       </p>
     } @else if (challenge() === 'pin') {
-      <button type="button" class="forgot" (click)="gate.startWaiting()">Forgot the PIN?</button>
+      <button type="button" class="forgot" (click)="gate.startWaiting()">{{ t('Forgot the PIN?') }}</button>
     } @else if (challenge() === 'harder') {
-      <p>The right answer removes the forgotten PIN. The PIN itself still works here.</p>
+      <p>{{ t('The right answer removes the forgotten PIN. The PIN itself still works here.') }}</p>
     }
   }
 </div>

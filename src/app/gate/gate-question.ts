@@ -8,14 +8,13 @@ import {
   inject,
   input,
   output,
-  type OutputEmitterRef,
   signal,
   viewChild,
 } from '@angular/core';
 import { Gate } from '../../helpers/gate/gate';
 import { sleepOnChange } from '../../helpers/taps/tap-guard';
 import { answerProblem } from '../../models/gate/gate';
-import { countOf } from '../../models/text';
+import { t } from '../../models/words';
 import { Icon } from '../icon';
 
 /** Asks for the sum or the PIN, wherever a grown-up is needed. It goes inside a `.screen`, under a heading. */
@@ -30,7 +29,8 @@ import { Icon } from '../icon';
 export class GateQuestion {
   /** Offers no buttons to guess among. */
   readonly strict = input(false, { transform: booleanAttribute });
-  readonly passed: OutputEmitterRef<void> = output();
+  readonly passed = output();
+  protected readonly t = t;
   protected readonly gate = inject(Gate);
   private readonly field = viewChild<ElementRef<HTMLInputElement>>('field');
 
@@ -40,11 +40,10 @@ export class GateQuestion {
   });
   protected readonly prompt = computed(() => {
     const question = this.gate.question();
-    if (this.challenge() === 'pin') return 'Enter your PIN';
+    if (this.challenge() === 'pin') return t('Enter your PIN');
     return (this.challenge() === 'harder' ? question.harder : question).text;
   });
   protected readonly hint = signal('');
-  protected readonly countOf = countOf;
   private hasPassed = false;
 
   constructor() {
@@ -60,7 +59,7 @@ export class GateQuestion {
     this.hasPassed = this.gate.answer(typed);
     if (this.hasPassed) return this.passed.emit();
     this.hint.set(
-      this.challenge() === 'pin' ? 'That is not the PIN. Try again.' : 'Not quite. Try this one.',
+      this.challenge() === 'pin' ? t('That is not the PIN. Try again.') : t('Not quite. Try this one.'),
     );
     const field = this.field()?.nativeElement;
     if (field) field.value = '';

@@ -8,6 +8,7 @@ import {
 } from '@angular/core';
 import { Children } from '../../helpers/children/children';
 import type { Child } from '../../models/children/child';
+import { t } from '../../models/words';
 import { AvatarView } from '../avatar';
 
 /** The child whom a page is about, the first until another is chosen. */
@@ -23,7 +24,7 @@ export function injectChosenChild(): WritableSignal<Child | undefined> {
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (children().length > 1) {
-      <div class="choices" role="radiogroup" aria-label="Child">
+      <div class="choices" role="radiogroup" [attr.aria-label]="t('Child')">
         @for (child of children(); track child.id) {
           <label>
             <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
@@ -42,5 +43,6 @@ export function injectChosenChild(): WritableSignal<Child | undefined> {
 })
 export class ChildTabs {
   readonly chosen = model.required<Child | undefined>();
+  protected readonly t = t;
   protected readonly children = inject(Children).all;
 }

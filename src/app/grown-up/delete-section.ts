@@ -1,19 +1,11 @@
-import {
-  booleanAttribute,
-  ChangeDetectionStrategy,
-  Component,
-  input,
-  type InputSignalWithTransform,
-  output,
-  type OutputEmitterRef,
-  signal,
-} from '@angular/core';
+import { booleanAttribute, ChangeDetectionStrategy, Component, input, output, signal } from '@angular/core';
 import { FormControl, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { deleteWordProblem } from '../../models/text';
+import { t } from '../../models/words';
 import { Autofocus } from './autofocus';
 import { obeys, problemOf } from './editing/form-rules';
 
@@ -25,13 +17,13 @@ import { obeys, problemOf } from './editing/form-rules';
   template: `
     @if (asking()) {
       <h2 class="section">{{ action() }}</h2>
-      <p class="note"><ng-content /> This cannot be undone.</p>
+      <p class="note"><ng-content /> {{ t('This cannot be undone.') }}</p>
       <form (submit)="confirm(); $event.preventDefault()">
         <ion-list inset lines="none">
           <ion-item>
             <ion-input
               appAutofocus
-              label="Type DELETE"
+              [label]="t('Type {word}', { word: t('DELETE') })"
               labelPlacement="stacked"
               autocapitalize="characters"
               autocomplete="off"
@@ -43,7 +35,7 @@ import { obeys, problemOf } from './editing/form-rules';
         </ion-list>
       </form>
       <div>
-        <ion-button fill="clear" (click)="cancel()">Cancel</ion-button>
+        <ion-button fill="clear" (click)="cancel()">{{ t('Cancel') }}</ion-button>
         <ion-button color="danger" (click)="confirm()">{{ action() }}</ion-button>
       </div>
     } @else {
@@ -71,10 +63,11 @@ import { obeys, problemOf } from './editing/form-rules';
 export class DeleteSection {
   readonly action = input.required<string>();
   /** For when it is the page's main action. */
-  readonly prominent: InputSignalWithTransform<boolean, unknown> = input(false, {
+  readonly prominent = input(false, {
     transform: booleanAttribute,
   });
-  readonly confirmed: OutputEmitterRef<void> = output();
+  readonly confirmed = output();
+  protected readonly t = t;
   protected readonly asking = signal(false);
   protected readonly word = new FormControl('', obeys(deleteWordProblem));
   protected readonly problemOf = problemOf;

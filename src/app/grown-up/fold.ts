@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, linkedSignal } from '@angular/core';
+import { t } from '../../models/words';
 import { Icon } from '../icon';
 
 /** Options that most families never need. They stay folded away unless one is in use. */
@@ -8,7 +9,7 @@ import { Icon } from '../icon';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <button type="button" [attr.aria-expanded]="open()" (click)="open.set(!open())">
-      More options<app-icon [name]="open() ? 'up' : 'down'" />
+      {{ t('More options') }}<app-icon [name]="open() ? 'up' : 'down'" />
     </button>
     @if (open()) {
       <ng-content />
@@ -31,6 +32,7 @@ import { Icon } from '../icon';
 })
 export class Fold {
   readonly inUse = input.required<boolean>();
+  protected readonly t = t;
   protected readonly open = linkedSignal<boolean, boolean>({
     source: this.inUse,
     computation: (inUse, previous) => inUse || (previous?.value ?? false),

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, DestroyRef, inject } from '@angular
 import { ModalController } from '@ionic/angular/modal-controller';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { TapGuard } from '../../helpers/taps/tap-guard';
+import { t } from '../../models/words';
 import { BackArrow } from '../back-arrow';
 import { GateQuestion } from '../gate/gate-question';
 
@@ -12,11 +13,14 @@ import { GateQuestion } from '../gate/gate-question';
   template: `
     <div class="screen" data-tint="afterSchool">
       <div class="bar"><app-back-arrow (back)="modals.dismiss()" /></div>
-      <app-gate-question strict (passed)="modals.dismiss(null, 'passed')">One more check</app-gate-question>
+      <app-gate-question strict (passed)="modals.dismiss(null, 'passed')">{{
+        t('One more check')
+      }}</app-gate-question>
     </div>
   `,
 })
 class GrownUpCheck {
+  protected readonly t = t;
   protected readonly modals = inject(ModalController);
 }
 
@@ -36,7 +40,7 @@ export function injectGrownUpCheck(): () => Promise<boolean> {
     guard.sleep();
     const modal = await modals.create({
       component: GrownUpCheck,
-      htmlAttributes: { 'aria-label': 'Grown-ups only' },
+      htmlAttributes: { 'aria-label': t('Grown-ups only') },
     });
     const [{ role }] = await Promise.all([
       modal.onDidDismiss(),

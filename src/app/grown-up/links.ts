@@ -23,8 +23,8 @@ export function todayUrl(childId: string): string {
   return `${GROWN_UP_HOME}/today/${childId}`;
 }
 
-export function routineUrl({ childId, kind }: RoutineKey): string {
-  return `${childEditorUrl(childId)}/${kind}`;
+export function routineUrl({ childId, routineId }: RoutineKey): string {
+  return `${childEditorUrl(childId)}/${routineId}`;
 }
 
 /** Without an id, the editor for a new task. */

@@ -1,11 +1,13 @@
-import { ChangeDetectionStrategy, Component, inject, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
 import { IonButtons } from '@ionic/angular/ion-buttons';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonTitle } from '@ionic/angular/ion-title';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
+import { Config } from '@ionic/angular/config';
 import { NavController } from '@ionic/angular/nav-controller';
 import { onBackButton } from '../../helpers/device/app-state';
+import { t } from '../../models/words';
 
 /** The toolbar of a grown-up page. A failed save shows under it, where scrolling cannot hide it. */
 @Component({
@@ -16,7 +18,9 @@ import { onBackButton } from '../../helpers/device/app-state';
     <ion-header class="ion-no-border">
       <ion-toolbar>
         @if (backTo(); as url) {
-          <ion-buttons slot="start"><ion-back-button aria-label="Back" [defaultHref]="url" /></ion-buttons>
+          <ion-buttons slot="start"
+            ><ion-back-button [attr.aria-label]="t('Back')" [text]="backText" [defaultHref]="url"
+          /></ion-buttons>
         }
         <ion-title role="heading" aria-level="1">{{ heading() }}</ion-title>
         <ion-buttons slot="end"><ng-content /></ion-buttons>
@@ -53,7 +57,7 @@ import { onBackButton } from '../../helpers/device/app-state';
     /* Android's titles start after the arrow. */
     .md .about {
       margin-inline-start: 72px;
-      text-align: left;
+      text-align: start;
     }
 
     ion-buttons[slot='end'] {
@@ -67,10 +71,15 @@ export class PageHeader {
   readonly about = input<string>();
   /** Without it there is no arrow, and Android's back button leads to child mode. */
   readonly backTo = input<string>();
-  readonly problem: InputSignal<string | null> = input<string | null>(null);
+  readonly problem = input<string | null>(null);
+
+  /** Ionic's own word is English, and only iOS shows one. */
+  protected readonly backText = inject(Config).get('mode') === 'ios' ? t('Back') : undefined;
 
   constructor() {
     const navigation = inject(NavController);
     onBackButton(() => void navigation.navigateBack(this.backTo() ?? '/'));
   }
+
+  protected readonly t = t;
 }

@@ -4,7 +4,7 @@ import { provideIonicAngular } from '@ionic/angular/provide';
 import { initialize } from '@ionic/core/components';
 import { Children } from '../../helpers/children/children';
 import { Routines } from '../../helpers/routines/routines';
-import { isRoutineKind } from '../../models/routines/routine';
+import { t } from '../../models/words';
 import { backupRoutes } from './backup/routes';
 import { ChildEditorPage } from './child-editor/child-editor-page';
 import { daysOffRoutes } from './days-off/routes';
@@ -28,11 +28,13 @@ const hasAChild: CanActivateFn = () => inject(Children).all().length > 0 || inje
 /** The browser's history can name a child or task that has since been deleted. */
 const namesWhatExists: CanActivateFn = ({ paramMap }) => {
   const child = inject(Children).find(paramMap.get('childId'));
-  const kind = paramMap.get('kind');
+  const routineId = paramMap.get('routineId');
   const taskId = paramMap.get('taskId');
-  const routine = child && isRoutineKind(kind) && inject(Routines).get({ childId: child.id, kind });
+  const routine = child && routineId && inject(Routines).find({ childId: child.id, routineId });
   const exists =
-    kind === null ? child : routine && (taskId === null || routine.tasks.some(({ id }) => id === taskId));
+    routineId === null
+      ? child
+      : routine && (taskId === null || routine.tasks.some(({ id }) => id === taskId));
   return exists ? true : inject(Router).parseUrl(GROWN_UP_HOME);
 };
 
@@ -50,21 +52,46 @@ export const grownUpRoutes: Routes = [
       provideEnvironmentInitializer(() => initialize({ hardwareBackButton: false })),
     ],
     children: [
-      { path: '', title: 'Grown-ups', canActivate: [hasAChild], component: GrownUpHomePage },
-      { path: 'today/:childId', title: 'Today', canActivate: [namesWhatExists], component: TodayPage },
-      { path: 'routines', title: 'Routines', component: RoutinesPage },
-      { path: 'insights', title: 'Insights', canActivate: [hasAChild], component: InsightsPage },
+      { path: '', title: () => t('Grown-ups'), canActivate: [hasAChild], component: GrownUpHomePage },
+      {
+        path: 'today/:childId',
+        title: () => t('Today'),
+        canActivate: [namesWhatExists],
+        component: TodayPage,
+      },
+      { path: 'routines', title: () => t('Routines'), component: RoutinesPage },
+      { path: 'insights', title: () => t('Insights'), canActivate: [hasAChild], component: InsightsPage },
       ...rewardRoutes,
       ...backupRoutes,
       ...daysOffRoutes,
-      { path: 'pin', title: 'PIN', component: PinPage },
-      { path: 'settings', title: 'Settings', component: SettingsPage },
-      { path: 'settings/times', title: 'Default times', component: DefaultTimesPage },
-      { path: 'child', title: 'New child', canDeactivate: [mayLeaveEditor], component: ChildEditorPage },
-      { path: 'child/:childId', title: 'Edit child', ...editor, component: ChildEditorPage },
-      { path: 'child/:childId/:kind', title: 'Routine', ...editor, component: RoutineEditorPage },
-      { path: 'child/:childId/:kind/task', title: 'New task', ...editor, component: TaskEditorPage },
-      { path: 'child/:childId/:kind/task/:taskId', title: 'Edit task', ...editor, component: TaskEditorPage },
+      { path: 'pin', title: () => t('PIN'), component: PinPage },
+      { path: 'settings', title: () => t('Settings'), component: SettingsPage },
+      { path: 'settings/times', title: () => t('Default times'), component: DefaultTimesPage },
+      {
+        path: 'child',
+        title: () => t('New child'),
+        canDeactivate: [mayLeaveEditor],
+        component: ChildEditorPage,
+      },
+      { path: 'child/:childId', title: () => t('Edit child'), ...editor, component: ChildEditorPage },
+      {
+        path: 'child/:childId/:routineId',
+        title: () => t('Routine'),
+        ...editor,
+        component: RoutineEditorPage,
+      },
+      {
+        path: 'child/:childId/:routineId/task',
+        title: () => t('New task'),
+        ...editor,
+        component: TaskEditorPage,
+      },
+      {
+        path: 'child/:childId/:routineId/task/:taskId',
+        title: () => t('Edit task'),
+        ...editor,
+        component: TaskEditorPage,
+      },
     ],
   },
 ];

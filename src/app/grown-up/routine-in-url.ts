@@ -4,6 +4,6 @@ import type { RoutineKey } from '../../models/routines/routine';
 
 /** The routine that the URL names. The route's guard has checked that it exists. */
 export function injectRoutineInUrl(): RoutineKey {
-  const { childId, kind } = inject(ActivatedRoute).snapshot.params as RoutineKey;
-  return { childId, kind };
+  const { childId, routineId } = inject(ActivatedRoute).snapshot.params as RoutineKey;
+  return { childId, routineId };
 }

@@ -1,13 +1,7 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  input,
-  type InputSignal,
-  output,
-  type OutputEmitterRef,
-} from '@angular/core';
-import type { Tint } from '../../models/routines/routine';
-import { endsNextDay, type Times, timesProblem, withStartTime } from '../../models/routines/schedule';
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import type { Times } from '../../models/routines/schedule';
+import { endsNextDay, timesProblem, withStartTime } from '../../models/routines/schedule-form';
+import { t } from '../../models/words';
 
 /** A window's start and end, with what is wrong with them. */
 @Component({
@@ -26,7 +20,7 @@ import { endsNextDay, type Times, timesProblem, withStartTime } from '../../mode
         />
       </label>
       <label>
-        <span>{{ endLabel() }}{{ endsNextDay(times()) ? ' (next day)' : '' }}</span>
+        <span>{{ endsNextDay(times()) ? t('{label} (next day)', { label: endLabel() }) : endLabel() }}</span>
         <input #end type="time" [value]="times().endTime" (input)="setEnd(end.value)" />
       </label>
     </div>
@@ -35,17 +29,19 @@ import { endsNextDay, type Times, timesProblem, withStartTime } from '../../mode
 })
 export class TimesFields {
   readonly times = input.required<Times>();
-  readonly kind: InputSignal<Tint> = input.required();
-  readonly startLabel: InputSignal<string> = input('Start time');
-  readonly endLabel: InputSignal<string> = input('End time');
-  readonly changed: OutputEmitterRef<Times> = output();
-  protected readonly view = { endsNextDay, timesProblem };
+  readonly startsDay = input.required<boolean>();
+  readonly startLabel = input(t('Start time'));
+  readonly endLabel = input(t('End time'));
+  readonly changed = output<Times>();
+  protected readonly t = t;
+  protected readonly endsNextDay = endsNextDay;
+  protected readonly timesProblem = timesProblem;
   /** The times before the start was touched. A wheel or a keyboard passes through others on its way. */
   protected anchor?: Times;
 
   protected setStart(startTime: string): void {
     this.anchor ??= this.times();
-    this.changed.emit(withStartTime(this.anchor, startTime, this.kind()));
+    this.changed.emit(withStartTime(this.anchor, startTime, this.startsDay()));
   }
 
   protected setEnd(endTime: string): void {

@@ -2,6 +2,7 @@ import { inject } from '@angular/core';
 import { ToastController } from '@ionic/angular/toast-controller';
 import { Media } from '../../helpers/media/media';
 import { SaveAttempt } from '../../helpers/saves/save-attempt';
+import { t } from '../../models/words';
 
 const TOAST_MS = 10_000;
 
@@ -14,7 +15,7 @@ export function injectUndoToast(): (message: string, undo: () => Promise<unknown
     const toast = await toasts.create({
       message,
       duration: TOAST_MS,
-      buttons: [{ text: 'Undo', role: 'undo' }],
+      buttons: [{ text: t('Undo'), role: 'undo' }],
     });
     const [{ role }] = await Promise.all([toast.onWillDismiss(), toast.present()]);
     const undoing = new SaveAttempt();

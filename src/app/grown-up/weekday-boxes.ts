@@ -1,27 +1,21 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  input,
-  type InputSignal,
-  output,
-  type OutputEmitterRef,
-} from '@angular/core';
-import { WEEKDAY_NAMES } from '../../models/day';
-import { hasWeekday, toggleWeekday, weekdaysProblem } from '../../models/routines/schedule';
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { nameOfWeekday, WEEKDAYS } from '../../models/day';
+import { hasWeekday } from '../../models/routines/schedule';
+import { toggleWeekday, weekdaysProblem } from '../../models/routines/schedule-form';
 
 @Component({
   selector: 'app-weekday-boxes',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="choices week" role="group" [attr.aria-label]="label()">
-      @for (name of names; track name) {
+      @for (weekday of week; track weekday) {
         <label>
-          {{ name.slice(0, 3) }}
+          {{ nameOfWeekday(weekday, 'short') }}
           <input
             type="checkbox"
-            [attr.aria-label]="name"
-            [checked]="hasWeekday(weekdays(), $index)"
-            (change)="changed.emit(toggleWeekday(weekdays(), $index))"
+            [attr.aria-label]="nameOfWeekday(weekday)"
+            [checked]="hasWeekday(weekdays(), weekday)"
+            (change)="changed.emit(toggleWeekday(weekdays(), weekday))"
           />
         </label>
       }
@@ -31,7 +25,11 @@ import { hasWeekday, toggleWeekday, weekdaysProblem } from '../../models/routine
 })
 export class WeekdayBoxes {
   readonly label = input.required<string>();
-  readonly weekdays: InputSignal<number> = input.required();
-  readonly changed: OutputEmitterRef<number> = output();
-  protected readonly view = { names: WEEKDAY_NAMES, hasWeekday, toggleWeekday, weekdaysProblem };
+  readonly weekdays = input.required<number>();
+  readonly changed = output<number>();
+  protected readonly week = WEEKDAYS;
+  protected readonly nameOfWeekday = nameOfWeekday;
+  protected readonly hasWeekday = hasWeekday;
+  protected readonly toggleWeekday = toggleWeekday;
+  protected readonly weekdaysProblem = weekdaysProblem;
 }

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { t } from '../../models/words';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 import { injectGateOpener, RESTORE_URL } from '../gate/gate-opener';
@@ -19,19 +20,22 @@ import { Icon } from '../icon';
           <app-buddy buddy="fox" />
         </div>
         <div class="panel">
-          <h1>Welcome</h1>
-          <p>Mornings, after school and bedtime, one picture at a time.</p>
-          <p>No account. Your family's names, photos and routines stay on this device.</p>
+          <h1>{{ t('Welcome') }}</h1>
+          <p>{{ t('Mornings, after school and bedtime, one picture at a time.') }}</p>
+          <p>{{ t("No account. Your family's names, photos and routines stay on this device.") }}</p>
           <button type="button" class="big" (click)="openGate('/grown-up/child')">
-            Set up<app-icon name="next" />
+            {{ t('Set up') }}<app-icon name="next" />
           </button>
-          <button type="button" class="aside" (click)="openGate(restoreUrl)">Restore from backup</button>
+          <button type="button" class="aside" (click)="openGate(restoreUrl)">
+            {{ t('Restore from backup') }}
+          </button>
         </div>
       </div>
     </main>
   `,
 })
 export class WelcomePage {
+  protected readonly t = t;
   protected readonly art = ART;
   protected readonly restoreUrl = RESTORE_URL;
   protected readonly openGate = injectGateOpener();

@@ -1,4 +1,5 @@
-import { inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
+import { memoize } from 'es-toolkit';
 import { type Agenda, agendaOf } from '../../models/agenda/agenda';
 import { type Glance, glanceAt } from '../../models/agenda/glance';
 import type { Offer } from '../../models/agenda/offer';
@@ -15,7 +16,15 @@ export class Agendas {
   private readonly runs = inject(Runs);
   private readonly clock = inject(Clock);
 
+  private readonly byChild = memoize((childId: string) => computed(() => this.exactlyNow(childId)));
+
+  /** Worked out once for each tick and change, so it can be up to a second behind the clock. */
   of(childId: string): Agenda {
+    return this.byChild(childId)();
+  }
+
+  /** For deciding what a tap does. */
+  exactlyNow(childId: string): Agenda {
     return agendaOf(this.routines.of(childId), this.runs.of(childId), this.clock.now());
   }
 
@@ -29,11 +38,11 @@ export class Agendas {
 
   /** Null unless the routine shows the time left. */
   walkOf(key: RunKey): Walk | null {
-    const offer = this.routines.get(key).schedule.showTimeLeft ? this.offerFor(key) : undefined;
-    return offer ? walkOf(offer) : null;
+    const offer = this.offerFor(key);
+    return offer?.routine.schedule.showTimeLeft ? walkOf(offer) : null;
   }
 
   start(offer: Offer): Promise<void> {
-    return this.runs.start(this.routines.get(offer), offer.day);
+    return this.runs.start(offer.routine, offer.day);
   }
 }

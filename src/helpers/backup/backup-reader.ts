@@ -8,9 +8,14 @@ import {
   mediaPath,
   pagePath,
   summedText,
+  travellingRows,
 } from '../../models/backup/backup';
+import { rowsOf } from '../../models/backup/backup-audit';
 import type { Table } from '../../models/backup/backup-rows';
+import type { StoredRow } from '../../models/formats/stored-row';
+import { upgradedRow } from '../../models/formats/upgrades';
 import { mediaTypeOf } from '../../models/media/media';
+import { t } from '../../models/words';
 import { sha256 } from './sha256';
 import { listZip, unzip, type ZipEntry } from './zip-reader';
 
@@ -29,7 +34,7 @@ export class BackupReader {
     const text = new TextDecoder().decode(await unzip(zip, entries.get(folder + MANIFEST) as ZipEntry));
     const manifest = checkedManifest(text, version);
     if ((await sha256(summedText(manifest))) !== manifest.checksum)
-      throw damaged('its list of contents has changed');
+      throw damaged(t('its list of contents has changed'));
     return new BackupReader(zip, entries, folder, manifest);
   }
 
@@ -37,9 +42,18 @@ export class BackupReader {
     return this.manifest.pages.length + this.manifest.media.length;
   }
 
-  async *pages(): AsyncGenerator<{ table: Table; text: string }> {
-    for (const [index, { table, ...listed }] of this.manifest.pages.entries())
-      yield { table, text: new TextDecoder().decode(await this.read(pagePath(table, index), listed)) };
+  /** The rows that a restore takes, in the present format. */
+  async *pages(): AsyncGenerator<{ table: Table; rows: readonly StoredRow[] }> {
+    for (const [index, { table, ...listed }] of this.manifest.pages.entries()) {
+      const stored = rowsOf(new TextDecoder().decode(await this.read(pagePath(table, index), listed)));
+      yield {
+        table,
+        rows: travellingRows(
+          table,
+          stored.map((row) => upgradedRow(table, row, this.manifest.format)),
+        ),
+      };
+    }
   }
 
   async *media(): AsyncGenerator<{ name: string; content: Blob }> {
@@ -55,9 +69,9 @@ export class BackupReader {
     listed: { size: number; sha256: string },
   ): Promise<Uint8Array<ArrayBuffer>> {
     const entry = this.entries.get(this.folder + path);
-    if (!entry) throw damaged(`“${path}” is missing`);
+    if (!entry) throw damaged(t('“{path}” is missing', { path }));
     const bytes = entry.size === listed.size && (await unzip(this.zip, entry));
-    if (!bytes || (await sha256(bytes)) !== listed.sha256) throw damaged(`“${path}” has changed`);
+    if (!bytes || (await sha256(bytes)) !== listed.sha256) throw damaged(t('“{path}” has changed', { path }));
     return bytes;
   }
 }

@@ -9,12 +9,11 @@ import {
   mediaPath,
   newContents,
   pagePath,
-  REFUSALS,
+  refusal,
   summedText,
 } from '../../models/backup/backup';
 import type { Table } from '../../models/backup/backup-rows';
 import type { Instant } from '../../models/day';
-import { Refusal } from '../../models/refusal';
 import { sha256 } from './sha256';
 
 /** Each piece costs a phone a call across the bridge. */
@@ -70,7 +69,7 @@ export class BackupWriter {
       bytes.length > MAX_FILE_BYTES ||
       pages.length + media.length > MAX_FILES
     )
-      throw new Refusal(REFUSALS.tooLargeToMake);
+      throw refusal('tooLargeToMake');
     this.zip.add(file);
     file.push(bytes, true);
     if (this.waiting.reduce((sum, { length }) => sum + length, 0) >= PIECE_BYTES) await this.flush();

@@ -1,16 +1,14 @@
 import { phoneWith } from './phone.fixture';
 import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
-import { describe, expect, it, vi } from 'vitest';
-import { BACKUP_FORMAT } from '../../models/backup/backup';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { ROWS } from '../../models/backup/backup-rows';
 import { HOUR } from '../../models/day';
+import { FORMAT } from '../../models/formats/upgrades';
 import { MIGRATIONS } from '../database/migrations';
 import { allRows, fullFamily } from '../family/full-family.fixture';
 import { Backups } from './backups';
 import { Restores } from './restores';
-
-const CRASH_REPORTS = { name: 'crashReports', fallback: false };
 
 async function expectRoundTrip(app) {
   const before = app.stored();
@@ -29,7 +27,7 @@ describe('back up, Delete all data, restore', () => {
     expect(Object.entries(ROWS).map(([table, { entries }]) => [table, Object.keys(entries).sort()])).toEqual(
       Object.keys(allRows(sqlite)).map((table) => [table, columns(table).sort()]),
     );
-    expect(BACKUP_FORMAT).toBe(MIGRATIONS.length);
+    expect(FORMAT).toBe(MIGRATIONS.length);
   });
 
   it('keeps a new family the same', async () => {
@@ -63,14 +61,16 @@ describe('back up, Delete all data, restore', () => {
 });
 
 describe('a backup', () => {
-  it('leaves out the gate, the PIN and drafts', async () => {
+  it('leaves out the gate, the PIN, drafts and any setting that is not known to be the family’s', async () => {
     const app = await phoneWith(fullFamily());
+    await app.settings.save('crashReports', true);
+    await app.settings.save('newSecret', 'x');
     await app.gate.setPin('4821');
     app.gate.answer('0000');
     await app.draft.keep('/grown-up/child', { name: 'Half-typed' });
     const files = Object.entries(unzipSync(await app.backUp()));
     const [, settings] = files.find(([path]) => path.endsWith('settings.json'));
-    expect(JSON.parse(strFromU8(settings)).map(({ name }) => name)).toEqual(['soundOn', 'usualTimes']);
+    expect(JSON.parse(strFromU8(settings)).map(({ name }) => name)).toEqual(['defaultTimes', 'soundOn']);
   });
 
   it('is made without a photo that has gone missing', async () => {
@@ -121,7 +121,7 @@ describe('a backup', () => {
 describe('a restore', () => {
   it("keeps this device's PIN, gate and choice of crash reports, and drops its draft and files", async () => {
     const first = await phoneWith(fullFamily());
-    await first.settings.save(CRASH_REPORTS, true);
+    await first.settings.save('crashReports', true);
     const [zip, { files }] = [await first.backUp(), first.stored()];
     const app = await phoneWith(fullFamily({ names: ['Old'] }));
     await app.gate.setPin('4821');
@@ -129,12 +129,12 @@ describe('a restore', () => {
     await app.draft.keep('/grown-up/child', { name: 'Half-typed' });
     await app.restore(zip);
     expect(app.sqlite.rows('SELECT name FROM settings;').map(({ name }) => name)).toEqual([
+      'defaultTimes',
       'gate',
       'lastBackup',
       'pin',
       'pinOffered',
       'soundOn',
-      'usualTimes',
     ]);
     expect([app.gate.answer('4821'), app.draft.kept, app.stored().files]).toEqual([true, null, files]);
     expect(app.sqlite.file().includes('Old')).toBe(false);
@@ -164,6 +164,43 @@ describe('a restore', () => {
     expect(app.problem).toBe('unreadable');
     await app.restore(zip);
     expect(app.stored()).toEqual(wanted);
+  });
+
+  it('that fails over lost data sweeps no photo, since those may be all that is left', async () => {
+    const zip = await (await phoneWith(fullFamily())).backUp();
+    vi.stubGlobal('localStorage', { getItem: () => '' });
+    onTestFinished(() => void vi.unstubAllGlobals());
+    const { media } = fullFamily({ names: ['Old'] });
+    const app = await phoneWith({ media });
+    app.sqlite.diskFull = true;
+    await expect(app.restore(zip)).rejects.toThrow('full');
+    expect([app.problem, app.disk.media.names()]).toEqual([
+      'lost',
+      expect.arrayContaining([...media.keys()]),
+    ]);
+  });
+
+  it('writes a file again that an earlier try left cut short', async () => {
+    const app = await phoneWith(fullFamily());
+    const [zip, { files }] = [await app.backUp(), app.stored()];
+    const [name] = app.disk.media.names();
+    app.disk.media.set(name, app.disk.media.get(name).subarray(0, 100));
+    await app.restore(zip);
+    expect(app.stored().files).toEqual(files);
+  });
+
+  it('leaves nothing of the old family readable in the file', async () => {
+    const zip = await (await phoneWith(fullFamily({ names: ['New'], days: 1 }))).backUp();
+    const app = await phoneWith();
+    await app.addChild(
+      'Old',
+      ...Array.from({ length: 50 }, (_, at) => ({
+        title: `Secret ${at}`,
+        steps: Array(10).fill('Secret '.repeat(10)),
+      })),
+    );
+    await app.restore(zip);
+    expect(app.sqlite.file().includes('Secret')).toBe(false);
   });
 
   it('leaves the old family or the new one, whole, wherever the app is closed', async () => {

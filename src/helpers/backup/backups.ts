@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { backupFileName, isBackupDue, PRIVATE_SETTINGS } from '../../models/backup/backup';
+import { backupFileName, isBackupDue, travellingRows } from '../../models/backup/backup';
 import { TABLES } from '../../models/backup/backup-rows';
-import { type Day, dayOf, type Instant } from '../../models/day';
+import { type Day, dayOf } from '../../models/day';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
 import { readMediaNames } from '../database/media-rows';
@@ -12,11 +12,9 @@ import { ShareSheet } from '../device/share-sheet';
 import { noteError } from '../errors';
 import { GrownUpAccess } from '../gate/grown-up-access';
 import { Media } from '../media/media';
-import { type Setting, Settings } from '../settings/settings';
+import { Settings } from '../settings/settings';
 import { BackupWriter } from './backup-writer';
 import { counting, type OnProgress } from './progress';
-
-export const LAST_BACKUP: Setting<Instant | null> = { name: 'lastBackup', fallback: null };
 
 /** A photo takes about as long as this many rows. */
 const ROWS_PER_FILE = 500;
@@ -32,7 +30,7 @@ export class Backups {
   private readonly settings = inject(Settings);
   private readonly shareSheet = inject(ShareSheet);
 
-  readonly lastMade = computed(() => this.settings.get(LAST_BACKUP));
+  readonly lastMade = computed(() => this.settings.get('lastBackup'));
 
   /** True once there is a month of history that no backup holds. */
   async isDue(): Promise<boolean> {
@@ -56,7 +54,7 @@ export class Backups {
         await this.write(new BackupWriter(createdAt, file.append), onProgress);
         // Once the gate has closed, a child may have the device.
         if (this.access.state() === 'open' && (await this.access.during(() => file.send()))) {
-          await this.settings.save(LAST_BACKUP, createdAt).catch(noteError);
+          await this.settings.save('lastBackup', createdAt).catch(noteError);
           return true;
         }
       } catch (error) {
@@ -77,10 +75,7 @@ export class Backups {
       const count = counting((await countAllRows(query)) + names.length * ROWS_PER_FILE, onProgress);
       for (const table of TABLES) {
         for await (const rows of readPages(query, table)) {
-          await writer.addPage(
-            table,
-            table === 'settings' ? rows.filter(({ name }) => !PRIVATE_SETTINGS.includes(String(name))) : rows,
-          );
+          await writer.addPage(table, travellingRows(table, rows));
           count(rows.length);
         }
       }

@@ -1,8 +1,6 @@
-import { computed, inject, Injectable, signal, type Signal } from '@angular/core';
+import { computed, inject, Injectable, signal } from '@angular/core';
 import { OfflineCopy } from '../device/offline-copy';
-import { type Setting, Settings } from '../settings/settings';
-
-const SEEN: Setting<boolean> = { name: 'installAdviceSeen', fallback: false };
+import { Settings } from '../settings/settings';
 
 /** Whether to tell a grown-up to install the web app, so that the browser keeps its data. */
 @Injectable({ providedIn: 'root' })
@@ -11,7 +9,7 @@ export class InstallAdvice {
   private readonly atRisk = signal(false);
 
   readonly applies = this.atRisk.asReadonly();
-  readonly isNew: Signal<boolean> = computed(() => this.applies() && !this.settings.get(SEEN));
+  readonly isNew = computed(() => this.applies() && !this.settings.get('installAdviceSeen'));
 
   constructor() {
     void inject(OfflineCopy)
@@ -20,6 +18,6 @@ export class InstallAdvice {
   }
 
   noteSeen(): Promise<void> {
-    return this.settings.save(SEEN, true);
+    return this.settings.save('installAdviceSeen', true);
   }
 }

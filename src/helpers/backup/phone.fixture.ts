@@ -24,7 +24,7 @@ export async function phoneWith(
   const share = (device.share = new Share({ platform: 'ios', plugins: { Filesystem: disk } }));
   for (const [name, bytes] of media) disk.media.set(name, bytes);
   const app = await launch(sqlite, time);
-  app.get(Media).start();
+  void app.family.sweepMedia();
   await app.family.loaded;
   if (!app.problem) await app.get(Media).named();
   await app.get(Media).withoutSweeping(async () => undefined);

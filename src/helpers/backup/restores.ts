@@ -1,7 +1,8 @@
 import { inject, Injectable } from '@angular/core';
-import { damaged, DEVICE_SETTINGS, PRIVATE_SETTINGS } from '../../models/backup/backup';
-import { BackupAudit, type ChildSummary, rowsOf } from '../../models/backup/backup-audit';
+import { damaged } from '../../models/backup/backup';
+import { BackupAudit, type ChildSummary } from '../../models/backup/backup-audit';
 import type { Instant } from '../../models/day';
+import { t } from '../../models/words';
 import { Database } from '../database/database';
 import { markFamily } from '../database/family-mark';
 import type { Statement } from '../database/sql';
@@ -13,10 +14,7 @@ import { Family } from '../family/family';
 import { Media } from '../media/media';
 import { Settings } from '../settings/settings';
 import { BackupReader } from './backup-reader';
-import { LAST_BACKUP } from './backups';
 import { counting, type OnProgress } from './progress';
-
-const NOT_RESTORED = [...PRIVATE_SETTINGS, ...DEVICE_SETTINGS, LAST_BACKUP.name];
 
 /** A backup whose every file and row has passed its checks. */
 export interface CheckedBackup {
@@ -40,8 +38,8 @@ export class Restores {
     const reader = await BackupReader.open(file);
     const audit = new BackupAudit();
     const count = counting(reader.fileCount, onProgress);
-    for await (const { table, text } of reader.pages()) {
-      audit.check(table, text);
+    for await (const { table, rows } of reader.pages()) {
+      audit.check(table, rows);
       count();
     }
     const children = audit.summary();
@@ -65,18 +63,17 @@ export class Restores {
         await this.dropUnreadable();
         await this.database.commit(
           async (query) => [
-            { statements: [...(await emptyEveryTable(query)), ...this.deviceSettings()] },
-            this.settings.planSave(LAST_BACKUP, createdAt),
-            { statements: [], show: () => this.family.load(query) },
+            { statements: [...(await emptyEveryTable(query)), ...this.settings.rewriteOfDevice()] },
+            this.settings.planSave('lastBackup', createdAt),
+            { statements: [], show: () => this.family.reload(query) },
           ],
           { scrub: true, more: statementsOf(reader, count) },
         );
       });
     } catch (error) {
-      throw /constraint/i.test(String(error)) ? damaged('something is in it twice') : error;
+      throw /constraint/i.test(String(error)) ? damaged(t('something is in it twice')) : error;
     } finally {
-      // Damaged data cannot say which files it needs.
-      if (!this.family.problem) await this.media.sweep();
+      await this.family.sweepMedia();
     }
   }
 
@@ -100,22 +97,10 @@ export class Restores {
     if (this.family.problem === 'unreadable')
       await this.database.startAfresh((url) => (url ? this.files.removeAt(url) : removeWebStore()));
   }
-
-  /** From memory, which outlasts a database that had to be dropped. */
-  private deviceSettings(): Statement[] {
-    return DEVICE_SETTINGS.flatMap((name) => {
-      const setting = { name, fallback: null };
-      const value = this.settings.get<unknown>(setting);
-      return value === null ? [] : this.settings.planSave<unknown>(setting, value).statements;
-    });
-  }
 }
 
 async function* statementsOf(reader: BackupReader, count: () => void): AsyncGenerator<Statement[]> {
-  for await (const { table, text } of reader.pages()) {
-    const rows = rowsOf(text).filter(
-      ({ name }) => table !== 'settings' || !NOT_RESTORED.includes(String(name)),
-    );
+  for await (const { table, rows } of reader.pages()) {
     if (rows.length > 0) yield insertRows(table, rows);
     count();
   }

@@ -1,6 +1,6 @@
 import { Inflate } from 'fflate';
-import { damaged, isOverLimit, MAX_BACKUP_BYTES, MAX_FILE_BYTES, REFUSALS } from '../../models/backup/backup';
-import { Refusal } from '../../models/refusal';
+import { damaged, isOverLimit, MAX_BACKUP_BYTES, MAX_FILE_BYTES, refusal } from '../../models/backup/backup';
+import { t } from '../../models/words';
 
 // fflate reads a zip either whole in memory, or as a stream that it searches for signatures, which a photo
 // can hold by chance. Reading the zip's own directory lets each file be fetched alone.
@@ -27,20 +27,20 @@ export interface ZipEntry {
 
 export async function listZip(zip: Blob): Promise<ZipEntry[]> {
   const [offset, size] = await findDirectory(zip);
-  if (zip.size > MAX_ZIP_BYTES || size > MAX_FILE_BYTES) throw new Refusal(REFUSALS.tooLarge);
+  if (zip.size > MAX_ZIP_BYTES || size > MAX_FILE_BYTES) throw refusal('tooLarge');
   const directory = await viewOf(zip, offset, size);
   try {
     return [...entriesIn(directory)];
   } catch {
-    throw damaged('the zip’s list of files cannot be read');
+    throw damaged(t('the zip’s list of files cannot be read'));
   }
 }
 
 export async function unzip(zip: Blob, entry: ZipEntry): Promise<Uint8Array<ArrayBuffer>> {
-  if (entry.encrypted || ![STORED, DEFLATED].includes(entry.method)) throw new Refusal(REFUSALS.locked);
-  if (isOverLimit([entry.size, entry.packedSize])) throw new Refusal(REFUSALS.tooLarge);
+  if (entry.encrypted || ![STORED, DEFLATED].includes(entry.method)) throw refusal('locked');
+  if (isOverLimit([entry.size, entry.packedSize])) throw refusal('tooLarge');
   const header = await viewOf(zip, entry.offset, 30);
-  if (header.getUint32(0, true) !== SIGNATURES.local) throw damaged('a file is not where the zip says');
+  if (header.getUint32(0, true) !== SIGNATURES.local) throw damaged(t('a file is not where the zip says'));
   const start = entry.offset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = new Uint8Array((await viewOf(zip, start, entry.packedSize)).buffer);
   return entry.method === STORED ? packed : inflate(packed, entry.size);
@@ -58,7 +58,7 @@ function inflate(packed: Uint8Array, size: number): Uint8Array<ArrayBuffer> {
     for (let at = 0; at < packed.length; at += PIECE_BYTES)
       stream.push(packed.subarray(at, at + PIECE_BYTES), at + PIECE_BYTES >= packed.length);
   } catch {
-    throw damaged('a file does not unpack to the size that the zip gives');
+    throw damaged(t('a file does not unpack to the size that the zip gives'));
   }
   return bytes;
 }
@@ -74,7 +74,7 @@ async function findDirectory(zip: Blob): Promise<[offset: number, size: number]>
     return [uint64(end64, 48), uint64(end64, 40)];
   }
   const startsAsZip = zip.size >= 4 && (await viewOf(zip, 0, 4)).getUint32(0, true) === SIGNATURES.local;
-  throw new Refusal(startsAsZip || zip.size === 0 ? REFUSALS.cutShort : REFUSALS.notABackup);
+  throw refusal(startsAsZip || zip.size === 0 ? 'cutShort' : 'notABackup');
 }
 
 function* entriesIn(directory: DataView<ArrayBuffer>): Generator<ZipEntry> {
@@ -82,7 +82,8 @@ function* entriesIn(directory: DataView<ArrayBuffer>): Generator<ZipEntry> {
   for (let at = 0; at < directory.byteLength;) {
     const short = (offset: number): number => directory.getUint16(at + offset, true);
     if (directory.getUint32(at, true) !== SIGNATURES.entry) throw new Error('Not an entry of a zip.');
-    const [extraStart, extraEnd] = [46 + short(28), 46 + short(28) + short(30)];
+    const extraStart = 46 + short(28);
+    const extraEnd = 46 + short(28) + short(30);
     let extra = extraStart;
     while (extra < extraEnd && short(extra) !== 1) extra += 4 + short(extra + 2);
     // Numbers that are marked as too large follow one another in the extra field whose id is 1.
@@ -109,11 +110,11 @@ function uint64(view: DataView, at: number): number {
 }
 
 async function viewOf(zip: Blob, start: number, length: number): Promise<DataView<ArrayBuffer>> {
-  if (start + length > zip.size) throw damaged('a part of the zip is missing');
+  if (start + length > zip.size) throw damaged(t('a part of the zip is missing'));
   const reading = zip.slice(start, start + length).arrayBuffer();
   return new DataView(
     await reading.catch((cause: unknown) => {
-      throw new Refusal(REFUSALS.unreadable, { cause });
+      throw refusal('unreadable', { cause });
     }),
   );
 }

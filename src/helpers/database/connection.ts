@@ -2,25 +2,16 @@
 import { CapacitorSQLite as sqlite } from '@capacitor-community/sqlite';
 import { Capacitor } from '@capacitor/core';
 import { noteError } from '../errors';
-import type { Connection, SqlValue, Statement, WriteOptions } from './sql';
+import type { Connection, SqlValue, Statement } from './sql';
 import { letFramePass, startWebEngine } from './web-engine';
 
 const DATABASE = { database: 'children-routine', readonly: false };
-
-export interface LongWriteOptions extends WriteOptions {
-  /** Statements that follow in the same transaction, for when there are too many to hold at once. */
-  readonly more?: AsyncIterable<Statement[]>;
-}
-
-export interface OpenConnection extends Connection {
-  write(statements: Statement[], options?: LongWriteOptions): Promise<void>;
-}
 
 /** Removes the database's file, given its address on a phone. */
 export type RemoveFile = (url: string | undefined) => Promise<void>;
 
 /** With `removeFile`, it replaces an earlier connection, and its database with an empty one. */
-export async function connect(removeFile?: RemoveFile): Promise<OpenConnection> {
+export async function connect(removeFile?: RemoveFile): Promise<Connection> {
   const onWeb = !Capacitor.isNativePlatform();
   if (onWeb && !removeFile) {
     await startWebEngine(DATABASE.database);

@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import { dayOf } from '../../models/day';
 import { Clock } from '../clock';
-import { connect, type LongWriteOptions, type OpenConnection, type RemoveFile } from './connection';
+import { connect, type RemoveFile } from './connection';
 import { hadFamily } from './family-mark';
 import { migrate } from './migrations';
-import type { Query, Statement } from './sql';
+import type { Connection, Query, Statement, WriteOptions } from './sql';
 import { readTableNames } from './tables';
 
 /** What to store, and how to show it once it is stored. */
@@ -35,7 +35,7 @@ export class Database {
   }
 
   /** Stores the planned changes in one transaction. If that fails, none of them is shown. */
-  commit(plan: (query: Query) => Change[] | Promise<Change[]>, options?: LongWriteOptions): Promise<void> {
+  commit(plan: (query: Query) => Change[] | Promise<Change[]>, options?: WriteOptions): Promise<void> {
     return this.enqueue(async () => {
       const connection = await this.opening;
       const changes = await plan(connection.query);
@@ -50,7 +50,7 @@ export class Database {
     return this.enqueue(() => (this.opening = this.open(connect(removeFile))));
   }
 
-  private async open(connecting: Promise<OpenConnection>): Promise<OpenConnection> {
+  private async open(connecting: Promise<Connection>): Promise<Connection> {
     const connection = await connecting;
     await migrate(connection, dayOf(this.clock.now()));
     return connection;

@@ -1,17 +1,25 @@
 import { uniq } from 'es-toolkit';
-import { isMediaName, mediaIn } from '../../models/media/media';
+import { MEDIA_ENDINGS, mediaIn, TYPED_FIELDS } from '../../models/media/media';
 import type { Query } from './sql';
 
-/** Every media file that a child, task, reward or run names, each once. Drafts are not looked at. */
+/** Columns that are not worth a search of all history. Any other text is searched, a new column's too. */
+const NEVER_MEDIA = [...TYPED_FIELDS, 'title_key', 'outcome', 'child_id', 'day', 'kind'];
+
+/** Every media file that a row names, each once. Drafts are not looked at. */
 export async function readMediaNames(query: Query): Promise<string[]> {
-  const photos = await query<{ photo: string }>(
-    'SELECT photo FROM (SELECT photo FROM tasks UNION ALL SELECT photo FROM children UNION ALL SELECT photo FROM rewards UNION ALL SELECT photo FROM redemptions) WHERE photo IS NOT NULL;',
+  const columns = await query<{ tableName: string; name: string }>(
+    "SELECT t.name AS tableName, c.name FROM sqlite_master AS t, pragma_table_info(t.name) AS c WHERE t.type = 'table' AND c.type = 'TEXT' AND c.pk = 0;",
   );
-  // Years of unfinished runs keep their place, so only those with media in it are parsed.
-  const nested = await query<{ json: string }>(
-    'SELECT DISTINCT json FROM (SELECT voice AS json FROM tasks UNION ALL SELECT steps FROM tasks UNION ALL SELECT place FROM runs) WHERE instr(json, ?) OR instr(json, ?);',
-    '"photo":"',
-    '"file":"',
+  const searches = columns
+    .filter(({ name }) => !NEVER_MEDIA.includes(name))
+    .map(
+      ({ tableName, name }) =>
+        `SELECT ${name} AS text FROM ${tableName}${tableName === 'settings' ? " WHERE name <> 'draft'" : ''}`,
+    );
+  // Years of unfinished runs keep their place, so only text with media in it is parsed.
+  const rows = await query<{ text: string }>(
+    `SELECT DISTINCT text FROM (${searches.join(' UNION ALL ')}) WHERE ${MEDIA_ENDINGS.map(() => 'instr(text, ?)').join(' OR ')};`,
+    ...MEDIA_ENDINGS,
   );
-  return uniq(mediaIn([photos, nested.map(({ json }) => JSON.parse(json) as unknown)])).filter(isMediaName);
+  return uniq(rows.flatMap(({ text }) => mediaIn(/^[[{"]/.test(text) ? JSON.parse(text) : text)));
 }

@@ -1,11 +1,12 @@
 import type { Day } from '../../models/day';
-import { OpenFailure } from './open-failure';
-import { type Connection, sql } from './sql';
+import type { Rewrite, StoredRow } from '../../models/formats/stored-row';
+import { OpenFailure, upgradeProblemOf } from './open-failure';
+import { type Connection, type Query, sql, type Statement } from './sql';
 
 /**
  * Entry n takes the format from version n to n + 1. Never edit a released entry, and only add:
  * foreign keys stay on, so rebuilding a table would cascade away the history below it.
- * A statement's one `?` is bound to the date of the upgrade.
+ * * Its rows are then rewritten as `models/formats/` says. A statement's one `?` is bound to the date of the upgrade.
  */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
@@ -47,6 +48,18 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE INDEX runs_by_child ON runs (child_id, stars, completed_at);',
     'CREATE INDEX calm_sessions_by_day ON calm_sessions (child_id, day);',
   ],
+  [
+    "ALTER TABLE routines ADD name TEXT NOT NULL DEFAULT '';",
+    'ALTER TABLE routines ADD name_key TEXT;',
+    "ALTER TABLE routines ADD picture TEXT NOT NULL DEFAULT 'star';",
+    "ALTER TABLE routines ADD tint TEXT NOT NULL DEFAULT 'afterSchool';",
+    'ALTER TABLE routines ADD position INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE routines ADD starts_day INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE tasks ADD title_key TEXT;',
+    'ALTER TABLE closed_tasks ADD title_key TEXT;',
+    'ALTER TABLE rewards ADD title_key TEXT;',
+    'ALTER TABLE redemptions ADD title_key TEXT;',
+  ],
 ];
 
 /**
@@ -62,14 +75,39 @@ export async function migrate(
   if (!row) throw new OpenFailure('unreadable');
   if (row.user_version > migrations.length) throw new OpenFailure('newerVersion');
   if (row.user_version === migrations.length) return;
-  const pending = [
-    ...migrations.slice(row.user_version).flat(),
-    `PRAGMA user_version = ${migrations.length};`,
-  ];
-  const bound = pending.map((statement) =>
-    statement.includes('?') ? sql(statement, today) : sql(statement),
-  );
-  await connection.write(bound).catch((cause: unknown) => {
-    throw new OpenFailure('upgradeFailed', cause);
+  const from = row.user_version;
+  async function* pending(): AsyncGenerator<Statement[]> {
+    for (let format = from + 1; format <= migrations.length; format++) {
+      yield (migrations[format - 1] ?? []).map((statement) =>
+        statement.includes('?') ? sql(statement, today) : sql(statement),
+      );
+      // A new database has no rows.
+      if (from === 0) continue;
+      const { REWRITES } = await import('../../models/formats/upgrades');
+      for (const rewrite of REWRITES[format] ?? []) yield* updatesFor(connection.query, rewrite);
+    }
+  }
+  await connection
+    .write([sql(`PRAGMA user_version = ${migrations.length};`)], { more: pending() })
+    .catch((cause: unknown) => {
+      throw new OpenFailure(upgradeProblemOf(cause), cause);
+    });
+}
+
+/** One update for each distinct value that changes, since years of history repeat a few titles. */
+async function* updatesFor(query: Query, rewrite: Rewrite): AsyncGenerator<Statement[]> {
+  const { table, reads } = rewrite;
+  const rows = await query<StoredRow>(`SELECT DISTINCT ${reads.join(', ')} FROM ${table};`);
+  const updates = rows.flatMap((row) => {
+    const changes = Object.entries(rewrite.changes(row)).filter(
+      ([name, value]) => value !== (row[name] ?? null),
+    );
+    if (changes.length === 0) return [];
+    return sql(
+      `UPDATE ${table} SET ${changes.map(([name]) => `${name} = ?`).join(', ')} WHERE ${reads.map((name) => `${name} IS ?`).join(' AND ')};`,
+      ...changes.map(([, value]) => value),
+      ...reads.map((name) => row[name] ?? null),
+    );
   });
+  if (updates.length > 0) yield updates;
 }

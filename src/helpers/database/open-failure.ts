@@ -23,8 +23,17 @@ export function isMissingFile(error: unknown): boolean {
   return /module|wasm|WebAssembly|fetch/i.test(String(error));
 }
 
+export function isDamage(error: unknown): boolean {
+  return /malformed|corrupt|not a database/i.test(String(error));
+}
+
 export function openProblemOf(error: unknown): OpenProblem {
   if (error instanceof OpenFailure) return error.problem;
   if (isMissingFile(error)) return 'missingFile';
   return /storage method|backing store|denied|insecure/i.test(String(error)) ? 'noStorage' : 'unreadable';
+}
+
+export function upgradeProblemOf(error: unknown): OpenProblem {
+  if (isDamage(error)) return 'unreadable';
+  return error instanceof TypeError && isMissingFile(error) ? 'missingFile' : 'upgradeFailed';
 }

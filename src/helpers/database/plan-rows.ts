@@ -10,8 +10,8 @@ export async function readPlanHistory(query: Query, childId: string, from: Day):
     'SELECT plans_known_from AS knownFrom FROM children WHERE id = ?;',
     childId,
   );
-  const rows = await query<Pick<PastPlan, 'kind' | 'until'> & { plan: string }>(
-    'SELECT kind, until_day AS until, plan FROM past_plans WHERE child_id = ? AND until_day > ? ORDER BY until_day;',
+  const rows = await query<Pick<PastPlan, 'routineId' | 'until'> & { plan: string }>(
+    'SELECT kind AS routineId, until_day AS until, plan FROM past_plans WHERE child_id = ? AND until_day > ? ORDER BY until_day;',
     childId,
     from,
   );
@@ -31,7 +31,7 @@ export function keepPlan(before: Routine, until: Day): Statement[] {
     schedule: before.schedule,
     tasks: before.tasks.map(({ id, title, weekdays, withGrownUp }) => ({ id, title, weekdays, withGrownUp })),
   };
-  const key = [before.childId, before.kind, until];
+  const key = [before.childId, before.routineId, until];
   const later = 'FROM past_plans WHERE child_id = ? AND kind = ? AND until_day > ?';
   return [
     sql(

@@ -2,19 +2,20 @@ import { launch } from '../launch.fixture';
 import { readdirSync, readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
+import { travellingRows } from '../../models/backup/backup';
+import { BackupAudit } from '../../models/backup/backup-audit';
+import { TABLES } from '../../models/backup/backup-rows';
 import { dueThen } from '../../models/routines/plan-history';
 import { timeLeft } from '../../models/runs/timer';
 import { History } from '../insights/history';
 import { Media } from '../media/media';
 import { Rewards } from '../rewards/rewards';
-import { SOUND_ON } from '../settings/settings';
-import { MIGRATIONS } from './migrations';
 import { PhoneSqlite } from './phone-sqlite.fixture';
 
 const FOLDER = `${import.meta.dirname}/released`;
 
-it('has a database from every format', () => {
-  expect(readdirSync(FOLDER)).toHaveLength(MIGRATIONS.length);
+it('has a database from every released format', () => {
+  expect(readdirSync(FOLDER)).toEqual(['format-1.db', 'format-2.db']);
 });
 
 // Release 0.1.0 wrote this file through its screens, in New York time. It must never be regenerated.
@@ -43,7 +44,7 @@ it('opens the database of release 0.1.0 whole, with foreign keys on', async () =
     schedule: { enabled: true, startTime: '19:00', endTime: '00:30', weekdays: 0b0111111 },
     tasks: [{ title: 'Say "good night"', picture: 'star', stars: 3 }],
   });
-  expect([settings.get(SOUND_ON), gate.challenge()]).toEqual([false, 'type']);
+  expect([settings.get('soundOn'), gate.challenge()]).toEqual([false, 'type']);
   expect(sqlite.rows('SELECT DISTINCT plans_known_from AS day FROM children;')).toEqual([
     { day: '2027-01-14' },
   ]);
@@ -95,11 +96,10 @@ it('opens the database of release 0.2.0 whole', async () => {
   expect(files).toEqual(expect.arrayContaining(named));
 
   const rewards = app.get(Rewards);
-  await rewards.loaded;
   expect([rewards.balanceOf(second), rewards.jarOf(second).goal.title]).toEqual([3, 'Trip to the zoo']);
   expect(app.gate.answer('0420')).toBe(true);
 
-  const key = { childId: first, kind: 'morning', day: '2027-01-18' };
+  const key = { childId: first, routineId: 'morning', day: '2027-01-18' };
   const run = app.runs.find(key);
   expect(run.closed.map(({ title, outcome }) => `${title} ${outcome}`)).toEqual([
     'Go to the toilet done',
@@ -111,6 +111,23 @@ it('opens the database of release 0.2.0 whole', async () => {
     { title: 'Put on shoes' },
     { title: 'Get dressed', step: 1, skipped: true },
   ]);
-  for (const { id } of run.queue.slice(0, 3)) await app.runs.finishTask(key, id);
+  for (const { id } of run.queue.slice(0, 3)) await app.runs.finishTask(key, id, 'grownUp');
   expect(app.runs.earningsOf(first)).toEqual({ stars: 6, gardenRuns: 0 });
+});
+
+it.each([1, 2])('leaves nothing of format %i that a backup would refuse', async (format) => {
+  const { sqlite } = await launch(new PhoneSqlite(readFileSync(`${FOLDER}/format-${format}.db`)));
+  const audit = new BackupAudit();
+  for (const table of TABLES)
+    audit.check(table, travellingRows(table, sqlite.rows(`SELECT * FROM ${table};`)));
+  expect(audit.summary()).toHaveLength(2);
+  expect(sqlite.rows('SELECT DISTINCT title, title_key AS key FROM tasks;')).toEqual(
+    expect.arrayContaining([
+      { title: 'Get dressed', key: 'shirt' },
+      { title: 'Say "good night"', key: null },
+    ]),
+  );
+  expect(
+    sqlite.rows("SELECT DISTINCT title_key AS key FROM closed_tasks WHERE title = 'Eat breakfast';"),
+  ).toEqual([{ key: 'breakfast' }]);
 });

@@ -1,8 +1,9 @@
 import type { Redemption, Reward } from '../../models/rewards/reward';
+import { withCurrentTitle } from '../../models/supplied-title';
 import { insert, type Query, sql, type Statement, upsert } from './sql';
 
 const REDEMPTIONS =
-  'SELECT id, child_id AS childId, reward_id AS rewardId, title, picture, photo, cost, redeemed_at AS redeemedAt FROM redemptions';
+  'SELECT id, child_id AS childId, reward_id AS rewardId, title, title_key AS titleKey, picture, photo, cost, redeemed_at AS redeemedAt FROM redemptions';
 
 export interface StoredReward extends Reward {
   readonly position: number;
@@ -10,18 +11,12 @@ export interface StoredReward extends Reward {
 
 /** Cheapest first. */
 export async function readRewards(query: Query): Promise<StoredReward[]> {
-  const rows = await query<Omit<StoredReward, 'childIds'> & { forEveryone: number }>(
-    'SELECT id, position, title, picture, photo, cost, for_everyone AS forEveryone FROM rewards ORDER BY cost, position;',
+  const rows = await query<Omit<StoredReward, 'childIds'> & { forEveryone: number; childIds: string | null }>(
+    'SELECT id, position, title, title_key AS titleKey, picture, photo, cost, for_everyone AS forEveryone, (SELECT GROUP_CONCAT(child_id) FROM (SELECT child_id FROM reward_children JOIN children ON children.id = child_id WHERE reward_id = rewards.id ORDER BY children.position)) AS childIds FROM rewards ORDER BY cost, position;',
   );
-  const links = await query<{ rewardId: string; childId: string }>(
-    'SELECT reward_id AS rewardId, child_id AS childId FROM reward_children JOIN children ON id = child_id ORDER BY position;',
-  );
-  return rows.map(({ forEveryone, ...reward }) => ({
-    ...reward,
-    childIds:
-      forEveryone === 1
-        ? null
-        : links.flatMap(({ rewardId, childId }) => (rewardId === reward.id ? childId : [])),
+  return rows.map(({ forEveryone, childIds, ...reward }) => ({
+    ...withCurrentTitle(reward),
+    childIds: forEveryone === 1 ? null : (childIds?.split(',') ?? []),
   }));
 }
 
@@ -29,6 +24,7 @@ export function writeReward({
   id,
   position,
   title,
+  titleKey,
   picture,
   photo,
   cost,
@@ -38,50 +34,59 @@ export function writeReward({
     upsert(
       'rewards',
       { id },
-      { position, title, picture, photo, cost, for_everyone: Number(childIds === null) },
+      { position, title, title_key: titleKey, picture, photo, cost, for_everyone: Number(childIds === null) },
     ),
     sql('DELETE FROM reward_children WHERE reward_id = ?;', id),
     ...(childIds ?? []).map((childId) => insert('reward_children', { reward_id: id, child_id: childId })),
   ];
 }
 
-/** The id of each child's goal. */
-export async function readGoals(query: Query): Promise<Map<string, string>> {
-  const rows = await query<{ childId: string; rewardId: string }>(
-    'SELECT child_id AS childId, reward_id AS rewardId FROM goals;',
+/** What a child's jar is worked out from. */
+export interface Savings {
+  readonly childId: string;
+  readonly goalId: string | null;
+  readonly spent: number;
+  /** How many of their redemptions they have not seen celebrated. */
+  readonly uncheered: number;
+}
+
+export function readSavings(query: Query): Promise<Savings[]> {
+  return query<Savings>(
+    'SELECT children.id AS childId, goals.reward_id AS goalId, TOTAL(cost) AS spent, TOTAL(cheer_due) AS uncheered FROM children LEFT JOIN goals ON goals.child_id = children.id LEFT JOIN redemptions ON redemptions.child_id = children.id GROUP BY children.id;',
   );
-  return new Map(rows.map(({ childId, rewardId }) => [childId, rewardId]));
 }
 
 export function writeGoal(childId: string, rewardId: string): Statement {
   return upsert('goals', { child_id: childId }, { reward_id: rewardId });
 }
 
-/** The stars that each child has spent. */
-export async function readSpent(query: Query): Promise<Map<string, number>> {
-  const rows = await query<{ childId: string; spent: number }>(
-    'SELECT child_id AS childId, SUM(cost) AS spent FROM redemptions GROUP BY child_id;',
-  );
-  return new Map(rows.map(({ childId, spent }) => [childId, spent]));
-}
-
 /** The redemptions that their child has not seen celebrated, oldest first. */
-export function readUncheered(query: Query): Promise<Redemption[]> {
-  return query<Redemption>(`${REDEMPTIONS} WHERE cheer_due = 1 ORDER BY redeemed_at;`);
+export async function readUncheered(query: Query): Promise<Redemption[]> {
+  return (await query<Redemption>(`${REDEMPTIONS} WHERE cheer_due = 1 ORDER BY redeemed_at;`)).map(
+    withCurrentTitle,
+  );
 }
 
 /** Newest first. */
-export function readLog(query: Query, childId: string, count: number): Promise<Redemption[]> {
-  return query<Redemption>(
+export async function readLog(query: Query, childId: string, count: number): Promise<Redemption[]> {
+  const log = await query<Redemption>(
     `${REDEMPTIONS} WHERE child_id = ? ORDER BY redeemed_at DESC LIMIT ?;`,
     childId,
     count,
   );
+  return log.map(withCurrentTitle);
 }
 
-export function insertRedemption({ childId, rewardId, redeemedAt, ...kept }: Redemption): Statement {
+export function insertRedemption({
+  childId,
+  rewardId,
+  redeemedAt,
+  titleKey,
+  ...kept
+}: Redemption): Statement {
   return insert('redemptions', {
     ...kept,
+    title_key: titleKey,
     child_id: childId,
     reward_id: rewardId,
     redeemed_at: redeemedAt,

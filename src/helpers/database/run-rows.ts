@@ -1,11 +1,12 @@
 import type { Day } from '../../models/day';
-import { type Task, wholeTask } from '../../models/routines/task';
+import { withCurrentWords } from '../../models/routines/task';
 import type { Earnings } from '../../models/runs/earnings';
-import { closedAs, type ClosedTask, queued, type QueuedTask, type Run, starsOf } from '../../models/runs/run';
+import { closedAs, type ClosedTask, type Run, starsOf } from '../../models/runs/run';
+import { withCurrentTitle } from '../../models/supplied-title';
 import { type Query, sql, type Statement, upsert } from './sql';
 
-/** The tasks still to do. Format 1 kept the first one's step and timer beside the list. */
-type Place = Partial<Pick<QueuedTask, 'step' | 'timer'>> & { queue: readonly (Task & Partial<QueuedTask>)[] };
+/** The tasks still to do. */
+type Place = Pick<Run, 'queue'>;
 
 type RunRow = Omit<Run, 'queue' | 'closed' | 'cheerDue' | 'repeated'> & {
   id: number;
@@ -19,12 +20,12 @@ const RUN_ID = 'SELECT id FROM runs WHERE day = ? AND child_id = ? AND kind = ?'
 
 export async function readRuns(query: Query, from: Day, to: Day): Promise<Run[]> {
   const runs = await query<RunRow>(
-    'SELECT id, child_id AS childId, day, kind, started_at AS startedAt, touched_at AS touchedAt, completed_at AS completedAt, place, cheer_due AS cheerDue, repeated FROM runs WHERE day BETWEEN ? AND ?;',
+    'SELECT id, child_id AS childId, day, kind AS routineId, started_at AS startedAt, touched_at AS touchedAt, completed_at AS completedAt, place, cheer_due AS cheerDue, repeated FROM runs WHERE day BETWEEN ? AND ?;',
     from,
     to,
   );
   const closed = await query<ClosedRow>(
-    'SELECT run_id AS runId, task_id AS id, title, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
+    'SELECT run_id AS runId, task_id AS id, title, title_key AS titleKey, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
     from,
     to,
   );
@@ -32,9 +33,9 @@ export async function readRuns(query: Query, from: Day, to: Day): Promise<Run[]>
     ...run,
     cheerDue: run.cheerDue === 1,
     repeated: run.repeated === 1,
-    queue: place === null ? [] : queueOf(JSON.parse(place) as Place),
+    queue: place === null ? [] : (JSON.parse(place) as Place).queue.map(withCurrentWords),
     closed: closed.flatMap(({ runId, ...task }) =>
-      runId === id ? { ...task, skipped: task.skipped === 1 } : [],
+      runId === id ? { ...withCurrentTitle(task), skipped: task.skipped === 1 } : [],
     ),
   }));
 }
@@ -49,7 +50,7 @@ export async function readEarnings(query: Query): Promise<Map<string, Earnings>>
 
 /** `before` is the run as stored, if it is. */
 export function writeRun(before: Run | undefined, after: Run): Statement[] {
-  const key = { day: after.day, child_id: after.childId, kind: after.kind };
+  const key = { day: after.day, child_id: after.childId, kind: after.routineId };
   const reopened = before?.closed.filter(({ id }) => !closedAs(after, id)) ?? [];
   const closed = after.closed.filter(({ id }) => !(before && closedAs(before, id)));
   return [
@@ -69,9 +70,10 @@ export function writeRun(before: Run | undefined, after: Run): Statement[] {
     ),
     ...closed.map((task) =>
       sql(
-        `INSERT INTO closed_tasks (run_id, position, task_id, title, stars, skipped, skipped_at, outcome, closed_at) SELECT id, (SELECT COALESCE(MAX(position) + 1, 0) FROM closed_tasks WHERE run_id = run.id), ?, ?, ?, ?, ?, ?, ? FROM (${RUN_ID}) AS run;`,
+        `INSERT INTO closed_tasks (run_id, position, task_id, title, title_key, stars, skipped, skipped_at, outcome, closed_at) SELECT id, (SELECT COALESCE(MAX(position) + 1, 0) FROM closed_tasks WHERE run_id = run.id), ?, ?, ?, ?, ?, ?, ?, ? FROM (${RUN_ID}) AS run;`,
         task.id,
         task.title,
+        task.titleKey,
         task.stars,
         Number(task.skipped),
         task.skippedAt,
@@ -81,8 +83,4 @@ export function writeRun(before: Run | undefined, after: Run): Statement[] {
       ),
     ),
   ];
-}
-
-function queueOf({ queue, ...ofFirst }: Place): QueuedTask[] {
-  return queue.map((task, index) => ({ ...queued(task), ...wholeTask(task), ...(index === 0 && ofFirst) }));
 }

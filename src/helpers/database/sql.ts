@@ -35,6 +35,8 @@ export function upsert(table: string, key: Columns, columns: Columns): Statement
 export interface WriteOptions {
   /** Also leaves no trace of deleted rows in the file. */
   readonly scrub?: boolean;
+  /** Statements that follow in the same transaction, for when there are too many to hold at once. */
+  readonly more?: AsyncIterable<Statement[]>;
 }
 
 /** The SQLite plugin, behaving alike on phones and on the web. It takes one call at a time. */

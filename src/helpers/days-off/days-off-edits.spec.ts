@@ -2,6 +2,8 @@ import { launch } from '../launch.fixture';
 import { expect, it } from 'vitest';
 import { at } from '../../models/examples.fixture';
 import { dueThen } from '../../models/routines/plan-history';
+import { SCHOOL_DAYS, WEEKEND } from '../../models/routines/schedule';
+import { wholeTask } from '../../models/routines/task.fixture';
 import { History } from '../insights/history';
 import { DaysOffEdits } from './days-off-edits';
 
@@ -53,4 +55,22 @@ it("never turns a deleted child's days off into everyone's", async () => {
   await app.get(DaysOffEdits).add({ childId: kit.childId, firstDay: MON, lastDay: WED, runsLike: null });
   await app.family.deleteChild(kit.childId);
   expect(toDo(app, sam)).toBe('A,B,Pill');
+});
+
+it('leaves a begun routine alone when the days off are still to come', async () => {
+  const { app, kit } = await family();
+  await app.runs.start(app.routines.get(kit), MON);
+  await app.runs.finishTask({ ...kit, day: MON }, 'Kit-A');
+  await app.edits.saveTask(kit, wholeTask({ title: 'B', weekdays: WEEKEND }), 'Kit-B');
+  await app.get(DaysOffEdits).add({ childId: null, firstDay: TUE, lastDay: WED, runsLike: null });
+  expect(toDo(app, kit)).toBe('B,Pill');
+});
+
+it('lets go of a begun routine that a holiday does without', async () => {
+  const { app, kit } = await family();
+  await app.edits.saveSchedule(kit, { ...app.routines.get(kit).schedule, weekdays: SCHOOL_DAYS });
+  await app.runs.start(app.routines.get(kit), MON);
+  await app.runs.finishTask({ ...kit, day: MON }, 'Kit-A');
+  await app.get(DaysOffEdits).add({ childId: null, firstDay: MON, lastDay: WED, runsLike: 5 });
+  expect(app.runs.find({ ...kit, day: MON }).queue).toEqual([]);
 });

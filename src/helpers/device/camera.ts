@@ -3,12 +3,22 @@ import { Camera as Plugin, CameraResultType, CameraSource } from '@capacitor/cam
 import { Capacitor } from '@capacitor/core';
 import { MAX_PHOTO_SIDE, type PhotoSource } from '../../models/media/photo';
 import { Refusal } from '../../models/refusal';
+import { type Message, msg, t } from '../../models/words';
 import { noteError } from '../errors';
 import { AppState } from './app-state';
 import { fromBase64 } from './base64';
 import { Files } from './files';
 
-const PLACES: Record<PhotoSource, string> = { camera: 'the camera', library: 'your photos' };
+const PROBLEMS: Record<PhotoSource, { denied: Message; failed: Message }> = {
+  camera: {
+    denied: msg('The app is not allowed to use the camera. You can allow it in this device’s settings.'),
+    failed: msg('The app could not get a picture from the camera.'),
+  },
+  library: {
+    denied: msg('The app is not allowed to use your photos. You can allow it in this device’s settings.'),
+    failed: msg('The app could not get a picture from your photos.'),
+  },
+};
 /** The app's private storage on Android and on iOS, where no photo library lies. */
 const OWN_FOLDERS = /^\/data\/(user|data)\/|\/Containers\/Data\/Application\//;
 
@@ -32,11 +42,7 @@ export class Camera {
       const { message } = error as Error;
       if (/cancel/i.test(message)) return null;
       noteError(error);
-      throw new NoPhotos(
-        /denied|access/i.test(message)
-          ? `The app is not allowed to use ${PLACES[source]}. You can allow it in this device’s settings.`
-          : `The app could not get a picture from ${PLACES[source]}.`,
-      );
+      throw new NoPhotos(t(PROBLEMS[source][/denied|access/i.test(message) ? 'denied' : 'failed']));
     }
   }
 

@@ -2,23 +2,25 @@ import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { VoiceRecorder } from '@independo/capacitor-voice-recorder';
 import { Refusal } from '../../models/refusal';
+import { type Message, msg, t } from '../../models/words';
 import { noteError } from '../errors';
 import { fromBase64 } from './base64';
 import { Files } from './files';
 
-const NOT_ALLOWED =
-  'The app is not allowed to use the microphone. You can allow it in the settings of this device or browser. The task works without a recording.';
-const NO_MICROPHONE = 'This device has no microphone. The task works without a recording.';
+const NOT_ALLOWED = msg(
+  'The app is not allowed to use the microphone. You can allow it in the settings of this device or browser. The task works without a recording.',
+);
+const NO_MICROPHONE = msg('This device has no microphone. The task works without a recording.');
 
 /** By the plugin's error code, or the name of the browser's error. */
-const PROBLEMS: Readonly<Record<string, string>> = {
+const PROBLEMS: Readonly<Record<string, Message>> = {
   MISSING_PERMISSION: NOT_ALLOWED,
   NotAllowedError: NOT_ALLOWED,
   NotFoundError: NO_MICROPHONE,
   OverconstrainedError: NO_MICROPHONE,
-  DEVICE_CANNOT_VOICE_RECORD: 'Sound cannot be recorded here. The task works without a recording.',
-  MICROPHONE_BEING_USED: 'Another app is using the microphone. Try again when it has finished.',
-  EMPTY_RECORDING: 'Nothing was recorded. Tap Record, say the words, then tap Stop.',
+  DEVICE_CANNOT_VOICE_RECORD: msg('Sound cannot be recorded here. The task works without a recording.'),
+  MICROPHONE_BEING_USED: msg('Another app is using the microphone. Try again when it has finished.'),
+  EMPTY_RECORDING: msg('Nothing was recorded. Tap Record, say the words, then tap Stop.'),
 };
 
 /** The microphone. Whatever goes wrong is a `Refusal`. */
@@ -54,5 +56,5 @@ async function startOnWeb(): Promise<void> {
 function refuse(error: unknown): never {
   noteError(error);
   const { code = '', name } = error as Error & { code?: string };
-  throw new Refusal(PROBLEMS[code] ?? PROBLEMS[name] ?? 'The microphone did not work. Try again.');
+  throw new Refusal(t(PROBLEMS[code] ?? PROBLEMS[name] ?? msg('The microphone did not work. Try again.')));
 }

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Tint } from '../../models/routines/routine';
-import { Settings, SOUND_ON } from '../settings/settings';
+import { Settings } from '../settings/settings';
 import { AppState } from './app-state';
 
 interface Tune {
@@ -49,9 +49,9 @@ export class Sound {
     this.sound({ hertz: [], secondsApart: 0, secondsEach: 0 }, 0).catch(() => undefined);
   }
 
-  play(name: keyof typeof TUNES, timeOfDay: Tint): void {
+  play(name: keyof typeof TUNES, tint: Tint): void {
     if (!this.audible()) return;
-    this.sound(TUNES[name], timeOfDay === 'bedtime' ? BEDTIME_VOLUME : VOLUME).catch(() => undefined);
+    this.sound(TUNES[name], tint === 'bedtime' ? BEDTIME_VOLUME : VOLUME).catch(() => undefined);
   }
 
   stop(): void {
@@ -59,7 +59,7 @@ export class Sound {
   }
 
   private audible(): boolean {
-    return !this.away && this.settings.get(SOUND_ON);
+    return !this.away && this.settings.get('soundOn');
   }
 
   private async sound({ hertz, secondsApart, secondsEach }: Tune, volume: number): Promise<void> {

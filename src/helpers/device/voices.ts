@@ -1,9 +1,10 @@
-import { inject, Injectable, signal, type Signal } from '@angular/core';
+import { inject, Injectable, signal } from '@angular/core';
 import { TextToSpeech } from '@capacitor-community/text-to-speech';
 import { Capacitor } from '@capacitor/core';
 import { delay, sortBy, withTimeout } from 'es-toolkit';
 import { SECOND } from '../../models/day';
 import { patienceFor, type Voice, voicesFor } from '../../models/speech/voice';
+import { afterPaint } from '../after-paint';
 import { AppState } from './app-state';
 
 const GENTLE_RATE = 0.9;
@@ -18,11 +19,13 @@ export class Voices {
   /** Android lists voices that are not downloaded, and only speaking finds them out. */
   private readonly failed = signal<ReadonlySet<string>>(new Set());
   private readonly warm = signal(false);
+  /** The engine is left alone until the first screen has been drawn. */
+  readonly started = new Promise<void>(afterPaint);
   private readonly warmedUp = this.warmUp();
 
   readonly all = this.listed.asReadonly();
   /** False while an empty list may only mean that the engine is still starting. */
-  readonly known: Signal<boolean> = this.warm.asReadonly();
+  readonly known = this.warm.asReadonly();
   readonly deviceLanguage: string = navigator.language;
 
   constructor() {
@@ -76,6 +79,7 @@ export class Voices {
 
   /** Browsers fill their list late, and Android rejects, with no event to wait for, until its engine has started. */
   private async warmUp(): Promise<void> {
+    await this.started;
     const poll = async (): Promise<void> => {
       while (!this.warm() && !(await this.list()).some((voice) => voice.localService)) {
         await delay(WARM_UP_POLL_MS);

@@ -1,10 +1,11 @@
+import '../../models/words.fixture';
 import { AVATARS, BUDDIES } from '../../models/children/child';
 import { SECOND, shiftDay } from '../../models/day';
 import type { RewardDetails } from '../../models/rewards/reward';
 import { dueOn } from '../../models/routines/due';
-import { emptyRoutine, STANDARD_IDS } from '../../models/routines/routine';
+import { emptyRoutine, STANDARD_IDS } from '../../models/routines/standard-routines';
 import { withStarterTasks } from '../../models/routines/starter-routine';
-import { type PartialTask, wholeTask } from '../../models/routines/task';
+import { type PartialTask, wholeTask } from '../../models/routines/task.fixture';
 import { afterCheer, finishTask, isOnLastStep, nextStep, resumeRun, skipTask } from '../../models/runs/run';
 import { runOf } from '../../models/runs/run-tasks';
 import { MIGRATIONS } from '../database/migrations';
@@ -51,9 +52,9 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
 
   plans.forEach((plan, position) => {
     const childId = `child-${String(position).padStart(2, '0')}`;
-    const routines = STANDARD_IDS.map((kind) => {
-      const routine = emptyRoutine({ childId, kind });
-      if (kind === 'morning' && plan.tasks)
+    const routines = STANDARD_IDS.map((id) => {
+      const routine = emptyRoutine(childId, id);
+      if (id === 'morning' && plan.tasks)
         return { ...routine, tasks: plan.tasks.map((task) => wholeTask({ id: newId(), ...task })) };
       return (plan.starters ?? !plan.tasks) ? withStarterTasks(routine, newId) : routine;
     }).filter(({ tasks }) => tasks.length > 0);
@@ -71,7 +72,7 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
       insert('children', child),
       ...routines.flatMap(writeRoutine),
       ...(plan.rewards ?? []).flatMap(({ redeemed, ...details }, index) => {
-        const reward = { ...details, id: newId(), photo: null };
+        const reward = { ...details, titleKey: null, id: newId(), photo: null };
         return [
           ...writeReward({ ...reward, position: index, childIds: [childId] }),
           ...(redeemed ? [insertRedemption({ ...reward, childId, rewardId: reward.id, redeemedAt: 0 })] : []),

@@ -5,7 +5,6 @@ import { connect } from '../database/connection';
 import { Database } from '../database/database';
 import { migrate, MIGRATIONS } from '../database/migrations';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
-import { SOUND_ON } from '../settings/settings';
 
 async function twoChildren() {
   const app = await launch(undefined, at('2027-01-11 07:30'));
@@ -71,11 +70,11 @@ describe('deleting', () => {
   it('all data leaves no readable name, not even an earlier one', async () => {
     const { family, children, settings, sqlite } = await twoChildren();
     await children.update(children.all()[0].id, { ...children.all()[0], name: 'K' });
-    await settings.save(SOUND_ON, false);
+    await settings.save('soundOn', false);
     await family.deleteEverything();
     expect(counts(sqlite)).toEqual([0, 0, 0, 0, 0, 0]);
     expect(sqlite.file().toString()).not.toMatch(/Štěpán|Stepan|Hug/);
-    expect((await launch(sqlite)).settings.get(SOUND_ON)).toBe(true);
+    expect((await launch(sqlite)).settings.get('soundOn')).toBe(true);
   });
 
   it('all data empties memory too, and leaves no draft or PIN', async () => {

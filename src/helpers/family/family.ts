@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import type { SettingName } from '../../models/settings/settings';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
@@ -7,15 +8,12 @@ import { type OpenProblem, openProblemOf } from '../database/open-failure';
 import { type Query, sql, type Statement } from '../database/sql';
 import { emptyEveryTable } from '../database/tables';
 import { noteError } from '../errors';
+import { Media } from '../media/media';
+import { Rewards } from '../rewards/rewards';
 import { Routines } from '../routines/routines';
 import { Runs } from '../runs/runs';
-import { Draft, DRAFT } from '../saves/draft';
+import { Draft } from '../saves/draft';
 import { Settings } from '../settings/settings';
-
-/** A helper that keeps some of the family's data in memory. */
-export interface Part {
-  load(query: Query): void | Promise<void>;
-}
 
 /** The family's data as a whole: loading it into memory, and the only two ways of erasing history. */
 @Injectable({ providedIn: 'root' })
@@ -24,12 +22,14 @@ export class Family {
   private readonly clock = inject(Clock);
   private readonly runs = inject(Runs);
   private readonly children = inject(Children);
+  private readonly media = inject(Media);
   /** Settings come first, so that the PIN still guards a database whose other tables are damaged. */
-  private readonly parts: Part[] = [
+  private readonly parts = [
     inject(Settings),
     this.children,
     inject(Routines),
     this.runs,
+    inject(Rewards),
     inject(Draft),
   ];
 
@@ -47,17 +47,22 @@ export class Family {
     for (const part of this.parts) await part.load(query);
   }
 
-  /** For a part that the first screen can do without. It is loaded now, and from then on with the rest. */
-  join(part: Part): Promise<void> {
-    this.parts.push(part);
-    return this.database.read(async (query) => part.load(query));
+  /** For when the stored family has been erased or replaced. Files that it no longer names go too. */
+  async reload(query: Query): Promise<void> {
+    await this.load(query);
+    await this.media.sweepAfterErasing(query);
+  }
+
+  /** A database that did not open names nothing, and its files may be all that is left. */
+  async sweepMedia(): Promise<void> {
+    if (!(await this.loaded)) await this.media.sweep();
   }
 
   /** Takes the child's routines and history with it, and any draft, which could name them. */
   deleteChild(id: string): Promise<void> {
     return this.erase(() => [
       sql('DELETE FROM children WHERE id = ?;', id),
-      sql('DELETE FROM settings WHERE name = ?;', DRAFT.name),
+      sql('DELETE FROM settings WHERE name = ?;', 'draft' satisfies SettingName),
     ]);
   }
 
@@ -67,7 +72,7 @@ export class Family {
 
   private erase(plan: (query: Query) => Statement[] | Promise<Statement[]>): Promise<void> {
     return this.database.commit(
-      async (query) => [{ statements: await plan(query), show: () => this.load(query) }],
+      async (query) => [{ statements: await plan(query), show: () => this.reload(query) }],
       { scrub: true },
     );
   }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { STARTER_TIMES } from '../../models/routines/routine';
+import { STARTER_TIMES } from '../../models/routines/standard-routines';
 import { MAX_STEPS } from '../../models/routines/task';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
 import { insert, sql } from '../database/sql';
@@ -18,6 +18,7 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
   const tasks = sqlite.rows('SELECT id FROM tasks;');
   const steps = Array.from({ length: photos }, (_, at) => ({
     text: `Step ${at}`,
+    textKey: null,
     picture: null,
     photo: file(`${mark}-${at}.jpg`),
     voice: null,
@@ -77,7 +78,7 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
       ),
       insert('calm_sessions', { id: 'calm', child_id, day: '2027-01-10', started_at: 1, cycles: 3 }),
       insert('settings', { name: 'soundOn', value: 'false' }),
-      insert('settings', { name: 'usualTimes', value: JSON.stringify(STARTER_TIMES) }),
+      insert('settings', { name: 'defaultTimes', value: JSON.stringify(STARTER_TIMES) }),
     ],
   });
   return { file: sqlite.file(), media };

@@ -1,11 +1,8 @@
-import { computed, inject, Injectable, linkedSignal, signal, type Signal } from '@angular/core';
+import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
 import {
   afterForgetting,
   afterMiss,
-  type Challenge,
   challengeOf,
-  CLEAN_RECORD,
-  type GateRecord,
   judge,
   newQuestion,
   pauseSecondsLeft,
@@ -14,15 +11,11 @@ import {
   settle,
   waitMinutesLeft,
 } from '../../models/gate/gate';
+import { CLEAN_RECORD, type GateRecord } from '../../models/gate/gate-record';
 import { refuseAny } from '../../models/refusal';
 import { Clock } from '../clock';
 import { noteError } from '../errors';
-import { type Setting, Settings } from '../settings/settings';
-
-/** Format 1 stored only the misses and the pause. */
-const RECORD: Setting<Partial<GateRecord>> = { name: 'gate', fallback: CLEAN_RECORD };
-const PIN: Setting<string | null> = { name: 'pin', fallback: null };
-const PIN_OFFERED: Setting<boolean> = { name: 'pinOffered', fallback: false };
+import { Settings } from '../settings/settings';
 
 /** The question that tells a grown-up from a child, with its misses and its PIN. It unlocks nothing itself. */
 @Injectable({ providedIn: 'root' })
@@ -30,23 +23,18 @@ export class Gate {
   private readonly clock = inject(Clock);
   private readonly settings = inject(Settings);
   private readonly asked = signal(newQuestion(Math.random));
-  private readonly stored = computed(() => this.settings.get(RECORD));
+  private readonly stored = computed(() => this.settings.get('gate'));
   /** Runs ahead of the stored record, so that a full disk neither disarms the gate nor locks it. */
-  private readonly record = linkedSignal((): GateRecord => {
-    const record = { ...CLEAN_RECORD, ...this.stored() };
-    return { ...record, mustType: record.mustType || record.misses > 0 };
-  });
-  private readonly pin = computed(() => this.settings.get(PIN));
+  private readonly record = linkedSignal(this.stored);
+  private readonly pin = computed(() => this.settings.get('pin'));
 
   readonly question = this.asked.asReadonly();
-  readonly challenge: Signal<Challenge> = computed(() =>
-    challengeOf(this.record(), this.pin(), this.clock.now()),
-  );
-  readonly pauseSeconds: Signal<number> = computed(() => pauseSecondsLeft(this.record(), this.clock.now()));
+  readonly challenge = computed(() => challengeOf(this.record(), this.pin(), this.clock.now()));
+  readonly pauseSeconds = computed(() => pauseSecondsLeft(this.record(), this.clock.now()));
   /** Until a forgotten PIN gives way to a sum. 0 if nobody is waiting. */
-  readonly waitMinutes: Signal<number> = computed(() => waitMinutesLeft(this.record(), this.clock.now()));
-  readonly hasPin: Signal<boolean> = computed(() => this.pin() !== null);
-  readonly offersPin: Signal<boolean> = computed(() => !this.hasPin() && !this.settings.get(PIN_OFFERED));
+  readonly waitMinutes = computed(() => waitMinutesLeft(this.record(), this.clock.now()));
+  readonly hasPin = computed(() => this.pin() !== null);
+  readonly offersPin = computed(() => !this.hasPin() && !this.settings.get('pinOffered'));
 
   constructor() {
     this.clock.ticks.subscribe(() => this.keep(settle(this.record(), this.clock.now())));
@@ -74,27 +62,27 @@ export class Gate {
 
   async setPin(typed: string): Promise<void> {
     refuseAny(pinProblem(typed));
-    await this.settings.save(PIN, pinOf(typed));
+    await this.settings.save('pin', pinOf(typed));
     await this.declinePin();
   }
 
   removePin(): Promise<void> {
-    return this.settings.save(PIN, null);
+    return this.settings.save('pin', null);
   }
 
   declinePin(): Promise<void> {
-    return this.settings.save(PIN_OFFERED, true);
+    return this.settings.save('pinOffered', true);
   }
 
   /** Grown-up Home then offers a new one. */
   private async forgetPin(): Promise<void> {
     await this.removePin();
-    await this.settings.save(PIN_OFFERED, false);
+    await this.settings.save('pinOffered', false);
   }
 
   private keep(record: GateRecord): void {
     if (record === this.record()) return;
     this.record.set(record);
-    this.settings.save(RECORD, record).catch(noteError);
+    this.settings.save('gate', record).catch(noteError);
   }
 }

@@ -1,5 +1,5 @@
-import { inject, Injectable, signal, type WritableSignal } from '@angular/core';
-import { IDLE_LIMIT } from '../../models/gate/gate';
+import { inject, Injectable, signal } from '@angular/core';
+import { IDLE_LIMIT } from '../../models/gate/gate-record';
 import { ATTENTION_SPAN } from '../../models/runs/run';
 import { Clock } from '../clock';
 import { AppState } from '../device/app-state';
@@ -21,7 +21,7 @@ export class GrownUpAccess {
 
   readonly state = this.current.asReadonly();
   /** True while the gate's question covers grown-up mode, before paying or sending data away. */
-  readonly checking: WritableSignal<boolean> = signal(false);
+  readonly checking = signal(false);
 
   constructor() {
     inject(AppState).left.subscribe(() => {

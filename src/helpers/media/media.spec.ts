@@ -2,9 +2,11 @@ import { newDisk } from '../device/files.fixture';
 import { launch } from '../launch.fixture';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { mediaIn } from '../../models/media/media';
-import { NEW_STEP, wholeTask } from '../../models/routines/task';
+import { NEW_STEP } from '../../models/routines/task';
+import { wholeTask } from '../../models/routines/task.fixture';
 import { Database } from '../database/database';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
+import { insertRedemption } from '../database/reward-rows';
 import { sql } from '../database/sql';
 import { Files } from '../device/files';
 import { Copies } from '../routines/copies';
@@ -28,7 +30,7 @@ async function start(sqlite?: PhoneSqlite) {
     await app.get(Database).read(async () => undefined);
     await media.withoutSweeping(async () => undefined);
   };
-  media.start();
+  void app.family.sweepMedia();
   await app.family.loaded;
   await swept();
   return { ...app, media, swept };
@@ -98,7 +100,31 @@ describe('the sweep', () => {
     const again = await start(app.sqlite);
     expect(stored()).toEqual(named);
     disk.media.delete('step.jpg');
-    expect(await again.media.photos()).toEqual(['draft.jpg', 'task.jpg', 'child.jpg', 'reward.jpg']);
+    expect(await again.media.photos()).toEqual(['draft.jpg', 'child.jpg', 'task.jpg', 'reward.jpg']);
+  });
+
+  it('keeps the photo of a redeemed reward that has gone, and one in a column that it has never heard of', async () => {
+    const app = await start();
+    const { childId } = await app.addChild('Kit');
+    plant('redeemed.jpg', 'new.jpg', 'stray.jpg');
+    const entry = {
+      id: 'r',
+      childId,
+      rewardId: 'gone',
+      title: 'stray.jpg',
+      titleKey: null,
+      picture: 'star',
+      cost: 1,
+      redeemedAt: 1,
+    };
+    app.sqlite.executeSet({
+      set: [
+        insertRedemption({ ...entry, photo: 'redeemed.jpg' }),
+        sql(`ALTER TABLE children ADD later TEXT DEFAULT '{"cards":["new.jpg"]}';`),
+      ],
+    });
+    await start(app.sqlite);
+    expect(stored()).toEqual(['new.jpg', 'redeemed.jpg']);
   });
 
   it("keeps a replaced photo for as long as today's run shows it", async () => {
@@ -150,7 +176,7 @@ describe('the sweep', () => {
     const app = await launch(
       new PhoneSqlite(Buffer.from('not a database, though long enough to look like one')),
     );
-    app.get(Media).start();
+    void app.family.sweepMedia();
     await new Promise((resolve) => setTimeout(resolve, 20));
     expect([app.problem, stored()]).toEqual(['unreadable', ['only-copy.jpg']]);
   });

@@ -7,7 +7,6 @@ import { newId } from '../database/new-id';
 import type { Query } from '../database/sql';
 import { Files } from '../device/files';
 import { noteError } from '../errors';
-import { Family } from '../family/family';
 import { Draft } from '../saves/draft';
 
 /**
@@ -17,7 +16,7 @@ import { Draft } from '../saves/draft';
 @Injectable({ providedIn: 'root' })
 export class Media {
   private readonly database = inject(Database);
-  private readonly family = inject(Family);
+
   private readonly draft = inject(Draft);
   private readonly files = inject(Files);
   private readonly urls = new Map<string, string>();
@@ -27,12 +26,8 @@ export class Media {
   private sweepDue = false;
   private sweeping = Promise.resolve();
 
-  start(): void {
-    // A database that did not open names nothing, and its files may be all that is left.
-    this.family.loaded.then((problem) => (problem ? undefined : this.family.join(this))).catch(noteError);
-  }
-
-  async load(query: Query): Promise<void> {
+  /** Call it in the database's turn. No editor outlives the data that it was editing. */
+  async sweepAfterErasing(query: Query): Promise<void> {
     this.added.clear();
     await this.beginSweep(query);
   }

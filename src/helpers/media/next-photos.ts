@@ -1,8 +1,9 @@
-import { effect, inject, Injectable } from '@angular/core';
-import { maxBy } from 'es-toolkit';
+import { computed, effect, inject, Injectable } from '@angular/core';
+import { isEqual } from 'es-toolkit';
+import { nextTasks } from '../../models/agenda/agenda';
 import { isPhoto, mediaIn } from '../../models/media/media';
+import { Agendas } from '../agenda/agendas';
 import { Children } from '../children/children';
-import { Runs } from '../runs/runs';
 import { Media } from './media';
 
 /** Keeps the photos of each child's current and next task decoded, so that they appear as soon as a drawing does. */
@@ -13,12 +14,13 @@ export class NextPhotos {
 
   constructor() {
     const children = inject(Children);
-    const runs = inject(Runs);
+    const agendas = inject(Agendas);
+    const wanted = computed(
+      () => mediaIn(children.all().map(({ id }) => nextTasks(agendas.of(id)))).filter(isPhoto),
+      { equal: isEqual },
+    );
     effect(() => {
-      const tasks = children
-        .all()
-        .flatMap(({ id }) => maxBy(runs.of(id), ({ touchedAt }) => touchedAt)?.queue.slice(0, 2) ?? []);
-      const names = mediaIn(tasks).filter(isPhoto);
+      const names = wanted();
       this.ready = new Map(names.map((name) => [name, this.ready.get(name) ?? this.decode(name)]));
     });
   }

@@ -9,6 +9,7 @@ import {
   undecodableProblem,
 } from '../../models/media/photo';
 import { Refusal, refuseAny } from '../../models/refusal';
+import { t } from '../../models/words';
 import { Camera } from '../device/camera';
 import { noteError } from '../errors';
 import { GrownUpAccess } from '../gate/grown-up-access';
@@ -67,6 +68,6 @@ async function redraw(picture: Blob): Promise<Blob> {
     canvas.toBlob(resolve, 'image/jpeg', PHOTO_QUALITY),
   );
   if (!context || !jpeg)
-    throw new Refusal('This device has too little memory for this photo. Choose a smaller one.');
+    throw new Refusal(t('This device has too little memory for this photo. Choose a smaller one.'));
   return jpeg;
 }

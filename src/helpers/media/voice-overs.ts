@@ -4,6 +4,7 @@ import { type Instant, SECOND } from '../../models/day';
 import type { Recording } from '../../models/media/media';
 import { MAX_RECORDING_SECONDS, secondsLeftAfter } from '../../models/media/voice-over';
 import { Refusal } from '../../models/refusal';
+import { t } from '../../models/words';
 import { Clock } from '../clock';
 import { AppState } from '../device/app-state';
 import { Recorder } from '../device/recorder';
@@ -76,7 +77,7 @@ export class VoiceOvers {
       // Hushing it before it starts rejects too.
       if (this.heard() !== file) return;
       this.hush();
-      throw new Refusal('This recording is missing, or cannot be played on this device. Record it again.');
+      throw new Refusal(t('This recording is missing, or cannot be played on this device. Record it again.'));
     });
   }
 

@@ -1,4 +1,4 @@
-import { Injectable, signal, type Signal } from '@angular/core';
+import { Injectable, signal } from '@angular/core';
 import { withTimeout } from 'es-toolkit';
 import { SECOND } from '../../models/day';
 import { noteError } from '../errors';
@@ -26,7 +26,7 @@ export class Ads {
   private gaveUp = false;
 
   readonly offered = this.bannerId !== undefined;
-  readonly slotOpen: Signal<boolean> = this.slot.asReadonly();
+  readonly slotOpen = this.slot.asReadonly();
 
   /** An ad that failed or was slow is not asked for again until the next visit to grown-up mode. */
   beginVisit(): void {

@@ -1,12 +1,10 @@
-import { computed, effect, inject, Injectable, Injector, type Signal } from '@angular/core';
+import { computed, effect, inject, Injectable, Injector } from '@angular/core';
 import { fromEvent, map, merge } from 'rxjs';
 import { type Crash, isWorthReporting } from '../../models/online/crash-report';
 import { Refusal } from '../../models/refusal';
 import { notedErrors, noteError } from '../errors';
-import { type Setting, Settings } from '../settings/settings';
+import { Settings } from '../settings/settings';
 import { readKeys } from './keys';
-
-const CRASH_REPORTS: Setting<boolean> = { name: 'crashReports', fallback: false };
 
 /** Sentry is loaded and running only while a grown-up has reports switched on. */
 @Injectable({ providedIn: 'root' })
@@ -17,7 +15,7 @@ export class CrashReports {
   private readonly reported: Crash[] = [];
 
   readonly offered = this.dsn !== undefined;
-  readonly on: Signal<boolean> = computed(() => this.settings.get(CRASH_REPORTS));
+  readonly on = computed(() => this.settings.get('crashReports'));
 
   /** Follows the setting from now on, also through a restore or "Delete all data". */
   start(): void {
@@ -32,7 +30,7 @@ export class CrashReports {
   }
 
   switchTo(on: boolean): Promise<void> {
-    return this.settings.save(CRASH_REPORTS, on);
+    return this.settings.save('crashReports', on);
   }
 
   /** Reports errors until the returned function is called. */

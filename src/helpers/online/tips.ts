@@ -1,8 +1,8 @@
-import { computed, inject, Injectable, signal, type Signal } from '@angular/core';
+import { computed, inject, Injectable, signal } from '@angular/core';
 import type { PurchasesStoreProduct } from '@revenuecat/purchases-capacitor';
 import { withTimeout } from 'es-toolkit';
-import { type Instant, SECOND } from '../../models/day';
-import { IDLE_LIMIT } from '../../models/gate/gate';
+import { SECOND } from '../../models/day';
+import { IDLE_LIMIT } from '../../models/gate/gate-record';
 import {
   mayYetBeApproved,
   outcomeOfRejection,
@@ -14,14 +14,12 @@ import { Clock } from '../clock';
 import { Database } from '../database/database';
 import { noteError } from '../errors';
 import { GrownUpAccess } from '../gate/grown-up-access';
-import { type Setting, Settings } from '../settings/settings';
+import { Settings } from '../settings/settings';
 import { readKeys } from './keys';
 
 type Plugin = typeof import('@revenuecat/purchases-capacitor');
 export type StoreTip = Tip<PurchasesStoreProduct>;
 
-const TIPS_MADE: Setting<number> = { name: 'tipsMade', fallback: 0 };
-const PENDING_SINCE: Setting<Instant | null> = { name: 'tipPendingSince', fallback: null };
 const PRICES_LIMIT = 15 * SECOND;
 
 /** Optional tips. RevenueCat hears nothing of a family until a grown-up asks to leave one. */
@@ -37,10 +35,10 @@ export class Tips {
   private configured = false;
 
   readonly offered = this.apiKey !== undefined;
-  readonly made: Signal<number> = computed(() => this.settings.get(TIPS_MADE));
-  readonly busy: Signal<boolean> = this.waiting.asReadonly();
+  readonly made = computed(() => this.settings.get('tipsMade'));
+  readonly busy = this.waiting.asReadonly();
   /** It outlives Settings, since the store may answer after the gate has closed. */
-  readonly outcome: Signal<TipOutcome | null> = this.latest.asReadonly();
+  readonly outcome = this.latest.asReadonly();
 
   /** With the store's own prices. None if the store cannot be reached. */
   async list(): Promise<StoreTip[]> {
@@ -62,7 +60,7 @@ export class Tips {
 
   /** A payment that is approved later is completed only while RevenueCat runs, or else refunded. */
   resumePending(): void {
-    if (this.offered && mayYetBeApproved(this.settings.get(PENDING_SINCE), this.clock.now()))
+    if (this.offered && mayYetBeApproved(this.settings.get('tipPendingSince'), this.clock.now()))
       this.connect().catch(noteError);
   }
 
@@ -93,8 +91,8 @@ export class Tips {
     );
     this.latest.set(outcome);
     if (outcome === 'paid')
-      await this.database.commit(() => [this.settings.planSave(TIPS_MADE, this.made() + 1)]);
-    if (outcome === 'pending') await this.settings.save(PENDING_SINCE, this.clock.now());
+      await this.database.commit(() => [this.settings.planSave('tipsMade', this.made() + 1)]);
+    if (outcome === 'pending') await this.settings.save('tipPendingSince', this.clock.now());
   }
 
   private async whileBusy<T>(job: () => Promise<T>): Promise<T | undefined> {

@@ -1,13 +1,13 @@
 import { inject, Injectable } from '@angular/core';
 import { Refusal, refuseAny } from '../../models/refusal';
+import type { Redemption, RewardDetails } from '../../models/rewards/reward';
 import {
   checkedRedemption,
   checkedReward,
   forChildrenAmong,
-  type Redemption,
-  type RewardDetails,
   roomForRewardProblem,
-} from '../../models/rewards/reward';
+} from '../../models/rewards/reward-edits';
+import { t } from '../../models/words';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
@@ -55,7 +55,7 @@ export class RewardEdits {
   redeem(childId: string, rewardId: string): Promise<void> {
     return this.commit(() => {
       const reward = this.rewards.find(rewardId);
-      if (!reward) throw new Refusal('This reward has been deleted.');
+      if (!reward) throw new Refusal(t('This reward has been deleted.'));
       const entry = { id: newId(), childId, redeemedAt: this.clock.now() };
       return [insertRedemption(checkedRedemption(reward, this.rewards.balanceOf(childId), entry))];
     });

@@ -6,7 +6,14 @@ import { MAX_REWARDS } from '../../models/rewards/reward';
 import { RewardEdits } from './reward-edits';
 import { Rewards } from './rewards';
 
-const TREAT = { title: 'Treat', picture: 'pizza', photo: null, cost: 6, childIds: null } as const;
+const TREAT = {
+  title: 'Treat',
+  titleKey: null,
+  picture: 'pizza',
+  photo: null,
+  cost: 6,
+  childIds: null,
+} as const;
 
 async function withTenStars() {
   const app = await launch(undefined, at('2027-01-11 07:30'));
@@ -76,4 +83,22 @@ it('refuses a bad cost, a long title and one reward too many', async () => {
   await expect(edits.save({ ...TREAT, title: 'x'.repeat(41) })).rejects.toThrow('at most 40');
   for (let count = 1; count < MAX_REWARDS; count++) await edits.save(TREAT);
   await expect(edits.save(TREAT)).rejects.toThrow('up to 100');
+});
+
+it('one child’s reward stays theirs alone, also after a restart', async () => {
+  const { app, edits, kit } = await withTenStars();
+  const { childId: sam } = await app.addChild('Sam');
+  await edits.save({ ...TREAT, childIds: [sam] }, 'treat');
+  for (const each of [app, await launch(app.sqlite)])
+    expect([kit, sam].map((id) => each.get(Rewards).of(id).length)).toEqual([0, 1]);
+});
+
+it('a celebration leaves a sibling who saves for the same reward their goal', async () => {
+  const { app, rewards, edits, kit } = await withTenStars();
+  const { childId: sam } = await app.addChild('Sam');
+  for (const id of [kit, sam]) await rewards.pickGoal(id, 'treat');
+  await edits.redeem(kit, 'treat');
+  await rewards.markCheered(rewards.uncheeredOf(kit)[0]);
+  for (const each of [rewards, (await launch(app.sqlite)).get(Rewards)])
+    expect([kit, sam].map((id) => each.goalIdOf(id))).toEqual([undefined, 'treat']);
 });

@@ -4,16 +4,14 @@ import { type Jar, jarOf } from '../../models/rewards/jar';
 import { isFor, type Redemption, type Reward } from '../../models/rewards/reward';
 import { Database } from '../database/database';
 import {
-  readGoals,
   readRewards,
-  readSpent,
+  readSavings,
   readUncheered,
   type StoredReward,
   writeGoal,
 } from '../database/reward-rows';
 import { type Query, sql } from '../database/sql';
 import { noteError } from '../errors';
-import { Family } from '../family/family';
 import { Runs } from '../runs/runs';
 
 interface Stored {
@@ -36,14 +34,15 @@ export class Rewards {
   });
 
   readonly all = computed(() => this.stored().rewards);
-  readonly loaded: Promise<void> = inject(Family).join(this).catch(noteError);
 
   async load(query: Query): Promise<void> {
+    const rewards = await readRewards(query);
+    const savings = await readSavings(query);
     this.stored.set({
-      rewards: await readRewards(query),
-      goals: await readGoals(query),
-      spent: await readSpent(query),
-      uncheered: await readUncheered(query),
+      rewards,
+      goals: new Map(savings.flatMap(({ childId, goalId }) => (goalId === null ? [] : [[childId, goalId]]))),
+      spent: new Map(savings.map(({ childId, spent }) => [childId, spent])),
+      uncheered: savings.some(({ uncheered }) => uncheered > 0) ? await readUncheered(query) : [],
     });
   }
 

@@ -1,18 +1,15 @@
 import { inject, Injectable } from '@angular/core';
 import { refuseAny } from '../../models/refusal';
-import {
-  isEmpty,
-  type Routine,
-  type TimesByRoutine,
-  type Tint,
-  withSchedule,
-} from '../../models/routines/routine';
-import { type Times, timesProblem } from '../../models/routines/schedule';
+import { isEmpty, type Routine } from '../../models/routines/routine';
+import { withSchedule } from '../../models/routines/routine-edits';
+import type { Times } from '../../models/routines/schedule';
+import { timesProblem } from '../../models/routines/schedule-form';
+import type { StandardId, TimesByRoutine } from '../../models/routines/standard-routines';
 import { Children } from '../children/children';
 import { Database } from '../database/database';
 import { Settings } from '../settings/settings';
 import { RoutineEdits } from './routine-edits';
-import { Routines, USUAL_TIMES } from './routines';
+import { Routines } from './routines';
 
 /** The times that new routines get. Routines in use keep their own until `apply` is called. */
 @Injectable({ providedIn: 'root' })
@@ -24,31 +21,31 @@ export class DefaultTimes {
   private readonly settings = inject(Settings);
 
   all(): TimesByRoutine {
-    return this.settings.get(USUAL_TIMES);
+    return this.settings.get('defaultTimes');
   }
 
-  save(kind: Tint, times: Times): Promise<void> {
+  save(routineId: StandardId, times: Times): Promise<void> {
     return this.database.commit(() => {
       refuseAny(timesProblem(times));
-      return [this.settings.planSave(USUAL_TIMES, { ...this.all(), [kind]: times })];
+      return [this.settings.planSave('defaultTimes', { ...this.all(), [routineId]: times })];
     });
   }
 
   /** The routines in use that `apply` would change. */
-  differing(kind: Tint): Routine[] {
-    const { startTime, endTime } = this.all()[kind];
+  differing(routineId: StandardId): Routine[] {
+    const { startTime, endTime } = this.all()[routineId];
     return this.children
       .all()
-      .map(({ id }) => this.routines.get({ childId: id, kind }))
+      .map(({ id }) => this.routines.get({ childId: id, routineId }))
       .filter((routine) => !isEmpty(routine))
       .filter(({ schedule }) => schedule.startTime !== startTime || schedule.endTime !== endTime);
   }
 
   /** Weekdays and second times stay as they are. */
-  apply(kind: Tint): Promise<void> {
+  apply(routineId: StandardId): Promise<void> {
     return this.edits.editAll(() =>
-      this.differing(kind).map((routine) =>
-        withSchedule(routine, { ...routine.schedule, ...this.all()[kind] }),
+      this.differing(routineId).map((routine) =>
+        withSchedule(routine, { ...routine.schedule, ...this.all()[routineId] }),
       ),
     );
   }

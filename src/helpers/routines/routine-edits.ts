@@ -1,19 +1,17 @@
 import { inject, Injectable } from '@angular/core';
 import { firstDayOfEdit } from '../../models/routines/due';
+import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
 import {
-  isEmpty,
-  type Routine,
-  type RoutineKey,
-  sameRoutine,
   withoutTask,
   withSchedule,
   withTask,
   withTaskAt,
   withTaskMoved,
-} from '../../models/routines/routine';
+} from '../../models/routines/routine-edits';
 import type { Schedule } from '../../models/routines/schedule';
-import { withStarterTasks } from '../../models/routines/starter-routine';
-import { checkedTask, type TaskDetails } from '../../models/routines/task';
+import { canTakeStarters, withStarterTasks } from '../../models/routines/starter-routine';
+import type { TaskDetails } from '../../models/routines/task';
+import { checkedTask } from '../../models/routines/task-form';
 import { isAtIt } from '../../models/runs/run';
 import { afterEdit } from '../../models/runs/run-corrections';
 import { Clock } from '../clock';
@@ -57,7 +55,7 @@ export class RoutineEdits {
     return this.editAll(() =>
       this.routines
         .of(childId)
-        .filter(isEmpty)
+        .filter(canTakeStarters)
         .map((routine) => withStarterTasks(routine, newId)),
     );
   }
@@ -76,7 +74,7 @@ export class RoutineEdits {
   }
 
   private async planEdit(query: Query, after: Routine): Promise<Change[]> {
-    const before = this.routines.get(after);
+    const before = this.routines.find(after) ?? { ...after, tasks: [] };
     const today = this.routines.todayOf(after.childId);
     const now = this.clock.now();
     return [

@@ -1,24 +1,16 @@
-import { inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { memoize } from 'es-toolkit';
 import type { Day } from '../../models/day';
 import type { DaysOff } from '../../models/days-off/days-off';
 import { todayOf } from '../../models/routines/due';
-import {
-  emptyRoutine,
-  type Routine,
-  type RoutineKey,
-  sameRoutine,
-  STANDARD_IDS,
-  STARTER_TIMES,
-  type TimesByRoutine,
-} from '../../models/routines/routine';
+import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
+import { routinesOf } from '../../models/routines/standard-routines';
 import { Clock } from '../clock';
 import type { Change } from '../database/database';
 import { readDaysOff } from '../database/days-off-rows';
 import { readRoutines, writeRoutine } from '../database/routine-rows';
 import type { Query } from '../database/sql';
-import { type Setting, Settings } from '../settings/settings';
-
-export const USUAL_TIMES: Setting<TimesByRoutine> = { name: 'usualTimes', fallback: STARTER_TIMES };
+import { Settings } from '../settings/settings';
 
 /** Every child's routines as they stand. Grown-ups change them through `RoutineEdits`. */
 @Injectable({ providedIn: 'root' })
@@ -28,6 +20,10 @@ export class Routines {
   private readonly stored = signal<readonly Routine[]>([]);
   private readonly off = signal<readonly DaysOff[]>([]);
 
+  private readonly byChild = memoize((childId: string) =>
+    computed(() => routinesOf(childId, this.stored(), this.off(), this.settings.get('defaultTimes'))),
+  );
+
   readonly daysOff = this.off.asReadonly();
 
   async load(query: Query): Promise<void> {
@@ -35,19 +31,19 @@ export class Routines {
     this.off.set(await readDaysOff(query));
   }
 
-  /** A routineKey that has never been saved reads as an empty routine at the usual times. */
-  get(routineKey: RoutineKey): Routine {
-    const routine =
-      this.stored().find((each) => sameRoutine(each, routineKey)) ??
-      emptyRoutine(routineKey, this.settings.get(USUAL_TIMES));
-    return {
-      ...routine,
-      daysOff: this.off().filter(({ childId }) => childId === null || childId === routineKey.childId),
-    };
+  of(childId: string): readonly Routine[] {
+    return this.byChild(childId)();
   }
 
-  of(childId: string): Routine[] {
-    return STANDARD_IDS.map((kind) => this.get({ childId, kind }));
+  find(key: RoutineKey): Routine | undefined {
+    return this.of(key.childId).find((routine) => sameRoutine(routine, key));
+  }
+
+  /** For a key that is known to name a routine. */
+  get(key: RoutineKey): Routine {
+    const routine = this.find(key);
+    if (!routine) throw new Error('There is no such routine.');
+    return routine;
   }
 
   /** The day that the child is in. It follows the clock. */

@@ -58,7 +58,9 @@ const action = fc.record({
 const viewOf = (app, childId) => ({
   earnings: app.runs.earningsOf(childId),
   routines: app.routines.of(childId),
-  runs: app.runs.of(childId).toSorted((a, b) => `${a.day}${a.kind}`.localeCompare(`${b.day}${b.kind}`)),
+  runs: app.runs
+    .of(childId)
+    .toSorted((a, b) => `${a.day}${a.routineId}`.localeCompare(`${b.day}${b.routineId}`)),
 });
 
 const pickFrom = (items, pick) => items[pick % items.length];
@@ -123,7 +125,14 @@ async function perform(app, childId, { type, pick }) {
 async function spend(app, childId, { type, pick }) {
   const [rewards, edits] = [app.get(Rewards), app.get(RewardEdits)];
   const reward = pickFrom(rewards.of(childId), pick);
-  const details = { title: 'Treat', picture: 'pizza', photo: null, cost: 1 + (pick % 4), childIds: null };
+  const details = {
+    title: 'Treat',
+    titleKey: null,
+    picture: 'pizza',
+    photo: null,
+    cost: 1 + (pick % 4),
+    childIds: null,
+  };
   if (type === 'saveReward') await edits.save(details, `reward-${pick % 3}`);
   if (type === 'deleteReward' && reward) await edits.delete(reward.id);
   if (type === 'redeem' && reward) {
@@ -156,7 +165,6 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
             if (step.type === 'restart') app = await launch(app.sqlite);
             if (step.type === 'clock') await app.setClock(Date.now() + step.jump);
             const payment = await perform(app, ids[step.child], step);
-            await app.get(Rewards).loaded;
             const spending = await spend(app, ids[step.child], step);
             spent[step.child] += spending;
             redemptions += Number(spending > 0);

@@ -6,6 +6,7 @@ import { type Earnings, earningsAfter, NO_EARNINGS } from '../../models/runs/ear
 import {
   afterCheer,
   changeTimer,
+  type Finisher,
   finishTask,
   nextStep,
   pauseForBreak,
@@ -92,8 +93,8 @@ export class Runs {
     return this.apply(key, (run, now) => nextStep(run, taskId, step, now));
   }
 
-  finishTask(key: RunKey, taskId: string): Promise<void> {
-    return this.apply(key, (run, now) => finishTask(run, taskId, now));
+  finishTask(key: RunKey, taskId: string, by?: Finisher): Promise<void> {
+    return this.apply(key, (run, now) => finishTask(run, taskId, now, by));
   }
 
   skipTask(key: RunKey, taskId: string): Promise<void> {

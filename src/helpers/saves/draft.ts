@@ -1,17 +1,8 @@
 import { inject, Injectable } from '@angular/core';
+import type { StoredDraft } from '../../models/settings/settings';
 import { Database } from '../database/database';
 import { noteError } from '../errors';
-import { type Setting, Settings } from '../settings/settings';
-
-export interface Kept {
-  /** The editor that it was typed in. */
-  readonly url: string;
-  readonly edit: unknown;
-  /** The field that waits for a photo while the camera is open, as a path such as `steps.2.photo`. */
-  readonly photoField?: string;
-}
-
-export const DRAFT: Setting<Kept | null> = { name: 'draft', fallback: null };
+import { Settings } from '../settings/settings';
 
 /** The one unsaved edit, stored so that it is there after the gate even if the system closed the app. */
 @Injectable({ providedIn: 'root' })
@@ -19,10 +10,10 @@ export class Draft {
   private readonly database = inject(Database);
   private readonly settings = inject(Settings);
   /** Stands in for the stored draft, so that a full disk loses it no sooner than the app closing would. */
-  private latest: Kept | null | undefined;
+  private latest: StoredDraft | null | undefined;
 
-  get kept(): Kept | null {
-    return this.latest === undefined ? this.settings.get(DRAFT) : this.latest;
+  get kept(): StoredDraft | null {
+    return this.latest === undefined ? this.settings.get('draft') : this.latest;
   }
 
   /** Forgets what only memory held. */
@@ -38,11 +29,11 @@ export class Draft {
     if (this.kept) await this.store(null);
   }
 
-  private store(kept: Kept | null): Promise<void> {
+  private store(kept: StoredDraft | null): Promise<void> {
     this.latest = kept;
     // By its turn it may have been replaced, or erased with its child.
     return this.database
-      .commit(() => (this.latest === kept ? [this.settings.planSave(DRAFT, kept)] : []))
+      .commit(() => (this.latest === kept ? [this.settings.planSave('draft', kept)] : []))
       .catch(noteError);
   }
 }

@@ -1,17 +1,17 @@
-import { computed, signal, type Signal } from '@angular/core';
+import { computed, signal } from '@angular/core';
 import { Refusal } from '../../models/refusal';
-import { isMissingFile } from '../database/open-failure';
+import { t } from '../../models/words';
+import { isDamage, isMissingFile } from '../database/open-failure';
 import { noteError } from '../errors';
 
 /** The plugins pass a cause on only in words. */
 function causeOf(error: unknown): string {
   if (/quota|full|space/i.test(String(error)))
-    return 'The device is out of storage space: free some and try again.';
-  if (/malformed|corrupt|not a database/i.test(String(error)))
-    return 'The stored data is damaged: restore a backup.';
+    return t('The device is out of storage space: free some and try again.');
+  if (isDamage(error)) return t('The stored data is damaged: restore a backup.');
   return isMissingFile(error)
-    ? 'A file of the app is missing: close the app and open it again.'
-    : 'The device’s storage did not answer: try again.';
+    ? t('A file of the app is missing: close the app and open it again.')
+    : t('The device’s storage did not answer: try again.');
 }
 
 /** How a screen's latest save went. */
@@ -22,15 +22,15 @@ export class SaveAttempt {
 
   readonly busy = computed(() => this.pending() > 0);
   /** Why it failed, with what to do about it. */
-  readonly cause: Signal<string | null> = computed(() => {
+  readonly cause = computed(() => {
     const failure = this.failure();
     return failure && (failure.error instanceof Refusal ? failure.error.message : causeOf(failure.error));
   });
   /** The whole message for a grown-up. */
-  readonly problem: Signal<string | null> = computed(() => {
+  readonly problem = computed(() => {
     const cause = this.cause();
     return cause && !(this.failure()?.error instanceof Refusal)
-      ? `This could not be saved, and nothing was lost. ${cause}`
+      ? `${t('This could not be saved, and nothing was lost.')} ${cause}`
       : cause;
   });
 

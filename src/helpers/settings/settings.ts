@@ -1,38 +1,42 @@
 import { inject, Injectable, signal } from '@angular/core';
+import { ownerOf, type SettingName, SETTINGS, type SettingValues } from '../../models/settings/settings';
 import { type Change, Database } from '../database/database';
-import { type Query, upsert } from '../database/sql';
+import { type Query, type Statement, upsert } from '../database/sql';
 
-/** One row of the table, and what it reads as until it is saved. */
-export interface Setting<Value> {
-  readonly name: string;
-  readonly fallback: Value;
-}
-
-export const SOUND_ON: Setting<boolean> = { name: 'soundOn', fallback: true };
-
-/** Small values that belong to no child. The helper that a setting concerns declares it. */
+/** The stored settings. `models/settings/settings.ts` declares them. */
 @Injectable({ providedIn: 'root' })
 export class Settings {
   private readonly database = inject(Database);
-  private readonly stored = signal<ReadonlyMap<string, unknown>>(new Map());
+  private readonly stored = signal<Partial<SettingValues>>({});
 
   async load(query: Query): Promise<void> {
     const rows = await query<{ name: string; value: string }>('SELECT name, value FROM settings;');
-    this.stored.set(new Map(rows.map(({ name, value }) => [name, JSON.parse(value) as unknown])));
+    this.stored.set(Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value) as unknown])));
   }
 
-  get<Value>({ name, fallback }: Setting<Value>): Value {
-    return (this.stored().get(name) ?? fallback) as Value;
+  get<Name extends SettingName>(name: Name): SettingValues[Name] {
+    return (this.stored()[name] ?? SETTINGS[name].initial) as SettingValues[Name];
   }
 
-  save<Value>(setting: Setting<Value>, value: Value): Promise<void> {
-    return this.database.commit(() => [this.planSave(setting, value)]);
+  save<Name extends SettingName>(name: Name, value: SettingValues[Name]): Promise<void> {
+    return this.database.commit(() => [this.planSave(name, value)]);
   }
 
-  planSave<Value>({ name }: Setting<Value>, value: Value): Change {
+  planSave<Name extends SettingName>(name: Name, value: SettingValues[Name]): Change {
     return {
-      statements: [upsert('settings', { name }, { value: JSON.stringify(value) })],
-      show: () => this.stored.update((all) => new Map(all).set(name, value)),
+      statements: [write(name, value)],
+      show: () => this.stored.update((all) => ({ ...all, [name]: value })),
     };
   }
+
+  /** Stores the device's own settings again, from memory, which outlasts a database that had to be dropped. */
+  rewriteOfDevice(): Statement[] {
+    return Object.entries(this.stored()).flatMap(([name, value]) =>
+      ownerOf(name) === 'device' && value !== null ? write(name, value) : [],
+    );
+  }
+}
+
+function write(name: string, value: unknown): Statement {
+  return upsert('settings', { name }, { value: JSON.stringify(value) });
 }

@@ -1,27 +1,33 @@
-import { inject, Injectable, Injector, signal } from '@angular/core';
+import { inject, Injectable, signal } from '@angular/core';
+import { withTimeout } from 'es-toolkit';
 import type { Child } from '../../models/children/child';
+import { SECOND } from '../../models/day';
+import type { Recording } from '../../models/media/media';
 import type { Phrase } from '../../models/speech/phrase';
-import { afterPaint } from '../after-paint';
+import { type Utterance, utterancesOf } from '../../models/speech/utterance';
 import { AppState } from '../device/app-state';
+import { Voices } from '../device/voices';
 import { noteError } from '../errors';
-import { Settings, SOUND_ON } from '../settings/settings';
-import type { Narrator } from './narrator';
+import { Media } from '../media/media';
+import { Settings } from '../settings/settings';
 
-/**
- * Never awaited and never throws. The first screen imports this file, so all the work is the
- * narrator's, which is loaded once that screen has been drawn.
- */
+const START_WAIT_MS = 3 * SECOND;
+
+/** Says phrases one after another, each as its voice-over or else with a voice. Never awaited, and never throws. */
 @Injectable({ providedIn: 'root' })
 export class Speech {
+  private readonly media = inject(Media);
   private readonly settings = inject(Settings);
-  private readonly narrator = signal<Narrator | null>(null);
-  private turn = new AbortController();
+  private readonly voices = inject(Voices);
+  /** One element for every recording, since Safari lets only one that a tap has started play unasked. */
+  private readonly audio = new Audio();
+  private readonly unplayable = signal<ReadonlySet<string>>(new Set());
+  private speaking = new AbortController();
   private away = false;
-  /** What was asked for before the narrator came, or in the background. */
+  /** What was asked for in the background. */
   private waiting: Parameters<Speech['say']> | null = null;
 
   constructor() {
-    const injector = inject(Injector);
     const { left, returned } = inject(AppState);
     left.subscribe(() => {
       this.away = true;
@@ -29,40 +35,71 @@ export class Speech {
     });
     returned.subscribe(() => {
       this.away = false;
-      this.catchUp();
+      if (this.waiting) this.say(...this.waiting);
     });
-    const load = async (): Promise<void> => {
-      this.narrator.set(injector.get((await import('./narrator')).Narrator));
-      this.catchUp();
-    };
-    afterPaint(() => void load().catch(noteError));
   }
 
   /** Speaks unasked, if the child has read-aloud on and sound is on. */
-  announce(child: Child, lines: readonly Phrase[]): void {
-    if (child.readAloud && this.settings.get(SOUND_ON)) this.say(child, lines);
+  announce(child: Child, phrases: readonly Phrase[]): void {
+    if (child.readAloud && this.settings.get('soundOn')) this.say(child, phrases);
     else this.stop();
   }
 
   /** False if the speaker button would do nothing. A template that calls it is refreshed when that changes. */
-  canSay(child: Child, lines: readonly Phrase[]): boolean {
-    return this.narrator()?.canSay(child, lines) ?? false;
+  canSay(child: Child, phrases: readonly Phrase[]): boolean {
+    return this.utterancesOf(child, phrases).some(
+      ({ voice, languages }) =>
+        (voice && !this.unplayable().has(voice.file)) ||
+        languages.some((language) => this.voices.speaks(language)),
+    );
   }
 
-  say(child: Child, lines: readonly Phrase[]): void {
+  say(child: Child, phrases: readonly Phrase[]): void {
     this.stop();
-    const narrator = this.narrator();
-    if (narrator && !this.away) narrator.say(child, lines, this.turn.signal).catch(noteError);
-    else this.waiting = [child, lines];
+    if (this.away) this.waiting = [child, phrases];
+    else this.sayEach(child, phrases, this.speaking.signal).catch(noteError);
   }
 
   stop(): void {
     this.waiting = null;
-    this.turn.abort();
-    this.turn = new AbortController();
+    this.speaking.abort();
+    this.speaking = new AbortController();
   }
 
-  private catchUp(): void {
-    if (this.waiting) this.say(...this.waiting);
+  private async sayEach(child: Child, phrases: readonly Phrase[], stopped: AbortSignal): Promise<void> {
+    stopped.addEventListener('abort', () => this.audio.pause());
+    // Choosing a voice is no part of drawing the screen that speaks.
+    await this.voices.started;
+    for (const { text, voice, languages } of this.utterancesOf(child, phrases)) {
+      if (stopped.aborted) return;
+      if (!voice || !(await this.play(voice, stopped))) await this.voices.speak(text, languages, stopped);
+    }
+  }
+
+  private utterancesOf({ voiceLanguage }: Child, phrases: readonly Phrase[]): Utterance[] {
+    return utterancesOf(phrases, voiceLanguage, this.voices.deviceLanguage);
+  }
+
+  /** False if the words still need saying. */
+  private async play({ file }: Recording, stopped: AbortSignal): Promise<boolean> {
+    try {
+      const url = await withTimeout(() => this.media.urlOf(file), START_WAIT_MS);
+      if (stopped.aborted) return true;
+      if (!url) throw new DOMException('The recording is missing.', 'NotSupportedError');
+      this.audio.src = url;
+      await withTimeout(() => this.audio.play(), START_WAIT_MS);
+      return await new Promise((resolve) => {
+        this.audio.onpause = () => resolve(true);
+        this.audio.onerror = () => resolve(false);
+      });
+    } catch (error) {
+      if (stopped.aborted) return true;
+      this.audio.pause();
+      // Unlike a slow start, or a browser's refusal before the first tap, this will happen again.
+      if ((error as Error).name === 'NotSupportedError') {
+        this.unplayable.update((files) => new Set([...files, file]));
+      }
+      return false;
+    }
   }
 }

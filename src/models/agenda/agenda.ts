@@ -4,15 +4,16 @@ import {
   type Instant,
   minuteOfDay,
   MINUTES_IN_DAY,
+  nameOfWeekday,
   shiftDay,
-  WEEKDAY_NAMES,
   weekdayOf,
 } from '../day';
 import type { DaysOff } from '../days-off/days-off';
 import { EARLY_MINUTES, todayOf } from '../routines/due';
-import { type Routine, ROUTINE_NAMES, type Tint } from '../routines/routine';
-import { isAtIt, type Run } from '../runs/run';
+import type { Routine, Tint } from '../routines/routine';
+import { isAtIt, type QueuedTask, type Run } from '../runs/run';
 import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
+import { msg, t } from '../words';
 import { isInWindow, type Offer, offersOn } from './offer';
 
 const DAYS_AHEAD = 7;
@@ -44,7 +45,7 @@ export function agendaOf(routines: readonly Routine[], runs: readonly Run[], now
     ...on(today),
   ];
   const lead = currentLead(offers, now) ?? nextLead(on, today, routines[0]?.daysOff ?? []);
-  const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.kind : timeOfDay(now);
+  const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.routine.tint : timeOfDay(now);
   return { today, lead, offers, tint };
 }
 
@@ -53,43 +54,56 @@ export function othersOf({ lead, offers }: Agenda): Offer[] {
   return offers.filter((offer) => lead.state === 'later' || offer !== lead.offer);
 }
 
+/** The task in front of the child and the one after it, whose pictures are worth having ready. */
+export function nextTasks({ lead }: Agenda): readonly QueuedTask[] {
+  return lead.offer?.run.queue.slice(0, 2) ?? [];
+}
+
 export function timeOfDay(now: Instant): Tint {
   const hour = minuteOfDay(now) / 60;
   if (hour < 5 || hour >= 19) return 'bedtime';
   return hour < 12 ? 'morning' : 'afterSchool';
 }
 
-/** Like "tomorrow at 06:00", by the calendar. */
-export function describeStart({ day, window, minute }: Offer): string {
+/** Like "Morning tomorrow at 06:00", by the calendar. */
+export function describeStart({ routine: { name }, day, window, minute }: Offer): string {
   const startDate = Math.floor(window.start / MINUTES_IN_DAY);
   const date = Math.floor(minute / MINUTES_IN_DAY);
-  if (startDate - date > DAYS_AHEAD) return 'after the days off';
-  const weekday = WEEKDAY_NAMES[weekdayOf(shiftDay(day, startDate))] ?? '';
-  return `${['today', 'tomorrow'][startDate - date] ?? `on ${weekday}`} at ${describeTime(window.start)}`;
+  if (startDate - date > DAYS_AHEAD) return t('{name} after the days off', { name });
+  const time = describeTime(window.start);
+  if (startDate === date) return t('{name} today at {time}', { name, time });
+  if (startDate === date + 1) return t('{name} tomorrow at {time}', { name, time });
+  return t('{name} on {weekday} at {time}', {
+    name,
+    time,
+    weekday: nameOfWeekday(weekdayOf(shiftDay(day, startDate))),
+  });
 }
 
 /** How far the wait for a routine has got, from 0 to 1, and whether the child goes to sleep first. */
-export function waitFor({ kind, window, minute }: Offer): { share: number; afterSleep: boolean } {
-  const afterSleep = minute < (kind === 'morning' ? window.start - EARLY_MINUTES : 0);
+export function waitFor({ routine, window, minute }: Offer): { share: number; afterSleep: boolean } {
+  const afterSleep = minute < (routine.startsDay ? window.start - EARLY_MINUTES : 0);
   return { share: Math.max(0, 1 - (window.start - minute) / LONGEST_WAIT_SHOWN), afterSleep };
 }
 
-export const NO_ROUTINE = 'No routine yet — ask a grown-up';
+export const NO_ROUTINE = msg('No routine yet — ask a grown-up');
 
 /** What Routine Home says aloud. */
 export function phrasesOfLead({ state, offer }: Lead): Phrase[] {
-  if (!offer) return appPhrases(NO_ROUTINE);
-  const name = ROUTINE_NAMES[offer.kind];
+  if (!offer) return appPhrases(t(NO_ROUTINE));
+  const { name, nameKey } = offer.routine;
   const [task] = offer.run.queue;
-  if (state === 'later') return appPhrases(`${name} is later`);
+  if (state === 'later') return appPhrases(t('{name} is later', { name }));
   return task
-    ? [...appPhrases(name), ...phrasesOf(task, task.step).slice(0, 1)]
-    : appPhrases(`${name}: all done!`);
+    ? [{ text: name, typed: nameKey === null }, ...phrasesOf(task, task.step).slice(0, 1)]
+    : appPhrases(t('{name}: all done!', { name }));
 }
 
 /** The buddy's answer to a tap on a routine that is resting. */
-export function kindWordFor({ kind, state }: Offer): string {
-  return `${ROUTINE_NAMES[kind]} is resting. ${state === 'early' ? 'It wakes up later!' : 'See you next time!'}`;
+export function kindWordFor({ routine: { name }, state }: Offer): string {
+  return state === 'early'
+    ? t('{name} is resting. It wakes up later!', { name })
+    : t('{name} is resting. See you next time!', { name });
 }
 
 function currentLead(offers: readonly Offer[], now: Instant): Lead | undefined {

@@ -1,37 +1,85 @@
 import type { Day, Instant } from '../day';
-import { ATTENTION_SPAN, isAtIt, isFinished, type Run, sameRun } from '../runs/run';
+import { ATTENTION_SPAN, isAtIt, isFinished, type Run, type RunKey, sameRun } from '../runs/run';
 import type { Agenda } from './agenda';
+import type { Offer } from './offer';
 
-/** A child screen other than Routine Home, which follows the agenda by itself. */
-export type Whereabouts =
-  | { readonly screen: 'player' | 'complete'; readonly run: Run | undefined }
-  /** The garden or Calm Corner, with the day and time of the last tap there. */
-  | { readonly screen: 'aside'; readonly day: Day; readonly touchedAt: Instant };
+/** A child screen, with what it is showing. */
+export type ChildScreen =
+  | { readonly name: 'home' | 'garden' | 'calm' }
+  /** `cheering` lasts while the stars of a Done burst. */
+  | { readonly name: 'player'; readonly run: Run | undefined; readonly cheering: boolean }
+  | { readonly name: 'complete'; readonly run: Run | undefined }
+  | { readonly name: 'jar' | 'reward'; readonly isEmpty: boolean };
 
-export type Way = 'stay' | 'home' | 'complete';
+export type Destination =
+  { readonly name: 'home' | 'reward' } | { readonly name: 'complete'; readonly key: RunKey };
 
-/** Whether a screen gives way, and to what. Midnight takes no task away, and an old screen hides nothing due. */
-export function wayFrom(place: Whereabouts, agenda: Agenda, now: Instant): Way {
-  if (place.screen === 'aside') return isStale(place.day, place.touchedAt, agenda, now) ? 'home' : 'stay';
-  const { screen, run } = place;
-  if (!run) return 'home';
+/** The child's last tap on a screen, or their arrival there. */
+export interface LastTap {
+  readonly day: Day;
+  readonly touchedAt: Instant;
+}
 
-  if (isFinished(run)) {
-    if (screen === 'player') return run.cheerDue ? 'complete' : 'home';
-    const awaited = run.cheerDue && run.day === agenda.today;
-    return !awaited && isStale(run.day, run.touchedAt, agenda, now) ? 'home' : 'stay';
+export interface Situation {
+  readonly agenda: Agenda;
+  readonly lastTap: LastTap;
+  /** A redeemed reward has not been celebrated yet. */
+  readonly rewardDue: boolean;
+}
+
+const HOME: Destination = { name: 'home' };
+
+/**
+ * Where a child is taken unasked, or null if they stay. Midnight takes no task away, an old screen hides
+ * nothing that is due, and a missed Routine Complete comes before a reward.
+ */
+export function nextScreen(
+  screen: ChildScreen,
+  { agenda, lastTap, rewardDue }: Situation,
+  now: Instant,
+): Destination | null {
+  switch (screen.name) {
+    case 'home': {
+      const missed = missedCheer(agenda);
+      if (missed) return completeOf(missed);
+      return rewardDue ? { name: 'reward' } : null;
+    }
+    case 'player':
+      if (!screen.run || !isFinished(screen.run))
+        return screen.run && isPlayable(screen.run, agenda, now) ? null : HOME;
+      if (!screen.run.cheerDue) return HOME;
+      return screen.cheering ? null : completeOf(screen.run);
+    case 'complete': {
+      const { run } = screen;
+      if (!run || !isFinished(run)) return HOME;
+      const isAwaited = run.cheerDue && run.day === agenda.today;
+      return !isAwaited && isStale(run, agenda, now) ? HOME : null;
+    }
+    default:
+      return ('isEmpty' in screen && screen.isEmpty) || isStale(lastTap, agenda, now) ? HOME : null;
   }
+}
 
-  const offer = agenda.offers.find((each) => sameRun(each, run));
-  const hidesAnother = agenda.lead.state === 'start' && agenda.lead.offer !== offer && !isAtIt(run, now);
-  return screen === 'player' && offer?.state === 'open' && !hidesAnother ? 'stay' : 'home';
+/** The run that a sibling who is handed the device goes straight into, or null for their Routine Home. */
+export function runForHandover(agenda: Agenda): Offer | null {
+  return agenda.lead.state === 'start' && !missedCheer(agenda) ? agenda.lead.offer : null;
 }
 
 /** A run that finished today without the child seeing Routine Complete. */
-export function missedCheer({ offers }: Agenda): Run | undefined {
+function missedCheer({ offers }: Agenda): Run | undefined {
   return offers.find(({ run }) => run.cheerDue)?.run;
 }
 
-function isStale(day: Day, touchedAt: Instant, { today, lead }: Agenda, now: Instant): boolean {
+function completeOf({ childId, routineId, day }: RunKey): Destination {
+  return { name: 'complete', key: { childId, routineId, day } };
+}
+
+function isPlayable(run: Run, { offers, lead }: Agenda, now: Instant): boolean {
+  const offer = offers.find((each) => sameRun(each, run));
+  const hidesAnother = lead.state === 'start' && lead.offer !== offer && !isAtIt(run, now);
+  return offer?.state === 'open' && !hidesAnother;
+}
+
+function isStale({ day, touchedAt }: LastTap, { today, lead }: Agenda, now: Instant): boolean {
   return Math.abs(now - touchedAt) >= ATTENTION_SPAN && (day !== today || lead.state === 'start');
 }

@@ -10,6 +10,7 @@ export type OfferState = 'early' | 'open' | 'over' | 'done';
 
 /** A routine on one day, at one moment. */
 export interface Offer extends RunKey {
+  readonly routine: Routine;
   readonly run: Run;
   readonly state: OfferState;
   readonly window: TimeWindow;
@@ -37,7 +38,7 @@ export function offersOn(
   const dayEnd = MINUTES_IN_DAY + startOfDay(routines, shiftDay(day, 1));
 
   return dues.flatMap(({ routine, expected, window }) => {
-    const key = { childId: routine.childId, kind: routine.kind, day };
+    const key = { childId: routine.childId, routineId: routine.routineId, day, routine };
     const run = runOf(routine, day, day > today ? [] : runs, now);
     if (!routine.schedule.enabled || !(expected || hasBegun(run) || isAtIt(run, now))) return [];
     if (isFinished(run)) return { ...key, run, window, minute, state: 'done' };

@@ -1,11 +1,11 @@
 import type { Tint } from '../routines/routine';
-import { countOf } from '../text';
+import { msg, t } from '../words';
 import type { Offer } from './offer';
 
 const NEARLY_MINUTES = 5;
 
 /** The soft cue. It names no number, so that nobody feels counted down. */
-export const NEARLY_TIME = "It's nearly time. You're doing well.";
+export const NEARLY_TIME = msg("It's nearly time. You're doing well.");
 
 /** The buddy's walk towards the end of a routine's window. */
 export interface Walk {
@@ -17,16 +17,22 @@ export interface Walk {
 }
 
 /** Null once a finished routine's window is over, when there is nothing left to show. */
-export function walkOf({ kind, state, window, minute }: Offer): Walk | null {
+export function walkOf({ routine, state, window, minute }: Offer): Walk | null {
   const left = window.end - minute;
   const share = Math.min(1, Math.max(0, 1 - left / (window.end - window.start)));
-  const minutes = countOf(left, 'minute');
+
   if (state === 'done')
-    return left > 0 ? { phase: 'play', share, words: `${playName(kind)}: ${minutes}` } : null;
-  if (left <= 0) return { phase: 'arrived', share, words: 'Waiting at the door' };
-  return { phase: left > NEARLY_MINUTES ? 'walking' : 'nearly', share, words: `${minutes} left` };
+    return left > 0 ? { phase: 'play', share, words: describePlayTime(routine.tint, left) } : null;
+  if (left <= 0) return { phase: 'arrived', share, words: t('Waiting at the door') };
+  return {
+    phase: left > NEARLY_MINUTES ? 'walking' : 'nearly',
+    share,
+    words: t('{left, plural, one {# minute left} other {# minutes left}}', { left }),
+  };
 }
 
-function playName(kind: Tint): string {
-  return kind === 'bedtime' ? 'Quiet play time' : 'Play time';
+function describePlayTime(tint: Tint, left: number): string {
+  return tint === 'bedtime'
+    ? t('Quiet play time: {left, plural, one {# minute} other {# minutes}}', { left })
+    : t('Play time: {left, plural, one {# minute} other {# minutes}}', { left });
 }

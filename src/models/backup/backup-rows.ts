@@ -1,12 +1,17 @@
 import * as v from 'valibot';
 import { AVATARS, BUDDIES, nameProblem } from '../children/child';
+import { isDay } from '../day';
 import { isMediaName } from '../media/media';
-import { PICTURE_TITLES } from '../pictures/picture-catalogue';
-import { costProblem, rewardTitleProblem } from '../rewards/reward';
-import { MAX_TASKS, STANDARD_IDS } from '../routines/routine';
-import { scheduleProblem, timesProblem, weekdaysProblem } from '../routines/schedule';
-import { MAX_STEPS, STAR_CHOICES, stepProblem, timerProblem, titleProblem } from '../routines/task';
-import { isDay } from '../typed-day';
+import { PICTURES } from '../pictures/picture';
+import { costProblem, rewardTitleProblem } from '../rewards/reward-edits';
+import { MAX_TASKS, TINTS } from '../routines/routine';
+import { scheduleProblem, timesProblem, weekdaysProblem } from '../routines/schedule-form';
+import { STANDARD_IDS } from '../routines/standard-routines';
+import { MAX_STEPS, STAR_CHOICES } from '../routines/task';
+import { stepProblem, timerProblem, titleProblem } from '../routines/task-form';
+import type { FamilySetting } from '../settings/settings';
+import { TITLE_KEYS } from '../supplied-title';
+import { t } from '../words';
 
 // What each row of a backup may hold. Rows are restored as they are, so these only check.
 
@@ -40,11 +45,17 @@ const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 /** The latest that a `Date` can hold. */
 export const instant: v.GenericSchema<number> = v.pipe(count, v.maxValue(8.64e15));
 const flag = v.picklist([0, 1]);
-const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/, 'An id has signs that the app never uses.'));
-const day = text((typed) => (isDay(typed) ? null : 'This is not a date.'));
-const kind = v.picklist(STANDARD_IDS);
-const picture = v.picklist(Object.keys(PICTURE_TITLES), 'The app has no such picture.');
-const mediaName = v.pipe(v.string(), v.check(isMediaName, 'This is not the name of a photo or recording.'));
+const id = v.pipe(
+  v.string(),
+  v.regex(/^[\w-]{1,64}$/, () => t('An id has signs that the app never uses.')),
+);
+const day = text((typed) => (isDay(typed) ? null : t('This is not a date.')));
+const titleKey = v.nullable(v.picklist(TITLE_KEYS));
+const picture = v.picklist(PICTURES, () => t('The app has no such picture.'));
+const mediaName = v.pipe(
+  v.string(),
+  v.check(isMediaName, () => t('This is not the name of a photo or recording.')),
+);
 const photo = v.nullable(mediaName);
 const recording = v.object({ file: mediaName, mimeType: v.pipe(v.string(), v.maxLength(100)) });
 const weekdays = v.pipe(count, obeying(weekdaysProblem));
@@ -57,45 +68,45 @@ const rewardTitle = text(rewardTitleProblem);
 const times = { startTime: v.string(), endTime: v.string() };
 const validTimes = v.pipe(
   v.object(times),
-  v.check((value) => timesProblem(value) === null, 'These are not times.'),
+  v.check(
+    (value) => timesProblem(value) === null,
+    () => t('These are not times.'),
+  ),
 );
 const otherTimes = v.intersect([validTimes, v.object({ weekdays })]);
 
-/** Format 1 stored a step as bare text, and a task in a run without the fields that are optional here. */
-const stepText = text(stepProblem);
 const steps = v.pipe(
   v.array(
-    v.union([
-      stepText,
-      v.object({ text: stepText, picture: v.nullable(picture), photo, voice: v.nullable(recording) }),
-    ]),
+    v.object({
+      text: text(stepProblem),
+      textKey: titleKey,
+      picture: v.nullable(picture),
+      photo,
+      voice: v.nullable(recording),
+    }),
   ),
   v.maxLength(MAX_STEPS),
 );
-const progress = {
-  step: v.optional(v.pipe(count, v.maxValue(MAX_STEPS))),
-  timer: v.optional(
-    v.variant('state', [
-      v.object({ state: v.literal('ready') }),
-      v.object({ state: v.literal('running'), endsAt: v.number() }),
-      v.object({ state: v.literal('paused'), leftMs: v.number() }),
-    ]),
-  ),
-};
 const queuedTask = v.object({
   id,
   title,
+  titleKey,
   picture,
+  photo,
+  voice: v.nullable(recording),
   steps,
   timerSeconds,
   stars,
-  ...progress,
-  photo: v.optional(photo),
-  voice: v.nullish(recording),
-  weekdays: v.optional(weekdays),
-  withGrownUp: v.optional(v.boolean()),
-  skipped: v.optional(v.boolean()),
-  skippedAt: v.nullish(instant),
+  weekdays,
+  withGrownUp: v.boolean(),
+  step: v.pipe(count, v.maxValue(MAX_STEPS)),
+  timer: v.variant('state', [
+    v.object({ state: v.literal('ready') }),
+    v.object({ state: v.literal('running'), endsAt: v.number() }),
+    v.object({ state: v.literal('paused'), leftMs: v.number() }),
+  ]),
+  skipped: v.boolean(),
+  skippedAt: v.nullable(instant),
 });
 const plan = v.object({
   schedule: v.pipe(
@@ -106,18 +117,19 @@ const plan = v.object({
       otherTimes: v.nullable(otherTimes),
       showTimeLeft: v.boolean(),
     }),
-    v.check((value) => scheduleProblem(value) === null, 'This is not a schedule.'),
+    v.check(
+      (value) => scheduleProblem(value) === null,
+      () => t('This is not a schedule.'),
+    ),
   ),
   tasks: v.pipe(v.array(v.object({ id, title, weekdays, withGrownUp: v.boolean() })), v.maxLength(MAX_TASKS)),
 });
 
-const SETTINGS = new Map<string, v.GenericSchema>([
-  ['soundOn', v.boolean()],
-  ['crashReports', v.boolean()],
-  ['tipsMade', count],
-  ['lastBackup', instant],
-  ['usualTimes', v.object(Object.fromEntries(STANDARD_IDS.map((each) => [each, validTimes])))],
-]);
+const FAMILY_SETTINGS: Readonly<Record<string, v.GenericSchema>> = {
+  soundOn: v.boolean(),
+  tipsMade: count,
+  defaultTimes: v.object(Object.fromEntries(STANDARD_IDS.map((each) => [each, validTimes]))),
+} satisfies Record<FamilySetting, v.GenericSchema>;
 
 /** Each table comes before those that refer to it. */
 export const ROWS = {
@@ -131,12 +143,23 @@ export const ROWS = {
     buddy: v.picklist(BUDDIES),
     read_aloud: flag,
     plans_known_from: v.nullable(day),
-    voice_language: v.nullable(v.pipe(v.string(), v.regex(/^[\w#-]{1,64}$/, 'This is not a language.'))),
+    voice_language: v.nullable(
+      v.pipe(
+        v.string(),
+        v.regex(/^[\w#-]{1,64}$/, () => t('This is not a language.')),
+      ),
+    ),
   }),
   routines: v.pipe(
     v.strictObject({
       child_id: id,
-      kind,
+      kind: id,
+      name: title,
+      name_key: titleKey,
+      picture,
+      tint: v.picklist(TINTS),
+      position: count,
+      starts_day: flag,
       enabled: flag,
       weekdays,
       show_time_left: flag,
@@ -146,15 +169,16 @@ export const ROWS = {
     }),
     v.check(
       (row) => timesProblem({ startTime: row.start_time, endTime: row.end_time }) === null,
-      'These are not times.',
+      () => t('These are not times.'),
     ),
   ),
   tasks: v.strictObject({
     id,
     child_id: id,
-    kind,
+    kind: id,
     position: count,
     title,
+    title_key: titleKey,
     picture,
     photo,
     stars,
@@ -168,7 +192,7 @@ export const ROWS = {
     id: count,
     child_id: id,
     day,
-    kind,
+    kind: id,
     window_end: v.number(),
     stars: count,
     cheer_due: flag,
@@ -176,13 +200,14 @@ export const ROWS = {
     started_at: instant,
     touched_at: instant,
     completed_at: v.nullable(instant),
-    place: v.nullable(json(v.object({ queue: v.array(queuedTask), ...progress }))),
+    place: v.nullable(json(v.object({ queue: v.array(queuedTask) }))),
   }),
   closed_tasks: v.strictObject({
     run_id: count,
     task_id: id,
     position: count,
     title,
+    title_key: titleKey,
     skipped: flag,
     closed_at: instant,
     stars: v.picklist([0, ...STAR_CHOICES]),
@@ -193,11 +218,11 @@ export const ROWS = {
   settings: v.pipe(
     v.strictObject({ name: id, value: json(v.unknown()) }),
     v.check(
-      ({ name, value }) => v.is(SETTINGS.get(name) ?? v.unknown(), value),
-      'A setting has a value that it cannot have.',
+      ({ name, value }) => v.is(FAMILY_SETTINGS[name] ?? v.never(), value),
+      () => t('A setting has a value that it cannot have.'),
     ),
   ),
-  past_plans: v.strictObject({ child_id: id, kind, until_day: day, plan: json(plan) }),
+  past_plans: v.strictObject({ child_id: id, kind: id, until_day: day, plan: json(plan) }),
   days_off: v.strictObject({
     id,
     position: count,
@@ -210,6 +235,7 @@ export const ROWS = {
     id,
     position: count,
     title: rewardTitle,
+    title_key: titleKey,
     picture,
     photo,
     cost,
@@ -222,6 +248,7 @@ export const ROWS = {
     child_id: id,
     reward_id: id,
     title: rewardTitle,
+    title_key: titleKey,
     picture,
     photo,
     cost,

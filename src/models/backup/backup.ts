@@ -1,14 +1,17 @@
 import * as v from 'valibot';
 import { type Day, dayOf, type Instant, shiftDay } from '../day';
+import type { StoredRow } from '../formats/stored-row';
+import { FORMAT } from '../formats/upgrades';
 import { isMediaName, isPhoto } from '../media/media';
 import { Refusal } from '../refusal';
-import { countOf } from '../text';
-import { instant, TABLES } from './backup-rows';
+import { ownerOf } from '../settings/settings';
+import { msg, t } from '../words';
+import { instant, type Table, TABLES } from './backup-rows';
 
 // docs/backup.md describes this format.
 
-/** Rises with the database's format. */
-export const BACKUP_FORMAT = 2;
+/** The first format that had backups. */
+const OLDEST_FORMAT = 2;
 export const MANIFEST = 'backup.json';
 const APP = 'children-routine';
 
@@ -19,35 +22,42 @@ export const MAX_FILE_BYTES = 32 * 1024 ** 2;
 export const MAX_FILES = 65_000;
 const REMINDER_DAYS = 30;
 
-/** Never in a backup. */
-export const PRIVATE_SETTINGS: readonly string[] = ['gate', 'pin', 'pinOffered', 'draft'];
-/** A restore leaves these as the device has them. Consent to crash reports is not given by a file. */
-export const DEVICE_SETTINGS: readonly string[] = [
-  'gate',
-  'pin',
-  'pinOffered',
-  'crashReports',
-  'tipPendingSince',
-  'installAdviceSeen',
-];
-
-const UNCHANGED = 'Nothing was changed.';
-
 export const REFUSALS = {
-  notABackup: `This file is not a Children Routine backup. Choose the zip file that “Back up” made. ${UNCHANGED}`,
-  zipInZip: `This zip has another zip inside it. Unpack it, and choose the one inside. ${UNCHANGED}`,
-  severalBackups: `This zip holds more than one backup. Zip just one of them. ${UNCHANGED}`,
-  unreadable: `The file could not be read. Save a copy of it on this device, and choose that. ${UNCHANGED}`,
-  cutShort: `This file is cut short. Download or copy it again. ${UNCHANGED}`,
-  tooLarge: `This file is over the limit: a backup unpacks to at most 1 GB, with no file over 32 MB. ${UNCHANGED}`,
-  unsafeName: `This zip has a file name that leads outside it, such as “../”, so it is not safe. ${UNCHANGED}`,
-  locked: `This zip has a password, or was packed in a way that the app cannot read. Zip it again plainly. ${UNCHANGED}`,
-  tooLargeToMake:
+  notABackup: msg(
+    'This file is not a Children Routine backup. Choose the zip file that “Back up” made. Nothing was changed.',
+  ),
+  zipInZip: msg(
+    'This zip has another zip inside it. Unpack it, and choose the one inside. Nothing was changed.',
+  ),
+  severalBackups: msg('This zip holds more than one backup. Zip just one of them. Nothing was changed.'),
+  unreadable: msg(
+    'The file could not be read. Save a copy of it on this device, and choose that. Nothing was changed.',
+  ),
+  cutShort: msg('This file is cut short. Download or copy it again. Nothing was changed.'),
+  tooLarge: msg(
+    'This file is over the limit: a backup unpacks to at most 1 GB, with no file over 32 MB. Nothing was changed.',
+  ),
+  unsafeName: msg(
+    'This zip has a file name that leads outside it, such as “../”, so it is not safe. Nothing was changed.',
+  ),
+  locked: msg(
+    'This zip has a password, or was packed in a way that the app cannot read. Zip it again plainly. Nothing was changed.',
+  ),
+  tooLargeToMake: msg(
     'There is more than a backup can hold (1 GB). Remove some photos or voice-overs, then try again.',
+  ),
 } as const;
 
+export function refusal(cause: keyof typeof REFUSALS, options?: ErrorOptions): Refusal {
+  return new Refusal(t(REFUSALS[cause]), options);
+}
+
 export function damaged(detail: string): Refusal {
-  return new Refusal(`This backup has been altered or damaged: ${detail.replace(/\.$/, '')}. ${UNCHANGED}`);
+  return new Refusal(
+    t('This backup has been altered or damaged: {detail}. Nothing was changed.', {
+      detail: detail.replace(/\.$/, ''),
+    }),
+  );
 }
 
 const sha256 = v.pipe(v.string(), v.regex(/^[\da-f]{64}$/));
@@ -62,7 +72,7 @@ const HEADING = v.object({
 
 const WHOLE = v.object({
   ...HEADING.entries,
-  format: v.literal(BACKUP_FORMAT),
+  format: v.pipe(v.number(), v.integer(), v.minValue(OLDEST_FORMAT)),
   createdAt: instant,
   pages: v.array(v.object({ table: v.picklist(TABLES), ...file })),
   media: v.array(v.object({ name: v.pipe(v.string(), v.check(isMediaName)), ...file })),
@@ -73,7 +83,7 @@ export type Manifest = v.InferOutput<typeof WHOLE>;
 export type Contents = Omit<Manifest, 'checksum'>;
 
 export function newContents(release: string, createdAt: Instant): Contents {
-  return { app: APP, format: BACKUP_FORMAT, release, createdAt, pages: [], media: [] };
+  return { app: APP, format: FORMAT, release, createdAt, pages: [], media: [] };
 }
 
 /** The text that the manifest's checksum is taken of. */
@@ -100,16 +110,19 @@ export function backupFileName(createdAt: Instant): string {
 /** `release` is the one that is running. */
 export function checkedManifest(text: string, release: string): Manifest {
   const parsed = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
-  if (!parsed.success && text.includes(APP)) throw damaged('its list of contents cannot be read');
+  if (!parsed.success && text.includes(APP)) throw damaged(t('its list of contents cannot be read'));
   const value = parsed.output;
-  if (!v.is(HEADING, value)) throw new Refusal(REFUSALS.notABackup);
-  if (value.format > BACKUP_FORMAT || value.release.localeCompare(release, 'en', { numeric: true }) > 0)
+  if (!v.is(HEADING, value)) throw refusal('notABackup');
+  if (value.format > FORMAT || value.release.localeCompare(release, 'en', { numeric: true }) > 0)
     throw new Refusal(
-      `This backup is from a newer release, Children Routine ${value.release}. Update the app to restore it. ${UNCHANGED}`,
+      t(
+        'This backup is from a newer release, Children Routine {release}. Update the app to restore it. Nothing was changed.',
+        { release: value.release },
+      ),
     );
-  if (!v.is(WHOLE, value)) throw damaged('its list of contents is not complete');
+  if (!v.is(WHOLE, value)) throw damaged(t('its list of contents is not complete'));
   const sizes = [...value.pages, ...value.media].map(({ size }) => size);
-  if (isOverLimit(sizes)) throw new Refusal(REFUSALS.tooLarge);
+  if (isOverLimit(sizes)) throw refusal('tooLarge');
   return value;
 }
 
@@ -123,11 +136,11 @@ export function isOverLimit(sizes: readonly number[]): boolean {
 
 /** The folder inside a zip that holds the backup: none as it was made, and one or more once zipped again. */
 export function backupFolder(paths: readonly string[]): string {
-  if (paths.some((path) => /^\/|^\w:|(^|\/)\.\.(\/|$)/.test(path))) throw new Refusal(REFUSALS.unsafeName);
+  if (paths.some((path) => /^\/|^\w:|(^|\/)\.\.(\/|$)/.test(path))) throw refusal('unsafeName');
   const [manifest, another] = paths.filter((path) => path.split('/').at(-1) === MANIFEST);
   if (manifest === undefined)
-    throw new Refusal(paths.some((path) => /\.zip$/i.test(path)) ? REFUSALS.zipInZip : REFUSALS.notABackup);
-  if (another !== undefined) throw new Refusal(REFUSALS.severalBackups);
+    throw refusal(paths.some((path) => /\.zip$/i.test(path)) ? 'zipInZip' : 'notABackup');
+  if (another !== undefined) throw refusal('severalBackups');
   return manifest.slice(0, -MANIFEST.length);
 }
 
@@ -138,9 +151,13 @@ export function isBackupDue(oldestUnsaved: Day | null, today: Day): boolean {
 
 export function describeMedia(names: readonly string[]): string {
   const photos = names.filter(isPhoto).length;
-  return `With ${countOf(photos, 'photo')} and ${countOf(names.length - photos, 'voice-over')}.`;
+  return t(
+    'With {photos, plural, one {# photo} other {# photos}} and {voices, plural, one {# voice-over} other {# voice-overs}}.',
+    { photos, voices: names.length - photos },
+  );
 }
 
-export function describeDateAndTime(instant: Instant): string {
-  return new Date(instant).toLocaleString(undefined, { dateStyle: 'long', timeStyle: 'short' });
+/** Of the settings, only the family's leave the device or are taken from a file. */
+export function travellingRows(table: Table, rows: readonly StoredRow[]): readonly StoredRow[] {
+  return table === 'settings' ? rows.filter(({ name }) => ownerOf(name) === 'family') : rows;
 }

@@ -1,27 +1,30 @@
 import { refuseAny } from '../refusal';
 import { cleanText, textProblem } from '../text';
+import { msg, t } from '../words';
 
 export const MAX_CHILDREN = 20;
 export const MAX_NAME_LENGTH = 30;
 
-export const AVATARS = [
-  'lion',
-  'panda',
-  'frog',
-  'unicorn',
-  'koala',
-  'tiger',
-  'monkey',
-  'penguin',
-  'owl',
-  'whale',
-  'turtle',
-  'dinosaur',
-] as const;
-export type Avatar = (typeof AVATARS)[number];
+export const AVATAR_NAMES = {
+  lion: msg('lion'),
+  panda: msg('panda'),
+  frog: msg('frog'),
+  unicorn: msg('unicorn'),
+  koala: msg('koala'),
+  tiger: msg('tiger'),
+  monkey: msg('monkey'),
+  penguin: msg('penguin'),
+  owl: msg('owl'),
+  whale: msg('whale'),
+  turtle: msg('turtle'),
+  dinosaur: msg('dinosaur'),
+};
+export type Avatar = keyof typeof AVATAR_NAMES;
+export const AVATARS = Object.keys(AVATAR_NAMES) as readonly Avatar[];
 
-export const BUDDIES = ['bunny', 'bear', 'fox'] as const;
-export type Buddy = (typeof BUDDIES)[number];
+export const BUDDY_NAMES = { bunny: msg('bunny'), bear: msg('bear'), fox: msg('fox') };
+export type Buddy = keyof typeof BUDDY_NAMES;
+export const BUDDIES = Object.keys(BUDDY_NAMES) as readonly Buddy[];
 
 export interface ChildDetails {
   readonly name: string;
@@ -39,13 +42,16 @@ export interface Child extends ChildDetails {
 }
 
 export function nameProblem(typed: string): string | null {
-  return textProblem(typed, 'name', MAX_NAME_LENGTH);
+  return textProblem(typed, MAX_NAME_LENGTH, {
+    blank: t('Enter a name.'),
+    tooLong: t('This name is too long. Use at most {max} characters.', { max: MAX_NAME_LENGTH }),
+  });
 }
 
 export function roomForChildProblem(children: readonly Child[]): string | null {
   return children.length < MAX_CHILDREN
     ? null
-    : `The app holds up to ${MAX_CHILDREN} children. Delete one to add another.`;
+    : t('The app holds up to {max} children. Delete one to add another.', { max: MAX_CHILDREN });
 }
 
 /** Children who cannot read find themselves by avatar, so none is shared while a free one is left. */
@@ -59,9 +65,9 @@ export function freeAvatars(children: readonly Child[], chooser?: Child): Avatar
 export function newChildDetails(siblings: readonly Child[]): ChildDetails {
   return {
     name: '',
-    avatar: freeAvatars(siblings)[0] ?? AVATARS[0],
+    avatar: freeAvatars(siblings)[0] ?? 'lion',
     photo: null,
-    buddy: BUDDIES[0],
+    buddy: 'bunny',
     readAloud: true,
     voiceLanguage: null,
   };
@@ -75,7 +81,11 @@ export function checkedChild(id: string, details: ChildDetails, children: readon
   );
   refuseAny(
     nameProblem(details.name),
-    free.includes(details.avatar) ? null : `Another child has the ${details.avatar}. Choose a free avatar.`,
+    free.includes(details.avatar)
+      ? null
+      : t('Another child has the {animal}. Choose a free avatar.', {
+          animal: t(AVATAR_NAMES[details.avatar]),
+        }),
   );
   return { ...details, id, name: cleanText(details.name) };
 }

@@ -1,3 +1,5 @@
+import { type Message, msg, t } from '../words';
+
 export const RUNS_PER_STAGE = 3;
 
 /** One plant a stage, in the order they grow. */
@@ -75,15 +77,21 @@ export function latestChange({ stage, waterings, visitors }: Garden): GardenChan
   return visitor ? { type: 'visited', visitor } : { type: 'grew', plant: PLANTS[stage] ?? PLANTS[0] };
 }
 
+const ARRIVALS: Record<VisitorKind, Message> = {
+  butterfly: msg('A butterfly came to visit!'),
+  bird: msg('A bird came to visit!'),
+  ladybird: msg('A ladybird came to visit!'),
+};
+
 export function describeChange(change: GardenChange): string {
   switch (change.type) {
     case 'none':
-      return 'You did it again!';
+      return t('You did it again!');
     case 'watered':
-      return 'You watered your garden!';
+      return t('You watered your garden!');
     case 'grew':
-      return 'Your garden grew!';
+      return t('Your garden grew!');
     case 'visited':
-      return `A ${change.visitor.kind} came to visit!`;
+      return t(ARRIVALS[change.visitor.kind]);
   }
 }

@@ -1,13 +1,20 @@
 import { HOUR, type Instant, MINUTE, SECOND } from '../day';
 import { cleanText, parseWholeNumber } from '../text';
-
-export const HOLD_TO_OPEN = 2 * SECOND;
-export const IDLE_LIMIT = 5 * MINUTE;
+import { msg, t } from '../words';
+import type { GateRecord } from './gate-record';
 const PAUSE = 30 * SECOND;
 const MISSES_BEFORE_PAUSE = 3;
 
 const LOWEST_FACTOR = 6;
-const FACTOR_WORDS = ['six', 'seven', 'eight', 'nine', 'ten', 'eleven', 'twelve'];
+const FACTOR_WORDS = [
+  msg('six'),
+  msg('seven'),
+  msg('eight'),
+  msg('nine'),
+  msg('ten'),
+  msg('eleven'),
+  msg('twelve'),
+];
 
 /** How long a grown-up who forgot the PIN waits for a sum in its place. */
 const FORGOT_WAIT = HOUR;
@@ -23,18 +30,6 @@ export interface Question extends Sum {
   /** Asked in place of a forgotten PIN. */
   readonly harder: Sum;
 }
-
-export interface GateRecord {
-  /** Since the last pause or right answer. */
-  readonly misses: number;
-  readonly pausedUntil: Instant | null;
-  /** True from a miss until a right answer, through any pause. */
-  readonly mustType: boolean;
-  /** When a forgotten PIN gives way to a sum. */
-  readonly sumFrom: Instant | null;
-}
-
-export const CLEAN_RECORD: GateRecord = { misses: 0, pausedUntil: null, mustType: false, sumFrom: null };
 
 /** How the gate is answered: a button, the typed sum, the PIN, or the harder sum for a forgotten PIN. */
 export type Challenge = 'choose' | 'type' | 'pin' | 'harder';
@@ -61,24 +56,24 @@ export function pinOf(typed: string): string | null {
 }
 
 export function pinProblem(typed: string): string | null {
-  return pinOf(typed) === null ? 'Enter four digits.' : null;
+  return pinOf(typed) === null ? t('Enter four digits.') : null;
 }
 
 export function repeatedPinProblem(first: string, second: string): string | null {
-  return pinOf(first) === pinOf(second) ? null : 'The two PINs are different.';
+  return pinOf(first) === pinOf(second) ? null : t('The two PINs are different.');
 }
 
 /** A slip of the finger that is no number costs no try. */
 export function answerProblem(typed: string, challenge: Challenge): string | null {
   if (challenge === 'pin') return pinProblem(typed);
-  return parseWholeNumber(typed) === null ? 'Enter the answer in digits.' : null;
+  return parseWholeNumber(typed) === null ? t('Enter the answer in digits.') : null;
 }
 
 /** `random` returns a number from 0 up to 1. The question never repeats `previous`. */
 export function newQuestion(random: () => number, previous?: Question): Question {
   const questions = FACTOR_WORDS.flatMap((first, a) =>
     FACTOR_WORDS.map((second, b) => ({
-      text: `What is ${first} times ${second}?`,
+      text: t('What is {a} times {b}?', { a: t(first), b: t(second) }),
       answer: (LOWEST_FACTOR + a) * (LOWEST_FACTOR + b),
     })),
   );
@@ -93,7 +88,7 @@ export function newQuestion(random: () => number, previous?: Question): Question
   const neighbours = products.slice(from, from + 4);
   const choices = Array.from({ length: 4 }, () => takeAny(neighbours, random));
   const [a = 0, b = 0] = [22, 12].map((lowest) => lowest + Math.floor(random() * 8));
-  return { text, answer, choices, harder: { text: `What is ${a} times ${b}?`, answer: a * b } };
+  return { text, answer, choices, harder: { text: t('What is {a} times {b}?', { a, b }), answer: a * b } };
 }
 
 export function afterMiss(record: GateRecord, now: Instant): GateRecord {

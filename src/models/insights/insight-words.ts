@@ -1,37 +1,89 @@
-import { differenceInCalendarISOWeeks, parseISO } from 'date-fns';
-import { type Day, shiftDay, WEEKDAY_NAMES, weekdayOf } from '../day';
-import type { Tint } from '../routines/routine';
+import { differenceInCalendarISOWeeks } from 'date-fns';
+import { type Day, nameOfWeekday, noonOf, shiftDay, weekdayOf } from '../day';
 import type { Task } from '../routines/task';
-import { countOf } from '../text';
+import type { TitleKey } from '../supplied-title';
+import { t } from '../words';
 import type { DayFigures, RoutineFigures, Tally } from './insights';
 
 // Insights say what was done, and never what was missed.
 
-const ROUTINE_NOUNS: Readonly<Record<Tint, string>> = {
-  morning: 'morning',
-  afterSchool: 'after-school routine',
-  bedtime: 'bedtime',
+/** The ways to say how many of one thing were finished. */
+interface Wording {
+  finishedOf(finished: number, due: number): string;
+  finished(count: number): string;
+  planned(count: number): string;
+}
+
+const ROUTINES: Wording = {
+  finishedOf: (finished, due) =>
+    t('{finished} of {due, plural, one {# routine} other {# routines}} finished', { finished, due }),
+  finished: (count) => t('{count, plural, one {# routine} other {# routines}} finished', { count }),
+  planned: (count) => t('{count, plural, one {# routine} other {# routines}} planned', { count }),
+};
+
+const TASKS: Wording = {
+  finishedOf: (finished, due) =>
+    t('{finished} of {due, plural, one {# task} other {# tasks}} finished', { finished, due }),
+  finished: (count) => t('{count, plural, one {# task} other {# tasks}} finished', { count }),
+  planned: (count) => t('{count, plural, one {# task} other {# tasks}} planned', { count }),
+};
+
+const BY_SUPPLIED_NAME: Partial<Record<TitleKey, Wording>> = {
+  'routine-morning': {
+    finishedOf: (finished, due) =>
+      t('{finished} of {due, plural, one {# morning} other {# mornings}} finished', { finished, due }),
+    finished: (count) => t('{count, plural, one {# morning} other {# mornings}} finished', { count }),
+    planned: (count) => t('{count, plural, one {# morning} other {# mornings}} planned', { count }),
+  },
+  'routine-after-school': {
+    finishedOf: (finished, due) =>
+      t(
+        '{finished} of {due, plural, one {# after-school routine} other {# after-school routines}} finished',
+        { finished, due },
+      ),
+    finished: (count) =>
+      t('{count, plural, one {# after-school routine} other {# after-school routines}} finished', { count }),
+    planned: (count) =>
+      t('{count, plural, one {# after-school routine} other {# after-school routines}} planned', { count }),
+  },
+  'routine-bedtime': {
+    finishedOf: (finished, due) =>
+      t('{finished} of {due, plural, one {# bedtime} other {# bedtimes}} finished', { finished, due }),
+    finished: (count) => t('{count, plural, one {# bedtime} other {# bedtimes}} finished', { count }),
+    planned: (count) => t('{count, plural, one {# bedtime} other {# bedtimes}} planned', { count }),
+  },
 };
 
 /** Like "3 of 3 mornings finished". There is no "of" where nothing is known to have been due. */
-export function describeTally({ finished, due, besides }: Tally, noun: string): string {
-  if (finished > 0)
-    return `${finished} of ${countOf(due, noun)} finished${besides > 0 ? `, and ${besides} more besides` : ''}`;
-  return besides > 0 ? `${countOf(besides, noun)} finished` : `${countOf(due, noun)} planned`;
+function describeTally({ finished, due, besides }: Tally, wording: Wording): string {
+  if (finished === 0) return besides > 0 ? wording.finished(besides) : wording.planned(due);
+  const tally = wording.finishedOf(finished, due);
+  return besides > 0 ? t('{tally}, and {besides} more besides', { tally, besides }) : tally;
+}
+
+export function describeTaskTally(tally: Tally): string {
+  return describeTally(tally, TASKS);
 }
 
 export function describeRoutineFigures(figures: RoutineFigures): string {
-  return describeTally(figures, ROUTINE_NOUNS[figures.kind]);
+  const { name, nameKey } = figures.routine;
+  const wording = nameKey && BY_SUPPLIED_NAME[nameKey];
+  return wording
+    ? describeTally(figures, wording)
+    : t('{name}: {facts}', { name, facts: describeTally(figures, ROUTINES) });
 }
 
 /** A bar of the chart, in words. */
 export function describeDay(figures: DayFigures, today: Day): string {
   const { day, off, due, besides } = figures;
   const facts = [
-    ...(off ? ['day off'] : []),
-    ...(due + besides > 0 ? [describeTally(figures, 'routine')] : []),
+    ...(off ? [t('day off')] : []),
+    ...(due + besides > 0 ? [describeTally(figures, ROUTINES)] : []),
   ];
-  return `${WEEKDAY_NAMES[weekdayOf(day)]}: ${facts.join(', ') || (day >= today ? 'still to come' : 'a quiet day')}`;
+  return t('{name}: {facts}', {
+    name: nameOfWeekday(weekdayOf(day)),
+    facts: facts.join(', ') || (day >= today ? t('still to come') : t('a quiet day')),
+  });
 }
 
 /** Null where there is no share to speak of. It reads 100 only when every task was finished. */
@@ -41,23 +93,23 @@ export function percentOf({ finished, due }: Tally): number | null {
 }
 
 export function nameOfWeek(monday: Day, today: Day): string {
-  const weeksAgo = differenceInCalendarISOWeeks(parseISO(today), parseISO(monday));
-  return ['This week', 'Last week'][weeksAgo] ?? `${weeksAgo} weeks ago`;
+  const weeksAgo = differenceInCalendarISOWeeks(noonOf(today), noonOf(monday));
+  return t('{weeksAgo, plural, =0 {This week} =1 {Last week} other {# weeks ago}}', { weeksAgo });
 }
 
 export function datesOfWeek(monday: Day): string {
   return new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' }).formatRange(
-    parseISO(monday),
-    parseISO(shiftDay(monday, 6)),
+    noonOf(monday),
+    noonOf(shiftDay(monday, 6)),
   );
 }
 
 /** Something to try that the task does not have yet. */
 export function suggestionFor({ steps, timerSeconds, photo, voice }: Task, why: 'skipped' | 'slow'): string {
-  if (why === 'slow' && timerSeconds > 0) return 'It has a timer, so this may be just the time it needs.';
-  if (steps.length === 0) return 'Adding a few small steps can make it easier to get going.';
-  if (why === 'slow') return 'A gentle timer can show how long it lasts.';
+  if (why === 'slow' && timerSeconds > 0) return t('It has a timer, so this may be just the time it needs.');
+  if (steps.length === 0) return t('Adding a few small steps can make it easier to get going.');
+  if (why === 'slow') return t('A gentle timer can show how long it lasts.');
   return photo && voice
-    ? 'It may go more easily at another point in the routine.'
-    : 'Your own photo or voice can make it more inviting.';
+    ? t('It may go more easily at another point in the routine.')
+    : t('Your own photo or voice can make it more inviting.');
 }

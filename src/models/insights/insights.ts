@@ -1,9 +1,9 @@
 import { groupBy, maxBy, median, sum, sumBy } from 'es-toolkit';
 import type { Offer } from '../agenda/offer';
-import { type Day, shiftDay, WEEKDAY_NAMES, weekdayOf } from '../day';
+import { type Day, shiftDay, weekdayOf, WEEKDAYS } from '../day';
 import { dayOffOn } from '../days-off/days-off';
 import { dueThen, type PlanHistory } from '../routines/plan-history';
-import type { Routine, Tint } from '../routines/routine';
+import { type Routine, sameRoutine } from '../routines/routine';
 import { closedAs, feedsGarden, hasBegun, type Run, sameRun } from '../runs/run';
 import { taskTimesOf } from './task-times';
 
@@ -27,13 +27,12 @@ export interface DayFigures extends Tally {
 }
 
 export interface RoutineFigures extends Tally {
-  readonly kind: Tint;
-  /** The median of its finished runs, in milliseconds. */
+  readonly routine: Routine; /** The median of its finished runs, in milliseconds. */
   readonly usualTime: number | null;
 }
 
 export interface TaskFigure {
-  readonly kind: Tint;
+  readonly routineId: string;
   readonly id: string;
   /** As it was last seen that week. */
   readonly title: string;
@@ -64,7 +63,7 @@ export function mondayOf(day: Day): Day {
 }
 
 export function daysOfWeek(monday: Day): Day[] {
-  return WEEKDAY_NAMES.map((_, index) => shiftDay(monday, index));
+  return WEEKDAYS.map((weekday) => shiftDay(monday, weekday));
 }
 
 /** `routines` are one child's as they stand now, and `past` is that child's week. */
@@ -81,7 +80,12 @@ export function insightsOf(
     .flatMap((day) =>
       routines.map((routine) => {
         const run = past.runs.find((each) => sameRun(each, { ...routine, day }));
-        return { day, kind: routine.kind, run, ...talliesOf(routine, day, run, past.plans, present) };
+        return {
+          day,
+          routineId: routine.routineId,
+          run,
+          ...talliesOf(routine, day, run, past.plans, present),
+        };
       }),
     );
   const runs = cells.flatMap(({ day, run }) => (run && !isOff(day) ? run : []));
@@ -92,10 +96,10 @@ export function insightsOf(
       ...total(cells.filter((cell) => cell.day === day).map((cell) => cell.routine)),
     })),
     routines: routines
-      .map(({ kind }) => ({
-        kind,
-        usualTime: usualTimeOf(runs.filter((run) => run.kind === kind)),
-        ...total(cells.filter((cell) => cell.kind === kind).map((cell) => cell.routine)),
+      .map((routine) => ({
+        routine,
+        usualTime: usualTimeOf(runs.filter((run) => sameRoutine(run, routine))),
+        ...total(cells.filter((cell) => cell.routineId === routine.routineId).map((cell) => cell.routine)),
       }))
       .filter(({ due, besides }) => due + besides > 0),
     tasks: total(cells.map((cell) => cell.tasks)),
@@ -152,14 +156,14 @@ function skipsOf(run: Run): TaskFigure[] {
     ...run.queue.filter(({ id }) => !closedAs(run, id)),
   ]
     .filter(({ skipped }) => skipped)
-    .map(({ id, title }) => ({ kind: run.kind, id, title, amount: 1 }));
+    .map(({ id, title }) => ({ routineId: run.routineId, id, title, amount: 1 }));
 }
 
 function timesOf(run: Run): TaskFigure[] {
   const times = taskTimesOf(run);
   return run.closed.flatMap(({ id, title }) => {
     const amount = times.get(id);
-    return amount ? { kind: run.kind, id, title, amount } : [];
+    return amount ? { routineId: run.routineId, id, title, amount } : [];
   });
 }
 

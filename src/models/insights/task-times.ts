@@ -1,13 +1,13 @@
 import { HOUR, MINUTE, SECOND } from '../day';
 import { MAX_TIMER_MINUTES } from '../routines/task';
 import { ATTENTION_SPAN, closedAs, type Run } from '../runs/run';
-import { countOf } from '../text';
+import { t } from '../words';
 
 /** A longer wait between two taps than the longest timer can explain was a break. */
 const LONGEST_GAP = MAX_TIMER_MINUTES * MINUTE + ATTENTION_SPAN;
 
 /**
- * The milliseconds that each finished task was in front of the child, both turns of a skipped one together.
+ * The milliseconds that each finished task was in front of the child, both goes at a skipped one together.
  * A task that spans a break, or a clock set back, has no time.
  */
 export function taskTimesOf(run: Run): Map<string, number> {
@@ -22,8 +22,8 @@ export function taskTimesOf(run: Run): Map<string, number> {
   );
   const times = new Map<string, number>();
   taps.forEach(({ id, at }, index) => {
-    const turn = at - (taps[index - 1]?.at ?? run.startedAt);
-    times.set(id, (times.get(id) ?? 0) + (turn >= 0 && turn <= LONGEST_GAP ? turn : NaN));
+    const gap = at - (taps[index - 1]?.at ?? run.startedAt);
+    times.set(id, (times.get(id) ?? 0) + (gap >= 0 && gap <= LONGEST_GAP ? gap : NaN));
   });
   return new Map([...times].filter(([id, time]) => closedAs(run, id)?.outcome === 'done' && time > 0));
 }
@@ -31,9 +31,14 @@ export function taskTimesOf(run: Run): Map<string, number> {
 /** Like "40 seconds", "12 minutes" or "1 hour 5 minutes". */
 export function describeDuration(duration: number): string {
   const seconds = Math.max(1, Math.round(duration / SECOND));
-  if (seconds < MINUTE / SECOND) return countOf(seconds, 'second');
+  if (seconds < MINUTE / SECOND) return t('{seconds, plural, one {# second} other {# seconds}}', { seconds });
   const rounded = Math.round(duration / MINUTE) * MINUTE;
   const hours = Math.floor(rounded / HOUR);
   const minutes = (rounded % HOUR) / MINUTE;
-  return [hours && countOf(hours, 'hour'), minutes && countOf(minutes, 'minute')].filter(Boolean).join(' ');
+  if (hours === 0) return t('{minutes, plural, one {# minute} other {# minutes}}', { minutes });
+  if (minutes === 0) return t('{hours, plural, one {# hour} other {# hours}}', { hours });
+  return t(
+    '{hours, plural, one {# hour} other {# hours}} {minutes, plural, one {# minute} other {# minutes}}',
+    { hours, minutes },
+  );
 }

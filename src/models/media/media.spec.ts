@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { isHiddenBySteps, lookOf, NEW_STEP, wholeTask } from '../routines/task';
+import { lookOf, NEW_STEP } from '../routines/task';
+import { isHiddenBySteps } from '../routines/task-form';
+import { wholeTask } from '../routines/task.fixture';
 import { isMediaName, mediaIn, mediaNameFor, mediaTypeOf } from './media';
 import { photoSizeProblem, storedSize, undecodableProblem } from './photo';
 import { secondsLeftAfter } from './voice-over';

@@ -24,6 +24,11 @@ const MEDIA_TYPES: Readonly<Record<string, string>> = {
   wav: 'audio/wav',
 };
 
+export const MEDIA_ENDINGS: readonly string[] = Object.keys(MEDIA_TYPES).map((ending) => `.${ending}`);
+
+/** Fields and columns that hold what a grown-up typed, which may look like a file's name and is not. */
+export const TYPED_FIELDS: readonly string[] = ['name', 'title', 'text'];
+
 /** The type of a media file, or undefined if this is no media file's name. No name holds a path. */
 export function mediaTypeOf(name: string): string | undefined {
   const ending = /^[\w-]{1,64}\.([a-z\d]{3,4})$/.exec(name)?.[1];
@@ -44,10 +49,14 @@ export function mediaNameFor(id: string, mimeType: string): string {
   return `${id}.${ending ?? 'aac'}`;
 }
 
-/** The media files named anywhere in `value`: a task, a run's queue, or a draft of any editor. */
+/**
+ * The media files named anywhere in `value`: a task, a run's queue, or a draft of any editor. They are
+ * known by their names, whatever field holds them, so that a new field cannot cost a family its photos.
+ */
 export function mediaIn(value: unknown): string[] {
+  if (typeof value === 'string') return isMediaName(value) ? [value] : [];
   if (typeof value !== 'object' || value === null) return [];
   return Object.entries(value).flatMap(([key, field]: [string, unknown]) =>
-    (key === 'photo' || key === 'file') && typeof field === 'string' ? field : mediaIn(field),
+    TYPED_FIELDS.includes(key) ? [] : mediaIn(field),
   );
 }

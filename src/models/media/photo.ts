@@ -1,3 +1,5 @@
+import { t } from '../words';
+
 export const MAX_PHOTO_SIDE = 1280;
 export const MAX_PHOTO_MEGABYTES = 50;
 export const PHOTO_QUALITY = 0.85;
@@ -19,15 +21,17 @@ export function storedSize({ width, height }: Size): Size {
 }
 
 export function photoSizeProblem(bytes: number): string | null {
-  if (bytes === 0) return 'This file is empty. Choose another photo.';
+  if (bytes === 0) return t('This file is empty. Choose another photo.');
   return bytes <= MAX_PHOTO_MEGABYTES * 1024 * 1024
     ? null
-    : `This file is too large. Choose a photo of up to ${MAX_PHOTO_MEGABYTES} MB.`;
+    : t('This file is too large. Choose a photo of up to {megabytes} MB.', {
+        megabytes: MAX_PHOTO_MEGABYTES,
+      });
 }
 
 /** Why a file could not be decoded, told from its first bytes, since its name may lie. */
 export function undecodableProblem(start: string): string {
   return /ftyp(hei[cxms]|hev[cx]|m[is]f1)/.test(start)
-    ? 'This device cannot open HEIC photos here. Choose a JPEG or PNG, or take a screenshot of the photo.'
-    : 'This file is not a picture, or it is damaged. Choose a JPEG, PNG or WebP photo.';
+    ? t('This device cannot open HEIC photos here. Choose a JPEG or PNG, or take a screenshot of the photo.')
+    : t('This file is not a picture, or it is damaged. Choose a JPEG, PNG or WebP photo.');
 }

@@ -1,7 +1,8 @@
 import { type Instant, SECOND } from '../day';
+import { type Message, msg, t } from '../words';
 
 /** The consumable products to create in each store, in the order shown. */
-const TIP_NAMES = { tip_small: 'Small tip', tip_medium: 'Medium tip', tip_large: 'Large tip' };
+const TIP_NAMES = { tip_small: msg('Small tip'), tip_medium: msg('Medium tip'), tip_large: msg('Large tip') };
 
 export interface Tip<Product> {
   readonly name: string;
@@ -12,13 +13,13 @@ export interface Tip<Product> {
 export type TipOutcome = 'paid' | 'pending' | 'cancelled' | 'failed' | 'unanswered' | 'unavailable';
 
 /** Only `cancelled` can promise that nothing was charged: a purchase can fail after the payment. */
-export const TIP_MESSAGES: Record<TipOutcome, string> = {
-  paid: 'Thank you! Your tip helps keep the app free.',
-  pending: 'The store is waiting for this payment to be approved. There is nothing more to do here.',
-  cancelled: 'No tip was sent, and nothing was charged.',
-  failed: 'The store could not finish this tip.',
-  unanswered: 'The store has not answered about this tip yet.',
-  unavailable: 'Tips unavailable right now',
+export const TIP_MESSAGES: Record<TipOutcome, Message> = {
+  paid: msg('Thank you! Your tip helps keep the app free.'),
+  pending: msg('The store is waiting for this payment to be approved. There is nothing more to do here.'),
+  cancelled: msg('No tip was sent, and nothing was charged.'),
+  failed: msg('The store could not finish this tip.'),
+  unanswered: msg('The store has not answered about this tip yet.'),
+  unavailable: msg('Tips unavailable right now'),
 };
 
 const PENDING_SPAN = 7 * 24 * 3600 * SECOND;
@@ -27,7 +28,7 @@ const PENDING_SPAN = 7 * 24 * 3600 * SECOND;
 export function tipsAmong<Product extends { identifier: string }>(products: Product[]): Tip<Product>[] {
   return Object.entries(TIP_NAMES).flatMap(([id, name]) => {
     const product = products.find(({ identifier }) => identifier === id);
-    return product ? { name, product } : [];
+    return product ? { name: t(name), product } : [];
   });
 }
 

@@ -1,10 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { emptyRoutine, STANDARD_IDS } from '../routines/routine';
+import { emptyRoutine, STANDARD_IDS } from '../routines/standard-routines';
 import { withStarterTasks } from '../routines/starter-routine';
-import { lookOf, titleProblem, wholeTask } from '../routines/task';
-import { findPictures, labelOf, PICTURE_TITLES, PICTURES } from './picture-catalogue';
+import { lookOf } from '../routines/task';
+import { titleProblem } from '../routines/task-form';
+import { PICTURE_TITLES, PICTURES } from './picture';
+import { findPictures, labelOf } from './picture-catalogue';
 
 const found = (typed) => findPictures(typed).flatMap(({ pictures }) => pictures);
 
@@ -88,16 +90,11 @@ describe('searching', () => {
 });
 
 describe('the starters', () => {
-  it.each(STANDARD_IDS)('never show one picture for two things in the %s routine', (kind) => {
-    const { tasks } = withStarterTasks(emptyRoutine({ childId: 'kit', kind }), () => 'id');
+  it.each(STANDARD_IDS)('never show one picture for two things in the %s routine', (id) => {
+    const { tasks } = withStarterTasks(emptyRoutine('kit', id), () => 'id');
     const shown = tasks.flatMap((task) =>
       Array.from({ length: task.steps.length || 1 }, (_, step) => lookOf(task, step).picture),
     );
     expect(new Set(shown).size).toBe(shown.length);
-  });
-
-  it('get their step pictures in a family from 0.1, where a grown-up has not changed the words', () => {
-    const { steps } = wholeTask({ steps: ['Underwear and socks', 'Your blue top', 'Trousers or skirt'] });
-    expect(steps.map(({ picture }) => picture)).toEqual(['underwear-and-socks', null, 'trousers-or-skirt']);
   });
 });

@@ -1,4 +1,6 @@
-import type { Picture } from './picture';
+import { difference, once } from 'es-toolkit';
+import { msg, t } from '../words';
+import { type Picture, PICTURE_TITLES } from './picture';
 import { PICTURE_LIST } from './picture-list';
 
 export interface PictureGroup {
@@ -6,36 +8,25 @@ export interface PictureGroup {
   readonly pictures: readonly Picture[];
 }
 
-const ENTRIES = Object.entries(PICTURE_LIST).flatMap(([group, pictures]) =>
-  Object.entries<readonly [string, string, string?]>(pictures).map(
-    ([key, [label, title, otherWords = '']]) => ({
-      picture: key as Picture,
-      group,
-      label,
-      title,
-      words: wordsOf(`${label} ${title} ${otherWords}`),
+const entries = once(() =>
+  PICTURE_LIST.flatMap(({ name, pictures }) =>
+    Object.entries(pictures).map(([key, [label, otherWords]]) => {
+      const picture = key as Picture;
+      const words = wordsOf(
+        [label, PICTURE_TITLES[picture], otherWords].map((each) => each && t(each)).join(' '),
+      );
+      return { picture, group: t(name), label: t(label), words };
     }),
   ),
 );
 
-function byPicture(field: 'label' | 'title'): Readonly<Record<Picture, string>> {
-  return Object.fromEntries(ENTRIES.map((entry) => [entry.picture, entry[field]])) as Record<Picture, string>;
-}
-
-const LABELS = byPicture('label');
-
-export const PICTURES: readonly Picture[] = ENTRIES.map(({ picture }) => picture);
-
-/** The title that each picture suggests. */
-export const PICTURE_TITLES = byPicture('title');
-
 /** A word or two under the picture in the picker. */
 export function labelOf(picture: Picture): string {
-  return LABELS[picture];
+  return entries().find((entry) => entry.picture === picture)?.label ?? '';
 }
 
 /** Words that say nothing about which picture is meant. */
-const FILLERS = new Set('a an and the my your his her their to on in of for put go get have do'.split(' '));
+const FILLERS = msg('a an and the my your his her their to on in of for put go get have do');
 
 /** Without case, accents or punctuation. */
 function wordsOf(text: string): string[] {
@@ -61,23 +52,18 @@ function matches(typed: string, words: readonly string[]): boolean {
  */
 export function findPictures(typed: string): PictureGroup[] {
   const all = [...new Set(wordsOf(typed))];
-  const telling = all.filter((word) => !FILLERS.has(word));
+  const telling = difference(all, wordsOf(t(FILLERS)));
   const sought = telling.length > 0 ? telling : all;
   // A group's name counts only in full, or every "wash" would bring the toilet.
-  const scores = ENTRIES.map(({ words, group }) =>
+  const scores = entries().map(({ words, group }) =>
     wordsOf(group).join() === all.join()
       ? sought.length
       : sought.filter((word) => matches(word, words)).length,
   );
   const best = Math.max(typed.trim() === '' ? 0 : 1, ...scores);
-  const found = ENTRIES.filter((_, index) => scores[index] === best);
+  const found = entries().filter((_, index) => scores[index] === best);
   return [...new Set(found.map(({ group }) => group))].map((name) => ({
     name,
     pictures: found.filter(({ group }) => group === name).map(({ picture }) => picture),
   }));
-}
-
-/** A picture's title fills an empty title, and replaces one that the previous picture filled in. */
-export function titleAfterChoosing(picture: Picture, title: string, filledIn: string | null): string {
-  return title.trim() === '' || title === filledIn ? PICTURE_TITLES[picture] : title;
 }

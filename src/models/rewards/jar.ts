@@ -1,5 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { appPhrases, type Phrase } from '../speech/phrase';
+import type { Titled } from '../supplied-title';
+import { t } from '../words';
 import type { Reward } from './reward';
 
 /** The first star shows, and the last one leaves a gap that a child can see. */
@@ -33,18 +35,19 @@ export function levelOf({ goal, stars }: Jar): number {
 }
 
 export function describeLevel({ goal, stars }: Jar): string {
-  if (!goal) return 'Pick your reward';
+  if (!goal) return t('Pick your reward');
   const share = stars / goal.cost;
-  if (share >= 1) return 'Your jar is full! Show a grown-up.';
-  if (share >= 0.75) return 'Your jar is nearly full!';
-  if (share >= 0.4) return 'Your jar is filling up!';
-  return share > 0 ? 'Your jar has started to fill!' : 'Your stars will fill the jar!';
+  if (share >= 1) return t('Your jar is full! Show a grown-up.');
+  if (share >= 0.75) return t('Your jar is nearly full!');
+  if (share >= 0.4) return t('Your jar is filling up!');
+  return share > 0 ? t('Your jar has started to fill!') : t('Your stars will fill the jar!');
 }
 
 export function labelOfJar(jar: Jar): string {
-  return `Reward jar: ${phrasesOfJar(jar)
-    .map(({ text }) => text)
-    .join('. ')}`;
+  const level = describeLevel(jar);
+  return jar.goal
+    ? t('Reward jar: {goal}. {level}', { goal: jar.goal.title, level })
+    : t('Reward jar: {level}', { level });
 }
 
 /** Child screens do not scroll. With more than one page, the way to the next takes a picture's place. */
@@ -52,8 +55,8 @@ export function pagesOf(choices: readonly Reward[]): Reward[][] {
   return chunk(choices, PICTURES_ON_SCREEN - Number(choices.length > PICTURES_ON_SCREEN));
 }
 
-export function phraseOfReward({ title }: Pick<Reward, 'title'>): Phrase {
-  return { text: title, typed: true };
+export function phraseOfReward({ title, titleKey }: Titled): Phrase {
+  return { text: title, typed: titleKey === null };
 }
 
 export function phrasesOfJar(jar: Jar): Phrase[] {

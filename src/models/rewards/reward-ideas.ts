@@ -1,5 +1,5 @@
 import type { Picture } from '../pictures/picture';
-import { PICTURE_TITLES } from '../pictures/picture-catalogue';
+import { suppliedTitle } from '../supplied-title';
 import type { RewardDetails } from './reward';
 
 /** The starter routines pay about 15 stars a day, so these take from a day to a week or so. */
@@ -12,16 +12,17 @@ const COSTS: readonly (readonly [Picture, number])[] = [
   ['present', 100],
 ];
 
-const IDEAS = COSTS.map(([picture, cost]): RewardDetails => ({
-  title: PICTURE_TITLES[picture],
-  picture,
-  photo: null,
-  cost,
-  childIds: null,
-}));
-
 /** The ideas not taken yet. They stop once the family has a reward of its own. */
 export function ideasBeside(rewards: readonly RewardDetails[]): RewardDetails[] {
-  const hasOwn = rewards.some(({ title }) => !IDEAS.some((idea) => idea.title === title));
-  return hasOwn ? [] : IDEAS.filter((idea) => !rewards.some(({ title }) => title === idea.title));
+  const hasOwn = rewards.some(({ titleKey }) => !COSTS.some(([picture]) => picture === titleKey));
+  const left = hasOwn
+    ? []
+    : COSTS.filter(([picture]) => !rewards.some(({ titleKey }) => titleKey === picture));
+  return left.map(([picture, cost]) => ({
+    ...suppliedTitle(picture),
+    picture,
+    photo: null,
+    cost,
+    childIds: null,
+  }));
 }

@@ -1,5 +1,5 @@
 import { refuseAny } from '../refusal';
-import { countOf } from '../text';
+import { t } from '../words';
 import { isEmpty, MAX_TASKS, type Routine } from './routine';
 
 export type CopyMode = 'add' | 'replace';
@@ -20,10 +20,13 @@ export function withCopies(
     .filter(({ id }) => (taskId ?? id) === id)
     .map((task) => ({ ...task, id: newId() }));
   refuseAny(
-    copies.length > 0 ? null : 'There is nothing to copy.',
+    copies.length > 0 ? null : t('There is nothing to copy.'),
     kept.length + copies.length <= MAX_TASKS
       ? null
-      : `Nothing was copied. A routine holds up to ${MAX_TASKS} tasks, and adding ${countOf(copies.length, 'task')} would make ${kept.length + copies.length}.`,
+      : t(
+          'Nothing was copied. A routine holds up to {max} tasks, and adding {count, plural, one {# task} other {# tasks}} would make {total}.',
+          { max: MAX_TASKS, count: copies.length, total: kept.length + copies.length },
+        ),
   );
   const bringsSchedule = taskId === undefined && (mode === 'replace' || isEmpty(target));
   return { ...target, schedule: (bringsSchedule ? source : target).schedule, tasks: [...kept, ...copies] };

@@ -6,9 +6,11 @@ import { shiftDay } from '../day';
 import { endedEarly, lastDayProblem, usualRanges } from '../days-off/days-off-form';
 import { at, finishedRun, inEveryZone, routine, startRun, task } from '../examples.fixture';
 import { finishTask, isFinished, skipTask } from '../runs/run';
+import { doAgain } from '../runs/run-corrections';
 import { repeatWarning } from '../today/today';
 import { dueOn } from './due';
-import { newOtherTimes, SCHOOL_DAYS, unusedTimesNote, WEEKEND } from './schedule';
+import { SCHOOL_DAYS, WEEKEND } from './schedule';
+import { newOtherTimes, unusedTimesNote } from './schedule-form';
 
 const [MON, TUE, SAT] = ['2027-01-11', '2027-01-12', '2027-01-16'];
 const TASKS = [task('Dress'), task('Swim', { weekdays: 1 << 1 }), task('Medicine', { withGrownUp: true })];
@@ -59,9 +61,13 @@ inEveryZone(() => {
     expect(due(during(routine('bedtime'), off(MON, MON, null)), MON)).toBe('nothing');
   });
 
+  it('runs two holidays that overlap like the one added last', () => {
+    expect(due(during(morning, off(MON, SAT, 5), off(MON, MON, 1)), MON)).toBe('6.5 Dress,Swim,Medicine');
+  });
+
   it('still has a "Later" during weeks of rest', () => {
     const { lead } = agenda(during(routine('morning'), off(MON, '2027-02-01', null)), `${MON} 07:00`);
-    expect([lead.offer.day, describeStart(lead.offer)]).toEqual(['2027-02-02', 'after the days off']);
+    expect([lead.offer.day, describeStart(lead.offer)]).toEqual(['2027-02-02', 'Morning after the days off']);
   });
 
   it('shows the wait for "Later" shrinking, by the moon if a sleep comes first', () => {
@@ -89,7 +95,9 @@ inEveryZone(() => {
     const pills = routine('morning', {}, [TASKS[2], TASKS[0]]);
     const marked = (run, time) => glanceAt(agenda(pills, `${MON} ${time}`, [run]), now).waitsForGrownUp;
     const run = startRun(pills, MON, now);
-    const done = finishTask(run, 'Medicine', now);
+    const done = finishTask(run, 'Medicine', now, 'grownUp');
+    expect(finishTask(run, 'Medicine', now, 'child')).toBe(run);
+    expect(marked(doAgain(done, [TASKS[2]], now), '09:00')).toBe(false);
     expect([marked(run, '08:59'), marked(run, '09:00'), marked(run, '20:00')]).toEqual([false, true, true]);
     expect([marked(skipTask(run, 'Medicine', now), '07:01'), marked(done, '09:00')]).toEqual([true, false]);
     expect(repeatWarning(done, pills.tasks)).toMatch(/^“Medicine” was done at 0?7:00/);

@@ -1,6 +1,5 @@
 import { type Day, dayOf, type Instant, minuteOfDay, minutesInto, shiftDay, weekdayOf } from '../day';
 import { dayOffOn, type DaysOff } from '../days-off/days-off';
-import type { Tint } from './routine';
 import { hasWeekday, NIGHT_END, type Schedule, type TimeWindow, windowOf } from './schedule';
 import type { Task } from './task';
 
@@ -11,7 +10,7 @@ export type PlannedTask = Pick<Task, 'id' | 'title' | 'weekdays' | 'withGrownUp'
 
 /** As much of a routine as decides what is due. */
 export interface Plan<T extends PlannedTask = PlannedTask> {
-  readonly kind: Tint;
+  readonly startsDay: boolean;
   readonly schedule: Schedule;
   readonly tasks: readonly T[];
   readonly daysOff: readonly DaysOff[];
@@ -26,7 +25,7 @@ export interface Due<T extends PlannedTask = PlannedTask> {
 
 /** What a routine asks of its child on a day, and when. Everything that needs to know asks here. */
 export function dueOn<T extends PlannedTask>(plan: Plan<T>, day: Day): Due<T> {
-  const { kind, schedule } = plan;
+  const { startsDay, schedule } = plan;
   const dayOff = dayOffOn(plan.daysOff, day);
   const weekday = dayOff?.runsLike ?? weekdayOf(day);
   const isRestDay = dayOff?.runsLike === null;
@@ -36,14 +35,17 @@ export function dueOn<T extends PlannedTask>(plan: Plan<T>, day: Day): Due<T> {
   const times =
     schedule.otherTimes && hasWeekday(schedule.otherTimes.weekdays, weekday) ? schedule.otherTimes : schedule;
   const expected = schedule.enabled && hasWeekday(schedule.weekdays, weekday) && tasks.length > 0;
-  return { expected, window: windowOf(times, kind), tasks };
+  return { expected, window: windowOf(times, startsDay), tasks };
 }
 
 /** The minute after midnight at which a child's day begins: when the night ends, or Morning opens. */
 export function startOfDay(plans: readonly Plan[], day: Day): number {
-  const morning = plans.find(({ kind }) => kind === 'morning');
-  const due = morning && dueOn(morning, day);
-  return due?.expected ? Math.min(NIGHT_END, Math.max(0, due.window.start - EARLY_MINUTES)) : NIGHT_END;
+  const opens = plans
+    .filter(({ startsDay }) => startsDay)
+    .map((plan) => dueOn(plan, day))
+    .filter(({ expected }) => expected)
+    .map(({ window }) => Math.max(0, window.start - EARLY_MINUTES));
+  return Math.min(NIGHT_END, ...opens);
 }
 
 /** The day that a child is in. `plans` are that child's. */

@@ -3,7 +3,8 @@ import { type Due, dueOn, type Plan } from './due';
 import type { Routine } from './routine';
 
 /** A routine as it stood on the days before `until`. */
-export interface PastPlan extends Omit<Plan, 'daysOff'> {
+export interface PastPlan extends Pick<Plan, 'schedule' | 'tasks'> {
+  readonly routineId: string;
   readonly until: Day;
 }
 
@@ -17,6 +18,9 @@ export interface PlanHistory {
 /** What was due on a day as the routine stood then, or null if that is not known. */
 export function dueThen(routine: Routine, { knownFrom, past }: PlanHistory, day: Day): Due | null {
   if (knownFrom !== null && day < knownFrom) return null;
-  const plan: Plan = { ...routine, ...past.find(({ kind, until }) => kind === routine.kind && day < until) };
+  const plan: Plan = {
+    ...routine,
+    ...past.find(({ routineId, until }) => routineId === routine.routineId && day < until),
+  };
   return dueOn(plan, day);
 }

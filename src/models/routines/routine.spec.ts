@@ -1,10 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { routine, task } from '../examples.fixture';
-import { titleAfterChoosing } from '../pictures/picture-catalogue';
-import { emptyRoutine, STANDARD_IDS, withSchedule, withTask, withTaskMoved } from './routine';
-import { describeTimes, describeWeekdays, withStartTime } from './schedule';
+import { taskAfterChoosing } from './picture-choice';
+import { withSchedule, withTask, withTaskMoved } from './routine-edits';
+import { describeTimes, describeWeekdays, withStartTime } from './schedule-form';
+import { emptyRoutine, STANDARD_IDS } from './standard-routines';
 import { withStarterTasks } from './starter-routine';
-import { checkedTask, timerSecondsOf, wholeTask } from './task';
+import { NEW_TASK } from './task';
+import { checkedTask, timerSecondsOf } from './task-form';
+import { wholeTask } from './task.fixture';
 
 describe('a routine', () => {
   it.each([
@@ -23,7 +26,7 @@ describe('a routine', () => {
     ['20:59', '21:00'],
     ['17:00', '21:00'],
   ])('moving the start of 19:00–21:00 to %s makes the end %s', (startTime, endTime) => {
-    expect(withStartTime(routine('bedtime').schedule, startTime, 'bedtime')).toEqual({ startTime, endTime });
+    expect(withStartTime(routine('bedtime').schedule, startTime, false)).toEqual({ startTime, endTime });
   });
 
   it('says when its end is on the next day', () => {
@@ -53,9 +56,7 @@ describe('a routine', () => {
   });
 
   it('gets four to six valid starter tasks at the usual times, but only when empty', () => {
-    const starters = STANDARD_IDS.map((kind) =>
-      withStarterTasks(emptyRoutine({ childId: 'c', kind }), () => 'id'),
-    );
+    const starters = STANDARD_IDS.map((id) => withStarterTasks(emptyRoutine('c', id), () => 'id'));
     expect(
       starters.map(({ schedule: s }) => `${s.startTime}–${s.endTime} ${describeWeekdays(s.weekdays)}`),
     ).toEqual(['06:00–09:00 Every day', '15:00–18:00 Mon–Fri', '19:00–21:00 Every day']);
@@ -85,8 +86,19 @@ describe('a task', () => {
   });
 
   it('takes its title from the picture unless a grown-up typed one', () => {
-    expect(titleAfterChoosing('socks', ' ', null)).toBe('Put on socks');
-    expect(titleAfterChoosing('shoes', 'Put on socks', 'Put on socks')).toBe('Put on shoes');
-    expect(titleAfterChoosing('shoes', 'Wellies', 'Put on socks')).toBe('Wellies');
+    const titleAfter = (picture, title, previous) =>
+      taskAfterChoosing(picture, { ...NEW_TASK, title }, previous);
+    expect(titleAfter('socks', ' ', null)).toMatchObject({ title: 'Put on socks', titleKey: 'socks' });
+    expect(titleAfter('shoes', 'Put on socks', 'socks')).toMatchObject({
+      title: 'Put on shoes',
+      titleKey: 'shoes',
+    });
+    expect(titleAfter('shoes', 'Wellies', 'socks')).toMatchObject({ title: 'Wellies', titleKey: null });
+  });
+
+  it('is done with a grown-up once it has the medicine picture', () => {
+    expect(
+      ['medicine', 'socks'].map((picture) => taskAfterChoosing(picture, NEW_TASK, null).withGrownUp),
+    ).toEqual([true, false]);
   });
 });

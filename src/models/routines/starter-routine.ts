@@ -1,44 +1,49 @@
 import type { Picture } from '../pictures/picture';
-import { PICTURE_TITLES } from '../pictures/picture-catalogue';
-import { isEmpty, type Routine, type Tint } from './routine';
-import { STARTER_STEPS } from './starter-steps';
-import { type PartialTask, type TaskDetails, wholeTask } from './task';
+import { suppliedTitle, type TitleKey } from '../supplied-title';
+import { isEmpty, type Routine } from './routine';
+import { isStandardId, type StandardId } from './standard-routines';
+import { NEW_STEP, NEW_TASK, type Step, type TaskDetails } from './task';
 
-function pictured(picture: Picture, details: PartialTask = {}): TaskDetails {
-  return wholeTask({ picture, title: PICTURE_TITLES[picture], ...details });
+function pictured(picture: Picture, details: Partial<TaskDetails> = {}): TaskDetails {
+  return { ...NEW_TASK, picture, ...suppliedTitle(picture), ...details };
 }
 
-const BRUSH_TEETH = pictured('toothbrush', { timerSeconds: 120 });
+function step(picture: Picture, key: TitleKey = picture): Step {
+  return { ...NEW_STEP, picture, text: suppliedTitle(key).title, textKey: key };
+}
 
-const STARTER_TASKS: Readonly<Record<Tint, readonly TaskDetails[]>> = {
-  morning: [
+const STARTER_TASKS: Readonly<Record<StandardId, () => TaskDetails[]>> = {
+  morning: () => [
     pictured('toilet'),
-    pictured('shirt', { stars: 2, steps: [...STARTER_STEPS.keys()] }),
+    pictured('shirt', {
+      stars: 2,
+      steps: [step('underwear-and-socks'), step('shirt', 'step-top'), step('trousers-or-skirt')],
+    }),
     pictured('breakfast'),
-    BRUSH_TEETH,
+    pictured('toothbrush', { timerSeconds: 120 }),
     pictured('shoes'),
   ],
-  afterSchool: [
+  afterSchool: () => [
     pictured('unpack-bag'),
     pictured('wash-hands'),
     pictured('snack'),
     pictured('books', { stars: 2, timerSeconds: 600 }),
   ],
-  bedtime: [
+  bedtime: () => [
     pictured('toy-box', { stars: 2 }),
     pictured('pyjamas'),
-    BRUSH_TEETH,
+    pictured('toothbrush', { timerSeconds: 120 }),
     pictured('toilet'),
     pictured('story'),
   ],
 };
 
-/** Fills a routineKey that has no tasks. Times and days that a grown-up has already chosen stay. */
-export function withStarterTasks(routine: Routine, newId: () => string): Routine {
-  if (!isEmpty(routine)) return routine;
-  return { ...routine, tasks: STARTER_TASKS[routine.kind].map((task) => ({ ...task, id: newId() })) };
+export function canTakeStarters(routine: Routine): routine is Routine & { routineId: StandardId } {
+  return isEmpty(routine) && isStandardId(routine.routineId);
 }
 
-export const STARTER_WORDS: readonly string[] = Object.values(STARTER_TASKS)
-  .flat()
-  .flatMap(({ title, steps }) => [title, ...steps.map(({ text }) => text)]);
+/** Fills a standard routine that has no tasks. Times and days that a grown-up has already chosen stay. */
+export function withStarterTasks(routine: Routine, newId: () => string): Routine {
+  if (!canTakeStarters(routine)) return routine;
+  return { ...routine, tasks: STARTER_TASKS[routine.routineId]().map((task) => ({ ...task, id: newId() })) };
+}

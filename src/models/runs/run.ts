@@ -23,7 +23,10 @@ export interface QueuedTask extends Task {
 /** `letGo` is a grown-up's "Not today". Only `done` has stars. */
 export type Outcome = 'done' | 'letGo' | 'deleted';
 
-export interface ClosedTask extends Pick<QueuedTask, 'id' | 'title' | 'stars' | 'skipped' | 'skippedAt'> {
+export interface ClosedTask extends Pick<
+  QueuedTask,
+  'id' | 'title' | 'titleKey' | 'stars' | 'skipped' | 'skippedAt'
+> {
   readonly outcome: Outcome;
   readonly closedAt: Instant;
 }
@@ -47,9 +50,9 @@ export function sameRun(a: RunKey, b: RunKey): boolean {
   return sameRoutine(a, b) && a.day === b.day;
 }
 
-export function newRun({ childId, kind, day }: RunKey, now: Instant): Run {
+export function newRun({ childId, routineId, day }: RunKey, now: Instant): Run {
   const progress = { completedAt: null, queue: [], closed: [], cheerDue: false, repeated: false };
-  return { childId, kind, day, startedAt: now, touchedAt: 0, ...progress };
+  return { childId, routineId, day, startedAt: now, touchedAt: 0, ...progress };
 }
 
 export function queued(task: Task): QueuedTask {
@@ -103,6 +106,12 @@ export function isOnLastStep({ step, steps }: QueuedTask): boolean {
   return step >= steps.length - 1;
 }
 
+/** What the big button does. A task "With a grown-up" is finished by their answer to the gate. */
+export function forwardAction(task: QueuedTask): 'next' | 'done' | 'askGrownUp' {
+  if (!isOnLastStep(task)) return 'next';
+  return task.withGrownUp ? 'askGrownUp' : 'done';
+}
+
 export function timerLength(task: Task): number {
   return task.timerSeconds * SECOND;
 }
@@ -137,9 +146,11 @@ export function nextStep(run: Run, taskId: string, step: number, now: Instant): 
   return touch(withFirst(run, { ...task, step: step + 1 }), now);
 }
 
-export function finishTask(run: Run, taskId: string, now: Instant): Run {
+export type Finisher = 'child' | 'grownUp';
+
+export function finishTask(run: Run, taskId: string, now: Instant, by: Finisher = 'child'): Run {
   const [task] = run.queue;
-  if (task?.id !== taskId || !isOnLastStep(task)) return run;
+  if (task?.id !== taskId || !isOnLastStep(task) || (task.withGrownUp && by === 'child')) return run;
   return touch(closeTask(run, task, 'done', now), now);
 }
 
@@ -178,10 +189,11 @@ export function pauseForBreak(run: Run, now: Instant): Run {
 
 /** The first outcome of a task stands, so doing it again neither pays nor takes back. */
 export function closeTask(run: Run, task: QueuedTask, outcome: Outcome, now: Instant): Run {
-  const { id, title, skipped, skippedAt } = task;
+  const { id, title, titleKey, skipped, skippedAt } = task;
   const entry = {
     id,
     title,
+    titleKey,
     stars: outcome === 'done' ? task.stars : 0,
     skipped,
     skippedAt,

@@ -1,4 +1,5 @@
 import { type Instant, SECOND } from '../day';
+import { msg } from '../words';
 
 /** Storing the end, not a countdown, lets a timer outlive the app being closed. */
 export type Timer =
@@ -40,4 +41,4 @@ export function describeTimeLeft(leftMs: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export const TIMES_UP = "Time's up — finish when ready";
+export const TIMES_UP = msg("Time's up — finish when ready");

@@ -6,7 +6,7 @@ export interface Phrase {
   readonly text: string;
   /** Plays in place of speech. */
   readonly voice?: Recording | null;
-  /** A grown-up typed it, so it need not be English. */
+  /** A grown-up typed it, so it need not be in the app's language. */
   readonly typed?: boolean;
 }
 
@@ -17,11 +17,11 @@ export function appPhrases(...texts: string[]): Phrase[] {
 
 /** A task's title, then the step that the child is on. */
 export function phrasesOf(task: Task, step: number): Phrase[] {
-  return [{ text: task.title, voice: task.voice }, ...task.steps.slice(step, step + 1)].map(
-    ({ text, voice }) => ({
-      text,
-      voice,
-      typed: true,
-    }),
-  );
+  const title = { text: task.title, voice: task.voice, typed: task.titleKey === null };
+  return [
+    title,
+    ...task.steps
+      .slice(step, step + 1)
+      .map(({ text, textKey, voice }) => ({ text, voice, typed: textKey === null })),
+  ];
 }

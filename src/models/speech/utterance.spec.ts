@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { task } from '../examples.fixture';
+import { NEW_STEP } from '../routines/task';
 import { appPhrases, phrasesOf } from './phrase';
 import { utterancesOf } from './utterance';
 
@@ -7,24 +8,32 @@ const said = (phrases, voiceLanguage = null) =>
   utterancesOf(phrases, voiceLanguage, 'de-DE').map(
     ({ text, languages }) => `${languages.join('/')}: ${text}`,
   );
-const linesFor = (title, ...steps) => phrasesOf(task(title, { steps }), 0);
+const KEYS = { 'Get dressed': 'shirt', 'Your top': 'step-top', 'Feed the cat': 'cat' };
+const phrasesFor = (title, ...texts) =>
+  phrasesOf(
+    task(title, {
+      titleKey: KEYS[title] ?? null,
+      steps: texts.map((text) => ({ ...NEW_STEP, text, textKey: KEYS[text] ?? null })),
+    }),
+    0,
+  );
 
 it("sends the app's own words, starter tasks and picture titles to English, in one go", () => {
   expect(
-    said([...appPhrases('Morning'), ...linesFor('Get dressed', 'Your top'), ...linesFor('Feed the cat')]),
+    said([...appPhrases('Morning'), ...phrasesFor('Get dressed', 'Your top'), ...phrasesFor('Feed the cat')]),
   ).toEqual(['en: Morning. Get dressed. Your top. Feed the cat']);
 });
 
 it("sends typed words to the child's language, which is the device's by default", () => {
-  expect(said(linesFor('Get dressed', 'Unterhose'))).toEqual(['en: Get dressed', 'de-DE/en: Unterhose']);
-  expect(said(linesFor('Obléknout se'), 'cs-CZ')).toEqual(['cs-CZ/en: Obléknout se']);
-  expect(said([...appPhrases('Morning'), ...linesFor('Wellies')], 'en-GB')).toEqual([
+  expect(said(phrasesFor('Get dressed', 'Unterhose'))).toEqual(['en: Get dressed', 'de-DE/en: Unterhose']);
+  expect(said(phrasesFor('Obléknout se'), 'cs-CZ')).toEqual(['cs-CZ/en: Obléknout se']);
+  expect(said([...appPhrases('Morning'), ...phrasesFor('Wellies')], 'en-GB')).toEqual([
     'en-GB: Morning. Wellies',
   ]);
 });
 
 it('never leaves another script to an English voice', () => {
-  expect(said(linesFor('Одягнися'), 'uk')).toEqual(['uk: Одягнися']);
+  expect(said(phrasesFor('Одягнися'), 'uk')).toEqual(['uk: Одягнися']);
 });
 
 it('keeps a phrase with a voice-over apart from its neighbours', () => {

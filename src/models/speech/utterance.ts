@@ -1,6 +1,4 @@
 import type { Recording } from '../media/media';
-import { PICTURE_TITLES } from '../pictures/picture-catalogue';
-import { STARTER_WORDS } from '../routines/starter-routine';
 import type { Phrase } from './phrase';
 import { englishFor } from './voice';
 
@@ -11,9 +9,6 @@ export interface Utterance {
   /** To try in turn. */
   readonly languages: readonly string[];
 }
-
-/** Titles and steps that the app filled in. They are English until a grown-up changes them. */
-const FILLED_IN: ReadonlySet<string> = new Set([...Object.values(PICTURE_TITLES), ...STARTER_WORDS]);
 
 /** An English voice makes something of any Latin letters, and nothing of other scripts. */
 const LATIN = /\p{Script=Latin}/u;
@@ -28,7 +23,7 @@ export function utterancesOf(
   const english = englishFor(language, deviceLanguage);
   const utterances: Utterance[] = [];
   for (const { text, voice = null, typed } of phrases) {
-    const first = typed && !FILLED_IN.has(text) ? language : english;
+    const first = typed ? language : english;
     const languages = first !== english && LATIN.test(text) ? [first, english] : [first];
     const last = utterances.at(-1);
     if (last && !last.voice && !voice && last.languages.join() === languages.join()) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { englishFor, languageChoices, nameOfLanguage, sampleOf, voiceProblem, voicesFor } from './voice';
+import { englishFor, voicesFor } from './voice';
+import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from './voice-choice';
 
 const voice = (voiceURI, lang, more = {}) => ({
   voiceURI,

@@ -14,7 +14,7 @@ const NOVELTY = /speech\.synthesis\.voice|eloquence/;
 const SAME_LANGUAGE: Readonly<Record<string, string>> = { no: 'nb', yue: 'zh' };
 
 /** Engines write "en-GB" as "en_GB", "EN-gb", "eng-GBR" or "en_GB_#Latn", and Hebrew as "iw". */
-function localeOf(tag: string): Intl.Locale {
+export function localeOf(tag: string): Intl.Locale {
   const [first = '', ...rest] = tag.split(/[^a-z\d]+/i);
   const { language } = new Intl.Locale(/^[a-z]{2,3}$/i.test(first) ? first : 'zxx');
   const region = rest.map((part) => /^(?:([a-z]{2})[a-z]?|(\d{3}))$/i.exec(part)).find(Boolean);
@@ -39,46 +39,6 @@ export function voicesFor<T extends Voice>(voices: readonly T[], language: strin
   return voices
     .filter((voice) => voice.localService && localeOf(voice.lang).language === wanted.language)
     .sort((a, b) => rank(b) - rank(a));
-}
-
-/** Such as "German (Austria)". */
-export function nameOfLanguage(tag: string): string {
-  const names = new Intl.DisplayNames('en', { type: 'language', languageDisplay: 'standard' });
-  return names.of(localeOf(tag).baseName) ?? tag;
-}
-
-export interface LanguageChoice {
-  readonly tag: string;
-  readonly name: string;
-}
-
-/** The languages with an offline voice, by name. One chosen earlier stays, even if its voice has gone. */
-export function languageChoices(voices: readonly Voice[], chosen: string | null): LanguageChoice[] {
-  const offline = voices.filter((voice) => voice.localService).map((voice) => localeOf(voice.lang).baseName);
-  return [...new Set(chosen ? [...offline, chosen] : offline)]
-    .filter((tag) => !tag.startsWith('zxx'))
-    .map((tag) => ({ tag, name: nameOfLanguage(tag) }))
-    .sort((a, b) => a.name.localeCompare(b.name, 'en'));
-}
-
-/** Something that any language can say: its own name, and counting to three. */
-export function sampleOf(tag: string): string {
-  const { language } = localeOf(tag);
-  return `${new Intl.DisplayNames(language, { type: 'language' }).of(language) ?? ''}. 1, 2, 3.`;
-}
-
-/** What a grown-up needs to know about missing voices, given which languages can be spoken. */
-export function voiceProblem(language: string, speaks: (language: string) => boolean): string | null {
-  const name = nameOfLanguage(localeOf(language).language);
-  const remedy = 'Add one in this device’s text-to-speech settings, or record your own voice on each task.';
-  if (speaks(language)) {
-    return speaks('en')
-      ? null
-      : `No offline voice is installed for English, so starter tasks and the app’s own words are not read aloud. ${remedy}`;
-  }
-  return speaks('en')
-    ? `No offline voice is installed for ${name}, so an English voice reads what it can. ${remedy}`
-    : `No offline voice is installed for ${name}, so nothing is read aloud. ${remedy}`;
 }
 
 /** Longer than the slowest voice takes. An engine that has not finished by then has hung. */

@@ -1,10 +1,10 @@
 import type { Agenda } from '../agenda/agenda';
 import { waitingForGrownUp } from '../agenda/glance';
 import type { Offer } from '../agenda/offer';
-import { describeTime, type Instant, minuteOfDay } from '../day';
+import { describeClockTime, describeTime, type Instant } from '../day';
 import { dayOffOn } from '../days-off/days-off';
 import { dueOn } from '../routines/due';
-import { isEmpty, type Routine } from '../routines/routine';
+import { isEmpty, type Routine, sameRoutine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import {
   type ClosedTask,
@@ -17,6 +17,7 @@ import {
 } from '../runs/run';
 import { canDoAgain, differsFrom } from '../runs/run-corrections';
 import { runOf } from '../runs/run-tasks';
+import { t } from '../words';
 
 export type TaskAction = 'doAgain' | 'letGo' | 'putBack';
 
@@ -52,7 +53,7 @@ export function routinesToday(
   now: Instant,
 ): RoutineToday[] {
   return routines.flatMap((routine) => {
-    const offer = offers.find(({ kind }) => kind === routine.kind);
+    const offer = offers.find((each) => sameRoutine(each, routine));
     const run = offer?.run ?? runOf(routine, today, runs, now);
     if (!hasBegun(run) && (isEmpty(routine) || !routine.schedule.enabled)) return [];
     const waiting = offer ? waitingForGrownUp(offer) : [];
@@ -62,9 +63,10 @@ export function routinesToday(
       ...progressOf(run),
       offered: offer !== undefined,
       hasChanges: differsFrom(run, dueOn(routine, run.day).tasks),
-      summary: [summaryOf(routine, run, offer), ...waiting.map(({ title }) => `“${title}” needs you`)].join(
-        ' · ',
-      ),
+      summary: [
+        summaryOf(routine, run, offer),
+        ...waiting.map(({ title }) => t('“{title}” needs you', { title })),
+      ].join(' · '),
       action: actionFor(routine, run),
       tasks: tasksOf(routine, run),
     };
@@ -77,24 +79,24 @@ export function repeatWarning({ closed }: Run, tasks: readonly Task[]): string |
     ({ id, outcome }) => outcome === 'done' && tasks.some((task) => task.id === id && task.withGrownUp),
   );
   return (
-    done.map(({ title, closedAt }) => `“${title}” was done at ${describeClockTime(closedAt)}.`).join(' ') ||
-    null
+    done
+      .map(({ title, closedAt }) =>
+        t('“{title}” was done at {time}.', { title, time: describeClockTime(closedAt) }),
+      )
+      .join(' ') || null
   );
-}
-
-function describeClockTime(instant: Instant): string {
-  return describeTime(minuteOfDay(instant));
 }
 
 function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string {
   const { done, total } = progressOf(run);
-  if (isFinished(run)) return `Finished at ${describeClockTime(run.completedAt ?? run.touchedAt)}`;
-  if (hasBegun(run))
-    return `${done} of ${total} done${routine.schedule.enabled ? '' : ', then switched off'}`;
-  if (!offer) return dayOffOn(routine.daysOff, run.day) ? 'Day off' : 'Not on today';
-  return offer.minute < offer.window.start
-    ? `Starts at ${describeTime(offer.window.start)}`
-    : `0 of ${total} done`;
+  if (isFinished(run))
+    return t('Finished at {time}', { time: describeClockTime(run.completedAt ?? run.touchedAt) });
+  if (hasBegun(run) && !routine.schedule.enabled)
+    return t('{done} of {total} done, then switched off', { done, total });
+  if (hasBegun(run) || (offer && offer.minute >= offer.window.start))
+    return t('{done} of {total} done', { done, total });
+  if (offer) return t('Starts at {time}', { time: describeTime(offer.window.start) });
+  return dayOffOn(routine.daysOff, run.day) ? t('Day off') : t('Not on today');
 }
 
 function actionFor({ schedule, tasks }: Routine, run: Run): RoutineToday['action'] {
@@ -124,11 +126,11 @@ const ACTIONS = { toDo: 'letGo', done: 'doAgain', letGo: 'putBack' } as const;
 function storyOf(closed: ClosedTask | undefined, waiting: QueuedTask | undefined): string {
   const { skipped, skippedAt } = closed ?? waiting ?? {};
   const events = [
-    skipped && (skippedAt ? `Skipped at ${describeClockTime(skippedAt)}` : 'Skipped'),
-    closed?.outcome === 'done' && `Done at ${describeClockTime(closed.closedAt)}`,
-    closed?.outcome === 'letGo' && 'Let go for today',
-    waiting && (closed ? 'To do again' : 'To do'),
-    waiting?.withGrownUp && 'With a grown-up',
+    skipped && (skippedAt ? t('Skipped at {time}', { time: describeClockTime(skippedAt) }) : t('Skipped')),
+    closed?.outcome === 'done' && t('Done at {time}', { time: describeClockTime(closed.closedAt) }),
+    closed?.outcome === 'letGo' && t('Let go for today'),
+    waiting && (closed ? t('To do again') : t('To do')),
+    waiting?.withGrownUp && t('With a grown-up'),
   ];
   return events.filter(Boolean).join(' · ');
 }

@@ -1,12 +1,12 @@
 <main class="screen" [attr.data-tint]="tint() === 'bedtime' ? 'bedtime' : 'afterSchool'">
   <div class="bar">
     <app-back-arrow (back)="goBack()" />
-    <h1>Calm Corner</h1>
+    <h1>{{ t('Calm Corner') }}</h1>
     @if (soundOn) {
       <button
         type="button"
         class="round raised"
-        aria-label="Soft sound"
+        [attr.aria-label]="t('Soft sound')"
         [attr.aria-pressed]="withSound()"
         (click)="withSound.set(!withSound())"
       >
@@ -31,30 +31,35 @@
       <div class="breath" [style.--fullness]="breath().fullness"></div>
       <app-buddy [buddy]="child().buddy" [pose]="phase() === 'finished' ? 'wait' : 'rest'" />
       @if (phase() === 'finished') {
-        <button type="button" class="again round raised" aria-label="Breathe again" (click)="again()">
+        <button
+          type="button"
+          class="again round raised"
+          [attr.aria-label]="t('Breathe again')"
+          (click)="again()"
+        >
           <app-icon name="again" />
         </button>
       }
     </div>
 
     <div class="panel">
-      <p role="status">{{ words[phase()] }}</p>
+      <p role="status">{{ words() }}</p>
       <div class="cycles">
         <button
           type="button"
           class="round raised"
-          aria-label="Fewer breaths"
+          [attr.aria-label]="t('Fewer breaths')"
           data-wakeful
           [disabled]="cycles() === min"
           (click)="changeCycles(-1)"
         >
           <app-icon name="minus" />
         </button>
-        <app-dots noun="Breath" [done]="breath().cyclesDone" [total]="cycles()" />
+        <app-dots counts="breaths" [done]="breath().cyclesDone" [total]="cycles()" />
         <button
           type="button"
           class="round raised"
-          aria-label="More breaths"
+          [attr.aria-label]="t('More breaths')"
           data-wakeful
           [disabled]="cycles() === max"
           (click)="changeCycles(1)"
@@ -62,7 +67,9 @@
           <app-icon name="plus" />
         </button>
       </div>
-      <button type="button" class="big" (click)="goBack()"><app-icon name="done" />I'm ready</button>
+      <button type="button" class="big" (click)="goBack()">
+        <app-icon name="done" />{{ t("I'm ready") }}
+      </button>
     </div>
   </div>
 </main>

@@ -5,7 +5,6 @@ import {
   effect,
   inject,
   input,
-  type InputSignal,
   signal,
   untracked,
 } from '@angular/core';
@@ -15,10 +14,11 @@ import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Sound } from '../../../helpers/device/sound';
 import { noteError } from '../../../helpers/errors';
 import { Runs } from '../../../helpers/runs/runs';
-import { Settings, SOUND_ON } from '../../../helpers/settings/settings';
+import { Settings } from '../../../helpers/settings/settings';
 import { Speech } from '../../../helpers/speech/speech';
 import { stopwatch } from '../../../helpers/stopwatch';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
+import type { ChildScreen } from '../../../models/agenda/next-screen';
 import {
   breathAt,
   type BreathPhase,
@@ -30,21 +30,22 @@ import {
 import type { Child } from '../../../models/children/child';
 import type { RunKey } from '../../../models/runs/run';
 import { appPhrases } from '../../../models/speech/phrase';
+import { type Message, msg, t } from '../../../models/words';
 import { BackArrow } from '../../back-arrow';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
 import { ChildNavigation } from '../child-navigation';
+import type { ChildPage } from '../child-shell';
 import { Dots } from '../dots';
-import { giveWayWhenLeft } from '../giving-way';
 
 /** Long after the last breath, but not all night if the child falls asleep here. */
 const AWAKE_SECONDS = 30 * 60;
 
-const WORDS: Record<BreathPhase, string> = {
-  in: 'Breathe in',
-  hold: 'Hold',
-  out: 'Breathe out',
-  finished: 'Well done',
+const WORDS: Record<BreathPhase, Message> = {
+  in: msg('Breathe in'),
+  hold: msg('Hold'),
+  out: msg('Breathe out'),
+  finished: msg('Well done'),
 };
 
 @Component({
@@ -54,7 +55,7 @@ const WORDS: Record<BreathPhase, string> = {
   templateUrl: './calm-page.html',
   styleUrl: './calm-page.css',
 })
-export class CalmPage {
+export class CalmPage implements ChildPage {
   readonly child = input.required<Child>();
   /** The run that the child stepped out of, if any. */
   readonly key = input<RunKey>();
@@ -62,22 +63,23 @@ export class CalmPage {
   private readonly navigation = inject(ChildNavigation);
   private readonly stopwatch = stopwatch();
 
-  protected readonly soundOn = inject(Settings).get(SOUND_ON);
+  protected readonly t = t;
+  protected readonly soundOn = inject(Settings).get('soundOn');
   protected readonly cycles = signal(DEFAULT_CYCLES);
   protected readonly withSound = signal(false);
   protected readonly breath = computed(() => breathAt(this.stopwatch.seconds(), this.cycles()));
   protected readonly phase = computed(() => this.breath().phase);
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
-  protected readonly view = { words: WORDS, min: MIN_CYCLES, max: MAX_CYCLES };
+  protected readonly words = computed(() => t(WORDS[this.phase()]));
+  protected readonly min = MIN_CYCLES;
+  protected readonly max = MAX_CYCLES;
 
   constructor() {
-    const [calmSessions, runs, sound, speech] = [
-      inject(CalmSessions),
-      inject(Runs),
-      inject(Sound),
-      inject(Speech),
-    ];
-    giveWayWhenLeft(this.child);
+    const calmSessions = inject(CalmSessions);
+    const runs = inject(Runs);
+    const sound = inject(Sound);
+    const speech = inject(Speech);
+
     sleepOnChange(() => `${this.withSound()} ${this.phase() === 'finished'}`);
     keepScreenAwake(() => this.stopwatch.seconds() < AWAKE_SECONDS);
     // A child who needs a break gets it even if these cannot be saved.
@@ -87,10 +89,9 @@ export class CalmPage {
       return untracked(() => calmSessions.begin(id));
     });
     effect(() => void record()(this.cycles()).catch(noteError));
-    effect((onCleanup) => {
-      const words = WORDS[this.phase()];
+    effect(() => {
+      const words = this.words();
       untracked(() => speech.announce(this.child(), appPhrases(words)));
-      onCleanup(() => speech.stop());
     });
     effect((onCleanup) => {
       const phase = this.phase();
@@ -98,6 +99,10 @@ export class CalmPage {
       untracked(() => sound.play(phase, this.tint()));
       onCleanup(() => sound.stop());
     });
+  }
+
+  screen(): ChildScreen {
+    return { name: 'calm' };
   }
 
   protected changeCycles(by: number): void {

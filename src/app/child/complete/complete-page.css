@@ -21,7 +21,8 @@ app-jar {
   align-items: center;
   gap: 0.3em;
   margin-top: 0.5em;
-  padding: 0.3em 0.8em 0.3em 0.5em;
+  padding-block: 0.3em;
+  padding-inline: 0.5em 0.8em;
   border-radius: 2em;
 }
 
@@ -33,5 +34,5 @@ app-jar {
 app-sibling-swap {
   position: absolute;
   top: 0;
-  right: 0;
+  inset-inline-end: 0;
 }

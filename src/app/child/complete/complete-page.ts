@@ -1,27 +1,20 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  DestroyRef,
-  inject,
-  input,
-  type InputSignal,
-  type OnInit,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, type OnInit } from '@angular/core';
 import { onBackButton } from '../../../helpers/device/app-state';
 import { Rewards } from '../../../helpers/rewards/rewards';
+import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { Speech } from '../../../helpers/speech/speech';
+import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { AGAIN, describeChange, gardenAfter, latestChange } from '../../../models/garden/garden';
 import { describeLevel, labelOfJar, levelOf } from '../../../models/rewards/jar';
 import { gardenRunsAt, starsOn } from '../../../models/runs/earnings';
 import { type RunKey, starsOf } from '../../../models/runs/run';
 import { appPhrases } from '../../../models/speech/phrase';
-import { countOf } from '../../../models/text';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { ChildNavigation } from '../child-navigation';
-import { giveWay } from '../giving-way';
+import { type ChildPage, ChildShell } from '../child-shell';
 import { JarFigure } from '../jar/jar-figure';
 import { SiblingSwap } from '../sibling-swap';
 import { TimePath } from '../time-path';
@@ -33,15 +26,15 @@ import { GardenNews } from './garden-news';
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: './complete-page.css',
   template: `
-    @if (way() === 'stay') {
-      <main class="screen" [attr.data-tint]="key().kind">
+    @if (stays()) {
+      <main class="screen" [attr.data-tint]="tint()">
         <div class="spread">
           <div class="stage">
             <app-garden-news
               [buddy]="child().buddy"
               [stars]="stars()"
               [garden]="garden()"
-              [tint]="key().kind"
+              [tint]="tint()"
               [news]="news()"
             />
             <app-sibling-swap [child]="child()" />
@@ -52,36 +45,46 @@ import { GardenNews } from './garden-news';
                 <app-jar role="img" [attr.aria-label]="labelOfJar(jar)" [jar]="jar" [gained]="gained()" />
               }
               <div>
-                <h1>All done!</h1>
+                <h1>{{ t('All done!') }}</h1>
                 <p>{{ words() }}</p>
-                <p class="stars raised"><app-icon name="star" />{{ starsToday() }} today</p>
+                <p class="stars raised"><app-icon name="star" />{{ starsToday() }}</p>
               </div>
             </div>
             <app-time-path [child]="child()" [key]="key()" />
-            <button type="button" class="big" (click)="goHome()"><app-icon name="home" />Back home</button>
+            <button type="button" class="big" (click)="goHome()">
+              <app-icon name="home" />{{ t('Back home') }}
+            </button>
           </div>
         </div>
       </main>
     }
   `,
 })
-export class CompletePage implements OnInit {
+export class CompletePage implements ChildPage, OnInit {
   readonly child = input.required<Child>();
-  readonly key: InputSignal<RunKey> = input.required();
+  readonly key = input.required<RunKey>();
   private readonly rewards = inject(Rewards);
+  private readonly routines = inject(Routines);
+  private readonly shell = inject(ChildShell);
   private readonly runs = inject(Runs);
   private readonly speech = inject(Speech);
   private readonly navigation = inject(ChildNavigation);
 
   private readonly run = computed(() => this.runs.find(this.key()));
   private readonly recentRuns = computed(() => this.runs.of(this.child().id));
-  protected readonly way = giveWay(this.child, () => ({ screen: 'complete', run: this.run() }));
+  protected readonly t = t;
+  protected readonly stays = computed(() => this.shell.staysOnPage());
+  protected readonly tint = computed(() => this.routines.get(this.key()).tint);
   protected readonly garden = computed(() =>
     gardenAfter(gardenRunsAt(this.run(), this.runs.earningsOf(this.child().id), this.recentRuns())),
   );
   protected readonly news = computed(() => (this.run()?.repeated ? AGAIN : latestChange(this.garden())));
   protected readonly words = computed(() => describeChange(this.news()));
-  protected readonly starsToday = computed(() => countOf(starsOn(this.key().day, this.recentRuns()), 'star'));
+  protected readonly starsToday = computed(() =>
+    t('{count, plural, one {# star} other {# stars}} today', {
+      count: starsOn(this.key().day, this.recentRuns()),
+    }),
+  );
   protected readonly stars = computed(() => {
     const run = this.run();
     return run ? starsOf(run) : 0;
@@ -96,14 +99,17 @@ export class CompletePage implements OnInit {
 
   constructor() {
     onBackButton(() => this.goHome());
-    inject(DestroyRef).onDestroy(() => this.speech.stop());
+  }
+
+  screen(): ChildScreen {
+    return { name: 'complete', run: this.run() };
   }
 
   ngOnInit(): void {
-    if (this.way() !== 'stay') return;
+    if (!this.stays()) return;
     const jar = this.jar();
     const ofJar = jar && levelOf(jar) === 1 ? [describeLevel(jar)] : [];
-    this.speech.announce(this.child(), appPhrases(`All done! ${this.words()}`, ...ofJar));
+    this.speech.announce(this.child(), appPhrases(`${t('All done!')} ${this.words()}`, ...ofJar));
     void this.runs.markCheered(this.key());
   }
 

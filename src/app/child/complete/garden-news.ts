@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Buddy } from '../../../models/children/child';
 import { type Garden, type GardenChange, plantsOf } from '../../../models/garden/garden';
 import type { Tint } from '../../../models/routines/routine';
@@ -37,10 +37,10 @@ const PLANTS_BEHIND = 5;
 })
 export class GardenNews {
   readonly garden = input.required<Garden>();
-  readonly news: InputSignal<GardenChange> = input.required();
-  readonly buddy: InputSignal<Buddy> = input.required();
-  readonly stars: InputSignal<number> = input.required();
-  readonly tint: InputSignal<Tint> = input.required();
+  readonly news = input.required<GardenChange>();
+  readonly buddy = input.required<Buddy>();
+  readonly stars = input.required<number>();
+  readonly tint = input.required<Tint>();
   protected readonly art = ART;
 
   protected readonly subject = computed(() => {

@@ -9,7 +9,7 @@ const MOST = 7;
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @for (offset of offsets(); track $index) {
-      <span [style.--offset]="offset" [style.--turn]="$index"><img [src]="star" alt="" /></span>
+      <span [style.--offset]="offset" [style.--order]="$index"><img [src]="star" alt="" /></span>
     }
   `,
   styles: `
@@ -30,7 +30,7 @@ const MOST = 7;
 
     img {
       width: 100%;
-      animation: come-out 0.5s calc(0.2s + var(--turn) * 0.14s) ease-out backwards;
+      animation: come-out 0.5s calc(0.2s + var(--order) * 0.14s) ease-out backwards;
     }
 
     @keyframes come-out {

@@ -1,11 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { Runs } from '../../../helpers/runs/runs';
+import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
-import { countOf } from '../../../models/text';
+import { t } from '../../../models/words';
 import { BackArrow } from '../../back-arrow';
 import { ChildNavigation } from '../child-navigation';
-import { giveWayWhenLeft } from '../giving-way';
+import type { ChildPage } from '../child-shell';
 import { GardenScene } from './garden-scene';
 
 @Component({
@@ -14,7 +15,14 @@ import { GardenScene } from './garden-scene';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <main class="screen" [attr.data-tint]="tint()">
-      <h1 class="unseen">{{ child().name }}’s garden: {{ countOf(garden().plantCount, 'plant') }}</h1>
+      <h1 class="unseen">
+        {{
+          t('{name}’s garden: {count, plural, one {# plant} other {# plants}}', {
+            name: child().name,
+            count: garden().plantCount,
+          })
+        }}
+      </h1>
       <app-back-arrow (back)="navigation.toHome(child().id)" />
       <app-garden-scene [garden]="garden()" [tint]="tint()" />
     </main>
@@ -32,17 +40,17 @@ import { GardenScene } from './garden-scene';
     }
   `,
 })
-export class GardenPage {
+export class GardenPage implements ChildPage {
   readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly runs = inject(Runs);
 
+  protected readonly t = t;
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
-  protected readonly countOf = countOf;
   protected readonly navigation = inject(ChildNavigation);
 
-  constructor() {
-    giveWayWhenLeft(this.child);
+  screen(): ChildScreen {
+    return { name: 'garden' };
   }
 }

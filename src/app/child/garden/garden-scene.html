@@ -35,7 +35,7 @@
       class="placed visitor"
       [style]="styleOf(perchOf(visitor))"
       [src]="art.garden(visitor.kind)"
-      [alt]="visitor.kind"
+      [alt]="t(names[visitor.kind])"
     />
   }
 </div>

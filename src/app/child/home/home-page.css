@@ -54,7 +54,7 @@ app-buddy {
 .bubble::before {
   position: absolute;
   top: -9px;
-  left: calc(50% - 10px);
+  inset-inline-start: calc(50% - 10px);
   width: 20px;
   height: 20px;
   background: inherit;
@@ -127,7 +127,7 @@ li .tile {
 
 .badged app-icon {
   position: absolute;
-  right: -0.8em;
+  inset-inline-end: -0.8em;
   bottom: 0;
   padding: 0.2em;
   border-radius: 50%;
@@ -161,7 +161,8 @@ div[role='status'] {
 }
 
 .kind.bubble::before {
-  inset: auto auto -12px 22%;
+  inset-block: auto -12px;
+  inset-inline: 22% auto;
   border: inherit;
   border-width: 0 2px 2px 0;
 }
@@ -174,7 +175,7 @@ div[role='status'] {
 @media (orientation: landscape) {
   .bubble::before {
     top: calc(50% - 10px);
-    left: -9px;
+    inset-inline-start: -9px;
   }
 }
 

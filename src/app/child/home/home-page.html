@@ -31,44 +31,49 @@
       @if (walking(); as key) {
         <app-time-path [child]="child()" [key]="key" />
       }
-      <ng-container [appJarCorner]="child()" />
+      <app-jar-button [child]="child()" />
     </div>
 
     <div class="panel" [class.starting]="lead.state === 'start'">
       @if (lead.offer; as offer) {
         <div>
           <h1 class="routine">
-            <img [src]="art.routine(offer.kind)" alt="" />{{ names[offer.kind] }}
-            {{ lead.state === 'later' ? describeStart(offer) : '' }}
+            <img [src]="art.picture(offer.routine.picture)" alt="" />{{
+              lead.state === 'later' ? describeStart(offer) : offer.routine.name
+            }}
           </h1>
-          @let title = lead.state === 'later' ? 'Later' : (task?.title ?? 'All done');
+          @let title = lead.state === 'later' ? t('Later') : (task?.title ?? t('All done'));
           <p class="title" [appFittedText]="title">{{ title }}</p>
         </div>
         @if (lead.state === 'start') {
-          <button type="button" class="big" (click)="start(offer)"><app-icon name="play" />Start</button>
+          <button type="button" class="big" (click)="start(offer)">
+            <app-icon name="play" />{{ t('Start') }}
+          </button>
         }
       } @else {
-        <h1 class="bubble raised">{{ noRoutine }}</h1>
+        <h1 class="bubble raised">{{ t(noRoutine) }}</h1>
       }
 
       <div class="tiles">
         <div class="places">
           <button type="button" class="tile raised" routerLink="garden">
-            <app-garden-thumbnail [garden]="garden()" />Garden
+            <app-garden-thumbnail [garden]="garden()" />{{ t('Garden') }}
           </button>
-          <button type="button" class="tile raised" routerLink="calm"><app-calm-icon />Calm Corner</button>
+          <button type="button" class="tile raised" routerLink="calm">
+            <app-calm-icon />{{ t('Calm Corner') }}
+          </button>
         </div>
         @if (others().length > 0) {
-          <ul aria-label="Other routines">
-            @for (other of others(); track other.kind + other.day) {
+          <ul [attr.aria-label]="t('Other routines')">
+            @for (other of others(); track other.routineId + other.day) {
               <li>
-                @let name = names[other.kind];
+                @let name = other.routine.name;
                 @if (other.state === 'done') {
                   <p class="tile finished">
                     <span class="badged"
-                      ><img [src]="art.routine(other.kind)" [alt]="name" /><app-icon name="done"
+                      ><img [src]="art.picture(other.routine.picture)" [alt]="name" /><app-icon name="done"
                     /></span>
-                    All done
+                    {{ t('All done') }}
                   </p>
                 } @else {
                   @let open = other.state === 'open';
@@ -76,11 +81,11 @@
                     type="button"
                     class="tile other"
                     [class.resting]="!open"
-                    [attr.aria-label]="open ? 'Start ' + name : name + ' is resting'"
+                    [attr.aria-label]="open ? t('Start {name}', { name }) : t('{name} is resting', { name })"
                     (click)="open ? start(other) : explain(other)"
                   >
                     <span class="badged"
-                      ><img [src]="art.routine(other.kind)" alt="" /><app-icon
+                      ><img [src]="art.picture(other.routine.picture)" alt="" /><app-icon
                         [name]="open ? 'play' : 'sleep'"
                     /></span>
                     {{ name }}

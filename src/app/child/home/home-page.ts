@@ -22,25 +22,27 @@ import {
   othersOf,
   phrasesOfLead,
 } from '../../../models/agenda/agenda';
-import { missedCheer } from '../../../models/agenda/next-screen';
+import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Offer } from '../../../models/agenda/offer';
 import type { Child } from '../../../models/children/child';
-import { ROUTINE_NAMES } from '../../../models/routines/routine';
 import { lookOf } from '../../../models/routines/task';
+import { sameRun } from '../../../models/runs/run';
 import { appPhrases } from '../../../models/speech/phrase';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
 import { CalmIcon } from '../calm-icon';
 import { ChildNavigation } from '../child-navigation';
+import { type ChildPage, ChildShell } from '../child-shell';
 import { Cue } from '../cue';
 import { FittedText } from '../fitted-text';
 import { GardenThumbnail } from '../garden/garden-thumbnail';
 import { GrownUpLock } from '../grown-up-lock';
+import { JarButton } from '../jar/jar-button';
 import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
 import { TurnAvatar } from '../turn-avatar';
-import { JarCorner } from './jar-corner';
 import { WaitSky } from './wait-sky';
 
 const KIND_WORD_MS = 4000;
@@ -56,7 +58,7 @@ const KIND_WORD_MS = 4000;
     GardenThumbnail,
     GrownUpLock,
     Icon,
-    JarCorner,
+    JarButton,
     StarTotal,
     TimePath,
     TurnAvatar,
@@ -66,14 +68,16 @@ const KIND_WORD_MS = 4000;
   templateUrl: './home-page.html',
   styleUrl: './home-page.css',
 })
-export class HomePage {
+export class HomePage implements ChildPage {
   readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly runs = inject(Runs);
   private readonly saves = inject(ChildSaves);
+  private readonly shell = inject(ChildShell);
   private readonly speech = inject(Speech);
   private readonly navigation = inject(ChildNavigation);
 
+  protected readonly t = t;
   protected readonly agenda = computed(() => this.agendas.of(this.child().id));
   protected readonly others = computed(() => othersOf(this.agenda()));
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
@@ -84,18 +88,16 @@ export class HomePage {
     return offer && state !== 'later' && this.agendas.walkOf(offer) ? offer : null;
   });
   protected readonly kindWord = signal<string | null>(null);
-  protected readonly view = { art: ART, names: ROUTINE_NAMES, noRoutine: NO_ROUTINE, describeStart, lookOf };
+  protected readonly art = ART;
+  protected readonly noRoutine = NO_ROUTINE;
+  protected readonly describeStart = describeStart;
+  protected readonly lookOf = lookOf;
   private kindWordTimeout?: number;
 
   constructor() {
     sleepOnChange(() => {
       const { lead, offers } = this.agenda();
-      return [lead.state, lead.offer?.kind, ...offers.map(({ day, state }) => day + state)].join();
-    });
-    const missed = computed(() => missedCheer(this.agenda()));
-    effect(() => {
-      const run = missed();
-      if (run) this.navigation.toRun(run, '/complete');
+      return [lead.state, lead.offer?.routineId, ...offers.map(({ day, state }) => day + state)].join();
     });
     const words = computed(() =>
       phrasesOfLead(this.agenda().lead)
@@ -104,17 +106,20 @@ export class HomePage {
     );
     effect(() => {
       words();
-      untracked(() => missed() ?? this.speech.announce(this.child(), phrasesOfLead(this.agenda().lead)));
+      untracked(() => {
+        if (this.shell.staysOnPage()) this.speech.announce(this.child(), phrasesOfLead(this.agenda().lead));
+      });
     });
-    inject(DestroyRef).onDestroy(() => {
-      clearTimeout(this.kindWordTimeout);
-      this.speech.stop();
-    });
+    inject(DestroyRef).onDestroy(() => clearTimeout(this.kindWordTimeout));
+  }
+
+  screen(): ChildScreen {
+    return { name: 'home' };
   }
 
   protected async start(tapped: Offer): Promise<void> {
     // The screen can be up to a second behind the clock.
-    const offer = this.agendas.offerFor(tapped);
+    const offer = this.agendas.exactlyNow(tapped.childId).offers.find((each) => sameRun(each, tapped));
     if (offer?.state !== 'open') return;
     if (await this.saves.run(this.agendas.start(offer))) await this.navigation.start(offer);
   }

@@ -11,7 +11,7 @@ import { ART } from '../../art';
   template: `
     <div class="arc"></div>
     <div class="arm"><img [src]="wait().afterSleep ? art.picture('moon') : art.garden('sun')" alt="" /></div>
-    <img class="goal" [src]="art.routine(offer().kind)" alt="" />
+    <img class="goal" [src]="art.picture(offer().routine.picture)" alt="" />
   `,
   styles: `
     :host {

@@ -1,15 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Agendas } from '../../../helpers/agenda/agendas';
 import { Rewards } from '../../../helpers/rewards/rewards';
-import { missedCheer } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { labelOfJar } from '../../../models/rewards/jar';
-import { injectLeaveFor } from '../../leave-for';
 import { childUrl } from '../../links';
 import { JarFigure } from './jar-figure';
 
-/** The jar on Routine Home. It also leads to a redeemed reward's celebration, after any missed Routine Complete. */
+/** The jar on Routine Home.  */
 @Component({
   selector: 'app-jar-button',
   imports: [RouterLink, JarFigure],
@@ -28,7 +25,7 @@ import { JarFigure } from './jar-figure';
 
     button {
       position: absolute;
-      right: max(0px, 50% - 24rem);
+      inset-inline-end: max(0px, 50% - 24rem);
       top: 0;
       width: clamp(64px, 19vmin, 140px);
     }
@@ -45,14 +42,4 @@ export class JarButton {
   protected readonly jar = computed(() => this.rewards.jarOf(this.child().id));
   protected readonly url = computed(() => childUrl(this.child().id));
   protected readonly labelOfJar = labelOfJar;
-
-  constructor() {
-    const [agendas, leaveFor] = [inject(Agendas), injectLeaveFor()];
-    const isRewardDue = computed(
-      () => this.rewards.uncheeredOf(this.child().id).length > 0 && !missedCheer(agendas.of(this.child().id)),
-    );
-    effect(() => {
-      if (isRewardDue()) leaveFor(`${this.url()}/reward`);
-    });
-  }
 }

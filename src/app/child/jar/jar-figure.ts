@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { type Jar, levelOf } from '../../../models/rewards/jar';
 import { ART } from '../../art';
 import { PictureView } from '../../picture';
@@ -25,7 +25,7 @@ import { PictureView } from '../../picture';
 export class JarFigure {
   readonly jar = input.required<Jar>();
   /** Stars that have just been earned, which are seen to go in. */
-  readonly gained: InputSignal<number> = input(0);
+  readonly gained = input(0);
 
   protected readonly level = computed(() => levelOf(this.jar()));
   protected readonly before = computed(() =>

@@ -11,7 +11,7 @@
           }
         </div>
         @if (jar.choices.length > 1) {
-          <div class="goals" role="group" aria-label="Rewards">
+          <div class="goals" role="group" [attr.aria-label]="t('Rewards')">
             @for (reward of shown(); track reward.id) {
               <button
                 type="button"
@@ -24,13 +24,15 @@
               </button>
             }
             @if (pages().length > 1) {
-              <button type="button" class="more" aria-label="More rewards" (click)="showMore()">
+              <button type="button" class="more" [attr.aria-label]="t('More rewards')" (click)="showMore()">
                 <app-icon name="next" />
               </button>
             }
           </div>
         }
-        <button type="button" class="big" (click)="goHome()"><app-icon name="home" />Back home</button>
+        <button type="button" class="big" (click)="goHome()">
+          <app-icon name="home" />{{ t('Back home') }}
+        </button>
       </div>
     </div>
   </main>

@@ -2,7 +2,6 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
-  DestroyRef,
   inject,
   input,
   type OnInit,
@@ -14,14 +13,16 @@ import { Rewards } from '../../../helpers/rewards/rewards';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
 import { Speech } from '../../../helpers/speech/speech';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
+import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { describeLevel, pagesOf, phrasesOfJar } from '../../../models/rewards/jar';
 import type { Reward } from '../../../models/rewards/reward';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { ChildNavigation } from '../child-navigation';
+import type { ChildPage } from '../child-shell';
 import { FittedText } from '../fitted-text';
-import { giveWayWhenLeft } from '../giving-way';
 import { JarFigure } from './jar-figure';
 
 /** The jar close up, and the pictures that a child picks its goal from. */
@@ -32,7 +33,7 @@ import { JarFigure } from './jar-figure';
   templateUrl: './jar-page.html',
   styleUrl: './jar-page.css',
 })
-export class JarPage implements OnInit {
+export class JarPage implements ChildPage, OnInit {
   readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly rewards = inject(Rewards);
@@ -43,6 +44,7 @@ export class JarPage implements OnInit {
   private readonly picking = signal<Reward | null>(null);
   private readonly page = signal(0);
 
+  protected readonly t = t;
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
   protected readonly jar = computed(() => {
     const jar = this.rewards.jarOf(this.child().id);
@@ -53,15 +55,17 @@ export class JarPage implements OnInit {
   protected readonly describeLevel = describeLevel;
 
   constructor() {
-    giveWayWhenLeft(this.child);
     sleepOnChange(this.page);
     onBackButton(() => this.goHome());
-    inject(DestroyRef).onDestroy(() => this.speech.stop());
+  }
+
+  screen(): ChildScreen {
+    return { name: 'jar', isEmpty: this.jar() === null };
   }
 
   ngOnInit(): void {
     const jar = this.jar();
-    if (!jar) return this.goHome();
+    if (!jar) return;
     this.page.set(
       Math.max(
         0,

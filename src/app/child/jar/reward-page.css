@@ -31,7 +31,7 @@ app-picture {
 
 app-buddy {
   bottom: 0;
-  left: 0;
+  inset-inline-start: 0;
   width: 36%;
 }
 

@@ -2,29 +2,30 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
-  DestroyRef,
   inject,
   input,
   type OnInit,
+  untracked,
 } from '@angular/core';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { onBackButton } from '../../../helpers/device/app-state';
 import { Sound } from '../../../helpers/device/sound';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Speech } from '../../../helpers/speech/speech';
+import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { phraseOfReward } from '../../../models/rewards/jar';
-import type { Redemption } from '../../../models/rewards/reward';
 import { appPhrases } from '../../../models/speech/phrase';
+import { msg, t } from '../../../models/words';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { ChildNavigation } from '../child-navigation';
+import type { ChildPage } from '../child-shell';
 import { StarArch } from '../complete/star-arch';
 import { FittedText } from '../fitted-text';
-import { giveWayWhenLeft } from '../giving-way';
 
-const PRAISE = 'You earned it!';
+const PRAISE = msg('You earned it!');
 
 /** Celebrates a reward that a grown-up has redeemed. It shows no stars leaving. */
 @Component({
@@ -33,7 +34,7 @@ const PRAISE = 'You earned it!';
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: './reward-page.css',
   template: `
-    @if (redemption) {
+    @if (redemption(); as redemption) {
       <main class="screen" [attr.data-tint]="tint()">
         <div class="spread">
           <div class="stage">
@@ -48,14 +49,16 @@ const PRAISE = 'You earned it!';
               <h1>{{ praise }}</h1>
               <p [appFittedText]="redemption.title">{{ redemption.title }}</p>
             </div>
-            <button type="button" class="big" (click)="goHome()"><app-icon name="home" />Back home</button>
+            <button type="button" class="big" (click)="goHome()">
+              <app-icon name="home" />{{ t('Back home') }}
+            </button>
           </div>
         </div>
       </main>
     }
   `,
 })
-export class RewardPage implements OnInit {
+export class RewardPage implements ChildPage, OnInit {
   readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly rewards = inject(Rewards);
@@ -63,22 +66,29 @@ export class RewardPage implements OnInit {
   private readonly speech = inject(Speech);
   private readonly navigation = inject(ChildNavigation);
 
+  protected readonly t = t;
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
-  protected readonly praise = PRAISE;
-  protected redemption: Redemption | undefined;
+  protected readonly praise = t(PRAISE);
+  /** The one that was due when the page opened. It stays on show once it has been marked as celebrated. */
+  protected readonly redemption = computed(() => {
+    const { id } = this.child();
+    return untracked(() => this.rewards.uncheeredOf(id)[0]);
+  });
 
   constructor() {
-    giveWayWhenLeft(this.child);
     onBackButton(() => this.goHome());
-    inject(DestroyRef).onDestroy(() => this.speech.stop());
+  }
+
+  screen(): ChildScreen {
+    return { name: 'reward', isEmpty: !this.redemption() };
   }
 
   ngOnInit(): void {
-    [this.redemption] = this.rewards.uncheeredOf(this.child().id);
-    if (!this.redemption) return this.goHome();
+    const redemption = this.redemption();
+    if (!redemption) return;
     this.sound.play('star', this.tint());
-    this.speech.announce(this.child(), [...appPhrases(PRAISE), phraseOfReward(this.redemption)]);
-    void this.rewards.markCheered(this.redemption);
+    this.speech.announce(this.child(), [...appPhrases(this.praise), phraseOfReward(redemption)]);
+    void this.rewards.markCheered(redemption);
   }
 
   protected goHome(): void {

@@ -76,12 +76,12 @@ img {
 }
 
 app-buddy {
-  left: 4%;
+  inset-inline-start: 4%;
   width: 22%;
 }
 
 img {
-  right: 1%;
+  inset-inline-end: 1%;
   width: 28%;
 }
 

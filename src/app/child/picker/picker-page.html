@@ -1,6 +1,6 @@
 <main class="screen" [attr.data-tint]="tint()">
   <div class="bar">
-    <h1>Whose turn is it?</h1>
+    <h1>{{ t('Whose turn is it?') }}</h1>
     <app-grown-up-lock [marked]="needsGrownUp()" />
   </div>
   <div class="stage">
@@ -24,7 +24,7 @@
             <span class="name" dir="auto">{{ tile.child.name }}</span>
             @if (tile.progress; as progress) {
               <app-dots
-                noun="Task"
+                counts="tasks"
                 [id]="'progress-' + $index"
                 [done]="progress.done"
                 [total]="progress.total"

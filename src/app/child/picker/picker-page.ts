@@ -6,6 +6,7 @@ import { Clock } from '../../../helpers/clock';
 import { Runs } from '../../../helpers/runs/runs';
 import { timeOfDay } from '../../../models/agenda/agenda';
 import { plantsOf } from '../../../models/garden/garden';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { childUrl } from '../../links';
@@ -29,6 +30,7 @@ export class PickerPage {
   private readonly clock = inject(Clock);
   private readonly runs = inject(Runs);
 
+  protected readonly t = t;
   protected readonly tint = computed(() => timeOfDay(this.clock.now()));
   protected readonly tiles = computed(() =>
     this.children().map((child) => ({

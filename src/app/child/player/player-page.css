@@ -9,13 +9,13 @@ app-star-total {
 .speaker {
   position: absolute;
   top: 0;
-  right: 0;
+  inset-inline-end: 0;
 }
 
 .whose {
   position: absolute;
   top: 0;
-  left: 0;
+  inset-inline-start: 0;
   width: calc(var(--control) * 0.8);
 }
 

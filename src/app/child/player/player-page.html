@@ -2,20 +2,19 @@
 @let task = run?.queue?.[0];
 @if (run && task) {
   @let progress = progressOf(run);
-  <main class="screen" [attr.data-tint]="run.kind">
+  <main class="screen" [attr.data-tint]="tint()">
     @if (askingGrownUp()) {
       <div class="bar"><app-back-arrow (back)="askingGrownUp.set(false)" /></div>
-      <app-gate-question strict (passed)="finish(run, task)"
-        >A grown-up says when “<bdi>{{ task.title }}</bdi
-        >” is done</app-gate-question
-      >
+      <app-gate-question strict (passed)="finish(run, task, 'grownUp')">{{
+        t('A grown-up says when “{title}” is done', { title: task.title })
+      }}</app-gate-question>
     } @else {
       <div class="bar">
         <app-back-arrow (back)="navigation.toHome(child().id)" />
         <app-sibling-swap [child]="child()" />
-        <app-dots class="progress" noun="Task" [done]="progress.done" [total]="progress.total" />
+        <app-dots class="progress" counts="tasks" [done]="progress.done" [total]="progress.total" />
         <app-star-total [childId]="child().id" />
-        <button type="button" class="round raised" aria-label="Calm Corner" routerLink="calm">
+        <button type="button" class="round raised" [attr.aria-label]="t('Calm Corner')" routerLink="calm">
           <app-calm-icon />
         </button>
       </div>
@@ -39,7 +38,7 @@
               <app-avatar
                 class="whose"
                 role="img"
-                [attr.aria-label]="child().name + '’s turn'"
+                [attr.aria-label]="t('{name}’s turn', { name: child().name })"
                 [child]="child()"
               />
             }
@@ -47,7 +46,7 @@
               <button
                 type="button"
                 class="speaker round raised"
-                aria-label="Read aloud"
+                [attr.aria-label]="t('Read aloud')"
                 (click)="readAloud(task)"
               >
                 <app-icon name="speaker" />
@@ -63,7 +62,8 @@
             [task]="task"
             [canSkip]="canSkip(run)"
             (next)="nextStep(task)"
-            (done)="task.withGrownUp ? askingGrownUp.set(true) : finish(run, task)"
+            (done)="finish(run, task, 'child')"
+            (askGrownUp)="askingGrownUp.set(true)"
             (skip)="skip(task)"
           >
             @if (burst(); as paid) {

@@ -2,11 +2,9 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
-  DestroyRef,
   effect,
   inject,
   input,
-  type InputSignal,
   linkedSignal,
   signal,
   untracked,
@@ -18,14 +16,17 @@ import { Clock } from '../../../helpers/clock';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Sound } from '../../../helpers/device/sound';
 import { noteError } from '../../../helpers/errors';
+import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
 import { Speech } from '../../../helpers/speech/speech';
 import { sleepOnChange, TapGuard } from '../../../helpers/taps/tap-guard';
+import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { lookOf } from '../../../models/routines/task';
 import {
   canSkip,
+  type Finisher,
   isAtIt,
   progressOf,
   type QueuedTask,
@@ -38,15 +39,16 @@ import {
 import { TIMES_UP } from '../../../models/runs/timer';
 import { appPhrases, phrasesOf } from '../../../models/speech/phrase';
 import { LOOK_MS } from '../../../models/taps/press';
+import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
 import { BackArrow } from '../../back-arrow';
 import { GateQuestion } from '../../gate/gate-question';
 import { Icon } from '../../icon';
 import { CalmIcon } from '../calm-icon';
 import { ChildNavigation } from '../child-navigation';
+import { type ChildPage, ChildShell } from '../child-shell';
 import { Cue } from '../cue';
 import { Dots } from '../dots';
-import { giveWay } from '../giving-way';
 import { SiblingSwap } from '../sibling-swap';
 import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
@@ -78,20 +80,23 @@ import { TaskWords } from './task-words';
   templateUrl: './player-page.html',
   styleUrl: './player-page.css',
 })
-export class PlayerPage {
+export class PlayerPage implements ChildPage {
   readonly child = input.required<Child>();
-  readonly key: InputSignal<RunKey> = input.required();
+  readonly key = input.required<RunKey>();
   private readonly agendas = inject(Agendas);
   private readonly clock = inject(Clock);
+  private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
+  protected readonly t = t;
   protected readonly saves = inject(ChildSaves);
+  private readonly shell = inject(ChildShell);
   private readonly sound = inject(Sound);
   private readonly speech = inject(Speech);
   protected readonly children = inject(Children).all;
   protected readonly navigation = inject(ChildNavigation);
 
   private readonly run = computed(() => this.runs.find(this.key()));
-  private readonly way = giveWay(this.child, () => ({ screen: 'player', run: this.run() }));
+  protected readonly tint = computed(() => this.routines.get(this.key()).tint);
   /** The run as shown: its last task stays up while the final stars burst. */
   protected readonly shown = linkedSignal<Run | undefined, Run | undefined>({
     source: this.run,
@@ -109,7 +114,9 @@ export class PlayerPage {
   protected readonly askingGrownUp = linkedSignal({ source: this.place, computation: () => false });
   /** The stars that the last Done paid, while they burst. */
   protected readonly burst = signal<{ stars: number } | null>(null);
-  protected readonly view = { canSkip, lookOf, progressOf };
+  protected readonly canSkip = canSkip;
+  protected readonly lookOf = lookOf;
+  protected readonly progressOf = progressOf;
   private announced?: string;
 
   constructor() {
@@ -127,13 +134,14 @@ export class PlayerPage {
         this.announce();
       });
     });
-    effect(() => {
-      if (this.way() === 'complete' && !this.burst()) this.navigation.toRun(this.key(), '/complete');
-    });
+
     effect(() => {
       if (!guard.asleep()) this.sound.prepare();
     });
-    inject(DestroyRef).onDestroy(() => this.speech.stop());
+  }
+
+  screen(): ChildScreen {
+    return { name: 'player', run: this.run(), cheering: this.burst() !== null };
   }
 
   protected readAloud(task: QueuedTask): void {
@@ -144,11 +152,11 @@ export class PlayerPage {
     return this.speech.canSay(this.child(), phrasesOf(task, task.step));
   }
 
-  protected async finish(run: Run, task: QueuedTask): Promise<void> {
+  protected async finish(run: Run, task: QueuedTask, by: Finisher): Promise<void> {
     this.askingGrownUp.set(false);
-    if (!(await this.save(() => this.runs.finishTask(run, task.id)))) return;
+    if (!(await this.save(() => this.runs.finishTask(run, task.id, by)))) return;
     this.burst.set({ stars: starsFor(run, task) });
-    this.sound.play('star', run.kind);
+    this.sound.play('star', this.tint());
   }
 
   protected nextStep({ id, step }: QueuedTask): void {
@@ -169,17 +177,21 @@ export class PlayerPage {
   }
 
   protected ring(): void {
-    this.sound.play('chime', this.key().kind);
-    this.speech.announce(this.child(), appPhrases(TIMES_UP));
+    this.sound.play('chime', this.tint());
+    this.speech.announce(this.child(), appPhrases(t(TIMES_UP)));
   }
 
   private async save(change: () => Promise<void>): Promise<boolean> {
-    return !this.saves.busy() && this.way() === 'stay' && this.saves.run(change());
+    return !this.saves.busy() && this.isPlaying() && this.saves.run(change());
+  }
+
+  private isPlaying(): boolean {
+    return this.place() !== '' && this.shell.staysOnPage();
   }
 
   private announce(): void {
     const task = this.run()?.queue[0];
-    if (!task || this.way() !== 'stay') return;
+    if (!task || !this.isPlaying()) return;
     // The title comes first unless the child has just heard it, with the step before.
     this.speech.announce(this.child(), phrasesOf(task, task.step).slice(task.id === this.announced ? 1 : 0));
     this.announced = task.id;

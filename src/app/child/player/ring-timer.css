@@ -36,7 +36,7 @@ circle {
 /* Placed in the corner of the cue's frame, outside the round button that it belongs to. */
 .round {
   position: absolute;
-  right: calc((var(--size) - var(--frame-width)) / 2);
+  inset-inline-end: calc((var(--size) - var(--frame-width)) / 2);
   bottom: calc((var(--size) - var(--frame-height)) / 2);
   padding-bottom: 0.45em;
 }
@@ -48,7 +48,7 @@ button[data-pressed] .round {
 
 .digits {
   position: absolute;
-  right: 0;
+  inset-inline-end: 0;
   bottom: calc(var(--control) * 0.13);
   width: var(--control);
   font-size: calc(var(--control) * 0.21);

@@ -1,13 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  effect,
-  inject,
-  input,
-  output,
-  type OutputEmitterRef,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, input, output } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
 import { type QueuedTask, type TimerChange, timerLength } from '../../../models/runs/run';
@@ -19,13 +10,14 @@ import {
   timeLeft,
   timerPhase,
 } from '../../../models/runs/timer';
+import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';
 
 const CONTROLS = {
-  ready: { label: 'Start timer', icon: 'play' },
-  running: { label: 'Pause timer', icon: 'pause' },
-  paused: { label: 'Resume timer', icon: 'play' },
-  up: { label: 'Start timer again', icon: 'again' },
+  ready: { label: msg('Start timer'), icon: 'play' },
+  running: { label: msg('Pause timer'), icon: 'pause' },
+  paused: { label: msg('Resume timer'), icon: 'play' },
+  up: { label: msg('Start timer again'), icon: 'again' },
 } as const;
 
 /** A ring around the plate that shrinks as time passes. The whole plate is its button. */
@@ -38,17 +30,18 @@ const CONTROLS = {
 })
 export class RingTimer {
   readonly task = input.required<QueuedTask>();
-  readonly changed: OutputEmitterRef<TimerChange> = output();
+  readonly changed = output<TimerChange>();
   /** It reached zero while on screen. */
-  readonly rang: OutputEmitterRef<void> = output();
+  readonly rang = output();
   /** The clock was set back, so it would stand still. */
-  readonly stuck: OutputEmitterRef<void> = output();
+  readonly stuck = output();
   private readonly clock = inject(Clock);
 
   private readonly reading = computed(
     () => [this.task().timer, timerLength(this.task()), this.clock.now()] as const,
   );
   private readonly left = computed(() => timeLeft(...this.reading()));
+  protected readonly t = t;
   protected readonly phase = computed(() => timerPhase(...this.reading()));
   protected readonly spent = computed(() => 1 - this.left() / timerLength(this.task()));
   protected readonly digits = computed(() => describeTimeLeft(this.left()));
@@ -58,7 +51,8 @@ export class RingTimer {
     sleepOnChange(this.phase);
     let running: string | undefined;
     effect(() => {
-      const [{ id }, phase] = [this.task(), this.phase()];
+      const { id } = this.task();
+      const phase = this.phase();
       if (running === id && phase === 'up') this.rang.emit();
       running = phase === 'running' ? id : undefined;
     });

@@ -1,12 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  DestroyRef,
-  inject,
-  input,
-  output,
-  type OutputEmitterRef,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, DestroyRef, inject, input, output } from '@angular/core';
 import { LOOK_MS } from '../../../models/taps/press';
 import { Icon } from '../../icon';
 
@@ -30,7 +22,7 @@ import { Icon } from '../../icon';
 })
 export class StarBurst {
   readonly stars = input.required<number>();
-  readonly faded: OutputEmitterRef<void> = output();
+  readonly faded = output();
   protected readonly angles = [-35, -10, 15, 38, 142, 165, 190, 215];
   /** Over just as the next task starts taking taps. */
   protected readonly lengthMs = LOOK_MS;

@@ -1,14 +1,13 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  input,
-  type InputSignal,
-  output,
-  type OutputEmitterRef,
-} from '@angular/core';
-import { isOnLastStep, type QueuedTask } from '../../../models/runs/run';
+import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
+import { forwardAction, type QueuedTask } from '../../../models/runs/run';
+import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';
+
+const LOOKS = {
+  next: { icon: 'next', label: msg('Next') },
+  done: { icon: 'done', label: msg('Done') },
+  askGrownUp: { icon: 'lock', label: msg('Done') },
+} as const;
 
 /** Next or Done, and Skip. What is projected lies over the big button. */
 @Component({
@@ -18,33 +17,30 @@ import { Icon } from '../../icon';
   styleUrl: './task-buttons.css',
   template: `
     <div class="forward">
-      <button
-        type="button"
-        class="big"
-        [class]="way()"
-        (click)="way() === 'next' ? next.emit() : done.emit()"
-      >
-        <app-icon [name]="way()" />{{ way() === 'next' ? 'Next' : 'Done' }}
-        @if (way() === 'lock') {
-          <small>with a grown-up</small>
+      <button type="button" class="big" [class]="look().icon" (click)="this[action()].emit()">
+        <app-icon [name]="look().icon" />{{ t(look().label) }}
+        @if (action() === 'askGrownUp') {
+          <small>{{ t('with a grown-up') }}</small>
         }
       </button>
       <ng-content />
     </div>
     @if (canSkip()) {
-      <button type="button" class="skip" (click)="skip.emit()"><app-icon name="skip" />Skip for now</button>
+      <button type="button" class="skip" (click)="skip.emit()">
+        <app-icon name="skip" />{{ t('Skip for now') }}
+      </button>
     }
   `,
 })
 export class TaskButtons {
   readonly task = input.required<QueuedTask>();
-  readonly canSkip: InputSignal<boolean> = input.required();
-  readonly next: OutputEmitterRef<void> = output();
-  readonly done: OutputEmitterRef<void> = output();
-  readonly skip: OutputEmitterRef<void> = output();
+  readonly canSkip = input.required<boolean>();
+  readonly next = output();
+  readonly done = output();
+  readonly askGrownUp = output();
+  readonly skip = output();
 
-  protected readonly way = computed(() => {
-    if (!isOnLastStep(this.task())) return 'next';
-    return this.task().withGrownUp ? 'lock' : 'done';
-  });
+  protected readonly t = t;
+  protected readonly action = computed(() => forwardAction(this.task()));
+  protected readonly look = computed(() => LOOKS[this.action()]);
 }

@@ -30,7 +30,8 @@ h1 {
   display: flex;
   align-items: center;
   gap: 0.4em;
-  padding: 0.25em 0.8em 0.25em 0.5em;
+  padding-block: 0.25em;
+  padding-inline: 0.5em 0.8em;
   border-radius: 1.2em;
   font-size: clamp(0.8rem, 4.2vmin, 1.5rem);
 }

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { Clock } from '../../../helpers/clock';
 import { isTimeUp, type QueuedTask } from '../../../models/runs/run';
 import { TIMES_UP } from '../../../models/runs/timer';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { Dots } from '../dots';
 import { FittedText } from '../fitted-text';
@@ -17,17 +18,19 @@ import { FittedText } from '../fitted-text';
     @if (task().steps[task().step]; as step) {
       <div class="step raised">
         <p [appFittedText]="step.text">{{ step.text }}</p>
-        <app-dots noun="Step" [done]="task().step" [total]="task().steps.length" />
+        <app-dots counts="steps" [done]="task().step" [total]="task().steps.length" />
       </div>
     }
     @if (timeIsUp()) {
-      <p class="times-up raised"><img [src]="art.timesUp" alt="" />{{ timesUp }}</p>
+      <p class="times-up raised"><img [src]="art.timesUp" alt="" />{{ t(timesUp) }}</p>
     }
   `,
 })
 export class TaskWords {
   readonly task = input.required<QueuedTask>();
   private readonly clock = inject(Clock);
+  protected readonly t = t;
   protected readonly timeIsUp = computed(() => isTimeUp(this.task(), this.clock.now()));
-  protected readonly view = { art: ART, timesUp: TIMES_UP };
+  protected readonly art = ART;
+  protected readonly timesUp = TIMES_UP;
 }

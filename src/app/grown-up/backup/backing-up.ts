@@ -1,5 +1,6 @@
-import { computed, inject, signal, type Signal } from '@angular/core';
+import { computed, inject, signal } from '@angular/core';
 import { Backups } from '../../../helpers/backup/backups';
+import { t } from '../../../models/words';
 import { injectGrownUpCheck } from '../grown-up-check';
 import { Job } from './job';
 
@@ -10,9 +11,9 @@ export class BackingUp extends Job {
   private readonly sent = signal(false);
 
   readonly wasSent = this.sent.asReadonly();
-  override readonly problem: Signal<string | null> = computed(() => {
+  override readonly problem = computed(() => {
     const cause = this.cause();
-    return cause && `No backup was made. ${cause}`;
+    return cause && `${t('No backup was made.')} ${cause}`;
   });
 
   async backUp(): Promise<void> {

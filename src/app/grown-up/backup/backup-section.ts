@@ -1,7 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { Backups } from '../../../helpers/backup/backups';
 import { InstallAdvice } from '../../../helpers/backup/install-advice';
-import { describeDateAndTime } from '../../../models/backup/backup';
+import { describeDateAndTime } from '../../../models/day';
+import { t } from '../../../models/words';
 import { RESTORE_URL } from '../../gate/gate-opener';
 import { Icon } from '../../icon';
 import { Opens } from '../opens';
@@ -14,26 +15,28 @@ import { JobProgress } from './job-progress';
   imports: [Icon, InstallSteps, JobProgress, Opens],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <h2 class="section">Backup</h2>
+    <h2 class="section">{{ t('Backup') }}</h2>
     <div class="rows">
       <button type="button" [disabled]="job.busy()" (click)="job.backUp()">
         <span>
-          Back up
-          <small>{{ lastMade() ? 'Last backup: ' + lastMade() : 'No backup yet' }}</small>
+          {{ t('Back up') }}
+          <small>{{ lastMade() }}</small>
         </span>
       </button>
       <button type="button" [disabled]="job.busy()" [appOpens]="restoreUrl">
-        <span>Restore from backup</span>
+        <span>{{ t('Restore from backup') }}</span>
         <app-icon name="onward" />
       </button>
     </div>
-    <app-job-progress label="Backing up" [job]="job" />
+    <app-job-progress [label]="t('Backing up')" [job]="job" />
     <p class="problem" role="alert">{{ job.problem() }}</p>
     <p class="note" role="status">
       @if (job.wasSent()) {
-        <strong>Backup made.</strong> Keep the file somewhere other than this device.
+        <strong>{{ t('Backup made.') }}</strong> {{ t('Keep the file somewhere other than this device.') }}
       } @else {
-        One file with every child, routine, star, photo and voice-over. Anyone who has it can open it.
+        {{
+          t('One file with every child, routine, star, photo and voice-over. Anyone who has it can open it.')
+        }}
       }
     </p>
     @if (install.applies()) {
@@ -43,9 +46,10 @@ import { JobProgress } from './job-progress';
 })
 export class BackupSection {
   private readonly backups = inject(Backups);
+  protected readonly t = t;
   protected readonly lastMade = computed(() => {
     const instant = this.backups.lastMade();
-    return instant && describeDateAndTime(instant);
+    return instant ? t('Last backup: {when}', { when: describeDateAndTime(instant) }) : t('No backup yet');
   });
   protected readonly install = inject(InstallAdvice);
   protected readonly job = new BackingUp();

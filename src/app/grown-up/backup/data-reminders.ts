@@ -4,6 +4,7 @@ import { Backups } from '../../../helpers/backup/backups';
 import { InstallAdvice } from '../../../helpers/backup/install-advice';
 import { noteError } from '../../../helpers/errors';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import { t } from '../../../models/words';
 import { BackingUp } from './backing-up';
 import { InstallSteps } from './install-steps';
 import { JobProgress } from './job-progress';
@@ -15,32 +16,41 @@ import { JobProgress } from './job-progress';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (job.wasSent()) {
-      <aside class="card" aria-label="Backup">
-        <p role="status">Backup made. Keep the file somewhere other than this device.</p>
+      <aside class="card" [attr.aria-label]="t('Backup')">
+        <p role="status">{{ t('Backup made. Keep the file somewhere other than this device.') }}</p>
       </aside>
     } @else if (isDue()) {
-      <aside class="card" aria-label="Backup">
-        <p>A month or more of stars is only on this device. A backup keeps it safe if the device is lost.</p>
+      <aside class="card" [attr.aria-label]="t('Backup')">
+        <p>
+          {{
+            t(
+              'A month or more of stars is only on this device. A backup keeps it safe if the device is lost.'
+            )
+          }}
+        </p>
         <div class="actions">
-          <ion-button fill="clear" [disabled]="job.busy()" (click)="job.backUp()">Back up</ion-button>
+          <ion-button fill="clear" [disabled]="job.busy()" (click)="job.backUp()">{{
+            t('Back up')
+          }}</ion-button>
         </div>
       </aside>
     }
-    <app-job-progress label="Backing up" [job]="job" />
+    <app-job-progress [label]="t('Backing up')" [job]="job" />
     @if (job.problem() ?? saving.problem(); as problem) {
       <p class="problem" role="alert">{{ problem }}</p>
     }
     @if (install.isNew()) {
-      <aside class="card" aria-label="Install">
+      <aside class="card" [attr.aria-label]="t('Install')">
         <p><app-install-steps /></p>
         <div class="actions">
-          <ion-button fill="clear" (click)="saving.run(install.noteSeen())">Got it</ion-button>
+          <ion-button fill="clear" (click)="saving.run(install.noteSeen())">{{ t('Got it') }}</ion-button>
         </div>
       </aside>
     }
   `,
 })
 export class DataReminders {
+  protected readonly t = t;
   protected readonly install = inject(InstallAdvice);
   protected readonly job = new BackingUp();
   protected readonly saving = new TapGuardedSave();

@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { t } from '../../../models/words';
 import type { Job } from './job';
 
 @Component({
@@ -7,7 +8,7 @@ import type { Job } from './job';
   template: `
     @if (job().busy()) {
       <div role="progressbar" [attr.aria-label]="label()" [attr.aria-valuenow]="percent()">
-        {{ label() }}… {{ percent() }}%
+        {{ t('{job}… {percent}%', { job: label(), percent: percent() }) }}
         <span class="meter" [style.--share]="job().share()"></span>
       </div>
     }
@@ -23,6 +24,7 @@ import type { Job } from './job';
 })
 export class JobProgress {
   readonly job = input.required<Job>();
-  readonly label: InputSignal<string> = input.required();
+  readonly label = input.required<string>();
+  protected readonly t = t;
   protected readonly percent = computed(() => Math.floor(this.job().share() * 100));
 }

@@ -1,5 +1,5 @@
 <app-page-header
-  heading="Restore"
+  [heading]="t('Restore')"
   [backTo]="hasFamily() ? settingsUrl : '/'"
   [problem]="checking.cause() ?? restoring.problem()"
 />
@@ -9,13 +9,13 @@
   <input #picker type="file" hidden (change)="check(picker.files?.[0])" (cancel)="noteReturn()" />
 
   @if (backup(); as backup) {
-    <h2 class="section">Backup of {{ describeDateAndTime(backup.createdAt) }}</h2>
+    <h2 class="section">{{ t('Backup of {when}', { when: describeDateAndTime(backup.createdAt) }) }}</h2>
     <div class="rows" role="list">
       @for (child of backup.children; track $index) {
         <div role="listitem">
           <span
             ><bdi>{{ child.name }}</bdi
-            ><small>{{ countOf(child.stars, 'star') }}</small></span
+            ><small>{{ describeStars(child.stars) }}</small></span
           >
         </div>
       }
@@ -23,39 +23,48 @@
     <p class="note">{{ describeMedia(backup.mediaNames) }}</p>
 
     @if (isRestored()) {
-      <aside class="card" aria-label="Restored">
-        <p role="status"><strong>Restored.</strong> The routines, stars and gardens are back.</p>
+      <aside class="card" [attr.aria-label]="t('Restored')">
+        <p role="status">
+          <strong>{{ t('Restored.') }}</strong> {{ t('The routines, stars and gardens are back.') }}
+        </p>
       </aside>
-      <ion-button expand="block" (click)="finish()">Continue</ion-button>
+      <ion-button expand="block" (click)="finish()">{{ t('Continue') }}</ion-button>
     } @else if (!restoring.busy()) {
       @if (hasFamily()) {
-        <app-delete-section action="Restore" prominent (confirmed)="restore(backup)">
-          Every child, routine and star on this device is erased, and the backup takes their place.
+        <app-delete-section [action]="t('Restore')" prominent (confirmed)="restore(backup)">
+          {{ t('Every child, routine and star on this device is erased, and the backup takes their place.') }}
         </app-delete-section>
       } @else if (openProblem === 'unreadable') {
-        <app-delete-section action="Restore" prominent (confirmed)="restore(backup)">
-          The data that could not be read is erased, and the backup takes its place.
+        <app-delete-section [action]="t('Restore')" prominent (confirmed)="restore(backup)">
+          {{ t('The data that could not be read is erased, and the backup takes its place.') }}
         </app-delete-section>
       } @else {
-        <ion-button expand="block" (click)="restore(backup)">Restore</ion-button>
+        <ion-button expand="block" (click)="restore(backup)">{{ t('Restore') }}</ion-button>
       }
-      <ion-button expand="block" fill="clear" (click)="choose(picker)">Choose another file</ion-button>
+      <ion-button expand="block" fill="clear" (click)="choose(picker)">{{
+        t('Choose another file')
+      }}</ion-button>
     }
   } @else {
     <div class="card">
       <p>
-        Choose the zip file that “Back up” made, on this device or any other. You will see its date, children
-        and stars before anything changes.
+        {{
+          t(
+            'Choose the zip file that “Back up” made, on this device or any other. You will see its date, children and stars before anything changes.'
+          )
+        }}
       </p>
     </div>
-    <ion-button expand="block" [disabled]="checking.busy()" (click)="choose(picker)">Choose file</ion-button>
+    <ion-button expand="block" [disabled]="checking.busy()" (click)="choose(picker)">{{
+      t('Choose file')
+    }}</ion-button>
     @if (openProblem && !checking.busy()) {
-      <h2 class="section">No backup?</h2>
-      <app-delete-section action="Start again" (confirmed)="startAgain()">
-        This erases whatever is left of the old data, and leads to set-up.
+      <h2 class="section">{{ t('No backup?') }}</h2>
+      <app-delete-section [action]="t('Start again')" (confirmed)="startAgain()">
+        {{ t('This erases whatever is left of the old data, and leads to set-up.') }}
       </app-delete-section>
     }
   }
-  <app-job-progress label="Checking the backup" [job]="checking" />
-  <app-job-progress label="Restoring" [job]="restoring" />
+  <app-job-progress [label]="t('Checking the backup')" [job]="checking" />
+  <app-job-progress [label]="t('Restoring')" [job]="restoring" />
 </ion-content>

@@ -7,8 +7,10 @@ import { Children } from '../../../helpers/children/children';
 import { Family } from '../../../helpers/family/family';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
-import { describeDateAndTime, describeMedia } from '../../../models/backup/backup';
-import { countOf } from '../../../models/text';
+import { describeMedia } from '../../../models/backup/backup';
+import { describeDateAndTime } from '../../../models/day';
+import { describeStars } from '../../../models/stars';
+import { t } from '../../../models/words';
 import { DeleteSection } from '../delete-section';
 import { GROWN_UP_HOME, SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
@@ -29,13 +31,14 @@ export class RestorePage {
   private readonly restores = inject(Restores);
   private endTrip = (): void => undefined;
 
+  protected readonly t = t;
   protected readonly openProblem = inject(Family).problem;
   protected readonly hasFamily = computed(() => !this.openProblem && this.children().length > 0);
   protected readonly checking = new Job();
   protected readonly restoring = new Job();
   protected readonly backup = signal<CheckedBackup | null>(null);
   protected readonly isRestored = signal(false);
-  protected readonly countOf = countOf;
+  protected readonly describeStars = describeStars;
   protected readonly describeMedia = describeMedia;
   protected readonly describeDateAndTime = describeDateAndTime;
   protected readonly settingsUrl = SETTINGS_URL;

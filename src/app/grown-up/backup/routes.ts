@@ -1,11 +1,12 @@
 import type { Routes } from '@angular/router';
+import { t } from '../../../models/words';
 import { RestorePage } from './restore-page';
 
 export const backupRoutes: Routes = [
   {
     path: 'restore',
-    title: 'Restore from backup',
-    canDeactivate: [(page: RestorePage): boolean => page.mayLeave()],
+    title: () => t('Restore from backup'),
+    canDeactivate: [(page: RestorePage) => page.mayLeave()],
     component: RestorePage,
   },
 ];

@@ -1,10 +1,10 @@
 @let controls = edit.form.controls;
 <app-page-header
-  [heading]="child ? 'Edit child' : 'New child'"
+  [heading]="child ? t('Edit child') : t('New child')"
   [backTo]="homeUrl"
   [problem]="edit.saving.problem()"
 >
-  <ion-button color="primary" (click)="save()">Save</ion-button>
+  <ion-button color="primary" (click)="save()">{{ t('Save') }}</ion-button>
 </app-page-header>
 
 <ion-content>
@@ -12,7 +12,7 @@
     <ion-list inset lines="none" class="apart">
       <ion-item>
         <ion-input
-          label="Name"
+          [label]="t('Name')"
           labelPlacement="stacked"
           autocapitalize="words"
           autocomplete="off"
@@ -24,11 +24,11 @@
     </ion-list>
   </form>
 
-  <h2 class="section">Avatar</h2>
-  <div class="choices avatars" role="radiogroup" aria-label="Avatar">
+  <h2 class="section">{{ t('Avatar') }}</h2>
+  <div class="choices avatars" role="radiogroup" [attr.aria-label]="t('Avatar')">
     @for (avatar of avatars; track avatar) {
       <label>
-        <img [appSrcWhenSeen]="art.avatar(avatar)" [alt]="avatar" />
+        <img [appSrcWhenSeen]="art.avatar(avatar)" [alt]="t(avatarNames[avatar])" />
         <input
           type="radio"
           name="avatar"
@@ -41,43 +41,41 @@
   </div>
 
   @if (free.length < avatars.length) {
-    <p class="note">Faded animals belong to a brother or sister.</p>
+    <p class="note">{{ t('Faded animals belong to a brother or sister.') }}</p>
   }
 
   <div class="card photo">
     @if (controls.photo.value) {
-      <app-avatar role="img" aria-label="The child’s photo" [child]="edit.form.getRawValue()" />
+      <app-avatar role="img" [attr.aria-label]="t('The child’s photo')" [child]="edit.form.getRawValue()" />
     }
-    <app-photo-buttons
-      instead="choose an animal"
-      [photo]="controls.photo.value"
-      (changed)="controls.photo.setValue($event)"
-    />
+    <app-photo-buttons [instead]="t('Or choose an animal.')" [formControl]="controls.photo" />
   </div>
 
-  <h2 class="section">Buddy</h2>
-  <div class="choices buddies" role="radiogroup" aria-label="Buddy">
+  <h2 class="section">{{ t('Buddy') }}</h2>
+  <div class="choices buddies" role="radiogroup" [attr.aria-label]="t('Buddy')">
     @for (buddy of buddies; track buddy) {
       <label>
         <app-buddy [buddy]="buddy" [pose]="controls.buddy.value === buddy ? 'cheer' : 'wait'" />
-        {{ buddy }}
+        {{ t(buddyNames[buddy]) }}
         <input type="radio" name="buddy" [value]="buddy" [formControl]="controls.buddy" />
       </label>
     }
   </div>
 
   <ion-list inset lines="none" class="apart">
-    <ion-item><ion-toggle [formControl]="controls.readAloud">Read aloud</ion-toggle></ion-item>
+    <ion-item
+      ><ion-toggle [formControl]="controls.readAloud">{{ t('Read aloud') }}</ion-toggle></ion-item
+    >
   </ion-list>
-  <p class="note">Speaks each task as it appears.</p>
+  <p class="note">{{ t('Speaks each task as it appears.') }}</p>
   <app-voice-language
     [language]="controls.voiceLanguage.value"
     (changed)="controls.voiceLanguage.setValue($event)"
   />
 
   @if (child) {
-    <app-delete-section action="Delete child" (confirmed)="delete(child.id)">
-      This erases <bdi>{{ child.name }}</bdi>’s routines, stars, garden, photos and recordings.
+    <app-delete-section [action]="t('Delete child')" (confirmed)="delete(child.id)">
+      {{ t('This erases {name}’s routines, stars, garden, photos and recordings.', { name: child.name }) }}
     </app-delete-section>
   }
 </ion-content>

@@ -10,18 +10,21 @@ import { IonToggle } from '@ionic/angular/ion-toggle';
 import { Children } from '../../../helpers/children/children';
 import { Family } from '../../../helpers/family/family';
 import {
+  AVATAR_NAMES,
   AVATARS,
   BUDDIES,
+  BUDDY_NAMES,
   type ChildDetails,
   freeAvatars,
   nameProblem,
   newChildDetails,
 } from '../../../models/children/child';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
 import { BuddyFigure } from '../../buddy-figure';
 import { DeleteSection } from '../delete-section';
-import { Edit } from '../editing/edit';
+import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { GROWN_UP_HOME } from '../links';
 import { PhotoButtons } from '../look/photo-buttons';
@@ -47,6 +50,7 @@ import { VoiceLanguage } from './voice-language';
     PageHeader,
     SrcWhenSeen,
   ],
+  providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './child-editor-page.html',
   styleUrl: './child-editor-page.css',
@@ -56,11 +60,14 @@ export class ChildEditorPage {
   private readonly family = inject(Family);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly nameField = viewChild.required(IonInput);
+  protected readonly t = t;
   protected readonly child = this.children.find(inject(ActivatedRoute).snapshot.paramMap.get('childId'));
   private readonly original = this.child ?? newChildDetails(this.children.all());
   protected readonly free = freeAvatars(this.children.all(), this.child);
   protected readonly art = ART;
   protected readonly avatars = AVATARS;
+  protected readonly avatarNames = AVATAR_NAMES;
+  protected readonly buddyNames = BUDDY_NAMES;
   protected readonly buddies = BUDDIES;
   protected readonly homeUrl = GROWN_UP_HOME;
   protected readonly problemOf = problemOf;

@@ -6,11 +6,11 @@ import {
   inject,
   input,
   output,
-  type OutputEmitterRef,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Voices } from '../../../helpers/device/voices';
-import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from '../../../models/speech/voice';
+import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from '../../../models/speech/voice-choice';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 
 /** Chooses the language that a child's typed tasks are spoken in. */
@@ -21,9 +21,11 @@ import { Icon } from '../../icon';
   template: `
     <div class="card chooser">
       <label>
-        <span>Voice language</span>
+        <span>{{ t('Voice language') }}</span>
         <select #list (change)="choose(list.value)">
-          <option value="" [selected]="!language()">This device’s: {{ deviceName }}</option>
+          <option value="" [selected]="!language()">
+            {{ t('This device’s: {language}', { language: deviceName }) }}
+          </option>
           @for (choice of choices(); track choice.tag) {
             <option [value]="choice.tag" [selected]="choice.tag === language()">{{ choice.name }}</option>
           }
@@ -31,10 +33,10 @@ import { Icon } from '../../icon';
         <app-icon name="down" />
       </label>
       @if (voices.speaks(spoken())) {
-        <ion-button fill="outline" (click)="hear()"><app-icon name="speaker" />Hear it</ion-button>
+        <ion-button fill="outline" (click)="hear()"><app-icon name="speaker" />{{ t('Hear it') }}</ion-button>
       }
     </div>
-    <p class="note">For the words that you type. The app’s own words are spoken in English.</p>
+    <p class="note">{{ t('For the words that you type. The app’s own words are spoken in English.') }}</p>
     <div aria-live="polite">
       @if (problem(); as problem) {
         <aside class="card">{{ problem }}</aside>
@@ -64,7 +66,8 @@ import { Icon } from '../../icon';
     select {
       width: 100%;
       min-height: 44px;
-      padding: 0 24px 0 0;
+      padding-block: 0;
+      padding-inline: 0 24px;
       border: 0;
       background: var(--row);
       color: inherit;
@@ -75,7 +78,8 @@ import { Icon } from '../../icon';
 
     label app-icon {
       position: absolute;
-      inset: auto 0 calc(22px - 0.5em) auto;
+      inset-block: auto calc(22px - 0.5em);
+      inset-inline: auto 0;
       color: var(--soft);
       pointer-events: none;
     }
@@ -88,7 +92,8 @@ import { Icon } from '../../icon';
 export class VoiceLanguage {
   /** Null for the device's. */
   readonly language = input.required<string | null>();
-  readonly changed: OutputEmitterRef<string | null> = output();
+  readonly changed = output<string | null>();
+  protected readonly t = t;
   protected readonly voices = inject(Voices);
   private sample = new AbortController();
 

@@ -32,7 +32,8 @@ li {
   align-items: center;
   justify-content: end;
   row-gap: 4px;
-  padding: 10px 10px 10px 14px;
+  padding-block: 10px;
+  padding-inline: 14px 10px;
 }
 
 li + li {

@@ -1,6 +1,6 @@
 @if (targets().length > 0) {
   <button type="button" class="opener" [attr.aria-expanded]="open()" (click)="toggle()">
-    Copy to another child
+    {{ t('Copy to another child') }}
   </button>
   @if (open()) {
     <p class="problem" role="alert">{{ saving.problem() }}</p>
@@ -11,28 +11,35 @@
           <app-avatar class="thumb" [child]="child" />
           <p>
             <bdi>{{ child.name }}</bdi>&ngsp;
-            <small
-              >{{ name() }} has {{ target.count > 0 ? countOf(target.count, 'task') : 'no tasks yet' }}</small
-            >
+            <small>{{
+              t('{routine} has {count, plural, =0 {no tasks yet} one {# task} other {# tasks}}', {
+                routine: name(),
+                count: target.count,
+              })
+            }}</small>
           </p>
           <div>
             @if (target.count > 0) {
               <button
                 type="button"
-                [attr.aria-label]="'Replace ' + child.name + '’s tasks'"
+                [attr.aria-label]="t('Replace {name}’s tasks', { name: child.name })"
                 (click)="copy(child, 'replace')"
               >
-                Replace
+                {{ t('Replace') }}
               </button>
             }
-            @let verb = target.count > 0 ? 'Add' : 'Copy';
+
             <button
               type="button"
               class="filled"
-              [attr.aria-label]="verb + ' to ' + child.name"
+              [attr.aria-label]="
+                target.count > 0
+                  ? t('Add to {name}', { name: child.name })
+                  : t('Copy to {name}', { name: child.name })
+              "
               (click)="copy(child, 'add')"
             >
-              {{ verb }}
+              {{ target.count > 0 ? t('Add') : t('Copy') }}
             </button>
           </div>
         </li>
@@ -41,10 +48,10 @@
     <p class="note">
       {{
         taskId()
-          ? 'The task is copied as it was last saved, with its photos and voice-overs.'
-          : 'Photos and voice-overs come along. So do the days and times, unless you add to other tasks.'
+          ? t('The task is copied as it was last saved, with its photos and voice-overs.')
+          : t('Photos and voice-overs come along. So do the days and times, unless you add to other tasks.')
       }}
-      Changing one afterwards leaves the other as it is.
+      {{ t('Changing one afterwards leaves the other as it is.') }}
     </p>
   }
 }

@@ -1,24 +1,16 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  inject,
-  input,
-  type InputSignal,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { Children } from '../../../helpers/children/children';
 import { Copies } from '../../../helpers/routines/copies';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import type { Child } from '../../../models/children/child';
 import type { CopyMode } from '../../../models/routines/copy';
-import { isEmpty, ROUTINE_NAMES, type RoutineKey } from '../../../models/routines/routine';
-import { countOf } from '../../../models/text';
+import { isEmpty, type RoutineKey } from '../../../models/routines/routine';
+import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
 import { injectUndoToast } from '../undo-toast';
 
-/** Copies to a sibling's routine of the same kind. An only child has no such button. */
+/** Copies to a sibling's routine with the same id. An only child has no such button. */
 @Component({
   selector: 'app-copy-button',
   imports: [AvatarView],
@@ -35,9 +27,10 @@ export class CopyButton {
   private readonly routines = inject(Routines);
   private readonly offerUndo = injectUndoToast();
 
+  protected readonly t = t;
   protected readonly open = signal(false);
   protected readonly saving = new TapGuardedSave();
-  protected readonly name = computed(() => ROUTINE_NAMES[this.routineKey().kind]);
+  protected readonly name = computed(() => this.routines.get(this.routineKey()).name);
   protected readonly targets = computed(() =>
     isEmpty(this.routines.get(this.routineKey()))
       ? []
@@ -46,10 +39,9 @@ export class CopyButton {
           .filter(({ id }) => id !== this.routineKey().childId)
           .map((child) => ({
             child,
-            count: this.routines.get({ ...this.routineKey(), childId: child.id }).tasks.length,
+            count: this.routines.find({ ...this.routineKey(), childId: child.id })?.tasks.length ?? 0,
           })),
   );
-  protected readonly countOf = countOf;
 
   protected toggle(): void {
     this.saving.dismiss();
@@ -61,6 +53,6 @@ export class CopyButton {
     const copying = this.copies.copy(this.routineKey(), this.taskId(), id, mode);
     if (!(await this.saving.run(copying))) return;
     this.open.set(false);
-    await this.offerUndo(`Copied to ${name}’s ${this.name()}.`, await copying);
+    await this.offerUndo(t('Copied to {name}’s {routine}.', { name, routine: this.name() }), await copying);
   }
 }

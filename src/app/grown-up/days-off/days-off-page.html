@@ -1,28 +1,32 @@
 @let form = edit.form;
 @let value = form.getRawValue();
-<app-page-header heading="Days off" [backTo]="homeUrl" [problem]="edit.saving.problem()">
-  <ion-button color="primary" (click)="save()">Save</ion-button>
+<app-page-header
+  [heading]="t('Days off')"
+  [backTo]="homeUrl"
+  [problem]="edit.saving.problem() ?? ending.problem()"
+>
+  <ion-button color="primary" (click)="save()">{{ t('Save') }}</ion-button>
 </app-page-header>
 
 <ion-content>
   @if (edits.current().length > 0) {
-    <h2 class="section">Planned</h2>
+    <h2 class="section">{{ t('Planned') }}</h2>
     <div class="rows">
       @for (daysOff of edits.current(); track daysOff.id) {
         @let range = describeRange(daysOff);
-        @let action = daysOff.firstDay < today ? 'End now' : 'Remove';
+        @let action = daysOff.firstDay < today ? t('End now') : t('Remove');
         <div>
           <span>
             {{ range }}
             <small>
-              <bdi>{{ children.find(daysOff.childId)?.name ?? 'Everyone' }}</bdi> ·
+              <bdi>{{ children.find(daysOff.childId)?.name ?? t('Everyone') }}</bdi> ·
               {{ describeKind(daysOff) }}
             </small>
           </span>
           <button
             type="button"
             class="text-button"
-            [attr.aria-label]="action + ': ' + range"
+            [attr.aria-label]="t('{action}: {what}', { action, what: range })"
             (click)="end(daysOff)"
           >
             {{ action }}
@@ -32,17 +36,19 @@
     </div>
   }
 
-  <h2 class="section">Add days off</h2>
-  <div class="choices halves" role="radiogroup" aria-label="Kind">
+  <h2 class="section">{{ t('Add days off') }}</h2>
+  <div class="choices halves" role="radiogroup" [attr.aria-label]="t('Kind')">
     <label
-      >Holiday<input
+      >{{ t('Holiday')
+      }}<input
         type="radio"
         name="kind"
         [checked]="value.runsLike !== null"
         (change)="form.patchValue({ runsLike: saturday })"
     /></label>
     <label
-      >Rest day<input
+      >{{ t('Rest day')
+      }}<input
         type="radio"
         name="kind"
         [checked]="value.runsLike === null"
@@ -50,13 +56,14 @@
     /></label>
   </div>
   @if (value.runsLike === null) {
-    <p class="note">For a sick day. Only tasks marked “With a grown-up” stay.</p>
+    <p class="note">{{ t('For a sick day. Only tasks marked “With a grown-up” stay.') }}</p>
   }
 
   @if (children.all().length > 1) {
-    <div class="choices who" role="radiogroup" aria-label="Who">
+    <div class="choices who" role="radiogroup" [attr.aria-label]="t('Who')">
       <label
-        >Everyone<input type="radio" name="who" [value]="null" [formControl]="form.controls.childId"
+        >{{ t('Everyone')
+        }}<input type="radio" name="who" [value]="null" [formControl]="form.controls.childId"
       /></label>
       @for (child of children.all(); track child.id) {
         <label
@@ -67,7 +74,7 @@
     </div>
   }
 
-  <h2 class="section">When</h2>
+  <h2 class="section">{{ t('When') }}</h2>
   <div class="choices ranges">
     @for (range of ranges; track range.name) {
       <label>
@@ -81,21 +88,27 @@
     }
   </div>
   <div class="rows">
-    <label><span>First day</span><input type="date" [formControl]="form.controls.firstDay" /></label>
-    <label><span>Last day</span><input type="date" [formControl]="form.controls.lastDay" /></label>
+    <label
+      ><span>{{ t('First day') }}</span
+      ><input type="date" [formControl]="form.controls.firstDay"
+    /></label>
+    <label
+      ><span>{{ t('Last day') }}</span
+      ><input type="date" [formControl]="form.controls.lastDay"
+    /></label>
   </div>
   <p class="problem" role="alert">{{ firstDayProblem(value) ?? lastDayProblem(value, today) }}</p>
 
   @if (value.runsLike !== null) {
-    <h2 class="section">Each day runs like</h2>
-    <div class="choices week" role="radiogroup" aria-label="Each day runs like">
-      @for (name of weekdays; track name) {
+    <h2 class="section">{{ t('Each day runs like') }}</h2>
+    <div class="choices week" role="radiogroup" [attr.aria-label]="t('Each day runs like')">
+      @for (weekday of weekdays; track weekday) {
         <label>
-          {{ name.slice(0, 3) }}
+          {{ nameOfWeekday(weekday, 'short') }}
           <input
             type="radio"
             name="like"
-            [attr.aria-label]="name"
+            [attr.aria-label]="nameOfWeekday(weekday)"
             [value]="$index"
             [formControl]="form.controls.runsLike"
           />
@@ -103,5 +116,5 @@
       }
     </div>
   }
-  <p class="note">After the last day, everything goes back to usual by itself.</p>
+  <p class="note">{{ t('After the last day, everything goes back to usual by itself.') }}</p>
 </ion-content>

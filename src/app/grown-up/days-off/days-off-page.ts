@@ -4,8 +4,8 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
-import { TapGuard } from '../../../helpers/taps/tap-guard';
-import { WEEKDAY_NAMES } from '../../../models/day';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import { nameOfWeekday, WEEKDAYS } from '../../../models/day';
 import { type DaysOff, SATURDAY } from '../../../models/days-off/days-off';
 import {
   type DaysOffDetails,
@@ -15,7 +15,8 @@ import {
   lastDayProblem,
   usualRanges,
 } from '../../../models/days-off/days-off-form';
-import { Edit } from '../editing/edit';
+import { t } from '../../../models/words';
+import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
@@ -23,20 +24,24 @@ import { PageHeader } from '../page-header';
 @Component({
   selector: 'app-days-off-page',
   imports: [ReactiveFormsModule, IonButton, IonContent, PageHeader],
+  providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './days-off-page.html',
   styleUrl: './days-off-page.css',
 })
 export class DaysOffPage {
   private readonly forms = inject(NonNullableFormBuilder);
-  private readonly guard = inject(TapGuard);
+
+  protected readonly t = t;
   protected readonly children = inject(Children);
   protected readonly edits = inject(DaysOffEdits);
   protected readonly today = this.edits.todayOf();
   protected readonly homeUrl = GROWN_UP_HOME;
   protected readonly ranges = usualRanges(this.today);
   protected readonly saturday = SATURDAY;
-  protected readonly weekdays = WEEKDAY_NAMES;
+  protected readonly weekdays = WEEKDAYS;
+  protected readonly nameOfWeekday = nameOfWeekday;
+  protected readonly ending = new TapGuardedSave();
   protected readonly describeKind = describeKind;
   protected readonly describeRange = describeRange;
   protected readonly firstDayProblem = firstDayProblem;
@@ -57,11 +62,12 @@ export class DaysOffPage {
   );
 
   protected save(): void {
+    this.ending.dismiss();
     void this.edit.submit(() => this.edits.add(this.edit.form.getRawValue()), GROWN_UP_HOME);
   }
 
   protected end(daysOff: DaysOff): void {
-    this.guard.sleep();
-    void this.edit.saving.run(this.edits.end(daysOff));
+    this.edit.saving.dismiss();
+    void this.ending.run(this.edits.end(daysOff));
   }
 }

@@ -1,7 +1,8 @@
 import type { Routes } from '@angular/router';
+import { t } from '../../../models/words';
 import { mayLeaveEditor } from '../editing/edit';
 import { DaysOffPage } from './days-off-page';
 
 export const daysOffRoutes: Routes = [
-  { path: 'days-off', title: 'Days off', canDeactivate: [mayLeaveEditor], component: DaysOffPage },
+  { path: 'days-off', title: () => t('Days off'), canDeactivate: [mayLeaveEditor], component: DaysOffPage },
 ];

@@ -1,7 +1,7 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Child } from '../../../models/children/child';
-import { ROUTINE_NAMES } from '../../../models/routines/routine';
 import type { RoutineToday } from '../../../models/today/today';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
 import { Icon } from '../../icon';
@@ -18,15 +18,15 @@ import { Opens } from '../opens';
   template: `
     <button type="button" class="who" [appOpens]="childEditorUrl(child().id)">
       <app-avatar class="thumb" [child]="child()" />
-      <bdi>{{ child().name }}</bdi> <small>Edit</small><app-icon name="onward" />
+      <bdi>{{ child().name }}</bdi> <small>{{ t('Edit') }}</small><app-icon name="onward" />
     </button>
     @if (today().length > 0) {
       <button type="button" class="today" [appOpens]="todayUrl(child().id)">
-        <span class="heading">Today <app-icon name="onward" /></span>
-        @for (entry of today(); track entry.routine.kind) {
+        <span class="heading">{{ t('Today') }} <app-icon name="onward" /></span>
+        @for (entry of today(); track entry.routine.routineId) {
           <span class="routine">
-            <img [src]="art.routine(entry.routine.kind)" alt="" />
-            <span [class.unseen]="brief()">{{ names[entry.routine.kind] }}&ngsp;</span>
+            <img [src]="art.picture(entry.routine.picture)" alt="" />
+            <span [class.unseen]="brief()">{{ entry.routine.name }}&ngsp;</span>
             <small>{{ entry.summary }}&ngsp;</small>
             @if (entry.offered) {
               <span class="meter" [style.--share]="entry.done / entry.total"></span>
@@ -35,14 +35,17 @@ import { Opens } from '../opens';
         }
       </button>
     } @else {
-      <p>No routines yet.</p>
+      <p>{{ t('No routines yet.') }}</p>
     }
   `,
 })
 export class ChildCard {
   readonly child = input.required<Child>();
-  readonly today: InputSignal<readonly RoutineToday[]> = input.required();
+  readonly today = input.required<readonly RoutineToday[]>();
   /** Sets the routines side by side, so that a big family fits on the page. */
-  readonly brief: InputSignal<boolean> = input.required();
-  protected readonly view = { art: ART, names: ROUTINE_NAMES, childEditorUrl, todayUrl };
+  readonly brief = input.required<boolean>();
+  protected readonly t = t;
+  protected readonly art = ART;
+  protected readonly childEditorUrl = childEditorUrl;
+  protected readonly todayUrl = todayUrl;
 }

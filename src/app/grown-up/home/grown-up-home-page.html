@@ -1,41 +1,51 @@
-<app-page-header heading="Grown-ups" [problem]="saving.problem()">
-  <ion-button color="primary" [appOpens]="settingsUrl">Settings</ion-button>
+<app-page-header [heading]="t('Grown-ups')" [problem]="saving.problem()">
+  <ion-button color="primary" [appOpens]="settingsUrl">{{ t('Settings') }}</ion-button>
 </app-page-header>
 
 <ion-content>
-  <nav aria-label="Grown-up pages">
+  <nav [attr.aria-label]="t('Grown-up pages')">
     @for (place of places; track place.name) {
-      <button type="button" [appOpens]="place.url"><app-icon [name]="place.icon" />{{ place.name }}</button>
+      <button type="button" [appOpens]="place.url">
+        <app-icon [name]="place.icon" />{{ t(place.name) }}
+      </button>
     }
   </nav>
 
   @for (child of children(); track child.id) {
     <section [attr.aria-label]="child.name">
       <app-child-card [brief]="children().length > 2" [child]="child" [today]="today.of(child.id)" />
-      @if (routines.of(child.id).some(isEmpty)) {
-        <ion-button expand="block" fill="outline" (click)="addStarters(child.id)"
-          >Add starter routines</ion-button
-        >
-        <p class="note">Fills the empty routines with everyday tasks, which you can change.</p>
+      @if (routines.of(child.id).some(canTakeStarters)) {
+        <ion-button expand="block" fill="outline" (click)="addStarters(child.id)">{{
+          t('Add starter routines')
+        }}</ion-button>
+        <p class="note">{{ t('Fills the empty routines with everyday tasks, which you can change.') }}</p>
       }
     </section>
   }
 
   <p class="problem" role="alert">{{ limitProblem() }}</p>
-  <ion-button expand="block" fill="clear" (click)="addChild()"><app-icon name="plus" />Add child</ion-button>
+  <ion-button expand="block" fill="clear" (click)="addChild()"
+    ><app-icon name="plus" />{{ t('Add child') }}</ion-button
+  >
 
   <app-data-reminders />
   @if (gate.offersPin()) {
-    <aside class="card" aria-label="PIN">
-      <p>Can a child in your family multiply? A four-digit PIN can guard these pages in place of the sum.</p>
+    <aside class="card" [attr.aria-label]="t('PIN')">
+      <p>
+        {{
+          t(
+            'Can a child in your family multiply? A four-digit PIN can guard these pages in place of the sum.'
+          )
+        }}
+      </p>
       <div class="actions">
-        <ion-button fill="clear" (click)="declinePin()">No thanks</ion-button>
-        <ion-button fill="clear" [appOpens]="pinUrl">Set a PIN</ion-button>
+        <ion-button fill="clear" (click)="declinePin()">{{ t('No thanks') }}</ion-button>
+        <ion-button fill="clear" [appOpens]="pinUrl">{{ t('Set a PIN') }}</ion-button>
       </div>
     </aside>
   }
 </ion-content>
 
 <ion-footer class="ion-no-border">
-  <ion-button expand="block" (click)="backToChildMode()">Back to child mode</ion-button>
+  <ion-button expand="block" (click)="backToChildMode()">{{ t('Back to child mode') }}</ion-button>
 </ion-footer>

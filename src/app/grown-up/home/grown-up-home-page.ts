@@ -10,7 +10,8 @@ import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Today } from '../../../helpers/today/today';
 import { roomForChildProblem } from '../../../models/children/child';
-import { isEmpty } from '../../../models/routines/routine';
+import { canTakeStarters } from '../../../models/routines/starter-routine';
+import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { DataReminders } from '../backup/data-reminders';
@@ -28,10 +29,10 @@ import { PageHeader } from '../page-header';
 import { ChildCard } from './child-card';
 
 const PLACES = [
-  { name: 'Routines', icon: 'list', url: ROUTINES_URL },
-  { name: 'Rewards', icon: 'gift', url: REWARDS_URL },
-  { name: 'Insights', icon: 'chart', url: INSIGHTS_URL },
-  { name: 'Days off', icon: 'calendar', url: DAYS_OFF_URL },
+  { name: msg('Routines'), icon: 'list', url: ROUTINES_URL },
+  { name: msg('Rewards'), icon: 'gift', url: REWARDS_URL },
+  { name: msg('Insights'), icon: 'chart', url: INSIGHTS_URL },
+  { name: msg('Days off'), icon: 'calendar', url: DAYS_OFF_URL },
 ] as const;
 
 @Component({
@@ -45,6 +46,7 @@ export class GrownUpHomePage {
   private readonly edits = inject(RoutineEdits);
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
+  protected readonly t = t;
   protected readonly children = inject(Children).all;
   protected readonly gate = inject(Gate);
   protected readonly routines = inject(Routines);
@@ -54,7 +56,7 @@ export class GrownUpHomePage {
   protected readonly places = PLACES;
   protected readonly pinUrl = PIN_URL;
   protected readonly settingsUrl = SETTINGS_URL;
-  protected readonly isEmpty = isEmpty;
+  protected readonly canTakeStarters = canTakeStarters;
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);

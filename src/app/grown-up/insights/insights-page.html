@@ -1,4 +1,4 @@
-<app-page-header heading="Insights" [backTo]="homeUrl" />
+<app-page-header [heading]="t('Insights')" [backTo]="homeUrl" />
 
 <ion-content>
   <app-child-tabs [(chosen)]="chosen" />
@@ -7,7 +7,7 @@
     <button
       type="button"
       class="icon-button earlier"
-      aria-label="Earlier week"
+      [attr.aria-label]="t('Earlier week')"
       [attr.aria-disabled]="!week()?.hasEarlier"
       (click)="stepBack()"
     >
@@ -20,7 +20,7 @@
       <input
         #date
         type="date"
-        aria-label="Go to the week of"
+        [attr.aria-label]="t('Go to the week of')"
         [value]="monday()"
         [max]="today()"
         (change)="showWeekOf(date.value)"
@@ -29,7 +29,7 @@
     <button
       type="button"
       class="icon-button"
-      aria-label="Later week"
+      [attr.aria-label]="t('Later week')"
       [attr.aria-disabled]="isThisWeek()"
       (click)="stepForward()"
     >
@@ -40,24 +40,28 @@
   @let figures = insights();
   @let child = chosen();
   @if (reading.error()) {
-    <p class="problem" role="alert">This week could not be read. Go back and open Insights again.</p>
+    <p class="problem" role="alert">
+      {{ t('This week could not be read. Go back and open Insights again.') }}
+    </p>
   } @else if (figures && child) {
     @if (isQuiet(figures)) {
       <section class="card quiet">
         <app-buddy [buddy]="child.buddy" [pose]="isThisWeek() ? 'wait' : 'rest'" />
-        <p>{{ isThisWeek() ? 'Insights appear after the first routine.' : 'This was a quiet week.' }}</p>
+        <p>
+          {{ isThisWeek() ? t('Insights appear after the first routine.') : t('This was a quiet week.') }}
+        </p>
       </section>
     } @else {
-      <section class="card" aria-label="Routines">
-        <h3>Routines finished</h3>
+      <section class="card" [attr.aria-label]="t('Routines')">
+        <h3>{{ t('Routines finished') }}</h3>
         <app-week-chart [days]="figures.days" [today]="today()" />
-        @for (routine of figures.routines; track routine.kind) {
+        @for (each of figures.routines; track each.routine.routineId) {
           <div class="routine">
-            <img class="thumb" [src]="art.routine(routine.kind)" alt="" />
+            <img class="thumb" [src]="art.picture(each.routine.picture)" alt="" />
             <div>
-              <p>{{ describeRoutineFigures(routine) }}</p>
-              @if (routine.usualTime; as time) {
-                <small>Usually takes {{ describeDuration(time) }}</small>
+              <p>{{ describeRoutineFigures(each) }}</p>
+              @if (each.usualTime; as time) {
+                <small>{{ t('Usually takes {time}', { time: describeDuration(time) }) }}</small>
               }
             </div>
           </div>
@@ -67,37 +71,47 @@
       <div class="figures">
         @let tasks = figures.tasks;
         @if (tasks.due + tasks.besides > 0) {
-          <section class="card" aria-label="Tasks">
-            <h3>Tasks</h3>
+          <section class="card" [attr.aria-label]="t('Tasks')">
+            <h3>{{ t('Tasks') }}</h3>
             @if (percentOf(tasks); as percent) {
-              <strong>{{ percent }}%</strong>
+              <strong>{{ t('{percent}%', { percent }) }}</strong>
             }
-            <p>{{ describeTally(tasks, 'task') }}</p>
+            <p>{{ describeTaskTally(tasks) }}</p>
           </section>
         }
-        <section class="card" aria-label="Calm Corner">
-          <h3>Calm Corner</h3>
+        <section class="card" [attr.aria-label]="t('Calm Corner')">
+          <h3>{{ t('Calm Corner') }}</h3>
           @if (figures.calmVisits > 0) {
-            <strong>{{ countOf(figures.calmVisits, 'visit') }}</strong>
-            <p>Taking a break is a skill too.</p>
+            <strong>{{
+              t('{count, plural, one {# visit} other {# visits}}', { count: figures.calmVisits })
+            }}</strong>
+            <p>{{ t('Taking a break is a skill too.') }}</p>
           } @else {
-            <p>There whenever it is wanted.</p>
+            <p>{{ t('There whenever it is wanted.') }}</p>
           }
         </section>
       </div>
 
       @if (figures.mostSkipped; as task) {
-        <app-task-hint heading="Most often skipped" why="skipped" [childId]="child.id" [figure]="task"
-          >Left for later {{ task.amount === 1 ? 'once' : task.amount + ' times' }}</app-task-hint
+        <app-task-hint
+          [heading]="t('Most often skipped')"
+          why="skipped"
+          [childId]="child.id"
+          [figure]="task"
+          >{{
+            t('{count, plural, one {Left for later once} other {Left for later # times}}', {
+              count: task.amount,
+            })
+          }}</app-task-hint
         >
       }
       @if (figures.slowest; as task) {
-        <app-task-hint heading="Takes the longest" why="slow" [childId]="child.id" [figure]="task"
-          >Usually {{ describeDuration(task.amount) }}</app-task-hint
-        >
+        <app-task-hint [heading]="t('Takes the longest')" why="slow" [childId]="child.id" [figure]="task">{{
+          t('Usually {time}', { time: describeDuration(task.amount) })
+        }}</app-task-hint>
       }
       <p class="note">
-        Days off, tasks that you let go and routines still to come or open count neither way.
+        {{ t('Days off, tasks that you let go and routines still to come or open count neither way.') }}
       </p>
     }
   }

@@ -3,18 +3,17 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { History } from '../../../helpers/insights/history';
 import { Routines } from '../../../helpers/routines/routines';
-import { type Day, shiftDay } from '../../../models/day';
+import { type Day, isDay, shiftDay } from '../../../models/day';
 import {
   datesOfWeek,
   describeRoutineFigures,
-  describeTally,
+  describeTaskTally,
   nameOfWeek,
   percentOf,
 } from '../../../models/insights/insight-words';
 import { insightsOf, isQuiet, mondayOf } from '../../../models/insights/insights';
 import { describeDuration } from '../../../models/insights/task-times';
-import { countOf } from '../../../models/text';
-import { isDay } from '../../../models/typed-day';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -39,6 +38,7 @@ export class InsightsPage {
   /** Null follows the calendar. */
   private readonly earlierMonday = signal<Day | null>(null);
 
+  protected readonly t = t;
   protected readonly chosen = injectChosenChild();
   private readonly childId = computed(() => this.chosen()?.id ?? '');
   protected readonly today = computed(() => this.routines.todayOf(this.childId()));
@@ -62,10 +62,9 @@ export class InsightsPage {
   });
   protected readonly art = ART;
   protected readonly homeUrl = GROWN_UP_HOME;
-  protected readonly countOf = countOf;
   protected readonly describeDuration = describeDuration;
   protected readonly describeRoutineFigures = describeRoutineFigures;
-  protected readonly describeTally = describeTally;
+  protected readonly describeTaskTally = describeTaskTally;
   protected readonly isQuiet = isQuiet;
   protected readonly nameOfWeek = nameOfWeek;
   protected readonly percentOf = percentOf;

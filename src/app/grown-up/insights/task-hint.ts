@@ -1,9 +1,9 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Routines } from '../../../helpers/routines/routines';
 import { suggestionFor } from '../../../models/insights/insight-words';
 import type { TaskFigure } from '../../../models/insights/insights';
-import { ROUTINE_NAMES } from '../../../models/routines/routine';
+import { t } from '../../../models/words';
 import { PictureView } from '../../picture';
 import { taskUrl } from '../links';
 import { Opens } from '../opens';
@@ -22,13 +22,13 @@ import { Opens } from '../opens';
         }
         <p>
           <bdi>{{ figure().title }}</bdi>&ngsp;
-          <small>{{ names[figure().kind] }} · <ng-content /></small>
+          <small>{{ routine().name }} · <ng-content /></small>
         </p>
       </div>
       @if (task(); as task) {
         <p class="idea">{{ suggestionFor(task, why()) }}</p>
         <div class="actions">
-          <ion-button fill="clear" [appOpens]="taskUrl(routineKey(), task.id)">Edit task</ion-button>
+          <ion-button fill="clear" [appOpens]="taskUrl(routine(), task.id)">{{ t('Edit task') }}</ion-button>
         </div>
       }
     </section>
@@ -65,14 +65,16 @@ import { Opens } from '../opens';
 })
 export class TaskHint {
   readonly heading = input.required<string>();
-  readonly why: InputSignal<'skipped' | 'slow'> = input.required();
-  readonly childId: InputSignal<string> = input.required();
-  readonly figure: InputSignal<TaskFigure> = input.required();
+  readonly why = input.required<'skipped' | 'slow'>();
+  readonly childId = input.required<string>();
+  readonly figure = input.required<TaskFigure>();
   private readonly routines = inject(Routines);
 
-  protected readonly routineKey = computed(() => ({ childId: this.childId(), kind: this.figure().kind }));
-  protected readonly task = computed(() =>
-    this.routines.get(this.routineKey()).tasks.find(({ id }) => id === this.figure().id),
+  protected readonly t = t;
+  protected readonly routine = computed(() =>
+    this.routines.get({ childId: this.childId(), routineId: this.figure().routineId }),
   );
-  protected readonly view = { names: ROUTINE_NAMES, suggestionFor, taskUrl };
+  protected readonly task = computed(() => this.routine().tasks.find(({ id }) => id === this.figure().id));
+  protected readonly suggestionFor = suggestionFor;
+  protected readonly taskUrl = taskUrl;
 }

@@ -1,15 +1,18 @@
-import { ChangeDetectionStrategy, Component, input, type InputSignal } from '@angular/core';
-import { type Day, WEEKDAY_NAMES } from '../../../models/day';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { type Day, nameOfWeekday } from '../../../models/day';
 import { describeDay } from '../../../models/insights/insight-words';
 import { allFinished, type DayFigures } from '../../../models/insights/insights';
-import { STANDARD_IDS } from '../../../models/routines/routine';
+import { t } from '../../../models/words';
+
+/** The routines in a bar of full height, unless a day has more. */
+const FULL_DAY = 3;
 
 /** A bar for each day's finished routines, in a pale one for those due. A screen reader gets each in words. */
 @Component({
   selector: 'app-week-chart',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <ul aria-label="Routines finished by day" [style.--most]="most">
+    <ul [attr.aria-label]="t('Routines finished by day')" [style.--most]="most()">
       @for (figures of days(); track $index) {
         @let finished = allFinished(figures);
         <li [class.today]="figures.day === today()">
@@ -18,9 +21,9 @@ import { STANDARD_IDS } from '../../../models/routines/routine';
             <span class="bar due" [style.--count]="figures.due + figures.besides"></span>
             <span class="bar" [style.--count]="finished">{{ finished || '' }}</span>
           </span>
-          <span aria-hidden="true">{{ names[$index]?.slice(0, 3) }}</span>
+          <span aria-hidden="true">{{ nameOfWeekday($index, 'short') }}</span>
           @if (figures.off) {
-            <span aria-hidden="true">off</span>
+            <span aria-hidden="true">{{ t('off') }}</span>
           }
         </li>
       }
@@ -76,6 +79,12 @@ import { STANDARD_IDS } from '../../../models/routines/routine';
 })
 export class WeekChart {
   readonly days = input.required<readonly DayFigures[]>();
-  readonly today: InputSignal<Day> = input.required();
-  protected readonly view = { most: STANDARD_IDS.length, names: WEEKDAY_NAMES, allFinished, describeDay };
+  readonly today = input.required<Day>();
+  protected readonly t = t;
+  protected readonly most = computed(() =>
+    Math.max(FULL_DAY, ...this.days().map(({ due, besides }) => due + besides)),
+  );
+  protected readonly nameOfWeekday = nameOfWeekday;
+  protected readonly allFinished = allFinished;
+  protected readonly describeDay = describeDay;
 }

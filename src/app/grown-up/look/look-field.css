@@ -4,7 +4,8 @@
   flex-wrap: wrap;
   align-items: center;
   margin: 8px var(--card-inset, 16px);
-  padding: 8px 4px 8px 8px;
+  padding-block: 8px;
+  padding-inline: 8px 4px;
 }
 
 .preview {

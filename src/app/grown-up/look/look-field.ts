@@ -1,24 +1,18 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  input,
-  type InputSignal,
-  output,
-  type OutputEmitterRef,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, output, signal } from '@angular/core';
+import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import type { Look } from '../../../models/media/media';
 import type { Picture } from '../../../models/pictures/picture';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
-import { nameFor } from './name-for';
+import { nameFor } from '../editing/media-field';
 import { PhotoButtons } from './photo-buttons';
 import { PicturePicker } from './picture-picker';
 
 /** Chooses a picture or a photo for a form. Projected content takes the place of its plain preview. */
 @Component({
   selector: 'app-look-field',
-  imports: [Icon, PhotoButtons, PicturePicker, PictureView],
+  imports: [ReactiveFormsModule, Icon, PhotoButtons, PicturePicker, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrls: ['./media-buttons.css', './look-field.css'],
   template: `
@@ -28,28 +22,22 @@ import { PicturePicker } from './picture-picker';
           ><div class="plate"><app-picture [look]="look()" /></div
         ></ng-content>
       </div>
-      <app-photo-buttons
-        #buttons
-        [photo]="look().photo"
-        [field]="field()"
-        [owner]="owner()"
-        (changed)="setPhoto($event)"
-      >
+      <app-photo-buttons [formControl]="photo()" [step]="step()">
         <button
           type="button"
           aria-haspopup="dialog"
-          [attr.aria-label]="nameFor('Choose picture', owner())"
+          [attr.aria-label]="nameFor(t('Choose picture'), step())"
           (click)="picking.set(true)"
         >
-          <app-icon name="star" />Choose picture
+          <app-icon name="star" />{{ t('Choose picture') }}
         </button>
       </app-photo-buttons>
     </div>
     @if (picking()) {
       <app-picture-picker
         [look]="look()"
-        (pictureChosen)="setPicture($event); buttons.attempt.dismiss()"
-        (photoChosen)="setPhoto($event); buttons.attempt.dismiss()"
+        (pictureChosen)="choosePicture($event)"
+        (photoChosen)="photo().setValue($event)"
         (closed)="picking.set(false)"
       />
     }
@@ -57,22 +45,17 @@ import { PicturePicker } from './picture-picker';
 })
 export class LookField {
   readonly look = input.required<Look>();
-  /** The path of the form's control for the photo. */
-  readonly field: InputSignal<string> = input('photo');
-  /** Such as "step 2", where a page has several of these. */
-  readonly owner = input<string>();
-  readonly changed: OutputEmitterRef<Look> = output();
-  /** Follows `changed` when the change was the choice of a built-in picture. */
-  readonly pictureChosen: OutputEmitterRef<Picture> = output();
+  readonly photo = input.required<FormControl<string | null>>();
+  /** The number of the step that it belongs to, where a page has several of these. */
+  readonly step = input<number>();
+  /** A built-in picture, which takes any photo's place. */
+  readonly pictureChosen = output<Picture>();
+  protected readonly t = t;
   protected readonly picking = signal(false);
   protected readonly nameFor = nameFor;
 
-  protected setPicture(picture: Picture): void {
-    this.changed.emit({ picture, photo: null });
+  protected choosePicture(picture: Picture): void {
+    this.photo().setValue(null);
     this.pictureChosen.emit(picture);
-  }
-
-  protected setPhoto(photo: string | null): void {
-    this.changed.emit({ picture: this.look().picture, photo });
   }
 }

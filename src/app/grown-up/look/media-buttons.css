@@ -8,7 +8,8 @@ button {
   align-items: center;
   gap: 0.45em;
   min-height: 44px;
-  padding: 0 10px 0 8px;
+  padding-block: 0;
+  padding-inline: 8px 10px;
   border-radius: 10px;
   background: none;
   color: var(--accent);

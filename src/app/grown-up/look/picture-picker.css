@@ -32,7 +32,8 @@ header {
   display: grid;
   grid-template-columns: 1fr auto;
   align-items: center;
-  padding: 4px 8px 10px 16px;
+  padding-block: 4px 10px;
+  padding-inline: 16px 8px;
   border-bottom: 1px solid var(--line);
 }
 
@@ -46,7 +47,7 @@ input {
   grid-column: span 2;
   min-width: 0;
   min-height: 44px;
-  margin-right: 8px;
+  margin-inline-end: 8px;
   padding: 0 12px;
   border: 1px solid var(--soft);
   border-radius: 12px;

@@ -1,14 +1,14 @@
 <dialog #dialog aria-labelledby="picker-heading" (close)="closed.emit()">
   <header>
-    <h2 id="picker-heading">Choose picture</h2>
-    <button type="button" class="icon-button" aria-label="Close" (click)="dialog.close()">
+    <h2 id="picker-heading">{{ t('Choose picture') }}</h2>
+    <button type="button" class="icon-button" [attr.aria-label]="t('Close')" (click)="dialog.close()">
       <app-icon name="close" />
     </button>
     <input
       #field
       type="search"
-      aria-label="Search pictures"
-      placeholder="Search: teeth, shoes, swimming…"
+      [attr.aria-label]="t('Search pictures')"
+      [placeholder]="t('Search: teeth, shoes, swimming…')"
       autocomplete="off"
       autocapitalize="none"
       enterkeyhint="search"
@@ -19,12 +19,12 @@
   <div #list class="list">
     @if (photos(); as photos) {
       @if (photos.length > 0 && !search().trim()) {
-        <h3>Your photos</h3>
+        <h3>{{ t('Your photos') }}</h3>
         <div class="tiles photos">
           @for (photo of photos.slice(0, photosShown()); track photo) {
             <button
               type="button"
-              [attr.aria-label]="'Photo ' + ($index + 1)"
+              [attr.aria-label]="t('Photo {number}', { number: $index + 1 })"
               [attr.aria-current]="photo === look().photo"
               (click)="photoChosen.emit(photo); dialog.close()"
             >
@@ -33,7 +33,7 @@
           }
         </div>
         @if (photos.length > photosShown()) {
-          <button type="button" class="text-button" (click)="showMorePhotos()">More photos</button>
+          <button type="button" class="text-button" (click)="showMorePhotos()">{{ t('More photos') }}</button>
         }
       }
       @for (group of groups(); track group.name) {
@@ -53,7 +53,7 @@
     }
     <p class="note" role="status">
       @if (groups().length === 0) {
-        No picture matches. Try another English word, or close this and take a photo.
+        {{ t('No picture matches. Try another English word, or close this and take a photo.') }}
       }
     </p>
   </div>

@@ -7,7 +7,6 @@ import {
   inject,
   input,
   output,
-  type OutputEmitterRef,
   signal,
   viewChild,
 } from '@angular/core';
@@ -17,6 +16,7 @@ import { Media } from '../../../helpers/media/media';
 import type { Look } from '../../../models/media/media';
 import type { Picture } from '../../../models/pictures/picture';
 import { findPictures, labelOf } from '../../../models/pictures/picture-catalogue';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
@@ -35,10 +35,12 @@ const PHOTOS_AT_A_TIME = 8;
 })
 export class PicturePicker {
   readonly look = input.required<Look>();
-  readonly pictureChosen: OutputEmitterRef<Picture> = output();
-  readonly photoChosen: OutputEmitterRef<string> = output();
-  readonly closed: OutputEmitterRef<void> = output();
-  protected readonly view = { art: ART, labelOf };
+  readonly pictureChosen = output<Picture>();
+  readonly photoChosen = output<string>();
+  readonly closed = output();
+  protected readonly t = t;
+  protected readonly art = ART;
+  protected readonly labelOf = labelOf;
   protected readonly search = signal('');
   protected readonly groups = computed(() => findPictures(this.search()));
   /** Null until they are known, so that their arrival moves no picture from under a finger. */

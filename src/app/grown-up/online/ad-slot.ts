@@ -10,6 +10,7 @@ import {
 import { type CanDeactivateFn, Router } from '@angular/router';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { Ads } from '../../../helpers/online/ads';
+import { t } from '../../../models/words';
 import { GROWN_UP_HOME } from '../links';
 
 /** Holds back the next screen until the banner has left this one. */
@@ -33,13 +34,14 @@ export const afterBannerIsGone: CanDeactivateFn<unknown> = () =>
   },
   template: `
     @if (ads.slotOpen()) {
-      <aside aria-label="Advertisement">Advertisement</aside>
+      <aside [attr.aria-label]="t('Advertisement')">{{ t('Advertisement') }}</aside>
     }
   `,
 })
 export class AdSlot {
   private readonly access = inject(GrownUpAccess);
   private readonly router = inject(Router);
+  protected readonly t = t;
   protected readonly ads = inject(Ads);
 
   private readonly wanted = computed(() => {

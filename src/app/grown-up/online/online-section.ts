@@ -6,6 +6,7 @@ import { Ads } from '../../../helpers/online/ads';
 import { CrashReports } from '../../../helpers/online/crash-reports';
 import { Tips } from '../../../helpers/online/tips';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { t } from '../../../models/words';
 import { injectGrownUpCheck } from '../grown-up-check';
 import { TipsSection } from './tips-section';
 
@@ -19,32 +20,38 @@ import { TipsSection } from './tips-section';
       <app-tips-section />
     }
     @if (reports.offered) {
-      <h2 class="section">Crash reports</h2>
+      <h2 class="section">{{ t('Crash reports') }}</h2>
       <ion-list inset lines="none">
         <ion-item>
-          <ion-toggle #toggle [checked]="reports.on()" (ionChange)="switchReports(toggle)"
-            >Send crash reports</ion-toggle
-          >
+          <ion-toggle #toggle [checked]="reports.on()" (ionChange)="switchReports(toggle)">{{
+            t('Send crash reports')
+          }}</ion-toggle>
         </ion-item>
       </ion-list>
       <p class="problem" role="alert">{{ saving.problem() }}</p>
       <p class="note">
-        If the app goes wrong, its makers are sent its version and the place in its code, through Sentry. A
-        report never holds names, tasks, photos or recordings.
+        {{
+          t(
+            'If the app goes wrong, its makers are sent its version and the place in its code, through Sentry. A report never holds names, tasks, photos or recordings.'
+          )
+        }}
       </p>
     }
     @if (ads.offered) {
-      <h2 class="section">Ads</h2>
+      <h2 class="section">{{ t('Ads') }}</h2>
       <p class="note">
-        One banner from Google shows on these grown-up pages, and never in child mode. It is rated for all
-        ages and not personalised. Google sees this device's type and internet address, and nothing that you
-        enter.
+        {{
+          t(
+            "One banner from Google shows on these grown-up pages, and never in child mode. It is rated for all ages and not personalised. Google sees this device's type and internet address, and nothing that you enter."
+          )
+        }}
       </p>
     }
   `,
 })
 export class OnlineSection {
   private readonly check = injectGrownUpCheck();
+  protected readonly t = t;
   protected readonly ads = inject(Ads);
   protected readonly reports = inject(CrashReports);
   protected readonly tips = inject(Tips);

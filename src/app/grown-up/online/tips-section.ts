@@ -6,6 +6,7 @@ import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { type StoreTip, Tips } from '../../../helpers/online/tips';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
 import { TIP_MESSAGES } from '../../../models/online/tip';
+import { t } from '../../../models/words';
 import { injectGrownUpCheck } from '../grown-up-check';
 
 /** The prices show only after the check, and each check is good for one payment. */
@@ -14,11 +15,11 @@ import { injectGrownUpCheck } from '../grown-up-check';
   imports: [IonItem, IonLabel, IonList, IonSpinner],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <h2 class="section">Tips</h2>
+    <h2 class="section">{{ t('Tips') }}</h2>
     <ion-list inset lines="full">
       @if (tips.busy()) {
         <ion-item>
-          <ion-label>Waiting for the store</ion-label>
+          <ion-label>{{ t('Waiting for the store') }}</ion-label>
           <ion-spinner slot="end" aria-hidden="true" />
         </ion-item>
       } @else {
@@ -30,9 +31,9 @@ import { injectGrownUpCheck } from '../grown-up-check';
         } @empty {
           <ion-item button detail (click)="showPrices()">
             <ion-label
-              >Leave a tip
+              >{{ t('Leave a tip') }}
               @if (tips.made() > 0) {
-                <p>{{ tips.made() }} so far</p>
+                <p>{{ t('{count} so far', { count: tips.made() }) }}</p>
               }
             </ion-label>
           </ion-item>
@@ -41,12 +42,15 @@ import { injectGrownUpCheck } from '../grown-up-check';
     </ion-list>
     <div role="status">
       @if (tips.outcome(); as outcome) {
-        <p class="card" [class.paid]="outcome === 'paid'">{{ messages[outcome] }}</p>
+        <p class="card" [class.paid]="outcome === 'paid'">{{ t(messages[outcome]) }}</p>
       }
     </div>
     <p class="note">
-      The app is free, and a tip unlocks nothing. The store and RevenueCat handle it, and learn nothing about
-      your children.
+      {{
+        t(
+          'The app is free, and a tip unlocks nothing. The store and RevenueCat handle it, and learn nothing about your children.'
+        )
+      }}
     </p>
   `,
   styles: `
@@ -65,6 +69,7 @@ import { injectGrownUpCheck } from '../grown-up-check';
 export class TipsSection {
   private readonly check = injectGrownUpCheck();
   private readonly guard = inject(TapGuard);
+  protected readonly t = t;
   protected readonly tips = inject(Tips);
   protected readonly choices = signal<StoreTip[]>([]);
   protected readonly messages = TIP_MESSAGES;

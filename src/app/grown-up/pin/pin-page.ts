@@ -9,6 +9,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { Gate } from '../../../helpers/gate/gate';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { pinProblem, repeatedPinProblem } from '../../../models/gate/gate';
+import { t } from '../../../models/words';
 import { obeys, problemOf } from '../editing/form-rules';
 import { SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
@@ -20,11 +21,11 @@ import { PageHeader } from '../page-header';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page-header
-      [heading]="hadPin ? 'Change PIN' : 'Set a PIN'"
+      [heading]="hadPin ? t('Change PIN') : t('Set a PIN')"
       [backTo]="settingsUrl"
       [problem]="saving.problem()"
     >
-      <ion-button color="primary" (click)="save()">Save</ion-button>
+      <ion-button color="primary" (click)="save()">{{ t('Save') }}</ion-button>
     </app-page-header>
     <ion-content>
       <ion-list inset lines="full" class="apart">
@@ -44,13 +45,16 @@ import { PageHeader } from '../page-header';
         }
       </ion-list>
       <p class="note">
-        Four digits, asked in place of the sum. If you forget them, the gate lets you in with a harder sum
-        after an hour's wait.
+        {{
+          t(
+            "Four digits, asked in place of the sum. If you forget them, the gate lets you in with a harder sum after an hour's wait."
+          )
+        }}
       </p>
       @if (hadPin) {
-        <ion-button expand="block" fill="clear" color="danger" (click)="finish(gate.removePin())"
-          >Remove PIN</ion-button
-        >
+        <ion-button expand="block" fill="clear" color="danger" (click)="finish(gate.removePin())">{{
+          t('Remove PIN')
+        }}</ion-button>
       }
     </ion-content>
   `,
@@ -64,12 +68,13 @@ export class PinPage {
     obeys((typed: string) => repeatedPinProblem(this.pin.value, typed)),
   );
 
+  protected readonly t = t;
   protected readonly gate = inject(Gate);
   protected readonly hadPin = this.gate.hasPin();
   protected readonly saving = new SaveAttempt();
   protected readonly fields = [
-    { label: 'PIN', control: this.pin },
-    { label: 'PIN again', control: this.again },
+    { label: t('PIN'), control: this.pin },
+    { label: t('PIN again'), control: this.again },
   ];
   protected readonly settingsUrl = SETTINGS_URL;
   protected readonly problemOf = problemOf;

@@ -5,14 +5,14 @@ import {
   input,
   linkedSignal,
   output,
-  type OutputEmitterRef,
   resource,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { RewardEdits } from '../../../helpers/rewards/reward-edits';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import type { Redemption } from '../../../models/rewards/reward';
-import { countOf } from '../../../models/text';
+import { describeStars } from '../../../models/stars';
+import { t } from '../../../models/words';
 import { PictureView } from '../../picture';
 import { lastLoaded } from '../last-loaded';
 
@@ -27,42 +27,45 @@ const PAGE = 10;
   template: `
     @let entries = log() ?? [];
     @if (reading.error()) {
-      <p class="problem" role="alert">The log could not be read. Go back and open Rewards again.</p>
+      <p class="problem" role="alert">
+        {{ t('The log could not be read. Go back and open Rewards again.') }}
+      </p>
     } @else if (entries.length > 0) {
-      <h2 class="section">Redeemed</h2>
-      <ul class="card entries" aria-label="Redeemed">
+      <h2 class="section">{{ t('Redeemed') }}</h2>
+      <ul class="card entries" [attr.aria-label]="t('Redeemed')">
         @for (entry of entries.slice(0, count()); track entry.id) {
           <li>
             <div class="about">
               <app-picture class="thumb" [look]="entry" />
               <span>
                 <bdi>{{ entry.title }}</bdi>&ngsp;
-                <small>{{ countOf(entry.cost, 'star') }} · {{ dates.format(entry.redeemedAt) }}</small>
+                <small>{{ describeStars(entry.cost) }} · {{ dates.format(entry.redeemedAt) }}</small>
               </span>
             </div>
             <button
               type="button"
               class="action"
-              [attr.aria-label]="'Undo ' + entry.title"
+              [attr.aria-label]="t('Undo {title}', { title: entry.title })"
               (click)="undone.emit(entry)"
             >
-              Undo
+              {{ t('Undo') }}
             </button>
           </li>
         }
       </ul>
       @if (entries.length > count()) {
-        <ion-button expand="block" fill="clear" (click)="showEarlier()">Show earlier</ion-button>
+        <ion-button expand="block" fill="clear" (click)="showEarlier()">{{ t('Show earlier') }}</ion-button>
       }
     }
   `,
 })
 export class RedemptionLog {
   readonly childId = input.required<string>();
-  readonly undone: OutputEmitterRef<Redemption> = output();
+  readonly undone = output<Redemption>();
   private readonly edits = inject(RewardEdits);
   private readonly rewards = inject(Rewards);
 
+  protected readonly t = t;
   protected readonly count = linkedSignal({ source: this.childId, computation: () => PAGE });
   protected readonly reading = resource({
     // Every change to the log changes the balance.
@@ -75,7 +78,7 @@ export class RedemptionLog {
   });
   protected readonly log = lastLoaded(this.reading);
   protected readonly dates = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
-  protected readonly countOf = countOf;
+  protected readonly describeStars = describeStars;
 
   protected showEarlier(): void {
     this.count.update((count) => count + PAGE);

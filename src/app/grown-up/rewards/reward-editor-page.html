@@ -1,19 +1,19 @@
 @let controls = edit.form.controls;
 <app-page-header
-  [heading]="reward ? 'Edit reward' : 'New reward'"
+  [heading]="reward ? t('Edit reward') : t('New reward')"
   [backTo]="rewardsUrl"
   [problem]="edit.saving.problem()"
 >
-  <ion-button color="primary" (click)="save()">Save</ion-button>
+  <ion-button color="primary" (click)="save()">{{ t('Save') }}</ion-button>
 </app-page-header>
 
 <ion-content>
   <ion-list inset lines="full" class="apart">
     <ion-item>
       <ion-input
-        label="Title"
+        [label]="t('Title')"
         labelPlacement="stacked"
-        placeholder="Such as baking together"
+        [placeholder]="t('Such as baking together')"
         autocapitalize="sentences"
         autocomplete="off"
         [formControl]="controls.title"
@@ -22,9 +22,9 @@
     </ion-item>
     <ion-item>
       <ion-input
-        label="Cost"
+        [label]="t('Cost')"
         labelPlacement="stacked"
-        placeholder="In stars"
+        [placeholder]="t('In stars')"
         inputmode="numeric"
         autocomplete="off"
         [formControl]="controls.cost"
@@ -32,11 +32,11 @@
       />
     </ion-item>
   </ion-list>
-  <p class="note">A young child does best with something a day or two away.</p>
+  <p class="note">{{ t('A young child does best with something a day or two away.') }}</p>
 
   @if (children.length > 1 || reward?.childIds?.length === 0) {
-    <h2 class="section">For</h2>
-    <div class="choices" role="group" aria-label="For">
+    <h2 class="section">{{ t('For') }}</h2>
+    <div class="choices" role="group" [attr.aria-label]="t('For')">
       @for (child of children; track child.id) {
         <label>
           <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
@@ -51,12 +51,16 @@
     <p class="problem" role="alert">{{ problemOf(controls.childIds) }}</p>
   }
 
-  <h2 class="section">Picture</h2>
-  <app-look-field [look]="edit.form.getRawValue()" (changed)="edit.form.patchValue($event)" />
+  <h2 class="section">{{ t('Picture') }}</h2>
+  <app-look-field
+    [look]="edit.form.getRawValue()"
+    [photo]="controls.photo"
+    (pictureChosen)="controls.picture.setValue($event)"
+  />
 
   @if (reward) {
-    <ion-button expand="block" fill="clear" color="danger" (click)="delete(reward.id)"
-      >Delete reward</ion-button
-    >
+    <ion-button expand="block" fill="clear" color="danger" (click)="delete(reward.id)">{{
+      t('Delete reward')
+    }}</ion-button>
   }
 </ion-content>

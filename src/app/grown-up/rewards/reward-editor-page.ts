@@ -9,17 +9,17 @@ import { IonList } from '@ionic/angular/ion-list';
 import { Children } from '../../../helpers/children/children';
 import { RewardEdits } from '../../../helpers/rewards/reward-edits';
 import { Rewards } from '../../../helpers/rewards/rewards';
+import { isFor, type RewardDetails } from '../../../models/rewards/reward';
 import {
   costOf,
   costProblem,
-  isFor,
   rewardChildrenProblem,
-  type RewardDetails,
   rewardTitleProblem,
   toggleChild,
-} from '../../../models/rewards/reward';
+} from '../../../models/rewards/reward-edits';
+import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
-import { Edit } from '../editing/edit';
+import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { REWARDS_URL } from '../links';
 import { LookField } from '../look/look-field';
@@ -28,7 +28,14 @@ import { injectUndoToast } from '../undo-toast';
 
 type TypedReward = Omit<RewardDetails, 'cost'> & { readonly cost: string };
 
-const NEW_REWARD: TypedReward = { title: '', picture: 'present', photo: null, cost: '', childIds: null };
+const NEW_REWARD: TypedReward = {
+  title: '',
+  titleKey: null,
+  picture: 'present',
+  photo: null,
+  cost: '',
+  childIds: null,
+};
 
 @Component({
   selector: 'app-reward-editor-page',
@@ -43,6 +50,7 @@ const NEW_REWARD: TypedReward = { title: '', picture: 'present', photo: null, co
     LookField,
     PageHeader,
   ],
+  providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './reward-editor-page.html',
   styleUrl: '../child-tiles.css',
@@ -51,6 +59,7 @@ export class RewardEditorPage {
   private readonly edits = inject(RewardEdits);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly offerUndo = injectUndoToast();
+  protected readonly t = t;
   protected readonly children = inject(Children).all();
   protected readonly reward = inject(Rewards).find(inject(ActivatedRoute).snapshot.paramMap.get('rewardId'));
   protected readonly rewardsUrl = REWARDS_URL;
@@ -59,9 +68,10 @@ export class RewardEditorPage {
 
   readonly edit: Edit<TypedReward, FormOf<TypedReward>> = new Edit(
     () => (this.reward ? { ...this.reward, cost: String(this.reward.cost) } : NEW_REWARD),
-    ({ title, picture, photo, cost, childIds }) =>
+    ({ title, titleKey, picture, photo, cost, childIds }) =>
       this.forms.group({
         title: this.forms.control(title, obeys(rewardTitleProblem)),
+        titleKey,
         cost: this.forms.control(
           cost,
           obeys((typed: string) => costProblem(costOf(typed))),
@@ -92,7 +102,7 @@ export class RewardEditorPage {
 
   protected delete(id: string): void {
     void this.edit.finish(async () => {
-      void this.offerUndo('Reward deleted. Stars and the log are kept.', await this.edits.delete(id));
+      void this.offerUndo(t('Reward deleted. Stars and the log are kept.'), await this.edits.delete(id));
     }, REWARDS_URL);
   }
 }

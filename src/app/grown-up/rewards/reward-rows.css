@@ -18,7 +18,8 @@ li + li {
   display: flex;
   flex: 1 1 10rem;
   align-items: center;
-  padding: 10px 12px 10px 14px;
+  padding-block: 10px;
+  padding-inline: 14px 12px;
   background: none;
   color: inherit;
   font-size: 1rem;
@@ -39,7 +40,8 @@ small {
 
 .action {
   min-height: 44px;
-  margin: 6px 10px 6px 0;
+  margin-block: 6px;
+  margin-inline: 0 10px;
   padding-inline: 12px;
   border-radius: 12px;
   background: none;

@@ -1,4 +1,4 @@
-<app-page-header heading="Rewards" [backTo]="homeUrl" [problem]="saving.problem()" />
+<app-page-header [heading]="t('Rewards')" [backTo]="homeUrl" [problem]="saving.problem()" />
 
 <ion-content>
   <app-child-tabs [(chosen)]="chosen" />
@@ -9,15 +9,17 @@
       <app-icon name="star" />
       <div>
         <p role="status">{{ describeBalance(balance) }}</p>
-        <small
-          ><bdi>{{ child.name }}</bdi> has earned {{ runs.earningsOf(child.id).stars }} in all. Spending never
-          lowers that.</small
-        >
+        <small>{{
+          t('{name} has earned {stars} in all. Spending never lowers that.', {
+            name: child.name,
+            stars: runs.earningsOf(child.id).stars,
+          })
+        }}</small>
       </div>
     </section>
 
     @if (jar) {
-      <ul class="card entries" aria-label="Rewards">
+      <ul class="card entries" [attr.aria-label]="t('Rewards')">
         @for (reward of jar.choices; track reward.id) {
           @let needed = starsNeeded(reward, balance);
           <li>
@@ -26,7 +28,8 @@
               <span>
                 <bdi>{{ reward.title }}</bdi>&ngsp;
                 <small
-                  >{{ countOf(reward.cost, 'star') }}{{ reward === jar.goal ? ' · In the jar' : '' }}</small
+                  >{{ describeStars(reward.cost)
+                  }}{{ reward === jar.goal ? ' · ' + t('In the jar') : '' }}</small
                 >
                 @if (needed > 0) {
                   &ngsp;<small [id]="'need-' + reward.id">{{ describeNeed(needed) }}</small>
@@ -37,35 +40,43 @@
             <button
               type="button"
               class="action filled"
-              [attr.aria-label]="'Redeem ' + reward.title"
+              [attr.aria-label]="t('Redeem {title}', { title: reward.title })"
               [attr.aria-describedby]="needed > 0 ? 'need-' + reward.id : null"
               [disabled]="needed > 0"
               (click)="redeem(child, reward)"
             >
-              Redeem
+              {{ t('Redeem') }}
             </button>
           </li>
         }
       </ul>
     } @else {
       <p class="note">
-        Add a real treat to save up for. <bdi>{{ child.name }}</bdi> then picks one by its picture, and
-        watches a jar fill with stars.
+        {{
+          t(
+            'Add a real treat to save up for. {name} then picks one by its picture, and watches a jar fill with stars.',
+            { name: child.name }
+          )
+        }}
       </p>
     }
 
     <p class="problem" role="alert">{{ limitProblem() }}</p>
     <ion-button expand="block" [fill]="jar ? 'outline' : 'solid'" (click)="addReward()"
-      ><app-icon name="plus" />Add reward</ion-button
+      ><app-icon name="plus" />{{ t('Add reward') }}</ion-button
     >
 
     @if (ideas().length > 0) {
-      <h2 class="section">Ideas, one tap each</h2>
+      <h2 class="section">{{ t('Ideas, one tap each') }}</h2>
       <div class="ideas">
         @for (idea of ideas(); track idea.picture) {
-          <button type="button" (click)="addIdea(idea)">
-            <span class="unseen">Add&ngsp;</span><app-picture [look]="idea" />{{ idea.title }}
-            <small>{{ countOf(idea.cost, 'star') }}</small>
+          <button
+            type="button"
+            [attr.aria-label]="t('Add {title} {cost}', { title: idea.title, cost: describeStars(idea.cost) })"
+            (click)="addIdea(idea)"
+          >
+            <app-picture [look]="idea" />{{ idea.title }}
+            <small>{{ describeStars(idea.cost) }}</small>
           </button>
         }
       </div>
@@ -73,7 +84,7 @@
 
     @if (others().length > 0) {
       <h2 class="section">
-        Not for <bdi>{{ child.name }}</bdi>
+        {{ t('Not for {name}', { name: child.name }) }}
       </h2>
       <ul class="card entries">
         @for (reward of others(); track reward.id) {
@@ -83,8 +94,8 @@
               <span>
                 <bdi>{{ reward.title }}</bdi>&ngsp;
                 <small
-                  >{{ countOf(reward.cost, 'star')
-                  }}{{ reward.childIds?.length ? '' : ' · For nobody at the moment' }}</small
+                  >{{ describeStars(reward.cost)
+                  }}{{ reward.childIds?.length ? '' : ' · ' + t('For nobody at the moment') }}</small
                 >
               </span>
             </button>

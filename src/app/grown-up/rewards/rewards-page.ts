@@ -7,18 +7,16 @@ import { Rewards } from '../../../helpers/rewards/rewards';
 import { Runs } from '../../../helpers/runs/runs';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import type { Child } from '../../../models/children/child';
+import { isFor, type Redemption, type Reward, type RewardDetails } from '../../../models/rewards/reward';
 import {
   describeBalance,
   describeNeed,
-  isFor,
-  type Redemption,
-  type Reward,
-  type RewardDetails,
   roomForRewardProblem,
   starsNeeded,
-} from '../../../models/rewards/reward';
+} from '../../../models/rewards/reward-edits';
 import { ideasBeside } from '../../../models/rewards/reward-ideas';
-import { countOf } from '../../../models/text';
+import { describeStars } from '../../../models/stars';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { ChildTabs, injectChosenChild } from '../child-tabs';
@@ -40,6 +38,7 @@ export class RewardsPage {
   private readonly navigation = inject(NavController);
   private readonly confirm = injectConfirmation();
   private asking = false;
+  protected readonly t = t;
   protected readonly rewards = inject(Rewards);
   protected readonly runs = inject(Runs);
 
@@ -51,7 +50,7 @@ export class RewardsPage {
   protected readonly saving = new TapGuardedSave();
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly homeUrl = GROWN_UP_HOME;
-  protected readonly countOf = countOf;
+  protected readonly describeStars = describeStars;
   protected readonly describeBalance = describeBalance;
   protected readonly describeNeed = describeNeed;
   protected readonly rewardUrl = rewardUrl;
@@ -71,17 +70,25 @@ export class RewardsPage {
   }
 
   protected redeem(child: Child, { id, title, cost }: Reward): void {
-    const left = describeBalance(this.rewards.balanceOf(child.id) - cost);
-    const message = `This uses ${countOf(cost, 'star')}, and leaves ${child.name} ${left}.`;
-    void this.askThen({ header: `Redeem “${title}”?`, message, no: 'Cancel', yes: 'Redeem' }, () =>
-      this.edits.redeem(child.id, id),
+    const left = this.rewards.balanceOf(child.id) - cost;
+    const message = t(
+      'This uses {cost, plural, one {# star} other {# stars}}, and leaves {name} {left, plural, one {# star} other {# stars}} to spend.',
+      { cost, name: child.name, left },
+    );
+    void this.askThen(
+      { header: t('Redeem “{title}”?', { title }), message, no: t('Cancel'), yes: t('Redeem') },
+      () => this.edits.redeem(child.id, id),
     );
   }
 
   protected undo(child: Child, { id, title, cost }: Redemption): void {
-    const message = `${child.name} gets ${countOf(cost, 'star')} back to spend.`;
-    void this.askThen({ header: `Undo “${title}”?`, message, no: 'Keep it', yes: 'Undo' }, () =>
-      this.edits.undoRedemption(id),
+    const message = t('{name} gets {cost, plural, one {# star} other {# stars}} back to spend.', {
+      name: child.name,
+      cost,
+    });
+    void this.askThen(
+      { header: t('Undo “{title}”?', { title }), message, no: t('Keep it'), yes: t('Undo') },
+      () => this.edits.undoRedemption(id),
     );
   }
 

@@ -12,15 +12,18 @@ import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { Today } from '../../../helpers/today/today';
-import { roomForTaskProblem, ROUTINE_NAMES, withTaskMoved } from '../../../models/routines/routine';
-import { describeSchedule, type Schedule, scheduleProblem } from '../../../models/routines/schedule';
+import { sameRoutine } from '../../../models/routines/routine';
+import { roomForTaskProblem, withTaskMoved } from '../../../models/routines/routine-edits';
+import type { Schedule } from '../../../models/routines/schedule';
+import { describeSchedule, scheduleProblem } from '../../../models/routines/schedule-form';
 import { hasBegun } from '../../../models/runs/run';
 import type { RoutineToday } from '../../../models/today/today';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { trialUrl } from '../../links';
 import { CopyButton } from '../copy/copy-button';
-import { Edit } from '../editing/edit';
+import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
 import { ROUTINES_URL, routineUrl, taskUrl } from '../links';
 import { PageHeader } from '../page-header';
@@ -48,6 +51,7 @@ import { type Move, TaskList } from './task-list';
     TimesFields,
     WeekdayBoxes,
   ],
+  providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './routine-editor-page.html',
 })
@@ -59,6 +63,7 @@ export class RoutineEditorPage {
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
   private readonly forms = inject(NonNullableFormBuilder);
+  protected readonly t = t;
   protected readonly routineKey = injectRoutineInUrl();
 
   protected readonly child = inject(Children).find(this.routineKey.childId);
@@ -68,10 +73,9 @@ export class RoutineEditorPage {
   protected readonly begun = computed(() =>
     this.today
       .of(this.routineKey.childId)
-      .find(({ run }) => run.kind === this.routineKey.kind && hasBegun(run)),
+      .find(({ run }) => sameRoutine(run, this.routineKey) && hasBegun(run)),
   );
   protected readonly limitProblem = signal<string | null>(null);
-  protected readonly names = ROUTINE_NAMES;
   protected readonly routinesUrl = ROUTINES_URL;
   private readonly original = this.routine().schedule;
 
@@ -80,7 +84,9 @@ export class RoutineEditorPage {
     (schedule) => this.forms.group({ ...schedule }, { validators: obeys(scheduleProblem) }),
     {
       message: () =>
-        `The days and times go back to what they were: ${describeSchedule(this.original).join(', ')}.`,
+        t('The days and times go back to what they were: {schedule}.', {
+          schedule: describeSchedule(this.original).join(', '),
+        }),
       revert: async () => {
         if (this.routine().schedule !== this.original)
           await this.edits.saveSchedule(this.routineKey, this.original);

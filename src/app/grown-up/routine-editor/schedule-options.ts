@@ -1,21 +1,10 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  input,
-  type InputSignal,
-  output,
-  type OutputEmitterRef,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
-import type { Tint } from '../../../models/routines/routine';
-import {
-  newOtherTimes,
-  type OtherTimes,
-  type Schedule,
-  unusedTimesNote,
-} from '../../../models/routines/schedule';
+import type { OtherTimes, Schedule } from '../../../models/routines/schedule';
+import { newOtherTimes, unusedTimesNote } from '../../../models/routines/schedule-form';
+import { t } from '../../../models/words';
 import { Fold } from '../fold';
 import { TimesFields } from '../times-fields';
 import { WeekdayBoxes } from '../weekday-boxes';
@@ -29,22 +18,22 @@ import { WeekdayBoxes } from '../weekday-boxes';
     <app-fold [inUse]="other !== null || schedule().showTimeLeft">
       <ion-list inset lines="none">
         <ion-item>
-          <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)"
-            >Second times on some days</ion-toggle
-          >
+          <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)">{{
+            t('Second times on some days')
+          }}</ion-toggle>
         </ion-item>
       </ion-list>
       @if (other) {
         <app-weekday-boxes
-          label="Days with second times"
+          [label]="t('Days with second times')"
           [weekdays]="other.weekdays"
           (changed)="change(other, { weekdays: $event })"
         />
         <app-times-fields
-          startLabel="Second start"
-          endLabel="Second end"
+          [startLabel]="t('Second start')"
+          [endLabel]="t('Second end')"
           [times]="other"
-          [kind]="kind()"
+          [startsDay]="startsDay()"
           (changed)="change(other, $event)"
         />
         @if (unusedTimesNote(schedule()); as note) {
@@ -56,21 +45,25 @@ import { WeekdayBoxes } from '../weekday-boxes';
           <ion-toggle
             [checked]="schedule().showTimeLeft"
             (ionChange)="changed.emit({ showTimeLeft: $event.detail.checked })"
-            >Show the time left</ion-toggle
+            >{{ t('Show the time left') }}</ion-toggle
           >
         </ion-item>
       </ion-list>
       <p class="note">
-        The buddy walks towards the end time, so set that to when you leave. With read-aloud on, it says one
-        soft word five minutes before. Being late costs nothing.
+        {{
+          t(
+            'The buddy walks towards the end time, so set that to when you leave. With read-aloud on, it says one soft word five minutes before. Being late costs nothing.'
+          )
+        }}
       </p>
     </app-fold>
   `,
 })
 export class ScheduleOptions {
   readonly schedule = input.required<Schedule>();
-  readonly kind: InputSignal<Tint> = input.required();
-  readonly changed: OutputEmitterRef<Partial<Schedule>> = output();
+  readonly startsDay = input.required<boolean>();
+  readonly changed = output<Partial<Schedule>>();
+  protected readonly t = t;
   protected readonly unusedTimesNote = unusedTimesNote;
 
   protected useOtherTimes(use: boolean): void {

@@ -12,7 +12,7 @@
         #up
         type="button"
         class="icon-button"
-        [attr.aria-label]="'Move ' + task.title + ' up'"
+        [attr.aria-label]="t('Move {title} up', { title: task.title })"
         [attr.aria-disabled]="$first"
         (click)="nudge($index, $index - 1, up)"
       >
@@ -22,7 +22,7 @@
         #down
         type="button"
         class="icon-button"
-        [attr.aria-label]="'Move ' + task.title + ' down'"
+        [attr.aria-label]="t('Move {title} down', { title: task.title })"
         [attr.aria-disabled]="$last"
         (click)="nudge($index, $index + 1, down)"
       >

@@ -6,13 +6,14 @@ import {
   Injector,
   input,
   output,
-  type OutputEmitterRef,
   signal,
 } from '@angular/core';
 import { IonReorder } from '@ionic/angular/ion-reorder';
 import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
 import type { ReorderEndEventDetail } from '@ionic/core/components';
-import { describeTask, type Task } from '../../../models/routines/task';
+import type { Task } from '../../../models/routines/task';
+import { describeTask } from '../../../models/routines/task-form';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 
@@ -31,12 +32,13 @@ export interface Move {
 })
 export class TaskList {
   readonly tasks = input.required<readonly Task[]>();
-  readonly opened: OutputEmitterRef<string> = output();
-  readonly moved: OutputEmitterRef<Move> = output();
+  readonly opened = output<string>();
+  readonly moved = output<Move>();
   private readonly injector = inject(Injector);
 
+  protected readonly t = t;
   protected readonly announcement = signal('');
-  protected readonly view = { describeTask };
+  protected readonly describeTask = describeTask;
 
   protected drop({ from, to, complete }: ReorderEndEventDetail): void {
     // Angular moves the rows, not Ionic.
@@ -54,7 +56,9 @@ export class TaskList {
     const tasks = this.tasks();
     const task = tasks[from];
     if (!task || from === to || !tasks[to]) return;
-    this.announcement.set(`${task.title} is now ${to + 1} of ${tasks.length}`);
+    this.announcement.set(
+      t('{title} is now {number} of {total}', { title: task.title, number: to + 1, total: tasks.length }),
+    );
     this.moved.emit({ taskId: task.id, position: to });
   }
 }

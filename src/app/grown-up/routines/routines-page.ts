@@ -2,7 +2,8 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { Routines } from '../../../helpers/routines/routines';
-import { describeRoutine, ROUTINE_NAMES } from '../../../models/routines/routine';
+import { describeRoutine } from '../../../models/routines/routine-edits';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { GROWN_UP_HOME, routineUrl } from '../links';
@@ -14,7 +15,7 @@ import { PageHeader } from '../page-header';
   imports: [IonContent, Icon, Opens, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page-header heading="Routines" [backTo]="homeUrl" />
+    <app-page-header [heading]="t('Routines')" [backTo]="homeUrl" />
     <ion-content>
       @for (child of children(); track child.id) {
         <section [attr.aria-label]="child.name">
@@ -22,11 +23,11 @@ import { PageHeader } from '../page-header';
             <bdi>{{ child.name }}</bdi>
           </h2>
           <div class="rows">
-            @for (routine of routines.of(child.id); track routine.kind) {
+            @for (routine of routines.of(child.id); track routine.routineId) {
               <button type="button" [appOpens]="routineUrl(routine)">
-                <img class="thumb" [src]="art.routine(routine.kind)" alt="" />
+                <img class="thumb" [src]="art.picture(routine.picture)" alt="" />
                 <span>
-                  {{ names[routine.kind] }}
+                  {{ routine.name }}
                   <small>
                     @for (fact of describeRoutine(routine); track fact) {
                       <span>{{ $last ? fact : fact + ' ·' }}</span>
@@ -51,10 +52,10 @@ import { PageHeader } from '../page-header';
   `,
 })
 export class RoutinesPage {
+  protected readonly t = t;
   protected readonly children = inject(Children).all;
   protected readonly routines = inject(Routines);
   protected readonly art = ART;
-  protected readonly names = ROUTINE_NAMES;
   protected readonly homeUrl = GROWN_UP_HOME;
   protected readonly describeRoutine = describeRoutine;
   protected readonly routineUrl = routineUrl;

@@ -4,8 +4,10 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { DefaultTimes } from '../../../helpers/routines/default-times';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
-import { ROUTINE_NAMES, STANDARD_IDS, type Tint } from '../../../models/routines/routine';
-import { describeTimes, type Times, timesProblem } from '../../../models/routines/schedule';
+import type { Times } from '../../../models/routines/schedule';
+import { describeTimes, timesProblem } from '../../../models/routines/schedule-form';
+import { STANDARD_IDS, standardDetails, type StandardId } from '../../../models/routines/standard-routines';
+import { t } from '../../../models/words';
 import { injectConfirmation } from '../confirmation';
 import { SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
@@ -17,17 +19,24 @@ import { TimesFields } from '../times-fields';
   imports: [IonButton, IonContent, PageHeader, TimesFields],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page-header heading="Default times" [backTo]="settingsUrl" [problem]="saving.problem()" />
+    <app-page-header [heading]="t('Default times')" [backTo]="settingsUrl" [problem]="saving.problem()" />
     <ion-content>
-      <p class="note">New routines get these times. The ones in use keep their own unless you ask.</p>
-      @for (kind of kinds; track kind) {
-        <section [attr.aria-label]="names[kind]">
-          <h2 class="section">{{ names[kind] }}</h2>
-          <app-times-fields [kind]="kind" [times]="typed()[kind]" (changed)="change(kind, $event)" />
-          @if (!timesProblem(typed()[kind]) && windows.differing(kind).length > 0) {
-            <ion-button expand="block" fill="outline" (click)="apply(kind)"
-              >Use for existing routines</ion-button
-            >
+      <p class="note">
+        {{ t('New routines get these times. The ones in use keep their own unless you ask.') }}
+      </p>
+      @for (id of ids; track id) {
+        @let routine = standardDetails(id);
+        <section [attr.aria-label]="routine.name">
+          <h2 class="section">{{ routine.name }}</h2>
+          <app-times-fields
+            [startsDay]="routine.startsDay"
+            [times]="typed()[id]"
+            (changed)="change(id, $event)"
+          />
+          @if (!timesProblem(typed()[id]) && defaults.differing(id).length > 0) {
+            <ion-button expand="block" fill="outline" (click)="apply(id)">{{
+              t('Use for existing routines')
+            }}</ion-button>
           }
         </section>
       }
@@ -46,28 +55,32 @@ import { TimesFields } from '../times-fields';
 export class DefaultTimesPage {
   private readonly children = inject(Children);
   private readonly confirm = injectConfirmation();
-  protected readonly windows = inject(DefaultTimes);
+  protected readonly t = t;
+  protected readonly defaults = inject(DefaultTimes);
 
-  protected readonly typed = signal(this.windows.all());
+  protected readonly typed = signal(this.defaults.all());
   protected readonly saving = new SaveAttempt();
-  protected readonly kinds = STANDARD_IDS;
-  protected readonly names = ROUTINE_NAMES;
+  protected readonly ids = STANDARD_IDS;
+  protected readonly standardDetails = standardDetails;
   protected readonly settingsUrl = SETTINGS_URL;
   protected readonly timesProblem = timesProblem;
 
-  protected change(kind: Tint, times: Times): void {
-    this.typed.update((all) => ({ ...all, [kind]: times }));
-    if (!timesProblem(times)) void this.saving.run(this.windows.save(kind, times));
+  protected change(id: StandardId, times: Times): void {
+    this.typed.update((all) => ({ ...all, [id]: times }));
+    if (!timesProblem(times)) void this.saving.run(this.defaults.save(id, times));
   }
 
-  protected async apply(kind: Tint): Promise<void> {
-    const names = this.windows.differing(kind).map(({ childId }) => this.children.find(childId)?.name);
+  protected async apply(id: StandardId): Promise<void> {
+    const names = this.defaults.differing(id).map(({ childId }) => this.children.find(childId)?.name);
     const question = {
-      header: `Change ${ROUTINE_NAMES[kind]}?`,
-      message: `It becomes ${describeTimes(this.windows.all()[kind])} for ${names.join(', ')}. Days and second times stay as they are.`,
-      no: 'Cancel',
-      yes: 'Change',
+      header: t('Change {name}?', { name: standardDetails(id).name }),
+      message: t('It becomes {times} for {names}. Days and second times stay as they are.', {
+        times: describeTimes(this.defaults.all()[id]),
+        names: names.join(', '),
+      }),
+      no: t('Cancel'),
+      yes: t('Change'),
     };
-    if (await this.confirm(question)) await this.saving.run(this.windows.apply(kind));
+    if (await this.confirm(question)) await this.saving.run(this.defaults.apply(id));
   }
 }

@@ -7,7 +7,8 @@ import { version } from '../../../../package.json';
 import { Family } from '../../../helpers/family/family';
 import { Gate } from '../../../helpers/gate/gate';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
-import { Settings, SOUND_ON } from '../../../helpers/settings/settings';
+import { Settings } from '../../../helpers/settings/settings';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { BackupSection } from '../backup/backup-section';
@@ -37,19 +38,20 @@ import { PageHeader } from '../page-header';
 export class SettingsPage {
   private readonly family = inject(Family);
   private readonly leaveFor = injectLeaveFor();
+  protected readonly t = t;
   protected readonly gate = inject(Gate);
   protected readonly settings = inject(Settings);
 
   protected readonly saving = new SaveAttempt();
   protected readonly homeUrl = GROWN_UP_HOME;
   protected readonly pinUrl = PIN_URL;
-  protected readonly usualTimesUrl = DEFAULT_TIMES_URL;
-  protected readonly soundOn = SOUND_ON;
+  protected readonly defaultTimesUrl = DEFAULT_TIMES_URL;
+
   protected readonly version = version;
 
   protected async setSound(toggle: IonToggle): Promise<void> {
-    const saved = await this.saving.run(this.settings.save(SOUND_ON, toggle.checked));
-    if (!saved) toggle.checked = this.settings.get(SOUND_ON);
+    const saved = await this.saving.run(this.settings.save('soundOn', toggle.checked));
+    if (!saved) toggle.checked = this.settings.get('soundOn');
   }
 
   protected async deleteEverything(): Promise<void> {

@@ -7,7 +7,8 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 2px 2px 2px 10px;
+  padding-block: 2px;
+  padding-inline: 10px 2px;
 }
 
 .step:not(:first-child) {
@@ -44,7 +45,7 @@
 
 .step-picture app-icon {
   position: absolute;
-  right: -3px;
+  inset-inline-end: -3px;
   bottom: -1px;
   padding: 3px;
   border-radius: 50%;

@@ -1,21 +1,21 @@
 @let controls = edit.form.controls;
 @let typed = edit.form.getRawValue();
 <app-page-header
-  [heading]="task ? 'Edit task' : 'New task'"
+  [heading]="task ? t('Edit task') : t('New task')"
   [about]="about"
   [backTo]="backUrl"
   [problem]="edit.saving.problem()"
 >
-  <ion-button color="primary" (click)="save()">Save</ion-button>
+  <ion-button color="primary" (click)="save()">{{ t('Save') }}</ion-button>
 </app-page-header>
 
 <ion-content>
   <ion-list inset lines="none" class="apart">
     <ion-item>
       <ion-input
-        label="Title"
+        [label]="t('Title')"
         labelPlacement="stacked"
-        placeholder="Type one, or choose a picture"
+        [placeholder]="t('Type one, or choose a picture')"
         autocapitalize="sentences"
         autocomplete="off"
         [formControl]="controls.title"
@@ -24,24 +24,20 @@
     </ion-item>
   </ion-list>
 
-  <app-look-field
-    [look]="typed"
-    (changed)="controls.photo.setValue($event.photo)"
-    (pictureChosen)="choosePicture($event)"
-  >
-    <app-task-preview [task]="typed" [kind]="routineKey.kind" [buddy]="child?.buddy" />
+  <app-look-field [look]="typed" [photo]="controls.photo" (pictureChosen)="choosePicture($event)">
+    <app-task-preview [task]="typed" [tint]="routine.tint" [buddy]="child?.buddy" />
   </app-look-field>
   @if (isHiddenBySteps(typed)) {
-    <p class="note">Each step has its own picture, which your child sees in place of this one.</p>
+    <p class="note">{{ t('Each step has its own picture, which your child sees in place of this one.') }}</p>
   }
 
-  <app-voice-field [voice]="typed.voice" (changed)="controls.voice.setValue($event)" />
+  <app-voice-field [formControl]="controls.voice" />
 
-  <h2 class="section">Steps</h2>
+  <h2 class="section">{{ t('Steps') }}</h2>
   @if (controls.steps.length > 0) {
     <div class="card steps">
       @for (step of controls.steps.controls; track step) {
-        @let name = 'step ' + ($index + 1);
+        @let number = $index + 1;
         @let open = step === openStep();
         @let look = lookOf(typed, $index);
         @let own = step.getRawValue();
@@ -49,7 +45,7 @@
           <button
             type="button"
             class="step-picture"
-            [attr.aria-label]="'Picture and voice for ' + name"
+            [attr.aria-label]="t('Picture and voice for step {number}', { number })"
             [attr.aria-expanded]="open"
             (click)="openStep.set(open ? null : step)"
           >
@@ -60,7 +56,7 @@
             labelPlacement="stacked"
             autocapitalize="sentences"
             autocomplete="off"
-            [label]="'Step ' + ($index + 1)"
+            [label]="t('Step {number}', { number })"
             [appAutofocus]="step === addedStep()"
             [formControl]="step.controls.text"
             [errorText]="problemOf(step.controls.text)"
@@ -68,7 +64,7 @@
           <button
             type="button"
             class="icon-button"
-            [attr.aria-label]="'Remove ' + name"
+            [attr.aria-label]="t('Remove step {number}', { number })"
             (click)="removeStep($index)"
           >
             <app-icon name="close" />
@@ -77,47 +73,38 @@
         @if (open) {
           <div class="step-media">
             <app-look-field
-              [owner]="name"
-              [field]="'steps.' + $index + '.photo'"
+              [step]="number"
               [look]="{ picture: look.picture, photo: own.photo }"
-              (changed)="step.controls.photo.setValue($event.photo)"
+              [photo]="step.controls.photo"
               (pictureChosen)="chooseStepPicture(step, $event)"
             >
-              <app-task-preview
-                [task]="typed"
-                [step]="$index"
-                [kind]="routineKey.kind"
-                [buddy]="child?.buddy"
-              />
+              <app-task-preview [task]="typed" [step]="$index" [tint]="routine.tint" [buddy]="child?.buddy" />
             </app-look-field>
             @if (own.picture && !own.photo) {
               <button type="button" class="text-button" (click)="step.controls.picture.setValue(null)">
-                Use the task’s picture
+                {{ t('Use the task’s picture') }}
               </button>
             }
-            <app-voice-field
-              [owner]="name"
-              [field]="'steps.' + $index + '.voice'"
-              [voice]="own.voice"
-              (changed)="step.controls.voice.setValue($event)"
-            />
+            <app-voice-field [step]="number" [formControl]="step.controls.voice" />
           </div>
         }
       }
     </div>
-    <p class="note">Tap a step’s picture to give it its own picture, photo or voice.</p>
+    <p class="note">{{ t('Tap a step’s picture to give it its own picture, photo or voice.') }}</p>
   } @else {
-    <p class="note">Optional. Steps break a big task into small ones, shown one at a time.</p>
+    <p class="note">{{ t('Optional. Steps break a big task into small ones, shown one at a time.') }}</p>
   }
   <p class="problem" role="alert">{{ limitProblem() }}</p>
-  <ion-button expand="block" fill="outline" (click)="addStep()"><app-icon name="plus" />Add step</ion-button>
+  <ion-button expand="block" fill="outline" (click)="addStep()"
+    ><app-icon name="plus" />{{ t('Add step') }}</ion-button
+  >
 
   <ion-list inset lines="none" class="apart">
     <ion-item>
       <ion-input
-        label="Timer minutes"
+        [label]="t('Timer minutes')"
         labelPlacement="stacked"
-        placeholder="No timer"
+        [placeholder]="t('No timer')"
         inputmode="numeric"
         autocomplete="off"
         [formControl]="controls.minutes"
@@ -126,8 +113,8 @@
     </ion-item>
   </ion-list>
 
-  <h2 class="section">Stars</h2>
-  <div class="choices stars" role="radiogroup" aria-label="Stars">
+  <h2 class="section">{{ t('Stars') }}</h2>
+  <div class="choices stars" role="radiogroup" [attr.aria-label]="t('Stars')">
     @for (stars of starChoices; track stars) {
       <label>
         @for (star of starChoices.slice(0, stars); track star) {
@@ -136,7 +123,7 @@
         <input
           type="radio"
           name="stars"
-          [attr.aria-label]="countOf(stars, 'star')"
+          [attr.aria-label]="describeStars(stars)"
           [value]="stars"
           [formControl]="controls.stars"
         />
@@ -148,6 +135,8 @@
 
   @if (task) {
     <app-copy-button [routineKey]="routineKey" [taskId]="task.id" />
-    <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">Delete task</ion-button>
+    <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">{{
+      t('Delete task')
+    }}</ion-button>
   }
 </ion-content>

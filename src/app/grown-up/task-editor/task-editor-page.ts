@@ -10,32 +10,36 @@ import { Children } from '../../../helpers/children/children';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import type { Picture } from '../../../models/pictures/picture';
-import { PICTURE_TITLES, titleAfterChoosing } from '../../../models/pictures/picture-catalogue';
-import { ROUTINE_NAMES } from '../../../models/routines/routine';
-import { weekdaysProblem } from '../../../models/routines/schedule';
 import {
-  isHiddenBySteps,
+  stepAfterChoosing,
+  taskAfterChoosing,
+  withGrownUpAfterChoosing,
+} from '../../../models/routines/picture-choice';
+import { weekdaysProblem } from '../../../models/routines/schedule-form';
+import {
   lookOf,
-  needsGrownUp,
   NEW_STEP,
   NEW_TASK,
   STAR_CHOICES,
   type Step,
-  stepCountProblem,
-  stepProblem,
   type Task,
   type TaskDetails,
+} from '../../../models/routines/task';
+import {
+  isHiddenBySteps,
+  stepCountProblem,
+  stepProblem,
   timerProblem,
   timerSecondsOf,
   titleProblem,
-  wholeTask,
-} from '../../../models/routines/task';
-import { countOf } from '../../../models/text';
+} from '../../../models/routines/task-form';
+import { describeStars } from '../../../models/stars';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { Autofocus } from '../autofocus';
 import { CopyButton } from '../copy/copy-button';
-import { Edit } from '../editing/edit';
+import { Edit, EDIT } from '../editing/edit';
 import { type ControlsOf, type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { routineUrl } from '../links';
 import { LookField } from '../look/look-field';
@@ -68,6 +72,7 @@ type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormAr
     TaskPreview,
     VoiceField,
   ],
+  providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './task-editor-page.html',
   styleUrl: './task-editor-page.css',
@@ -77,32 +82,35 @@ export class TaskEditorPage {
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly edits = inject(RoutineEdits);
   private readonly offerUndo = injectUndoToast();
+  protected readonly t = t;
   protected readonly routineKey = injectRoutineInUrl();
   private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
-  private filledInTitle: string | null = null;
+  private lastPicture: Picture | null = null;
+  protected readonly routine = this.routines.get(this.routineKey);
 
-  protected readonly task = this.routines.get(this.routineKey).tasks.find(({ id }) => id === this.taskId);
+  protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
   protected readonly child = inject(Children).find(this.routineKey.childId);
-  protected readonly about = `${this.child?.name} · ${ROUTINE_NAMES[this.routineKey.kind]}`;
+  protected readonly about = `${this.child?.name} · ${this.routine.name}`;
   protected readonly backUrl = routineUrl(this.routineKey);
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly addedStep = signal<FormOf<Step> | null>(null);
   /** The step whose picture and voice are unfolded. */
   protected readonly openStep = signal<FormOf<Step> | null>(null);
   protected readonly starChoices = STAR_CHOICES;
-  protected readonly countOf = countOf;
+  protected readonly describeStars = describeStars;
   protected readonly isHiddenBySteps = isHiddenBySteps;
   protected readonly lookOf = lookOf;
   protected readonly problemOf = problemOf;
 
   readonly edit: Edit<TypedTask, TaskForm> = new Edit(
     () => asTyped(this.task ?? NEW_TASK),
-    ({ title, picture, photo, voice, steps, minutes, stars, weekdays, withGrownUp }): TaskForm =>
+    ({ title, titleKey, picture, photo, voice, steps, minutes, stars, weekdays, withGrownUp }): TaskForm =>
       this.forms.group({
         title: this.forms.control(title, obeys(titleProblem)),
+        titleKey: this.forms.control(titleKey),
         picture: this.forms.control(picture),
-        // A draft that 0.1 stored has its steps as bare text.
-        steps: this.forms.array(wholeTask({ steps }).steps.map((step) => this.stepForm(step))),
+
+        steps: this.forms.array(steps.map((step) => this.stepForm(step))),
         minutes: this.forms.control(
           minutes,
           obeys((typed: string) => timerProblem(timerSecondsOf(typed))),
@@ -116,15 +124,15 @@ export class TaskEditorPage {
   );
 
   protected choosePicture(picture: Picture): void {
-    const title = titleAfterChoosing(picture, this.edit.form.controls.title.value, this.filledInTitle);
-    this.filledInTitle = PICTURE_TITLES[picture];
-    this.edit.form.patchValue({ picture, title });
-    this.followMedicine(picture);
+    const { form } = this.edit;
+    form.patchValue(taskAfterChoosing(picture, form.getRawValue(), this.lastPicture));
+    this.lastPicture = picture;
   }
 
   protected chooseStepPicture(step: FormOf<Step>, picture: Picture): void {
-    step.patchValue({ picture, text: titleAfterChoosing(picture, step.controls.text.value, null) });
-    this.followMedicine(picture);
+    const { form } = this.edit;
+    step.patchValue(stepAfterChoosing(picture, step.getRawValue()));
+    form.patchValue({ withGrownUp: withGrownUpAfterChoosing(picture, form.getRawValue()) });
   }
 
   protected addStep(): void {
@@ -155,19 +163,16 @@ export class TaskEditorPage {
   protected delete({ id }: Task): void {
     void this.edit.finish(async () => {
       void this.offerUndo(
-        'Task deleted. Its stars are kept.',
+        t('Task deleted. Its stars are kept.'),
         await this.edits.deleteTask(this.routineKey, id),
       );
     }, this.backUrl);
   }
 
-  private followMedicine(picture: Picture): void {
-    if (needsGrownUp(picture)) this.edit.form.patchValue({ withGrownUp: true });
-  }
-
-  private stepForm({ text, picture, photo, voice }: Step): FormOf<Step> {
+  private stepForm({ text, textKey, picture, photo, voice }: Step): FormOf<Step> {
     return this.forms.group({
       text: this.forms.control(text, obeys(stepProblem)),
+      textKey: this.forms.control(textKey),
       picture: this.forms.control(picture),
       photo: this.forms.control(photo),
       voice: this.forms.control(voice),

@@ -1,9 +1,10 @@
-import { ChangeDetectionStrategy, Component, input, output, type OutputEmitterRef } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { EVERY_DAY } from '../../../models/routines/schedule';
 import type { TaskDetails } from '../../../models/routines/task';
+import { t } from '../../../models/words';
 import { Fold } from '../fold';
 import { WeekdayBoxes } from '../weekday-boxes';
 
@@ -15,31 +16,35 @@ type Options = Pick<TaskDetails, 'weekdays' | 'withGrownUp'>;
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-fold [inUse]="options().withGrownUp || options().weekdays !== everyDay">
-      <h2 class="section">Days</h2>
+      <h2 class="section">{{ t('Days') }}</h2>
       <app-weekday-boxes
-        label="Days"
+        [label]="t('Days')"
         [weekdays]="options().weekdays"
         (changed)="changed.emit({ weekdays: $event })"
       />
-      <p class="note">On other days the routine goes without this task.</p>
+      <p class="note">{{ t('On other days the routine goes without this task.') }}</p>
       <ion-list inset lines="none" class="apart">
         <ion-item>
           <ion-toggle
             [checked]="options().withGrownUp"
             (ionChange)="changed.emit({ withGrownUp: $event.detail.checked })"
-            >With a grown-up</ion-toggle
+            >{{ t('With a grown-up') }}</ion-toggle
           >
         </ion-item>
       </ion-list>
       <p class="note">
-        You finish it by answering the gate, and it stays on rest days. The app does not manage medicine or
-        remind you of it.
+        {{
+          t(
+            'You finish it by answering the gate, and it stays on rest days. The app does not manage medicine or remind you of it.'
+          )
+        }}
       </p>
     </app-fold>
   `,
 })
 export class TaskOptions {
   readonly options = input.required<Options>();
-  readonly changed: OutputEmitterRef<Partial<Options>> = output();
+  readonly changed = output<Partial<Options>>();
+  protected readonly t = t;
   protected readonly everyDay = EVERY_DAY;
 }

@@ -18,11 +18,11 @@
   text-align: center;
 }
 
-:host([data-kind='afterSchool']) {
+:host([data-tint='afterSchool']) {
   --sky: #cdeaf2, #fff8e8;
 }
 
-:host([data-kind='bedtime']) {
+:host([data-tint='bedtime']) {
   --sky: #1f2242, #35365f;
   --hill: #2f4a55;
   --plate: #d9d3e6;
@@ -51,7 +51,7 @@ app-picture.photo {
 app-buddy {
   position: absolute;
   bottom: -2%;
-  left: -14%;
+  inset-inline-start: -14%;
   width: 32%;
 }
 

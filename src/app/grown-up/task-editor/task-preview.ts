@@ -1,7 +1,8 @@
-import { ChangeDetectionStrategy, Component, computed, input, type InputSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { Buddy } from '../../../models/children/child';
 import type { Tint } from '../../../models/routines/routine';
 import { lookOf, type TaskDetails } from '../../../models/routines/task';
+import { t } from '../../../models/words';
 import { BuddyFigure } from '../../buddy-figure';
 import { PictureView } from '../../picture';
 
@@ -10,7 +11,7 @@ import { PictureView } from '../../picture';
   selector: 'app-task-preview',
   imports: [BuddyFigure, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { role: 'img', 'aria-label': 'What your child will see', '[attr.data-kind]': 'kind()' },
+  host: { role: 'img', '[attr.aria-label]': 'label', '[attr.data-tint]': 'tint()' },
   styleUrl: './task-preview.css',
   template: `
     <div class="plate">
@@ -26,8 +27,9 @@ import { PictureView } from '../../picture';
 export class TaskPreview {
   readonly task = input.required<Pick<TaskDetails, 'title' | 'picture' | 'photo' | 'steps'>>();
   /** Left out for the task itself. */
-  readonly step: InputSignal<number> = input(-1);
-  readonly kind: InputSignal<Tint> = input.required();
-  readonly buddy: InputSignal<Buddy | undefined> = input.required();
+  readonly step = input(-1);
+  readonly tint = input.required<Tint>();
+  readonly buddy = input.required<Buddy | undefined>();
+  protected readonly label = t('What your child will see');
   protected readonly look = computed(() => lookOf(this.task(), this.step()));
 }

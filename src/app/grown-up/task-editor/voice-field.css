@@ -15,7 +15,8 @@ button.stop {
   flex: 1 1 6rem;
   align-content: center;
   gap: 4px;
-  padding: 0 8px 4px 14px;
+  padding-block: 0 4px;
+  padding-inline: 14px 8px;
   font-variant-numeric: tabular-nums;
   font-weight: 600;
 }

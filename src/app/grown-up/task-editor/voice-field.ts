@@ -1,25 +1,12 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  DestroyRef,
-  ElementRef,
-  inject,
-  input,
-  type InputSignal,
-  output,
-  type OutputEmitterRef,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, signal } from '@angular/core';
 import { type Take, VoiceOvers } from '../../../helpers/media/voice-overs';
-import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import type { Recording } from '../../../models/media/media';
 import { MAX_RECORDING_SECONDS } from '../../../models/media/voice-over';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
-import { editAround } from '../editing/edit';
-import { nameFor } from '../look/name-for';
+import { MediaField } from '../editing/media-field';
 
-/** Records, replays and deletes the voice-over in a field of the editor around it. */
+/** The form control for a voice-over: it records, replays and deletes one. */
 @Component({
   selector: 'app-voice-field',
   imports: [Icon],
@@ -27,23 +14,17 @@ import { nameFor } from '../look/name-for';
   templateUrl: './voice-field.html',
   styleUrls: ['../look/media-buttons.css', './voice-field.css'],
 })
-export class VoiceField {
-  readonly voice = input.required<Recording | null>();
-  /** The path of the form's control. */
-  readonly field: InputSignal<string> = input('voice');
-  /** Such as "step 2", where a page has several of these. */
-  readonly owner = input<string>();
-  readonly changed: OutputEmitterRef<Recording | null> = output();
+export class VoiceField extends MediaField<Recording> {
   protected readonly voiceOvers = inject(VoiceOvers);
-  protected readonly attempt = new SaveAttempt();
+
+  protected readonly t = t;
   protected readonly take = signal<Take | null>(null);
   protected readonly secondsLeft = computed(() => this.take()?.secondsLeft() ?? null);
-  protected readonly view = { limit: MAX_RECORDING_SECONDS, nameFor };
-  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  private readonly life = inject(DestroyRef);
+  protected readonly limit = MAX_RECORDING_SECONDS;
 
   constructor() {
-    this.life.onDestroy(() => {
+    super();
+    inject(DestroyRef).onDestroy(() => {
       this.take()?.stop();
       this.voiceOvers.hush();
     });
@@ -63,16 +44,12 @@ export class VoiceField {
 
   protected delete(): void {
     this.voiceOvers.hush();
-    this.attempt.dismiss();
-    this.changed.emit(null);
+    this.control.setValue(null);
   }
 
   private async record(): Promise<void> {
     const take = this.voiceOvers.record();
     this.take.set(take);
-    const voice = await editAround(this.host)
-      .fill(this.field(), take.stored, take.stop)
-      .finally(() => this.take.set(null));
-    if (!this.life.destroyed) this.changed.emit(voice);
+    await this.arriving.fill(this.control, take.stored, take.stop).finally(() => this.take.set(null));
   }
 }

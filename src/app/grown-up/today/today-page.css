@@ -13,7 +13,8 @@ ul {
   flex-wrap: wrap;
   align-items: center;
   justify-content: end;
-  padding: 10px 12px 10px 14px;
+  padding-block: 10px;
+  padding-inline: 14px 12px;
 }
 
 .row div {

@@ -1,11 +1,16 @@
-<app-page-header heading="Today" [about]="child?.name" [backTo]="homeUrl" [problem]="saving.problem()" />
+<app-page-header
+  [heading]="t('Today')"
+  [about]="child?.name"
+  [backTo]="homeUrl"
+  [problem]="saving.problem()"
+/>
 
 <ion-content>
-  @for (entry of entries(); track entry.routine.kind) {
-    @let name = names[entry.routine.kind];
+  @for (entry of entries(); track entry.routine.routineId) {
+    @let name = entry.routine.name;
     <section class="card" [attr.aria-label]="name">
       <div class="row">
-        <img class="thumb" [src]="art.routine(entry.routine.kind)" alt="" />
+        <img class="thumb" [src]="art.picture(entry.routine.picture)" alt="" />
         <div>
           <h2>{{ name }}</h2>
           <p>{{ entry.summary }}</p>
@@ -14,10 +19,10 @@
           <button
             type="button"
             class="text-button pill"
-            [attr.aria-label]="labels[action] + ': ' + name"
+            [attr.aria-label]="t('{action}: {what}', { action: t(labels[action]), what: name })"
             (click)="correctRoutine(entry)"
           >
-            {{ labels[action] }}
+            {{ t(labels[action]) }}
           </button>
         }
       </div>
@@ -34,10 +39,10 @@
                 <button
                   type="button"
                   class="text-button"
-                  [attr.aria-label]="labels[action] + ': ' + row.title"
+                  [attr.aria-label]="t('{action}: {what}', { action: t(labels[action]), what: row.title })"
                   (click)="correctTask(entry, row)"
                 >
-                  {{ labels[action] }}
+                  {{ t(labels[action]) }}
                 </button>
               }
             </li>
@@ -46,10 +51,13 @@
       }
     </section>
   } @empty {
-    <p class="note">Nothing is planned. Add tasks under Routines.</p>
+    <p class="note">{{ t('Nothing is planned. Add tasks under Routines.') }}</p>
   }
   <p class="note">
-    Start now opens a routine whatever the time. Do again earns no second star, and takes none back. Not today
-    lets a task go, with no mark against your child.
+    {{
+      t(
+        'Start now opens a routine whatever the time. Do again earns no second star, and takes none back. Not today lets a task go, with no mark against your child.'
+      )
+    }}
   </p>
 </ion-content>

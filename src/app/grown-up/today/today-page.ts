@@ -4,9 +4,9 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Today } from '../../../helpers/today/today';
-import { ROUTINE_NAMES } from '../../../models/routines/routine';
 import type { Task } from '../../../models/routines/task';
 import { repeatWarning, type RoutineToday, type TaskToday } from '../../../models/today/today';
+import { msg, t } from '../../../models/words';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
@@ -15,7 +15,12 @@ import { injectConfirmation } from '../confirmation';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
 
-const LABELS = { startNow: 'Start now', doAgain: 'Do again', letGo: 'Not today', putBack: 'Put back' };
+const LABELS = {
+  startNow: msg('Start now'),
+  doAgain: msg('Do again'),
+  letGo: msg('Not today'),
+  putBack: msg('Put back'),
+};
 
 @Component({
   selector: 'app-today-page',
@@ -30,11 +35,11 @@ export class TodayPage {
   private readonly leaveFor = injectLeaveFor();
   private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
 
+  protected readonly t = t;
   protected readonly child = inject(Children).find(this.childId);
   protected readonly entries = computed(() => this.today.of(this.childId));
   protected readonly saving = new TapGuardedSave();
   protected readonly art = ART;
-  protected readonly names = ROUTINE_NAMES;
   protected readonly labels = LABELS;
   protected readonly homeUrl = GROWN_UP_HOME;
 
@@ -52,7 +57,10 @@ export class TodayPage {
 
   private async doAgain(entry: RoutineToday, tasks: readonly Task[]): Promise<void> {
     const message = repeatWarning(entry.run, tasks);
-    if (message && !(await this.confirm({ header: 'Do it again?', message, no: 'Cancel', yes: 'Do again' })))
+    if (
+      message &&
+      !(await this.confirm({ header: t('Do it again?'), message, no: t('Cancel'), yes: t('Do again') }))
+    )
       return;
     await this.saving.run(this.today.doAgain(entry, tasks));
   }

@@ -1,0 +1,57 @@
+import { DestroyRef, inject, Injectable, signal } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import type { AbstractControl } from '@angular/forms';
+import { Router } from '@angular/router';
+import { isEqual } from 'es-toolkit';
+import { debounceTime, merge } from 'rxjs';
+import { AppState } from '../../../helpers/device/app-state';
+import { Draft } from '../../../helpers/saves/draft';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+
+/** The system can close an app without a word, so a pause in typing stores the draft too. */
+const TYPING_PAUSE_MS = 1000;
+
+/** What an editor holds that is not saved yet, kept as the draft so that it is there after the gate. */
+@Injectable()
+export class EditDraft {
+  readonly saving = new SaveAttempt();
+  /** True once the edit has been saved or discarded. */
+  readonly finished = signal(false);
+  /** The path of the field that waits for a photo while the camera is open. */
+  photoField: string | undefined;
+
+  private readonly draft = inject(Draft);
+  private readonly url = inject(Router).url;
+  private readonly left = inject(AppState).left;
+  private readonly page = inject(DestroyRef);
+  private open: { form: AbstractControl; saved: () => object } | undefined;
+
+  /** The edit that the gate interrupted on this page, if there is one. */
+  interrupted(): unknown {
+    const { kept } = this.draft;
+    return kept?.url === this.url ? kept.edit : undefined;
+  }
+
+  follow(form: AbstractControl, saved: () => object): void {
+    this.open = { form, saved };
+    merge(form.valueChanges.pipe(debounceTime(TYPING_PAUSE_MS)), this.left)
+      .pipe(takeUntilDestroyed(this.page))
+      .subscribe(() => void this.keep());
+  }
+
+  hasUnsaved(): boolean {
+    if (!this.open || this.finished()) return false;
+    const saved = this.open.saved();
+    // What was saved can hold more than the form does, such as an id.
+    return !isEqual({ ...saved, ...(this.open.form.getRawValue() as object) }, saved);
+  }
+
+  /** Stores what is unsaved, or clears this editor's draft if nothing is. */
+  async keep(): Promise<void> {
+    // A save that is under way is no draft.
+    await this.saving.settled();
+    if (this.hasUnsaved() || (this.photoField && !this.finished()))
+      await this.draft.keep(this.url, this.open?.form.getRawValue(), this.photoField);
+    else if (this.draft.kept?.url === this.url) await this.draft.discard();
+  }
+}

@@ -1,0 +1,111 @@
+import { CLEAN_RECORD, type GateRecord } from '../gate/gate-record';
+import { type Picture, PICTURE_TITLES, PICTURES } from '../pictures/picture';
+import { EVERY_DAY } from '../routines/schedule';
+import { isStandardId, standardDetails } from '../routines/standard-routines';
+import { READY_TIMER } from '../runs/timer';
+import type { TitleKey } from '../supplied-title';
+import type { Rewrite, StoredRow } from './stored-row';
+
+// Format 3 stores what sets each routine apart, and a key with each title that the app supplied. It also
+// completes the JSON that format 1 wrote, which format 2 left as it was.
+
+type Fields = Readonly<Record<string, unknown>>;
+
+/** Format 1 stored the steps of "Get dressed" as bare text. */
+const STARTER_STEPS: Readonly<Partial<Record<TitleKey, Picture>>> = {
+  'underwear-and-socks': 'underwear-and-socks',
+  'step-top': 'shirt',
+  'trousers-or-skirt': 'trousers-or-skirt',
+};
+
+const ADDED_TO_TASK = { photo: null, voice: null, weekdays: EVERY_DAY, withGrownUp: false };
+const UNTOUCHED = { step: 0, timer: READY_TIMER, skipped: false, skippedAt: null };
+
+/** Earlier formats were in English alone, so their words are all that tells a supplied title. */
+function keyOf(title: unknown): TitleKey | null {
+  return title === 'Your top'
+    ? 'step-top'
+    : (PICTURES.find((picture) => PICTURE_TITLES[picture] === title) ?? null);
+}
+
+function keyedSteps(steps: readonly (string | Fields)[]): Fields[] {
+  return steps.map((step) => {
+    if (typeof step !== 'string') return { ...step, textKey: keyOf(step['text']) };
+    const textKey = keyOf(step);
+    return {
+      text: step,
+      textKey,
+      picture: (textKey && STARTER_STEPS[textKey]) ?? null,
+      photo: null,
+      voice: null,
+    };
+  });
+}
+
+function keyedTask(task: Fields): Fields {
+  return {
+    ...ADDED_TO_TASK,
+    ...task,
+    titleKey: keyOf(task['title']),
+    steps: keyedSteps(task['steps'] as Fields[]),
+  };
+}
+
+/** Format 1 kept the first task's step and timer beside the queue. */
+function wholePlace({ queue, ...ofFirst }: { queue: readonly Fields[] }): Fields {
+  return {
+    queue: queue.map((task, index) => ({ ...UNTOUCHED, ...keyedTask(task), ...(index === 0 && ofFirst) })),
+  };
+}
+
+function wholeGate(record: Partial<GateRecord>): GateRecord {
+  const whole = { ...CLEAN_RECORD, ...record };
+  return { ...whole, mustType: whole.mustType || whole.misses > 0 };
+}
+
+/** An editor is known by the fields that it has. */
+function wholeEdit(edit: Fields): Fields {
+  if ('steps' in edit) return keyedTask(edit);
+  if ('cost' in edit) return { ...edit, titleKey: keyOf(edit['title']) };
+  if ('buddy' in edit) return { photo: null, voiceLanguage: null, ...edit };
+  return 'startTime' in edit ? { otherTimes: null, showTimeLeft: false, ...edit } : edit;
+}
+
+/** A value that is null or damaged stays as it is, so that one bad row cannot stop the upgrade. */
+function changedJson(stored: StoredRow[string] = null, change: (value: never) => unknown): StoredRow[string] {
+  try {
+    return stored && JSON.stringify(change(JSON.parse(String(stored)) as never));
+  } catch {
+    return stored;
+  }
+}
+
+function routineColumns({ kind }: StoredRow): StoredRow {
+  if (!isStandardId(kind)) return {};
+  const { name, nameKey, picture, tint, position, startsDay } = standardDetails(kind);
+  return { name, name_key: nameKey, picture, tint, position, starts_day: Number(startsDay) };
+}
+
+function settingColumns({ name, value }: StoredRow): StoredRow {
+  if (name === 'usualTimes') return { name: 'defaultTimes' };
+  if (name === 'gate') return { value: changedJson(value, wholeGate) };
+  if (name !== 'draft') return {};
+  return {
+    value: changedJson(
+      value,
+      (draft: { edit: Fields } | null) => draft && { ...draft, edit: wholeEdit(draft.edit) },
+    ),
+  };
+}
+
+export const TO_FORMAT_3: readonly Rewrite[] = [
+  { table: 'routines', reads: ['kind'], changes: routineColumns },
+  ...['tasks', 'closed_tasks', 'rewards', 'redemptions'].map((table): Rewrite => ({
+    table,
+    reads: ['title'],
+    changes: ({ title }) => ({ title_key: keyOf(title) }),
+  })),
+  { table: 'tasks', reads: ['steps'], changes: ({ steps }) => ({ steps: changedJson(steps, keyedSteps) }) },
+  { table: 'runs', reads: ['place'], changes: ({ place }) => ({ place: changedJson(place, wholePlace) }) },
+  { table: 'settings', reads: ['name', 'value'], changes: settingColumns },
+];

@@ -1,0 +1,11 @@
+/** A row as SQLite and a backup hold it. */
+export type StoredRow = Readonly<Record<string, string | number | null>>;
+
+/** How a format changes the rows of the one before it. It serves both the database and a restore. */
+export interface Rewrite {
+  readonly table: string;
+  /** The columns that `changes` looks at. */
+  readonly reads: readonly string[];
+  /** The columns to set, new ones among them. */
+  changes(row: StoredRow): StoredRow;
+}

@@ -1,0 +1,81 @@
+import { refuseAny } from '../refusal';
+import { describeStars } from '../stars';
+import { savedTitle } from '../supplied-title';
+import { cleanText, parseWholeNumber, textProblem, titleTextProblem } from '../text';
+import { t } from '../words';
+import { EVERY_DAY } from './schedule';
+import { describeWeekdays, weekdaysProblem } from './schedule-form';
+import {
+  MAX_STEP_LENGTH,
+  MAX_STEPS,
+  MAX_TIMER_MINUTES,
+  MAX_TITLE_LENGTH,
+  STAR_CHOICES,
+  type Task,
+  type TaskDetails,
+} from './task';
+
+// Checking and describing a task that a grown-up edits.
+
+/** True if no step is left to show the task's own picture. */
+export function isHiddenBySteps({ steps }: Pick<TaskDetails, 'steps'>): boolean {
+  return steps.length > 0 && steps.every(({ picture, photo }) => picture ?? photo);
+}
+
+export function titleProblem(typed: string): string | null {
+  return titleTextProblem(typed, MAX_TITLE_LENGTH);
+}
+
+export function stepProblem(typed: string): string | null {
+  return textProblem(typed, MAX_STEP_LENGTH, {
+    blank: t('Enter a step.'),
+    tooLong: t('This step is too long. Use at most {max} characters.', { max: MAX_STEP_LENGTH }),
+  });
+}
+
+export function stepCountProblem(count: number): string | null {
+  return count <= MAX_STEPS ? null : t('A task holds up to {max} steps.', { max: MAX_STEPS });
+}
+
+/** Seconds for the minutes typed: 0 for a blank, NaN for anything but a whole number. */
+export function timerSecondsOf(typedMinutes: string): number {
+  return cleanText(typedMinutes) === '' ? 0 : (parseWholeNumber(typedMinutes) ?? NaN) * 60;
+}
+
+export function timerProblem(seconds: number): string | null {
+  return seconds >= 0 && seconds <= MAX_TIMER_MINUTES * 60
+    ? null
+    : t('Enter whole minutes from 0 to {max}.', { max: MAX_TIMER_MINUTES });
+}
+
+export function checkedTask(id: string, details: TaskDetails): Task {
+  refuseAny(
+    titleProblem(details.title),
+    stepCountProblem(details.steps.length),
+    ...details.steps.map(({ text }) => stepProblem(text)),
+    timerProblem(details.timerSeconds),
+    weekdaysProblem(details.weekdays),
+    STAR_CHOICES.includes(details.stars) ? null : t('Choose 1, 2 or 3 stars.'),
+  );
+  return {
+    ...details,
+    id,
+    ...savedTitle(details),
+    steps: details.steps.map((step) => {
+      const { title, titleKey } = savedTitle({ title: step.text, titleKey: step.textKey });
+      return { ...step, text: title, textKey: titleKey };
+    }),
+  };
+}
+
+export function describeTask({ stars, steps, timerSeconds, weekdays, withGrownUp }: Task): string {
+  return [
+    describeStars(stars),
+    ...(steps.length > 0
+      ? [t('{count, plural, one {# step} other {# steps}}', { count: steps.length })]
+      : []),
+    ...(timerSeconds > 0 ? [t('{minutes} min', { minutes: timerSeconds / 60 })] : []),
+    ...(weekdays === EVERY_DAY ? [] : [describeWeekdays(weekdays)]),
+    ...(withGrownUp ? [t('With a grown-up')] : []),
+  ].join(' · ');
+}

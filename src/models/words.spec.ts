@@ -1,0 +1,35 @@
+import { i18n } from '@lingui/core';
+import { expect, it, onTestFinished } from 'vitest';
+import { describeStars } from './stars';
+import { savedTitle, suppliedTitle, withCurrentTitle } from './supplied-title';
+import { t } from './words';
+
+it('chooses the plural', () => {
+  expect([0, 1, 2].map(describeStars)).toEqual(['0 stars', '1 star', '2 stars']);
+});
+
+it.each(['{name}', '#1', "'{", '\\x41 \\u0041', '$& $1', '\uE000count\uE000', '<b>🦄</b>'])(
+  'leaves the typed text %j as it is',
+  (name) => {
+    expect(t('{count, plural, other {{name} has #}}', { name, count: 2 })).toBe(`${name} has 2`);
+  },
+);
+
+it('lets a name keep its own direction', () => {
+  expect(t('Not for {name}', { name: 'נועה' })).toBe('Not for \u2068נועה\u2069');
+});
+
+it('puts a supplied title into the app’s language until a grown-up edits it', () => {
+  const supplied = suppliedTitle('shoes');
+  const [kept, edited] = [' Put on shoes ', 'Put on shoes!'].map((title) =>
+    savedTitle({ ...supplied, title }),
+  );
+  const typed = savedTitle({ title: 'Put on shoes', titleKey: null });
+  i18n.loadAndActivate({ locale: 'de', messages: { 'Put on shoes': 'Schuhe anziehen' } });
+  onTestFinished(() => i18n.activate('en'));
+  expect([kept, edited, typed].map((each) => withCurrentTitle(each).title)).toEqual([
+    'Schuhe anziehen',
+    'Put on shoes!',
+    'Put on shoes',
+  ]);
+});
