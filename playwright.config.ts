@@ -7,13 +7,12 @@ export default defineConfig({
   fullyParallel: true,
   workers: availableParallelism(),
   forbidOnly: true,
-  // On a busy machine a test can lose a race with the app. One that needs its second try is listed as flaky.
-  retries: process.env['CI'] ? 1 : 0,
+
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions({ preferShell: true }),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',
@@ -23,7 +22,8 @@ export default defineConfig({
     actionTimeout: 15_000,
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'flows', testMatch: '*.spec.ts', grepInvert: /@long/, use: { reducedMotion: 'reduce' } },
+    { name: 'long', testMatch: ['*.spec.ts', '*.long.ts'], grep: /@long|\.long\.ts/ },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
 });

@@ -2,8 +2,10 @@ import { expect, test } from './support/app';
 import { checkChildTour, checkGrownUpTour } from './support/checks';
 import { CHILD_TOURS, GROWN_UP_TOURS } from './support/tours';
 
-for (const [name, tour] of Object.entries(CHILD_TOURS)) checkChildTour(name, tour);
-for (const [name, tour] of Object.entries(GROWN_UP_TOURS)) checkGrownUpTour(name, tour);
+test.describe('@long', () => {
+  for (const [name, tour] of Object.entries(CHILD_TOURS)) checkChildTour(name, tour);
+  for (const [name, tour] of Object.entries(GROWN_UP_TOURS)) checkGrownUpTour(name, tour);
+});
 
 test('a control shows a press as soon as a finger lands on it, in both modes', async ({
   app,

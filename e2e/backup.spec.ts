@@ -104,7 +104,7 @@ test('a bad file or a full disk changes nothing, and the next try works', async 
 });
 
 // The unit tests close the app at every step on a phone. MOMENTS=40 makes this one longer.
-test('closing the tab at random moments of a restore leaves the old family or the new one', async ({
+test('closing the tab at random moments of a restore leaves the old family or the new one @long', async ({
   app,
   context,
 }) => {

@@ -6,7 +6,7 @@ import { Phone } from './support/phone';
 
 test.use({ viewport: { width: 375, height: 667 } });
 
-/** Taps blindly where a button is now. The saves are real, so each tap also waits a moment of real time. */
+/** Taps blindly where a button is now. The saves are real, so each tap waits for its own. */
 async function drumOn(app: App, name, times, msApart) {
   await app.settle();
   const point = await centreOf(app.button(name));
@@ -14,7 +14,7 @@ async function drumOn(app: App, name, times, msApart) {
   const fingers = await fingersOn(app.page);
   for (let tap = 0; tap < times; tap++) {
     await fingers.drum(point, 1, msApart);
-    await app.page.waitForTimeout(tap < 3 || msApart > 500 ? 150 : 0);
+    await app.saved();
   }
   await app.page.clock.resume();
 }

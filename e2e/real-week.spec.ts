@@ -97,7 +97,7 @@ test('the buddy says one soft word five minutes before the end, and then waits a
   expect(cues()).toHaveLength(1);
 });
 
-test('two children who swap after every task get through the morning in at most 30 taps', async ({
+test('two children who swap after every task get through the morning in at most 30 taps @long', async ({
   app,
   page,
 }) => {

@@ -1,4 +1,6 @@
 import { familyFile } from '../src/helpers/family/family-file.fixture';
+import { NEW_STEP } from '../src/models/routines/task';
+import { suppliedTitle } from '../src/models/supplied-title';
 import { type App, expect, test } from './support/app';
 import { browserSpeech } from './support/browser-speech';
 import { Phone } from './support/phone';
@@ -6,7 +8,14 @@ import { voice } from './support/plugins/text-to-speech';
 import { listenForTones } from './support/tones';
 
 const DRESSING = [
-  { title: 'Get dressed', steps: ['Underwear and socks', 'Your top'] },
+  {
+    ...suppliedTitle('shirt'),
+    steps: ['underwear-and-socks', 'step-top'].map((textKey) => ({
+      ...NEW_STEP,
+      text: suppliedTitle(textKey).title,
+      textKey,
+    })),
+  },
   { title: 'Zähne putzen' },
 ];
 const [ENGLISH, GERMAN] = [voice('english', 'en-US'), voice('german', 'de-DE')];

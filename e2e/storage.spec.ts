@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
 import { familyFile, seededRandom } from '../src/helpers/family/family-file.fixture';
+import { FORMAT } from '../src/models/formats/upgrades';
 import { App, expect, test, THREE_TASKS } from './support/app';
 import { Phone } from './support/phone';
 import { evictStore, storedFile } from './support/web-store';
@@ -8,7 +9,7 @@ import { evictStore, storedFile } from './support/web-store';
 const starsShown = async (app: App) =>
   parseInt(await app.page.locator('app-star-total').getAttribute('aria-label'));
 
-test('closing the tab mid-save 40 times never loses an earlier star', async ({ app, context }) => {
+test('closing the tab mid-save 40 times never loses an earlier star @long', async ({ app, context }) => {
   test.slow();
   const random = seededRandom(40);
   await app.open([{ name: 'Kit', tasks: Array(50).fill({ title: 'Hop' }), runs: 300 }]);
@@ -57,7 +58,7 @@ test("what release 0.1.0 left in the browser opens whole, with the child's place
   await expect(app.button('Pause timer')).toBeVisible();
   await app.tap('Done');
   await app.expectStars('4 stars');
-  expect(await app.rows('PRAGMA user_version;')).toEqual([{ user_version: 2 }]);
+  expect(await app.rows('PRAGMA user_version;')).toEqual([{ user_version: FORMAT }]);
 });
 
 test('a first launch on a full disk says so, in place of Welcome', async ({ app, page }) => {
@@ -195,10 +196,10 @@ function withVersion(version: number) {
 }
 
 for (const [trouble, file, heading] of [
-  ['a damaged header', () => withVersion(2).fill(7, 0, 100), 'Your data could not be read'],
-  ['damaged tables', () => withVersion(2).fill(0xff, 4096), 'Your data could not be read'],
-  ['a file cut short', () => withVersion(2).subarray(0, 5000), 'Your data could not be read'],
-  ['a file cut to one byte', () => withVersion(2).subarray(0, 1), 'Your data could not be read'],
+  ['a damaged header', () => withVersion(FORMAT).fill(7, 0, 100), 'Your data could not be read'],
+  ['damaged tables', () => withVersion(FORMAT).fill(0xff, 4096), 'Your data could not be read'],
+  ['a file cut short', () => withVersion(FORMAT).subarray(0, 5000), 'Your data could not be read'],
+  ['a file cut to one byte', () => withVersion(FORMAT).subarray(0, 1), 'Your data could not be read'],
   ['a failed migration', () => withVersion(0), 'Your data could not be made ready'],
   ['a newer version', () => withVersion(99), 'This app needs an update'],
 ]) {

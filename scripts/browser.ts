@@ -11,13 +11,19 @@ const NAMES = [
   'chrome.exe',
 ];
 
+/** Chromium without its windows, which runs the tests in two thirds of the time. */
+const SHELL = 'chromium-headless-shell';
+
 /** Chrome or Chromium from PATH, or else the one that Playwright has downloaded. */
-export function findBrowser(): string | undefined {
+export function findBrowser(names = [...NAMES, SHELL]): string | undefined {
   const folders = (process.env['PATH'] ?? '').split(delimiter);
-  const onPath = NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const onPath = names.flatMap((name) => folders.map((folder) => join(folder, name)));
   return [...onPath, chromium.executablePath()].find((path) => existsSync(path));
 }
 
-export function launchOptions(): LaunchOptions {
-  return { executablePath: findBrowser(), args: ['--disable-quic', '--use-fake-device-for-media-stream'] };
+export function launchOptions({ preferShell = false } = {}): LaunchOptions {
+  return {
+    executablePath: findBrowser(preferShell ? [SHELL, ...NAMES] : undefined),
+    args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+  };
 }

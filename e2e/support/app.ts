@@ -20,6 +20,24 @@ export const THREE_TASKS = [
 
 const SHOWN_PAGES = 'ion-router-outlet > .ion-page:not(.ion-page-hidden)';
 
+const isAtRest = (pages) =>
+  !document.querySelector('.asleep') && document.querySelectorAll(pages).length <= 1;
+
+/** Keeps the page's unfinished IndexedDB transactions in `storing`. */
+function watchStoring() {
+  const { transaction } = IDBDatabase.prototype;
+  window.storing = new Set();
+  IDBDatabase.prototype.transaction = function (...values) {
+    const begun = transaction.apply(this, values);
+    const ended = new Promise((resolve) =>
+      ['complete', 'abort'].forEach((end) => begun.addEventListener(end, () => resolve(null))),
+    );
+    window.storing.add(ended);
+    void ended.then(() => window.storing.delete(ended));
+    return begun;
+  };
+}
+
 /** Drives the production build as a family would. */
 export class App {
   constructor(
@@ -66,10 +84,24 @@ export class App {
   /** Taps each in turn, waiting as a person would until it takes taps and no page is sliding. */
   async tap(...names: (string | RegExp)[]) {
     for (const name of names) {
-      await this.settle();
-      await this.wake();
-      await this.button(name).tap();
+      const button = this.button(name);
+      // Playwright's own wait would sit through the sleep in real time.
+      await expect(async () => {
+        await this.saved();
+        await this.wake();
+        expect(await this.page.evaluate(isAtRest, SHOWN_PAGES)).toBe(true);
+        expect(
+          (await button.isVisible()) && (await button.isEnabled({ timeout: 100 })),
+          `${name} takes taps`,
+        ).toBe(true);
+      }).toPass({ intervals: [10], timeout: 15_000 });
+      await button.tap();
     }
+  }
+
+  /** Waits until the browser has stored what it was given. */
+  saved() {
+    return this.page.evaluate(() => Promise.all(window.storing ?? []));
   }
 
   /** Skips the wait for sleeping controls. */
@@ -191,7 +223,11 @@ export const test = base.extend<{ app: App }, { origin: string }>({
     },
     { scope: 'worker' },
   ],
-  app: async ({ context, page, origin }, use) => {
+  app: async ({ context, page, origin, reducedMotion }, use) => {
+    await context.addInitScript(watchStoring);
+    // Ionic's own animations do not follow the preference.
+    if (reducedMotion === 'reduce')
+      await context.addInitScript(() => (window.Ionic = { config: { animated: false } }));
     const faults = [];
     context.on('weberror', (error) => faults.push(error.error().stack));
     context.on('console', (message) => {

@@ -153,11 +153,14 @@ export function checkGrownUpTour(name: string, tour) {
 }
 
 /** Lists what sticks out of a grown-up page sideways. */
-function overflowing() {
-  return [...document.querySelectorAll('.ion-page:not(.ion-page-hidden) > ion-content > *')]
+export function overflowing() {
+  const parts = [...document.querySelectorAll('.ion-page:not(.ion-page-hidden) > ion-content > *')];
+  if (parts.length === 0) return ['no page was found'];
+  return parts
     .filter(
       (part) =>
         part.getBoundingClientRect().right > innerWidth + 1 ||
+        part.getBoundingClientRect().left < -1 ||
         (part.matches('section, .card') && part.scrollWidth > part.clientWidth + 1),
     )
     .map((part) => part.textContent.trim().slice(0, 40));

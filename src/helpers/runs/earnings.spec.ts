@@ -1,6 +1,7 @@
 import { launch } from '../launch.fixture';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { travellingRows } from '../../models/backup/backup';
 import { BackupAudit } from '../../models/backup/backup-audit';
 import { TABLES } from '../../models/backup/backup-rows';
 import { HOUR, MINUTE } from '../../models/day';
@@ -189,7 +190,7 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
           // Whatever a family has done, its backup must pass the checks of a restore.
           const audit = new BackupAudit();
           for (const table of TABLES)
-            audit.check(table, JSON.stringify(app.sqlite.rows(`SELECT * FROM ${table};`)));
+            audit.check(table, travellingRows(table, app.sqlite.rows(`SELECT * FROM ${table};`)));
           const [{ fed }] = app.sqlite.rows(
             'SELECT COUNT(*) AS fed FROM runs WHERE completed_at AND stars > 0;',
           );

@@ -1,5 +1,5 @@
-import { effect, ElementRef, inject } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
+import { ChangeDetectorRef, effect, ElementRef, inject } from '@angular/core';
+import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
 import type { CanDeactivateFn } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
@@ -36,6 +36,9 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   ) {
     this.form = buildForm((this.draft.interrupted() as Value | undefined) ?? saved());
     this.draft.follow(this.form, saved);
+    // A photo or recording changes the form with no event from the page.
+    const view = inject(ChangeDetectorRef);
+    this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => view.markForCheck());
     // iOS's swipe takes the page away before a guard can ask, so it is off while there is something to lose.
     const outlet = inject(IonRouterOutlet);
     const changes = toSignal(this.form.valueChanges);
