@@ -24,6 +24,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: '*.spec.ts', grepInvert: /@long/, use: { reducedMotion: 'reduce' } },
     { name: 'long', testMatch: ['*.spec.ts', '*.long.ts'], grep: /@long|\.long\.ts/ },
-    { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts', use: { launchOptions: launchOptions() } },
   ],
 });

@@ -6,6 +6,11 @@ test('Calm Corner breathes 4-2-6 in a way that reduced motion can follow', async
   await app.open([{ name: 'Kit' }]);
   await page.clock.pauseAt(at('07:35'));
   await app.tap('Calm Corner');
+  // The screen's code arrives in real time, and is drawn by the paused clock.
+  await expect(async () => {
+    await page.clock.runFor(16);
+    await expect(app.text('Breathe in')).toBeVisible({ timeout: 50 });
+  }).toPass({ intervals: [10] });
   await page.clock.runFor(500);
   const seconds = [];
   for (let second = 0; second < 12; second++) {

@@ -1,3 +1,4 @@
+import { launchOptions } from '../scripts/browser';
 import { familyFile } from '../src/helpers/family/family-file.fixture';
 import { type App, expect, test } from './support/app';
 import { browserSpeech } from './support/browser-speech';
@@ -19,6 +20,9 @@ async function save(app: App) {
   await app.tap('Save');
   await app.expectHeading('Morning');
 }
+
+// The headless shell cannot refuse the microphone.
+test.use({ launchOptions: launchOptions() });
 
 test('check 8: the speaker plays a 10 s voice-over, and reads the title once its file is gone', async ({
   app,

@@ -15,7 +15,7 @@ const NAMES = [
 const SHELL = 'chromium-headless-shell';
 
 /** Chrome or Chromium from PATH, or else the one that Playwright has downloaded. */
-export function findBrowser(names = [...NAMES, SHELL]): string | undefined {
+export function findBrowser(names = NAMES): string | undefined {
   const folders = (process.env['PATH'] ?? '').split(delimiter);
   const onPath = names.flatMap((name) => folders.map((folder) => join(folder, name)));
   return [...onPath, chromium.executablePath()].find((path) => existsSync(path));
@@ -24,6 +24,10 @@ export function findBrowser(names = [...NAMES, SHELL]): string | undefined {
 export function launchOptions({ preferShell = false } = {}): LaunchOptions {
   return {
     executablePath: findBrowser(preferShell ? [SHELL, ...NAMES] : undefined),
-    args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+    args: [
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+      ...(preferShell ? ['--use-fake-ui-for-media-stream'] : []),
+    ],
   };
 }

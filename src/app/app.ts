@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
 import { ActivationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
-import { afterPaint } from '../helpers/after-paint';
+import { afterPaint, FIRST_SCREEN_DRAWN } from '../helpers/after-paint';
 import { isMissingFile } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
 import { noteError } from '../helpers/errors';
@@ -94,6 +94,7 @@ export class App {
   }
 
   private catchUp(): void {
+    this.injector.get(FIRST_SCREEN_DRAWN).set(true);
     preloadNextScreens(this.injector);
     import('./after-start').then(({ afterStart }) => afterStart(this.injector)).catch(noteError);
   }

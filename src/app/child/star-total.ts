@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { FIRST_SCREEN_DRAWN } from '../../helpers/after-paint';
 import { Runs } from '../../helpers/runs/runs';
 import { describeStars } from '../../models/stars';
 import { Icon } from '../icon';
@@ -34,6 +35,7 @@ import { Icon } from '../icon';
 export class StarTotal {
   readonly childId = input.required<string>();
   private readonly runs = inject(Runs);
+  private readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
   protected readonly stars = computed(() => this.runs.earningsOf(this.childId()).stars);
-  protected readonly label = computed(() => describeStars(this.stars()));
+  protected readonly label = computed(() => (this.isDrawn() ? describeStars(this.stars()) : null));
 }

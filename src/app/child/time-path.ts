@@ -7,9 +7,10 @@ import {
   input,
   untracked,
 } from '@angular/core';
+import { FIRST_SCREEN_DRAWN } from '../../helpers/after-paint';
 import { Agendas } from '../../helpers/agenda/agendas';
 import { Speech } from '../../helpers/speech/speech';
-import { NEARLY_TIME, type Walk } from '../../models/agenda/time-left';
+import { describeWalk, NEARLY_TIME, type Walk } from '../../models/agenda/time-left';
 import type { Child } from '../../models/children/child';
 import type { RunKey } from '../../models/runs/run';
 import { appPhrases } from '../../models/speech/phrase';
@@ -28,7 +29,7 @@ import { BuddyFigure } from '../buddy-figure';
       <div
         class="path"
         role="img"
-        [attr.aria-label]="walk.words"
+        [attr.aria-label]="isDrawn() ? describeWalk(walk) : null"
         [class]="walk.phase"
         [style.--share]="walk.share"
       >
@@ -47,7 +48,7 @@ import { BuddyFigure } from '../buddy-figure';
         </svg>
       </div>
       @if (walk.phase === 'play') {
-        <p aria-hidden="true">{{ walk.words }}</p>
+        <p aria-hidden="true">{{ describeWalk(walk) }}</p>
       }
     }
   `,
@@ -59,6 +60,8 @@ export class TimePath {
   private readonly agendas = inject(Agendas);
   protected readonly walk = computed(() => this.agendas.walkOf(this.key()));
   protected readonly art = ART;
+  protected readonly describeWalk = describeWalk;
+  protected readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
 
   constructor() {
     const speech = inject(Speech);

@@ -107,7 +107,8 @@ function playThrough(run, now, random, givesUp) {
     const [{ id, step, title }] = run.queue;
     now += title.length * 7 * SECOND;
     if (random() < 0.1) run = skipTask(run, id, now);
-    else run = isOnLastStep(run.queue[0]) ? finishTask(run, id, now) : nextStep(run, id, step, now);
+    else
+      run = isOnLastStep(run.queue[0]) ? finishTask(run, id, now, 'grownUp') : nextStep(run, id, step, now);
   }
   return run;
 }

@@ -13,7 +13,8 @@ export interface Walk {
   readonly phase: 'walking' | 'nearly' | 'arrived' | 'play';
   /** How far along the path, from 0 to 1. */
   readonly share: number;
-  readonly words: string;
+  readonly minutesLeft: number;
+  readonly tint: Tint;
 }
 
 /** Null once a finished routine's window is over, when there is nothing left to show. */
@@ -21,17 +22,15 @@ export function walkOf({ routine, state, window, minute }: Offer): Walk | null {
   const left = window.end - minute;
   const share = Math.min(1, Math.max(0, 1 - left / (window.end - window.start)));
 
-  if (state === 'done')
-    return left > 0 ? { phase: 'play', share, words: describePlayTime(routine.tint, left) } : null;
-  if (left <= 0) return { phase: 'arrived', share, words: t('Waiting at the door') };
-  return {
-    phase: left > NEARLY_MINUTES ? 'walking' : 'nearly',
-    share,
-    words: t('{left, plural, one {# minute left} other {# minutes left}}', { left }),
-  };
+  const walk = { share, minutesLeft: left, tint: routine.tint };
+  if (state === 'done') return left > 0 ? { ...walk, phase: 'play' } : null;
+  if (left <= 0) return { ...walk, phase: 'arrived' };
+  return { ...walk, phase: left > NEARLY_MINUTES ? 'walking' : 'nearly' };
 }
 
-function describePlayTime(tint: Tint, left: number): string {
+export function describeWalk({ phase, minutesLeft: left, tint }: Walk): string {
+  if (phase === 'arrived') return t('Waiting at the door');
+  if (phase !== 'play') return t('{left, plural, one {# minute left} other {# minutes left}}', { left });
   return tint === 'bedtime'
     ? t('Quiet play time: {left, plural, one {# minute} other {# minutes}}', { left })
     : t('Play time: {left, plural, one {# minute} other {# minutes}}', { left });

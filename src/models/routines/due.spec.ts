@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { agendaOf, describeStart, waitFor } from '../agenda/agenda';
 import { glanceAt } from '../agenda/glance';
-import { walkOf } from '../agenda/time-left';
+import { describeWalk, walkOf } from '../agenda/time-left';
 import { shiftDay } from '../day';
 import { endedEarly, lastDayProblem, usualRanges } from '../days-off/days-off-form';
 import { at, finishedRun, inEveryZone, routine, startRun, task } from '../examples.fixture';
@@ -87,7 +87,7 @@ inEveryZone(() => {
       { phase: 'arrived', share: 1 },
     ]);
     const done = [finishedRun(morning, MON, at(`${MON} 07:50`))];
-    expect([walk('07:58', done).words, walk('08:10', done)]).toEqual(['Play time: 12 minutes', null]);
+    expect([describeWalk(walk('07:58', done)), walk('08:10', done)]).toEqual(['Play time: 12 minutes', null]);
   });
 
   it('marks a task with a grown-up while it is skipped or overdue, and asks before repeating it', () => {
