@@ -17,6 +17,7 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
   const mark = noise(names.join(), 3).toString('hex');
   const tasks = sqlite.rows('SELECT id FROM tasks;');
   const steps = Array.from({ length: photos }, (_, at) => ({
+    id: `s${at}`,
     text: `Step ${at}`,
     textKey: null,
     picture: null,

@@ -35,7 +35,7 @@ export class RoutineEdits {
   }
 
   saveTask(routineKey: RoutineKey, details: TaskDetails, taskId: string = newId()): Promise<void> {
-    return this.edit(routineKey, (routine) => withTask(routine, checkedTask(taskId, details)));
+    return this.edit(routineKey, (routine) => withTask(routine, checkedTask(taskId, details, newId)));
   }
 
   moveTask(routineKey: RoutineKey, taskId: string, position: number): Promise<void> {

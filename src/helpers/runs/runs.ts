@@ -9,6 +9,7 @@ import {
   type Finisher,
   finishTask,
   nextStep,
+  noteOnTimer,
   pauseForBreak,
   restartStalledTimer,
   resumeRun,
@@ -103,6 +104,10 @@ export class Runs {
 
   changeTimer(key: RunKey, taskId: string, change: TimerChange): Promise<void> {
     return this.apply(key, (run, now) => changeTimer(run, taskId, change, now));
+  }
+
+  noteOnTimer(key: RunKey, taskId: string, change: TimerChange): Promise<void> {
+    return this.apply(key, (run, now) => noteOnTimer(run, taskId, change, now));
   }
 
   restartStalledTimer(key: RunKey): Promise<void> {

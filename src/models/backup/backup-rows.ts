@@ -78,6 +78,7 @@ const otherTimes = v.intersect([validTimes, v.object({ weekdays })]);
 const steps = v.pipe(
   v.array(
     v.object({
+      id,
       text: text(stepProblem),
       textKey: titleKey,
       picture: v.nullable(picture),

@@ -29,10 +29,12 @@ function keyOf(title: unknown): TitleKey | null {
 }
 
 function keyedSteps(steps: readonly (string | Fields)[]): Fields[] {
-  return steps.map((step) => {
-    if (typeof step !== 'string') return { ...step, textKey: keyOf(step['text']) };
+  return steps.map((step, index) => {
+    const id = `s${index}`;
+    if (typeof step !== 'string') return { ...step, id, textKey: keyOf(step['text']) };
     const textKey = keyOf(step);
     return {
+      id,
       text: step,
       textKey,
       picture: (textKey && STARTER_STEPS[textKey]) ?? null,

@@ -11,7 +11,7 @@ const json = (table, column, value, more = {}) =>
 it('gives the starter steps of 0.1 their pictures, where a grown-up has not changed the words', () => {
   const steps = json('tasks', 'steps', ['Underwear and socks', 'Your blue top', 'Trousers or skirt']);
   expect(steps.map(({ picture }) => picture)).toEqual(['underwear-and-socks', null, 'trousers-or-skirt']);
-  expect(steps[1]).toEqual({ ...NEW_STEP, text: 'Your blue top' });
+  expect(steps[1]).toEqual({ ...NEW_STEP, id: 's1', text: 'Your blue top' });
 });
 
 it('moves the step and timer that 0.1 kept beside a queue onto its first task', () => {

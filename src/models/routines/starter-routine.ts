@@ -9,7 +9,7 @@ function pictured(picture: Picture, details: Partial<TaskDetails> = {}): TaskDet
 }
 
 function step(picture: Picture, key: TitleKey = picture): Step {
-  return { ...NEW_STEP, picture, text: suppliedTitle(key).title, textKey: key };
+  return { ...NEW_STEP, id: key, picture, text: suppliedTitle(key).title, textKey: key };
 }
 
 const STARTER_TASKS: Readonly<Record<StandardId, () => TaskDetails[]>> = {

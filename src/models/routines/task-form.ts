@@ -48,7 +48,7 @@ export function timerProblem(seconds: number): string | null {
     : t('Enter whole minutes from 0 to {max}.', { max: MAX_TIMER_MINUTES });
 }
 
-export function checkedTask(id: string, details: TaskDetails): Task {
+export function checkedTask(id: string, details: TaskDetails, newId: () => string): Task {
   refuseAny(
     titleProblem(details.title),
     stepCountProblem(details.steps.length),
@@ -63,7 +63,7 @@ export function checkedTask(id: string, details: TaskDetails): Task {
     ...savedTitle(details),
     steps: details.steps.map((step) => {
       const { title, titleKey } = savedTitle({ title: step.text, titleKey: step.textKey });
-      return { ...step, text: title, textKey: titleKey };
+      return { ...step, id: step.id || newId(), text: title, textKey: titleKey };
     }),
   };
 }

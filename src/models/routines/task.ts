@@ -10,6 +10,8 @@ export const MAX_TIMER_MINUTES = 60;
 export const STAR_CHOICES: readonly number[] = [1, 2, 3];
 
 export interface Step {
+  /** Unique in its task, so that a child stays on their step when others change. Empty until it is saved. */
+  readonly id: string;
   readonly text: string;
   /** Null for text that a grown-up typed. */
   readonly textKey: TitleKey | null;
@@ -35,7 +37,7 @@ export interface Task extends TaskDetails {
   readonly id: string;
 }
 
-export const NEW_STEP: Step = { text: '', textKey: null, picture: null, photo: null, voice: null };
+export const NEW_STEP: Step = { id: '', text: '', textKey: null, picture: null, photo: null, voice: null };
 
 export const NEW_TASK: TaskDetails = {
   title: '',

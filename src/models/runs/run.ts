@@ -171,6 +171,12 @@ export function changeTimer(run: Run, taskId: string, change: TimerChange, now: 
   return touch(withTimerChanged(run, task, change, now), now);
 }
 
+/** A change that no tap asked for, so it does not count as the child being at it. */
+export function noteOnTimer(run: Run, taskId: string, change: TimerChange, now: Instant): Run {
+  const [task] = run.queue;
+  return task?.id === taskId ? withTimerChanged(run, task, change, now) : run;
+}
+
 /** The clock was set back. */
 export function restartStalledTimer(run: Run, now: Instant): Run {
   const [task] = run.queue;

@@ -169,8 +169,9 @@ export class TaskEditorPage {
     }, this.backUrl);
   }
 
-  private stepForm({ text, textKey, picture, photo, voice }: Step): FormOf<Step> {
+  private stepForm({ id, text, textKey, picture, photo, voice }: Step): FormOf<Step> {
     return this.forms.group({
+      id: this.forms.control(id),
       text: this.forms.control(text, obeys(stepProblem)),
       textKey: this.forms.control(textKey),
       picture: this.forms.control(picture),
