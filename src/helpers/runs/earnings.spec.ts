@@ -111,12 +111,12 @@ async function perform(app, childId, { type, pick }) {
   }
   if (type === 'full' && run) {
     app.sqlite.diskFull = true;
-    await expect(app.runs.finishTask(run, run.queue[0].id)).rejects.toThrow('full');
+    await expect(app.runs.finishTask(run, run.queue[0].id, 'grownUp')).rejects.toThrow('full');
     app.sqlite.diskFull = false;
   }
   if (type === 'done' && run) {
     const [{ id, stars }] = run.queue;
-    await Promise.all([app.runs.finishTask(run, id), app.runs.finishTask(run, id)]);
+    await Promise.all([app.runs.finishTask(run, id, 'grownUp'), app.runs.finishTask(run, id, 'grownUp')]);
     return { what: `${run.day} ${id}`, stars };
   }
   return undefined;

@@ -4,7 +4,10 @@ export type PartialTask = Partial<Omit<Task, 'steps'>> & { readonly steps?: read
 
 /** Gives every field that is missing its default. A step may be just its text. */
 export function wholeTask(task: PartialTask): Task {
-  const steps = (task.steps ?? []).map((step, at) => typeof step === 'string' ? { ...NEW_STEP, id: `s${at}`, text: step } : { ...step, id: step.id || `s${at}` } } : step,
+  const steps = (task.steps ?? []).map((step, at) =>
+    typeof step === 'string'
+      ? { ...NEW_STEP, id: `s${at}`, text: step }
+      : { ...step, id: step.id || `s${at}` },
   );
   return { ...NEW_TASK, ...task, steps };
 }
