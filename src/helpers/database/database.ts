@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { dayOf } from '../../models/day';
 import { Clock } from '../clock';
+import { noteError } from '../errors';
 import { connect, type RemoveFile } from './connection';
 import { hadFamily } from './family-mark';
 import { migrate } from './migrations';
@@ -30,24 +31,42 @@ export class Database {
   private opening = this.isFirstLaunch.then(() => this.open(this.connecting));
   private last: Promise<unknown> = this.opening.catch(() => undefined);
 
+  private isBehind = false;
+
+  /** Reads all of memory again, after a change that was stored but could not be shown. */
+  catchUp?: (query: Query) => Promise<void>;
+
   read<T>(job: (query: Query) => Promise<T>): Promise<T> {
     return this.enqueue(async () => job((await this.opening).query));
   }
 
-  /** Stores the planned changes in one transaction. If that fails, none of them is shown. */
+  /** Stores the planned changes in one transaction, and then shows them. It rejects only if nothing was stored. */
   commit(plan: (query: Query) => Change[] | Promise<Change[]>, options?: WriteOptions): Promise<void> {
     return this.enqueue(async () => {
       const connection = await this.opening;
+      // Erasing needs nothing from memory, and must work when nothing can be read.
+      if (!options?.scrub) await this.catchUpIfBehind();
       const changes = await plan(connection.query);
       const statements = changes.flatMap((change) => change.statements);
       if (statements.length > 0) await connection.write(statements, options);
-      for (const change of changes) await change.show?.(connection.query);
+      try {
+        for (const change of changes) await change.show?.(connection.query);
+      } catch (error) {
+        noteError(error);
+        this.isBehind = true;
+        await this.catchUpIfBehind().catch(noteError);
+      }
     });
   }
 
   /** Gives up a database that cannot be read, for an empty one. Only a grown-up's typed word leads here. */
   startAfresh(removeFile: RemoveFile): Promise<unknown> {
     return this.enqueue(() => (this.opening = this.open(connect(removeFile))));
+  }
+
+  private async catchUpIfBehind(): Promise<void> {
+    if (this.isBehind) await this.catchUp?.((await this.opening).query);
+    this.isBehind = false;
   }
 
   private async open(connecting: Promise<Connection>): Promise<Connection> {

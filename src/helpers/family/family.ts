@@ -23,15 +23,9 @@ export class Family {
   private readonly runs = inject(Runs);
   private readonly children = inject(Children);
   private readonly media = inject(Media);
+  private readonly draft = inject(Draft);
   /** Settings come first, so that the PIN still guards a database whose other tables are damaged. */
-  private readonly parts = [
-    inject(Settings),
-    this.children,
-    inject(Routines),
-    this.runs,
-    inject(Rewards),
-    inject(Draft),
-  ];
+  private readonly parts = [inject(Settings), this.children, inject(Routines), this.runs, inject(Rewards)];
 
   /** Why the data did not load. It stays so until the app is started again. */
   problem: OpenProblem | null = null;
@@ -49,6 +43,7 @@ export class Family {
 
   /** For when the stored family has been erased or replaced. Files that it no longer names go too. */
   async reload(query: Query): Promise<void> {
+    this.draft.load();
     await this.load(query);
     await this.media.sweepAfterErasing(query);
   }
@@ -78,6 +73,7 @@ export class Family {
   }
 
   private async start(): Promise<OpenProblem | null> {
+    this.database.catchUp = (query) => this.load(query);
     try {
       await this.database.read((query) => this.load(query));
     } catch (error) {
