@@ -40,7 +40,8 @@ const config: CapacitorConfig = {
       iosIsEncryption: false,
       androidIsEncryption: false,
     },
-    SystemBars: { initialViewportFitValueHint: 'cover' },
+    // The default also injects the insets as CSS variables, even where Android has already inset the window.
+    SystemBars: { insetsHandling: 'native', initialViewportFitValueHint: 'cover' },
   },
 };
 

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import config, { pluginsFor } from './capacitor.config';
 import { dependencies, version } from './package.json';
@@ -58,6 +58,10 @@ describe('the Android project', () => {
     ).toEqual(grounds.map(([, colour]) => colour.toUpperCase()));
   });
 
+  it("leaves the safe areas to the WebView's own env()", () => {
+    expect(config.plugins.SystemBars.insetsHandling).toBe('native');
+  });
+
   it('shows an old WebView a page that needs no script', () => {
     const page = read(`public/${config.server.errorPath}`);
     expect(page).toContain('<h1>Please update this device</h1>');
@@ -98,6 +102,16 @@ describe('the iOS project', () => {
       expect(project).toMatch(new RegExp(`baseConfigurationReference = \\w+ /\\* ${build}.xcconfig`));
       expect(read(`ios/${build}.xcconfig`)).toContain('#include? "keys.xcconfig"');
     }
+  });
+
+  it("links no tracking framework through AdMob's plugin", () => {
+    const folder = `node_modules/${ADMOB}/ios/Sources`;
+    const sources = readdirSync(folder, { recursive: true })
+      .filter((path) => path.endsWith('.swift'))
+      .map((path) => read(`${folder}/${path}`))
+      .join('');
+    expect(sources).toContain('func showBanner');
+    expect(sources).not.toMatch(/AppTrackingTransparency|ATTrackingManager/);
   });
 
   it("has the app's name and version", () => {

@@ -52,6 +52,16 @@ export class Ads {
     return this.removed;
   }
 
+  /** Removes a banner that an earlier load of the page asked for. Both platforms allow that before `initialize`. */
+  removeLeftOver(): void {
+    if (!this.offered) return;
+    import('@capacitor-community/admob')
+      .then((plugin) => {
+        if (!this.asked) this.remove(plugin);
+      })
+      .catch(noteError);
+  }
+
   private async ask(adId: string): Promise<void> {
     this.started ??= this.start().catch((error: unknown) => {
       this.started = undefined;
