@@ -4,6 +4,7 @@
  */
 import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { addServiceWorker } from './add-service-worker';
 import { loadKeys, parseKeys, withKeys } from './keys';
 
 function run(command: string): void {
@@ -29,5 +30,5 @@ if (process.argv.includes('--pseudo')) {
   run('npx ng build');
   changePage('www', (page) => withKeys(page, keys));
   await import('./hint-compile');
-  await import('./add-service-worker');
+  addServiceWorker('www');
 }

@@ -6,12 +6,14 @@ import { noteError } from '../errors';
 @Injectable({ providedIn: 'root' })
 export class OfflineCopy {
   /**
-   * Angular's worker fetches every file, and keeps an open page on the build that it started with. A newer
-   * build is fetched in the background and used from the next start.
+   * Registers `service-worker.ts`, and tells it that a page has started. It then replaces any file that the
+   * browser has evicted, and drops the builds that no page uses.
    */
   start(): void {
     if (Capacitor.isNativePlatform() || isDevMode() || !('serviceWorker' in navigator)) return;
     navigator.serviceWorker.register('ngsw-worker.js').catch(noteError);
+    const script = document.querySelector<HTMLScriptElement>('script[type=module]');
+    void navigator.serviceWorker.ready.then(({ active }) => active?.postMessage(script?.src));
   }
 
   /** True where the browser has not promised to keep the data, and installing the app may get it to. */
