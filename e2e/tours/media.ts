@@ -2,6 +2,13 @@ import { type App, expect } from '../support/app';
 import { chooseFile, pictureFile } from '../support/media';
 import type { Look } from '../support/tours';
 
+/** A picture card, whose caption a circle would cut off. */
+const CARD = Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="600" height="800">
+  <rect x="6" y="6" width="588" height="788" rx="24" fill="#fff" stroke="#333" stroke-width="12"/>
+  <path d="M110 200h150q10 130 170 150t70 120H110z" fill="#3a7bd5"/>
+  <text x="300" y="730" font-family="sans-serif" font-size="84" text-anchor="middle">put on shoes</text>
+</svg>`);
+
 async function addPhoto(app: App) {
   await chooseFile(app, 'Choose photo', await pictureFile(app.page, 800, 600));
   await expect(app.button('Remove photo')).toBeVisible();
@@ -24,6 +31,21 @@ export const childTours = {
     await app.tap('Start');
     await app.expectHeading('Put on shoes');
     await look('player-photo');
+    await app.enterGrownUpMode();
+    await app.openRoutine('Morning');
+    await app.tap(/^Put on shoes/);
+    await chooseFile(app, 'Choose photo', CARD, 'shoes.svg');
+    await expect(app.page.locator('app-task-preview app-picture img').last()).toHaveJSProperty(
+      'naturalHeight',
+      1280,
+    );
+    await app.tap('Show the whole picture');
+    await expect(app.button('Fill the circle')).toBeVisible();
+    await app.tap('Save');
+    await app.expectHeading('Morning');
+    await app.launch();
+    await app.expectHeading('Put on shoes');
+    await look('player-whole-picture');
   },
 };
 
@@ -45,7 +67,10 @@ export const grownUpTours = {
     await app.tap(/^Get dressed/, 'Choose picture');
     await expect(app.button('Photo 1')).toBeVisible();
     await look('picture-picker');
-    await app.tap('Close', 'Record');
+    await app.tap('Close');
+    await chooseFile(app, 'Choose photo', CARD, 'shoes.svg');
+    await lookAt('task-editor-photo', 'Show the whole picture');
+    await app.tap('Record');
     await expect(app.button('Stop')).toBeVisible();
     await app.page.waitForTimeout(600);
     await lookAt('task-editor-recording', 'Stop');

@@ -4,22 +4,26 @@ import {
   DestroyRef,
   effect,
   inject,
+  type OnInit,
   untracked,
   ViewEncapsulation,
 } from '@angular/core';
-import { Router } from '@angular/router';
-import { IonApp } from '@ionic/angular/ion-app';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { NavigationEnd, Router } from '@angular/router';
+
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
+import { Sweeps } from '../../helpers/media/sweeps';
 import { Tips } from '../../helpers/online/tips';
 import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
+import { injectWrapInIonApp } from './one-ion-app';
 import { AdSlot } from './online/ad-slot';
 
 /** Leaving grown-up mode destroys this shell, and with it Ionic's whole stack of pages. */
 @Component({
   selector: 'app-grown-up-shell',
-  imports: [IonApp, IonRouterOutlet, AdSlot],
+  imports: [IonRouterOutlet, AdSlot],
   changeDetection: ChangeDetectionStrategy.OnPush,
   // Ionic's global styles come and go with the shell.
   encapsulation: ViewEncapsulation.None,
@@ -35,10 +39,11 @@ import { AdSlot } from './online/ad-slot';
     '(input)': 'access.noteActivity()',
     '(focusin)': 'access.noteActivity()',
   },
-  template: `<ion-app><ion-router-outlet /><app-ad-slot /></ion-app>`,
+  template: `<ion-router-outlet /><app-ad-slot />`,
 })
-export class GrownUpShell {
+export class GrownUpShell implements OnInit {
   protected readonly access = inject(GrownUpAccess);
+  private readonly wrapInIonApp = injectWrapInIonApp();
 
   constructor() {
     const router = inject(Router);
@@ -47,6 +52,18 @@ export class GrownUpShell {
       if (this.access.state() === 'asking') leaveFor(gateUrl(untracked(() => router.url)));
     });
     inject(Tips).resumePending();
-    inject(DestroyRef).onDestroy(() => this.access.leave('open'));
+    // Any grown-up page may have taken away the last use of a photo or recording.
+    const sweeps = inject(Sweeps);
+    router.events.pipe(takeUntilDestroyed()).subscribe((event) => {
+      if (event instanceof NavigationEnd) sweeps.soon();
+    });
+    inject(DestroyRef).onDestroy(() => {
+      this.access.leave('open');
+      sweeps.soon();
+    });
+  }
+
+  ngOnInit(): void {
+    this.wrapInIonApp();
   }
 }

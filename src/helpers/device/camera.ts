@@ -3,46 +3,36 @@ import { Camera as Plugin, CameraResultType, CameraSource } from '@capacitor/cam
 import { Capacitor } from '@capacitor/core';
 import { MAX_PHOTO_SIDE, type PhotoSource } from '../../models/media/photo';
 import { Refusal } from '../../models/refusal';
-import { type Message, msg, t } from '../../models/words';
+import { t } from '../../models/words';
 import { noteError } from '../errors';
 import { AppState } from './app-state';
 import { fromBase64 } from './base64';
-import { Files } from './files';
 
-const PROBLEMS: Record<PhotoSource, { denied: Message; failed: Message }> = {
-  camera: {
-    denied: msg('The app is not allowed to use the camera. You can allow it in this device’s settings.'),
-    failed: msg('The app could not get a picture from the camera.'),
-  },
-  library: {
-    denied: msg('The app is not allowed to use your photos. You can allow it in this device’s settings.'),
-    failed: msg('The app could not get a picture from your photos.'),
-  },
-};
-/** The app's private storage on Android and on iOS, where no photo library lies. */
-const OWN_FOLDERS = /^\/data\/(user|data)\/|\/Containers\/Data\/Application\//;
-
-/** The camera or the library cannot be used at all, so another photo would not help. */
+/** The camera cannot be used at all, so another photo would not help. */
 export class NoPhotos extends Refusal {}
 
 /** The camera and the photo library. */
 @Injectable({ providedIn: 'root' })
 export class Camera {
   private readonly appState = inject(AppState);
-  private readonly files = inject(Files);
 
-  /** The picture as it comes, or null if cancelled. A phone leaves the app only once `ready` has settled. */
+  /** The picture as it comes, or null if cancelled. A phone opens its camera only once `ready` has settled. */
   async get(source: PhotoSource, ready: Promise<void>): Promise<Blob | null> {
-    if (!Capacitor.isNativePlatform()) return fromFileInput(source);
+    // The plugin's own picker asks for the whole library on iOS, and fails where Android has no photo picker.
+    if (source === 'library' || !Capacitor.isNativePlatform()) return fromFileInput(source);
     await ready;
     try {
-      return await (source === 'camera' ? take() : this.choose());
+      return await take();
     } catch (error) {
       // Only the plugin's newer calls have error codes.
       const { message } = error as Error;
       if (/cancel/i.test(message)) return null;
       noteError(error);
-      throw new NoPhotos(t(PROBLEMS[source][/denied|access/i.test(message) ? 'denied' : 'failed']));
+      throw new NoPhotos(
+        /denied|access/i.test(message)
+          ? t('The app is not allowed to use the camera. You can allow it in this device’s settings.')
+          : t('The app could not get a picture from the camera.'),
+      );
     }
   }
 
@@ -52,17 +42,6 @@ export class Camera {
       const base64 = (data as { base64String?: string } | undefined)?.base64String;
       if (pluginId === 'Camera' && base64) listener(fromBase64(base64));
     });
-  }
-
-  /** `getPhoto` would make a JPEG of it first, with its clear areas black. */
-  private async choose(): Promise<Blob | null> {
-    const { uri = '', webPath } = (await Plugin.chooseFromGallery({})).results[0] ?? {};
-    if (!webPath) return null;
-    const picture = await (await fetch(webPath)).blob();
-    // The plugin hands over either the original or a copy, which would keep its location for good.
-    const copy = uri.replace('file://', '');
-    if (OWN_FOLDERS.test(copy)) await this.files.removeAt(`file://${copy}`).catch(noteError);
-    return picture;
   }
 }
 

@@ -1,5 +1,6 @@
 import { newDisk } from '../device/files.fixture';
 import { launch } from '../launch.fixture';
+import { firstValueFrom, Subject } from 'rxjs';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { mediaIn } from '../../models/media/media';
 import { NEW_STEP } from '../../models/routines/task';
@@ -11,6 +12,7 @@ import { sql } from '../database/sql';
 import { Files } from '../device/files';
 import { Copies } from '../routines/copies';
 import { Media } from './media';
+import { Sweeps } from './sweeps';
 
 const MORNING = new Date(2027, 0, 11, 7, 30).getTime();
 const PHOTO = new Blob(['pixels'], { type: 'image/jpeg' });
@@ -187,6 +189,75 @@ describe('the sweep', () => {
     await expect(app.media.add(PHOTO)).rejects.toThrow('ENOSPC');
     expect(stored()).toHaveLength(1);
     await start(app.sqlite);
+    expect(stored()).toEqual([]);
+  });
+});
+
+describe('without a restart', () => {
+  /** Kit is at Shoes, whose photo and recording the routine itself no longer has. */
+  async function startWithOldCopies() {
+    const app = await start();
+    plant('old.jpg', 'old.aac');
+    const shoes = { title: 'Shoes', photo: 'old.jpg', voice: voice('old.aac') };
+    const routineKey = await app.addChild('Kit', { title: 'Socks' }, shoes);
+    const [offer] = app.agendas.of(routineKey.childId).offers;
+    await app.agendas.start(offer);
+    await app.runs.finishTask(offer, 'Kit-Socks');
+    await app.edits.saveTask(routineKey, wholeTask({ title: 'Shoes' }), 'Kit-Shoes');
+    return { ...app, offer, sweeps: app.get(Sweeps) };
+  }
+  const aMomentLater = async (app) => {
+    await vi.advanceTimersByTimeAsync(2000);
+    await app.swept();
+    return stored();
+  };
+
+  it.each([1, 9])("an unfinished run's files go once its day is over, seen %i days on", async (days) => {
+    const app = await startWithOldCopies();
+    app.sweeps.soon();
+    expect(await aMomentLater(app)).toEqual(['old.aac', 'old.jpg']);
+    await app.setClock(new Date(2027, 0, 12, 3, 59).getTime());
+    expect(await app.media.photos()).toEqual(['old.jpg']);
+    await app.setClock(new Date(2027, 0, 11 + days, 4).getTime());
+    expect([await app.media.named(), await app.media.photos()]).toEqual([[], []]);
+    expect(await aMomentLater(app)).toEqual([]);
+  });
+
+  it('an open editor keeps its files, and its draft keeps those that it still names', async () => {
+    const app = await start();
+    const close = app.get(Sweeps).editorOpened();
+    const [replaced, photo] = [await app.media.add(PHOTO), await app.media.add(PHOTO)];
+    const url = await app.media.urlOf(replaced);
+    app.get(Sweeps).soon();
+    expect(await aMomentLater(app)).toEqual([replaced, photo].sort());
+    await app.draft.keep('/editor', { photo });
+    close();
+    expect(await aMomentLater(app)).toEqual([photo]);
+    await expect(fetch(url), 'it has left memory too').rejects.toThrow();
+  });
+
+  it('a file that is still being written stays, and so does a backup that was just shared', async () => {
+    const app = await start();
+    await app.get(Files).startScratch('family.zip');
+    const [stat, slow] = [disk.stat.bind(disk), new Subject<void>()];
+    disk.stat = (options) => firstValueFrom(slow).then(() => stat(options));
+    const adding = app.media.add(PHOTO);
+    await vi.waitFor(() => expect(stored()).toHaveLength(1));
+    app.get(Sweeps).soon();
+    await aMomentLater(app);
+    slow.next();
+    expect([await adding]).toEqual(stored());
+    expect(disk.files.size).toBe(2);
+  });
+
+  it("a deleted task's files go when its undo does", async () => {
+    const app = await start();
+    plant('kit.jpg');
+    await app.edits.deleteTask(await app.addChild('Kit', { title: 'A', photo: 'kit.jpg' }), 'Kit-A');
+    await app.media.withoutSweeping(async () => {
+      app.get(Sweeps).soon();
+      expect(await aMomentLater(app)).toEqual(['kit.jpg']);
+    });
     expect(stored()).toEqual([]);
   });
 });

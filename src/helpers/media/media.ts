@@ -1,6 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { intersection, uniq } from 'es-toolkit';
+import { playableRunsAt } from '../../models/media/held-files';
 import { isPhoto, mediaIn, mediaNameFor } from '../../models/media/media';
+import { Clock } from '../clock';
 import { Database } from '../database/database';
 import { readMediaNames } from '../database/media-rows';
 import { newId } from '../database/new-id';
@@ -11,17 +13,20 @@ import { Draft } from '../saves/draft';
 
 /**
  * The family's photos and recordings. A file is written before any row names it and never changes, so
- * rows may share it. Files that nothing names are swept after a start, a deletion and a restore.
+ * rows may share it. Files that nothing names are swept after a start, a deletion and a restore,
+ * and whenever `Sweeps` sees cause.
  */
 @Injectable({ providedIn: 'root' })
 export class Media {
   private readonly database = inject(Database);
-
+  private readonly clock = inject(Clock);
   private readonly draft = inject(Draft);
   private readonly files = inject(Files);
   private readonly urls = new Map<string, string>();
-  /** Files that an open editor may be alone in naming. */
-  private readonly added = new Set<string>();
+  /** Files that an open editor may be alone in naming, each with whether it is still being written. */
+  private readonly added = new Map<string, boolean>();
+  /** Another app may still be reading a file that was shared, so it stays until a start or an erasing. */
+  private scratchDue = true;
   private holds = 0;
   private sweepDue = false;
   private sweeping = Promise.resolve();
@@ -29,14 +34,21 @@ export class Media {
   /** Call it in the database's turn. No editor outlives the data that it was editing. */
   async sweepAfterErasing(query: Query): Promise<void> {
     this.added.clear();
+    this.scratchDue = true;
     await this.beginSweep(query);
   }
 
-  /** Stores a new file, and gives its name. */
-  async add(content: Blob): Promise<string> {
-    const name = mediaNameFor(newId(), content.type);
-    this.added.add(name);
-    await this.files.write(name, content);
+  /** Call it only while no editor is open. What is still arriving goes into the draft. */
+  sweepAfterEditing(): Promise<void> {
+    for (const [name, writing] of this.added) if (!writing) this.added.delete(name);
+    return this.sweep();
+  }
+
+  /** Stores a new file, and gives its name, which has `mark` before its ending. */
+  async add(content: Blob, mark = ''): Promise<string> {
+    const name = mediaNameFor(newId() + mark, content.type);
+    this.added.set(name, true);
+    await this.files.write(name, content).finally(() => this.added.set(name, false));
     if (isPhoto(name)) this.urls.set(name, URL.createObjectURL(content));
     return name;
   }
@@ -63,7 +75,12 @@ export class Media {
 
   /** The files that the database names. Some may be missing. */
   named(): Promise<string[]> {
-    return this.database.read(readMediaNames);
+    return this.database.read((query) => this.namedIn(query));
+  }
+
+  /** The same, in the database's turn. */
+  namedIn(query: Query): Promise<string[]> {
+    return readMediaNames(query, playableRunsAt(this.clock.now()));
   }
 
   /** The photos that can be used again, those of the unsaved edit first. */
@@ -96,7 +113,7 @@ export class Media {
 
   /** Only the names are read in the database's turn, so that a child's tap never waits for the disk. */
   private async beginSweep(query: Query): Promise<void> {
-    const named = await readMediaNames(query).catch(noteError);
+    const named = await this.namedIn(query).catch(noteError);
     this.sweepDue = this.holds > 0;
     if (!named || this.sweepDue) return;
     const kept = new Set([...named, ...mediaIn(this.draft.kept)]);
@@ -109,7 +126,8 @@ export class Media {
       this.forgetUrl(name);
       await this.files.remove(name).catch(noteError);
     }
-    await this.files.removeScratch();
+    if (this.scratchDue) await this.files.removeScratch();
+    this.scratchDue = false;
   }
 
   private forgetUrl(name: string): void {
