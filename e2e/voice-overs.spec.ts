@@ -112,9 +112,13 @@ test('on a phone a recording is kept at 30 s, on Save and in the background, and
   await page.clock.fastForward(29_000);
   await app.tap('Replay');
   await expect(app.text('cannot be played on this device')).toBeVisible();
-  await record('Record again', '');
-  await app.tap('Stop');
-  await expect(app.text('Nothing was recorded.')).toBeVisible();
+  for (const msDuration of [0, -1]) {
+    recorder.msDuration = msDuration;
+    await record('Record again', 'header');
+    await app.tap('Stop');
+    await expect(app.text('Nothing was recorded.')).toBeVisible();
+  }
+  recorder.msDuration = 1000;
   disk.freeBytes = 2;
   await record('Record again', 'too much');
   await app.tap('Save');
@@ -134,6 +138,46 @@ test('on a phone a recording is kept at 30 s, on Save and in the background, and
   const [task] = phone.sqlite.rows('SELECT voice, steps FROM tasks;');
   const voices = [JSON.parse(task.voice), ...JSON.parse(task.steps).map(({ voice }) => voice)];
   expect(voices.map(({ file }) => disk.media.get(file).toString())).toEqual(['task', 'left', 'right']);
-  expect(voices[0].mimeType).toBe('audio/aac');
+  expect(voices[0].mimeType).toBe('audio/mp4');
   expect(disk.files.size, 'no copy outside the media folder').toBe(disk.media.names().length);
+});
+
+test('Save works while the microphone is being asked for, and a late yes records nothing', async ({
+  app,
+  page,
+}) => {
+  const phone = await Phone.around(page, familyFile(...FAMILY));
+  const { VoiceRecorder: recorder, Filesystem: disk } = phone.plugins;
+  let answer;
+  recorder.allows = new Promise((resolve) => (answer = resolve));
+  await openTask(app, []);
+  await app.field('Title').fill('Boots');
+  await app.tap('Record');
+  await expect.poll(() => phone.lastCallTo('VoiceRecorder')).toBe('requestAudioRecordingPermission');
+  await save(app);
+  expect(phone.sqlite.rows('SELECT title, voice FROM tasks;')).toEqual([{ title: 'Boots', voice: null }]);
+
+  answer(true);
+  recorder.sound = Buffer.from('Long enough for Android to give it in lines. '.repeat(4));
+  await app.tap(/^Boots/, 'Record');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await save(app);
+  expect(phone.calls.filter(({ method }) => method === 'startRecording')).toHaveLength(1);
+  expect(disk.media.names().map(disk.media.get)).toEqual([recorder.sound]);
+});
+
+test("a browser's microphone that is granted after Save goes off at once", async ({ app, page, context }) => {
+  await context.grantPermissions(['microphone']);
+  await openTask(app);
+  await page.evaluate(() => {
+    const ask = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    const answered = new Promise((resolve) => (window.answer = resolve));
+    window.streams = [];
+    navigator.mediaDevices.getUserMedia = (wanted) =>
+      answered.then(() => ask(wanted)).then((stream) => (window.streams.push(stream), stream));
+  });
+  await app.tap('Record');
+  await save(app);
+  await page.evaluate(() => window.answer());
+  await expect.poll(() => page.evaluate(() => window.streams.map(({ active }) => active))).toEqual([false]);
 });

@@ -12,6 +12,8 @@ const NOT_ALLOWED = msg(
 );
 const NO_MICROPHONE = msg('This device has no microphone. The task works without a recording.');
 
+const NOTHING_RECORDED = msg('Nothing was recorded. Tap Record, say the words, then tap Stop.');
+
 /** By the plugin's error code, or the name of the browser's error. */
 const PROBLEMS: Readonly<Record<string, Message>> = {
   MISSING_PERMISSION: NOT_ALLOWED,
@@ -20,7 +22,7 @@ const PROBLEMS: Readonly<Record<string, Message>> = {
   OverconstrainedError: NO_MICROPHONE,
   DEVICE_CANNOT_VOICE_RECORD: msg('Sound cannot be recorded here. The task works without a recording.'),
   MICROPHONE_BEING_USED: msg('Another app is using the microphone. Try again when it has finished.'),
-  EMPTY_RECORDING: msg('Nothing was recorded. Tap Record, say the words, then tap Stop.'),
+  EMPTY_RECORDING: NOTHING_RECORDED,
 };
 
 /** The microphone. Whatever goes wrong is a `Refusal`. */
@@ -28,29 +30,43 @@ const PROBLEMS: Readonly<Record<string, Message>> = {
 export class Recorder {
   private readonly files = inject(Files);
 
-  /** Asks for permission first, if need be. */
-  start(): Promise<void> {
-    return (Capacitor.isNativePlatform() ? startOnPhone() : startOnWeb()).catch(refuse);
+  /** Asks for permission first, if need be. False, with the microphone off, if it is no longer wanted by then. */
+  async start(isWanted: () => boolean): Promise<boolean> {
+    const release = await (Capacitor.isNativePlatform() ? askOnPhone() : askOnWeb()).catch(refuse);
+    try {
+      if (!isWanted()) return false;
+      await VoiceRecorder.startRecording().catch(refuse);
+    } finally {
+      release?.();
+    }
+    if (isWanted()) return true;
+    await this.stop().catch(() => undefined);
+    return false;
   }
 
   async stop(): Promise<Blob> {
-    const { value } = await VoiceRecorder.stopRecording().catch(refuse);
-    // There the plugin leaves its own copy behind, which would outlive Delete all data.
-    if (Capacitor.getPlatform() === 'ios') await this.files.removeTemporary('recording-').catch(noteError);
+    const { value } = await VoiceRecorder.stopRecording()
+      .catch(refuse)
+      .finally(async () => {
+        // There the plugin leaves its own copy behind.
+        if (Capacitor.getPlatform() === 'ios')
+          await this.files.removeTemporary('recording-').catch(noteError);
+      });
+    // The plugin passes a clip of no length as a success, on Android perhaps without its data.
+    if (value.msDuration <= 0 || !value.recordDataBase64) throw new Refusal(t(NOTHING_RECORDED));
     return fromBase64(value.recordDataBase64, value.mimeType);
   }
 }
 
-async function startOnPhone(): Promise<void> {
+async function askOnPhone(): Promise<undefined> {
   // After a refusal, starting says that the permission is missing.
   await VoiceRecorder.requestAudioRecordingPermission();
-  await VoiceRecorder.startRecording();
 }
 
-/** The plugin's own request leaves the microphone on until the page closes. */
-async function startOnWeb(): Promise<void> {
+/** Gives a way to let the microphone go. The plugin's own request leaves it on until the page closes. */
+async function askOnWeb(): Promise<() => void> {
   const asked = await navigator.mediaDevices.getUserMedia({ audio: true });
-  await VoiceRecorder.startRecording().finally(() => asked.getTracks().forEach((track) => track.stop()));
+  return () => asked.getTracks().forEach((track) => track.stop());
 }
 
 function refuse(error: unknown): never {

@@ -17,7 +17,8 @@ const DOUBLE_TAP_MS = 300;
 export interface Take {
   /** Null until the microphone is on, and again once it is off. */
   readonly secondsLeft: Signal<number | null>;
-  readonly stored: Promise<Recording>;
+  /** Null if it was stopped before it began, as when the system's question goes unanswered. */
+  readonly stored: Promise<Recording | null>;
   readonly stop: () => void;
   /** True once the microphone has been on for longer than a double tap takes. */
   readonly isUnderWay: () => boolean;
@@ -34,6 +35,8 @@ export class VoiceOvers {
   private readonly audio = new Audio();
   private readonly heard = signal<string | null>(null);
   private latest: Take | undefined;
+  /** Settles once the latest take has let go of the microphone, which can be long after it has ended. */
+  private microphoneFree: Promise<unknown> = Promise.resolve();
 
   /** The file that is being replayed. */
   readonly playing = this.heard.asReadonly();
@@ -45,13 +48,18 @@ export class VoiceOvers {
 
   record(): Take {
     this.hush();
-    const before = this.latest;
-    before?.stop();
+    this.latest?.stop();
     const stopped = new ReplaySubject<void>(1);
     const startedAt = signal<Instant | null>(null);
-    const run = async (): Promise<Recording> => {
-      await before?.stored.catch(() => undefined);
-      await this.access.during(() => this.recorder.start());
+    let isWanted = true;
+    const stop = (): void => {
+      isWanted = false;
+      stopped.next();
+    };
+    const starting = this.microphoneFree.then(() => isWanted && this.recorder.start(() => isWanted));
+    const run = async (): Promise<Recording | null> => {
+      const givenUp = firstValueFrom(stopped).then(() => false);
+      if (!(await this.access.during(() => Promise.race([starting, givenUp])))) return null;
       startedAt.set(this.clock.now());
       await firstValueFrom(merge(stopped, this.left, timer(MAX_RECORDING_SECONDS * SECOND)));
       startedAt.set(null);
@@ -64,7 +72,9 @@ export class VoiceOvers {
     });
     const isUnderWay = (): boolean =>
       Math.abs(this.clock.now() - (startedAt() ?? this.clock.now())) >= DOUBLE_TAP_MS;
-    return (this.latest = { secondsLeft, isUnderWay, stored: run(), stop: () => stopped.next() });
+    const stored = run();
+    this.microphoneFree = Promise.allSettled([starting, stored]);
+    return (this.latest = { secondsLeft, isUnderWay, stored, stop });
   }
 
   async replay({ file }: Recording): Promise<void> {

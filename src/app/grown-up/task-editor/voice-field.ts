@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, signal } from '@angular/core';
+import { keepUnsavedFiles } from '../../../helpers/media/sweeps';
 import { type Take, VoiceOvers } from '../../../helpers/media/voice-overs';
 import type { Recording } from '../../../models/media/media';
 import { MAX_RECORDING_SECONDS } from '../../../models/media/voice-over';
@@ -24,6 +25,7 @@ export class VoiceField extends MediaField<Recording> {
 
   constructor() {
     super();
+    keepUnsavedFiles();
     inject(DestroyRef).onDestroy(() => {
       this.take()?.stop();
       this.voiceOvers.hush();
@@ -50,6 +52,8 @@ export class VoiceField extends MediaField<Recording> {
   private async record(): Promise<void> {
     const take = this.voiceOvers.record();
     this.take.set(take);
-    await this.arriving.fill(this.control, take.stored, take.stop).finally(() => this.take.set(null));
+    const { control } = this;
+    const recording = take.stored.then((stored) => stored ?? (control.value as Recording | null));
+    await this.arriving.fill(control, recording, take.stop).finally(() => this.take.set(null));
   }
 }
