@@ -5,8 +5,10 @@ export async function listenForTones(page: Page) {
   await page.addInitScript(() => {
     const ramp = AudioParam.prototype.linearRampToValueAtTime;
     window.tones = [];
+    // As on an iPhone with its silent switch on, which mutes every tone that does not count as playback.
+    navigator.audioSession = { type: 'auto' };
     AudioParam.prototype.linearRampToValueAtTime = function (volume, time) {
-      window.tones.push(volume);
+      if (navigator.audioSession.type === 'playback') window.tones.push(volume);
       return ramp.call(this, volume, time);
     };
   });

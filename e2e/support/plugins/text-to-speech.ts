@@ -1,3 +1,11 @@
+import { readFileSync } from 'node:fs';
+
+const JAVA =
+  'node_modules/@capacitor-community/text-to-speech/android/src/main/java/com/getcapacitor/community/tts/TextToSpeech.java';
+
+/** As published, the plugin lists voices that are not downloaded. It leaves them out only with its patch. */
+const LISTS_ABSENT_VOICES = !readFileSync(JAVA, 'utf8').includes('KEY_FEATURE_NOT_INSTALLED');
+
 export const voice = (voiceURI: string, lang: string, more = {}) => ({
   voiceURI,
   lang,
@@ -17,13 +25,18 @@ export default class TextToSpeech {
   /** While true, an utterance lasts until `finish()` or an interruption. */
   slow = false;
   finish: (() => void) | null = null;
+  /** While true, the engine has died: it lists nothing and says nothing. */
+  broken = false;
+  /** How many of the next utterances fail. */
+  failures = 0;
   /** What came out of the loudspeaker, as "voice: text". */
   readonly heard: string[] = [];
 
   constructor(private readonly phone) {}
 
   getSupportedVoices() {
-    if (!this.started) throw new Error("Attempt to invoke 'java.util.Set.iterator()' on a null object");
+    if (!this.started || this.broken)
+      throw new Error("Attempt to invoke 'java.util.Set.iterator()' on a null object");
     return {
       voices: this.#listed().map(({ voiceURI, lang, localService }) => ({
         voiceURI,
@@ -42,8 +55,10 @@ export default class TextToSpeech {
     if (ofLanguage.length === 0) throw new Error('This language is not supported.');
     this.stop();
     // Without a good index the engine picks a voice itself, which on Android may be a network one.
-    const speaker = this.#listed()[voice] ?? ofLanguage[0];
-    if (!speaker.downloaded) throw new Error('Failed to read text.');
+    const asked = this.#listed()[voice] ?? ofLanguage[0];
+    if (this.broken || this.failures-- > 0) throw new Error('Failed to read text.');
+    // Android does not fail on a voice that is not downloaded. It makes do with another, which may be online.
+    const speaker = asked.downloaded ? asked : { voiceURI: 'network' };
     this.heard.push(`${speaker.voiceURI}: ${text}`);
     if (this.slow) await new Promise<void>((resolve) => (this.finish = resolve));
     this.finish = null;
@@ -59,7 +74,9 @@ export default class TextToSpeech {
   #listed() {
     return this.phone.platform === 'ios'
       ? this.voices.filter(({ localService, downloaded }) => localService && downloaded)
-      : this.voices.toSorted((a, b) => (a.voiceURI < b.voiceURI ? -1 : 1));
+      : this.voices
+          .filter(({ downloaded }) => downloaded || LISTS_ABSENT_VOICES)
+          .toSorted((a, b) => (a.voiceURI < b.voiceURI ? -1 : 1));
   }
 
   #checkStarted() {

@@ -17,6 +17,13 @@ const TUNES = {
   out: { hertz: [392, 330, 262], secondsApart: 1.5, secondsEach: 2.5 },
 } satisfies Record<string, Tune>;
 
+declare global {
+  interface Navigator {
+    /** Only Safari has it. */
+    readonly audioSession?: { type: 'auto' | 'playback' };
+  }
+}
+
 const VOLUME = 0.14;
 const BEDTIME_VOLUME = 0.05;
 const SILENCE = 0.0001;
@@ -39,6 +46,7 @@ export class Sound {
       this.context = undefined;
       for (const tone of this.playing) tone.onended = null;
       this.playing.clear();
+      setSession('auto');
     });
     returned.subscribe(() => (this.away = false));
   }
@@ -64,6 +72,7 @@ export class Sound {
 
   private async sound({ hertz, secondsApart, secondsEach }: Tune, volume: number): Promise<void> {
     const context = (this.context ??= new AudioContext());
+    if (hertz.length > 0) setSession('playback');
     hertz.forEach((frequency, index) => {
       const start = context.currentTime + index * secondsApart;
       const tone = new OscillatorNode(context, { frequency });
@@ -75,8 +84,10 @@ export class Sound {
       tone.connect(envelope).connect(context.destination);
       tone.onended = () => {
         this.playing.delete(tone);
+        if (this.playing.size > 0) return;
+        setSession('auto');
         // An idle context would keep the audio hardware awake.
-        if (this.playing.size === 0) context.suspend().catch(() => undefined);
+        context.suspend().catch(() => undefined);
       };
       tone.start(start);
       tone.stop(start + secondsEach);
@@ -84,4 +95,12 @@ export class Sound {
     });
     await (this.playing.size > 0 ? context.resume() : context.suspend());
   }
+}
+
+/**
+ * An iPhone's silent switch mutes tones, but not speech or recordings, unless they count as playback.
+ * That shuts out the microphone, so it lasts only as long as they do.
+ */
+function setSession(type: 'auto' | 'playback'): void {
+  if (navigator.audioSession) navigator.audioSession.type = type;
 }

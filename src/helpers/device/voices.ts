@@ -16,12 +16,12 @@ const WARM_UP_POLL_MS = 100;
 @Injectable({ providedIn: 'root' })
 export class Voices {
   private readonly listed = signal<readonly Voice[]>([]);
-  /** Android lists voices that are not downloaded, and only speaking finds them out. */
-  private readonly failed = signal<ReadonlySet<string>>(new Set());
+  /** Voices whose last try failed. They come after the others of their language, and are never given up. */
+  private readonly failed = new Set<string>();
   private readonly warm = signal(false);
   /** The engine is left alone until the first screen has been drawn. */
   readonly started = new Promise<void>(afterPaint);
-  private readonly warmedUp = this.warmUp();
+  readonly warmedUp = this.warmUp();
 
   readonly all = this.listed.asReadonly();
   /** False while an empty list may only mean that the engine is still starting. */
@@ -31,7 +31,7 @@ export class Voices {
   constructor() {
     // The grown-up may have left to install a voice.
     inject(AppState).returned.subscribe(() => {
-      this.failed.set(new Set());
+      this.failed.clear();
       void this.list();
     });
     // Android's WebView has no speech of its own.
@@ -40,7 +40,7 @@ export class Voices {
   }
 
   speaks(language: string): boolean {
-    return voicesFor(this.listed(), language).some(({ voiceURI }) => !this.failed().has(voiceURI));
+    return voicesFor(this.listed(), language).length > 0;
   }
 
   /** Tries the voices of each language in turn, until one speaks or `stopped` aborts. */
@@ -48,12 +48,16 @@ export class Voices {
     await this.warmedUp;
     // The plugin takes a voice by its index, which shifts when one is installed, so ask each time.
     const voices = await this.list();
-    const candidates = languages.flatMap((language) => voicesFor(voices, language));
+    const candidates = languages.flatMap((language) =>
+      sortBy(voicesFor(voices, language), [({ voiceURI }) => this.failed.has(voiceURI)]),
+    );
     const stop = (): void => void TextToSpeech.stop().catch(() => undefined);
     stopped.addEventListener('abort', stop);
-    for (const voice of sortBy(candidates, [({ voiceURI }) => this.failed().has(voiceURI)])) {
-      if (stopped.aborted || (await this.attempt(text, voice, voices.indexOf(voice), stopped))) return;
+    for (const voice of new Set(candidates)) {
+      if (stopped.aborted || (await this.attempt(text, voice, voices.indexOf(voice), stopped))) break;
     }
+    // The engine has one `stop`, which by then would cut off somebody else's words.
+    stopped.removeEventListener('abort', stop);
   }
 
   /** False if the voice is at fault, so that another is worth trying. */
@@ -70,10 +74,8 @@ export class Voices {
         () => false,
       ),
     ]);
-    if (failed !== this.failed().has(voice.voiceURI) && !stopped.aborted) {
-      const others = [...this.failed()].filter((id) => id !== voice.voiceURI);
-      this.failed.set(new Set(failed ? [...others, voice.voiceURI] : others));
-    }
+    if (failed) this.failed.add(voice.voiceURI);
+    else if (!stopped.aborted) this.failed.delete(voice.voiceURI);
     return !failed;
   }
 
@@ -89,8 +91,10 @@ export class Voices {
     this.warm.set(true);
   }
 
+  /** Empty if the engine does not answer. The voices that it listed before are still offered then. */
   private async list(): Promise<readonly Voice[]> {
-    const voices = await withTimeout(currentVoices, LIST_WAIT_MS).catch(() => []);
+    const voices = await withTimeout(currentVoices, LIST_WAIT_MS).catch(() => null);
+    if (!voices) return [];
     this.listed.set([...voices]);
     return this.listed();
   }

@@ -18,17 +18,20 @@ const phrasesFor = (title, ...texts) =>
     0,
   );
 
-it("sends the app's own words, starter tasks and picture titles to English, in one go", () => {
+it("sends the app's own words, starter tasks and picture titles to English or else the device's voice, in one go", () => {
   expect(
     said([...appPhrases('Morning'), ...phrasesFor('Get dressed', 'Your top'), ...phrasesFor('Feed the cat')]),
-  ).toEqual(['en: Morning. Get dressed. Your top. Feed the cat']);
+  ).toEqual(['en/de-DE/*: Morning. Get dressed. Your top. Feed the cat']);
 });
 
 it("sends typed words to the child's language, which is the device's by default", () => {
-  expect(said(phrasesFor('Get dressed', 'Unterhose'))).toEqual(['en: Get dressed', 'de-DE/en: Unterhose']);
-  expect(said(phrasesFor('Obléknout se'), 'cs-CZ')).toEqual(['cs-CZ/en: Obléknout se']);
+  expect(said(phrasesFor('Get dressed', 'Unterhose'))).toEqual([
+    'en/de-DE/*: Get dressed',
+    'de-DE/en/*: Unterhose',
+  ]);
+  expect(said(phrasesFor('Obléknout se'), 'cs-CZ')).toEqual(['cs-CZ/en/de-DE/*: Obléknout se']);
   expect(said([...appPhrases('Morning'), ...phrasesFor('Wellies')], 'en-GB')).toEqual([
-    'en-GB: Morning. Wellies',
+    'en-GB/de-DE/*: Morning. Wellies',
   ]);
 });
 

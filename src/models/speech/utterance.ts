@@ -1,6 +1,6 @@
 import type { Recording } from '../media/media';
 import type { Phrase } from './phrase';
-import { englishFor } from './voice';
+import { ANY_LANGUAGE, englishFor } from './voice';
 
 /** What is played or spoken in one go. */
 export interface Utterance {
@@ -10,7 +10,7 @@ export interface Utterance {
   readonly languages: readonly string[];
 }
 
-/** An English voice makes something of any Latin letters, and nothing of other scripts. */
+/** Any voice makes something of Latin letters, which is better than silence. Other scripts need their own. */
 const LATIN = /\p{Script=Latin}/u;
 
 /** Neighbouring phrases for the same voice are joined, because an engine pauses long between two requests. */
@@ -24,7 +24,10 @@ export function utterancesOf(
   const utterances: Utterance[] = [];
   for (const { text, voice = null, typed } of phrases) {
     const first = typed ? language : english;
-    const languages = first !== english && LATIN.test(text) ? [first, english] : [first];
+    const languages =
+      LATIN.test(text) || !typed || first === english
+        ? [...new Set([first, english, deviceLanguage, ANY_LANGUAGE])]
+        : [first];
     const last = utterances.at(-1);
     if (last && !last.voice && !voice && last.languages.join() === languages.join()) {
       utterances.splice(-1, 1, { ...last, text: `${last.text}. ${text}` });

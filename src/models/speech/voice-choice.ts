@@ -1,5 +1,5 @@
 import { appLanguage, t } from '../words';
-import { localeOf, type Voice } from './voice';
+import { ANY_LANGUAGE, localeOf, type Voice } from './voice';
 
 // What the Child Editor says of the device's voices.
 
@@ -37,8 +37,8 @@ export function voiceProblem(language: string, speaks: (language: string) => boo
     'Add one in this device’s text-to-speech settings, or record your own voice on each task.',
   );
   if (speaks(language))
-    return `${t('No offline voice is installed for English, so starter tasks and the app’s own words are not read aloud.')} ${remedy}`;
-  return speaks('en')
-    ? `${t('No offline voice is installed for {name}, so an English voice reads what it can.', { name })} ${remedy}`
+    return `${t('No offline voice is installed for English, so another voice reads starter tasks and the app’s own words.')} ${remedy}`;
+  return speaks(ANY_LANGUAGE)
+    ? `${t('No offline voice is installed for {name}, so another voice reads what it can.', { name })} ${remedy}`
     : `${t('No offline voice is installed for {name}, so nothing is read aloud.', { name })} ${remedy}`;
 }

@@ -94,10 +94,18 @@ it('gives a sample in the language itself', () => {
 
 it.each([
   [['de-DE', 'en'], null],
-  [['de-DE'], /for English, so starter tasks/],
-  [['en'], /for German, so an English voice/],
+  [['de-DE'], /for English, so another voice reads starter tasks/],
+  [['en'], /for German, so another voice/],
+  [['fr'], /for German, so another voice/],
   [[], /for German, so nothing is read aloud/],
 ])('with voices for %j, a German family is told %s', (installed, told) => {
-  const problem = voiceProblem('de-DE', (language) => installed.includes(language));
+  const problem = voiceProblem(
+    'de-DE',
+    (language) =>
+      ids(
+        installed.map((tag) => voice(tag, tag)),
+        language,
+      ).length > 0,
+  );
   expect(problem).toEqual(told && expect.stringMatching(told));
 });

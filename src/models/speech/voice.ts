@@ -7,6 +7,9 @@ export interface Voice {
   readonly default: boolean;
 }
 
+/** Stands for whichever language the device has a voice for. */
+export const ANY_LANGUAGE = '*';
+
 /** Apple lists joke and robot voices beside its natural ones, and only their ids tell them apart. */
 const NOVELTY = /speech\.synthesis\.voice|eloquence/;
 
@@ -29,7 +32,7 @@ export function englishFor(...languages: readonly string[]): string {
 /** The voices that speak a language, best first. Never a network voice, which sends the text away. */
 export function voicesFor<T extends Voice>(voices: readonly T[], language: string): T[] {
   const wanted = localeOf(language);
-  // Android marks no default and lists voices that are not downloaded. The main region's usually is.
+  // Android marks no default.
   const mainRegion = new Intl.Locale(wanted.language).maximize().region;
   const rank = (voice: T): number =>
     (NOVELTY.test(voice.voiceURI) ? 0 : 8) +
@@ -37,7 +40,11 @@ export function voicesFor<T extends Voice>(voices: readonly T[], language: strin
     (voice.default ? 2 : 0) +
     (localeOf(voice.lang).region === mainRegion ? 1 : 0);
   return voices
-    .filter((voice) => voice.localService && localeOf(voice.lang).language === wanted.language)
+    .filter(
+      (voice) =>
+        voice.localService &&
+        (language === ANY_LANGUAGE || localeOf(voice.lang).language === wanted.language),
+    )
     .sort((a, b) => rank(b) - rank(a));
 }
 
