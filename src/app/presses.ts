@@ -1,6 +1,6 @@
 import { afterEveryRender, DestroyRef, Directive, ElementRef, inject } from '@angular/core';
 import { TapGuard } from '../helpers/taps/tap-guard';
-import { liftsNear } from '../models/taps/press';
+import { type Box, liftsNear } from '../models/taps/press';
 
 const CONTROLS = 'button, ion-button, ion-back-button, ion-item[button], .choices label';
 const CHILD_CONTROLS = '.screen button';
@@ -9,6 +9,8 @@ const SLEEPERS = `${CHILD_CONTROLS}:not([data-wakeful])`;
 
 interface Press {
   readonly control: HTMLButtonElement;
+  /** Where it was when the finger landed. A notice or a timer's end can move it. */
+  readonly box: Box;
   readonly changes: number;
   readonly scrolled: number;
 }
@@ -62,8 +64,14 @@ export class Presses {
   private land({ changedTouches }: TouchEvent): void {
     for (const { identifier, target } of Array.from(changedTouches)) {
       const control = (target as Element).closest<HTMLButtonElement>(CHILD_CONTROLS);
-      if (control && !this.isAsleep(control))
-        this.presses.set(identifier, { control, changes: this.guard.changes, scrolled: scrollOf(control) });
+      // A control that is asleep may wake before the finger lifts.
+      if (control)
+        this.presses.set(identifier, {
+          control,
+          box: control.getBoundingClientRect(),
+          changes: this.guard.changes,
+          scrolled: scrollOf(control),
+        });
       else this.presses.delete(identifier);
     }
   }
@@ -76,7 +84,7 @@ export class Presses {
       this.presses.delete(identifier);
       if (!press || press.control.disabled || press.scrolled !== scrollOf(press.control)) continue;
       const isStale = press.changes !== this.guard.changes && press.control.matches(SLEEPERS);
-      if (!isStale && liftsNear(press.control.getBoundingClientRect(), clientX, clientY))
+      if (!isStale && liftsNear(press.box, clientX, clientY))
         press.control.dispatchEvent(new MouseEvent('click', { bubbles: true, cancelable: true, detail: 1 }));
     }
   }

@@ -8,6 +8,8 @@ export class TapGuard {
   private readonly looking = signal(false);
   private quietTimeout?: number;
   private lookTimeout?: number;
+  /** Set while the last finger came down so lately that another would make a run of taps. */
+  private runTimeout?: number;
 
   readonly asleep = computed(() => this.restless() || this.looking());
   /** Counts changes, so that a press which began before one can be told from a fresh press. */
@@ -24,7 +26,9 @@ export class TapGuard {
   }
 
   noteFingerDown(): void {
-    if (this.asleep()) this.awaitQuiet();
+    if (this.asleep() && this.runTimeout) this.awaitQuiet();
+    clearTimeout(this.runTimeout);
+    this.runTimeout = setTimeout(() => (this.runTimeout = undefined), QUIET_MS);
   }
 
   private awaitQuiet(): void {

@@ -1,4 +1,4 @@
-/** After a change, controls sleep until no finger has come down for this long. */
+/** Controls sleep this long after a change. Fingers that come down closer together than this are a run of taps. */
 export const QUIET_MS = 500;
 
 /** A new task or step is left alone for at least this long, so that it is seen. */
