@@ -29,3 +29,20 @@ test('a control shows a press as soon as a finger lands on it, in both modes', a
   await app.enterGrownUpMode();
   await expectPress(/^Kit/, app.button(/^Kit/), 'opacity');
 });
+
+test('one switch gets through a routine, with the focus always on the next useful control', async ({
+  app,
+  page,
+}) => {
+  await app.open([{ name: 'Kit', tasks: [{ title: 'A', steps: ['One', 'Two'] }] }, { name: 'Sam' }]);
+  // It comes with the rest of what follows the first frame.
+  await expect(page.locator('app-timer-notice')).toBeAttached();
+  await app.button('Kit').focus();
+  for (const name of ['Kit', 'Start', 'Next', 'Done', 'Back home', 'Garden', 'Back']) {
+    await expect(app.button(name)).toBeFocused();
+    await app.wake();
+    await expect(app.button(name)).toBeEnabled();
+    await page.keyboard.press('Enter');
+  }
+  await expect(app.button('Garden')).toBeFocused();
+});

@@ -27,6 +27,20 @@ test('five taps a second for 15 s on a 2-star task pay 2, and the next task wait
   await app.expectStars('2 stars');
 });
 
+test('presses of 300 ms once a second each count', async ({ app, page }) => {
+  await app.play(['A', 'B', 'C', 'D'].map((title) => ({ title })));
+  const [fingers, done] = [await fingersOn(page), await centreOf(app.button('Done'))];
+  await app.stopClock();
+  for (const stars of [1, 2, 3]) {
+    await fingers.land(done);
+    await page.clock.runFor(300);
+    await fingers.lift();
+    await page.clock.runFor(100);
+    await expect.poll(() => app.rows('SELECT stars FROM runs;')).toEqual([{ stars }]);
+    await page.clock.runFor(600);
+  }
+});
+
 for (const msApart of [200, 1000]) {
   test(`taps ${msApart} ms apart where Skip is never pay`, async ({ app }) => {
     await app.play(THREE_TASKS);
@@ -80,6 +94,7 @@ test('a new task has 700 ms with its controls asleep and nothing over its pictur
     await page.locator('app-star-burst').boundingBox(),
     await page.locator('app-task-words').boundingBox(),
   ];
+  await expect(page.locator('app-star-burst img')).toHaveAttribute('src', /shirt/);
   expect(burst.y).toBeGreaterThanOrEqual(words.y + words.height);
   await page.clock.runFor(200);
   await expect(page.locator('main button[aria-disabled]')).toHaveCount(0);

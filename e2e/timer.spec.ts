@@ -1,4 +1,7 @@
+import { familyFile } from '../src/helpers/family/family-file.fixture';
 import { type App, at, expect, test } from './support/app';
+import { centreOf, fingersOn } from './support/fingers';
+import { Phone } from './support/phone';
 import { listenForTones } from './support/tones';
 
 const timed = (timerSeconds) => [{ title: 'Brush', timerSeconds, stars: 2 }, { title: 'Shoes' }];
@@ -103,4 +106,61 @@ test('a clock set back on a full disk costs one quiet attempt to save', async ({
   await page.clock.runFor(5000);
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect(failures).toHaveLength(1);
+});
+
+test("a sibling's timer keeps the picker awake, and its end is named there once", async ({ app, page }) => {
+  const tones = await listenForTones(page);
+  const phone = await Phone.around(
+    page,
+    familyFile(...['Kit', 'Sam', 'Max'].map((name) => ({ name, tasks: timed(60) }))),
+  );
+  const ends = () => phone.spoken.filter((words) => words.includes(TIMES_UP));
+  await app.open();
+  await app.tap('Kit', 'Start', 'Start timer', 'Back');
+  await expect(page.getByRole('img', { name: 'Timer running' })).toBeVisible();
+  await app.tap(/^Kit’s turn/);
+  await app.expectHeading('Whose turn is it?');
+  expect(phone.lastCallTo('KeepAwake')).toBe('keepAwake');
+  await page.clock.fastForward(60_000);
+  await expect(page.locator('app-timer-notice')).toHaveText(`Kit${TIMES_UP}`);
+  await expect.poll(ends).toEqual([`Kit. ${TIMES_UP}`]);
+  await expect.poll(() => phone.lastCallTo('KeepAwake')).toBe('allowSleep');
+  await app.tap('Kit', 'Start');
+  await expect.poll(() => phone.spoken.at(-1)).toBe('Brush');
+  await expect(app.text(TIMES_UP)).toHaveCount(1);
+  expect([ends().length, (await tones()).length]).toEqual([1, 1]);
+});
+
+test('an end that came while the app was closed is spoken after its task', async ({ app, page }) => {
+  const phone = await Phone.around(page, familyFile({ name: 'Kit', tasks: timed(60) }));
+  await app.open();
+  await app.tap('Start');
+  await startTimer(app);
+  await page.goto('about:blank');
+  await page.clock.setFixedTime(at('07:35'));
+  await app.launch();
+  await app.tap('Start');
+  await expect.poll(() => phone.spoken.slice(-2)).toEqual(['Brush', TIMES_UP]);
+});
+
+test('a finger that is on the timer as it ends leaves the message, and one on Done counts', async ({
+  app,
+  page,
+}) => {
+  await app.play(timed(60));
+  const fingers = await fingersOn(page);
+  const holdUntil = async (name, time) => {
+    await app.wake();
+    await expect(app.button(name)).toBeEnabled();
+    await fingers.land(await centreOf(app.button(name)));
+    await page.clock.setFixedTime(at(time));
+    await expect(app.text(TIMES_UP)).toBeVisible();
+    await fingers.lift();
+  };
+  await startTimer(app);
+  await holdUntil('Pause timer', '07:32');
+  await app.tap('Start timer again');
+  await expect(app.button('Pause timer')).toBeVisible();
+  await holdUntil('Done', '07:33');
+  await app.expectStars('2 stars');
 });

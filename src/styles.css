@@ -9,10 +9,10 @@
 }
 
 app-root {
-  --safe-top: var(--safe-area-inset-top, env(safe-area-inset-top));
-  --safe-right: var(--safe-area-inset-right, env(safe-area-inset-right));
-  --safe-bottom: var(--safe-area-inset-bottom, env(safe-area-inset-bottom));
-  --safe-left: var(--safe-area-inset-left, env(safe-area-inset-left));
+  --safe-top: env(safe-area-inset-top);
+  --safe-right: env(safe-area-inset-right);
+  --safe-bottom: env(safe-area-inset-bottom);
+  --safe-left: env(safe-area-inset-left);
 }
 
 /* A screen with room for a notice above it. */
@@ -28,20 +28,20 @@ app-root {
   flex: 1;
 }
 
-.banded > app-notice-band + div {
+.banded > :is(app-notice-band, .showing) ~ div {
   --safe-top: 0px;
 }
 
 /* On a short screen the margins make that room. */
 @media (max-height: 600px) {
-  .banded > app-notice-band + div .screen {
+  .banded > :is(app-notice-band, .showing) ~ div .screen {
     --gap: 2px;
     padding-top: 2px;
   }
 }
 
 @media (max-height: 400px) {
-  .banded > app-notice-band + div .screen {
+  .banded > :is(app-notice-band, .showing) ~ div .screen {
     padding-bottom: max(8px, var(--safe-bottom));
   }
 }
@@ -81,6 +81,7 @@ app-root {
     calc(clamp(12px, 4.4vh, 56px) + var(--safe-bottom)) max(var(--edge), var(--safe-left));
   /* Scrolls only when text is enlarged. */
   overflow: hidden auto;
+  scroll-padding-bottom: 35%;
   background:
     radial-gradient(90% 17% at 12% 100%, var(--hill-near) 99.5%, transparent),
     radial-gradient(95% 23% at 88% 100%, var(--hill-far) 99.5%, transparent),
@@ -215,6 +216,13 @@ app-root {
   box-shadow: 0 6px 0 var(--go-edge);
   color: #fff;
   font-size: clamp(1.75rem, 8.6vmin, 2.75rem);
+}
+
+/* Enlarged text scrolls under the big button, which stays in view. */
+.screen .panel > :is(.big, app-task-buttons) {
+  position: sticky;
+  bottom: var(--overhang, 0);
+  z-index: 2;
 }
 
 /* A sleeping button fades a little, and wakes gently. */

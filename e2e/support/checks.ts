@@ -32,9 +32,12 @@ const axeOn = (page: Page) => async (screen: string, onlyRule?: string) => {
 function layoutFaults({ mayScroll, insets }) {
   const faults = [];
   for (const [side, px] of Object.entries(insets))
-    document.documentElement.style.setProperty(`--safe-area-inset-${side}`, `${px}px`);
+    document.querySelector('app-root').style.setProperty(`--safe-${side}`, `${px}px`);
   const screen = document.querySelector('main');
   if (!mayScroll && screen.scrollHeight > screen.clientHeight) faults.push('the screen scrolls');
+  screen.scrollTop = 0;
+  const big = screen.querySelector('.big:not(.typed *)')?.getBoundingClientRect();
+  if (big && big.bottom > innerHeight - insets.bottom + 1) faults.push('the big button is below the fold');
   for (const part of screen.querySelectorAll('button, h1:not(.unseen), p, app-star-total')) {
     if (mayScroll) part.scrollIntoView({ block: 'center' });
     const { left, top, right, bottom, width, height } = part.getBoundingClientRect();

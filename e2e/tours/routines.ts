@@ -60,6 +60,44 @@ export const childTours = {
     await look('garden');
   },
 
+  async 'taking turns'(app: App, look: Look) {
+    const tasks = [
+      { title: 'Brush your teeth', picture: 'toothbrush', timerSeconds: 120 },
+      { title: 'Put on shoes', picture: 'shoes' },
+    ] as const;
+    const rewards = ['Zoo trip', 'Stay up late', 'Pancakes'].map((title) => ({
+      title,
+      picture: 'present',
+      cost: 40,
+    }));
+    await app.open([
+      { name: 'Kit', tasks, starters: true, runs: 13, rewards },
+      { name: 'Samantha', tasks },
+      { name: 'Max', tasks },
+    ]);
+    await app.tap('Samantha', 'Start', 'Start timer');
+    await expect(app.button('Pause timer')).toBeVisible();
+    await app.page.clock.fastForward(40_000);
+    await look('turns-player');
+    await app.tap('Back');
+    await app.expectHeading('Morning');
+    await look('turns-home-timer');
+    await app.tap(/^Samantha’s turn/, 'Kit', /^Reward jar/, 'Pancakes');
+    await look('turns-jar');
+    await app.tap('Back home', 'Start');
+    await app.expectHeading('Brush your teeth');
+    await app.page.clock.fastForward(90_000);
+    await expect(app.text("Time's up")).toBeVisible();
+    await look('turns-notice');
+    await app.page.clock.fastForward(10_000);
+    await app.tap('Done', 'Done');
+    await app.expectHeading('All done!');
+    await look('turns-complete');
+    await app.tap('Back home');
+    await app.expectHeading('Morning');
+    await look('turns-home-done');
+  },
+
   async 'an evening'(app: App, look: Look) {
     await app.open([{ name: 'Kit', runs: 45 }], at('12:30'));
     await look('home-later');

@@ -9,6 +9,7 @@ const ICONS = {
   pause: { solid: 'M7.5 6h1.500v12H7.500zM15 6h1.500v12H15z' },
   skip: { line: 'M3.5 16C5 7 15 5.5 20 13m.5-6v6.500H14', solid: 'M11.5 18h.5v.5h-.5z' },
   again: { line: 'M19.5 12A7.5 7.5 0 1 1 17 6.400m.8-3.400v4.200h-4.2' },
+  swap: { line: 'M4 8h15l-4-4m5 12H5l4 4' },
   speaker: {
     solid: 'M4 9.500h3.500L12 5.500v13l-4.5-4H4z',
     line: 'M16 9.500a3.5 3.5 0 0 1 0 5M19 6.500a8 8 0 0 1 0 11',
@@ -27,6 +28,7 @@ const ICONS = {
   chart: { line: 'M6 19v-6m6 6V5m6 14v-9' },
   camera: { line: 'M3.5 8h4L9 5.500h6L16.5 8h4v11h-17zM12 10.500a2.7 2.7 0 1 0 .01 0' },
   photo: { line: 'M4 5h16v14H4zM4.5 17l5-5 4 4 2.5-2 3.5 3M15.5 9.500h.1' },
+  whole: { line: 'M12 2.500a9.5 9.5 0 1 0 .01 0M9 8h6v8H9z' },
   microphone: {
     solid: 'M10.5 6a1.5 1.5 0 0 1 3 0v5a1.5 1.5 0 0 1-3 0z',
     line: 'M6 11.500a6 6 0 0 0 12 0M12 18v3',

@@ -1,19 +1,12 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  effect,
-  inject,
-  input,
-  untracked,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Agendas } from '../../helpers/agenda/agendas';
 import { Children } from '../../helpers/children/children';
-import { Sound } from '../../helpers/device/sound';
+
 import { ChildSaves } from '../../helpers/saves/child-saves';
 import { runForHandover } from '../../models/agenda/next-screen';
 import type { Child } from '../../models/children/child';
 import { t } from '../../models/words';
+import { Icon } from '../icon';
 import { ChildNavigation } from './child-navigation';
 import { RingedAvatar } from './ringed-avatar';
 import { TurnAvatar } from './turn-avatar';
@@ -21,7 +14,7 @@ import { TurnAvatar } from './turn-avatar';
 /** Hands the device over: straight to the other child's task if there are two, and to the picker if more. */
 @Component({
   selector: 'app-sibling-swap',
-  imports: [RingedAvatar, TurnAvatar],
+  imports: [Icon, RingedAvatar, TurnAvatar],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (siblings().length > 1) {
@@ -30,11 +23,12 @@ import { TurnAvatar } from './turn-avatar';
       @let left = timerLeft();
       <button
         type="button"
-        class="round raised"
+        class="round"
         [attr.aria-label]="labelFor(sibling, left)"
         (click)="handTo(sibling)"
       >
         <app-ringed-avatar [child]="sibling" [timerLeft]="left" />
+        <app-icon name="swap" />
       </button>
     }
   `,
@@ -43,8 +37,32 @@ import { TurnAvatar } from './turn-avatar';
       display: none;
     }
 
+    /* As large to a finger as any control, but smaller to the eye than the child whose turn it is. */
+    button {
+      position: relative;
+    }
+
     app-ringed-avatar {
-      width: var(--control);
+      width: calc(var(--control) * 0.72);
+      border-radius: 50%;
+      background: var(--surface);
+      box-shadow: 0 3px 0 var(--shade);
+    }
+
+    button[data-pressed] app-ringed-avatar {
+      translate: 0 3px;
+      box-shadow: none;
+    }
+
+    app-icon {
+      position: absolute;
+      inset-inline-start: 2%;
+      bottom: 6%;
+      padding: 0.2em;
+      border-radius: 50%;
+      background: var(--on);
+      color: #fff;
+      font-size: calc(var(--control) * 0.22);
     }
   `,
 })
@@ -62,18 +80,6 @@ export class SiblingSwap {
     const [sibling] = this.siblings();
     return sibling ? this.agendas.glanceAt(sibling.id).timerLeft : null;
   });
-
-  constructor() {
-    const sound = inject(Sound);
-    let ticking: string[] = [];
-    // A timer that ends during somebody else's turn still gets its chime.
-    effect(() => {
-      const timers = this.siblings().map(({ id }) => ({ id, left: this.agendas.glanceAt(id).timerLeft }));
-      const ended = timers.find(({ id, left }) => left === 0 && ticking.includes(id));
-      if (ended) untracked(() => sound.play('chime', this.agendas.of(ended.id).tint));
-      ticking = timers.flatMap(({ id, left }) => (left ? id : []));
-    });
-  }
 
   protected labelFor({ name }: Child, timerLeft: number | null): string {
     if (timerLeft === null) return t('{name}: take a turn', { name });

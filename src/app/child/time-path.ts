@@ -1,20 +1,11 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  effect,
-  inject,
-  input,
-  untracked,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { FIRST_SCREEN_DRAWN } from '../../helpers/after-paint';
 import { Agendas } from '../../helpers/agenda/agendas';
-import { Speech } from '../../helpers/speech/speech';
-import { describeWalk, NEARLY_TIME, type Walk } from '../../models/agenda/time-left';
+
+import { describeWalk } from '../../models/agenda/time-left';
 import type { Child } from '../../models/children/child';
 import type { RunKey } from '../../models/runs/run';
-import { appPhrases } from '../../models/speech/phrase';
-import { t } from '../../models/words';
+
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 
@@ -62,16 +53,4 @@ export class TimePath {
   protected readonly art = ART;
   protected readonly describeWalk = describeWalk;
   protected readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
-
-  constructor() {
-    const speech = inject(Speech);
-    let previous: { childId: string; phase: Walk['phase'] | undefined } | undefined;
-    effect(() => {
-      const { childId } = this.key();
-      const phase = this.walk()?.phase;
-      if (previous?.childId === childId && previous.phase === 'walking' && phase === 'nearly')
-        untracked(() => speech.announce(this.child(), appPhrases(t(NEARLY_TIME))));
-      previous = { childId, phase };
-    });
-  }
 }

@@ -8,6 +8,7 @@ import {
   signal,
 } from '@angular/core';
 import { ActivatedRoute, RouterOutlet } from '@angular/router';
+import { Announcements } from '../../helpers/agenda/announcements';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Trial, TRIAL_HELPERS } from '../../helpers/routines/trial';
 import type { RunKey } from '../../models/runs/run';
@@ -16,6 +17,7 @@ import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
 import { NoticeBand } from '../notice-band';
 import { ChildNavigation } from './child-navigation';
+import { TimerNotice } from './timer-notice';
 
 @Injectable()
 class TrialNavigation extends ChildNavigation {
@@ -34,11 +36,12 @@ class TrialNavigation extends ChildNavigation {
 /** "Try it" plays the child's own screens. Every way home leads back to the grown-up. */
 @Component({
   selector: 'app-trial-shell',
-  imports: [RouterOutlet, NoticeBand],
+  imports: [RouterOutlet, NoticeBand, TimerNotice],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  providers: [TRIAL_HELPERS, { provide: ChildNavigation, useClass: TrialNavigation }],
+  providers: [TRIAL_HELPERS, Announcements, { provide: ChildNavigation, useClass: TrialNavigation }],
   host: { class: 'banded' },
   template: `
+    <app-timer-notice during="trying" />
     <app-notice-band role="note" icon="play">{{ t('Trying it out. Nothing is saved.') }}</app-notice-band>
     <div>
       @if (begun()) {

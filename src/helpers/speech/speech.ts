@@ -23,6 +23,10 @@ export class Speech {
   private readonly audio = new Audio();
   private readonly unplayable = signal<ReadonlySet<string>>(new Set());
   private speaking = new AbortController();
+  /** Settles once the screen's own words have been said or stopped. */
+  private said = Promise.resolve();
+  private interjecting = new AbortController();
+  private interjected = Promise.resolve();
   private away = false;
   /** What was asked for in the background. */
   private waiting: Parameters<Speech['say']> | null = null;
@@ -31,6 +35,8 @@ export class Speech {
     const { left, returned } = inject(AppState);
     left.subscribe(() => {
       this.away = true;
+      this.interjecting.abort();
+      this.interjecting = new AbortController();
       this.stop();
     });
     returned.subscribe(() => {
@@ -41,8 +47,21 @@ export class Speech {
 
   /** Speaks unasked, if the child has read-aloud on and sound is on. */
   announce(child: Child, phrases: readonly Phrase[]): void {
-    if (child.readAloud && this.settings.get('soundOn')) this.say(child, phrases);
+    if (this.readsTo(child)) this.say(child, phrases);
     else this.stop();
+  }
+
+  /**
+   * Announces something that belongs to no screen. It waits for what is being said, and then asks for its words.
+   * Only the background cuts it short: a new screen's words wait for it.
+   */
+  interject(child: Child, words: () => readonly Phrase[]): void {
+    this.interjected = Promise.all([this.said, this.interjected, this.voices.warmedUp])
+      .then(() => {
+        const phrases = words();
+        return this.sayEach(child, this.readsTo(child) ? phrases : [], this.interjecting.signal);
+      })
+      .catch(noteError);
   }
 
   /** False if the speaker button would do nothing. A template that calls it is refreshed when that changes. */
@@ -57,17 +76,25 @@ export class Speech {
   say(child: Child, phrases: readonly Phrase[]): void {
     this.stop();
     if (this.away) this.waiting = [child, phrases];
-    else this.sayEach(child, phrases, this.speaking.signal).catch(noteError);
+    else {
+      const { signal } = this.speaking;
+      this.said = this.interjected.then(() => this.sayEach(child, phrases, signal)).catch(noteError);
+    }
   }
 
   stop(): void {
     this.waiting = null;
     this.speaking.abort();
+    this.audio.pause();
+    this.said = Promise.resolve();
     this.speaking = new AbortController();
   }
 
+  private readsTo(child: Child): boolean {
+    return child.readAloud && this.settings.get('soundOn');
+  }
+
   private async sayEach(child: Child, phrases: readonly Phrase[], stopped: AbortSignal): Promise<void> {
-    stopped.addEventListener('abort', () => this.audio.pause());
     // Choosing a voice is no part of drawing the screen that speaks.
     await this.voices.started;
     for (const { text, voice, languages } of this.utterancesOf(child, phrases)) {

@@ -1,11 +1,8 @@
 import type { Tint } from '../routines/routine';
-import { msg, t } from '../words';
+import { t } from '../words';
 import type { Offer } from './offer';
 
 const NEARLY_MINUTES = 5;
-
-/** The soft cue. It names no number, so that nobody feels counted down. */
-export const NEARLY_TIME = msg("It's nearly time. You're doing well.");
 
 /** The buddy's walk towards the end of a routine's window. */
 export interface Walk {

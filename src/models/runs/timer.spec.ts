@@ -20,6 +20,10 @@ it('starts again from the top once it is up', () => {
   expect(timeLeft(startTimer(running, LENGTH, HOUR), LENGTH, HOUR)).toBe(LENGTH);
 });
 
+it('ends as usual when the tap to pause it comes just too late', () => {
+  expect(pauseTimer(running, LENGTH, LENGTH + 100)).toBe(running);
+});
+
 it('keeps its remainder while paused', () => {
   const resumed = startTimer(pauseTimer(running, LENGTH, 30 * SECOND), LENGTH, HOUR);
   expect(timeLeft(resumed, LENGTH, HOUR + 10 * SECOND)).toBe(80 * SECOND);

@@ -1,10 +1,13 @@
 import { type Instant, SECOND } from '../day';
 import { msg } from '../words';
 
+/** How far the news of a timer's end has got. In Calm Corner it is only shown. */
+export type Told = 'shown' | 'chimed' | 'spoken';
+
 /** Storing the end, not a countdown, lets a timer outlive the app being closed. */
 export type Timer =
   | { readonly state: 'ready' }
-  | { readonly state: 'running'; readonly endsAt: Instant }
+  | { readonly state: 'running'; readonly endsAt: Instant; readonly told?: Told }
   | { readonly state: 'paused'; readonly leftMs: number };
 
 export type TimerPhase = Timer['state'] | 'up';
@@ -26,8 +29,16 @@ export function startTimer(timer: Timer, lengthMs: number, now: Instant): Timer 
   return { state: 'running', endsAt: now + (timeLeft(timer, lengthMs, now) || lengthMs) };
 }
 
+/** A tap that comes just too late leaves the timer to end. */
 export function pauseTimer(timer: Timer, lengthMs: number, now: Instant): Timer {
-  return timer.state === 'running' ? { state: 'paused', leftMs: timeLeft(timer, lengthMs, now) } : timer;
+  return timerPhase(timer, lengthMs, now) === 'running'
+    ? { state: 'paused', leftMs: timeLeft(timer, lengthMs, now) }
+    : timer;
+}
+
+/** Notes how far an end has been told, unless the timer was started again meanwhile. */
+export function withEndTold(timer: Timer, endsAt: Instant, told: Told): Timer {
+  return timer.state === 'running' && timer.endsAt === endsAt ? { ...timer, told } : timer;
 }
 
 /** True once the clock has been set back so far that the ring would stand still. Starting it again cures that. */

@@ -2,6 +2,7 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  DestroyRef,
   effect,
   inject,
   input,
@@ -9,6 +10,7 @@ import {
   untracked,
 } from '@angular/core';
 import { Agendas } from '../../../helpers/agenda/agendas';
+import { Announcements } from '../../../helpers/agenda/announcements';
 import { CalmSessions } from '../../../helpers/calm-corner/calm-sessions';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Sound } from '../../../helpers/device/sound';
@@ -82,6 +84,7 @@ export class CalmPage implements ChildPage {
 
     sleepOnChange(() => `${this.withSound()} ${this.phase() === 'finished'}`);
     keepScreenAwake(() => this.stopwatch.seconds() < AWAKE_SECONDS);
+    inject(DestroyRef).onDestroy(inject(Announcements).enter({ name: 'calm' }));
     // A child who needs a break gets it even if these cannot be saved.
     effect(() => void runs.pauseTimersOf(this.child().id).catch(noteError));
     const record = computed(() => {

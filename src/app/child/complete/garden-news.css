@@ -36,22 +36,19 @@ app-star-arch,
 
 .hills {
   inset: auto 0 0;
-  height: calc(var(--unit) * 0.46);
+  height: calc(var(--unit) * 0.56);
   background-size: 100% 100%;
 }
 
+/* Above the buddy's head, so that every plant is seen whole. */
 .behind {
-  inset: auto 1% calc(var(--unit) * 0.35);
+  inset: auto 1% calc(var(--unit) * 0.42);
   display: flex;
   justify-content: space-around;
 }
 
 .behind img {
-  width: calc(var(--unit) * 0.2);
-}
-
-.behind img:only-child {
-  margin-left: 12%;
+  width: calc(var(--unit) * 0.18);
 }
 
 .front {
@@ -64,14 +61,14 @@ app-star-arch {
 
 app-buddy {
   bottom: calc(var(--unit) * 0.02);
-  left: 1%;
-  width: 54%;
+  left: 10%;
+  width: 33%;
 }
 
 .changed {
-  right: 4%;
-  bottom: calc(var(--unit) * 0.05);
-  width: 48%;
+  right: 8%;
+  bottom: calc(var(--unit) * 0.02);
+  width: 40%;
   aspect-ratio: 1;
   background: radial-gradient(closest-side, #fffbe0cc 40%, transparent);
 }
@@ -82,8 +79,8 @@ app-buddy {
 }
 
 .changed[data-change='visited'] {
-  bottom: calc(var(--unit) * 0.12);
-  width: 40%;
+  bottom: calc(var(--unit) * 0.06);
+  width: 34%;
 }
 
 .new {
@@ -91,7 +88,7 @@ app-buddy {
 }
 
 .can {
-  top: -12%;
+  top: -2%;
   left: 40%;
   width: 62%;
   animation: pour 1.6s ease-in-out 2;

@@ -17,12 +17,20 @@ app-buddy {
   translate: 0 22%;
 }
 
+app-timer-ring {
+  width: var(--size);
+  height: var(--size);
+  margin: auto;
+}
+
+/* On the side away from the jar. */
 .medal {
   position: absolute;
+  inset-inline-end: calc(50% + min(18cqw, 28cqh));
   color: var(--star);
   font-size: min(28cqw, 36cqh, 11rem);
-  translate: min(32cqw, 46cqh) max(-28cqw, -28cqh);
-  rotate: 12deg;
+  translate: 0 max(-28cqw, -28cqh);
+  rotate: -12deg;
 }
 
 .routine {

@@ -7,13 +7,22 @@
       <bdi>{{ child().name }}</bdi>
     </p>
     <app-star-total [childId]="child().id" />
-    <app-grown-up-lock [marked]="needsGrownUp()" />
+    <app-grown-up-lock [marked]="glance().waitsForGrownUp" />
   </div>
 
   <div class="spread">
     <div class="scene">
       @if (task) {
-        <app-cue [look]="lookOf(task, task.step)" [buddy]="walking() ? null : child().buddy" pose="wait" />
+        <app-cue [look]="lookOf(task, task.step)" [buddy]="walking() ? null : child().buddy" pose="wait">
+          @let left = glance().timerLeft;
+          @if (left !== null) {
+            <app-timer-ring
+              role="img"
+              [attr.aria-label]="left ? t('Timer running') : t('Time’s up')"
+              [left]="left"
+            />
+          }
+        </app-cue>
       } @else {
         <div class="stage" [class.waiting]="lead.state === 'later'">
           @if (lead.state === 'later') {

@@ -42,6 +42,7 @@ import { GrownUpLock } from '../grown-up-lock';
 import { JarButton } from '../jar/jar-button';
 import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
+import { TimerRing } from '../timer-ring';
 import { TurnAvatar } from '../turn-avatar';
 import { WaitSky } from './wait-sky';
 
@@ -61,6 +62,7 @@ const KIND_WORD_MS = 4000;
     JarButton,
     StarTotal,
     TimePath,
+    TimerRing,
     TurnAvatar,
     WaitSky,
   ],
@@ -81,7 +83,7 @@ export class HomePage implements ChildPage {
   protected readonly agenda = computed(() => this.agendas.of(this.child().id));
   protected readonly others = computed(() => othersOf(this.agenda()));
   protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
-  protected readonly needsGrownUp = computed(() => this.agendas.glanceAt(this.child().id).waitsForGrownUp);
+  protected readonly glance = computed(() => this.agendas.glanceAt(this.child().id));
   /** The routine whose time left is shown, if any. */
   protected readonly walking = computed(() => {
     const { state, offer } = this.agenda().lead;

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { type Jar, levelOf } from '../../../models/rewards/jar';
+import { lookAlikeColour } from '../../../models/rewards/look-alikes';
 import { ART } from '../../art';
 import { PictureView } from '../../picture';
 
@@ -13,7 +14,7 @@ import { PictureView } from '../../picture';
   template: `
     <span class="glass"><span class="pile" [style.background-image]="pattern"></span></span>
     <span class="lid"></span>
-    <span class="goal">
+    <span class="goal" [style.background]="colour()">
       @if (jar().goal; as goal) {
         <app-picture [look]="goal" />
       } @else {
@@ -31,5 +32,9 @@ export class JarFigure {
   protected readonly before = computed(() =>
     levelOf({ ...this.jar(), stars: this.jar().stars - this.gained() }),
   );
+  protected readonly colour = computed(() => {
+    const { goal, choices } = this.jar();
+    return goal && lookAlikeColour(goal, choices);
+  });
   protected readonly pattern = `url(${ART.garden('jar-stars')})`;
 }

@@ -44,6 +44,24 @@ app-picture.photo {
   width: 82%;
 }
 
+.goals .alike {
+  align-content: center;
+  overflow: hidden;
+}
+
+.alike app-picture {
+  width: 54%;
+}
+
+bdi {
+  max-width: calc(var(--tile) - 10px);
+  overflow: hidden;
+  color: #3d3450;
+  font-size: max(12px, var(--tile) * 0.14);
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .goals button[aria-pressed='true'] {
   box-shadow:
     inset 0 0 0 5px var(--go),

@@ -13,14 +13,20 @@
         @if (jar.choices.length > 1) {
           <div class="goals" role="group" [attr.aria-label]="t('Rewards')">
             @for (reward of shown(); track reward.id) {
+              @let colour = lookAlikeColour(reward, jar.choices);
               <button
                 type="button"
                 class="raised"
+                [class.alike]="colour"
+                [style.background]="colour"
                 [attr.aria-label]="reward.title"
                 [attr.aria-pressed]="reward.id === jar.goal?.id"
                 (click)="pick(reward)"
               >
                 <app-picture [look]="reward" />
+                @if (colour) {
+                  <bdi>{{ reward.title }}</bdi>
+                }
               </button>
             }
             @if (pages().length > 1) {

@@ -16,6 +16,7 @@ import { sleepOnChange } from '../../../helpers/taps/tap-guard';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { describeLevel, pagesOf, phrasesOfJar } from '../../../models/rewards/jar';
+import { lookAlikeColour } from '../../../models/rewards/look-alikes';
 import type { Reward } from '../../../models/rewards/reward';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
@@ -53,6 +54,7 @@ export class JarPage implements ChildPage, OnInit {
   protected readonly pages = computed(() => pagesOf(this.jar()?.choices ?? []));
   protected readonly shown = computed(() => this.pages()[this.page()] ?? []);
   protected readonly describeLevel = describeLevel;
+  protected readonly lookAlikeColour = lookAlikeColour;
 
   constructor() {
     sleepOnChange(this.page);

@@ -1,32 +1,75 @@
 .progress {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  gap: var(--gap);
+}
+
+app-dots {
   flex: 1;
 }
 
+app-whose-turn {
+  max-width: 34%;
+}
+
 app-star-total {
-  margin-inline: auto var(--gap);
+  margin-inline-end: var(--gap);
+}
+
+.speaker,
+app-sibling-swap {
+  position: absolute;
+  top: 0;
 }
 
 .speaker {
-  position: absolute;
-  top: 0;
   inset-inline-end: 0;
 }
 
-.whose {
-  position: absolute;
-  top: 0;
+app-sibling-swap {
   inset-inline-start: 0;
-  width: calc(var(--control) * 0.8);
 }
 
-/* On a narrow screen the dots take a line of their own. */
+/* On a narrow screen the dots take a line of their own, and the stars join them to make room for a name. */
 @media (max-width: 520px) {
   .bar {
     flex-wrap: wrap;
   }
 
+  app-whose-turn {
+    flex: 1 1 0;
+    justify-content: center;
+    max-width: none;
+  }
+
   .progress {
     flex-basis: 100%;
     order: 1;
+    min-width: 0;
+  }
+
+  app-whose-turn + .progress {
+    padding-inline-start: var(--control);
+  }
+
+  app-whose-turn + .progress app-star-total {
+    --control: 48px;
+    justify-content: center;
+    min-width: 52px;
+    margin-block: -5px;
+  }
+
+  app-back-arrow + .progress {
+    display: contents;
+  }
+
+  app-back-arrow + .progress app-dots {
+    flex-basis: 100%;
+    order: 1;
+  }
+
+  app-back-arrow + .progress app-star-total {
+    margin-inline-start: auto;
   }
 }

@@ -11,9 +11,13 @@
     } @else {
       <div class="bar">
         <app-back-arrow (back)="navigation.toHome(child().id)" />
-        <app-sibling-swap [child]="child()" />
-        <app-dots class="progress" counts="tasks" [done]="progress.done" [total]="progress.total" />
-        <app-star-total [childId]="child().id" />
+        @if (children().length > 1) {
+          <app-whose-turn [child]="child()" [opensPicker]="children().length > 2 && navigation.takesTurns" />
+        }
+        <div class="progress">
+          <app-dots counts="tasks" [done]="progress.done" [total]="progress.total" />
+          <app-star-total [childId]="child().id" />
+        </div>
         <button type="button" class="round raised" [attr.aria-label]="t('Calm Corner')" routerLink="calm">
           <app-calm-icon />
         </button>
@@ -27,20 +31,10 @@
             [pose]="burst() ? 'cheer' : 'wait'"
           >
             @if (task.timerSeconds > 0) {
-              <app-ring-timer
-                [task]="task"
-                (changed)="changeTimer(task, $event)"
-                (rang)="ring()"
-                (stuck)="restartTimer()"
-              />
+              <app-ring-timer [task]="task" (changed)="changeTimer(task, $event)" />
             }
             @if (children().length === 2) {
-              <app-avatar
-                class="whose"
-                role="img"
-                [attr.aria-label]="t('{name}’s turn', { name: child().name })"
-                [child]="child()"
-              />
+              <app-sibling-swap [child]="child()" />
             }
             @if (canRead(task)) {
               <button
@@ -67,7 +61,7 @@
             (skip)="skip(task)"
           >
             @if (burst(); as paid) {
-              <app-star-burst [stars]="paid.stars" (faded)="burst.set(null)" />
+              <app-star-burst [look]="paid.look" [stars]="paid.stars" (faded)="burst.set(null)" />
             }
           </app-task-buttons>
         </div>

@@ -11,11 +11,12 @@ import {
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agenda/agendas';
+import { Announcements } from '../../../helpers/agenda/announcements';
 import { Children } from '../../../helpers/children/children';
 import { Clock } from '../../../helpers/clock';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Sound } from '../../../helpers/device/sound';
-import { noteError } from '../../../helpers/errors';
+
 import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
@@ -23,6 +24,7 @@ import { Speech } from '../../../helpers/speech/speech';
 import { sleepOnChange, TapGuard } from '../../../helpers/taps/tap-guard';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
+import type { Look } from '../../../models/media/media';
 import { lookOf } from '../../../models/routines/task';
 import {
   canSkip,
@@ -36,11 +38,10 @@ import {
   starsFor,
   type TimerChange,
 } from '../../../models/runs/run';
-import { TIMES_UP } from '../../../models/runs/timer';
-import { appPhrases, phrasesOf } from '../../../models/speech/phrase';
+import { phrasesOf } from '../../../models/speech/phrase';
 import { LOOK_MS } from '../../../models/taps/press';
 import { t } from '../../../models/words';
-import { AvatarView } from '../../avatar';
+
 import { BackArrow } from '../../back-arrow';
 import { GateQuestion } from '../../gate/gate-question';
 import { Icon } from '../../icon';
@@ -56,12 +57,12 @@ import { RingTimer } from './ring-timer';
 import { StarBurst } from './star-burst';
 import { TaskButtons } from './task-buttons';
 import { TaskWords } from './task-words';
+import { WhoseTurn } from './whose-turn';
 
 @Component({
   selector: 'app-player-page',
   imports: [
     RouterLink,
-    AvatarView,
     BackArrow,
     CalmIcon,
     Cue,
@@ -75,6 +76,7 @@ import { TaskWords } from './task-words';
     TaskButtons,
     TaskWords,
     TimePath,
+    WhoseTurn,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './player-page.html',
@@ -112,14 +114,15 @@ export class PlayerPage implements ChildPage {
   protected readonly buddyWalks = computed(() => this.agendas.walkOf(this.key()) !== null);
   /** The gate's question is up, for a task that is done with a grown-up. */
   protected readonly askingGrownUp = linkedSignal({ source: this.place, computation: () => false });
-  /** The stars that the last Done paid, while they burst. */
-  protected readonly burst = signal<{ stars: number } | null>(null);
+  /** The stars that the last Done paid and what they were for, while they burst. */
+  protected readonly burst = signal<{ stars: number; look: Look } | null>(null);
   protected readonly canSkip = canSkip;
   protected readonly lookOf = lookOf;
   protected readonly progressOf = progressOf;
   private announced?: string;
 
   constructor() {
+    const announcements = inject(Announcements);
     const guard = inject(TapGuard);
     // A device left on a task when the family goes out must not stay lit all day.
     keepScreenAwake(() => {
@@ -127,11 +130,13 @@ export class PlayerPage implements ChildPage {
       return run !== undefined && isAtIt(run, this.clock.now());
     });
     sleepOnChange(this.askingGrownUp);
-    effect(() => {
+    effect((onCleanup) => {
       this.place();
+      const key = this.key();
       untracked(() => {
         guard.sleep(LOOK_MS);
         this.announce();
+        if (this.isPlaying()) onCleanup(announcements.enter({ name: 'task', key }));
       });
     });
 
@@ -155,7 +160,7 @@ export class PlayerPage implements ChildPage {
   protected async finish(run: Run, task: QueuedTask, by: Finisher): Promise<void> {
     this.askingGrownUp.set(false);
     if (!(await this.save(() => this.runs.finishTask(run, task.id, by)))) return;
-    this.burst.set({ stars: starsFor(run, task) });
+    this.burst.set({ stars: starsFor(run, task), look: task });
     this.sound.play('star', this.tint());
   }
 
@@ -169,16 +174,6 @@ export class PlayerPage implements ChildPage {
 
   protected changeTimer({ id }: QueuedTask, change: TimerChange): void {
     void this.save(() => this.runs.changeTimer(this.key(), id, change));
-  }
-
-  /** No tap asked for this, so it is tried once and a failure is not the child's concern. */
-  protected restartTimer(): void {
-    this.runs.restartStalledTimer(this.key()).catch(noteError);
-  }
-
-  protected ring(): void {
-    this.sound.play('chime', this.tint());
-    this.speech.announce(this.child(), appPhrases(t(TIMES_UP)));
   }
 
   private async save(change: () => Promise<void>): Promise<boolean> {

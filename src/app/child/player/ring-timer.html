@@ -13,7 +13,12 @@
     />
   }
 </svg>
-<button type="button" [attr.aria-label]="t(control().label)" (click)="toggle()">
+<button
+  type="button"
+  [attr.aria-label]="t(control().label)"
+  (pointerdown)="aimedAt = now"
+  (click)="toggle($event)"
+>
   <span class="round raised"><app-icon [name]="control().icon" /></span>
 </button>
 <span class="digits" role="timer">{{ digits() }}</span>

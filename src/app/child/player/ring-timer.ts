@@ -1,13 +1,13 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
-import { sleepOnChange } from '../../../helpers/taps/tap-guard';
+
 import { type QueuedTask, type TimerChange, timerLength } from '../../../models/runs/run';
 import {
   describeTimeLeft,
-  isStalled,
   pauseTimer,
   startTimer,
   timeLeft,
+  type TimerPhase,
   timerPhase,
 } from '../../../models/runs/timer';
 import { msg, t } from '../../../models/words';
@@ -31,10 +31,7 @@ const CONTROLS = {
 export class RingTimer {
   readonly task = input.required<QueuedTask>();
   readonly changed = output<TimerChange>();
-  /** It reached zero while on screen. */
-  readonly rang = output();
-  /** The clock was set back, so it would stand still. */
-  readonly stuck = output();
+
   private readonly clock = inject(Clock);
 
   private readonly reading = computed(
@@ -47,22 +44,12 @@ export class RingTimer {
   protected readonly digits = computed(() => describeTimeLeft(this.left()));
   protected readonly control = computed(() => CONTROLS[this.phase()]);
 
-  constructor() {
-    sleepOnChange(this.phase);
-    let running: string | undefined;
-    effect(() => {
-      const { id } = this.task();
-      const phase = this.phase();
-      if (running === id && phase === 'up') this.rang.emit();
-      running = phase === 'running' ? id : undefined;
-    });
-    const standsStill = computed(() => isStalled(...this.reading()));
-    effect(() => {
-      if (standsStill()) this.stuck.emit();
-    });
-  }
+  /** What it showed when the finger landed. A press meant to pause it must not start it again as it ends. */
+  protected aimedAt: TimerPhase | null = null;
 
-  protected toggle(): void {
-    this.changed.emit(this.phase() === 'running' ? pauseTimer : startTimer);
+  protected toggle({ detail }: MouseEvent): void {
+    const phase = (detail > 0 ? this.aimedAt : null) ?? this.phase();
+    this.aimedAt = null;
+    this.changed.emit(phase === 'running' ? pauseTimer : startTimer);
   }
 }

@@ -27,12 +27,29 @@
   display: flex;
   align-items: center;
   gap: 0.1em;
-  font-size: 50cqh;
+  font-size: min(42cqh, 17cqw);
   animation: pop var(--length) ease-out;
 }
 
+.plate {
+  display: grid;
+  place-items: center;
+  width: 2.1em;
+  height: 2.1em;
+  border-radius: 50%;
+  background: var(--plate);
+}
+
+app-picture {
+  width: 72%;
+}
+
+app-picture.photo {
+  width: 94%;
+}
+
 .prize app-icon {
-  font-size: 1.5em;
+  font-size: 1.2em;
   filter: drop-shadow(0 3px 0 #b9811380);
 }
 

@@ -1,10 +1,13 @@
 import { ChangeDetectionStrategy, Component, DestroyRef, inject, input, output } from '@angular/core';
+import type { Look } from '../../../models/media/media';
 import { LOOK_MS } from '../../../models/taps/press';
 import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
 
+/** What a Done paid, beside the picture of the task that it was for. */
 @Component({
   selector: 'app-star-burst',
-  imports: [Icon],
+  imports: [Icon, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { 'aria-hidden': 'true', '[style.--length.ms]': 'lengthMs' },
   styleUrl: './star-burst.css',
@@ -13,6 +16,7 @@ import { Icon } from '../../icon';
       <app-icon class="spark" name="star" [style.--angle.deg]="angle" />
     }
     <span class="prize">
+      <span class="plate"><app-picture [look]="look()" /></span>
       <app-icon [name]="stars() > 0 ? 'star' : 'done'" />
       @if (stars() > 0) {
         <b>+{{ stars() }}</b>
@@ -22,6 +26,7 @@ import { Icon } from '../../icon';
 })
 export class StarBurst {
   readonly stars = input.required<number>();
+  readonly look = input.required<Look>();
   readonly faded = output();
   protected readonly angles = [-35, -10, 15, 38, 142, 165, 190, 215];
   /** Over just as the next task starts taking taps. */

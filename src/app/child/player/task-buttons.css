@@ -51,7 +51,8 @@ small {
   :host {
     grid-template: auto minmax(var(--control), auto) / minmax(0, 1fr);
     gap: calc(var(--gap) + 12px);
-    margin-bottom: -2vh;
+    --overhang: -2vh;
+    margin-bottom: var(--overhang);
   }
 
   .skip {

@@ -1,0 +1,51 @@
+:host(.showing) {
+  --picture: clamp(30px, 6vh, 64px);
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  gap: 0.6em;
+  padding: max(0.25em, var(--safe-top)) max(0.6em, var(--safe-right)) 0.25em max(0.6em, var(--safe-left));
+  background: #3a5f8c;
+  color: #fffdf7;
+  font:
+    700 clamp(0.75rem, 4vmin, 1.5rem) / 1.15 Andika,
+    system-ui,
+    sans-serif;
+}
+
+img,
+app-avatar {
+  flex: none;
+  display: grid;
+  box-sizing: border-box;
+  width: var(--picture);
+  height: var(--picture);
+  padding: calc(var(--picture) * 0.12);
+  border-radius: 50%;
+  background: #fffdf7;
+}
+
+.who {
+  display: flex;
+  align-items: center;
+  gap: 0.25em;
+  min-width: var(--picture);
+  max-width: 40%;
+}
+
+bdi {
+  overflow: hidden;
+  font-size: 1.2em;
+  line-height: 1.4;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.who:only-of-type {
+  flex: none;
+}
+
+p {
+  margin: 0;
+}
