@@ -1,14 +1,19 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { colord } from 'colord';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { emptyRoutine, STANDARD_IDS } from '../routines/standard-routines';
 import { withStarterTasks } from '../routines/starter-routine';
 import { lookOf } from '../routines/task';
 import { titleProblem } from '../routines/task-form';
+import { EVERYDAY_TASKS } from './everyday-tasks.fixture';
 import { PICTURE_TITLES, PICTURES } from './picture';
-import { findPictures, labelOf } from './picture-catalogue';
+import { descriptionOf, findPictures, labelOf } from './picture-catalogue';
 
 const found = (typed) => findPictures(typed).flatMap(({ pictures }) => pictures);
+
+/** Without the other skin tones of the same person. */
+const SUBJECTS = PICTURES.filter((picture) => !/-(light|dark)$/.test(picture));
 
 const RELEASED_IN_0_1 =
   `star wake-up make-bed toilet soap sponge toothbrush hairbrush shirt trousers dress socks
@@ -30,13 +35,24 @@ describe('the catalogue', () => {
     );
   });
 
-  it('gives each picture a label and a valid title of its own', () => {
+  it('gives each subject a label and a valid title of its own, and each picture a name', () => {
+    const names = PICTURES.map((picture) => `${descriptionOf(picture)} ${labelOf(picture)}`);
+    expect(new Set(names).size).toBe(PICTURES.length);
     const titles = Object.values(PICTURE_TITLES);
     expect([new Set(PICTURES.map(labelOf)).size, new Set(titles).size]).toEqual([
-      PICTURES.length,
-      PICTURES.length,
+      SUBJECTS.length,
+      SUBJECTS.length,
     ]);
     expect(titles.filter(titleProblem)).toEqual([]);
+  });
+
+  it('has no strong red, since children see every picture', () => {
+    const isRed = ({ h, s, l }) => (h < 17 || h > 340) && s > 50 && l > 22 && l < 70;
+    const coloursOf = (picture) =>
+      readFileSync(`public/pictures/${picture}.svg`, 'utf8').match(/(?<=")#(?:[\da-f]{3}){1,2}(?=")/gi);
+    expect(
+      PICTURES.filter((picture) => coloursOf(picture).some((hex) => isRed(colord(hex).toHsl()))),
+    ).toEqual([]);
   });
 });
 
@@ -44,6 +60,10 @@ describe('searching', () => {
   it('shows everything, in groups, for a blank', () => {
     expect(found('  ')).toEqual(PICTURES);
     expect(findPictures('').map(({ name }) => name)).toContain('Treats');
+  });
+
+  it('puts each subject first for its own title', () => {
+    expect(SUBJECTS.map((picture) => found(PICTURE_TITLES[picture])[0])).toEqual(SUBJECTS);
   });
 
   it('finds every picture by its title, and by its label as it is being typed', () => {
@@ -54,23 +74,50 @@ describe('searching', () => {
     }
   });
 
+  it('puts a fitting picture first for each of fifty everyday tasks', () => {
+    const tasks = Object.entries(EVERYDAY_TASKS);
+    expect(tasks).toHaveLength(50);
+    expect(tasks.filter(([task, fitting]) => !fitting.includes(found(task)[0]))).toEqual([]);
+  });
+
+  it.each(
+    'wait flush wipe zip undress haircut deodorant nails vacuum dishwasher violin retainer bedtime dad grandma'.split(
+      ' ',
+    ),
+  )('puts the picture of %s first', (word) => {
+    expect(found(word)[0]).toBe(word);
+  });
+
+  it.each([
+    ['Pull pants down', 'trousers-down'],
+    ['Pull your pants up', 'trousers-up'],
+    ['Shoes on', 'shoes'],
+    ['Take off your shoes', 'shoes-off'],
+    ['teeth', 'toothbrush'],
+    ['zipping', 'zip'],
+    ['Extra screen time', 'television'],
+  ])('for %j, puts %s first', (typed, picture) => {
+    expect(found(typed)[0]).toBe(picture);
+  });
+
   it.each([
     ['  PÓTTY ', ['potty']],
     ['ｉｎｈａｌｅｒ', ['inhaler']],
     ['asthma', ['inhaler']],
-    ['diaper', ['nappy', 'underwear']],
-    ['nappies', ['nappy', 'underwear']],
-    ['pants', ['nappy', 'underwear', 'underwear-and-socks', 'trousers', 'trousers-or-skirt']],
+    ['diaper', ['nappy']],
+    ['nappies', ['nappy']],
     ['pajamas', ['pyjamas']],
     ['sneakers', ['shoes']],
     ['brushing   teeth', ['toothbrush']],
     ['PE kit', ['sports-kit']],
     ['swimming bag', ['swimming-kit']],
     ['put on my purple jumper', ['jumper']],
+    ['Take out the trash', ['bin']],
+    ['Stay up late', []],
     ['zebra', []],
     ['(*', []],
     ['🦄', []],
-  ])('%j finds %j', (typed, pictures) => {
+  ])('%j finds only %j', (typed, pictures) => {
     expect(found(typed)).toEqual(pictures);
   });
 

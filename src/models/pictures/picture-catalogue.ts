@@ -1,21 +1,56 @@
-import { difference, once } from 'es-toolkit';
-import { msg, t } from '../words';
+import { once, sumBy } from 'es-toolkit';
+import { type Message, msg, t } from '../words';
 import { type Picture, PICTURE_TITLES } from './picture';
 import { PICTURE_LIST } from './picture-list';
+import { likeness, withForms, type Word, wordsOf } from './word-match';
 
 export interface PictureGroup {
   readonly name: string;
   readonly pictures: readonly Picture[];
 }
 
-const entries = once(() =>
-  PICTURE_LIST.flatMap(({ name, pictures }) =>
-    Object.entries(pictures).map(([key, [label, otherWords]]) => {
+interface Entry {
+  readonly picture: Picture;
+  readonly label: string;
+  readonly description: string;
+  /** Its label and its title, as `phraseOf` gives them. */
+  readonly names: readonly string[];
+  readonly words: readonly (Word & { readonly weight: number })[];
+}
+
+/** How much a word counts, by where the picture has it. */
+const WEIGHTS = { label: 3, otherWords: 2.2, title: 2 };
+
+/** Words that find no picture beside a more telling one. They only settle a close call: "shoes off", "shoes on". */
+const FILLERS = msg(
+  'a an and or the my your his her their some to on off in into out up down of for with at before after put go get have do take say use see time',
+);
+const FILLER_SHARE = 0.1;
+
+function phraseOf(text: string): string {
+  return wordsOf(text).join(' ');
+}
+
+function weighted(text: Message | undefined, weight: number): Entry['words'] {
+  return text ? wordsOf(t(text)).map((word) => ({ ...withForms(word), weight })) : [];
+}
+
+const entries = once((): Entry[] =>
+  PICTURE_LIST.flatMap(({ pictures }) =>
+    Object.entries(pictures).map(([key, [label, otherWords, description]]) => {
       const picture = key as Picture;
-      const words = wordsOf(
-        [label, PICTURE_TITLES[picture], otherWords].map((each) => each && t(each)).join(' '),
-      );
-      return { picture, group: t(name), label: t(label), words };
+      const title = PICTURE_TITLES[picture];
+      return {
+        picture,
+        label: t(label),
+        description: description ? t(description) : '',
+        names: [phraseOf(t(label)), phraseOf(t(title))],
+        words: [
+          ...weighted(label, WEIGHTS.label),
+          ...weighted(title, WEIGHTS.title),
+          ...weighted(otherWords, WEIGHTS.otherWords),
+        ],
+      };
     }),
   ),
 );
@@ -25,45 +60,55 @@ export function labelOf(picture: Picture): string {
   return entries().find((entry) => entry.picture === picture)?.label ?? '';
 }
 
-/** Words that say nothing about which picture is meant. */
-const FILLERS = msg('a an and the my your his her their to on in of for put go get have do');
+/** What tells a picture from others with the same label, for someone who cannot see it. Most need nothing. */
+export function descriptionOf(picture: Picture): string {
+  return entries().find((entry) => entry.picture === picture)?.description ?? '';
+}
 
-/** Without case, accents or punctuation. */
-function wordsOf(text: string): string[] {
-  return (
-    text
-      .normalize('NFKD')
-      .replace(/\p{M}/gu, '')
-      .toLowerCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? []
+/** What one typed word gives each entry. The fewer pictures it fits, the more it says. */
+function pointsFor(typed: string): number[] {
+  const sought = withForms(typed);
+  const fits = entries().map(({ words }) =>
+    Math.max(...words.map((word) => likeness(sought, word) * word.weight)),
   );
+  const rarity = Math.log(1 + fits.length / (fits.filter(Boolean).length || 1));
+  return fits.map((fit) => fit * rarity);
 }
 
-/** A word matches from its start, since it may be half typed, and in another form: "nappies", "brushing". */
-function matches(typed: string, words: readonly string[]): boolean {
-  const stem = typed.replace(/(?<=...)(ies|es|s|ing)$/, '');
-  const forms = [stem, `${stem}e`, `${stem}y`];
-  return words.some((word) => word.startsWith(typed) || forms.includes(word));
+/** The best match, then the others that fit as many of the telling words. */
+function ranked(phrase: string): Picture[] {
+  const all = [...new Set(wordsOf(phrase))];
+  const fillers = wordsOf(t(FILLERS));
+  const isFiller = (word: string): boolean =>
+    fillers.includes(word) && !all.every((each) => fillers.includes(each));
+  const telling = all.filter((word) => !isFiller(word)).map(pointsFor);
+  const slight = all.filter(isFiller).map(pointsFor);
+  const matches = entries()
+    .map(({ picture, label, names }, index) => {
+      const pointsIn = (points: readonly number[]): number => points[index] ?? 0;
+      return {
+        picture,
+        named: Number(names.includes(phrase)),
+        fitted: telling.filter(pointsIn).length,
+        score: sumBy(telling, pointsIn) + FILLER_SHARE * sumBy(slight, pointsIn),
+        labelWords: wordsOf(label).length,
+      };
+    })
+    .filter(({ fitted }) => fitted > 0)
+    .sort((a, b) => b.named - a.named || b.score - a.score || a.labelWords - b.labelWords);
+  return matches.filter(({ fitted }) => fitted >= (matches[0]?.fitted ?? 0)).map(({ picture }) => picture);
 }
 
-/**
- * The groups that hold a match for what was typed, each with only its matches. A blank matches all.
- * Of several words, such as a whole title, the pictures that match the most are found.
- */
+/** A blank gives every group, and a group's whole name that group. Other text gives one group, best match first, or none. */
 export function findPictures(typed: string): PictureGroup[] {
-  const all = [...new Set(wordsOf(typed))];
-  const telling = difference(all, wordsOf(t(FILLERS)));
-  const sought = telling.length > 0 ? telling : all;
-  // A group's name counts only in full, or every "wash" would bring the toilet.
-  const scores = entries().map(({ words, group }) =>
-    wordsOf(group).join() === all.join()
-      ? sought.length
-      : sought.filter((word) => matches(word, words)).length,
-  );
-  const best = Math.max(typed.trim() === '' ? 0 : 1, ...scores);
-  const found = entries().filter((_, index) => scores[index] === best);
-  return [...new Set(found.map(({ group }) => group))].map((name) => ({
-    name,
-    pictures: found.filter(({ group }) => group === name).map(({ picture }) => picture),
+  const groups = PICTURE_LIST.map(({ name, pictures }) => ({
+    name: t(name),
+    pictures: Object.keys(pictures) as Picture[],
   }));
+  if (typed.trim() === '') return groups;
+  const phrase = phraseOf(typed);
+  const group = groups.find(({ name }) => phraseOf(name) === phrase);
+  if (group) return [group];
+  const pictures = ranked(phrase);
+  return pictures.length > 0 ? [{ name: t('Best matches'), pictures }] : [];
 }

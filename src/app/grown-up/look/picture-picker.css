@@ -110,8 +110,13 @@ h3 {
 }
 
 img {
+  box-sizing: content-box;
   width: 48px;
   height: 48px;
+  padding: 5px;
+  border-radius: 12px;
+  /* Dark hair and dark clothes would vanish in dark mode. */
+  background: var(--plate);
 }
 
 app-picture {

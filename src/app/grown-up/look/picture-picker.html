@@ -45,7 +45,9 @@
               [attr.aria-current]="picture === look().picture && !look().photo"
               (click)="pictureChosen.emit(picture); dialog.close()"
             >
-              <img [appSrcWhenSeen]="art.picture(picture)" alt="" />{{ labelOf(picture) }}
+              <img [appSrcWhenSeen]="art.picture(picture)" [alt]="descriptionOf(picture)" />{{
+                labelOf(picture)
+              }}
             </button>
           }
         </div>

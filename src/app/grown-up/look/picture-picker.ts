@@ -15,7 +15,7 @@ import { noteError } from '../../../helpers/errors';
 import { Media } from '../../../helpers/media/media';
 import type { Look } from '../../../models/media/media';
 import type { Picture } from '../../../models/pictures/picture';
-import { findPictures, labelOf } from '../../../models/pictures/picture-catalogue';
+import { descriptionOf, findPictures, labelOf } from '../../../models/pictures/picture-catalogue';
 import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
@@ -41,6 +41,7 @@ export class PicturePicker {
   protected readonly t = t;
   protected readonly art = ART;
   protected readonly labelOf = labelOf;
+  protected readonly descriptionOf = descriptionOf;
   protected readonly search = signal('');
   protected readonly groups = computed(() => findPictures(this.search()));
   /** Null until they are known, so that their arrival moves no picture from under a finger. */
