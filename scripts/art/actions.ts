@@ -3,7 +3,7 @@ import { arrow, at, drawn, fill, icon, mirrored, stroke, turned } from './parts'
 
 const PINCH = icon('pinching-hand');
 const FLAT_HAND = icon('raised-back-of-hand');
-const NAILS = 'M51.5 16v4M67 10v4M82.5 16v4M97 32v3';
+const NAILS = 'M50.5 17v4M66 11v4M80.5 18v4M94.5 34v3';
 const CLIPPERS =
   stroke('#78909c', 13, 'M-4 62q0-10 12-10l118 16L8 88q-12 0-12-10') +
   stroke('#cfd8dc', 4, 'M10 50l100 14') +
@@ -80,7 +80,7 @@ export const ACTIONS: Partial<Record<Picture, string[]>> = {
   ],
   nails: [
     at(-6, 12, 104, FLAT_HAND + stroke('#e59600', 9.5, NAILS) + stroke('#fff0ee', 7.5, NAILS)),
-    at(72, 36, 58, turned(84, CLIPPERS)),
+    at(70, 36, 58, turned(90, CLIPPERS)),
   ],
   undress: [
     at(26, 74, 64, turned(80, icon('jeans'))),

@@ -116,7 +116,7 @@ img {
   padding: 5px;
   border-radius: 12px;
   /* Dark hair and dark clothes would vanish in dark mode. */
-  background: var(--plate);
+  background: #fffdf7;
 }
 
 app-picture {
