@@ -4,12 +4,15 @@ import { Family } from '../helpers/family/family';
 import { LossWatch } from '../helpers/family/loss-watch';
 import { NextPhotos } from '../helpers/media/next-photos';
 import { Photos } from '../helpers/media/photos';
+import { Sweeps } from '../helpers/media/sweeps';
 import { CrashReports } from '../helpers/online/crash-reports';
+import { LeftOverBanner } from '../helpers/online/left-over-banner';
 import { keepFocus } from './child/keep-focus';
 import { TimerNotice } from './child/timer-notice';
 
 /** The work that can wait until the first screen has been drawn. This file is loaded only then. */
 export function afterStart(injector: Injector): void {
+  injector.get(LeftOverBanner);
   addTimerNotice(injector);
   keepFocus(injector);
   injector.get(LossWatch);
@@ -17,6 +20,7 @@ export function afterStart(injector: Injector): void {
   void injector.get(Family).sweepMedia();
   injector.get(Photos).recover();
   injector.get(NextPhotos);
+  injector.get(Sweeps);
   injector.get(CrashReports).start();
 }
 
