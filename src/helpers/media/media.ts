@@ -63,7 +63,7 @@ export class Media {
     try {
       const content = this.readyUrlOf(name) ? null : await this.files.read(name);
       if (content && !this.readyUrlOf(name)) {
-        this.forgetUrl(name);
+        this.forget(name);
         this.urls.set(name, URL.createObjectURL(content));
       }
       return this.urls.get(name) ?? null;
@@ -123,14 +123,15 @@ export class Media {
   private async removeAllBut(kept: ReadonlySet<string>): Promise<void> {
     for (const { name } of await this.files.list()) {
       if (kept.has(name) || this.added.has(name)) continue;
-      this.forgetUrl(name);
+      this.forget(name);
       await this.files.remove(name).catch(noteError);
     }
     if (this.scratchDue) await this.files.removeScratch();
     this.scratchDue = false;
   }
 
-  private forgetUrl(name: string): void {
+  /** Lets go of what memory holds of a file, so that it is read again. */
+  forget(name: string): void {
     const url = this.urls.get(name);
     if (url) URL.revokeObjectURL(url);
     this.urls.delete(name);
