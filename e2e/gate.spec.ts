@@ -1,6 +1,22 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { at, expect, test } from './support/app';
 
 const KIT = [{ name: 'Kit' }];
+
+/** The names and values that the browser hands to a screen reader. */
+async function heardByScreenReader(page) {
+  const { nodes } = await (await page.context().newCDPSession(page)).send('Accessibility.getFullAXTree');
+  const heard = nodes
+    .filter(({ role }) => role?.value !== 'RootWebArea')
+    .flatMap(({ name, value }) => [name?.value, value?.value])
+    .join(' ');
+  expect(heard).toContain('••••');
+  await expect(page.getByLabel('PIN', { exact: true }).and(page.locator('input'))).toHaveAttribute(
+    'type',
+    'password',
+  );
+  return heard;
+}
 
 test('a tap on the lock shows a hint, and only a two-second hold or the keyboard opens the gate', async ({
   app,
@@ -84,16 +100,20 @@ test("leaving by the browser's back button locks grown-up mode too", async ({ ap
 test('Grown-up Home offers a PIN once, which then takes the place of the sum', async ({ app, page }) => {
   const enter = async (pin) => {
     await app.field('PIN').fill(pin);
+    expect(await heardByScreenReader(page)).not.toContain(pin);
     await app.tap('Enter');
   };
   await app.open(KIT);
   await app.enterGrownUpMode();
   await app.tap('Set a PIN');
+  await app.passCheck();
+  await expect(app.field('PIN')).toBeFocused();
   await app.field('PIN').fill('0420');
   await app.field('PIN again').fill('0421');
   await app.tap('Save');
   await expect(app.text('The two PINs are different.')).toBeVisible();
   await app.field('PIN again').fill('0420');
+  expect(await heardByScreenReader(page)).not.toContain('0420');
   await app.tap('Save');
   await app.expectHeading('Grown-ups');
   await expect(app.button('Set a PIN')).toHaveCount(0);
@@ -112,6 +132,63 @@ test('Grown-up Home offers a PIN once, which then takes the place of the sum', a
   await app.enterGrownUpMode();
   await app.tap('No thanks');
   await expect(app.button('Set a PIN')).toHaveCount(0);
+});
+
+test('a lucky guess at the gate cannot set a PIN, and changing or removing one needs it', async ({
+  app,
+  page,
+}) => {
+  const storedPin = async () => (await app.rows("SELECT value FROM settings WHERE name = 'pin';"))[0]?.value;
+  await app.open(KIT);
+  await app.enterGrownUpMode();
+  await page.goto(`${app.origin}/#/grown-up/pin`);
+  await expect(app.field('Answer')).toBeFocused();
+  await app.answerGate(false);
+  await expect(page.locator('app-pin-page input')).toHaveCount(0);
+  await app.wake();
+  await page.locator('ion-modal').getByRole('button', { name: 'Back' }).tap();
+  await app.expectHeading('Settings');
+
+  await app.tap(/^Set a PIN/);
+  await app.passCheck();
+  await app.field('PIN').fill('0420');
+  await app.field('PIN again').fill('0420');
+  await app.tap('Save', /^Change PIN/);
+  await app.expectHeading('One more check');
+  await page.goBack();
+  await app.expectHeading('Settings');
+  await app.tap(/^Change PIN/);
+  await app.field('PIN').fill('1111');
+  await app.tap('Enter');
+  await expect(app.text('That is not the PIN')).toBeVisible();
+  await expect(page.getByText('Remove PIN')).toHaveCount(0);
+  expect(await storedPin()).toBe('"0420"');
+  await app.field('PIN').fill('0420');
+  await app.tap('Enter', 'Remove PIN');
+  await expect.poll(storedPin).toBe('null');
+});
+
+test('a right answer brings no new question while grown-up mode loads slowly', async ({ app, page }) => {
+  const scripts = readdirSync('www').filter((name) => name.endsWith('.js'));
+  const grownUpMode = scripts.find((name) => readFileSync(`www/${name}`).includes('app-grown-up-shell'));
+  let release;
+  const slow = new Promise((resolve) => (release = resolve));
+  await page.route(`**/${grownUpMode}`, (route) => slow.then(() => route.continue()));
+  await app.open(KIT);
+  await app.holdLock();
+  await app.answerGate(false);
+  await app.answerGate();
+  await expect(app.text('One moment')).toBeVisible();
+  await expect(app.text(/What is|Not quite/)).toHaveCount(0);
+  await expect(page.getByRole('button')).toHaveCount(1);
+
+  await app.leaveUntil(at('07:32'));
+  await app.answerGate();
+  await app.tap('Back');
+  await app.holdLock();
+  await app.answerGate();
+  release();
+  await app.expectHeading('Grown-ups');
 });
 
 const draftOf = async (app) => (await app.rows("SELECT value FROM settings WHERE name = 'draft';"))[0]?.value;

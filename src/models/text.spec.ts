@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { checkedChild, nameProblem, newChildDetails } from './children/child';
-import { cleanText, deleteWordProblem, parseWholeNumber } from './text';
+import { cleanText, deleteWordProblem, graphemeCount, parseWholeNumber } from './text';
 
 describe('typed text', () => {
   it('counts graphemes, so 29 letters and a unicorn fit whole', () => {
@@ -43,8 +43,18 @@ describe('typed text', () => {
     );
   });
 
-  it('accepts DELETE in any case, with stray spaces', () => {
-    expect(['DELETE', ' delete ', 'Delete'].map(deleteWordProblem)).toEqual([null, null, null]);
+  it('counts accents, flags and joined emoji as one each where there is no segmenter', () => {
+    const texts = ['', 'Ste\u030cpa\u0301n', '🇨🇿🇬🇧', '👩🏽‍🚀1️⃣', '👨‍👩‍👧 🏴󠁧󠁢󠁷󠁬󠁳󠁿', 'سَلمى'];
+    const counts = texts.map(graphemeCount);
+    vi.stubGlobal('Intl', {});
+    const rough = texts.map(graphemeCount);
+    vi.unstubAllGlobals();
+    expect(rough).toEqual(counts);
+  });
+
+  it('accepts DELETE in any case or width, with stray spaces', () => {
+    for (const typed of ['DELETE', ' delete ', 'Delete', 'ＤＥＬＥＴＥ', '\u3000ｄｅｌｅｔｅ'])
+      expect(deleteWordProblem(typed)).toBeNull();
     expect(deleteWordProblem('delet')).toBe('Type DELETE to confirm.');
   });
 

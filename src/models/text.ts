@@ -6,6 +6,9 @@ let graphemes: Intl.Segmenter | undefined;
 /** The longest emoji take 15 UTF-16 units. Piles of combining marks past this count as too long. */
 const MAX_UNITS_PER_GRAPHEME = 32;
 
+/** For Firefox before 125, which has no segmenter: a flag, or a character with its marks and joined parts. */
+const ROUGH_GRAPHEME = /\p{RI}{2}|.(?:\u200d\p{ExtPict}|\p{M}|\p{EMod}|\p{Gr_Ext}|\u200d)*/gu;
+
 const VISIBLE = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800]/u;
 
 /** Text as it is stored. Control characters become spaces, because a NUL cuts bound SQL text short. */
@@ -17,6 +20,7 @@ export function cleanText(typed: string): string {
 }
 
 export function graphemeCount(text: string): number {
+  if (!(Intl as Partial<typeof Intl>).Segmenter) return text.match(ROUGH_GRAPHEME)?.length ?? 0;
   graphemes ??= new Intl.Segmenter(undefined, { granularity: 'grapheme' });
   return [...graphemes.segment(text)].length;
 }
@@ -42,9 +46,8 @@ export function titleTextProblem(typed: string, max: number): string | null {
 
 export function deleteWordProblem(typed: string): string | null {
   const word = t('DELETE');
-  return cleanText(typed).toLowerCase() === word.toLowerCase()
-    ? null
-    : t('Type {word} to confirm.', { word });
+  const plain = (text: string): string => cleanText(text).normalize('NFKC').toUpperCase();
+  return plain(typed) === plain(word) ? null : t('Type {word} to confirm.', { word });
 }
 
 /** Reads digits of any script, since number keypads follow the device's language. */

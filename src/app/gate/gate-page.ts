@@ -22,7 +22,7 @@ import { GateQuestion } from './gate-question';
   host: { '(keydown)': 'access.noteActivity()' },
   template: `
     <main class="screen" data-tint="afterSchool">
-      <div class="bar"><app-back-arrow (back)="access.leave('asking')" /></div>
+      <div class="bar"><app-back-arrow (back)="access.leave(access.state())" /></div>
       <app-gate-question (passed)="access.unlock()">{{ t('Grown-ups only') }}</app-gate-question>
     </main>
   `,

@@ -85,8 +85,8 @@ input {
   user-select: text;
 }
 
-.secret {
-  -webkit-text-security: disc;
+.passed {
+  font-size: 3rem;
 }
 
 .typed .big {

@@ -2,7 +2,10 @@
   <h1>
     <app-icon name="lock" /><span><ng-content /></span>
   </h1>
-  @if (gate.pauseSeconds() > 0) {
+  @if (hasPassed()) {
+    <p class="question">{{ t('One moment…') }}</p>
+    <p class="hint"></p>
+  } @else if (gate.pauseSeconds() > 0) {
     <p class="question">{{ t("Let's take a short pause.") }}</p>
   } @else {
     <p class="question" id="gate-prompt">{{ prompt() }}</p>
@@ -10,7 +13,9 @@
   }
 </div>
 <div class="panel">
-  @if (gate.pauseSeconds(); as seconds) {
+  @if (hasPassed()) {
+    <div class="pause passed"><app-icon name="done" /></div>
+  } @else if (gate.pauseSeconds(); as seconds) {
     <p class="pause raised" role="timer">
       {{ t('Try again in {seconds, plural, one {# second} other {# seconds}}', { seconds }) }}
     </p>
@@ -22,15 +27,16 @@
     </div>
   } @else {
     <div class="typed">
+      <!-- As a one-time code, so that no password manager keeps the PIN and fills it in for a child. -->
       <label>
         {{ challenge() === 'pin' ? t('PIN') : t('Answer') }}
         <input
           #field
           inputmode="numeric"
           enterkeyhint="go"
-          autocomplete="off"
           aria-describedby="gate-prompt gate-hint"
-          [class.secret]="challenge() === 'pin'"
+          [type]="takesPin() ? 'password' : 'text'"
+          [attr.autocomplete]="takesPin() ? 'one-time-code' : 'off'"
           (keydown.enter)="answer(field.value)"
         />
       </label>

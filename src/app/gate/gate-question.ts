@@ -7,11 +7,13 @@ import {
   type ElementRef,
   inject,
   input,
+  linkedSignal,
   output,
   signal,
   viewChild,
 } from '@angular/core';
 import { Gate } from '../../helpers/gate/gate';
+import { type AccessState, GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { sleepOnChange } from '../../helpers/taps/tap-guard';
 import { answerProblem } from '../../models/gate/gate';
 import { t } from '../../models/words';
@@ -38,13 +40,19 @@ export class GateQuestion {
     const challenge = this.gate.challenge();
     return challenge === 'choose' && this.strict() ? 'type' : challenge;
   });
+  /** The harder sum's field takes the PIN too. */
+  protected readonly takesPin = computed(() => ['pin', 'harder'].includes(this.challenge()));
   protected readonly prompt = computed(() => {
     const question = this.gate.question();
     if (this.challenge() === 'pin') return t('Enter your PIN');
     return (this.challenge() === 'harder' ? question.harder : question).text;
   });
   protected readonly hint = signal('');
-  private hasPassed = false;
+  /** What comes next may be slow to load. If the app is locked again meanwhile, the question comes back. */
+  protected readonly hasPassed = linkedSignal<AccessState, boolean>({
+    source: inject(GrownUpAccess).state,
+    computation: (state, previous) => state !== 'asking' && previous?.value === true,
+  });
 
   constructor() {
     this.gate.nextQuestion();
@@ -53,11 +61,14 @@ export class GateQuestion {
   }
 
   protected answer(typed: string): void {
-    if (this.hasPassed) return;
+    if (this.hasPassed()) return;
     const problem = answerProblem(typed, this.challenge());
     if (problem) return this.hint.set(problem);
-    this.hasPassed = this.gate.answer(typed);
-    if (this.hasPassed) return this.passed.emit();
+    if (this.gate.answer(typed)) {
+      this.hint.set('');
+      this.hasPassed.set(true);
+      return this.passed.emit();
+    }
     this.hint.set(
       this.challenge() === 'pin' ? t('That is not the PIN. Try again.') : t('Not quite. Try this one.'),
     );

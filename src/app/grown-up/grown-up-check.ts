@@ -25,15 +25,19 @@ class GrownUpCheck {
 }
 
 /**
- * Returns a function that asks for the PIN or a typed answer, as paying and sending data away need.
- * A lucky guess among the gate's four buttons gets no further than this.
+ * Returns a function that asks for the PIN or a typed answer, as paying, sending data away and setting the
+ * PIN need. A lucky guess among the gate's four buttons gets no further than this.
  */
 export function injectGrownUpCheck(): () => Promise<boolean> {
   const modals = inject(ModalController);
   const access = inject(GrownUpAccess);
   const guard = inject(TapGuard);
-  // The gate can take the page away, check and all, before there is an answer.
-  inject(DestroyRef).onDestroy(() => access.checking.set(false));
+  let shown: HTMLIonModalElement | undefined;
+  // The gate or the browser's back button can take the page away before there is an answer.
+  inject(DestroyRef).onDestroy(() => {
+    access.checking.set(false);
+    void shown?.dismiss();
+  });
   return async () => {
     if (access.checking()) return false;
     access.checking.set(true);
@@ -42,10 +46,12 @@ export function injectGrownUpCheck(): () => Promise<boolean> {
       component: GrownUpCheck,
       htmlAttributes: { 'aria-label': t('Grown-ups only') },
     });
+    shown = modal;
     const [{ role }] = await Promise.all([
       modal.onDidDismiss(),
       modal.present().then(() => modal.querySelector('input')?.focus()),
     ]);
+    shown = undefined;
     access.checking.set(false);
     return role === 'passed' && access.state() === 'open';
   };

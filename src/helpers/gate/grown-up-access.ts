@@ -20,7 +20,7 @@ export class GrownUpAccess {
   private leftDuringTrial = false;
 
   readonly state = this.current.asReadonly();
-  /** True while the gate's question covers grown-up mode, before paying or sending data away. */
+  /** True while the gate's question covers grown-up mode, before paying, sending data or setting a PIN. */
   readonly checking = signal(false);
 
   constructor() {

@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  DestroyRef,
+  inject,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { FormControl, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
@@ -7,10 +15,12 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Gate } from '../../../helpers/gate/gate';
+import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { pinProblem, repeatedPinProblem } from '../../../models/gate/gate';
 import { t } from '../../../models/words';
 import { obeys, problemOf } from '../editing/form-rules';
+import { injectGrownUpCheck } from '../grown-up-check';
 import { SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
 
@@ -21,47 +31,54 @@ import { PageHeader } from '../page-header';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page-header
-      [heading]="hadPin ? t('Change PIN') : t('Set a PIN')"
+      [heading]="hadPin() ? t('Change PIN') : t('Set a PIN')"
       [backTo]="settingsUrl"
       [problem]="saving.problem()"
     >
-      <ion-button color="primary" (click)="save()">{{ t('Save') }}</ion-button>
+      @if (allowed()) {
+        <ion-button color="primary" (click)="save()">{{ t('Save') }}</ion-button>
+      }
     </app-page-header>
     <ion-content>
-      <ion-list inset lines="full" class="apart">
-        @for (field of fields; track field.label) {
-          <ion-item>
-            <ion-input
-              class="secret"
-              labelPlacement="stacked"
-              inputmode="numeric"
-              autocomplete="off"
-              [label]="field.label"
-              [formControl]="field.control"
-              [errorText]="problemOf(field.control)"
-              (keydown.enter)="save()"
-            />
-          </ion-item>
+      @if (allowed()) {
+        <ion-list inset lines="full" class="apart">
+          @for (field of fields; track field.label) {
+            <ion-item>
+              <ion-input
+                type="password"
+                labelPlacement="stacked"
+                inputmode="numeric"
+                autocomplete="one-time-code"
+                [label]="field.label"
+                [formControl]="field.control"
+                [errorText]="problemOf(field.control)"
+                (keydown.enter)="save()"
+              />
+            </ion-item>
+          }
+        </ion-list>
+        <p class="note">
+          {{
+            t(
+              "Four digits, asked in place of the sum. If you forget them, the gate lets you in with a harder sum after an hour's wait."
+            )
+          }}
+        </p>
+        @if (hadPin()) {
+          <ion-button expand="block" fill="clear" color="danger" (click)="finish(gate.removePin())">{{
+            t('Remove PIN')
+          }}</ion-button>
         }
-      </ion-list>
-      <p class="note">
-        {{
-          t(
-            "Four digits, asked in place of the sum. If you forget them, the gate lets you in with a harder sum after an hour's wait."
-          )
-        }}
-      </p>
-      @if (hadPin) {
-        <ion-button expand="block" fill="clear" color="danger" (click)="finish(gate.removePin())">{{
-          t('Remove PIN')
-        }}</ion-button>
       }
     </ion-content>
   `,
 })
 export class PinPage {
   private readonly navigation = inject(NavController);
-  private readonly firstField = viewChild.required(IonInput);
+  private readonly firstField = viewChild(IonInput);
+  private readonly access = inject(GrownUpAccess);
+  private readonly lifetime = inject(DestroyRef);
+  private readonly check = injectGrownUpCheck();
   private readonly pin = new FormControl('', { nonNullable: true, validators: obeys(pinProblem) });
   private readonly again = new FormControl(
     '',
@@ -70,7 +87,8 @@ export class PinPage {
 
   protected readonly t = t;
   protected readonly gate = inject(Gate);
-  protected readonly hadPin = this.gate.hasPin();
+  protected readonly hadPin = signal(this.gate.hasPin());
+  protected readonly allowed = signal(false);
   protected readonly saving = new SaveAttempt();
   protected readonly fields = [
     { label: t('PIN'), control: this.pin },
@@ -80,8 +98,17 @@ export class PinPage {
   protected readonly problemOf = problemOf;
   private hasFinished = false;
 
-  ionViewDidEnter(): void {
-    void this.firstField().setFocus();
+  constructor() {
+    afterRenderEffect(() => void this.focus(this.firstField()));
+  }
+
+  /** The page asks, not the buttons that lead here, since a URL or the gate can lead here too. */
+  async ionViewWillEnter(): Promise<void> {
+    if (await this.check()) {
+      // The check may have ended a forgotten PIN.
+      this.hadPin.set(this.gate.hasPin());
+      this.allowed.set(true);
+    } else if (!this.lifetime.destroyed && this.access.state() === 'open') await this.leave();
   }
 
   protected save(): void {
@@ -95,6 +122,15 @@ export class PinPage {
   protected async finish(saving: Promise<void>): Promise<void> {
     if (!(await this.saving.run(saving)) || this.hasFinished) return;
     this.hasFinished = true;
+    await this.leave();
+  }
+
+  private async focus(field: IonInput | undefined): Promise<void> {
+    // An Ionic input has no field to focus until it has drawn itself.
+    (await field?.getInputElement())?.focus();
+  }
+
+  private async leave(): Promise<void> {
     if (!(await this.navigation.pop())) await this.navigation.navigateBack(SETTINGS_URL);
   }
 }
