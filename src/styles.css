@@ -234,8 +234,9 @@ app-root {
   transition: filter 0.2s;
 }
 
+/* Its picture is large already, so enlarged text leaves it as it is. */
 .screen .big app-icon {
-  font-size: 1.6em;
+  font-size: min(1.6em, max(45px, 13.8vmin));
 }
 
 .unseen {

@@ -13,8 +13,12 @@ import { Icon, type IconName } from './icon';
       display: flex;
       flex: none;
       align-items: center;
+      align-items: safe center;
       justify-content: center;
       gap: 0.6em;
+      /* Enlarged text must leave room for the screen's big button. */
+      max-height: calc(25% + var(--safe-top));
+      overflow: auto;
       padding: max(0.3em, var(--safe-top)) max(0.8em, var(--safe-right)) 0.3em max(0.8em, var(--safe-left));
       background: #3d3450;
       color: #fffdf7;
