@@ -14,10 +14,19 @@ function causeOf(error: unknown): string {
     : t('The device’s storage did not answer: try again.');
 }
 
-/** How a screen's latest save went. */
+/** Saves are numbered as they begin. These count for the whole app, since a page can have several attempts. */
+let lastBegun = 0;
+const lastSaved = signal(0);
+
+/** How a screen's latest save went. A failure goes as soon as a later save has worked, here or anywhere. */
 export class SaveAttempt {
+  protected readonly provesSaving: boolean = true;
   private readonly pending = signal(0);
-  private readonly failure = signal<{ error: unknown } | null>(null);
+  private readonly failed = signal<{ error: unknown; after: number } | null>(null);
+  private readonly failure = computed(() => {
+    const failed = this.failed();
+    return failed && failed.after >= lastSaved() ? failed : null;
+  });
   private latest = Promise.resolve(true);
 
   readonly busy = computed(() => this.pending() > 0);
@@ -41,7 +50,7 @@ export class SaveAttempt {
   }
 
   dismiss(): void {
-    this.failure.set(null);
+    this.failed.set(null);
   }
 
   async settled(): Promise<void> {
@@ -49,14 +58,16 @@ export class SaveAttempt {
   }
 
   private async watch(saving: Promise<unknown>): Promise<boolean> {
-    this.failure.set(null);
+    this.failed.set(null);
     this.pending.update((count) => count + 1);
+    const number = ++lastBegun;
     try {
       await saving;
+      if (this.provesSaving) lastSaved.update((last) => Math.max(last, number));
       return true;
     } catch (error) {
       noteError(error);
-      this.failure.set({ error });
+      this.failed.set({ error, after: lastBegun });
       return false;
     } finally {
       this.pending.update((count) => count - 1);

@@ -1,6 +1,6 @@
 import { Directive, inject, input, signal } from '@angular/core';
 import { type AbstractControl, type ControlValueAccessor, NgControl } from '@angular/forms';
-import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { MediaAttempt } from '../../../helpers/saves/media-attempt';
 import { t } from '../../../models/words';
 import { ArrivingMedia } from './arriving-media';
 
@@ -9,7 +9,7 @@ import { ArrivingMedia } from './arriving-media';
 export abstract class MediaField<Value> implements ControlValueAccessor {
   /** The number of the step that it belongs to, where a page has several of these. */
   readonly step = input<number>();
-  readonly attempt = new SaveAttempt();
+  readonly attempt = new MediaAttempt();
 
   protected readonly arriving = inject(ArrivingMedia);
   protected readonly value = signal<Value | null>(null);

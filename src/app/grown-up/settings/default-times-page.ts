@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
+import { isEqual } from 'es-toolkit';
 import { Children } from '../../../helpers/children/children';
 import { DefaultTimes } from '../../../helpers/routines/default-times';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
@@ -67,7 +68,14 @@ export class DefaultTimesPage {
 
   protected change(id: StandardId, times: Times): void {
     this.typed.update((all) => ({ ...all, [id]: times }));
-    if (!timesProblem(times)) void this.saving.run(this.defaults.save(id, times));
+    if (timesProblem(times)) return;
+    // Times that failed to save earlier go along, since this save takes their message away.
+    const typed = this.typed();
+    const unsaved = STANDARD_IDS.filter(
+      (each) =>
+        each === id || (!timesProblem(typed[each]) && !isEqual(typed[each], this.defaults.all()[each])),
+    );
+    void this.saving.run(Promise.all(unsaved.map((each) => this.defaults.save(each, typed[each]))));
   }
 
   protected async apply(id: StandardId): Promise<void> {
