@@ -27,18 +27,22 @@ export class DefaultTimes {
   save(routineId: StandardId, times: Times): Promise<void> {
     return this.database.commit(() => {
       refuseAny(timesProblem(times));
-      return [this.settings.planSave('defaultTimes', { ...this.all(), [routineId]: times })];
+      // An emptied routine is as good as new, unless it has times of its own.
+      const following = this.routinesWith(routineId).filter(
+        (routine) => isEmpty(routine) && this.hasDefaultTimes(routine.schedule, routineId),
+      );
+      return [
+        this.settings.planSave('defaultTimes', { ...this.all(), [routineId]: times }),
+        ...following.map((routine) =>
+          this.routines.planSave(withSchedule(routine, { ...routine.schedule, ...times })),
+        ),
+      ];
     });
   }
 
-  /** The routines in use that `apply` would change. */
+  /** The routines that `apply` would change. */
   differing(routineId: StandardId): Routine[] {
-    const { startTime, endTime } = this.all()[routineId];
-    return this.children
-      .all()
-      .map(({ id }) => this.routines.get({ childId: id, routineId }))
-      .filter((routine) => !isEmpty(routine))
-      .filter(({ schedule }) => schedule.startTime !== startTime || schedule.endTime !== endTime);
+    return this.routinesWith(routineId).filter(({ schedule }) => !this.hasDefaultTimes(schedule, routineId));
   }
 
   /** Weekdays and second times stay as they are. */
@@ -48,5 +52,14 @@ export class DefaultTimes {
         withSchedule(routine, { ...routine.schedule, ...this.all()[routineId] }),
       ),
     );
+  }
+
+  private routinesWith(routineId: StandardId): Routine[] {
+    return this.children.all().map(({ id }) => this.routines.get({ childId: id, routineId }));
+  }
+
+  private hasDefaultTimes(times: Times, routineId: StandardId): boolean {
+    const { startTime, endTime } = this.all()[routineId];
+    return times.startTime === startTime && times.endTime === endTime;
   }
 }
