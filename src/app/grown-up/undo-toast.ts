@@ -1,26 +1,106 @@
-import { inject } from '@angular/core';
+import { effect, inject, Injectable } from '@angular/core';
 import { ToastController } from '@ionic/angular/toast-controller';
+import { pull } from 'es-toolkit';
+import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Media } from '../../helpers/media/media';
-import { SaveAttempt } from '../../helpers/saves/save-attempt';
+import { TapGuardedSave } from '../../helpers/saves/tap-guarded-save';
 import { t } from '../../models/words';
+import { focusOn } from './focus-mover';
 
 const TOAST_MS = 10_000;
+const SHOWN_PAGE = 'ion-router-outlet > .ion-page:not(.ion-page-hidden)';
+
+interface Offer {
+  readonly message: string;
+  readonly undo: () => Promise<unknown>;
+  readonly end: () => void;
+}
 
 /** Returns a function that says what was done and offers to undo it. The toast outlives the calling page. */
 export function injectUndoToast(): (message: string, undo: () => Promise<unknown>) => Promise<void> {
-  const toasts = inject(ToastController);
-  const media = inject(Media);
-  const offer = async (message: string, undo: () => Promise<unknown>): Promise<void> => {
-    await (await toasts.getTop())?.dismiss();
-    const toast = await toasts.create({
-      message,
+  const toast = inject(UndoToast);
+  return (message, undo) => toast.offer(message, undo);
+}
+
+/** One toast for the changes that can still be undone. It offers the latest, and then the one before. */
+@Injectable({ providedIn: 'root' })
+class UndoToast {
+  private readonly access = inject(GrownUpAccess);
+  private readonly toasts = inject(ToastController);
+  private readonly media = inject(Media);
+  private readonly undoing = new TapGuardedSave();
+  private readonly offers: Offer[] = [];
+  private shown = new AbortController();
+
+  constructor() {
+    effect(() => {
+      if (this.access.state() !== 'open') this.endAll();
+    });
+  }
+
+  /** Settles once the change can no longer be undone. Until then its photos and recordings are kept. */
+  offer(message: string, undo: () => Promise<unknown>): Promise<void> {
+    return this.media.withoutSweeping(
+      () =>
+        new Promise<void>((end) => {
+          this.offers.push({ message, undo, end });
+          void this.show();
+        }),
+    );
+  }
+
+  private async show({ problem = null as string | null, takesFocus = false } = {}): Promise<void> {
+    const latest = this.offers.at(-1);
+    if (!latest || this.access.state() !== 'open') return this.endAll();
+    this.shown.abort();
+    const { signal } = (this.shown = new AbortController());
+    const toast = await this.toasts.create({
+      message: problem ?? this.messageFor(latest),
       duration: TOAST_MS,
       buttons: [{ text: t('Undo'), role: 'undo' }],
     });
-    const [{ role }] = await Promise.all([toast.onWillDismiss(), toast.present()]);
-    const undoing = new SaveAttempt();
-    if (role === 'undo' && !(await undoing.run(undo()))) await offer(undoing.problem() ?? message, undo);
-  };
-  // What is undone can name photos and recordings.
-  return (message, undo) => media.withoutSweeping(() => offer(message, undo));
+    const isReplaced = (): boolean => signal.aborted;
+    if (isReplaced()) return toast.remove();
+    signal.addEventListener('abort', () => void (toast.isConnected && toast.dismiss()));
+    keepAboveFooter(toast, signal);
+    const presenting = toast.present().then(() => takesFocus && focusOn(toast));
+    const [{ role }] = await Promise.all([toast.onWillDismiss(), presenting]);
+    if (isReplaced()) return;
+    if (role === 'undo') await this.undo(latest);
+    else this.endAll();
+  }
+
+  private async undo(offer: Offer): Promise<void> {
+    if (await this.undoing.run(offer.undo())) {
+      pull(this.offers, [offer]);
+      offer.end();
+    }
+    if (this.offers.length === 0)
+      focusOn(document.querySelector(`${SHOWN_PAGE} ion-content :is(button, ion-button)`));
+    await this.show({ problem: this.undoing.problem(), takesFocus: true });
+  }
+
+  private messageFor({ message }: Offer): string {
+    const count = this.offers.length - 1;
+    return count === 0
+      ? message
+      : `${message} ${t('{count, plural, one {# earlier change} other {# earlier changes}} can be undone next.', { count })}`;
+  }
+
+  private endAll(): void {
+    this.shown.abort();
+    for (const { end } of this.offers.splice(0)) end();
+  }
+}
+
+/** Ionic's `positionAnchor` is measured once, but pages with a footer come and go under the toast. */
+function keepAboveFooter(toast: HTMLElement, signal: AbortSignal): void {
+  const sizes = new ResizeObserver(([footer]) =>
+    toast.style.setProperty('--footer', `${footer?.target.clientHeight ?? 0}px`),
+  );
+  const watch = (): void =>
+    document.querySelectorAll('ion-footer').forEach((footer) => sizes.observe(footer));
+  watch();
+  document.addEventListener('ionViewWillEnter', watch, { capture: true, signal });
+  signal.addEventListener('abort', () => sizes.disconnect());
 }

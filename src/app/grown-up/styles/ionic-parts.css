@@ -45,10 +45,17 @@ ion-app ion-list.list-inset[inset] {
   -webkit-text-security: disc;
 }
 
+/* The page shows the name elsewhere. Ionic reads `aria-label` only once, so a name that changes stays a label. */
+ion-input.named-outside .label-text-wrapper {
+  display: none;
+}
+
 ion-app ion-toast {
   --background: var(--ink);
   --color: var(--ground);
   --button-color: var(--ground);
+  /* The footer's height takes in the safe area, which the toast already keeps clear of. */
+  translate: 0 min(0px, var(--ion-safe-area-bottom, 0px) - var(--footer, 0px));
 }
 
 ion-toast::part(button) {
