@@ -1,6 +1,7 @@
 @let controls = edit.form.controls;
 <app-page-header
   [heading]="child ? t('Edit child') : t('New child')"
+  [about]="child?.name"
   [backTo]="homeUrl"
   [problem]="edit.saving.problem()"
 >

@@ -3,13 +3,13 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
 import { Router } from '@angular/router';
 import { isEqual } from 'es-toolkit';
-import { debounceTime, merge } from 'rxjs';
+import { auditTime, merge } from 'rxjs';
 import { AppState } from '../../../helpers/device/app-state';
 import { Draft } from '../../../helpers/saves/draft';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 
-/** The system can close an app without a word, so a pause in typing stores the draft too. */
-const TYPING_PAUSE_MS = 1000;
+/** The system can close an app without a word. With the write itself, at most a second of typing is lost. */
+const KEEP_EVERY_MS = 700;
 
 /** What an editor holds that is not saved yet, kept as the draft so that it is there after the gate. */
 @Injectable()
@@ -34,7 +34,7 @@ export class EditDraft {
 
   follow(form: AbstractControl, saved: () => object): void {
     this.open = { form, saved };
-    merge(form.valueChanges.pipe(debounceTime(TYPING_PAUSE_MS)), this.left)
+    merge(form.valueChanges.pipe(auditTime(KEEP_EVERY_MS)), this.left)
       .pipe(takeUntilDestroyed(this.page))
       .subscribe(() => void this.keep());
   }
