@@ -1,4 +1,4 @@
-import { inject } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { gateUrl } from '../links';
@@ -6,11 +6,19 @@ import { gateUrl } from '../links';
 /** The one grown-up screen that Welcome and a problem with the data both lead to. */
 export const RESTORE_URL = '/grown-up/restore';
 
+/** The screen that the gate was last opened from. */
+@Injectable({ providedIn: 'root' })
+export class GateOrigin {
+  url = '';
+}
+
 /** Returns a function that shows the gate, with the grown-up screen that a right answer leads to. */
 export function injectGateOpener(): (next: string) => void {
   const access = inject(GrownUpAccess);
   const router = inject(Router);
+  const origin = inject(GateOrigin);
   return (next) => {
+    origin.url = router.url;
     access.ask();
     void router.navigateByUrl(gateUrl(next));
   };

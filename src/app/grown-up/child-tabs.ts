@@ -10,11 +10,16 @@ import { Children } from '../../helpers/children/children';
 import type { Child } from '../../models/children/child';
 import { t } from '../../models/words';
 import { AvatarView } from '../avatar';
+import { GateOrigin } from '../gate/gate-opener';
+import { childUrl } from '../links';
 
-/** The child whom a page is about, the first until another is chosen. */
+/** The child whom a page is about: the one whose screen the grown-up came from, or else the first. */
 export function injectChosenChild(): WritableSignal<Child | undefined> {
   const children = inject(Children);
-  return linkedSignal(() => children.all()[0]);
+  const { url } = inject(GateOrigin);
+  return linkedSignal(
+    () => children.all().find(({ id }) => url.startsWith(childUrl(id))) ?? children.all()[0],
+  );
 }
 
 /** Chooses whose page it is. With one child there is nothing to choose. */

@@ -58,6 +58,12 @@ small {
   font-weight: 600;
 }
 
+button.heading {
+  min-height: 44px;
+  color: var(--soft);
+  font-weight: 400;
+}
+
 .routine {
   display: grid;
   grid-template-columns: 28px auto auto;

@@ -1,11 +1,13 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Routines } from '../../../helpers/routines/routines';
 import type { Child } from '../../../models/children/child';
+import { isEmpty } from '../../../models/routines/routine';
 import type { RoutineToday } from '../../../models/today/today';
 import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
 import { Icon } from '../../icon';
-import { childEditorUrl, todayUrl } from '../links';
+import { childEditorUrl, ROUTINES_URL, todayUrl } from '../links';
 import { Opens } from '../opens';
 
 /** A child, and how far each of today's routines has got. */
@@ -34,6 +36,10 @@ import { Opens } from '../opens';
           </span>
         }
       </button>
+    } @else if (hasRoutines()) {
+      <button type="button" class="heading" [appOpens]="routinesUrl">
+        {{ t('Every routine is switched off') }} <app-icon name="onward" />
+      </button>
     } @else {
       <p>{{ t('No routines yet.') }}</p>
     }
@@ -44,7 +50,10 @@ export class ChildCard {
   readonly today = input.required<readonly RoutineToday[]>();
   /** Sets the routines side by side, so that a big family fits on the page. */
   readonly brief = input.required<boolean>();
+  private readonly routines = inject(Routines);
   protected readonly t = t;
+  protected readonly hasRoutines = computed(() => !this.routines.of(this.child().id).every(isEmpty));
+  protected readonly routinesUrl = ROUTINES_URL;
   protected readonly art = ART;
   protected readonly childEditorUrl = childEditorUrl;
   protected readonly todayUrl = todayUrl;
