@@ -130,6 +130,8 @@ test('a schedule saves as it changes, but not with equal times or no days', asyn
   await expect.poll(stored).toEqual([{ enabled: 0, start_time: '06:00', end_time: '00:30', weekdays: 1 }]);
   await app.tap('Back');
   await expect(app.button('Morning 3 tasks · Switched off')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.button('Every routine is switched off')).toBeVisible();
 });
 
 test('a start moved past the end takes the end along, and an end after midnight says so', async ({
@@ -162,12 +164,114 @@ test('discarding an unticked week puts every day back, as the question says', as
   ]);
 });
 
-test('a deleted task comes back from its toast', async ({ app }) => {
+test('two deleted tasks both come back from the toast, which leaves the way out clear', async ({
+  app,
+  page,
+}) => {
   await openMorning(app);
-  await app.tap(/^Eat breakfast/, 'Delete task');
-  await expect.poll(() => storedTitles(app)).toHaveLength(2);
+  await app.tap(/^Eat breakfast/, 'Delete task', /^Get dressed/, 'Delete task');
+  await expect(app.text('1 earlier change can be undone next.')).toBeVisible();
+  await app.tap('Undo');
+  await expect.poll(() => storedTitles(app)).toEqual(['Get dressed', 'Put on shoes']);
+  await expect(app.text('1 earlier change')).toHaveCount(0);
+  await expect(app.button('Undo')).toBeFocused();
+  await app.backToGrownUpHome();
+  const gap = async () => {
+    const toast = await page.locator('ion-toast .toast-wrapper').boundingBox();
+    return (await app.button('Back to child mode').boundingBox()).y - toast.y - toast.height;
+  };
+  await expect.poll(gap).toBeGreaterThan(0);
   await app.tap('Undo');
   await expect.poll(() => storedTitles(app)).toEqual(['Get dressed', 'Eat breakfast', 'Put on shoes']);
+  await expect(app.button('Routines')).toBeFocused();
+});
+
+test('steps move with their ids, and a double tap on ✕ removes one', async ({ app }) => {
+  const stored = async () =>
+    JSON.parse((await app.rows('SELECT steps FROM tasks;'))[0].steps).map(({ id, text }) => [text, id]);
+  await openMorning(app, [{ title: 'Dress', steps: ['A', 'B', 'C', 'D'] }]);
+  const [, b, c, d] = await stored();
+  await app.tap(/^Dress/);
+  await app.expectHeading('Edit task');
+  await app.button('Remove step 1').dblclick();
+  await app.button('Move step 1 down').press('Enter');
+  await expect(app.button('Move step 2 down')).toBeFocused();
+  await app.page.keyboard.press('Enter');
+  await expect(app.field('Step 3')).toHaveValue('B');
+  await app.tap('Save');
+  await expect.poll(stored).toEqual([c, d, b]);
+});
+
+test('one day takes two taps, a day without the routine is warned of, and a picture’s choices follow it', async ({
+  app,
+  page,
+}) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('After school');
+  await app.tap('Add task', 'Choose picture', 'Medicine');
+  await expect(page.getByRole('switch', { name: 'With a grown-up' })).toBeChecked();
+  await app.tap('Choose picture', 'Toothbrush', 'Untick all');
+  await page.getByRole('checkbox', { name: 'Saturday' }).check();
+  await expect(app.text('does not run on Sat, so your child will never get this task')).toBeVisible();
+  await app.tap('Save');
+  await expect
+    .poll(() =>
+      app.rows(
+        "SELECT title, weekdays, with_grown_up FROM tasks WHERE kind = 'afterSchool' AND position = 4;",
+      ),
+    )
+    .toEqual([{ title: 'Brush your teeth', weekdays: 0b100000, with_grown_up: 0 }]);
+});
+
+test('nine seconds of steady typing survive the app closing, and say whose they are', async ({
+  app,
+  page,
+}) => {
+  const title = 'Find both red boots';
+  await openMorning(app);
+  await app.tap('Add task');
+  await app.expectHeading('New task');
+  await app.field('Title').focus();
+  await app.stopClock();
+  for (const letter of title) {
+    await page.keyboard.type(letter);
+    await page.clock.runFor(500);
+  }
+  // The app is killed with no word of warning: all that counts is what it has stored by now.
+  const draft = async () =>
+    JSON.stringify(await app.rows("SELECT value FROM settings WHERE name = 'draft';"));
+  await expect.poll(draft).toContain(title.slice(0, -2));
+  await page.clock.resume();
+  await app.launch();
+  await app.holdLock();
+  await app.answerGate();
+  await expect(app.field('Title')).toHaveValue(/^Find both red boo/);
+  await expect(app.text('Kit · Morning')).toBeVisible();
+});
+
+test('a task is copied as it is on screen, over the sibling’s task of that title alone', async ({
+  app,
+  page,
+}) => {
+  const sams = () =>
+    app.rows("SELECT title, stars FROM tasks WHERE child_id = 'child-01' ORDER BY position;");
+  await app.open([
+    { name: 'Kit', tasks: [...THREE_TASKS] },
+    { name: 'Sam', tasks: [{ title: 'get dressed' }, { title: 'Medicine' }] },
+  ]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning', 'Kit');
+  await app.tap(/^Get dressed/);
+  await page.getByRole('radio', { name: '3 stars' }).check();
+  await app.tap('Copy to another child', 'Replace Sam’s task');
+  await expect(app.text('1 task was replaced.')).toBeVisible();
+  expect(await sams()).toEqual([
+    { title: 'Get dressed', stars: 3 },
+    { title: 'Medicine', stars: 1 },
+  ]);
+  await app.tap('Undo');
+  await expect.poll(sams).toMatchObject([{ title: 'get dressed', stars: 1 }, { title: 'Medicine' }]);
 });
 
 test("a sibling's avatar cannot be chosen", async ({ app, page }) => {

@@ -67,6 +67,13 @@ export const grownUpTours = {
     await app.tap('Copy to another child');
     await app.button('Copy to Bo').scrollIntoViewIfNeeded();
     await look('copy');
+    await app.tap('Replace Sam’s tasks', /^Get dressed/);
+    await app.expectHeading('Edit task');
+    await app.button('Add step').scrollIntoViewIfNeeded();
+    await look('task-editor-steps');
+    await app.tap('More options', 'Untick all', 'Tick all', 'Copy to another child');
+    await app.button('Copy to Bo').scrollIntoViewIfNeeded();
+    await look('copy-task');
     await app.backToGrownUpHome();
     await app.tap('Settings', /^Default times/);
     await app.expectHeading('Default times');

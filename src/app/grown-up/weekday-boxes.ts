@@ -1,33 +1,57 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { nameOfWeekday, WEEKDAYS } from '../../models/day';
-import { hasWeekday } from '../../models/routines/schedule';
+import { EVERY_DAY, hasWeekday } from '../../models/routines/schedule';
 import { toggleWeekday, weekdaysProblem } from '../../models/routines/schedule-form';
+import { t } from '../../models/words';
 
 @Component({
   selector: 'app-weekday-boxes',
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <div class="choices week" role="group" [attr.aria-label]="label()">
-      @for (weekday of week; track weekday) {
-        <label>
-          {{ nameOfWeekday(weekday, 'short') }}
-          <input
-            type="checkbox"
-            [attr.aria-label]="nameOfWeekday(weekday)"
-            [checked]="hasWeekday(weekdays(), weekday)"
-            (change)="changed.emit(toggleWeekday(weekdays(), weekday))"
-          />
-        </label>
-      }
+    <div role="group" [attr.aria-label]="label()">
+      <div class="choices week">
+        @for (weekday of week; track weekday) {
+          <label>
+            {{ nameOfWeekday(weekday, 'short') }}
+            <input
+              type="checkbox"
+              [attr.aria-label]="nameOfWeekday(weekday)"
+              [checked]="hasWeekday(weekdays(), weekday)"
+              (change)="changed.emit(toggleWeekday(weekdays(), weekday))"
+            />
+          </label>
+        }
+      </div>
+      <div class="under">
+        <p class="problem" role="alert">{{ weekdaysProblem(weekdays()) }}</p>
+        <button type="button" class="text-button" (click)="changed.emit(weekdays() ? 0 : everyDay)">
+          {{ weekdays() ? t('Untick all') : t('Tick all') }}
+        </button>
+      </div>
     </div>
-    <p class="problem" role="alert">{{ weekdaysProblem(weekdays()) }}</p>
+  `,
+  styles: `
+    .under {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      justify-content: end;
+      margin-block: -8px;
+      margin-inline-end: 16px;
+    }
+
+    .problem {
+      margin-inline-end: auto;
+    }
   `,
 })
 export class WeekdayBoxes {
   readonly label = input.required<string>();
   readonly weekdays = input.required<number>();
   readonly changed = output<number>();
+  protected readonly t = t;
   protected readonly week = WEEKDAYS;
+  protected readonly everyDay = EVERY_DAY;
   protected readonly nameOfWeekday = nameOfWeekday;
   protected readonly hasWeekday = hasWeekday;
   protected readonly toggleWeekday = toggleWeekday;

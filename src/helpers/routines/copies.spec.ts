@@ -1,45 +1,106 @@
 import { launch } from '../launch.fixture';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { wholeTask } from '../../models/routines/task.fixture';
 import { Copies } from './copies';
-import { DefaultTimes } from './default-times';
 
 const MEDIA = { photo: 'a.jpg', voice: { file: 'a.aac', mimeType: 'audio/aac' } };
 const titles = (app, routineKey) => app.routines.get(routineKey).tasks.map(({ title }) => title);
+const named = (...names) => names.map((title) => ({ title }));
 
-it('a copy survives the deletion of its original, and still names its photo and voice', async () => {
+async function siblings(kitsTasks, samsTasks) {
   const app = await launch();
-  const [kit, sam] = [
-    await app.addChild('Kit', { title: 'A', ...MEDIA }, { title: 'B' }),
-    await app.addChild('Sam'),
-  ];
-  await app.get(Copies).copy(kit, 'Kit-A', sam.childId, 'add');
+  const [kit, sam] = [await app.addChild('Kit', ...kitsTasks), await app.addChild('Sam', ...samsTasks)];
+  const copy = (task, mode = 'add') => app.get(Copies).copy(kit, task, sam.childId, mode);
+  const reschedule = (key, change) =>
+    app.edits.saveSchedule(key, { ...app.routines.get(key).schedule, ...change });
+  return { app, kit, sam, copy, reschedule };
+}
+
+it('a task is copied as it is on screen, and outlives its original', async () => {
+  const { app, kit, sam, copy } = await siblings(named('A', 'B'), []);
+  await copy(wholeTask({ title: ' A ', ...MEDIA }));
+  expect(app.routines.get(kit).tasks[0].photo).toBeNull();
   await app.family.deleteChild(kit.childId);
   expect((await launch(app.sqlite)).routines.get(sam).tasks).toMatchObject([{ title: 'A', ...MEDIA }]);
 });
 
-it('copying past 50 tasks is refused whole, while replacing fits and can be undone', async () => {
-  const app = await launch();
-  const kit = await app.addChild('Kit', { title: 'A' }, { title: 'B' });
-  const sam = await app.addChild(
-    'Sam',
-    ...Array.from({ length: 49 }, (_, index) => ({ title: `T${index}` })),
-  );
-  const before = titles(app, sam);
-  await expect(app.get(Copies).copy(kit, undefined, sam.childId, 'add')).rejects.toThrow('would make 51');
-  expect(titles(app, sam)).toEqual(before);
-  const undo = await app.get(Copies).copy(kit, undefined, sam.childId, 'replace');
-  expect(titles(app, sam)).toEqual(['A', 'B']);
-  await undo();
-  expect(titles(app, sam)).toEqual(before);
+it('a task replaces only the one with its title, which keeps its place, id and steps’ ids', async () => {
+  const dress = { title: 'get DRESSED', steps: ['Top', 'Socks'] };
+  const { app, sam, copy } = await siblings([], [{ title: 'A' }, dress, { title: 'B' }]);
+  await copy(wholeTask({ title: 'Get dressed', stars: 3, steps: ['socks', 'Hat'] }), 'replace');
+  await copy(wholeTask({ title: 'C' }), 'replace');
+  expect(titles(app, sam)).toEqual(['A', 'Get dressed', 'B', 'C']);
+  const { id, stars, steps } = app.routines.get(sam).tasks[1];
+  expect([id, stars, steps[0].id]).toEqual(['Sam-get DRESSED', 3, 's1']);
+  expect(steps[1].id).not.toMatch(/^s[01]$/);
 });
 
-it('default times fill new routines, and change existing ones only when asked to', async () => {
-  const app = await launch();
-  const kit = await app.addChild('Kit', { title: 'A' });
-  await app.get(DefaultTimes).save('morning', { startTime: '06:30', endTime: '08:10' });
-  const sam = await app.addChild('Sam', { title: 'A' });
-  const ends = () => [kit, sam].map((routineKey) => app.routines.get(routineKey).schedule.endTime);
-  expect(ends()).toEqual(['09:00', '08:10']);
-  await app.get(DefaultTimes).apply('morning');
-  expect(ends()).toEqual(['08:10', '08:10']);
+it('replacing a routine hands each id on once', async () => {
+  const { app, sam, copy } = await siblings(named('a', 'C', 'A'), named('B', 'A'));
+  await copy(undefined, 'replace');
+  const ids = app.routines.get(sam).tasks.map(({ id }) => id);
+  expect([ids[0], new Set(ids).size, titles(app, sam)]).toEqual(['Sam-A', 3, ['a', 'C', 'A']]);
+});
+
+it.each([
+  ['replace', named('B')],
+  ['add', []],
+])('a switched-off routine brings its times and switches nothing off (%s)', async (mode, tasks) => {
+  const { app, kit, sam, copy, reschedule } = await siblings(named('A'), tasks);
+  await reschedule(kit, { enabled: false, endTime: '08:00' });
+  await copy(undefined, mode);
+  expect(app.routines.get(sam).schedule).toMatchObject({ enabled: true, endTime: '08:00' });
+});
+
+it('copying past 50 tasks is refused whole, while replacing fits', async () => {
+  const many = Array.from({ length: 49 }, (_, index) => `T${index}`);
+  const { app, sam, copy } = await siblings(named('A', 'B'), named(...many));
+  await expect(copy(undefined)).rejects.toThrow('would make 51');
+  expect(titles(app, sam)).toEqual(many);
+  await copy(undefined, 'replace');
+  expect(titles(app, sam)).toEqual(['A', 'B']);
+});
+
+it('an undo keeps what was edited since, can be tried again, and does nothing a second time', async () => {
+  const { app, kit, sam, copy, reschedule } = await siblings(named('B', 'X'), named('A', 'B', 'C'));
+  await reschedule(kit, { endTime: '08:00' });
+  const undo = await copy(undefined, 'replace');
+  await app.edits.saveTask(sam, wholeTask({ title: 'B2' }), 'Sam-B');
+  await app.edits.saveTask(sam, wholeTask({ title: 'New' }));
+  await reschedule(sam, { showTimeLeft: true });
+  app.sqlite.diskFull = true;
+  await expect(undo()).rejects.toThrow('full');
+  app.sqlite.diskFull = false;
+  await Promise.all([undo(), undo()]);
+  expect(titles(app, sam)).toEqual(['A', 'B2', 'C', 'New']);
+  expect(app.routines.get(sam).schedule).toMatchObject({ endTime: '09:00', showTimeLeft: true });
+  await app.edits.deleteTask(sam, 'Sam-A');
+  await undo();
+  expect(titles(app, sam)).toEqual(['B2', 'C', 'New']);
+});
+
+it('any run of copies, undone from the last, leaves the sibling’s routine as it was', async () => {
+  const tasks = fc.uniqueArray(fc.constantFrom('A', 'a', 'B', 'C', 'D'), { minLength: 1 });
+  const copies = fc.array(fc.constantFrom('add', 'replace', 'A', 'b', 'E'), { minLength: 1, maxLength: 3 });
+  await fc.assert(
+    fc.asyncProperty(tasks, tasks, copies, async (kits, sams, chosen) => {
+      const { app, kit, sam, copy, reschedule } = await siblings(named(...kits), named(...sams));
+      await reschedule(kit, { startTime: '07:00', weekdays: 31 });
+      const done = [];
+      for (const each of chosen) {
+        const before = app.routines.get(sam);
+        const undo = await (each.length > 1
+          ? copy(undefined, each)
+          : copy(wholeTask({ title: each, stars: 3 })));
+        done.push({ before, undo });
+      }
+      expect(app.routines.get(sam)).not.toEqual(done[0].before);
+      for (const { before, undo } of done.reverse()) {
+        await undo();
+        expect(app.routines.get(sam)).toEqual(before);
+      }
+    }),
+    { seed: 45, numRuns: 30 },
+  );
 });

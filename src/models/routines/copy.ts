@@ -1,33 +1,122 @@
+import { isEqual } from 'es-toolkit';
 import { refuseAny } from '../refusal';
+import { cleanText } from '../text';
 import { t } from '../words';
 import { isEmpty, MAX_TASKS, type Routine } from './routine';
+import { withTask } from './routine-edits';
+import type { Schedule, Times } from './schedule';
+import type { Step, Task } from './task';
+
+// Copying to a sibling. Copies share media files, which never change. A copy that takes the place of a
+// task or step with the same words keeps its id, and with it the sibling's place and history.
 
 export type CopyMode = 'add' | 'replace';
 
-/**
- * `target` with copies of all of `source`'s tasks, or of the one named. A whole routine brings its days
- * and times, unless it is added to tasks that have their own. Copies share media files, which never change.
- */
-export function withCopies(
+/** The task that a copy with this title would replace. */
+export function namesakeIn(tasks: readonly Task[], title: string): Task | undefined {
+  return tasks.find((task) => sameWords(task.title, title));
+}
+
+/** `target` with a copy of one task, in place of the task with the same title or else at the end. */
+export function withTaskCopy(target: Routine, task: Task, newId: () => string): Routine {
+  const replaced = namesakeIn(target.tasks, task.title);
+  refuseAny(roomForCopiesProblem(target.tasks.length, replaced ? 0 : 1));
+  return withTask(target, copyOf(task, replaced, newId));
+}
+
+/** `target` with all of `source`'s tasks. They bring their days and times, unless they join other tasks. */
+export function withRoutineCopy(
   target: Routine,
   source: Routine,
-  taskId: string | undefined,
   mode: CopyMode,
   newId: () => string,
 ): Routine {
   const kept = mode === 'add' ? target.tasks : [];
-  const copies = source.tasks
-    .filter(({ id }) => (taskId ?? id) === id)
-    .map((task) => ({ ...task, id: newId() }));
   refuseAny(
-    copies.length > 0 ? null : t('There is nothing to copy.'),
-    kept.length + copies.length <= MAX_TASKS
-      ? null
-      : t(
-          'Nothing was copied. A routine holds up to {max} tasks, and adding {count, plural, one {# task} other {# tasks}} would make {total}.',
-          { max: MAX_TASKS, count: copies.length, total: kept.length + copies.length },
-        ),
+    isEmpty(source) ? t('There is nothing to copy.') : null,
+    roomForCopiesProblem(kept.length, source.tasks.length),
   );
-  const bringsSchedule = taskId === undefined && (mode === 'replace' || isEmpty(target));
-  return { ...target, schedule: (bringsSchedule ? source : target).schedule, tasks: [...kept, ...copies] };
+  const unclaimed = mode === 'replace' ? [...target.tasks] : [];
+  const copies = source.tasks.map((task) =>
+    copyOf(
+      task,
+      claim(unclaimed, ({ title }) => sameWords(title, task.title)),
+      newId,
+    ),
+  );
+  const enabled = target.schedule.enabled || source.schedule.enabled;
+  const schedule = kept.length === 0 ? { ...source.schedule, enabled } : target.schedule;
+  return { ...target, schedule, tasks: [...kept, ...copies] };
+}
+
+/** `current` without the copy that made `after` of `before`. What has been edited since stays. */
+export function withoutCopy(current: Routine, before: Routine, after: Routine): Routine {
+  const stillThere = current.tasks.flatMap((task) => {
+    const [original, copy] = [taskWithId(before, task.id), taskWithId(after, task.id)];
+    return copy && !original ? [] : reverted(task, original ?? task, copy);
+  });
+  const keptOrder = before.tasks.every(({ id }, index) => after.tasks[index]?.id === id);
+  const tasks = keptOrder
+    ? stillThere
+    : [
+        ...before.tasks.flatMap((task) =>
+          taskWithId(after, task.id) ? stillThere.filter(({ id }) => id === task.id) : task,
+        ),
+        ...stillThere.filter(({ id }) => !taskWithId(before, id)),
+      ];
+  refuseAny(
+    tasks.length <= MAX_TASKS
+      ? null
+      : t('Not undone: a routine holds up to {max} tasks.', { max: MAX_TASKS }),
+  );
+  return { ...current, tasks, schedule: revertedSchedule(current.schedule, before.schedule, after.schedule) };
+}
+
+function copyOf(task: Task, replaced: Task | undefined, newId: () => string): Task {
+  if (!replaced) return { ...task, id: newId() };
+  const unclaimed = [...replaced.steps];
+  const idFor = (step: Step): string =>
+    claim(unclaimed, ({ text }) => sameWords(text, step.text))?.id ?? newId();
+  return { ...task, id: replaced.id, steps: task.steps.map((step) => ({ ...step, id: idFor(step) })) };
+}
+
+/** Takes the first match out of the list, so that no id is handed on twice. */
+function claim<T>(unclaimed: T[], matches: (each: T) => boolean): T | undefined {
+  const index = unclaimed.findIndex(matches);
+  return index < 0 ? undefined : unclaimed.splice(index, 1)[0];
+}
+
+/** Going by way of upper case makes "ß" and "SS" alike. */
+function sameWords(a: string, b: string): boolean {
+  const fold = (text: string): string => cleanText(text).normalize().toUpperCase().toLowerCase();
+  return fold(a) === fold(b);
+}
+
+function roomForCopiesProblem(kept: number, count: number): string | null {
+  return kept + count <= MAX_TASKS
+    ? null
+    : t(
+        'Nothing was copied. A routine holds up to {max} tasks, and adding {count, plural, one {# task} other {# tasks}} would make {total}.',
+        { max: MAX_TASKS, count, total: kept + count },
+      );
+}
+
+function taskWithId({ tasks }: Routine, taskId: string): Task | undefined {
+  return tasks.find(({ id }) => id === taskId);
+}
+
+/** The value from before the copy, unless it has been edited since. */
+function reverted<T>(current: T, before: T, after: T | undefined): T {
+  return isEqual(current, after) ? before : current;
+}
+
+function revertedSchedule(current: Schedule, before: Schedule, after: Schedule): Schedule {
+  // The two times go together, or they could end up equal.
+  const timesOf = ({ startTime, endTime }: Times): Times => ({ startTime, endTime });
+  const names = Object.keys(current) as (keyof Schedule)[];
+  return {
+    ...current,
+    ...Object.fromEntries(names.map((name) => [name, reverted(current[name], before[name], after[name])])),
+    ...reverted(timesOf(current), timesOf(before), timesOf(after)),
+  };
 }

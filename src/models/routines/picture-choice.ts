@@ -1,26 +1,52 @@
 import type { Picture } from '../pictures/picture';
-import { suppliedTitle } from '../supplied-title';
+import { savedTitle, suppliedTitle, type Titled } from '../supplied-title';
 import type { Step, TaskDetails } from './task';
 
-// What the choice of a picture fills in for a task that is being edited.
+// What the choice of a picture fills in for a task that is being edited. It follows the next choice.
 
-type Filled = Pick<TaskDetails, 'picture' | 'title' | 'titleKey' | 'withGrownUp'>;
+export interface GrownUpSwitch extends Pick<TaskDetails, 'withGrownUp'> {
+  /** The medicine picture switched it on during this edit, and no grown-up has touched it since. */
+  readonly switchedByPicture?: boolean;
+}
 
-/** A picture's title fills an empty title, and replaces one that the `previous` choice filled in. */
-export function taskAfterChoosing(picture: Picture, task: Filled, previous: Picture | null): Filled {
-  const isFree =
-    task.title.trim() === '' || (previous !== null && task.title === suppliedTitle(previous).title);
-  const { title, titleKey } = isFree ? suppliedTitle(picture) : task;
-  return { picture, title, titleKey, withGrownUp: withGrownUpAfterChoosing(picture, task) };
+type Pictured = Pick<TaskDetails, 'picture' | 'steps'>;
+
+export function taskAfterChoosing(
+  picture: Picture,
+  task: Titled & Pictured & GrownUpSwitch,
+  previous: Picture | null,
+): Titled & Pick<TaskDetails, 'picture'> & GrownUpSwitch {
+  return {
+    picture,
+    ...titleAfterChoosing(picture, task, previous),
+    ...switchAfterChoosing(picture, { ...task, picture }),
+  };
 }
 
 export function stepAfterChoosing(picture: Picture, step: Step): Step {
-  return step.text.trim() === ''
-    ? { ...step, picture, text: suppliedTitle(picture).title, textKey: picture }
-    : { ...step, picture };
+  const words = { title: step.text, titleKey: step.textKey };
+  const { title, titleKey } = titleAfterChoosing(picture, words, step.picture);
+  return { ...step, picture, text: title, textKey: titleKey };
 }
 
-/** The medicine picture switches "With a grown-up" on, whether it is the task's or a step's. */
-export function withGrownUpAfterChoosing(picture: Picture, task: Pick<TaskDetails, 'withGrownUp'>): boolean {
-  return task.withGrownUp || picture === 'medicine';
+/**
+ * The medicine picture switches "With a grown-up" on, whether it is the task's or a step's, and back
+ * once it is gone. `task` holds the change already. `chosen` is null for a picture that was taken away.
+ */
+export function switchAfterChoosing(chosen: Picture | null, task: Pictured & GrownUpSwitch): GrownUpSwitch {
+  const { withGrownUp, switchedByPicture = false } = task;
+  if (chosen === 'medicine' && !withGrownUp) return { withGrownUp: true, switchedByPicture: true };
+  const hasMedicine = [task, ...task.steps].some(({ picture }) => picture === 'medicine');
+  return switchedByPicture && !hasMedicine
+    ? { withGrownUp: false, switchedByPicture: false }
+    : { withGrownUp, switchedByPicture };
+}
+
+/** A picture's title fills an empty title, and replaces any that the app supplied. */
+function titleAfterChoosing(picture: Picture, titled: Titled, previous: Picture | null): Titled {
+  const { title, titleKey } = savedTitle(titled);
+  const isSupplied = titleKey !== null || (previous !== null && title === suppliedTitle(previous).title);
+  return title === '' || (isSupplied && picture !== previous)
+    ? suppliedTitle(picture)
+    : { title: titled.title, titleKey: titled.titleKey };
 }

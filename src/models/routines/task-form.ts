@@ -68,7 +68,20 @@ export function checkedTask(id: string, details: TaskDetails, newId: () => strin
   };
 }
 
-export function describeTask({ stars, steps, timerSeconds, weekdays, withGrownUp }: Task): string {
+/** Warns of days that are ticked for a task, but on which its routine does not run. */
+export function unusedDaysNote(weekdays: number, routineWeekdays: number): string | null {
+  const unused = weekdays & ~routineWeekdays;
+  if (unused === 0 || weekdays === EVERY_DAY) return null;
+  const days = describeWeekdays(unused);
+  return unused === weekdays
+    ? t('The routine does not run on {days}, so your child will never get this task.', { days })
+    : t('The routine does not run on {days}, so the task is left out then too.', { days });
+}
+
+export function describeTask(
+  { stars, steps, timerSeconds, weekdays, withGrownUp }: Task,
+  routineWeekdays: number = EVERY_DAY,
+): string {
   return [
     describeStars(stars),
     ...(steps.length > 0
@@ -76,6 +89,7 @@ export function describeTask({ stars, steps, timerSeconds, weekdays, withGrownUp
       : []),
     ...(timerSeconds > 0 ? [t('{minutes} min', { minutes: timerSeconds / 60 })] : []),
     ...(weekdays === EVERY_DAY ? [] : [describeWeekdays(weekdays)]),
+    ...(weekdays & routineWeekdays ? [] : [t('Never on the routine’s days')]),
     ...(withGrownUp ? [t('With a grown-up')] : []),
   ].join(' · ');
 }

@@ -1,14 +1,32 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  type ElementRef,
+  inject,
+  input,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { Children } from '../../../helpers/children/children';
+import { newId } from '../../../helpers/database/new-id';
 import { Copies } from '../../../helpers/routines/copies';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import type { Child } from '../../../models/children/child';
-import type { CopyMode } from '../../../models/routines/copy';
+import { type CopyMode, namesakeIn } from '../../../models/routines/copy';
 import { isEmpty, type RoutineKey } from '../../../models/routines/routine';
+import type { TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
 import { injectUndoToast } from '../undo-toast';
+
+/** The task of an open editor, saved or not. */
+export interface TaskOnScreen {
+  readonly title: () => string;
+  /** Waits for photos and recordings on their way. Null if the form shows a problem. */
+  readonly details: () => Promise<TaskDetails | null>;
+}
 
 /** Copies to a sibling's routine with the same id. An only child has no such button. */
 @Component({
@@ -21,7 +39,9 @@ import { injectUndoToast } from '../undo-toast';
 export class CopyButton {
   readonly routineKey = input.required<RoutineKey>();
   /** Without it, the whole routine is copied. */
-  readonly taskId = input<string>();
+  readonly task = input<TaskOnScreen>();
+  private readonly opener = viewChild<ElementRef<HTMLElement>>('opener');
+  private copying = false;
   private readonly children = inject(Children);
   private readonly copies = inject(Copies);
   private readonly routines = inject(Routines);
@@ -29,6 +49,8 @@ export class CopyButton {
 
   protected readonly t = t;
   protected readonly open = signal(false);
+  /** The Routine Editor stays in the page behind the Task Editor, and both have this list. */
+  protected readonly idPrefix = `copy-${newId()}-`;
   protected readonly saving = new TapGuardedSave();
   protected readonly name = computed(() => this.routines.get(this.routineKey()).name);
   protected readonly targets = computed(() =>
@@ -37,10 +59,11 @@ export class CopyButton {
       : this.children
           .all()
           .filter(({ id }) => id !== this.routineKey().childId)
-          .map((child) => ({
-            child,
-            count: this.routines.find({ ...this.routineKey(), childId: child.id })?.tasks.length ?? 0,
-          })),
+          .map((child) => {
+            const tasks = this.routines.find({ ...this.routineKey(), childId: child.id })?.tasks ?? [];
+            const task = this.task();
+            return { child, count: tasks.length, namesake: task && namesakeIn(tasks, task.title()) };
+          }),
   );
 
   protected toggle(): void {
@@ -48,11 +71,25 @@ export class CopyButton {
     this.open.update((open) => !open);
   }
 
-  protected async copy({ id, name }: Child, mode: CopyMode): Promise<void> {
-    if (this.saving.busy()) return;
-    const copying = this.copies.copy(this.routineKey(), this.taskId(), id, mode);
-    if (!(await this.saving.run(copying))) return;
+  /** `going` is how many of the sibling's tasks make way. */
+  protected async copy(child: Child, mode: CopyMode, going = 0): Promise<void> {
+    if (this.copying) return;
+    this.copying = true;
+    const task = await this.task()?.details();
+    const copying = task === null ? null : this.copies.copy(this.routineKey(), task, child.id, mode);
+    const copied = copying && (await this.saving.run(copying));
+    this.copying = false;
+    if (!copied) return;
     this.open.set(false);
-    await this.offerUndo(t('Copied to {name}’s {routine}.', { name, routine: this.name() }), await copying);
+    this.opener()?.nativeElement.focus({ preventScroll: true });
+    const copy = { name: child.name, routine: this.name() };
+    const message =
+      going === 0
+        ? t('Copied to {name}’s {routine}.', copy)
+        : t(
+            'Copied to {name}’s {routine}. {going, plural, one {# task was} other {# tasks were}} replaced.',
+            { ...copy, going },
+          );
+    await this.offerUndo(message, await copying);
   }
 }

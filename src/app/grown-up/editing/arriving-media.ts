@@ -25,9 +25,11 @@ export class ArrivingMedia {
     }
   }
 
-  /** Sets a control once its value is ready. */
+  /** Sets a control once its value is ready. One that comes to nothing when hurried leaves the control as it is. */
   async fill(control: AbstractControl, ready: Promise<unknown>, hurry?: () => void): Promise<void> {
-    const filling = ready.then((value) => control.setValue(value));
+    const filling = ready.then((value) => {
+      if (value) control.setValue(value);
+    });
     this.arriving.set(filling, hurry);
     await filling.finally(() => {
       this.arriving.delete(filling);

@@ -54,12 +54,18 @@ export class Edit<Value extends object, Form extends AbstractControl> {
     return this.draft.hasUnsaved();
   }
 
+  /** Waits for photos and recordings on their way. False if something is wrong, which it then shows. */
+  async isReady(): Promise<boolean> {
+    if (this.media.isWaiting() && !(await this.media.arrived())) return false;
+    this.form.markAllAsTouched();
+    if (this.form.valid) return true;
+    await this.page.querySelector<HTMLIonInputElement>('ion-input.ng-invalid')?.setFocus();
+    return false;
+  }
+
   /** Saves and goes back, or stays and shows what is wrong. */
   async submit(save: () => Promise<unknown>, backTo: string): Promise<void> {
-    if (this.media.isWaiting() && !(await this.media.arrived())) return;
-    this.form.markAllAsTouched();
-    if (this.form.valid) await this.finish(save, backTo);
-    else await this.page.querySelector<HTMLIonInputElement>('ion-input.ng-invalid')?.setFocus();
+    if (await this.isReady()) await this.finish(save, backTo);
   }
 
   /** Ends the edit with `job`, which runs once however often the button is tapped. */

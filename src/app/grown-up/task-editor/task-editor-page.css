@@ -3,12 +3,24 @@
   padding: 0;
 }
 
+/* The buttons share the name's line, which leaves the words the row's whole width. */
 .step {
-  display: flex;
+  display: grid;
+  grid-template: 'picture name actions' auto 'picture words words' auto / auto minmax(0, 1fr) auto;
   align-items: center;
-  gap: 10px;
-  padding-block: 2px;
+  column-gap: 10px;
   padding-inline: 10px 2px;
+}
+
+.step-name {
+  grid-area: name;
+  color: var(--soft);
+  font-size: 0.8125rem;
+}
+
+.step-actions {
+  display: flex;
+  grid-area: actions;
 }
 
 .step:not(:first-child) {
@@ -20,13 +32,15 @@
   --highlight-color-valid: var(--accent);
   --highlight-height: 0;
   --border-color: transparent;
+  grid-area: words;
   min-width: 0;
+  min-height: 44px;
 }
 
 .step-picture {
   position: relative;
   display: grid;
-  flex: none;
+  grid-area: picture;
   place-items: center;
   width: 48px;
   height: 48px;

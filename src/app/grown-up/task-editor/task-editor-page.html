@@ -35,7 +35,7 @@
 
   <h2 class="section">{{ t('Steps') }}</h2>
   @if (controls.steps.length > 0) {
-    <div class="card steps">
+    <div #list class="card steps">
       @for (step of controls.steps.controls; track step) {
         @let number = $index + 1;
         @let open = step === openStep();
@@ -52,23 +52,49 @@
             <app-picture [look]="look" />
             <app-icon [name]="open ? 'up' : own.voice ? 'speaker' : 'down'" />
           </button>
+          <span class="step-name" aria-hidden="true">{{ t('Step {number}', { number }) }}</span>
           <ion-input
-            labelPlacement="stacked"
+            class="named-outside"
             autocapitalize="sentences"
             autocomplete="off"
             [label]="t('Step {number}', { number })"
+            [placeholder]="t('What to do')"
             [appAutofocus]="step === addedStep()"
             [formControl]="step.controls.text"
             [errorText]="problemOf(step.controls.text)"
           />
-          <button
-            type="button"
-            class="icon-button"
-            [attr.aria-label]="t('Remove step {number}', { number })"
-            (click)="removeStep($index)"
-          >
-            <app-icon name="close" />
-          </button>
+          <div class="step-actions">
+            @if ($count > 1) {
+              <button
+                #up
+                type="button"
+                class="icon-button"
+                [attr.aria-label]="t('Move step {number} up', { number })"
+                [attr.aria-disabled]="$first"
+                (click)="moveStep($index, $index - 1, up)"
+              >
+                <app-icon name="up" />
+              </button>
+              <button
+                #down
+                type="button"
+                class="icon-button"
+                [attr.aria-label]="t('Move step {number} down', { number })"
+                [attr.aria-disabled]="$last"
+                (click)="moveStep($index, $index + 1, down)"
+              >
+                <app-icon name="down" />
+              </button>
+            }
+            <button
+              type="button"
+              class="icon-button"
+              [attr.aria-label]="t('Remove step {number}', { number })"
+              (click)="removeStep($index, $event, list)"
+            >
+              <app-icon name="close" />
+            </button>
+          </div>
         </div>
         @if (open) {
           <div class="step-media">
@@ -81,7 +107,7 @@
               <app-task-preview [task]="typed" [step]="$index" [tint]="routine.tint" [buddy]="child?.buddy" />
             </app-look-field>
             @if (own.picture && !own.photo) {
-              <button type="button" class="text-button" (click)="step.controls.picture.setValue(null)">
+              <button type="button" class="text-button" (click)="chooseStepPicture(step, null)">
                 {{ t('Use the task’s picture') }}
               </button>
             }
@@ -95,7 +121,8 @@
     <p class="note">{{ t('Optional. Steps break a big task into small ones, shown one at a time.') }}</p>
   }
   <p class="problem" role="alert">{{ limitProblem() }}</p>
-  <ion-button expand="block" fill="outline" (click)="addStep()"
+  <p class="unseen" role="status">{{ announcement() }}</p>
+  <ion-button #add expand="block" fill="outline" (click)="addStep()"
     ><app-icon name="plus" />{{ t('Add step') }}</ion-button
   >
 
@@ -131,10 +158,14 @@
     }
   </div>
 
-  <app-task-options [options]="typed" (changed)="edit.form.patchValue($event)" />
+  <app-task-options
+    [options]="typed"
+    [routineWeekdays]="routine.schedule.weekdays"
+    (changed)="edit.form.patchValue($event)"
+  />
 
   @if (task) {
-    <app-copy-button [routineKey]="routineKey" [taskId]="task.id" />
+    <app-copy-button [routineKey]="routineKey" [task]="onScreen" />
     <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">{{
       t('Delete task')
     }}</ion-button>

@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, ElementRef, inject, signal, viewChild } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { type FormArray, type FormGroup, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -6,14 +7,16 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
+import { omit } from 'es-toolkit';
 import { Children } from '../../../helpers/children/children';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
+import { TapGuard } from '../../../helpers/taps/tap-guard';
 import type { Picture } from '../../../models/pictures/picture';
 import {
   stepAfterChoosing,
+  switchAfterChoosing,
   taskAfterChoosing,
-  withGrownUpAfterChoosing,
 } from '../../../models/routines/picture-choice';
 import { weekdaysProblem } from '../../../models/routines/schedule-form';
 import {
@@ -38,9 +41,10 @@ import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { Autofocus } from '../autofocus';
-import { CopyButton } from '../copy/copy-button';
+import { CopyButton, type TaskOnScreen } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
 import { type ControlsOf, type FormOf, obeys, problemOf } from '../editing/form-rules';
+import { injectFocusMover } from '../focus-mover';
 import { routineUrl } from '../links';
 import { LookField } from '../look/look-field';
 import { PageHeader } from '../page-header';
@@ -50,7 +54,10 @@ import { TaskOptions } from './task-options';
 import { TaskPreview } from './task-preview';
 import { VoiceField } from './voice-field';
 
-type TypedTask = Omit<TaskDetails, 'timerSeconds'> & { readonly minutes: string };
+type TypedTask = Omit<TaskDetails, 'timerSeconds'> & {
+  readonly minutes: string;
+  readonly switchedByPicture: boolean;
+};
 type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormArray<FormOf<Step>> }>;
 
 @Component({
@@ -85,7 +92,11 @@ export class TaskEditorPage {
   protected readonly t = t;
   protected readonly routineKey = injectRoutineInUrl();
   private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
-  private lastPicture: Picture | null = null;
+  private readonly guard = inject(TapGuard);
+  private readonly moveFocus = injectFocusMover();
+  private readonly addButton = viewChild.required<IonButton, ElementRef<HTMLElement>>('add', {
+    read: ElementRef,
+  });
   protected readonly routine = this.routines.get(this.routineKey);
 
   protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
@@ -93,6 +104,7 @@ export class TaskEditorPage {
   protected readonly about = `${this.child?.name} · ${this.routine.name}`;
   protected readonly backUrl = routineUrl(this.routineKey);
   protected readonly limitProblem = signal<string | null>(null);
+  protected readonly announcement = signal('');
   protected readonly addedStep = signal<FormOf<Step> | null>(null);
   /** The step whose picture and voice are unfolded. */
   protected readonly openStep = signal<FormOf<Step> | null>(null);
@@ -104,7 +116,19 @@ export class TaskEditorPage {
 
   readonly edit: Edit<TypedTask, TaskForm> = new Edit(
     () => asTyped(this.task ?? NEW_TASK),
-    ({ title, titleKey, picture, photo, voice, steps, minutes, stars, weekdays, withGrownUp }): TaskForm =>
+    ({
+      title,
+      titleKey,
+      picture,
+      photo,
+      voice,
+      steps,
+      minutes,
+      stars,
+      weekdays,
+      withGrownUp,
+      switchedByPicture,
+    }): TaskForm =>
       this.forms.group({
         title: this.forms.control(title, obeys(titleProblem)),
         titleKey: this.forms.control(titleKey),
@@ -120,19 +144,27 @@ export class TaskEditorPage {
         voice: this.forms.control(voice),
         weekdays: this.forms.control(weekdays, obeys(weekdaysProblem)),
         withGrownUp: this.forms.control(withGrownUp),
+        switchedByPicture: this.forms.control(switchedByPicture),
       }),
   );
 
+  protected readonly onScreen: TaskOnScreen = {
+    title: toSignal(this.edit.form.controls.title.valueChanges, {
+      initialValue: this.edit.form.controls.title.value,
+    }),
+    details: async () => ((await this.edit.isReady()) ? this.details() : null),
+  };
+
   protected choosePicture(picture: Picture): void {
-    const { form } = this.edit;
-    form.patchValue(taskAfterChoosing(picture, form.getRawValue(), this.lastPicture));
-    this.lastPicture = picture;
+    const typed = this.edit.form.getRawValue();
+
+    this.edit.form.patchValue(taskAfterChoosing(picture, typed, typed.picture));
   }
 
-  protected chooseStepPicture(step: FormOf<Step>, picture: Picture): void {
-    const { form } = this.edit;
-    step.patchValue(stepAfterChoosing(picture, step.getRawValue()));
-    form.patchValue({ withGrownUp: withGrownUpAfterChoosing(picture, form.getRawValue()) });
+  /** Null gives the step its task's picture again. */
+  protected chooseStepPicture(step: FormOf<Step>, picture: Picture | null): void {
+    step.patchValue(picture ? stepAfterChoosing(picture, step.getRawValue()) : { picture });
+    this.followPictures(picture);
   }
 
   protected addStep(): void {
@@ -144,20 +176,37 @@ export class TaskEditorPage {
     this.addedStep.set(step);
   }
 
-  protected removeStep(index: number): void {
+  protected moveStep(from: number, to: number, button: HTMLElement): void {
+    const { steps } = this.edit.form.controls;
+    const step = steps.at(from);
+    if (to < 0 || to >= steps.length) return;
+    // Another step's button is under the finger now.
+    this.guard.sleep();
+    steps.removeAt(from, { emitEvent: false });
+    steps.insert(to, step);
+    this.announcement.set(t('Step {from} is now step {to}', { from: from + 1, to: to + 1 }));
+    void this.moveFocus(() => button);
+  }
+
+  protected removeStep(index: number, click: MouseEvent, list: HTMLElement): void {
+    // The second half of a double tap can land before the guard is drawn. A keyboard has no click count.
+    if (this.guard.asleep() && click.detail > 0) return;
+    this.guard.sleep();
     this.edit.form.controls.steps.removeAt(index);
+    this.followPictures(null);
     this.limitProblem.set(null);
+    this.announcement.set(t('Step {number} removed', { number: index + 1 }));
+    void this.moveFocus(() => {
+      const next = list.isConnected ? list.querySelectorAll('.step-picture')[index] : undefined;
+      return next ?? this.addButton().nativeElement;
+    });
   }
 
   protected save(): void {
-    void this.edit.submit(() => {
-      const { minutes, ...typed } = this.edit.form.getRawValue();
-      return this.edits.saveTask(
-        this.routineKey,
-        { ...typed, timerSeconds: timerSecondsOf(minutes) },
-        this.task?.id,
-      );
-    }, this.backUrl);
+    void this.edit.submit(
+      () => this.edits.saveTask(this.routineKey, this.details(), this.task?.id),
+      this.backUrl,
+    );
   }
 
   protected delete({ id }: Task): void {
@@ -167,6 +216,16 @@ export class TaskEditorPage {
         await this.edits.deleteTask(this.routineKey, id),
       );
     }, this.backUrl);
+  }
+
+  private followPictures(chosen: Picture | null): void {
+    const { form } = this.edit;
+    form.patchValue(switchAfterChoosing(chosen, form.getRawValue()));
+  }
+
+  private details(): TaskDetails {
+    const typed = this.edit.form.getRawValue();
+    return { ...omit(typed, ['minutes', 'switchedByPicture']), timerSeconds: timerSecondsOf(typed.minutes) };
   }
 
   private stepForm({ id, text, textKey, picture, photo, voice }: Step): FormOf<Step> {
@@ -182,5 +241,5 @@ export class TaskEditorPage {
 }
 
 function asTyped({ timerSeconds, ...task }: TaskDetails): TypedTask {
-  return { ...task, minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60) };
+  return { ...task, switchedByPicture: false, minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60) };
 }

@@ -2,13 +2,15 @@ import { ChangeDetectionStrategy, Component, input, output } from '@angular/core
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
+import type { GrownUpSwitch } from '../../../models/routines/picture-choice';
 import { EVERY_DAY } from '../../../models/routines/schedule';
 import type { TaskDetails } from '../../../models/routines/task';
+import { unusedDaysNote } from '../../../models/routines/task-form';
 import { t } from '../../../models/words';
 import { Fold } from '../fold';
 import { WeekdayBoxes } from '../weekday-boxes';
 
-type Options = Pick<TaskDetails, 'weekdays' | 'withGrownUp'>;
+type Options = Pick<TaskDetails, 'weekdays'> & GrownUpSwitch;
 
 @Component({
   selector: 'app-task-options',
@@ -22,12 +24,13 @@ type Options = Pick<TaskDetails, 'weekdays' | 'withGrownUp'>;
         [weekdays]="options().weekdays"
         (changed)="changed.emit({ weekdays: $event })"
       />
+      <p class="problem" role="status">{{ unusedDaysNote(options().weekdays, routineWeekdays()) }}</p>
       <p class="note">{{ t('On other days the routine goes without this task.') }}</p>
       <ion-list inset lines="none" class="apart">
         <ion-item>
           <ion-toggle
             [checked]="options().withGrownUp"
-            (ionChange)="changed.emit({ withGrownUp: $event.detail.checked })"
+            (ionChange)="changed.emit({ withGrownUp: $event.detail.checked, switchedByPicture: false })"
             >{{ t('With a grown-up') }}</ion-toggle
           >
         </ion-item>
@@ -44,7 +47,9 @@ type Options = Pick<TaskDetails, 'weekdays' | 'withGrownUp'>;
 })
 export class TaskOptions {
   readonly options = input.required<Options>();
+  readonly routineWeekdays = input.required<number>();
   readonly changed = output<Partial<Options>>();
   protected readonly t = t;
   protected readonly everyDay = EVERY_DAY;
+  protected readonly unusedDaysNote = unusedDaysNote;
 }
