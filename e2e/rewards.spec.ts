@@ -21,6 +21,8 @@ test('check 4: redeeming 8 of 10 stars leaves 2 to spend, and the total and gard
   await expect(app.text(/^2 stars to spend$/)).toBeVisible();
   await expect(app.button('Redeem Swimming')).toBeDisabled();
   await expect(app.text('6 more stars needed')).toBeVisible();
+  await expect(app.button(/^Swimming/)).toBeFocused();
+  expect(await app.rows('SELECT picture FROM rewards;')).toEqual([{ picture: 'swimming' }]);
 
   await app.backToChildMode();
   await app.expectHeading('You earned it!');
@@ -34,6 +36,7 @@ test('check 4: redeeming 8 of 10 stars leaves 2 to spend, and the total and gard
   await app.enterGrownUpMode();
   await app.tap('Rewards', 'Undo Swimming', 'Undo');
   await expect(app.text('10 stars to spend')).toBeVisible();
+  await expect(app.button('Redeem Swimming')).toBeFocused();
   await app.tap(/^Swimming/, 'Delete reward', 'Undo');
   await expect(app.button('Redeem Swimming')).toBeEnabled();
 });
@@ -48,7 +51,11 @@ test('a routine is copied to a sibling, and a skipped task leads from Insights t
   await app.tap('Kit', 'Start', 'Skip for now', 'Done', 'Back');
   await app.enterGrownUpMode();
   await app.openRoutine('Morning', 'Kit');
-  await app.tap('Copy to another child', 'Replace Sam’s tasks');
+  await app.tap('Copy to another child');
+  await expect(app.button('Replace Sam’s tasks')).toHaveAccessibleDescription(
+    'Morning has 2 tasks, which Replace removes',
+  );
+  await app.tap('Replace Sam’s tasks');
   await expect(app.text('Copied to Sam’s Morning.')).toBeVisible();
   expect(await app.rows("SELECT title FROM tasks WHERE child_id = 'child-01' ORDER BY position;")).toEqual(
     THREE_TASKS.map(({ title }) => ({ title })),
@@ -58,6 +65,18 @@ test('a routine is copied to a sibling, and a skipped task leads from Insights t
   await app.expectHeading('Insights');
   await app.page.getByRole('region', { name: 'Most often skipped' }).getByRole('button').tap();
   await expect(app.field('Title')).toHaveValue('Get dressed');
+});
+
+test('Rewards and Insights open on the child whose screen the grown-up came from', async ({ app, page }) => {
+  await app.open([{ name: 'Kit' }, { name: 'Sam' }]);
+  await app.tap('Sam');
+  await app.expectHeading('Morning');
+  await app.enterGrownUpMode();
+  for (const place of ['Rewards', 'Insights']) {
+    await app.tap(place);
+    await expect(page.getByRole('radio', { name: 'Sam' })).toBeChecked();
+    await app.backToGrownUpHome();
+  }
 });
 
 test('a long list of rewards pages in the jar and in the log, and "Try it" fills a pretend jar', async ({

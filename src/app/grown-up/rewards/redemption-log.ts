@@ -34,7 +34,7 @@ const PAGE = 10;
       <h2 class="section">{{ t('Redeemed') }}</h2>
       <ul class="card entries" [attr.aria-label]="t('Redeemed')">
         @for (entry of entries.slice(0, count()); track entry.id) {
-          <li>
+          <li #row>
             <div class="about">
               <app-picture class="thumb" [look]="entry" />
               <span>
@@ -46,7 +46,7 @@ const PAGE = 10;
               type="button"
               class="action"
               [attr.aria-label]="t('Undo {title}', { title: entry.title })"
-              (click)="undone.emit(entry)"
+              (click)="undone.emit({ entry, row })"
             >
               {{ t('Undo') }}
             </button>
@@ -61,7 +61,7 @@ const PAGE = 10;
 })
 export class RedemptionLog {
   readonly childId = input.required<string>();
-  readonly undone = output<Redemption>();
+  readonly undone = output<{ entry: Redemption; row: HTMLElement }>();
   private readonly edits = inject(RewardEdits);
   private readonly rewards = inject(Rewards);
 

@@ -55,7 +55,7 @@
   <app-look-field
     [look]="edit.form.getRawValue()"
     [photo]="controls.photo"
-    (pictureChosen)="controls.picture.setValue($event)"
+    (pictureChosen)="choosePicture($event)"
   />
 
   @if (reward) {

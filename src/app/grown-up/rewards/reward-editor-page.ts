@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -6,9 +7,11 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
+import { pairwise, startWith } from 'rxjs';
 import { Children } from '../../../helpers/children/children';
 import { RewardEdits } from '../../../helpers/rewards/reward-edits';
 import { Rewards } from '../../../helpers/rewards/rewards';
+import type { Picture } from '../../../models/pictures/picture';
 import { isFor, type RewardDetails } from '../../../models/rewards/reward';
 import {
   costOf,
@@ -17,6 +20,7 @@ import {
   rewardTitleProblem,
   toggleChild,
 } from '../../../models/rewards/reward-edits';
+import { DEFAULT_REWARD_PICTURE, pictureAfterRetitling } from '../../../models/rewards/reward-picture';
 import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
 import { Edit, EDIT } from '../editing/edit';
@@ -31,7 +35,7 @@ type TypedReward = Omit<RewardDetails, 'cost'> & { readonly cost: string };
 const NEW_REWARD: TypedReward = {
   title: '',
   titleKey: null,
-  picture: 'present',
+  picture: DEFAULT_REWARD_PICTURE,
   photo: null,
   cost: '',
   childIds: null,
@@ -59,6 +63,7 @@ export class RewardEditorPage {
   private readonly edits = inject(RewardEdits);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly offerUndo = injectUndoToast();
+  private hasChosenPicture = false;
   protected readonly t = t;
   protected readonly children = inject(Children).all();
   protected readonly reward = inject(Rewards).find(inject(ActivatedRoute).snapshot.paramMap.get('rewardId'));
@@ -81,6 +86,21 @@ export class RewardEditorPage {
         photo,
       }),
   );
+
+  constructor() {
+    const { title, picture } = this.edit.form.controls;
+    title.valueChanges
+      .pipe(startWith(title.value), pairwise(), takeUntilDestroyed())
+      .subscribe(([before, typed]) => {
+        if (!this.hasChosenPicture && before !== typed)
+          picture.setValue(pictureAfterRetitling(picture.value, before, typed));
+      });
+  }
+
+  protected choosePicture(picture: Picture): void {
+    this.hasChosenPicture = true;
+    this.edit.form.patchValue({ picture });
+  }
 
   protected toggle(childId: string): void {
     const { childIds } = this.edit.form.controls;

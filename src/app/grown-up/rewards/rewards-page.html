@@ -22,7 +22,7 @@
       <ul class="card entries" [attr.aria-label]="t('Rewards')">
         @for (reward of jar.choices; track reward.id) {
           @let needed = starsNeeded(reward, balance);
-          <li>
+          <li [attr.data-reward]="reward.id">
             <button type="button" class="about" [appOpens]="rewardUrl(reward.id)">
               <app-picture class="thumb" [look]="reward" />
               <span>
@@ -104,6 +104,6 @@
       </ul>
     }
 
-    <app-redemption-log [childId]="child.id" (undone)="undo(child, $event)" />
+    <app-redemption-log [childId]="child.id" (undone)="undo(child, $event.entry, $event.row)" />
   }
 </ion-content>

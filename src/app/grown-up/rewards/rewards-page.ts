@@ -1,7 +1,8 @@
-import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
+import { newId } from '../../../helpers/database/new-id';
 import { RewardEdits } from '../../../helpers/rewards/reward-edits';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Runs } from '../../../helpers/runs/runs';
@@ -21,6 +22,7 @@ import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { ChildTabs, injectChosenChild } from '../child-tabs';
 import { injectConfirmation, type Question } from '../confirmation';
+import { injectFocusMover } from '../focus-mover';
 import { GROWN_UP_HOME, rewardUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
@@ -37,6 +39,8 @@ export class RewardsPage {
   private readonly edits = inject(RewardEdits);
   private readonly navigation = inject(NavController);
   private readonly confirm = injectConfirmation();
+  private readonly moveFocus = injectFocusMover();
+  private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private asking = false;
   protected readonly t = t;
   protected readonly rewards = inject(Rewards);
@@ -65,8 +69,10 @@ export class RewardsPage {
     if (!this.limitProblem()) void this.navigation.navigateForward(rewardUrl());
   }
 
-  protected addIdea(idea: RewardDetails): void {
-    if (!this.saving.busy()) void this.saving.run(this.edits.save(idea));
+  protected async addIdea(idea: RewardDetails): Promise<void> {
+    if (this.saving.busy()) return;
+    const id = newId();
+    if (await this.saving.run(this.edits.save(idea, id))) await this.moveFocus(() => this.controlOf(id));
   }
 
   protected redeem(child: Child, { id, title, cost }: Reward): void {
@@ -78,10 +84,12 @@ export class RewardsPage {
     void this.askThen(
       { header: t('Redeem “{title}”?', { title }), message, no: t('Cancel'), yes: t('Redeem') },
       () => this.edits.redeem(child.id, id),
+      () => this.controlOf(id),
     );
   }
 
-  protected undo(child: Child, { id, title, cost }: Redemption): void {
+  protected undo(child: Child, { id, rewardId, title, cost }: Redemption, row: HTMLElement): void {
+    const neighbour = (row.nextElementSibling ?? row.previousElementSibling)?.querySelector('button');
     const message = t('{name} gets {cost, plural, one {# star} other {# stars}} back to spend.', {
       name: child.name,
       cost,
@@ -89,14 +97,28 @@ export class RewardsPage {
     void this.askThen(
       { header: t('Undo “{title}”?', { title }), message, no: t('Keep it'), yes: t('Undo') },
       () => this.edits.undoRedemption(id),
+      () => neighbour ?? this.controlOf(rewardId),
     );
   }
 
+  /** The reward's "Redeem", or its row if that is disabled, or "Add reward" if it is gone. */
+  private controlOf(rewardId: string): Element | null {
+    const row = this.page.querySelector(`[data-reward="${CSS.escape(rewardId)}"]`);
+    return row
+      ? (row.querySelector('.action:enabled') ?? row.querySelector('button'))
+      : this.page.querySelector('ion-content > ion-button');
+  }
+
   /** A double tap lands twice before the question is up, and must ask once. */
-  private async askThen(question: Question, save: () => Promise<void>): Promise<void> {
+  private async askThen(
+    question: Question,
+    save: () => Promise<void>,
+    nextControl: () => Element | null,
+  ): Promise<void> {
     if (this.asking) return;
     this.asking = true;
-    if (await this.confirm(question)) await this.saving.run(save());
+    const saved = (await this.confirm(question)) && (await this.saving.run(save()));
     this.asking = false;
+    if (saved) await this.moveFocus(nextControl);
   }
 }
