@@ -49,6 +49,7 @@ async function keepSamHome(app: App) {
   await app.expectHeading('Days off');
   await app.page.getByRole('radio', { name: 'Rest day' }).check();
   await app.page.getByRole('radio', { name: 'Sam' }).check();
+  await app.page.getByRole('radio', { name: 'Today' }).check();
   await app.tap('Save');
   await expect(app.page.getByRole('region', { name: 'Sam' })).toContainText('Day off');
   await app.tap('Back to child mode', 'Sam');

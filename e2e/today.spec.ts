@@ -144,3 +144,32 @@ test('a child who is handed "Try it" meets the gate on the way out', async ({ ap
   await app.answerGate();
   await expect(app.button('Try it')).toBeVisible();
 });
+
+test('a task with a grown-up that was never done is marked next morning, until Yesterday has been seen', async ({
+  app,
+}) => {
+  await app.play([{ title: 'Medicine', withGrownUp: true }, { title: 'Shoes' }]);
+  await app.tap('Skip for now', 'Done', 'Back');
+  await app.leaveUntil(at('07:00', '2027-01-12'));
+  await expect(app.button('Grown-ups')).toHaveAccessibleDescription('A task is waiting for a grown-up');
+  await app.enterGrownUpMode();
+  await app.tap(/“Medicine” was not done yesterday/, 'Yesterday');
+  await expect(row(app, 'Medicine')).toContainText('Skipped at 07:30 · Not done');
+  await app.backToChildMode();
+  await expect(app.button('Grown-ups')).toHaveAccessibleDescription('');
+});
+
+test('past days are excused after a question, and Remove then Save adds nothing', async ({ app, page }) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.tap('Days off', 'Save');
+  await expect(app.text('Choose the first day.')).toBeVisible();
+  await page.getByLabel('First day').fill('2027-01-10');
+  await app.tap('Save');
+  await expect(app.text('Excuse 1 day that has gone by?')).toBeVisible();
+  await app.tap('Excuse', 'Days off', /^Remove:/, 'Remove');
+  await expect(app.button(/^Remove/)).toHaveCount(0);
+  await app.tap('Save');
+  await app.expectHeading('Grown-ups');
+  expect(await app.rows('SELECT * FROM days_off;')).toEqual([]);
+});

@@ -52,12 +52,18 @@ export const grownUpTours = {
   async 'a real week'(app: App, look: Look) {
     await app.open(familyLeavingAt0810({ name: 'Kit', tasks: TASKS }, { name: 'Sam' }));
     await app.enterGrownUpMode();
+    await app.tap(/^Today Morning 0 of 5/, 'Yesterday');
+    await expect(app.text('0 of 5 done')).toBeVisible();
+    await app.expectHeading('Yesterday');
+    await look('yesterday');
+    await app.backToGrownUpHome();
     await app.tap('Days off');
     await app.expectHeading('Days off');
     await app.page.getByRole('radio', { name: 'Next week' }).check();
     await app.tap('Save', 'Days off');
     await app.expectHeading('Days off');
     await look('days-off');
+    await app.page.getByLabel('First day').fill('2027-01-11');
     await app.page.getByLabel('Last day').fill('2027-01-10');
     await app.text('After the last day').scrollIntoViewIfNeeded();
     await look('days-off-problem');

@@ -23,6 +23,10 @@ export function todayUrl(childId: string): string {
   return `${GROWN_UP_HOME}/today/${childId}`;
 }
 
+export function yesterdayUrl(childId: string): string {
+  return `${GROWN_UP_HOME}/yesterday/${childId}`;
+}
+
 export function routineUrl({ childId, routineId }: RoutineKey): string {
   return `${childEditorUrl(childId)}/${routineId}`;
 }

@@ -22,6 +22,7 @@ import { DefaultTimesPage } from './settings/default-times-page';
 import { SettingsPage } from './settings/settings-page';
 import { TaskEditorPage } from './task-editor/task-editor-page';
 import { TodayPage } from './today/today-page';
+import { YesterdayPage } from './today/yesterday-page';
 
 const hasAChild: CanActivateFn = () => inject(Children).all().length > 0 || inject(Router).parseUrl('/');
 
@@ -58,6 +59,12 @@ export const grownUpRoutes: Routes = [
         title: () => t('Today'),
         canActivate: [namesWhatExists],
         component: TodayPage,
+      },
+      {
+        path: 'yesterday/:childId',
+        title: () => t('Yesterday'),
+        canActivate: [namesWhatExists],
+        component: YesterdayPage,
       },
       { path: 'routines', title: () => t('Routines'), component: RoutinesPage },
       { path: 'insights', title: () => t('Insights'), canActivate: [hasAChild], component: InsightsPage },

@@ -59,6 +59,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'ALTER TABLE closed_tasks ADD title_key TEXT;',
     'ALTER TABLE rewards ADD title_key TEXT;',
     'ALTER TABLE redemptions ADD title_key TEXT;',
+    'ALTER TABLE children ADD misses_seen TEXT;',
+    'ALTER TABLE runs ADD growth_unseen INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE closed_tasks ADD repeated_at INTEGER;',
+    'ALTER TABLE calm_sessions ADD ended_at INTEGER;',
+    'ALTER TABLE days_off ADD last_day_only TEXT;',
   ],
 ];
 
@@ -97,6 +102,7 @@ export async function migrate(
 /** One update for each distinct value that changes, since years of history repeat a few titles. */
 async function* updatesFor(query: Query, rewrite: Rewrite): AsyncGenerator<Statement[]> {
   const { table, reads } = rewrite;
+  if (reads.length === 0) return;
   const rows = await query<StoredRow>(`SELECT DISTINCT ${reads.join(', ')} FROM ${table};`);
   const updates = rows.flatMap((row) => {
     const changes = Object.entries(rewrite.changes(row)).filter(

@@ -1,7 +1,6 @@
-import type { Day } from '../../models/day';
-import type { Plan } from '../../models/routines/due';
+import { type Day, shiftDay } from '../../models/day';
 import type { PastPlan, PlanHistory } from '../../models/routines/plan-history';
-import type { Routine } from '../../models/routines/routine';
+import { withCurrentTitle } from '../../models/supplied-title';
 import { type Query, sql, type Statement } from './sql';
 
 /** The plans that any of a child's days from `from` on were under. */
@@ -15,23 +14,21 @@ export async function readPlanHistory(query: Query, childId: string, from: Day):
     childId,
     from,
   );
-  const past = rows.map(({ plan, ...row }) => ({
-    ...row,
-    ...(JSON.parse(plan) as Pick<Plan, 'schedule' | 'tasks'>),
-  }));
+  const past = rows
+    .map(({ plan, ...row }) => ({
+      ...row,
+      ...(JSON.parse(plan) as Omit<PastPlan, 'routineId' | 'until'>),
+    }))
+    .map((plan) => ({ ...plan, tasks: plan.tasks.map(withCurrentTitle) }));
   return { knownFrom: child?.knownFrom ?? null, past };
 }
 
 /**
- * Keeps `before` as the plan of the days up to `until`. If an earlier edit has already kept a plan
- * for the last of those days, that one stands.
+ * Keeps a plan, unless an earlier edit has kept one for the last of its days. Plans that reach past
+ * `today` were kept under a clock set forward, and go.
  */
-export function keepPlan(before: Routine, until: Day): Statement[] {
-  const plan: Pick<Plan, 'schedule' | 'tasks'> = {
-    schedule: before.schedule,
-    tasks: before.tasks.map(({ id, title, weekdays, withGrownUp }) => ({ id, title, weekdays, withGrownUp })),
-  };
-  const key = [before.childId, before.routineId, until];
+export function keepPlan(childId: string, { routineId, until, ...plan }: PastPlan, today: Day): Statement[] {
+  const key = [childId, routineId, until];
   const later = 'FROM past_plans WHERE child_id = ? AND kind = ? AND until_day > ?';
   return [
     sql(
@@ -40,6 +37,6 @@ export function keepPlan(before: Routine, until: Day): Statement[] {
       ...key,
       JSON.stringify(plan),
     ),
-    sql(`DELETE ${later};`, ...key),
+    sql(`DELETE ${later};`, childId, routineId, shiftDay(today, 1)),
   ];
 }

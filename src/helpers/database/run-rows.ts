@@ -1,39 +1,41 @@
 import type { Day } from '../../models/day';
 import { withCurrentWords } from '../../models/routines/task';
 import type { Earnings } from '../../models/runs/earnings';
-import { closedAs, type ClosedTask, type Run, starsOf } from '../../models/runs/run';
+import { starsOf } from '../../models/runs/run';
+import type { ClosedTask, RunRecord } from '../../models/runs/run-record';
 import { withCurrentTitle } from '../../models/supplied-title';
 import { type Query, sql, type Statement, upsert } from './sql';
 
-/** The tasks still to do. */
-type Place = Pick<Run, 'queue'>;
+type Place = Pick<RunRecord, 'tasks' | 'excused'>;
 
-type RunRow = Omit<Run, 'queue' | 'closed' | 'cheerDue' | 'repeated'> & {
+type RunRow = Omit<RunRecord, keyof Place | 'closed' | 'uncheered' | 'repeated' | 'growthUnseen'> & {
   id: number;
   place: string | null;
-  cheerDue: number;
+  uncheered: number;
   repeated: number;
+  growthUnseen: number;
 };
 type ClosedRow = Omit<ClosedTask, 'skipped'> & { runId: number; skipped: number };
 
 const RUN_ID = 'SELECT id FROM runs WHERE day = ? AND child_id = ? AND kind = ?';
 
-export async function readRuns(query: Query, from: Day, to: Day): Promise<Run[]> {
+export async function readRuns(query: Query, from: Day, to: Day): Promise<RunRecord[]> {
   const runs = await query<RunRow>(
-    'SELECT id, child_id AS childId, day, kind AS routineId, started_at AS startedAt, touched_at AS touchedAt, completed_at AS completedAt, place, cheer_due AS cheerDue, repeated FROM runs WHERE day BETWEEN ? AND ?;',
+    'SELECT id, child_id AS childId, day, kind AS routineId, started_at AS startedAt, touched_at AS touchedAt, completed_at AS grownAt, growth_unseen AS growthUnseen, place, cheer_due AS uncheered, repeated FROM runs WHERE day BETWEEN ? AND ?;',
     from,
     to,
   );
   const closed = await query<ClosedRow>(
-    'SELECT run_id AS runId, task_id AS id, title, title_key AS titleKey, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
+    'SELECT run_id AS runId, task_id AS id, title, title_key AS titleKey, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt, repeated_at AS repeatedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
     from,
     to,
   );
   return runs.map(({ id, place, ...run }) => ({
     ...run,
-    cheerDue: run.cheerDue === 1,
+    uncheered: run.uncheered === 1,
+    growthUnseen: run.growthUnseen === 1,
     repeated: run.repeated === 1,
-    queue: place === null ? [] : (JSON.parse(place) as Place).queue.map(withCurrentWords),
+    ...placeOf(place),
     closed: closed.flatMap(({ runId, ...task }) =>
       runId === id ? { ...withCurrentTitle(task), skipped: task.skipped === 1 } : [],
     ),
@@ -49,20 +51,24 @@ export async function readEarnings(query: Query): Promise<Map<string, Earnings>>
 }
 
 /** `before` is the run as stored, if it is. */
-export function writeRun(before: Run | undefined, after: Run): Statement[] {
+export function writeRun(before: RunRecord | undefined, after: RunRecord): Statement[] {
   const key = { day: after.day, child_id: after.childId, kind: after.routineId };
-  const reopened = before?.closed.filter(({ id }) => !closedAs(after, id)) ?? [];
-  const closed = after.closed.filter(({ id }) => !(before && closedAs(before, id)));
+  const reopened = before?.closed.filter((task) => !after.closed.includes(task)) ?? [];
+  const closed = after.closed.filter((task) => !before?.closed.includes(task));
   return [
     upsert('runs', key, {
       // Format 1 requires this column, which nothing reads.
       window_end: 0,
       started_at: after.startedAt,
       touched_at: after.touchedAt,
-      completed_at: after.completedAt,
+      completed_at: after.grownAt,
+      growth_unseen: Number(after.growthUnseen),
       stars: starsOf(after),
-      place: after.queue.length === 0 ? null : JSON.stringify({ queue: after.queue } satisfies Place),
-      cheer_due: Number(after.cheerDue),
+      place:
+        after.tasks.length === 0
+          ? null
+          : JSON.stringify({ tasks: after.tasks, excused: after.excused } satisfies Place),
+      cheer_due: Number(after.uncheered),
       repeated: Number(after.repeated),
     }),
     ...reopened.map(({ id }) =>
@@ -70,7 +76,7 @@ export function writeRun(before: Run | undefined, after: Run): Statement[] {
     ),
     ...closed.map((task) =>
       sql(
-        `INSERT INTO closed_tasks (run_id, position, task_id, title, title_key, stars, skipped, skipped_at, outcome, closed_at) SELECT id, (SELECT COALESCE(MAX(position) + 1, 0) FROM closed_tasks WHERE run_id = run.id), ?, ?, ?, ?, ?, ?, ?, ? FROM (${RUN_ID}) AS run;`,
+        `INSERT INTO closed_tasks (run_id, position, task_id, title, title_key, stars, skipped, skipped_at, outcome, closed_at, repeated_at) SELECT id, (SELECT COALESCE(MAX(position) + 1, 0) FROM closed_tasks WHERE run_id = run.id), ?, ?, ?, ?, ?, ?, ?, ?, ? FROM (${RUN_ID}) AS run;`,
         task.id,
         task.title,
         task.titleKey,
@@ -79,8 +85,14 @@ export function writeRun(before: Run | undefined, after: Run): Statement[] {
         task.skippedAt,
         task.outcome,
         task.closedAt,
+        task.repeatedAt,
         ...Object.values(key),
       ),
     ),
   ];
+}
+
+function placeOf(json: string | null): Place {
+  const { tasks, excused }: Place = json === null ? { tasks: [], excused: [] } : (JSON.parse(json) as Place);
+  return { tasks: tasks.map(withCurrentWords), excused };
 }

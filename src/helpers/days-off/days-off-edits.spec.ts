@@ -42,7 +42,7 @@ it('gives the day back when ended early, and leaves the days gone by as they wer
   await edits.add({ childId: null, firstDay: MON, lastDay: WED, runsLike: null });
   await app.setClock(at(`${TUE} 07:00`));
   await app.runs.start(app.routines.get(kit), TUE);
-  await edits.end(edits.current()[0]);
+  await edits.end(edits.current()[0].id);
   for (const each of [app, await launch(app.sqlite)]) {
     expect([toDo(each, kit), each.get(DaysOffEdits).current()]).toEqual(['A,B,Pill', []]);
     const { plans } = await each.get(History).between(kit.childId, MON, MON);
@@ -73,4 +73,34 @@ it('lets go of a begun routine that a holiday does without', async () => {
   await app.runs.finishTask({ ...kit, day: MON }, 'Kit-A');
   await app.get(DaysOffEdits).add({ childId: null, firstDay: MON, lastDay: WED, runsLike: 5 });
   expect(app.runs.find({ ...kit, day: MON }).queue).toEqual([]);
+});
+
+it('a rest day finishes no morning, and removing it leaves the rest to do', async () => {
+  const app = await launch(undefined, at(`${MON} 07:00`));
+  const kit = await app.addChild('Kit', ...[...'ABCDE'].map((title) => ({ title })));
+  await app.runs.start(kit, MON);
+  await app.runs.finishTask({ ...kit, day: MON }, 'Kit-A');
+  const id = await app.get(DaysOffEdits).add({ childId: null, firstDay: MON, lastDay: MON, runsLike: null });
+  expect(app.today.of(kit.childId)).toMatchObject([
+    { summary: '1 done before the day off', run: { cheerDue: false, grownAt: null } },
+  ]);
+  await app.get(DaysOffEdits).remove(id);
+  expect([toDo(app, kit), app.runs.earningsOf(kit.childId)]).toEqual([
+    'B,C,D,E',
+    { stars: 1, gardenRuns: 0 },
+  ]);
+});
+
+it('a child who does what a rest day leaves has finished', async () => {
+  const { app, kit } = await family();
+  await app.get(DaysOffEdits).add({ childId: null, firstDay: MON, lastDay: MON, runsLike: null });
+  await app.runs.start(kit, MON);
+  await app.runs.finishTask({ ...kit, day: MON }, 'Kit-Pill', 'grownUp');
+  expect(app.runs.find({ ...kit, day: MON }).cheerDue).toBe(true);
+});
+
+it('at 02:00, today is the day that is coming', async () => {
+  const { app } = await family();
+  await app.setClock(at(`${TUE} 02:00`));
+  expect(app.get(DaysOffEdits).today()).toBe(TUE);
 });

@@ -1,64 +1,91 @@
-import { inject, Injectable } from '@angular/core';
-import type { Day } from '../../models/day';
-import type { DaysOff } from '../../models/days-off/days-off';
-import { checkedDaysOff, type DaysOffDetails, endedEarly } from '../../models/days-off/days-off-form';
-import { afterDaysOff } from '../../models/runs/run-corrections';
+import { computed, inject, Injectable } from '@angular/core';
+import { compact } from 'es-toolkit';
+import { dayOf } from '../../models/day';
+import { type DaysOff, daysOffOf, shapeOf } from '../../models/days-off/days-off';
+import { checkedDaysOff, type DaysOffDetails, endedNow, isOver } from '../../models/days-off/days-off-form';
+import { runFrom } from '../../models/runs/run';
+import { hasBegun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
+import { Clock } from '../clock';
 import { Database } from '../database/database';
-import { insertDaysOff } from '../database/days-off-rows';
+import { writeDaysOff } from '../database/days-off-rows';
 import { newId } from '../database/new-id';
 import { sql } from '../database/sql';
 import { Routines } from '../routines/routines';
 import { Runs } from '../runs/runs';
 
-/** Adds holidays and rest days, and calls them off. */
+/** Adds holidays and rest days, ends them and takes them back. Runs follow by themselves. */
 @Injectable({ providedIn: 'root' })
 export class DaysOffEdits {
   private readonly database = inject(Database);
   private readonly children = inject(Children);
+  private readonly clock = inject(Clock);
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
 
-  /** For the whole family, the first child's day stands for everybody's. */
-  todayOf(childId: string | null = null): Day {
-    return this.routines.todayOf(childId ?? this.children.all()[0]?.id ?? '');
-  }
+  /** From midnight this is the day that is coming, although the night is still the child's yesterday. */
+  readonly today = computed(() => dayOf(this.clock.now()));
 
   /** Those that are not over yet, soonest first. */
-  current(): DaysOff[] {
-    return this.routines
-      .daysOff()
-      .filter(({ childId, lastDay }) => lastDay >= this.todayOf(childId))
-      .sort((a, b) => a.firstDay.localeCompare(b.firstDay));
+  readonly current = computed(() => this.byFirstDay().filter((each) => !isOver(each, this.today())));
+  /** Latest first. */
+  readonly past = computed(() =>
+    this.byFirstDay()
+      .filter((each) => isOver(each, this.today()))
+      .reverse(),
+  );
+
+  /** Settles with its id. */
+  async add(details: DaysOffDetails): Promise<string> {
+    const id = newId();
+    await this.change(id, () => checkedDaysOff(id, details));
+    return id;
   }
 
-  add(details: DaysOffDetails): Promise<void> {
+  canEnd(daysOff: DaysOff): boolean {
+    return this.ended(daysOff) !== null;
+  }
+
+  end(id: string): Promise<void> {
+    return this.change(id, (daysOff) => daysOff && (this.ended(daysOff) ?? daysOff));
+  }
+
+  /** As if they had never been added. */
+  remove(id: string): Promise<void> {
+    return this.change(id, () => undefined);
+  }
+
+  private byFirstDay(): DaysOff[] {
+    return this.routines.daysOff().toSorted((a, b) => a.firstDay.localeCompare(b.firstDay));
+  }
+
+  private ended(daysOff: DaysOff): DaysOff | null {
+    return endedNow(
+      daysOff,
+      this.children.all().flatMap(({ id }) => this.routines.of(id)),
+      this.clock.now(),
+    );
+  }
+
+  private change(id: string, change: (before: DaysOff | undefined) => DaysOff | undefined): Promise<void> {
     return this.database.commit(async (query) => {
-      const added = checkedDaysOff(newId(), details, this.todayOf(details.childId));
+      const stored = this.routines.daysOff();
+      const before = stored.find((each) => each.id === id);
+      const after = change(before);
+      const all = compact(
+        before ? stored.map((each) => (each === before ? after : each)) : [...stored, after],
+      );
       return [
         {
-          statements: [insertDaysOff(added)],
-          show: () => this.routines.showDaysOff((all) => [...all, added]),
+          statements: [after ? writeDaysOff(after) : sql('DELETE FROM days_off WHERE id = ?;', id)],
+          show: () => this.routines.showDaysOff(all),
         },
-        ...(await this.runs.plan(
-          query,
-          ({ childId, day }) => (added.childId ?? childId) === childId && day === this.todayOf(childId),
-          (run, now) => afterDaysOff(run, this.routines.get(run), added, now),
-        )),
+        // The garden is summed from what runs have stored.
+        ...(await this.runs.plan(query, hasBegun, (run) => {
+          const reshaped = runFrom(run, shapeOf(run.day, daysOffOf(run, all)));
+          return reshaped.grownAt === run.grownAt ? run : reshaped;
+        })),
       ];
-    });
-  }
-
-  end(daysOff: DaysOff): Promise<void> {
-    return this.database.commit(() => {
-      const { id, childId } = daysOff;
-      const rest = endedEarly(daysOff, this.todayOf(childId));
-      const statement = rest
-        ? sql('UPDATE days_off SET last_day = ? WHERE id = ?;', rest.lastDay, id)
-        : sql('DELETE FROM days_off WHERE id = ?;', id);
-      const show = (): void =>
-        this.routines.showDaysOff((all) => all.flatMap((each) => (each.id === id ? (rest ?? []) : each)));
-      return [{ statements: [statement], show }];
     });
   }
 }

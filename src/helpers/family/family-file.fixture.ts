@@ -81,7 +81,14 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
       ...past.flatMap(({ routine, day }) => {
         const now = Date.parse(`${day}T12:00Z`);
         const run = resumeRun(runOf(routine, day, [], now), now);
-        const calm = sql('INSERT INTO calm_sessions VALUES (?, ?, ?, ?, 5);', newId(), childId, day, now);
+        const calm = sql(
+          'INSERT INTO calm_sessions VALUES (?, ?, ?, ?, 5, ?);',
+          newId(),
+          childId,
+          day,
+          now - 60 * SECOND,
+          now,
+        );
         const played = playThrough(run, now, random, plan.days !== undefined && random() < 0.05);
         return [...writeRun(undefined, afterCheer(played, now)), ...(random() < 0.2 ? [calm] : [])];
       }),

@@ -140,7 +140,7 @@ it('days before set-up, and a task that was let go, count neither way', async ()
   const routineKey = await app.addChild('Kit', { title: 'A' }, { title: 'B' });
   await play(app, routineKey, '2027-01-13', [SKIP, done(1)]);
   const [entry] = app.today.of(routineKey.childId);
-  await app.today.letGo(entry, entry.run.queue[0]);
+  await app.today.letGo(entry, entry.run.queue[0].id);
   const week = await weekOf(app, routineKey.childId, '2027-01-11');
   expect(week.routines.map(describeRoutineFigures)).toEqual(['1 of 1 morning finished']);
   expect(week).toMatchObject({ tasks: { finished: 1, due: 1 }, mostSkipped: undefined });
@@ -153,4 +153,108 @@ it('counts a begun run by its own tasks, and not by what the routine became', as
   await app.edits.saveTask(key, wholeTask({ title: 'C' }));
   await app.setClock(at('2027-01-12 05:00'));
   expect((await weekOf(app, key.childId, '2027-01-11')).tasks).toEqual({ finished: 1, due: 2, besides: 0 });
+});
+
+/** Kit, with the starter routines since Sunday night. */
+async function starters(time = '2027-01-10 22:00') {
+  const app = await launch(undefined, at(time));
+  const morning = await app.addChild('Kit');
+  await app.edits.addStarters(morning.childId);
+  const words = async (monday = '2027-01-11') =>
+    (await weekOf(app, morning.childId, monday)).routines.map(describeRoutineFigures);
+  const setSchedule = (routineId, change) => {
+    const routine = app.routines.get({ ...morning, routineId });
+    return app.edits.saveSchedule(routine, { ...routine.schedule, ...change });
+  };
+  return { app, morning, words, setSchedule };
+}
+
+it('a finished Bedtime stays counted when its weekday is unticked', async () => {
+  const { app, morning, words, setSchedule } = await starters();
+  await app.setClock(at('2027-01-11 19:10'));
+  const key = { ...morning, routineId: 'bedtime', day: '2027-01-11' };
+  await app.runs.start(key, key.day);
+  for (const { id } of app.runs.find(key).queue) await app.runs.finishTask(key, id);
+  await setSchedule('bedtime', { weekdays: 0b1111110 });
+  expect(await words()).toContain('1 of 1 bedtime finished');
+});
+
+it("no morning from before set-up is missed, wherever Morning's end is moved", async () => {
+  const { app, words, setSchedule } = await starters('2027-01-11 19:10');
+  for (const endTime of ['05:00', '09:00']) await setSchedule('morning', { endTime });
+  await app.setClock(at('2027-01-12 05:00'));
+  expect(await words()).toEqual(['1 bedtime planned']);
+});
+
+it('a time picker that passes through the past does not make a routine missed', async () => {
+  const { app, words, setSchedule } = await starters();
+  await app.setClock(at('2027-01-11 12:00'));
+  await setSchedule('bedtime', { startTime: '07:00', endTime: '09:00' });
+  await setSchedule('bedtime', { startTime: '19:30', endTime: '21:00' });
+  await app.setClock(at('2027-01-11 20:00'));
+  expect(await words()).toEqual(['1 morning planned', '1 after-school routine planned']);
+});
+
+it('"End now" at 20:00 on a sick day leaves the morning excused, and brings Bedtime back', async () => {
+  const { app, morning, words } = await starters();
+  await app.setClock(at('2027-01-11 06:30'));
+  const id = await app
+    .get(DaysOffEdits)
+    .add({ childId: null, firstDay: '2027-01-11', lastDay: '2027-01-12', runsLike: null });
+  await app.setClock(at('2027-01-11 20:00'));
+  for (let tap = 0; tap < 2; tap++) await app.get(DaysOffEdits).end(id);
+  expect([
+    await words(),
+    (await launch(app.sqlite)).agendas.of(morning.childId).lead.offer.routineId,
+  ]).toEqual([[], 'bedtime']);
+});
+
+it('yesterday alone can be excused, and that can be removed', async () => {
+  const { app, words } = await starters();
+  await app.setClock(at('2027-01-12 05:00'));
+  const before = await words();
+  const id = await app
+    .get(DaysOffEdits)
+    .add({ childId: null, firstDay: '2027-01-11', lastDay: '2027-01-11', runsLike: null });
+  expect([before.length, await words()]).toEqual([3, []]);
+  await app.get(DaysOffEdits).remove(id);
+  expect(await words()).toEqual(before);
+});
+
+it.each([
+  [true, 3 * MINUTE],
+  [false, undefined],
+])("Calm Corner's ten minutes belong to no task (its end is known: %s)", async (ends, usual) => {
+  const app = await launch(undefined, at('2027-01-11 05:00'));
+  const key = await app.addChild('Kit', { title: 'A' });
+  await play(app, key, '2027-01-11', []);
+  await app.setClock(at('2027-01-11 07:01'));
+  await app.calmSessions.begin(key.childId)(5);
+  await app.setClock(at('2027-01-11 07:11'));
+  if (ends) await app.calmSessions.end();
+  await app.setClock(at('2027-01-11 07:13'));
+  await app.runs.finishTask({ ...key, day: '2027-01-11' }, 'Kit-A');
+  expect((await weekOf(app, key.childId, '2027-01-11')).slowest?.amount).toBe(usual);
+});
+
+it('opens on last week until this one has something in it', async () => {
+  const app = await launch(undefined, at('2027-01-11 05:00'));
+  const key = await app.addChild('Kit', { title: 'A' });
+  const opening = async (monday) => (await app.get(History).openingWeek(key.childId, monday)).monday;
+  expect(await opening('2027-01-11')).toBe('2027-01-11');
+  await play(app, key, '2027-01-17', [done(1)]);
+  await app.setClock(at('2027-01-18 06:30'));
+  expect(await opening('2027-01-18')).toBe('2027-01-11');
+  await play(app, key, '2027-01-18', [done(1)]);
+  expect(await opening('2027-01-18')).toBe('2027-01-18');
+});
+
+it('the week of an upgrade from 0.1 says what was finished, with no "of"', async () => {
+  const app = await launch(undefined, at('2027-01-11 05:00'));
+  const key = await app.addChild('Kit', { title: 'A' });
+  app.sqlite.rows("UPDATE children SET plans_known_from = '2027-01-16';");
+  for (const date of [11, 12, 13, 14, 15, 16]) await play(app, key, `2027-01-${date}`, [done(1)]);
+  expect((await weekOf(app, key.childId, '2027-01-11')).routines.map(describeRoutineFigures)).toEqual([
+    '6 mornings finished',
+  ]);
 });

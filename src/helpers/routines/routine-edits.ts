@@ -1,5 +1,7 @@
 import { inject, Injectable } from '@angular/core';
-import { firstDayOfEdit } from '../../models/routines/due';
+import { isPast } from '../../models/agenda/offer';
+import type { Instant } from '../../models/day';
+import { plansToKeep } from '../../models/routines/plan-history';
 import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
 import {
   withoutTask,
@@ -12,23 +14,24 @@ import type { Schedule } from '../../models/routines/schedule';
 import { canTakeStarters, withStarterTasks } from '../../models/routines/starter-routine';
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
-import { isAtIt } from '../../models/runs/run';
-import { afterEdit } from '../../models/runs/run-corrections';
+import type { Run } from '../../models/runs/run';
+import { markDeleted } from '../../models/runs/run-corrections';
+import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
 import { newId } from '../database/new-id';
 import { keepPlan } from '../database/plan-rows';
-import type { Query } from '../database/sql';
 import { Runs } from '../runs/runs';
 import { Routines } from './routines';
 
-/** A grown-up's changes to routines. Each also keeps the old plan for history, and reaches today's run. */
+/** A grown-up's changes to routines. Each also keeps the old plan for history. */
 @Injectable({ providedIn: 'root' })
 export class RoutineEdits {
   private readonly database = inject(Database);
   private readonly clock = inject(Clock);
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
+  private readonly editedAt = new Map<string, Instant>();
 
   saveSchedule(routineKey: RoutineKey, schedule: Schedule): Promise<void> {
     return this.edit(routineKey, (routine) => withSchedule(routine, schedule));
@@ -42,13 +45,33 @@ export class RoutineEdits {
     return this.edit(routineKey, (routine) => withTaskMoved(routine, taskId, position));
   }
 
-  /** Settles with a function that undoes it. */
+  /** Settles with a function that undoes it. A run whose time is over is history, and keeps the task. */
   async deleteTask(routineKey: RoutineKey, taskId: string): Promise<() => Promise<void>> {
     const { tasks } = this.routines.get(routineKey);
     const position = tasks.findIndex(({ id }) => id === taskId);
     const task = tasks[position];
-    await this.edit(routineKey, (routine) => withoutTask(routine, taskId));
-    return () => this.edit(routineKey, (routine) => (task ? withTaskAt(routine, task, position) : routine));
+    const reached = this.runsUnderWay(routineKey);
+    const commit = (deleted: boolean, change: (routine: Routine) => Routine): Promise<void> =>
+      this.database.commit(async (query) => [
+        ...this.planEdit(change(this.routines.get(routineKey))),
+        ...(await this.runs.plan(
+          query,
+          (run) => reached.some((each) => sameRun(each, run)),
+          (run) => markDeleted(run, taskId, deleted),
+        )),
+      ]);
+    await commit(true, (routine) => withoutTask(routine, taskId));
+    return async () => {
+      if (task && !this.routines.get(routineKey).tasks.some(({ id }) => id === taskId))
+        await commit(false, (routine) => withTaskAt(routine, task, position));
+    };
+  }
+
+  /** Whether the task is the last that a run under way has left. */
+  deletingFinishes(routineKey: RoutineKey, taskId: string): boolean {
+    return this.runsUnderWay(routineKey).some(
+      (run) => !run.complete && markDeleted(run, taskId, true).complete,
+    );
   }
 
   addStarters(childId: string): Promise<void> {
@@ -66,26 +89,39 @@ export class RoutineEdits {
 
   /** Stores the routines that `edited` gives when its turn comes, all or none. */
   editAll(edited: () => readonly Routine[]): Promise<void> {
-    return this.database.commit(async (query) => {
-      const changes: Change[] = [];
-      for (const routine of edited()) changes.push(...(await this.planEdit(query, routine)));
-      return changes;
-    });
+    return this.database.commit(() => edited().flatMap((routine) => this.planEdit(routine)));
   }
 
-  private async planEdit(query: Query, after: Routine): Promise<Change[]> {
-    const before = this.routines.find(after) ?? { ...after, tasks: [] };
-    const today = this.routines.todayOf(after.childId);
+  private runsUnderWay(routineKey: RoutineKey): Run[] {
+    const routines = this.routines.of(routineKey.childId);
+    return this.runs
+      .of(routineKey.childId)
+      .filter((run) => sameRoutine(run, routineKey) && !isPast(run, routines, this.clock.now()));
+  }
+
+  private planEdit(after: Routine): Change[] {
+    const { childId, routineId } = after;
+    const day = this.routines.todayOf(childId);
     const now = this.clock.now();
+    const others = this.routines.of(childId);
+    const standings = (this.routines.find(after) ? others : [...others, { ...after, tasks: [] }]).map(
+      (routine) => {
+        const run = this.runs.find({ ...routine, day });
+        return {
+          routine,
+          hasBegun: run !== undefined && hasBegun(run),
+          editedAt: this.editedAt.get(childId + routine.routineId),
+        };
+      },
+    );
     return [
       this.routines.planSave(after),
-      { statements: keepPlan(before, firstDayOfEdit(before, after, today, now)) },
-      // Earlier runs are history, and stay as they were.
-      ...(await this.runs.plan(
-        query,
-        (run) => sameRoutine(run, after) && (run.day >= today || isAtIt(run, now)),
-        (run) => afterEdit(run, after, now),
-      )),
+      {
+        statements: plansToKeep(routineId, standings, day, now).flatMap((plan) =>
+          keepPlan(childId, plan, day),
+        ),
+        show: () => void this.editedAt.set(childId + routineId, now),
+      },
     ];
   }
 }

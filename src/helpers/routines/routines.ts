@@ -52,8 +52,8 @@ export class Routines {
   }
 
   /** For the change that has just stored them. */
-  showDaysOff(change: (all: readonly DaysOff[]) => readonly DaysOff[]): void {
-    this.off.update(change);
+  showDaysOff(all: readonly DaysOff[]): void {
+    this.off.set(all);
   }
 
   planSave(routine: Routine): Change {

@@ -100,7 +100,11 @@ describe('a stored run', () => {
     await app.setClock(at('2027-01-12 12:00'));
     await app.edits.deleteTask(routineKey, 'Kit-A');
     const { runs } = await launch(app.sqlite);
-    expect(runs.find(key).queue[1]).toMatchObject({ title: 'A', skipped: true, skippedAt: MORNING });
+    expect(runs.find(key).tasks.find(({ id }) => id === 'Kit-A')).toMatchObject({
+      title: 'A',
+      skipped: true,
+      skippedAt: MORNING,
+    });
   });
 
   it('takes a deleted task back in its place when that is undone', async () => {

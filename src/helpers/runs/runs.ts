@@ -1,10 +1,12 @@
-import { inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { memoize, uniq } from 'es-toolkit';
 import { type Day, dayOf, type Instant, shiftDay } from '../../models/day';
 import { type Garden, gardenAfter } from '../../models/garden/garden';
 import type { Routine } from '../../models/routines/routine';
 import { type Earnings, earningsAfter, NO_EARNINGS } from '../../models/runs/earnings';
 import {
   afterCheer,
+  changed,
   changeTimer,
   type Finisher,
   finishTask,
@@ -19,12 +21,14 @@ import {
   skipTask,
   type TimerChange,
 } from '../../models/runs/run';
+import type { RunRecord } from '../../models/runs/run-record';
 import { runOf } from '../../models/runs/run-tasks';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
 import { readEarnings, readRuns, writeRun } from '../database/run-rows';
 import type { Query } from '../database/sql';
 import { noteError } from '../errors';
+import { Routines } from '../routines/routines';
 
 /** Covers a run that crosses midnight and a change of time zone. Older history stays on disk. */
 const DAYS_AROUND = 2;
@@ -35,7 +39,18 @@ export type Rule = (run: Run, now: Instant) => Run;
 export class Runs {
   private readonly database = inject(Database);
   private readonly clock = inject(Clock);
-  private readonly recent = signal<readonly Run[]>([]);
+  private readonly recent = signal<readonly RunRecord[]>([]);
+  private readonly routines = inject(Routines);
+  private readonly byChild = memoize((childId: string) =>
+    computed(() =>
+      this.recent()
+        .filter((record) => record.childId === childId)
+        .flatMap((record) => {
+          const routine = this.routines.find(record);
+          return routine ? runOf(routine, record.day, [record], record.startedAt) : [];
+        }),
+    ),
+  );
   private readonly earnings = signal<ReadonlyMap<string, Earnings>>(new Map());
   private recentAround: Day | null = null;
 
@@ -53,12 +68,13 @@ export class Runs {
     this.recentAround = today;
   }
 
-  of(childId: string): Run[] {
-    return this.recent().filter((run) => run.childId === childId);
+  /** The child's stored runs around today, as they stand. */
+  of(childId: string): readonly Run[] {
+    return this.byChild(childId)();
   }
 
   find(key: RunKey): Run | undefined {
-    return this.recent().find((run) => sameRun(run, key));
+    return this.of(key.childId).find((run) => sameRun(run, key));
   }
 
   earningsOf(childId: string): Earnings {
@@ -70,8 +86,12 @@ export class Runs {
     this.earnings.update((all) => new Map(all).set(childId, earnings));
   }
 
+  /** Growth that an undo could still take back is first shown on Routine Complete. */
   gardenOf(childId: string): Garden {
-    return gardenAfter(this.earningsOf(childId).gardenRuns);
+    const unseen = this.of(childId).filter(
+      (run) => run.growthUnseen && run.day >= this.routines.todayOf(childId),
+    );
+    return gardenAfter(this.earningsOf(childId).gardenRuns - unseen.length);
   }
 
   /** Puts the day's run in front of the child, new or where they left it. */
@@ -84,7 +104,7 @@ export class Runs {
     return this.database.commit(async (query) => {
       await this.followToday(query);
       const now = this.clock.now();
-      const before = runOf(routine, day, this.recent(), now);
+      const before = runOf(this.routines.get(routine), day, this.recent(), now);
       const after = rule(before, now);
       return after === before ? [] : [this.planSave(after)];
     });
@@ -131,7 +151,8 @@ export class Runs {
   async plan(query: Query, isChosen: (run: Run) => boolean, rule: Rule): Promise<Change[]> {
     await this.followToday(query);
     const now = this.clock.now();
-    return this.recent()
+    return uniq(this.recent().map(({ childId }) => childId))
+      .flatMap((childId) => this.of(childId))
       .filter(isChosen)
       .flatMap((before) => {
         const after = rule(before, now);
@@ -143,12 +164,20 @@ export class Runs {
     return this.database.commit((query) => this.plan(query, (run) => sameRun(run, key), rule));
   }
 
-  private planSave(run: Run): Change {
-    return { statements: writeRun(this.find(run), run), show: () => this.show(run) };
+  private planSave(after: Run): Change {
+    const before = this.recordOf(after);
+    // Once its day is over, the child has seen the garden that a run grew.
+    const isSeen = before?.growthUnseen && after.day < this.routines.todayOf(after.childId);
+    const run = isSeen ? changed(after, { grownAt: before.grownAt, growthUnseen: false }) : after;
+    return { statements: writeRun(before, run), show: () => this.show(run) };
+  }
+
+  private recordOf(key: RunKey): RunRecord | undefined {
+    return this.recent().find((record) => sameRun(record, key));
   }
 
   private show(run: Run): void {
-    const before = this.find(run);
+    const before = this.recordOf(run);
     this.countFrom(run.childId, earningsAfter(this.earningsOf(run.childId), before ?? run, run));
     this.recent.update((all) => [...all.filter((each) => each !== before), run]);
   }

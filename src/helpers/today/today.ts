@@ -1,20 +1,18 @@
 import { inject, Injectable } from '@angular/core';
-import { dueOn } from '../../models/routines/due';
 import type { Task } from '../../models/routines/task';
 import { resumeRun } from '../../models/runs/run';
-import { doAgain, dropTask, restoreTask } from '../../models/runs/run-corrections';
-import { withTasks } from '../../models/runs/run-tasks';
+import { doAgain, letGo, putBack, useChanges } from '../../models/runs/run-corrections';
 import { routinesToday, type RoutineToday } from '../../models/today/today';
 import { Agendas } from '../agenda/agendas';
-import { Clock } from '../clock';
 import { Routines } from '../routines/routines';
 import { type Rule, Runs } from '../runs/runs';
+import { UnseenMisses } from './unseen-misses';
 
 /** How each child's day is going, and a grown-up's ways of putting it right. */
 @Injectable({ providedIn: 'root' })
 export class Today {
   private readonly agendas = inject(Agendas);
-  private readonly clock = inject(Clock);
+  private readonly misses = inject(UnseenMisses);
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
 
@@ -23,7 +21,7 @@ export class Today {
       this.routines.of(childId),
       this.runs.of(childId),
       this.agendas.of(childId),
-      this.clock.now(),
+      this.misses.of(childId),
     );
   }
 
@@ -32,21 +30,19 @@ export class Today {
   }
 
   doAgain(entry: RoutineToday, tasks: readonly Task[] = entry.routine.tasks): Promise<void> {
-    return this.correct(entry, (run, now) => resumeRun(doAgain(run, tasks, now), now));
+    return this.correct(entry, (run, now) => resumeRun(doAgain(run, entry.routine, tasks, now), now));
   }
 
-  letGo(entry: RoutineToday, task: Task): Promise<void> {
-    return this.correct(entry, (run, now) => dropTask(run, task.id, 'letGo', now));
+  letGo(entry: RoutineToday, taskId: string): Promise<void> {
+    return this.correct(entry, (run, now) => letGo(run, taskId, now));
   }
 
-  putBack(entry: RoutineToday, task: Task): Promise<void> {
-    return this.correct(entry, (run, now) => restoreTask(run, task, 'letGo', now));
+  putBack(entry: RoutineToday, taskId: string): Promise<void> {
+    return this.correct(entry, (run) => putBack(run, entry.routine, taskId));
   }
 
   useChanges(entry: RoutineToday): Promise<void> {
-    return this.correct(entry, (run, now) =>
-      withTasks(run, dueOn(this.routines.get(run), run.day).tasks, now),
-    );
+    return this.correct(entry, (run) => useChanges(run, this.routines.get(run)));
   }
 
   private correct({ routine, run }: RoutineToday, rule: Rule): Promise<void> {

@@ -11,7 +11,8 @@ import {
 import type { DaysOff } from '../days-off/days-off';
 import { EARLY_MINUTES, todayOf } from '../routines/due';
 import type { Routine, Tint } from '../routines/routine';
-import { isAtIt, type QueuedTask, type Run } from '../runs/run';
+import { isAtIt, type QueuedTask } from '../runs/run';
+import type { RunRecord } from '../runs/run-record';
 import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
 import { msg, t } from '../words';
 import { isInWindow, type Offer, offersOn } from './offer';
@@ -28,6 +29,8 @@ export type Lead =
   | { readonly state: 'none'; readonly offer: null };
 
 export interface Agenda {
+  readonly routines: readonly Routine[];
+  readonly now: Instant;
   readonly today: Day;
   readonly lead: Lead;
   /** Today's routines, after any of yesterday's that is still going. */
@@ -37,7 +40,7 @@ export interface Agenda {
 }
 
 /** `routines` and `runs` are one child's, the routines in order of precedence. */
-export function agendaOf(routines: readonly Routine[], runs: readonly Run[], now: Instant): Agenda {
+export function agendaOf(routines: readonly Routine[], runs: readonly RunRecord[], now: Instant): Agenda {
   const today = todayOf(routines, now);
   const on = (day: Day): Offer[] => offersOn(day, routines, runs, today, now);
   const offers = [
@@ -46,7 +49,7 @@ export function agendaOf(routines: readonly Routine[], runs: readonly Run[], now
   ];
   const lead = currentLead(offers, now) ?? nextLead(on, today, routines[0]?.daysOff ?? []);
   const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.routine.tint : timeOfDay(now);
-  return { today, lead, offers, tint };
+  return { routines, now, today, lead, offers, tint };
 }
 
 /** The routines that Routine Home shows small. */

@@ -1,5 +1,6 @@
 import type { Instant } from '../day';
-import { closedAs, type Progress, progressOf, type QueuedTask, timerLength } from '../runs/run';
+import { type Progress, progressOf, type QueuedTask, timerLength } from '../runs/run';
+import { closedAs } from '../runs/run-record';
 import { timeLeft } from '../runs/timer';
 import type { Agenda } from './agenda';
 import type { Offer } from './offer';

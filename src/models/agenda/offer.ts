@@ -1,8 +1,9 @@
-import { type Day, type Instant, MINUTES_IN_DAY, minutesInto, shiftDay } from '../day';
-import { dueOn, EARLY_MINUTES, startOfDay } from '../routines/due';
-import type { Routine } from '../routines/routine';
+import { type Day, type Instant, minutesInto } from '../day';
+import { closingMinute, dueOn, EARLY_MINUTES } from '../routines/due';
+import { type Routine, sameRoutine } from '../routines/routine';
 import type { TimeWindow } from '../routines/schedule';
-import { hasBegun, isAtIt, isFinished, type Run, type RunKey } from '../runs/run';
+import { isAtIt, isFinished, type Run, type RunKey } from '../runs/run';
+import { hasBegun, type RunRecord } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
 
 /** Only an `open` routine can be started by the child. The others rest, or are `done`. */
@@ -29,13 +30,12 @@ export function isInWindow({ window, minute }: Offer): boolean {
 export function offersOn(
   day: Day,
   routines: readonly Routine[],
-  runs: readonly Run[],
+  runs: readonly RunRecord[],
   today: Day,
   now: Instant,
 ): Offer[] {
   const minute = minutesInto(day, now);
   const dues = routines.map((routine) => ({ routine, ...dueOn(routine, day) }));
-  const dayEnd = MINUTES_IN_DAY + startOfDay(routines, shiftDay(day, 1));
 
   return dues.flatMap(({ routine, expected, window }) => {
     const key = { childId: routine.childId, routineId: routine.routineId, day, routine };
@@ -44,12 +44,19 @@ export function offersOn(
     if (isFinished(run)) return { ...key, run, window, minute, state: 'done' };
     if (run.queue.length === 0) return [];
 
-    const laterStarts = dues
-      .filter((due) => due.expected && due.window.start > window.start)
-      .map((due) => due.window.start);
-    const closes = Math.max(window.end, Math.min(dayEnd, ...laterStarts));
+    const closes = closingMinute(window, routines, day);
     const byClock =
       day > today || minute < window.start - EARLY_MINUTES ? 'early' : minute < closes ? 'open' : 'over';
     return { ...key, run, window, minute, state: isAtIt(run, now) ? 'open' : byClock };
   });
+}
+
+/** Whether a run's time is over, switched on or not. `routines` are its child's. */
+export function isPast(run: Run, routines: readonly Routine[], now: Instant): boolean {
+  const routine = routines.find((each) => sameRoutine(each, run));
+  return (
+    !routine ||
+    (!isAtIt(run, now) &&
+      minutesInto(run.day, now) >= closingMinute(dueOn(routine, run.day).window, routines, run.day))
+  );
 }

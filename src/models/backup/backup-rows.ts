@@ -108,8 +108,10 @@ const queuedTask = v.object({
   ]),
   skipped: v.boolean(),
   skippedAt: v.nullable(instant),
+  deleted: v.boolean(),
 });
 const plan = v.object({
+  closes: v.optional(count),
   schedule: v.pipe(
     v.object({
       ...times,
@@ -123,7 +125,10 @@ const plan = v.object({
       () => t('This is not a schedule.'),
     ),
   ),
-  tasks: v.pipe(v.array(v.object({ id, title, weekdays, withGrownUp: v.boolean() })), v.maxLength(MAX_TASKS)),
+  tasks: v.pipe(
+    v.array(v.object({ id, title, titleKey, weekdays, withGrownUp: v.boolean() })),
+    v.maxLength(MAX_TASKS),
+  ),
 });
 
 const FAMILY_SETTINGS: Readonly<Record<string, v.GenericSchema>> = {
@@ -144,6 +149,7 @@ export const ROWS = {
     buddy: v.picklist(BUDDIES),
     read_aloud: flag,
     plans_known_from: v.nullable(day),
+    misses_seen: v.nullable(day),
     voice_language: v.nullable(
       v.pipe(
         v.string(),
@@ -201,7 +207,8 @@ export const ROWS = {
     started_at: instant,
     touched_at: instant,
     completed_at: v.nullable(instant),
-    place: v.nullable(json(v.object({ queue: v.array(queuedTask) }))),
+    growth_unseen: flag,
+    place: v.nullable(json(v.object({ tasks: v.array(queuedTask), excused: v.array(id) }))),
   }),
   closed_tasks: v.strictObject({
     run_id: count,
@@ -213,9 +220,17 @@ export const ROWS = {
     closed_at: instant,
     stars: v.picklist([0, ...STAR_CHOICES]),
     skipped_at: v.nullable(instant),
+    repeated_at: v.nullable(instant),
     outcome: v.picklist(['done', 'letGo', 'deleted']),
   }),
-  calm_sessions: v.strictObject({ id, child_id: id, day, started_at: instant, cycles: count }),
+  calm_sessions: v.strictObject({
+    id,
+    child_id: id,
+    day,
+    started_at: instant,
+    cycles: count,
+    ended_at: v.nullable(instant),
+  }),
   settings: v.pipe(
     v.strictObject({ name: id, value: json(v.unknown()) }),
     v.check(
@@ -230,6 +245,7 @@ export const ROWS = {
     child_id: v.nullable(id),
     first_day: day,
     last_day: day,
+    last_day_only: v.nullable(json(v.array(v.object({ childId: id, routineId: id })))),
     runs_like: v.nullable(v.pipe(count, v.maxValue(6))),
   }),
   rewards: v.strictObject({

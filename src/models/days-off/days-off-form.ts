@@ -1,34 +1,71 @@
-import { type Day, isDay, nameOfWeekday, noonOf, shiftDay, weekdayOf } from '../day';
+import { differenceInCalendarDays } from 'date-fns';
+import {
+  type Day,
+  dayOf,
+  type Instant,
+  isDay,
+  minuteOfDay,
+  nameOfWeekday,
+  noonOf,
+  shiftDay,
+  weekdayOf,
+} from '../day';
 import { refuseAny } from '../refusal';
+import { dueOn } from '../routines/due';
+import { isEmpty, type Routine } from '../routines/routine';
 import { t } from '../words';
 import type { DaysOff } from './days-off';
 
 /** Long enough for any holiday, and short enough to catch a mistyped year. */
 const MAX_DAYS = 366;
 
-export type DaysOffDetails = Omit<DaysOff, 'id'>;
+export type DaysOffDetails = Omit<DaysOff, 'id' | 'lastDayOnly'>;
 export type DayRange = Pick<DaysOff, 'firstDay' | 'lastDay'>;
 
 export function firstDayProblem({ firstDay }: DayRange): string | null {
   return isDay(firstDay) ? null : t('Choose the first day.');
 }
 
-export function lastDayProblem({ firstDay, lastDay }: DayRange, today: Day): string | null {
+export function lastDayProblem({ firstDay, lastDay }: DayRange): string | null {
   if (!isDay(lastDay)) return t('Choose the last day.');
   if (!isDay(firstDay)) return null;
   if (lastDay < firstDay) return t('The last day is before the first day.');
-  if (lastDay < today) return t('These days are already over.');
+
   return lastDay < shiftDay(firstDay, MAX_DAYS) ? null : t('Days off can last up to a year.');
 }
 
-export function checkedDaysOff(id: string, details: DaysOffDetails, today: Day): DaysOff {
-  refuseAny(firstDayProblem(details), lastDayProblem(details, today));
-  return { ...details, id };
+export function checkedDaysOff(id: string, details: DaysOffDetails): DaysOff {
+  refuseAny(firstDayProblem(details), lastDayProblem(details));
+  return { ...details, id, lastDayOnly: null };
 }
 
-/** What is left once they are called off: the days that have gone by stay as history. */
-export function endedEarly(daysOff: DaysOff, today: Day): DaysOff | null {
+/** How many of the days have gone by. Excusing them, or taking that back, changes Insights. */
+export function pastDaysIn({ firstDay, lastDay }: DayRange, today: Day): number {
+  const end = lastDay < today ? shiftDay(lastDay, 1) : today;
+  return Math.max(0, differenceInCalendarDays(noonOf(end), noonOf(firstDay)));
+}
+
+/**
+ * What "End now" leaves: the days gone by, and those of today's `routines` whose time has passed, by the
+ * day off's times or their usual ones. Null if it would leave nothing, or they are not under way.
+ */
+export function endedNow(daysOff: DaysOff, routines: readonly Routine[], now: Instant): DaysOff | null {
+  const today = dayOf(now);
+  if (daysOff.lastDayOnly || today < daysOff.firstDay || today > daysOff.lastDay) return null;
+  const passed = routines
+    .filter((routine) => (daysOff.childId ?? routine.childId) === routine.childId && !isEmpty(routine))
+    .filter((routine) =>
+      [routine, { ...routine, daysOff: routine.daysOff.filter(({ id }) => id !== daysOff.id) }].some(
+        (plan) => dueOn(plan, today).window.end <= minuteOfDay(now),
+      ),
+    )
+    .map(({ childId, routineId }) => ({ childId, routineId }));
+  if (passed.length > 0) return { ...daysOff, lastDay: today, lastDayOnly: passed };
   return daysOff.firstDay < today ? { ...daysOff, lastDay: shiftDay(today, -1) } : null;
+}
+
+export function isOver({ lastDay, lastDayOnly }: DaysOff, today: Day): boolean {
+  return lastDay < today || lastDayOnly !== null;
 }
 
 /** The ranges that take one tap. A week runs to Sunday. */

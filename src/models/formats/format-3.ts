@@ -6,8 +6,8 @@ import { READY_TIMER } from '../runs/timer';
 import type { TitleKey } from '../supplied-title';
 import type { Rewrite, StoredRow } from './stored-row';
 
-// Format 3 stores what sets each routine apart, and a key with each title that the app supplied. It also
-// completes the JSON that format 1 wrote, which format 2 left as it was.
+// Format 3 stores what sets each routine apart, a key with each title that the app supplied, and runs as
+// facts. It also completes the JSON that format 1 wrote, which format 2 left as it was.
 
 type Fields = Readonly<Record<string, unknown>>;
 
@@ -19,7 +19,7 @@ const STARTER_STEPS: Readonly<Partial<Record<TitleKey, Picture>>> = {
 };
 
 const ADDED_TO_TASK = { photo: null, voice: null, weekdays: EVERY_DAY, withGrownUp: false };
-const UNTOUCHED = { step: 0, timer: READY_TIMER, skipped: false, skippedAt: null };
+const UNTOUCHED = { step: 0, timer: READY_TIMER, skipped: false, skippedAt: null, deleted: false };
 
 /** Earlier formats were in English alone, so their words are all that tells a supplied title. */
 function keyOf(title: unknown): TitleKey | null {
@@ -55,10 +55,37 @@ function keyedTask(task: Fields): Fields {
 
 /** Format 1 kept the first task's step and timer beside the queue. */
 function wholePlace({ queue, ...ofFirst }: { queue: readonly Fields[] }): Fields {
+  const lastUnskipped = queue.findLastIndex(({ skipped }) => !skipped);
+  const tasks = queue.map((task, index) => ({
+    ...UNTOUCHED,
+    ...keyedTask(task),
+    ...(index === 0 && ofFirst),
+    // Skipped tasks now always come last. One that was ahead of another keeps its place, and the time of its skip.
+    ...(index < lastUnskipped && { skipped: false }),
+  }));
+  return { tasks, excused: [] };
+}
+
+/** `cheer_due` now says that there has been a Done since the last cheer, finished or not. */
+function runColumns({ place, repeated }: StoredRow): StoredRow {
+  return place ? { place: changedJson(place, wholePlace), cheer_due: Number(!repeated) } : {};
+}
+
+function keyedPlan(plan: { tasks: readonly Fields[] }): Fields {
   return {
-    queue: queue.map((task, index) => ({ ...UNTOUCHED, ...keyedTask(task), ...(index === 0 && ofFirst) })),
+    ...plan,
+
+    tasks: plan.tasks.map((task) => ({ ...task, titleKey: keyOf(task['title']) })),
   };
 }
+
+const NEW_COLUMNS = {
+  children: { misses_seen: null },
+  runs: { growth_unseen: 0 },
+  closed_tasks: { repeated_at: null },
+  calm_sessions: { ended_at: null },
+  days_off: { last_day_only: null },
+};
 
 function wholeGate(record: Partial<GateRecord>): GateRecord {
   const whole = { ...CLEAN_RECORD, ...record };
@@ -108,6 +135,8 @@ export const TO_FORMAT_3: readonly Rewrite[] = [
     changes: ({ title }) => ({ title_key: keyOf(title) }),
   })),
   { table: 'tasks', reads: ['steps'], changes: ({ steps }) => ({ steps: changedJson(steps, keyedSteps) }) },
-  { table: 'runs', reads: ['place'], changes: ({ place }) => ({ place: changedJson(place, wholePlace) }) },
+  { table: 'runs', reads: ['place', 'repeated'], changes: runColumns },
+  { table: 'past_plans', reads: ['plan'], changes: ({ plan }) => ({ plan: changedJson(plan, keyedPlan) }) },
+  ...Object.entries(NEW_COLUMNS).map(([table, columns]) => ({ table, reads: [], changes: () => columns })),
   { table: 'settings', reads: ['name', 'value'], changes: settingColumns },
 ];

@@ -1,18 +1,13 @@
 import { groupBy, maxBy, median, sum, sumBy } from 'es-toolkit';
-import type { Offer } from '../agenda/offer';
-import { type Day, shiftDay, weekdayOf, WEEKDAYS } from '../day';
-import { dayOffOn } from '../days-off/days-off';
-import { dueThen, type PlanHistory } from '../routines/plan-history';
+import type { Agenda } from '../agenda/agenda';
+import { type Day, minutesInto, shiftDay, weekdayOf, WEEKDAYS } from '../day';
+import { shapeOf } from '../days-off/days-off';
+import { pastPlanOn, type PlanHistory } from '../routines/plan-history';
 import { type Routine, sameRoutine } from '../routines/routine';
-import { closedAs, feedsGarden, hasBegun, type Run, sameRun } from '../runs/run';
+import { isAtIt, type Run, sameRun } from '../runs/run';
+import { doneIn } from '../runs/run-record';
+import { type CalmVisit, type RoutineDay, routineDayOf, type Stretch } from './stretch';
 import { taskTimesOf } from './task-times';
-
-/** A stretch of one child's past. */
-export interface Stretch {
-  readonly runs: readonly Run[];
-  readonly plans: PlanHistory;
-  readonly calmVisits: number;
-}
 
 /** `finished` of `due`. What was finished without being due, or on a day with no known plan, is `besides`. */
 export interface Tally {
@@ -50,12 +45,6 @@ export interface Insights {
   readonly calmVisits: number;
 }
 
-/** Where the child is now, which decides what is still to come. */
-export interface Present {
-  readonly today: Day;
-  readonly offers: readonly Offer[];
-}
-
 const NOTHING: Tally = { finished: 0, due: 0, besides: 0 };
 
 export function mondayOf(day: Day): Day {
@@ -71,41 +60,45 @@ export function insightsOf(
   monday: Day,
   routines: readonly Routine[],
   past: Stretch,
-  present: Present,
+  agenda: Agenda,
 ): Insights {
-  const isOff = (day: Day): boolean => routines.some(({ daysOff }) => dayOffOn(daysOff, day));
   const week = daysOfWeek(monday);
+  // A share of the known days alone would mislead.
+  const knowsWeek = (past.plans.knownFrom ?? monday) <= monday;
   const cells = week
-    .filter((day) => day <= present.today)
+    .filter((day) => day <= agenda.today)
     .flatMap((day) =>
       routines.map((routine) => {
-        const run = past.runs.find((each) => sameRun(each, { ...routine, day }));
-        return {
-          day,
-          routineId: routine.routineId,
-          run,
-          ...talliesOf(routine, day, run, past.plans, present),
-        };
+        const routineDay = routineDayOf(routine, day, past);
+        const isPending = isStillToCome(routine, routineDay.run, past.plans, agenda);
+        return { ...routineDay, ...talliesOf(routineDay, isPending, knowsWeek) };
       }),
     );
-  const runs = cells.flatMap(({ day, run }) => (run && !isOff(day) ? run : []));
+  const usual = cells.filter(({ run }) => !run.shape.isOff);
+  const runs = usual.map(({ run }) => run);
   return {
     days: week.map((day) => ({
       day,
-      off: isOff(day),
-      ...total(cells.filter((cell) => cell.day === day).map((cell) => cell.routine)),
+      off: routines.some(({ daysOff }) => shapeOf(day, daysOff).isOff),
+      ...total(cells.filter(({ run }) => run.day === day).map((cell) => cell.routine)),
     })),
     routines: routines
       .map((routine) => ({
         routine,
-        usualTime: usualTimeOf(runs.filter((run) => sameRoutine(run, routine))),
-        ...total(cells.filter((cell) => cell.routineId === routine.routineId).map((cell) => cell.routine)),
+        usualTime: usualTimeOf(
+          runs.filter((run) => sameRoutine(run, routine)),
+          past.calmVisits,
+        ),
+        ...total(cells.filter(({ run }) => sameRoutine(run, routine)).map((cell) => cell.routine)),
       }))
       .filter(({ due, besides }) => due + besides > 0),
     tasks: total(cells.map((cell) => cell.tasks)),
-    mostSkipped: topTask(runs.flatMap(skipsOf), sum),
-    slowest: topTask(runs.flatMap(timesOf), median),
-    calmVisits: past.calmVisits,
+    mostSkipped: topTask(usual.flatMap(skipsOf), sum),
+    slowest: topTask(
+      runs.flatMap((run) => timesOf(run, past.calmVisits)),
+      median,
+    ),
+    calmVisits: past.calmVisits.length,
   };
 }
 
@@ -117,30 +110,32 @@ export function isQuiet({ tasks, mostSkipped, calmVisits }: Insights): boolean {
   return allFinished(tasks) === 0 && !mostSkipped && calmVisits === 0;
 }
 
-function talliesOf(
+/** Once an edit has kept today's plan, that says when the routine closes. */
+function isStillToCome(
   routine: Routine,
-  day: Day,
-  run: Run | undefined,
+  run: Run,
   plans: PlanHistory,
-  { offers }: Present,
+  { offers, today, now }: Agenda,
+): boolean {
+  const closes = run.day === today ? pastPlanOn(routine, plans, today)?.closes : undefined;
+  if (closes !== undefined) return isAtIt(run, now) || minutesInto(today, now) < closes;
+  return offers.some((offer) => sameRun(offer, run) && (offer.state === 'early' || offer.state === 'open'));
+}
+
+function talliesOf(
+  { run, due, left }: RoutineDay,
+  isPending: boolean,
+  knowsWeek: boolean,
 ): { routine: Tally; tasks: Tally } {
-  const finished = Number(run !== undefined && feedsGarden(run));
-  const isPending = offers.some(
-    (offer) => sameRun(offer, { ...routine, day }) && (offer.state === 'early' || offer.state === 'open'),
-  );
+  const finished = Number(run.complete);
   if (isPending && !finished) return { routine: NOTHING, tasks: NOTHING };
-
-  const done = run?.closed.filter(({ outcome }) => outcome === 'done').length ?? 0;
-  const plan = dueThen(routine, plans, day);
-  if (!plan?.expected || dayOffOn(routine.daysOff, day))
+  const done = doneIn(run).length;
+  if (!due?.expected || run.shape.isOff || !knowsWeek)
     return { routine: { ...NOTHING, besides: finished }, tasks: { ...NOTHING, besides: done } };
-
-  // From its first Done a run has its own tasks, whatever the plan says.
-  const asked: readonly { id: string }[] = run && hasBegun(run) ? run.queue : plan.tasks;
-  const due = done + asked.filter(({ id }) => !(run && closedAs(run, id))).length;
+  const asked = done + left.length;
   return {
-    routine: { finished, due: Number(due > 0), besides: 0 },
-    tasks: { finished: done, due, besides: 0 },
+    routine: { finished, due: Number(asked > 0), besides: 0 },
+    tasks: { finished: done, due: asked, besides: 0 },
   };
 }
 
@@ -150,27 +145,24 @@ function total(tallies: readonly Tally[]): Tally {
 }
 
 /** A task that a grown-up let go or deleted leaves no mark. */
-function skipsOf(run: Run): TaskFigure[] {
-  return [
-    ...run.closed.filter(({ outcome }) => outcome === 'done'),
-    ...run.queue.filter(({ id }) => !closedAs(run, id)),
-  ]
-    .filter(({ skipped }) => skipped)
+function skipsOf({ run, left }: RoutineDay): TaskFigure[] {
+  return [...doneIn(run), ...run.tasks.filter(({ id }) => left.some((task) => task.id === id))]
+    .filter(({ skipped, skippedAt }) => skipped || skippedAt !== null)
     .map(({ id, title }) => ({ routineId: run.routineId, id, title, amount: 1 }));
 }
 
-function timesOf(run: Run): TaskFigure[] {
-  const times = taskTimesOf(run);
+function timesOf(run: Run, calmVisits: readonly CalmVisit[]): TaskFigure[] {
+  const times = taskTimesOf(run, calmVisits);
   return run.closed.flatMap(({ id, title }) => {
     const amount = times.get(id);
     return amount ? { routineId: run.routineId, id, title, amount } : [];
   });
 }
 
-function usualTimeOf(runs: readonly Run[]): number | null {
+function usualTimeOf(runs: readonly Run[], calmVisits: readonly CalmVisit[]): number | null {
   const times = runs
-    .filter(feedsGarden)
-    .map((run) => sum([...taskTimesOf(run).values()]))
+    .filter(({ complete }) => complete)
+    .map((run) => sum([...taskTimesOf(run, calmVisits).values()]))
     .filter((time) => time > 0);
   return times.length > 0 ? median(times) : null;
 }

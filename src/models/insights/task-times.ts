@@ -1,28 +1,36 @@
+import { sumBy } from 'es-toolkit';
 import { HOUR, MINUTE, SECOND } from '../day';
 import { MAX_TIMER_MINUTES } from '../routines/task';
-import { ATTENTION_SPAN, closedAs, type Run } from '../runs/run';
+import { ATTENTION_SPAN, type Run } from '../runs/run';
+import { closedAs } from '../runs/run-record';
 import { t } from '../words';
+import type { CalmVisit } from './stretch';
 
 /** A longer wait between two taps than the longest timer can explain was a break. */
 const LONGEST_GAP = MAX_TIMER_MINUTES * MINUTE + ATTENTION_SPAN;
 
 /**
  * The milliseconds that each finished task was in front of the child, both goes at a skipped one together.
- * A task that spans a break, or a clock set back, has no time.
+ * Calm Corner's minutes belong to no task. One that spans a break, a visit of unknown length or a clock set back has no time.
  */
-export function taskTimesOf(run: Run): Map<string, number> {
-  const skips = [...run.closed, ...run.queue.filter(({ id }) => !closedAs(run, id))].flatMap(
+export function taskTimesOf(run: Run, calmVisits: readonly CalmVisit[]): Map<string, number> {
+  const skips = [...run.closed, ...run.tasks.filter(({ id }) => !closedAs(run, id))].flatMap(
     ({ id, skippedAt }) => (skippedAt === null || skippedAt < run.startedAt ? [] : { id, at: skippedAt }),
   );
   const closings = run.closed.filter(
     ({ outcome, closedAt }) => outcome === 'done' || closedAt >= run.startedAt,
   );
-  const taps = [...skips, ...closings.map(({ id, closedAt }) => ({ id, at: closedAt }))].sort(
+  const repeats = run.closed.flatMap(({ repeatedAt }) =>
+    repeatedAt === null ? [] : { id: '', at: repeatedAt },
+  );
+  const taps = [...skips, ...repeats, ...closings.map(({ id, closedAt }) => ({ id, at: closedAt }))].sort(
     (a, b) => a.at - b.at,
   );
   const times = new Map<string, number>();
   taps.forEach(({ id, at }, index) => {
-    const gap = at - (taps[index - 1]?.at ?? run.startedAt);
+    const from = taps[index - 1]?.at ?? run.startedAt;
+    const calm = calmVisits.filter(({ startedAt }) => startedAt >= from && startedAt < at);
+    const gap = at - from - sumBy(calm, ({ startedAt, endedAt }) => Math.min(at, endedAt ?? NaN) - startedAt);
     times.set(id, (times.get(id) ?? 0) + (gap >= 0 && gap <= LONGEST_GAP ? gap : NaN));
   });
   return new Map([...times].filter(([id, time]) => closedAs(run, id)?.outcome === 'done' && time > 0));

@@ -1,12 +1,12 @@
-import { type Day, dayOf, type Instant, minuteOfDay, minutesInto, shiftDay, weekdayOf } from '../day';
-import { dayOffOn, type DaysOff } from '../days-off/days-off';
+import { type Day, dayOf, type Instant, minuteOfDay, MINUTES_IN_DAY, shiftDay } from '../day';
+import { type DayShape, type DaysOff, shapeOf } from '../days-off/days-off';
 import { hasWeekday, NIGHT_END, type Schedule, type TimeWindow, windowOf } from './schedule';
 import type { Task } from './task';
 
 /** A routine can be started this many minutes before its window. */
 export const EARLY_MINUTES = 60;
 
-export type PlannedTask = Pick<Task, 'id' | 'title' | 'weekdays' | 'withGrownUp'>;
+export type PlannedTask = Pick<Task, 'id' | 'title' | 'titleKey' | 'weekdays' | 'withGrownUp'>;
 
 /** As much of a routine as decides what is due. */
 export interface Plan<T extends PlannedTask = PlannedTask> {
@@ -26,16 +26,27 @@ export interface Due<T extends PlannedTask = PlannedTask> {
 /** What a routine asks of its child on a day, and when. Everything that needs to know asks here. */
 export function dueOn<T extends PlannedTask>(plan: Plan<T>, day: Day): Due<T> {
   const { startsDay, schedule } = plan;
-  const dayOff = dayOffOn(plan.daysOff, day);
-  const weekday = dayOff?.runsLike ?? weekdayOf(day);
-  const isRestDay = dayOff?.runsLike === null;
-  const tasks = plan.tasks.filter(
-    (task) => hasWeekday(task.weekdays, weekday) && (task.withGrownUp || !isRestDay),
-  );
+  const shape = shapeOf(day, plan.daysOff);
+  const { weekday } = shape;
+  const tasks = plan.tasks.filter((task) => isAsked(task, shape));
   const times =
     schedule.otherTimes && hasWeekday(schedule.otherTimes.weekdays, weekday) ? schedule.otherTimes : schedule;
   const expected = schedule.enabled && hasWeekday(schedule.weekdays, weekday) && tasks.length > 0;
   return { expected, window: windowOf(times, startsDay), tasks };
+}
+
+/** A rest day keeps only the tasks that are done with a grown-up. */
+export function isAsked(task: PlannedTask, { weekday, isRest }: DayShape): boolean {
+  return hasWeekday(task.weekdays, weekday) && (task.withGrownUp || !isRest);
+}
+
+/** The minute at which a routine stops being open: when a later one of the child's `plans` begins, or the day ends. */
+export function closingMinute(window: TimeWindow, plans: readonly Plan[], day: Day): number {
+  const laterStarts = plans
+    .map((plan) => dueOn(plan, day))
+    .filter((due) => due.expected && due.window.start > window.start)
+    .map((due) => due.window.start);
+  return Math.max(window.end, Math.min(MINUTES_IN_DAY + startOfDay(plans, shiftDay(day, 1)), ...laterStarts));
 }
 
 /** The minute after midnight at which a child's day begins: when the night ends, or Morning opens. */
@@ -52,13 +63,4 @@ export function startOfDay(plans: readonly Plan[], day: Day): number {
 export function todayOf(plans: readonly Plan[], now: Instant): Day {
   const date = dayOf(now);
   return minuteOfDay(now) < startOfDay(plans, date) ? shiftDay(date, -1) : date;
-}
-
-/**
- * The first day that an edit counts for in history. Once today's window is over, what was due today
- * stands: a routine set up in the evening was not missed that morning.
- */
-export function firstDayOfEdit(before: Plan, after: Plan, today: Day, now: Instant): Day {
-  const end = Math.max(...[before, after].map((plan) => dueOn(plan, today).window.end));
-  return minutesInto(today, now) < end ? today : shiftDay(today, 1);
 }

@@ -1,11 +1,13 @@
-import type { Day } from '../day';
-import { type Due, dueOn, type Plan } from './due';
-import type { Routine } from './routine';
+import { type Day, type Instant, minutesInto, shiftDay } from '../day';
+import { closingMinute, type Due, dueOn, type Plan } from './due';
+import type { Routine, RoutineKey } from './routine';
 
 /** A routine as it stood on the days before `until`. */
 export interface PastPlan extends Pick<Plan, 'schedule' | 'tasks'> {
   readonly routineId: string;
   readonly until: Day;
+  /** The minute at which it stopped being open on the last of those days, if that day was under way. */
+  readonly closes?: number;
 }
 
 export interface PlanHistory {
@@ -15,12 +17,59 @@ export interface PlanHistory {
   readonly past: readonly PastPlan[];
 }
 
+/** A routine just before an edit. */
+export interface Standing {
+  readonly routine: Routine;
+  readonly hasBegun: boolean;
+  /** When it was last edited, if that is known. */
+  readonly editedAt: Instant | undefined;
+}
+
 /** What was due on a day as the routine stood then, or null if that is not known. */
-export function dueThen(routine: Routine, { knownFrom, past }: PlanHistory, day: Day): Due | null {
-  if (knownFrom !== null && day < knownFrom) return null;
-  const plan: Plan = {
-    ...routine,
-    ...past.find(({ routineId, until }) => routineId === routine.routineId && day < until),
-  };
+export function dueThen(routine: Routine, history: PlanHistory, day: Day): Due | null {
+  if (history.knownFrom !== null && day < history.knownFrom) return null;
+  const plan: Plan = { ...routine, ...pastPlanOn(routine, history, day) };
   return dueOn(plan, day);
+}
+
+export function pastPlanOn({ routineId }: RoutineKey, { past }: PlanHistory, day: Day): PastPlan | undefined {
+  return past.find((plan) => plan.routineId === routineId && day < plan.until);
+}
+
+/**
+ * The plans to keep before one of a child's routines is edited. Today stands as it was for each routine
+ * that has begun or whose time has passed, since one routine's times also decide when another closes.
+ */
+export function plansToKeep(
+  editedId: string,
+  standings: readonly Standing[],
+  today: Day,
+  now: Instant,
+): PastPlan[] {
+  const routines = standings.map(({ routine }) => routine);
+  return standings.flatMap(({ routine, hasBegun, editedAt }): PastPlan[] => {
+    const { routineId, schedule } = routine;
+    const tasks = routine.tasks.map(({ id, title, titleKey, weekdays, withGrownUp }) => ({
+      id,
+      title,
+      titleKey,
+      weekdays,
+      withGrownUp,
+    }));
+    const { window } = dueOn(routine, today);
+    const hasEndedBy = (instant: Instant | undefined): boolean =>
+      instant !== undefined && minutesInto(today, instant) >= window.end;
+    // A time picker passes through windows that were over before they were set.
+    if (hasBegun || (hasEndedBy(now) && !hasEndedBy(editedAt)))
+      return [
+        {
+          routineId,
+          schedule,
+          tasks,
+          until: shiftDay(today, 1),
+          closes: closingMinute(window, routines, today),
+        },
+      ];
+    return routineId === editedId ? [{ routineId, schedule, tasks, until: today }] : [];
+  });
 }

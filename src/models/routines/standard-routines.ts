@@ -1,4 +1,4 @@
-import type { DaysOff } from '../days-off/days-off';
+import { type DaysOff, daysOffOf } from '../days-off/days-off';
 import { suppliedTitle } from '../supplied-title';
 import type { Routine, RoutineDetails } from './routine';
 import { EVERY_DAY, SCHOOL_DAYS, type Times } from './schedule';
@@ -64,8 +64,8 @@ export function routinesOf(
 ): Routine[] {
   const own = saved.filter((routine) => routine.childId === childId);
   const unsaved = STANDARD_IDS.filter((id) => !own.some(({ routineId }) => routineId === id));
-  const daysOff = allDaysOff.filter((each) => (each.childId ?? childId) === childId);
+
   return [...own, ...unsaved.map((id) => emptyRoutine(childId, id, defaultTimes))]
-    .map((routine) => ({ ...routine, daysOff }))
+    .map((routine) => ({ ...routine, daysOff: daysOffOf(routine, allDaysOff) }))
     .sort((a, b) => a.position - b.position);
 }

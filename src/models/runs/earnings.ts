@@ -1,5 +1,6 @@
 import type { Day } from '../day';
-import { feedsGarden, type Run, starsOf } from './run';
+import { type Run, starsOf } from './run';
+import type { RunRecord } from './run-record';
 
 /** What a child's whole history adds up to. */
 export interface Earnings {
@@ -9,10 +10,10 @@ export interface Earnings {
 
 export const NO_EARNINGS: Earnings = { stars: 0, gardenRuns: 0 };
 
-export function earningsAfter(earnings: Earnings, before: Run, after: Run): Earnings {
+export function earningsAfter(earnings: Earnings, before: RunRecord, after: RunRecord): Earnings {
   return {
     stars: earnings.stars + starsOf(after) - starsOf(before),
-    gardenRuns: earnings.gardenRuns + Number(feedsGarden(after)) - Number(feedsGarden(before)),
+    gardenRuns: earnings.gardenRuns + Number(after.grownAt !== null) - Number(before.grownAt !== null),
   };
 }
 
@@ -22,8 +23,6 @@ export function starsOn(day: Day, runs: readonly Run[]): number {
 
 /** How many runs had fed the garden once `run` had. `runs` are the child's recent ones. */
 export function gardenRunsAt(run: Run | undefined, { gardenRuns }: Earnings, runs: readonly Run[]): number {
-  const fedAt = run?.completedAt ?? Infinity;
-  return (
-    gardenRuns - runs.filter(({ day, completedAt }) => day === run?.day && (completedAt ?? 0) > fedAt).length
-  );
+  const fedAt = run?.grownAt ?? Infinity;
+  return gardenRuns - runs.filter(({ day, grownAt }) => day === run?.day && (grownAt ?? 0) > fedAt).length;
 }

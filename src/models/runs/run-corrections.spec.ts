@@ -1,97 +1,135 @@
 import { describe, expect, it } from 'vitest';
 import { at, finishedRun, routine, startRun, task } from '../examples.fixture';
-import {
-  afterCheer,
-  changeTimer,
-  feedsGarden,
-  finishTask,
-  isFinished,
-  nextStep,
-  progressOf,
-  skipTask,
-  starsOf,
-} from './run';
-import { afterEdit, differsFrom, doAgain, dropTask, restoreTask } from './run-corrections';
-import { withTasks } from './run-tasks';
+import { NEW_STEP } from '../routines/task';
+import { afterCheer, changeTimer, finishTask, isFinished, nextStep, progressOf, skipTask } from './run';
+import { doAgain, hasChanges, letGo, markDeleted, putBack, useChanges } from './run-corrections';
+import { closedAs, starsOf } from './run-record';
+import { runOf } from './run-tasks';
 import { startTimer } from './timer';
 
 const [DAY, now] = ['2027-01-11', at('2027-01-11 07:30')];
 const [A, B, C] = [task('A', { stars: 3 }), task('B'), task('C')];
 const morning = (...tasks) => routine('morning', {}, tasks);
 const start = (...tasks) => startRun(morning(...tasks), DAY, now);
+const afterEdit = (run, edited) => runOf(edited, DAY, [run], now);
 const titles = (run) => run.queue.map(({ title }) => title).join('');
 const finishAll = (run) => run.queue.reduce((each, { id }) => finishTask(each, id, now), run);
 
 describe('an edit', () => {
   it('reaches a run until its first Done, even one that replaces every task', () => {
-    const emptied = afterEdit(start(A, B), morning(), now);
-    expect([isFinished(emptied), feedsGarden(emptied), emptied.cheerDue]).toEqual([false, false, false]);
-    expect(titles(afterEdit(emptied, morning(C), now))).toBe('C');
+    const emptied = afterEdit(start(A, B), morning());
+    expect([isFinished(emptied), emptied.grownAt, emptied.cheerDue]).toEqual([false, null, false]);
+    expect(titles(afterEdit(emptied, morning(C)))).toBe('C');
   });
 
   it("keeps the child's skips and step", () => {
     const stepped = task('B', { steps: ['1', '2'] });
     const run = nextStep(skipTask(start(A, stepped), 'A', now), 'B', 0, now);
-    expect(afterEdit(run, morning(A, stepped, C), now).queue).toMatchObject([
+    expect(afterEdit(run, morning(A, stepped, C)).queue).toMatchObject([
       { id: 'B', step: 1 },
       { id: 'C' },
       { id: 'A', skipped: true },
     ]);
   });
 
+  it.each([
+    ['the first is removed', 'bcd', 'b'],
+    ['one is added', 'xabcd', 'b'],
+    ['it is moved', 'acdb', 'b'],
+    ['it is removed', 'acd', 'c'],
+    ['all after the first are removed', 'a', 'a'],
+  ])('leaves the child on their step when %s', (_, after, step) => {
+    const dress = (ids) => task('Dress', { steps: [...ids].map((id) => ({ ...NEW_STEP, id, text: id })) });
+    const unbegun = nextStep(start(dress('abcd')), 'Dress', 0, now);
+    const begun = nextStep(finishTask(start(A, dress('abcd')), 'A', now), 'Dress', 0, now);
+    const shown = [afterEdit(unbegun, morning(dress(after))), useChanges(begun, morning(A, dress(after)))];
+    expect(shown.map(({ queue: [{ steps, step }] }) => steps[step].id)).toEqual([step, step]);
+  });
+
   it('waits after the first Done, unless the changes are used today', () => {
     const edited = morning(A, { ...B, title: 'b' }, C);
-    const run = afterEdit(finishTask(start(A, B), 'A', now), edited, now);
-    expect([titles(run), differsFrom(run, edited.tasks)]).toEqual(['B', true]);
-    const used = withTasks(run, edited.tasks, now);
-    expect([titles(used), differsFrom(used, edited.tasks), starsOf(used)]).toEqual(['bC', false, 3]);
+    const run = afterEdit(finishTask(start(A, B), 'A', now), edited);
+    expect([titles(run), hasChanges(run, edited)]).toEqual(['B', true]);
+    const used = useChanges(run, edited);
+    expect([titles(used), hasChanges(used, edited), starsOf(used)]).toEqual(['bC', false, 3]);
+  });
+
+  it('can bring a new task to a run that is finished', () => {
+    const run = afterCheer(finishAll(start(A)), now);
+    expect([hasChanges(run, morning(A)), hasChanges(run, morning(A, B))]).toEqual([false, true]);
+    expect(useChanges(run, morning(A, B))).toMatchObject({ queue: [{ id: 'B' }], grownAt: now });
   });
 });
 
 describe('deleting a task', () => {
-  it('completes the run if it was the last, and keeps the stars of a finished one', () => {
-    const run = afterEdit(finishTask(start(A, B), 'A', now), morning(), now);
-    expect(run.closed.map(({ stars }) => stars)).toEqual([3, 0]);
-    expect([feedsGarden(run), run.cheerDue]).toEqual([true, true]);
+  const deleted = markDeleted(finishTask(start(A, B), 'A', now), 'B', true);
+
+  it('finishes the run if it was the last, and keeps the stars of a finished one', () => {
+    expect([starsOf(markDeleted(deleted, 'A', true)), deleted.grownAt, deleted.cheerDue]).toEqual([
+      3,
+      now,
+      true,
+    ]);
   });
 
-  it('can be undone: the task then pays, and the garden keeps its one credit', () => {
-    const deleted = afterEdit(finishTask(start(A, B), 'A', now), morning(A), now);
-    const undone = afterEdit(deleted, morning(A, B), now + 1);
-    expect([titles(undone), undone.completedAt]).toEqual(['B', now]);
-    expect(starsOf(finishAll(undone))).toBe(4);
+  it('can be undone: the task then pays, and the garden keeps only growth that was shown', () => {
+    const undone = markDeleted(deleted, 'B', false);
+    expect([titles(undone), undone.grownAt, starsOf(finishAll(undone))]).toEqual(['B', null, 4]);
+    expect(markDeleted(afterCheer(deleted, now), 'B', false)).toMatchObject({
+      complete: false,
+      grownAt: now,
+    });
   });
 });
 
 describe('Not today', () => {
   it('lets the routine finish without the task or its stars', () => {
-    const run = finishAll(dropTask(start(A, B), 'A', 'letGo', now));
+    const run = finishAll(letGo(start(A, B), 'A', now));
     expect([isFinished(run), starsOf(run), progressOf(run)]).toEqual([true, 1, { done: 1, total: 1 }]);
   });
 
   it('for every task is no finished routine', () => {
-    const run = dropTask(start(A), 'A', 'letGo', now);
-    expect([isFinished(run), feedsGarden(run)]).toEqual([false, false]);
+    const run = letGo(start(A), 'A', now);
+    expect([isFinished(run), run.grownAt]).toEqual([false, null]);
   });
 
   it('outlives an edit, and can be taken back', () => {
-    const run = afterEdit(dropTask(start(A, B), 'A', 'letGo', now), morning(A, B, C), now);
+    const run = afterEdit(letGo(start(A, B), 'A', now), morning(A, B, C));
     expect(titles(run)).toBe('BC');
-    expect(starsOf(finishAll(restoreTask(run, A, 'letGo', now)))).toBe(5);
+    expect(starsOf(finishAll(putBack(run, morning(A, B, C), 'A')))).toBe(5);
+  });
+
+  it('and Put back leave the task next, on its step', () => {
+    const tasks = [A, task('B', { steps: ['1', '2'] }), C];
+    const run = nextStep(finishTask(start(...tasks), 'A', now), 'B', 0, now);
+    expect(putBack(letGo(run, 'B', now), morning(...tasks), 'B')).toEqual(run);
   });
 });
 
 describe('Do again', () => {
-  it('pays and grows nothing twice, and takes nothing back', () => {
-    const first = afterCheer(finishedRun(morning(A, B), DAY, now), now);
-    const again = doAgain(first, [A, B], now + 1);
-    expect([titles(again), starsOf(again), feedsGarden(again)]).toEqual(['AB', 4, true]);
-    expect(finishAll(again)).toMatchObject({
-      closed: first.closed,
-      completedAt: now,
-      cheerDue: true,
-      repeated: true,
+  const all = morning(A, B, C);
+  const first = afterCheer(finishedRun(all, DAY, now), now);
+
+  it('pays and grows nothing twice, takes nothing back, and is recorded', () => {
+    const again = doAgain(first, all, [A, B], now + 1);
+    expect([titles(again), starsOf(again), again.grownAt]).toEqual(['AB', 5, now]);
+    expect(finishAll(again)).toMatchObject({ grownAt: now, cheerDue: true, repeated: true });
+    expect(closedAs(finishTask(again, 'A', now + 2), 'A')).toEqual({
+      ...closedAs(first, 'A'),
+      repeatedAt: now + 2,
     });
+  });
+
+  it("plays in the routine's order, however the tasks were picked", () => {
+    for (const picks of [
+      [A, B, C],
+      [C, A, B],
+    ])
+      expect(titles(picks.reduce((run, task) => doAgain(run, all, [task], now), first))).toBe('ABC');
+  });
+
+  it('and then Not today is no reason to cheer', () => {
+    expect(letGo(doAgain(first, all, [A], now), 'A', now)).toEqual(first);
   });
 
   it('goes in front of the task in hand, whose timer waits', () => {
@@ -101,11 +139,14 @@ describe('Do again', () => {
       startTimer,
       now,
     );
-    expect(doAgain(run, [A], now + 20_000).queue).toMatchObject([{ id: 'A' }, { timer: { leftMs: 40_000 } }]);
+    expect(doAgain(run, all, [A], now + 20_000).queue).toMatchObject([
+      { id: 'A' },
+      { timer: { leftMs: 40_000 } },
+    ]);
   });
 
   it('does not hold back the garden, even if the repeat is never done', () => {
-    const run = skipTask(doAgain(finishTask(start(A, B), 'A', now), [A], now), 'A', now);
-    expect(feedsGarden(finishTask(run, 'B', now))).toBe(true);
+    const run = skipTask(doAgain(finishTask(start(A, B), 'A', now), all, [A], now), 'A', now);
+    expect(finishTask(run, 'B', now).grownAt).toBe(now);
   });
 });

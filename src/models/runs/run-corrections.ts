@@ -1,65 +1,67 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import type { Instant } from '../day';
-import { dayOffOn, type DaysOff } from '../days-off/days-off';
-import { dueOn } from '../routines/due';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
-import {
-  closedAs,
-  closeTask,
-  hasBegun,
-  type Outcome,
-  pauseForBreak,
-  queued,
-  type Run,
-  withQueue,
-} from './run';
-import { runOf, withTasks } from './run-tasks';
+import { changed, pauseForBreak, type Run, withTaskChanged } from './run';
+import { closedAs, closing, hasBegun, queued, type QueuedTask } from './run-record';
+import { copiesOf } from './run-tasks';
 
-// What a grown-up can do to a run. None of it pays a star or takes one back.
+// What a grown-up can do to a run. Each adds or removes one fact, and none pays a star or takes one back.
 
-/** "Not today", or the task was deleted. */
-export function dropTask(run: Run, taskId: string, outcome: Exclude<Outcome, 'done'>, now: Instant): Run {
+/** "Not today". For a task that was to be done again, it only calls the repeat off. */
+export function letGo(run: Run, taskId: string, now: Instant): Run {
   const task = run.queue.find(({ id }) => id === taskId);
-  return task ? closeTask(run, task, outcome, now) : run;
+  if (!task) return run;
+  return closedAs(run, taskId)
+    ? changed(run, { tasks: run.tasks.filter(({ id }) => id !== taskId) })
+    : changed(run, { closed: [...run.closed, closing(task, 'letGo', now)] });
 }
 
-/** Undoes `dropTask`. The task never paid, so it still can. */
-export function restoreTask(run: Run, task: Task, outcome: Exclude<Outcome, 'done'>, now: Instant): Run {
-  const dropped = closedAs(run, task.id);
-  if (dropped?.outcome !== outcome) return run;
-  const { skipped, skippedAt } = dropped;
-  const reopened = withQueue(run, [...run.queue, { ...queued(task), skipped, skippedAt }], now);
-  return { ...reopened, closed: run.closed.filter((each) => each !== dropped), completedAt: run.completedAt };
+export function canPutBack(run: Run, routine: Routine, taskId: string): boolean {
+  return putBack(run, routine, taskId).queue.length > run.queue.length;
 }
 
-/** A deleted task leaves the run at once, and comes back if that is undone. Other edits stop at the first Done. */
-export function afterEdit(run: Run, routine: Routine, now: Instant): Run {
-  const deleted = run.queue.filter(({ id }) => !routine.tasks.some((task) => task.id === id));
-  const trimmed = deleted.reduce((each, { id }) => dropTask(each, id, 'deleted', now), run);
-  const restored = routine.tasks.reduce((each, task) => restoreTask(each, task, 'deleted', now), trimmed);
-  return runOf(routine, run.day, [restored], now);
+/** Undoes `letGo`. */
+export function putBack(run: Run, routine: Routine, taskId: string): Run {
+  if (closedAs(run, taskId)?.outcome !== 'letGo') return run;
+  const closed = run.closed.filter(({ id }) => id !== taskId);
+  if (run.tasks.some(({ id }) => id === taskId)) return changed(run, { closed });
+  // Format 2 kept no copy of a task that was let go.
+  const copies = copiesOf(routine, run).filter(({ id }) => id === taskId);
+  return changed(run, { closed, tasks: inOrderOf(routine, [...run.tasks, ...copies]) });
 }
 
-/** Days off that begin mid-run let go of the tasks that they do without, even after the first Done. */
-export function afterDaysOff(run: Run, routine: Routine, added: DaysOff, now: Instant): Run {
-  if (!dayOffOn([added], run.day) || !hasBegun(run)) return run;
-  const due = dueOn({ ...routine, daysOff: [...routine.daysOff, added] }, run.day);
-  const spared = run.queue.filter(({ id }) => !due.expected || !due.tasks.some((task) => task.id === id));
-  return spared.reduce((each, { id }) => dropTask(each, id, 'letGo', now), run);
+/** Deleting a task is the one edit that reaches a run after its first Done. `deleted: false` undoes it. */
+export function markDeleted(run: Run, taskId: string, deleted: boolean): Run {
+  const isOwn = hasBegun(run) && run.tasks.some(({ id }) => id === taskId);
+  return isOwn ? withTaskChanged(run, taskId, { deleted }) : run;
 }
 
 export function canDoAgain(run: Run, { id }: Task): boolean {
   return closedAs(run, id)?.outcome === 'done' && !run.queue.some((task) => task.id === id);
 }
 
-/** Puts those of `tasks` that are done back in front of the child. */
-export function doAgain(run: Run, tasks: readonly Task[], now: Instant): Run {
+/** Puts those of `tasks` that are done back in front of the child, in the routine's order. */
+export function doAgain(run: Run, routine: Routine, tasks: readonly Task[], now: Instant): Run {
   const again = tasks.filter((task) => canDoAgain(run, task)).map(queued);
-  return again.length === 0 ? run : withQueue(run, [...again, ...pauseForBreak(run, now).queue], now);
+  if (again.length === 0) return run;
+  const own = pauseForBreak(run, now).tasks.filter(({ id }) => !again.some((task) => task.id === id));
+  const [repeats, others] = partition(own, ({ id }) => closedAs(run, id)?.outcome === 'done');
+  return changed(run, { tasks: [...inOrderOf(routine, [...repeats, ...again]), ...others] });
 }
 
-/** Whether "Use changes today" would change anything. */
-export function differsFrom(run: Run, tasks: readonly Task[]): boolean {
-  return !isEqual(withTasks(run, tasks, run.touchedAt).queue, run.queue);
+/** "Use changes today": the routine's tasks as they are now replace those still to do. */
+export function useChanges(run: Run, routine: Routine): Run {
+  const repeats = run.tasks.filter(({ id }) => closedAs(run, id)?.outcome === 'done');
+  return changed(run, { tasks: [...repeats, ...copiesOf(routine, run)] });
+}
+
+export function hasChanges(run: Run, routine: Routine): boolean {
+  const shown = ({ queue }: Run): object[] => queue.map(({ weekdays: _, ...task }) => task);
+  return !isEqual(shown(useChanges(run, routine)), shown(run));
+}
+
+function inOrderOf({ tasks: order }: Routine, tasks: readonly QueuedTask[]): QueuedTask[] {
+  const position = ({ id }: Task): number => order.findIndex((task) => task.id === id);
+  return tasks.toSorted((a, b) => position(a) - position(b));
 }

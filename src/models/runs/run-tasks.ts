@@ -1,44 +1,72 @@
-import type { Day, Instant } from '../day';
-import { dueOn } from '../routines/due';
+import { type Day, type Instant, weekdayOf } from '../day';
+import { shapeOf } from '../days-off/days-off';
 import type { Routine } from '../routines/routine';
+import { EVERY_DAY, hasWeekday } from '../routines/schedule';
 import type { Task } from '../routines/task';
-import { closedAs, hasBegun, newRun, queued, type QueuedTask, type Run, sameRun, withQueue } from './run';
+import { type Run, runFrom } from './run';
+import {
+  closedAs,
+  hasBegun,
+  newRecord,
+  queued,
+  type QueuedTask,
+  type RunRecord,
+  sameRun,
+} from './run-record';
 import { READY_TIMER } from './timer';
 
 /**
  * The routine's run for a day as it stands, whether or not one has been stored.
  * It follows the routine's edits until its first Done, and then keeps its own copies.
  */
-export function runOf(routine: Routine, day: Day, stored: readonly Run[], now: Instant): Run {
+export function runOf(routine: Routine, day: Day, stored: readonly RunRecord[], now: Instant): Run {
   const key = { ...routine, day };
-  const run = stored.find((each) => sameRun(each, key)) ?? newRun(key, now);
-  return hasBegun(run) ? run : withTasks(run, dueOn(routine, day).tasks, now);
-}
-
-/** Replaces the tasks still to do. The child keeps their place in each, and skipped ones stay last. */
-export function withTasks(run: Run, tasks: readonly Task[], now: Instant): Run {
-  const skipOrder = ({ id, skipped }: QueuedTask): number =>
-    skipped ? run.queue.findIndex((each) => each.id === id) : -1;
-  const repeats = run.queue.filter(({ id }) => closedAs(run, id));
-  const toDo = tasks.filter(({ id }) => !closedAs(run, id)).map((task) => refreshed(run, task));
-  const queue = [...repeats, ...toDo].sort((a, b) => skipOrder(a) - skipOrder(b));
-  // Only the task in front of the child can have a timer going.
-  return withQueue(
-    run,
-    queue.map((task, index) =>
-      index > 0 && task.timer.state === 'running' ? { ...task, timer: READY_TIMER } : task,
-    ),
-    now,
+  const record = stored.find((each) => sameRun(each, key)) ?? newRecord(key, now);
+  const shape = shapeOf(day, routine.daysOff);
+  if (hasBegun(record)) return runFrom(record, shape);
+  const tasks = copiesOf(routine, record);
+  // The child's place in a task that has gone is kept, in case it comes back.
+  const gone = record.tasks.filter(({ id }) => !tasks.some((task) => task.id === id));
+  return runFrom(
+    { ...record, tasks: [...tasks, ...gone.map((task) => ({ ...task, deleted: true }))] },
+    shape,
   );
 }
 
-function refreshed(run: Run, task: Task): QueuedTask {
-  const copy = run.queue.find(({ id }) => id === task.id);
-  if (!copy) return queued(task);
+/**
+ * Copies of the routine's tasks that are not done, each with the child's place in it. They include those
+ * that a day off excuses, so that calling it off brings them back.
+ */
+export function copiesOf({ tasks, schedule, daysOff }: Routine, record: RunRecord): QueuedTask[] {
+  const { weekday } = shapeOf(record.day, daysOff);
+  // A routine that is started on a day when it does not run is excused by no later holiday.
+  const runsOn = hasWeekday(schedule.weekdays, weekday) ? schedule.weekdays : EVERY_DAY;
+  return tasks
+    .map((task) => ({ ...task, weekdays: task.weekdays & runsOn }))
+    .filter(({ weekdays }) => hasWeekday(weekdays, weekday) || hasWeekday(weekdays, weekdayOf(record.day)))
+    .filter(({ id }) => closedAs(record, id)?.outcome !== 'done')
+    .map((task) =>
+      withPlace(
+        task,
+        record.tasks.find(({ id }) => id === task.id),
+      ),
+    );
+}
+
+function withPlace(task: Task, old: QueuedTask | undefined): QueuedTask {
+  if (!old) return queued(task);
   return {
-    ...copy,
+    ...old,
     ...task,
-    step: copy.step < task.steps.length ? copy.step : 0,
-    timer: copy.timerSeconds === task.timerSeconds ? copy.timer : READY_TIMER,
+    deleted: false,
+    step: stepIn(task, old),
+    timer: old.timerSeconds === task.timerSeconds ? old.timer : READY_TIMER,
   };
+}
+
+/** The step that the child is on, wherever it has moved to. If it has gone, the next that is left, or the last. */
+function stepIn({ steps }: Task, old: QueuedTask): number {
+  if (old.step === 0) return 0;
+  const places = old.steps.slice(old.step).map(({ id }) => steps.findIndex((step) => step.id === id));
+  return places.find((place) => place >= 0) ?? Math.max(0, steps.length - 1);
 }

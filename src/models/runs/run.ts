@@ -1,84 +1,74 @@
-import { type Day, type Instant, MINUTE, SECOND } from '../day';
-import { type RoutineKey, sameRoutine } from '../routines/routine';
+import { type Instant, MINUTE, SECOND } from '../day';
+import type { DayShape } from '../days-off/days-off';
+import { isAsked } from '../routines/due';
 import type { Task } from '../routines/task';
+import {
+  closedAs,
+  closing,
+  hasBegun,
+  lastDoneAt,
+  QueuedTask,
+  RunKey,
+  type RunRecord,
+  sameRun,
+  starsOf,
+} from './run-record';
 import { isStalled, pauseTimer, READY_TIMER, startTimer, type Timer, timerPhase } from './timer';
 
 /** How long a child still counts as being at something after their last tap. */
 export const ATTENTION_SPAN = 30 * MINUTE;
 
-/** There is one run per child, routine and day. */
-export interface RunKey extends RoutineKey {
-  readonly day: Day;
-}
+// Screens know a run by these too.
+export { type QueuedTask, type RunKey, sameRun, starsOf } from './run-record';
 
-/** A run's own copy of a task, and how far the child has got with it. */
-export interface QueuedTask extends Task {
-  readonly step: number;
-  readonly timer: Timer;
-  readonly skipped: boolean;
-  /** Null too for a skip stored by format 1, which kept no time. */
-  readonly skippedAt: Instant | null;
-}
-
-/** `letGo` is a grown-up's "Not today". Only `done` has stars. */
-export type Outcome = 'done' | 'letGo' | 'deleted';
-
-export interface ClosedTask extends Pick<
-  QueuedTask,
-  'id' | 'title' | 'titleKey' | 'stars' | 'skipped' | 'skippedAt'
-> {
-  readonly outcome: Outcome;
-  readonly closedAt: Instant;
-}
-
-export interface Run extends RunKey {
-  readonly startedAt: Instant;
-  /** The child's last tap. 0 until the run has been put in front of them. */
-  readonly touchedAt: Instant;
-  /** When it fed the garden. Nothing clears this, so a run that is done again counts once. */
-  readonly completedAt: Instant | null;
-  /** The tasks still to do. One that is also in `closed` is being done again, and pays nothing. */
+/** A run as it stands: its record, and what follows from that on its day. */
+export interface Run extends RunRecord {
+  readonly shape: DayShape;
+  /** The tasks left: its own less those let go, deleted or excused, with skipped ones last. */
   readonly queue: readonly QueuedTask[];
-  readonly closed: readonly ClosedTask[];
+  /** A day off has taken tasks away since the child's latest Done. */
+  readonly cutShort: boolean;
+  /** Something was done, and nothing is left but to do some of it again. */
+  readonly complete: boolean;
   /** Finished, and the child has not seen Routine Complete yet. */
   readonly cheerDue: boolean;
-  /** Reopened after its Routine Complete, so the next one has no news of the garden. */
-  readonly repeated: boolean;
 }
 
-export function sameRun(a: RunKey, b: RunKey): boolean {
-  return sameRoutine(a, b) && a.day === b.day;
+/** The one place that works out what is left, whether a run is finished, and whether it grew the garden. */
+export function runFrom(record: RunRecord, shape: DayShape): Run {
+  const left = record.tasks.filter((task) => {
+    const closed = closedAs(record, task.id);
+    return !task.deleted && (closed ? closed.outcome === 'done' : isAsked(task, shape));
+  });
+  const queue = [...left.filter(({ skipped }) => !skipped), ...left.filter(({ skipped }) => skipped)];
+  const cutShort = hasBegun(record) && excusedIn(record, shape).some((id) => !record.excused.includes(id));
+  const complete = hasBegun(record) && !cutShort && queue.every(({ id }) => closedAs(record, id));
+  const seen = record.growthUnseen ? null : record.grownAt;
+  return {
+    ...record,
+    shape,
+    queue,
+    cutShort,
+    complete,
+    cheerDue: complete && queue.length === 0 && record.uncheered,
+    grownAt: seen ?? (complete ? lastDoneAt(record) : null),
+    growthUnseen: seen === null && complete,
+  };
 }
 
-export function newRun({ childId, routineId, day }: RunKey, now: Instant): Run {
-  const progress = { completedAt: null, queue: [], closed: [], cheerDue: false, repeated: false };
-  return { childId, routineId, day, startedAt: now, touchedAt: 0, ...progress };
+/** The run with some of its facts changed. */
+export function changed(run: Run, facts: Partial<RunRecord>): Run {
+  return runFrom({ ...run, ...facts }, run.shape);
 }
 
-export function queued(task: Task): QueuedTask {
-  return { ...task, step: 0, timer: READY_TIMER, skipped: false, skippedAt: null };
+export function withTaskChanged(run: Run, taskId: string, change: Partial<QueuedTask>): Run {
+  return changed(run, {
+    tasks: run.tasks.map((task) => (task.id === taskId ? { ...task, ...change } : task)),
+  });
 }
 
-export function closedAs(run: Run, taskId: string): ClosedTask | undefined {
-  return run.closed.find(({ id }) => id === taskId);
-}
-
-/** True from the first Done. */
-export function hasBegun(run: Run): boolean {
-  return run.closed.some(({ outcome }) => outcome === 'done');
-}
-
-/** A run whose every task was deleted or let go is not finished: the child did nothing. */
 export function isFinished(run: Run): boolean {
-  return run.queue.length === 0 && hasBegun(run);
-}
-
-export function starsOf(run: Run): number {
-  return run.closed.reduce((sum, task) => sum + task.stars, 0);
-}
-
-export function feedsGarden(run: Run): boolean {
-  return run.completedAt !== null;
+  return run.complete && run.queue.length === 0;
 }
 
 export interface Progress {
@@ -134,7 +124,7 @@ export function resumeRun(run: Run, now: Instant): Run {
 }
 
 export function afterCheer(run: Run, now: Instant): Run {
-  return run.cheerDue ? touch({ ...run, cheerDue: false }, now) : run;
+  return run.cheerDue ? changed(run, { uncheered: false, growthUnseen: false, touchedAt: now }) : run;
 }
 
 // Each tap names the task, and step, that was on screen. A tap that no longer matches changes
@@ -143,7 +133,7 @@ export function afterCheer(run: Run, now: Instant): Run {
 export function nextStep(run: Run, taskId: string, step: number, now: Instant): Run {
   const [task] = run.queue;
   if (task?.id !== taskId || task.step !== step || isOnLastStep(task)) return run;
-  return touch(withFirst(run, { ...task, step: step + 1 }), now);
+  return touch(withTaskChanged(run, taskId, { step: step + 1 }), now);
 }
 
 export type Finisher = 'child' | 'grownUp';
@@ -151,16 +141,26 @@ export type Finisher = 'child' | 'grownUp';
 export function finishTask(run: Run, taskId: string, now: Instant, by: Finisher = 'child'): Run {
   const [task] = run.queue;
   if (task?.id !== taskId || !isOnLastStep(task) || (task.withGrownUp && by === 'child')) return run;
-  return touch(closeTask(run, task, 'done', now), now);
+  const first = closedAs(run, taskId);
+  const after = changed(run, {
+    // From its first Done a run no longer follows the routine, so what has gone from that cannot come back.
+    tasks: run.tasks.filter(({ id, deleted }) => id !== taskId && (hasBegun(run) || !deleted)),
+    closed: [
+      ...run.closed.filter((each) => each !== first),
+      first ? { ...first, repeatedAt: now } : closing(task, 'done', now),
+    ],
+    excused: first ? run.excused : excusedIn(run, run.shape),
+    uncheered: true,
+    repeated: run.repeated || (hasBegun(run) && !run.uncheered),
+    touchedAt: now,
+  });
+  return changed(after, { growthUnseen: false });
 }
 
 export function skipTask(run: Run, taskId: string, now: Instant): Run {
-  const [task, ...rest] = run.queue;
+  const [task] = run.queue;
   if (task?.id !== taskId || !canSkip(run)) return run;
-  return touch(
-    { ...run, queue: [...rest, { ...task, timer: READY_TIMER, skipped: true, skippedAt: now }] },
-    now,
-  );
+  return touch(withTaskChanged(run, taskId, { timer: READY_TIMER, skipped: true, skippedAt: now }), now);
 }
 
 export type TimerChange = (timer: Timer, lengthMs: number, now: Instant) => Timer;
@@ -193,47 +193,16 @@ export function pauseForBreak(run: Run, now: Instant): Run {
     : run;
 }
 
-/** The first outcome of a task stands, so doing it again neither pays nor takes back. */
-export function closeTask(run: Run, task: QueuedTask, outcome: Outcome, now: Instant): Run {
-  const { id, title, titleKey, skipped, skippedAt } = task;
-  const entry = {
-    id,
-    title,
-    titleKey,
-    stars: outcome === 'done' ? task.stars : 0,
-    skipped,
-    skippedAt,
-    outcome,
-    closedAt: now,
-  };
-  const closed = closedAs(run, id) ? run.closed : [...run.closed, entry];
-  return withQueue(
-    { ...run, closed },
-    run.queue.filter((each) => each.id !== id),
-    now,
-  );
-}
-
-/** The one place where a run completes, or is reopened. */
-export function withQueue(run: Run, queue: readonly QueuedTask[], now: Instant): Run {
-  const after = { ...run, queue };
-  const nothingOwed = hasBegun(run) && queue.every(({ id }) => closedAs(run, id));
-  return {
-    ...after,
-    completedAt: run.completedAt ?? (nothingOwed ? now : null),
-    cheerDue: isFinished(after) && (run.cheerDue || run.queue.length > 0),
-    repeated: run.repeated || (isFinished(run) && !run.cheerDue && queue.length > 0),
-  };
+function excusedIn(record: RunRecord, shape: DayShape): string[] {
+  return record.tasks
+    .filter((task) => !task.deleted && !closedAs(record, task.id) && !isAsked(task, shape))
+    .map(({ id }) => id);
 }
 
 function touch(run: Run, now: Instant): Run {
   return { ...run, touchedAt: now };
 }
 
-function withFirst(run: Run, task: QueuedTask): Run {
-  return { ...run, queue: run.queue.with(0, task) };
-}
-
 function withTimerChanged(run: Run, task: QueuedTask, change: TimerChange, now: Instant): Run {
-  return withFirst(run, { ...task, timer: change(task.timer, timerLength(task), now) });
+  return withTaskChanged(run, task.id, { timer: change(task.timer, timerLength(task), now) });
 }

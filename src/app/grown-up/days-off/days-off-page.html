@@ -9,32 +9,7 @@
 </app-page-header>
 
 <ion-content>
-  @if (edits.current().length > 0) {
-    <h2 class="section">{{ t('Planned') }}</h2>
-    <div class="rows">
-      @for (daysOff of edits.current(); track daysOff.id) {
-        @let range = describeRange(daysOff);
-        @let action = daysOff.firstDay < today ? t('End now') : t('Remove');
-        <div>
-          <span>
-            {{ range }}
-            <small>
-              <bdi>{{ children.find(daysOff.childId)?.name ?? t('Everyone') }}</bdi> ·
-              {{ describeKind(daysOff) }}
-            </small>
-          </span>
-          <button
-            type="button"
-            class="text-button"
-            [attr.aria-label]="t('{action}: {what}', { action, what: range })"
-            (click)="end(daysOff)"
-          >
-            {{ action }}
-          </button>
-        </div>
-      }
-    </div>
-  }
+  <app-days-off-list (ended)="end($event)" (removed)="remove($event)" />
 
   <h2 class="section">{{ t('Add days off') }}</h2>
   <div class="choices halves" role="radiogroup" [attr.aria-label]="t('Kind')">
@@ -76,7 +51,7 @@
 
   <h2 class="section">{{ t('When') }}</h2>
   <div class="choices ranges">
-    @for (range of ranges; track range.name) {
+    @for (range of ranges(); track range.name) {
       <label>
         {{ range.name }}
         <input
@@ -90,14 +65,16 @@
   <div class="rows">
     <label
       ><span>{{ t('First day') }}</span
-      ><input type="date" [formControl]="form.controls.firstDay"
+      ><input type="date" [formControl]="form.controls.firstDay" (change)="followFirstDay()"
     /></label>
     <label
       ><span>{{ t('Last day') }}</span
       ><input type="date" [formControl]="form.controls.lastDay"
     /></label>
   </div>
-  <p class="problem" role="alert">{{ firstDayProblem(value) ?? lastDayProblem(value, today) }}</p>
+  <p class="problem" role="alert">
+    {{ form.touched || value.firstDay ? (firstDayProblem(value) ?? lastDayProblem(value)) : '' }}
+  </p>
 
   @if (value.runsLike !== null) {
     <h2 class="section">{{ t('Each day runs like') }}</h2>

@@ -1,7 +1,8 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
+import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children/children';
 import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -9,65 +10,116 @@ import { nameOfWeekday, WEEKDAYS } from '../../../models/day';
 import { type DaysOff, SATURDAY } from '../../../models/days-off/days-off';
 import {
   type DaysOffDetails,
-  describeKind,
   describeRange,
   firstDayProblem,
   lastDayProblem,
+  pastDaysIn,
   usualRanges,
 } from '../../../models/days-off/days-off-form';
 import { t } from '../../../models/words';
+import { injectConfirmation, type Question } from '../confirmation';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
 import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
+import { DaysOffList } from './days-off-list';
 
 @Component({
   selector: 'app-days-off-page',
-  imports: [ReactiveFormsModule, IonButton, IonContent, PageHeader],
+  imports: [ReactiveFormsModule, IonButton, IonContent, DaysOffList, PageHeader],
   providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './days-off-page.html',
   styleUrl: './days-off-page.css',
 })
 export class DaysOffPage {
+  private asking = false;
+  private hasChangedList = false;
   private readonly forms = inject(NonNullableFormBuilder);
 
   protected readonly t = t;
   protected readonly children = inject(Children);
-  protected readonly edits = inject(DaysOffEdits);
-  protected readonly today = this.edits.todayOf();
+  private readonly confirm = injectConfirmation();
+  private readonly navigation = inject(NavController);
+  private readonly edits = inject(DaysOffEdits);
+
   protected readonly homeUrl = GROWN_UP_HOME;
-  protected readonly ranges = usualRanges(this.today);
+  protected readonly ranges = computed(() => usualRanges(this.edits.today()));
   protected readonly saturday = SATURDAY;
   protected readonly weekdays = WEEKDAYS;
   protected readonly nameOfWeekday = nameOfWeekday;
   protected readonly ending = new TapGuardedSave();
-  protected readonly describeKind = describeKind;
-  protected readonly describeRange = describeRange;
+
   protected readonly firstDayProblem = firstDayProblem;
   protected readonly lastDayProblem = lastDayProblem;
 
   readonly edit: Edit<DaysOffDetails, FormOf<DaysOffDetails>> = new Edit(
-    (): DaysOffDetails => ({ childId: null, firstDay: this.today, lastDay: this.today, runsLike: SATURDAY }),
+    (): DaysOffDetails => ({ childId: null, firstDay: '', lastDay: '', runsLike: SATURDAY }),
     (details) =>
       this.forms.group(
         { ...details },
         {
-          validators: [
-            obeys(firstDayProblem),
-            obeys((range: DaysOffDetails) => lastDayProblem(range, this.today)),
-          ],
+          validators: [obeys(firstDayProblem), obeys(lastDayProblem)],
         },
       ),
   );
 
-  protected save(): void {
-    this.ending.dismiss();
-    void this.edit.submit(() => this.edits.add(this.edit.form.getRawValue()), GROWN_UP_HOME);
+  /** One day needs choosing only once. */
+  protected followFirstDay(): void {
+    const { firstDay, lastDay } = this.edit.form.controls;
+    if (!lastDay.value) lastDay.setValue(firstDay.value);
   }
 
-  protected end(daysOff: DaysOff): void {
+  protected async save(): Promise<void> {
+    const { form } = this.edit;
+    // Ending and removing have been saved already.
+    if (!this.edit.hasUnsaved() && this.hasChangedList)
+      return void this.navigation.navigateBack(GROWN_UP_HOME);
+    const count = form.valid ? pastDaysIn(form.getRawValue(), this.edits.today()) : 0;
+    const question = {
+      header: t(
+        '{count, plural, one {Excuse # day that has gone by?} other {Excuse # days that have gone by?}}',
+        { count },
+      ),
+      message: t(
+        'Insights will stop counting what was due then. Stars and the garden stay, and you can remove this again.',
+      ),
+      no: t('Cancel'),
+      yes: t('Excuse'),
+    };
+    if (count > 0 && !(await this.askOnce(question))) return;
+    this.ending.dismiss();
+    await this.edit.submit(() => this.edits.add(form.getRawValue()), GROWN_UP_HOME);
+  }
+
+  protected end({ id }: DaysOff): void {
+    this.changeList(this.edits.end(id));
+  }
+
+  protected async remove(daysOff: DaysOff): Promise<void> {
+    const count = pastDaysIn(daysOff, this.edits.today());
+    const question = {
+      header: t('Remove {days}?', { days: describeRange(daysOff) }),
+      message: t(
+        '{count, plural, one {Insights will count the # day that has gone by as a usual day.} other {Insights will count the # days that have gone by as usual days.}}',
+        { count },
+      ),
+      no: t('Cancel'),
+      yes: t('Remove'),
+    };
+    if (count === 0 || (await this.askOnce(question))) this.changeList(this.edits.remove(daysOff.id));
+  }
+
+  private changeList(saving: Promise<void>): void {
+    this.hasChangedList = true;
     this.edit.saving.dismiss();
-    void this.ending.run(this.edits.end(daysOff));
+    void this.ending.run(saving);
+  }
+
+  /** A double tap lands twice before the question is up. */
+  private async askOnce(question: Question): Promise<boolean> {
+    if (this.asking) return false;
+    this.asking = true;
+    return this.confirm(question).finally(() => (this.asking = false));
   }
 }

@@ -48,7 +48,13 @@
       <section class="card quiet">
         <app-buddy [buddy]="child.buddy" [pose]="isThisWeek() ? 'wait' : 'rest'" />
         <p>
-          {{ isThisWeek() ? t('Insights appear after the first routine.') : t('This was a quiet week.') }}
+          {{
+            !isThisWeek()
+              ? t('This was a quiet week.')
+              : week()?.hasEarlier
+                ? t('Nothing to show yet this week.')
+                : t('Insights appear after the first routine.')
+          }}
         </p>
       </section>
     } @else {

@@ -35,23 +35,21 @@ export class InsightsPage {
   private readonly agendas = inject(Agendas);
   private readonly history = inject(History);
   private readonly routines = inject(Routines);
-  /** Null follows the calendar. */
-  private readonly earlierMonday = signal<Day | null>(null);
-
   protected readonly t = t;
   protected readonly chosen = injectChosenChild();
   private readonly childId = computed(() => this.chosen()?.id ?? '');
   protected readonly today = computed(() => this.routines.todayOf(this.childId()));
-  protected readonly monday = computed(() => this.earlierMonday() ?? mondayOf(this.today()));
+  /** Null until a grown-up picks a week. */
+  private readonly picked = signal<Day | null>(null);
+  private readonly thisMonday = computed(() => mondayOf(this.today()));
+  protected readonly monday = computed(() => this.picked() ?? this.week()?.monday ?? this.thisMonday());
   protected readonly dates = computed(() => datesOfWeek(this.monday()));
-  protected readonly isThisWeek = computed(() => this.earlierMonday() === null);
+  protected readonly isThisWeek = computed(() => this.monday() === this.thisMonday());
+
   protected readonly reading = resource({
-    params: () => ({ childId: this.childId(), monday: this.monday() }),
-    loader: async ({ params: { childId, monday } }) => ({
-      childId,
-      monday,
-      ...(await this.history.between(childId, monday, shiftDay(monday, 6))),
-    }),
+    params: () => ({ childId: this.childId(), picked: this.picked(), thisMonday: this.thisMonday() }),
+    loader: ({ params: { childId, picked, thisMonday } }) =>
+      picked ? this.history.week(childId, picked) : this.history.openingWeek(childId, thisMonday),
   });
   protected readonly week = lastLoaded(this.reading);
   protected readonly insights = computed(() => {
@@ -83,6 +81,6 @@ export class InsightsPage {
   }
 
   protected showWeekOf(day: string): void {
-    if (isDay(day)) this.earlierMonday.set(day < mondayOf(this.today()) ? mondayOf(day) : null);
+    if (isDay(day)) this.picked.set(day < this.thisMonday() ? mondayOf(day) : this.thisMonday());
   }
 }

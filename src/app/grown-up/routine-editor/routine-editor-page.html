@@ -15,15 +15,19 @@
 <ion-content>
   @if (begun(); as entry) {
     <aside class="card" [attr.aria-label]="t('Today')">
-      @if (entry.run.queue.length > 0) {
-        <p>{{ t("Today's routine has begun, so changes to its tasks apply from next time.") }}</p>
+      <p>
+        {{
+          isFinished(entry.run)
+            ? t("Today's routine is finished, so changes to its tasks apply from next time.")
+            : t("Today's routine has begun, so changes to its tasks apply from next time.")
+        }}
+      </p>
+      @if (entry.hasChanges || !isFinished(entry.run)) {
         <div class="actions">
           <ion-button fill="clear" [disabled]="!entry.hasChanges" (click)="useChanges(entry)">{{
             t('Use changes today')
           }}</ion-button>
         </div>
-      } @else {
-        <p>{{ t("Today's routine is finished, so changes to its tasks apply from next time.") }}</p>
       }
     </aside>
   }

@@ -16,7 +16,8 @@ import { sameRoutine } from '../../../models/routines/routine';
 import { roomForTaskProblem, withTaskMoved } from '../../../models/routines/routine-edits';
 import type { Schedule } from '../../../models/routines/schedule';
 import { describeSchedule, scheduleProblem } from '../../../models/routines/schedule-form';
-import { hasBegun } from '../../../models/runs/run';
+import { isFinished } from '../../../models/runs/run';
+import { hasBegun } from '../../../models/runs/run-record';
 import type { RoutineToday } from '../../../models/today/today';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
@@ -75,6 +76,7 @@ export class RoutineEditorPage {
       .of(this.routineKey.childId)
       .find(({ run }) => sameRoutine(run, this.routineKey) && hasBegun(run)),
   );
+  protected readonly isFinished = isFinished;
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly routinesUrl = ROUTINES_URL;
   private readonly original = this.routine().schedule;

@@ -1,33 +1,27 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Today } from '../../../helpers/today/today';
 import type { Task } from '../../../models/routines/task';
-import { repeatWarning, type RoutineToday, type TaskToday } from '../../../models/today/today';
-import { msg, t } from '../../../models/words';
-import { ART } from '../../art';
-import { Icon } from '../../icon';
+import type { TaskRow } from '../../../models/today/task-rows';
+import { repeatWarning, type RoutineToday } from '../../../models/today/today';
+import { t } from '../../../models/words';
 import { injectLeaveFor } from '../../leave-for';
 import { childUrl } from '../../links';
 import { injectConfirmation } from '../confirmation';
-import { GROWN_UP_HOME } from '../links';
+import { GROWN_UP_HOME, yesterdayUrl } from '../links';
+import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
-
-const LABELS = {
-  startNow: msg('Start now'),
-  doAgain: msg('Do again'),
-  letGo: msg('Not today'),
-  putBack: msg('Put back'),
-};
+import { RoutineCard } from './routine-card';
 
 @Component({
   selector: 'app-today-page',
-  imports: [IonContent, Icon, PageHeader],
+  imports: [IonButton, IonContent, Opens, PageHeader, RoutineCard],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './today-page.html',
-  styleUrl: './today-page.css',
 })
 export class TodayPage {
   private readonly today = inject(Today);
@@ -39,8 +33,8 @@ export class TodayPage {
   protected readonly child = inject(Children).find(this.childId);
   protected readonly entries = computed(() => this.today.of(this.childId));
   protected readonly saving = new TapGuardedSave();
-  protected readonly art = ART;
-  protected readonly labels = LABELS;
+
+  protected readonly yesterdayUrl = yesterdayUrl(this.childId);
   protected readonly homeUrl = GROWN_UP_HOME;
 
   protected async correctRoutine(entry: RoutineToday): Promise<void> {
@@ -48,11 +42,13 @@ export class TodayPage {
     else if (await this.saving.run(this.today.startNow(entry))) this.leaveFor(childUrl(this.childId));
   }
 
-  protected async correctTask(entry: RoutineToday, { task, action }: TaskToday): Promise<void> {
-    if (task && action)
-      await (action === 'doAgain'
-        ? this.doAgain(entry, [task])
-        : this.saving.run(this.today[action](entry, task)));
+  protected async correctTask(entry: RoutineToday, { id, action }: TaskRow): Promise<void> {
+    if (action === 'doAgain')
+      await this.doAgain(
+        entry,
+        entry.routine.tasks.filter((task) => task.id === id),
+      );
+    else if (action) await this.saving.run(this.today[action](entry, id));
   }
 
   private async doAgain(entry: RoutineToday, tasks: readonly Task[]): Promise<void> {

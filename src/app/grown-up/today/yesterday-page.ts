@@ -1,0 +1,60 @@
+import { ChangeDetectionStrategy, Component, computed, inject, resource } from '@angular/core';
+import { ActivatedRoute } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { Children } from '../../../helpers/children/children';
+import { noteError } from '../../../helpers/errors';
+import { Yesterdays } from '../../../helpers/today/yesterdays';
+import { describeRange } from '../../../models/days-off/days-off-form';
+import { t } from '../../../models/words';
+import { todayUrl } from '../links';
+import { PageHeader } from '../page-header';
+import { RoutineCard } from './routine-card';
+
+/** The day before, as it was planned and done. Opening it is how a grown-up has seen what was missed. */
+@Component({
+  selector: 'app-yesterday-page',
+  imports: [IonContent, PageHeader, RoutineCard],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page-header [heading]="t('Yesterday')" [about]="about()" [backTo]="todayUrl" />
+    <ion-content>
+      @if (reading.error()) {
+        <p class="problem" role="alert">{{ t('Yesterday could not be read. Go back and open it again.') }}</p>
+      } @else if (reading.value(); as entries) {
+        @for (entry of entries; track entry.routine.routineId) {
+          <app-routine-card [routine]="entry.routine" [summary]="entry.summary" [tasks]="entry.tasks" />
+        } @empty {
+          <p class="card">{{ t('Nothing was planned or done yesterday.') }}</p>
+        }
+      }
+    </ion-content>
+  `,
+  styles: `
+    p.card {
+      margin-block: 16px;
+    }
+  `,
+})
+export class YesterdayPage {
+  private readonly yesterdays = inject(Yesterdays);
+  private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
+  private readonly name = inject(Children).find(this.childId)?.name ?? '';
+  private readonly day = computed(() => this.yesterdays.dayOf(this.childId));
+
+  protected readonly t = t;
+  protected readonly todayUrl = todayUrl(this.childId);
+  protected readonly about = computed(() =>
+    t('{name} · {day}', {
+      name: this.name,
+      day: describeRange({ firstDay: this.day(), lastDay: this.day() }),
+    }),
+  );
+  protected readonly reading = resource({
+    params: this.day,
+    loader: async () => {
+      const entries = await this.yesterdays.of(this.childId);
+      this.yesterdays.markSeen(this.childId).catch(noteError);
+      return entries;
+    },
+  });
+}

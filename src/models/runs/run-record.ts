@@ -1,0 +1,120 @@
+import type { Day, Instant } from '../day';
+import { type RoutineKey, sameRoutine } from '../routines/routine';
+import type { Task } from '../routines/task';
+import { READY_TIMER, type Timer } from './timer';
+
+// What is stored of a run: only what the child and grown-ups did. `run.ts` works out the rest.
+
+/** There is one run per child, routine and day. */
+export interface RunKey extends RoutineKey {
+  readonly day: Day;
+}
+
+/** A run's own copy of a task, and how far the child has got with it. */
+export interface QueuedTask extends Task {
+  readonly step: number;
+  readonly timer: Timer;
+  /** It waits behind the others, and cannot be skipped again. */
+  readonly skipped: boolean;
+  /** Null too for a skip stored by format 1, which kept no time. */
+  readonly skippedAt: Instant | null;
+  /** A grown-up deleted it from the routine. The copy stays, in case that is undone. */
+  readonly deleted: boolean;
+}
+
+/** `letGo` is a grown-up's "Not today". Only `done` has stars. Earlier formats also closed a task as `deleted`. */
+export type Outcome = 'done' | 'letGo' | 'deleted';
+
+export interface ClosedTask extends Pick<
+  QueuedTask,
+  'id' | 'title' | 'titleKey' | 'stars' | 'skipped' | 'skippedAt'
+> {
+  readonly outcome: Outcome;
+  readonly closedAt: Instant;
+  /** When it was last done again. */
+  readonly repeatedAt: Instant | null;
+}
+
+export interface RunRecord extends RunKey {
+  readonly startedAt: Instant;
+  /** The child's last tap. 0 until the run has been put in front of them. */
+  readonly touchedAt: Instant;
+  /** Its own tasks that are not done, in order. One that is closed as done is to be done again, and pays nothing. */
+  readonly tasks: readonly QueuedTask[];
+  readonly closed: readonly ClosedTask[];
+  /** The ids of the tasks that a day off had already excused at the child's latest Done. */
+  readonly excused: readonly string[];
+  /** There has been a Done since the last Routine Complete. */
+  readonly uncheered: boolean;
+  /** There has been a Done after a Routine Complete, so the next one has no news of the garden. */
+  readonly repeated: boolean;
+  /** When it fed the garden. It is stored so that years of runs can be summed. */
+  readonly grownAt: Instant | null;
+  /** A grown-up's change finished it and the child has not been shown, so an undo still takes the growth back. */
+  readonly growthUnseen: boolean;
+}
+
+export function sameRun(a: RunKey, b: RunKey): boolean {
+  return sameRoutine(a, b) && a.day === b.day;
+}
+
+export function newRecord({ childId, routineId, day }: RunKey, now: Instant): RunRecord {
+  return {
+    childId,
+    routineId,
+    day,
+    startedAt: now,
+    touchedAt: 0,
+    tasks: [],
+    closed: [],
+    excused: [],
+    uncheered: false,
+    repeated: false,
+    grownAt: null,
+    growthUnseen: false,
+  };
+}
+
+export function queued(task: Task): QueuedTask {
+  return { ...task, step: 0, timer: READY_TIMER, skipped: false, skippedAt: null, deleted: false };
+}
+
+export function closing(
+  { id, title, titleKey, stars, skipped, skippedAt }: QueuedTask,
+  outcome: 'done' | 'letGo',
+  closedAt: Instant,
+): ClosedTask {
+  return {
+    id,
+    title,
+    titleKey,
+    stars: outcome === 'done' ? stars : 0,
+    skipped: skipped || skippedAt !== null,
+    skippedAt,
+    outcome,
+    closedAt,
+    repeatedAt: null,
+  };
+}
+
+export function closedAs({ closed }: RunRecord, taskId: string): ClosedTask | undefined {
+  return closed.find(({ id }) => id === taskId);
+}
+
+export function doneIn({ closed }: RunRecord): ClosedTask[] {
+  return closed.filter(({ outcome }) => outcome === 'done');
+}
+
+/** True from the first Done. */
+export function hasBegun(record: RunRecord): boolean {
+  return doneIn(record).length > 0;
+}
+
+export function starsOf({ closed }: RunRecord): number {
+  return closed.reduce((sum, task) => sum + task.stars, 0);
+}
+
+/** The latest Done that paid. */
+export function lastDoneAt(record: RunRecord): Instant {
+  return Math.max(...doneIn(record).map(({ closedAt }) => closedAt));
+}
