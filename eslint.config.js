@@ -134,7 +134,7 @@ export default defineConfig(
   boundary(
     'src/models/**/*.ts',
     {
-      '^(?!\\.|(date-fns|es-toolkit|valibot|@lingui/core)$)|(^|/)(helpers|app)/':
+      '^(?!\\.|(date-fns|es-toolkit|valibot|image-meta|@lingui/core)$)|(^|/)(helpers|app)/':
         'Models import only models and pure libraries.',
     },
     [READS_TIME, USES_RANDOMNESS],
@@ -150,7 +150,7 @@ export default defineConfig(
   screens('after-start.ts', {
     ...NOT_GROWN_UP,
     ...NOT_CHILD,
-    '(^|/)online/(?!crash-reports$)': 'Ads and tips start only in grown-up mode.',
+    '(^|/)online/(?!(crash-reports|left-over-banner)$)': 'Ads and tips start only in grown-up mode.',
   }),
   screens('grown-up/**/*.ts', NOT_CHILD),
   screens('routes.ts', {

@@ -64,6 +64,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'ALTER TABLE closed_tasks ADD repeated_at INTEGER;',
     'ALTER TABLE calm_sessions ADD ended_at INTEGER;',
     'ALTER TABLE days_off ADD last_day_only TEXT;',
+    'ALTER TABLE redemptions ADD ends_goal INTEGER NOT NULL DEFAULT 0;',
   ],
 ];
 

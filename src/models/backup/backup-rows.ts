@@ -270,6 +270,7 @@ export const ROWS = {
     photo,
     cost,
     redeemed_at: instant,
+    ends_goal: flag,
     cheer_due: flag,
   }),
 } as const;

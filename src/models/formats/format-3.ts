@@ -21,11 +21,25 @@ const STARTER_STEPS: Readonly<Partial<Record<TitleKey, Picture>>> = {
 const ADDED_TO_TASK = { photo: null, voice: null, weekdays: EVERY_DAY, withGrownUp: false };
 const UNTOUCHED = { step: 0, timer: READY_TIMER, skipped: false, skippedAt: null, deleted: false };
 
+/** The pictures whose titles format 2 could fill in. */
+const OLD_PICTURES = `
+backpack ball banana bath beach bicycle bin blocks board-game books breakfast broom bus cake camping
+cap car cat coat computer dance dentist dinner doctor dog dress film fish game glasses gloves guitar
+gymnastics hairbrush hanger headphones hearing-aid helmet home hug ice-cream inhaler jumper keyboard
+laundry letters light lotion lunchbox make-bed martial-arts medicine milk moon music nappy numbers
+paints park pencil pizza plant plaster pocket-money potty prayers present puzzle pyjamas quiet-time
+rabbit sandwich scarf school scooter shirt shoes shopping shorts shower skirt sleep slide snack soap
+socks sponge sports-kit star story sweets swimming-kit swimming table teddy television tissue toast
+toilet-paper toilet toothbrush towel toy-box train trousers-or-skirt trousers umbrella
+underwear-and-socks underwear uniform unpack-bag vegetables wake-up walk wash-hands water-bottle wave
+wellies zoo`.split(/\s+/);
+
 /** Earlier formats were in English alone, so their words are all that tells a supplied title. */
 function keyOf(title: unknown): TitleKey | null {
   return title === 'Your top'
     ? 'step-top'
-    : (PICTURES.find((picture) => PICTURE_TITLES[picture] === title) ?? null);
+    : (PICTURES.find((picture) => OLD_PICTURES.includes(picture) && PICTURE_TITLES[picture] === title) ??
+        null);
 }
 
 function keyedSteps(steps: readonly (string | Fields)[]): Fields[] {
@@ -85,6 +99,7 @@ const NEW_COLUMNS = {
   closed_tasks: { repeated_at: null },
   calm_sessions: { ended_at: null },
   days_off: { last_day_only: null },
+  redemptions: { ends_goal: 0 },
 };
 
 function wholeGate(record: Partial<GateRecord>): GateRecord {

@@ -2,9 +2,10 @@ import { groupBy, maxBy, median, sum, sumBy } from 'es-toolkit';
 import type { Agenda } from '../agenda/agenda';
 import { type Day, minutesInto, shiftDay, weekdayOf, WEEKDAYS } from '../day';
 import { shapeOf } from '../days-off/days-off';
+import { closingMinute, dueOn } from '../routines/due';
 import { pastPlanOn, type PlanHistory } from '../routines/plan-history';
 import { type Routine, sameRoutine } from '../routines/routine';
-import { isAtIt, type Run, sameRun } from '../runs/run';
+import { isAtIt, type Run } from '../runs/run';
 import { doneIn } from '../runs/run-record';
 import { type CalmVisit, type RoutineDay, routineDayOf, type Stretch } from './stretch';
 import { taskTimesOf } from './task-times';
@@ -115,11 +116,15 @@ function isStillToCome(
   routine: Routine,
   run: Run,
   plans: PlanHistory,
-  { offers, today, now }: Agenda,
+  { routines, today, now }: Agenda,
 ): boolean {
-  const closes = run.day === today ? pastPlanOn(routine, plans, today)?.closes : undefined;
-  if (closes !== undefined) return isAtIt(run, now) || minutesInto(today, now) < closes;
-  return offers.some((offer) => sameRun(offer, run) && (offer.state === 'early' || offer.state === 'open'));
+  const { day } = run;
+  if (day < shiftDay(today, -1)) return false;
+  const kept = pastPlanOn(routine, plans, day);
+  const closes =
+    (kept?.until === shiftDay(day, 1) ? kept.closes : undefined) ??
+    closingMinute(dueOn({ ...routine, ...kept }, day).window, routines, day);
+  return isAtIt(run, now) || minutesInto(day, now) < closes;
 }
 
 function talliesOf(
