@@ -3,6 +3,8 @@ import { holdUp, keyedPhone, STORE_KEYS, useKeys } from './support/keyed';
 
 const slot = (app: App) => app.page.getByRole('complementary', { name: 'Advertisement' });
 
+const clearedAtStart = (callsTo) => expect.poll(() => callsTo('AdMob')).toHaveLength(1);
+
 async function showAd(app: App, ads) {
   await expect.poll(() => ads.banner).toBe('loading');
   await ads.load();
@@ -15,6 +17,7 @@ test('check 6: two minutes on each child screen and at the gate bring no ad and 
 }) => {
   const family = [{ name: 'Kit', tasks: [{ title: 'Socks' }] }, { name: 'Sam' }];
   const { ads, callsTo } = await keyedPhone(app, { family });
+  const methods = () => callsTo('AdMob').map(({ method }) => method);
   const wait = async () => {
     for (let step = 0; step < 12; step++) await page.clock.fastForward(10_000);
     await expect(slot(app)).toHaveCount(0);
@@ -34,7 +37,7 @@ test('check 6: two minutes on each child screen and at the gate bring no ad and 
   await app.tap('Back home');
   await app.holdLock();
   await wait();
-  expect([callsTo('AdMob'), callsTo('Purchases')]).toEqual([[], []]);
+  expect([methods(), callsTo('Purchases')]).toEqual([['removeBanner'], []]);
 
   // The build does have ads, and they stop again with the grown-up's visit.
   await app.answerGate();
@@ -42,7 +45,7 @@ test('check 6: two minutes on each child screen and at the gate bring no ad and 
   await app.backToChildMode();
   await app.expectHeading('Whose turn is it?');
   await wait();
-  expect(callsTo('AdMob').map(({ method }) => method)).toEqual(['initialize', 'showBanner', 'removeBanner']);
+  expect(methods()).toEqual(['removeBanner', 'initialize', 'showBanner', 'removeBanner']);
 });
 
 for (const platform of ['android', 'ios']) {
@@ -51,6 +54,7 @@ for (const platform of ['android', 'ios']) {
     page,
   }) => {
     const { phone, ads, callsTo } = await keyedPhone(app, { platform });
+    await clearedAtStart(callsTo);
     const screensUnderBanner = [];
     ads.before.removeBanner = async () => {
       await page.waitForTimeout(100);
@@ -63,6 +67,7 @@ for (const platform of ['android', 'ios']) {
 
     await app.openRoutine('Morning');
     expect(callsTo('AdMob').map(({ options }) => options)).toEqual([
+      {},
       { tagForChildDirectedTreatment: true, tagForUnderAgeOfConsent: true, maxAdContentRating: 'General' },
       {
         adId: `ca-app-pub-3940256099942544/${platform === 'ios' ? 2934735716 : 6300978111}`,
@@ -128,6 +133,7 @@ test('a banner that comes after the grown-up has left, or after the idle lock, i
   page,
 }) => {
   const { ads, callsTo } = await keyedPhone(app, { platform: 'ios' });
+  await clearedAtStart(callsTo);
   const starting = holdUp(ads, 'initialize');
   await app.enterGrownUpMode();
   await starting.reached;
@@ -135,7 +141,7 @@ test('a banner that comes after the grown-up has left, or after the idle lock, i
   await app.expectHeading('Morning');
   starting.release();
   await app.holdLock();
-  expect([ads.initialized, callsTo('AdMob').length]).toEqual([true, 1]);
+  expect([ads.initialized, callsTo('AdMob').length]).toEqual([true, 2]);
 
   await app.answerGate();
   await expect.poll(() => ads.banner).toBe('loading');
@@ -154,6 +160,23 @@ test('a banner that comes after the grown-up has left, or after the idle lock, i
   await expect.poll(() => callsTo('AdMob')[calls]?.method).toBe('removeBanner');
   await ads.load();
   expect(ads.banner).toBe('none');
+});
+
+test('a banner that outlives its page is removed at the next start, with no request for another', async ({
+  app,
+  page,
+}) => {
+  const { phone, ads, callsTo } = await keyedPhone(app, { platform: 'ios' });
+  await app.enterGrownUpMode();
+  await showAd(app, ads);
+  // iOS ends a page without telling it.
+  await page.evaluate(() => (window.callPhone = () => new Promise(() => undefined)));
+  await page.goto('about:blank');
+  expect(ads.banner).toBe('visible');
+  phone.calls.length = 0;
+  await app.launch();
+  await expect.poll(() => ads.banner).toBe('none');
+  expect(callsTo('AdMob').map(({ method }) => method)).toEqual(['removeBanner']);
 });
 
 test('a plugin that never answers a removal does not keep the child waiting', async ({ app }) => {

@@ -21,3 +21,20 @@ test.describe('an old WebView', () => {
     await expect(page.getByText('stars on this device are safe')).toBeInViewport({ ratio: 1 });
   });
 });
+
+test("screens keep to the WebView's safe areas, not to insets injected into a window that is already inset", async ({
+  app,
+  page,
+}) => {
+  await Phone.around(page, familyFile({ name: 'Kit' }));
+  await app.open();
+  const lockTop = async () => (await app.button('Grown-ups').boundingBox()).y;
+  const plain = await lockTop();
+  // As SystemBars.java does before Android 15, unless `insetsHandling` is `native`.
+  await page.evaluate(() => document.documentElement.style.setProperty('--safe-area-inset-top', '60px'));
+  expect(await lockTop()).toBe(plain);
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 60 } });
+  await expect.poll(lockTop).toBeGreaterThanOrEqual(60);
+  expect(plain).toBeLessThan(60);
+});

@@ -1,4 +1,4 @@
-/** Follows AdMob.java, AdMobPlugin.swift and both BannerExecutors, with the project's patch. */
+/** Follows AdMob.java, AdMobPlugin.swift and both BannerExecutors, with the project's patch. A banner outlives its page. */
 export default class AdMob {
   banner: 'none' | 'loading' | 'visible' = 'none';
   initialized = false;
@@ -38,6 +38,8 @@ export default class AdMob {
 
   async removeBanner() {
     await this.before.removeBanner?.();
+    // iOS finds the banner's view only through what `initialize` sets up.
+    if (!this.initialized) return;
     if (this.banner !== 'none' && this.phone.platform === 'android')
       await this.phone.emit('bannerAdSizeChanged', { width: 0, height: 0 });
     this.banner = 'none';
