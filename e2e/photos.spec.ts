@@ -99,6 +99,12 @@ test('ordinary pictures work, and other files get a message and cost nothing', a
     await chooseFile(app, 'Choose photo', file);
     await expect(app.text(message)).toBeVisible();
   }
+  // This is all that a browser says when it has too little memory.
+  await page.evaluate(() => {
+    window.createImageBitmap = () => Promise.reject(new DOMException('', 'InvalidStateError'));
+  });
+  await chooseFile(app, 'Choose photo', blackPng(8000, 6000));
+  await expect(app.text('too little memory for this photo')).toBeVisible();
   await expect(preview(app)).toHaveJSProperty('naturalHeight', 160);
   await save(app);
   const [task] = await app.rows('SELECT title, photo FROM tasks;');

@@ -31,6 +31,7 @@ export const childTours = {
     await app.tap('Start');
     await app.expectHeading('Put on shoes');
     await look('player-photo');
+    await app.tap('Back');
     await app.enterGrownUpMode();
     await app.openRoutine('Morning');
     await app.tap(/^Put on shoes/);
@@ -44,6 +45,7 @@ export const childTours = {
     await app.tap('Save');
     await app.expectHeading('Morning');
     await app.launch();
+    await app.tap(/^(Start|Carry on|Continue)/);
     await app.expectHeading('Put on shoes');
     await look('player-whole-picture');
   },

@@ -74,5 +74,8 @@ function fromFileInput(source: PhotoSource): Promise<Blob | null> {
   return new Promise<Blob | null>((resolve) => {
     input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
     input.click();
-  }).finally(() => input.remove());
+  }).finally(() => {
+    input.onchange = input.oncancel = null;
+    input.remove();
+  });
 }

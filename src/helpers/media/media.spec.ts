@@ -2,6 +2,7 @@ import { newDisk } from '../device/files.fixture';
 import { launch } from '../launch.fixture';
 import { firstValueFrom, Subject } from 'rxjs';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { HOUR } from '../../models/day';
 import { mediaIn } from '../../models/media/media';
 import { NEW_STEP } from '../../models/routines/task';
 import { wholeTask } from '../../models/routines/task.fixture';
@@ -25,8 +26,8 @@ const stored = () => disk.media.names().sort();
 const plant = (...names: string[]) => names.forEach((name) => disk.media.set(name, Buffer.from(name)));
 
 /** Starts the app as far as the end of its first sweep. */
-async function start(sqlite?: PhoneSqlite) {
-  const app = await launch(sqlite && new PhoneSqlite(sqlite.file()), MORNING);
+async function start(sqlite?: PhoneSqlite, time = MORNING) {
+  const app = await launch(sqlite && new PhoneSqlite(sqlite.file()), time);
   const media = app.get(Media);
   const swept = async () => {
     await app.get(Database).read(async () => undefined);
@@ -71,12 +72,12 @@ describe('files', () => {
     expect(disk.files.size).toBe(0);
   });
 
-  it('include a scratch file, which does not outlive the next start', async () => {
+  it('include a scratch file, which a start some hours later removes', async () => {
     const app = await start();
     const scratch = await app.get(Files).startScratch('family.zip');
     for (const piece of ['a', 'bc']) await scratch.append(new Blob([piece]));
     expect(disk.files.get(scratch.uri.replace('file://', '')).toString()).toBe('abc');
-    await start(app.sqlite);
+    await start(app.sqlite, MORNING + 2 * HOUR);
     expect(disk.files.size).toBe(0);
   });
 });

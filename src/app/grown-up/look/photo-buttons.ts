@@ -85,7 +85,7 @@ import { MediaField } from '../editing/media-field';
           [attr.aria-disabled]="attempt.busy()"
           (click)="switchFit(photo)"
         >
-          <app-icon [name]="isWhole() ? 'plus' : 'minus'" />{{ fit }}
+          <app-icon name="whole" />{{ fit }}
         </button>
       </div>
     }
