@@ -5,6 +5,7 @@ import { type App, expect } from './app';
 export async function downloadBackup(app: App, button: string | RegExp = /^Back up/) {
   await app.tap(button);
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.passCheck()]);
+  await app.tap('I have it');
   await expect(app.text('Backup made.')).toBeVisible();
   return { name: download.suggestedFilename(), buffer: readFileSync(await download.path()) };
 }

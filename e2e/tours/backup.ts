@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { type App, expect } from '../support/app';
-import { chooseFile, downloadBackup, openRestore } from '../support/backups';
+import { chooseFile, openRestore } from '../support/backups';
 import type { Look } from '../support/tours';
 
 const RELEASED = 'src/helpers/backup/released/format-2.zip';
@@ -18,10 +18,14 @@ export const grownUpTours = {
   async 'backing up and restoring'(app: App, look: Look) {
     await app.open([{ name: 'Kit', days: 35 }]);
     await app.enterGrownUpMode();
-    await app.button('Got it').scrollIntoViewIfNeeded();
+    await app.button('Back up').scrollIntoViewIfNeeded();
     await look('backup-reminders');
     await app.tap('Settings');
-    await downloadBackup(app, /^Back up No backup/);
+    await app.tap(/^Back up No backup/);
+    await app.passCheck();
+    await app.button('I have it').scrollIntoViewIfNeeded();
+    await look('backup-offered');
+    await app.tap('I have it');
     await app.text('Backup made.').scrollIntoViewIfNeeded();
     await look('backup-made');
     await app.tap('Restore from backup');
@@ -42,5 +46,8 @@ export const grownUpTours = {
     await app.launch();
     await openRestore(app);
     await look('restore-after-damage');
+    await app.tap('Back up what can be read');
+    await app.passCheck();
+    await expect(app.text('too damaged')).toBeVisible();
   },
 };

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
 import { ActivationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
 import { afterPaint, FIRST_SCREEN_DRAWN } from '../helpers/after-paint';
+import { Database } from '../helpers/database/database';
 import { isMissingFile } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
 import { noteError } from '../helpers/errors';
@@ -24,6 +25,10 @@ import { preloadNextScreens } from './routes';
       <app-notice-band role="alert" icon="again">
         {{ t("That didn't save, but your stars are safe. Ask a grown-up.") }} {{ cause }}
       </app-notice-band>
+    } @else if (isFull() && access.state() === 'closed') {
+      <app-notice-band role="alert" icon="again">{{
+        t('This device is short of space. Ask a grown-up.')
+      }}</app-notice-band>
     } @else if (missingFile()) {
       <app-notice-band role="alert" icon="again">
         {{ t('A file of the app is missing. It may have been updated, or you may be offline.') }}
@@ -48,13 +53,15 @@ export class App {
   private readonly injector = inject(Injector);
   private readonly family = inject(Family);
   protected readonly t = t;
+  protected readonly access = inject(GrownUpAccess);
+  protected readonly isFull = inject(Database).isFull;
   protected readonly saves = inject(ChildSaves);
   protected readonly missingFile = signal(false);
   protected readonly started = signal(false);
 
   constructor() {
     const router = inject(Router);
-    const access = inject(GrownUpAccess);
+    const { access } = this;
     const statusBar = inject(StatusBar);
     void this.showFirstScreen(router);
     effect(() => {

@@ -24,7 +24,7 @@ const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
   unreadable: {
     heading: msg('Your data could not be read'),
     advice: msg(
-      'It may be damaged. Nothing was deleted. Restart the device and try again, or restore a backup.',
+      'It may be damaged. Nothing was deleted. Restart the device and try again. Or restore a backup, after saving what can still be read.',
     ),
   },
   lost: {
@@ -73,7 +73,7 @@ const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
               <app-icon name="again" />{{ t('Try again') }}
             </button>
           }
-          @if (problem === 'unreadable') {
+          @if (problem === 'unreadable' || problem === 'upgradeFailed') {
             <button type="button" class="aside" (click)="restore()">{{ t('Restore from backup') }}</button>
           }
         </div>
@@ -96,6 +96,10 @@ export class OpenProblemPage {
   protected readonly t = t;
   protected readonly problem = inject(Family).problem ?? 'unreadable';
   protected readonly words = WORDS[this.problem];
+
+  constructor() {
+    if (inject(Family).isMended) location.reload();
+  }
 
   protected tryAgain(): void {
     location.reload();

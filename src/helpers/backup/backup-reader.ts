@@ -56,10 +56,11 @@ export class BackupReader {
     }
   }
 
-  async *media(): AsyncGenerator<{ name: string; content: Blob }> {
+  async *media(): AsyncGenerator<{ name: string; content: Blob; hash: string }> {
     for (const { name, ...listed } of this.manifest.media)
       yield {
         name,
+        hash: listed.sha256,
         content: new Blob([await this.read(mediaPath(name), listed)], { type: mediaTypeOf(name) }),
       };
   }

@@ -13,6 +13,7 @@ import {
   summedText,
 } from '../../models/backup/backup';
 import type { Table } from '../../models/backup/backup-rows';
+import type { Part } from '../../models/backup/losses';
 import type { Instant } from '../../models/day';
 import { sha256 } from './sha256';
 
@@ -48,14 +49,13 @@ export class BackupWriter {
   }
 
   /** Photos and recordings are compressed already. */
-  async addMedia(name: string, content: Blob): Promise<void> {
-    const bytes = new Uint8Array(await content.arrayBuffer());
+  async addMedia(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
     await this.add(new ZipPassThrough(mediaPath(name)), bytes);
     this.contents.media.push({ name, size: bytes.length, sha256: await sha256(bytes) });
   }
 
-  async finish(): Promise<void> {
-    const manifest = { ...this.contents, checksum: await sha256(summedText(this.contents)) };
+  async finish(unread: readonly Part[]): Promise<void> {
+    const manifest = { ...this.contents, unread, checksum: await sha256(summedText(this.contents)) };
     await this.add(new ZipDeflate(MANIFEST), new TextEncoder().encode(JSON.stringify(manifest, null, 1)));
     this.zip.end();
     await this.flush();

@@ -3,18 +3,22 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { ROWS } from '../../models/backup/backup-rows';
+import { describeLosses } from '../../models/backup/losses';
+import { compareChildren, describeSetbacks } from '../../models/backup/restore-changes';
 import { HOUR } from '../../models/day';
 import { FORMAT } from '../../models/formats/upgrades';
 import { MIGRATIONS } from '../database/migrations';
 import { allRows, fullFamily } from '../family/full-family.fixture';
+import { Media } from '../media/media';
 import { Backups } from './backups';
+import { MissingMedia } from './missing-media';
 import { Restores } from './restores';
 
 async function expectRoundTrip(app) {
   const before = app.stored();
   const zip = await app.backUp();
   await app.family.deleteEverything();
-  await vi.waitFor(() => expect([...app.disk.files.keys()]).toEqual([]));
+  await vi.waitFor(() => expect(app.disk.media.names()).toEqual([]));
   expect(Object.values(allRows(app.sqlite)).flat()).toEqual([]);
   await app.restore(zip);
   expect(app.stored()).toEqual(before);
@@ -73,10 +77,64 @@ describe('a backup', () => {
     expect(JSON.parse(strFromU8(settings)).map(({ name }) => name)).toEqual(['defaultTimes', 'soundOn']);
   });
 
-  it('is made without a photo that has gone missing', async () => {
+  it('is made without photos and voice-overs that have gone missing, and says how many', async () => {
     const app = await phoneWith(fullFamily());
-    app.disk.media.delete(app.disk.media.names()[1]);
-    await expectRoundTrip(app);
+    const [first, second, , voice] = app.disk.media.names();
+    app.disk.media.set(first, Buffer.alloc(0));
+    for (const name of [second, voice]) app.disk.media.delete(name);
+    const words = ['2 photos are missing.', '1 voice-over is missing.'];
+    const checked = await app.check(await app.backUp());
+    expect([describeLosses(app.get(Backups).latest()), describeLosses(checked)]).toEqual([words, words]);
+
+    const missing = app.get(MissingMedia);
+    await missing.look();
+    expect([missing.names().length, missing.isNew()]).toEqual([3, true]);
+    await missing.noteSeen();
+    expect(missing.isNew()).toBe(false);
+  });
+
+  it.each([
+    ['ios', { target: 'com.apple.DocumentManagerUICore.SaveToFiles' }, 'saved'],
+    ['ios', {}, 'offered'],
+    ['ios', { cancels: true }, 'notSent'],
+    ['android', {}, 'offered'],
+    ['android', { takesQuietly: true }, 'offered'],
+  ])('shared on %s with %j is %s, and counts only once saved', async (platform, choice, delivery) => {
+    const app = await phoneWith({ ...fullFamily(), platform });
+    Object.assign(app.share, choice);
+    await app.backUp();
+    expect([app.get(Backups).latest().delivery, app.settings.get('lastBackup') !== null]).toEqual([
+      delivery,
+      delivery === 'saved',
+    ]);
+  });
+
+  it('stays for the other app to read, through a sweep, another backup, Delete all data and a quick restart', async () => {
+    const app = await phoneWith({ ...fullFamily(), platform: 'android' });
+    app.share.takesQuietly = true;
+    const [zip, start] = [await app.backUp(), Date.now()];
+    await app.setClock(start + 3 * HOUR);
+    app.access.unlock();
+    await app.get(Media).sweep();
+    const second = await app.backUp();
+    await app.family.deleteEverything();
+    await app.get(Backups).forget();
+    await app.get(Media).sweep();
+    const held = () => app.share.sent.map(({ bytes }) => bytes);
+    expect([zip.length > 0, ...held()]).toEqual([true, zip, second]);
+    await phoneWith(app, start + 3.5 * HOUR);
+    expect(held()).toEqual([undefined, second]);
+    await phoneWith(app, start + 5 * HOUR);
+    expect([...app.disk.files.keys()]).toEqual([]);
+  });
+
+  it('that is finished behind the gate waits, and is sent after it', async () => {
+    const app = await phoneWith(fullFamily());
+    expect(await app.backUp(() => app.appState.left.next(null))).toBeNull();
+    expect(app.get(Backups).latest().delivery).toBe('notSent');
+    app.access.unlock();
+    await app.get(Backups).send();
+    expect((await app.check(app.share.sent[0].bytes)).children).toHaveLength(2);
   });
 
   it('reports its progress, and crosses the bridge in pieces', async () => {
@@ -109,6 +167,8 @@ describe('a backup', () => {
     const backups = app.get(Backups);
     expect(await backups.isDue()).toBe(true);
     await app.backUp();
+    expect(await backups.isDue()).toBe(true);
+    await backups.note('saved');
     await app.setClock(Date.parse('2027-06-01T12:00Z'));
     expect(await backups.isDue()).toBe(false);
     await app.runs.start(app.routines.of('child-00')[0], '2027-06-01');
@@ -157,10 +217,7 @@ describe('a restore', () => {
     const first = await phoneWith(fullFamily());
     const [zip, wanted] = [await first.backUp(), first.stored()];
     const app = await phoneWith({ file: fullFamily({ names: ['Old'] }).file.fill(7, from, to) });
-    vi.spyOn(app.disk, 'deleteFile').mockImplementationOnce(async ({ path }) => {
-      expect(path).toBe(app.sqlite.getUrl().url);
-      app.sqlite.removeFile();
-    });
+
     expect(app.problem).toBe('unreadable');
     await app.restore(zip);
     expect(app.stored()).toEqual(wanted);
@@ -180,10 +237,39 @@ describe('a restore', () => {
     ]);
   });
 
-  it('writes a file again that an earlier try left cut short', async () => {
+  it('reads a picked file once, since one from a cloud drive can stop answering', async () => {
+    const app = await phoneWith(fullFamily());
+    const zip = new Blob([await app.backUp()]);
+    let reads = 0;
+    const once = (read) =>
+      reads++ === 0 ? read() : Promise.reject(new DOMException('', 'NotReadableError'));
+    const picked = {
+      size: zip.size,
+      stream: () => once(() => zip.stream()),
+      slice: (...range) => ({ arrayBuffer: () => once(() => zip.slice(...range).arrayBuffer()) }),
+    };
+    const restores = app.get(Restores);
+    await app.family.deleteEverything();
+    await restores.restore(await restores.check(picked, () => undefined), () => undefined);
+    expect(app.children.all()).toHaveLength(2);
+  });
+
+  it('says first who would lose stars, or be erased', async () => {
+    const zip = await (await phoneWith(fullFamily({ names: ['Kit'], days: 2 }))).backUp();
+    const app = await phoneWith(fullFamily({ names: ['Kit', 'Sam'], days: 5 }));
+    const [{ children }, onDevice] = [await app.check(zip), app.get(Restores).onDevice()];
+    expect(describeSetbacks(compareChildren(children, onDevice))).toEqual([
+      `Kit will go from ${onDevice[0].stars} stars to ${children[0].stars} stars.`,
+      'Sam is not in the backup, and will be erased.',
+    ]);
+    expect(describeSetbacks(compareChildren(onDevice, children))).toEqual([]);
+  });
+
+  it('writes a file again that is cut short, or damaged at the same size', async () => {
     const app = await phoneWith(fullFamily());
     const [zip, { files }] = [await app.backUp(), app.stored()];
-    const [name] = app.disk.media.names();
+    const [name, other] = app.disk.media.names();
+    app.disk.media.set(other, Buffer.alloc(app.disk.media.get(other).length));
     app.disk.media.set(name, app.disk.media.get(name).subarray(0, 100));
     await app.restore(zip);
     expect(app.stored().files).toEqual(files);
@@ -201,45 +287,5 @@ describe('a restore', () => {
     );
     await app.restore(zip);
     expect(app.sqlite.file().includes('Secret')).toBe(false);
-  });
-
-  it('leaves the old family or the new one, whole, wherever the app is closed', async () => {
-    const old = fullFamily({ names: ['Old'], photos: 5 });
-    const source = await phoneWith(fullFamily({ photos: 5 }));
-    const [zip, wanted, before] = [await source.backUp(), source.stored(), (await phoneWith(old)).stored()];
-    const outcomes = [];
-    // The app is closed at each call to a plugin in turn, until a restore gets through them all.
-    for (let moment = 0, finished = false; !finished; moment++) {
-      const app = await phoneWith(old);
-      const backup = await app.check(zip);
-      let calls = 0;
-      finished = await new Promise((resolve) => {
-        for (const [plugin, method] of [
-          [app.sqlite, 'call'],
-          ...['writeFile', 'stat', 'deleteFile'].map((name) => [app.disk, name]),
-        ]) {
-          const real = plugin[method].bind(plugin);
-          plugin[method] = (...values) => {
-            if (calls++ < moment) return real(...values);
-            if (method === 'writeFile') void real({ ...values[0], data: values[0].data.slice(0, 400) });
-            resolve(false);
-            return new Promise(() => undefined);
-          };
-        }
-        void app
-          .get(Restores)
-          .restore(backup, () => undefined)
-          .then(() => resolve(true));
-      });
-      // Exporting closes the database, which drops an open transaction.
-      const media = new Map(app.disk.media.names().map((name) => [name, app.disk.media.get(name)]));
-      const after = (await phoneWith({ file: app.sqlite.file(), media })).stored();
-      const isNew = after.rows.children === wanted.rows.children;
-      expect(after).toEqual(isNew ? wanted : before);
-      outcomes.push(isNew);
-    }
-    expect(outcomes.length).toBeGreaterThan(40);
-    expect(outcomes).toEqual(outcomes.toSorted());
-    expect([outcomes[0], outcomes.at(-1)]).toEqual([false, true]);
   });
 });

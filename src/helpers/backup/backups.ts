@@ -1,36 +1,50 @@
-import { computed, inject, Injectable } from '@angular/core';
-import { backupFileName, isBackupDue, travellingRows } from '../../models/backup/backup';
-import { TABLES } from '../../models/backup/backup-rows';
-import { type Day, dayOf } from '../../models/day';
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { backupFileName, isBackupDue } from '../../models/backup/backup';
+import type { Delivery } from '../../models/backup/delivery';
+import type { Losses } from '../../models/backup/losses';
+import { type Day, dayOf, type Instant } from '../../models/day';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
-import { readMediaNames } from '../database/media-rows';
-import type { Query } from '../database/sql';
-import { countRows, readPages } from '../database/table-pages';
-import { Files } from '../device/files';
-import { ShareSheet } from '../device/share-sheet';
+import { type OutgoingFile, ShareSheet } from '../device/share-sheet';
 import { noteError } from '../errors';
+import { StorageWatch } from '../family/storage-watch';
 import { GrownUpAccess } from '../gate/grown-up-access';
 import { Media } from '../media/media';
 import { Settings } from '../settings/settings';
+import { BackupContents } from './backup-contents';
 import { BackupWriter } from './backup-writer';
-import { counting, type OnProgress } from './progress';
+import type { OnProgress } from './progress';
 
-/** A photo takes about as long as this many rows. */
-const ROWS_PER_FILE = 500;
+/** A backup that has been written, and all that is known of it. */
+export interface MadeBackup extends Losses {
+  readonly createdAt: Instant;
+  readonly fileName: string;
+  readonly delivery: Delivery;
+  /** Whether the device's own data is damaged, so that restoring this backup would mend it. */
+  readonly foundDamage: boolean;
+}
 
-/** Makes backups, and knows when the last one was made. */
+/** Makes backups, and knows what became of the last one. */
 @Injectable({ providedIn: 'root' })
 export class Backups {
   private readonly access = inject(GrownUpAccess);
   private readonly clock = inject(Clock);
+  private readonly contents = inject(BackupContents);
   private readonly database = inject(Database);
-  private readonly files = inject(Files);
   private readonly media = inject(Media);
   private readonly settings = inject(Settings);
   private readonly shareSheet = inject(ShareSheet);
+  private readonly storage = inject(StorageWatch);
+  private readonly made = signal<MadeBackup | null>(null);
+  private file: OutgoingFile | null = null;
 
-  readonly lastMade = computed(() => this.settings.get('lastBackup'));
+  /** Since the app started, until it is forgotten. */
+  readonly latest = this.made.asReadonly();
+  /** When the last backup that is known to have been saved was made. */
+  readonly lastMade = computed(() => {
+    const latest = this.latest();
+    return latest?.delivery === 'saved' ? latest.createdAt : this.settings.get('lastBackup');
+  });
 
   /** True once there is a month of history that no backup holds. */
   async isDue(): Promise<boolean> {
@@ -45,52 +59,44 @@ export class Backups {
     return isBackupDue(oldest?.day ?? null, dayOf(this.clock.now()));
   }
 
-  /** False if it was not sent anywhere. */
-  make(onProgress: OnProgress): Promise<boolean> {
-    return this.media.withoutSweeping(async () => {
-      const createdAt = this.clock.now();
-      const file = await this.shareSheet.start(backupFileName(createdAt), 'application/zip');
-      try {
-        await this.write(new BackupWriter(createdAt, file.append), onProgress);
-        // Once the gate has closed, a child may have the device.
-        if (this.access.state() === 'open' && (await this.access.during(() => file.send()))) {
-          await this.settings.save('lastBackup', createdAt).catch(noteError);
-          return true;
-        }
-      } catch (error) {
-        await this.files.removeScratch();
-        throw error;
-      }
-      await this.files.removeScratch();
-      return false;
-    });
-  }
-
-  private async write(writer: BackupWriter, onProgress: OnProgress): Promise<void> {
-    // A missing file is left out: its task falls back to the built-in picture or speech, as it does here.
-    const stored = new Set((await this.files.list()).map(({ name }) => name));
-    // All tables are read in one turn, so that they agree.
-    const { names, count } = await this.database.read(async (query) => {
-      const names = [...new Set(await readMediaNames(query))].filter((name) => stored.has(name));
-      const count = counting((await countAllRows(query)) + names.length * ROWS_PER_FILE, onProgress);
-      for (const table of TABLES) {
-        for await (const rows of readPages(query, table)) {
-          await writer.addPage(table, travellingRows(table, rows));
-          count(rows.length);
-        }
-      }
-      return { names, count };
-    });
-    for (const name of names) {
-      await writer.addMedia(name, await this.files.read(name));
-      count(ROWS_PER_FILE);
+  async make(onProgress: OnProgress): Promise<void> {
+    await this.forget();
+    await this.storage.storeAgain();
+    const createdAt = this.clock.now();
+    const fileName = backupFileName(createdAt);
+    const file = await this.shareSheet.start(fileName, 'application/zip');
+    try {
+      const found = await this.media.withoutSweeping(() =>
+        this.contents.writeTo(new BackupWriter(createdAt, file.append), onProgress),
+      );
+      this.file = file;
+      this.made.set({ ...found, createdAt, fileName, delivery: 'notSent' });
+    } catch (error) {
+      await file.discard();
+      throw error;
     }
-    await writer.finish();
+    await this.send();
   }
-}
 
-async function countAllRows(query: Query): Promise<number> {
-  let rows = 0;
-  for (const table of TABLES) rows += await countRows(query, table);
-  return rows;
+  /** Once the gate has closed, a child may have the device. The file then waits for this to be called again. */
+  async send(): Promise<void> {
+    const { file } = this;
+    if (file && this.access.state() === 'open') await this.note(await this.access.during(() => file.send()));
+  }
+
+  /** What the share sheet said, or what a grown-up found on looking for the file. */
+  async note(delivery: Delivery): Promise<void> {
+    this.made.update((made) => made && { ...made, delivery });
+    const made = this.made();
+    if (made?.delivery !== 'saved') return;
+    this.file = null;
+    await this.settings.save('lastBackup', made.createdAt).catch(noteError);
+  }
+
+  async forget(): Promise<void> {
+    const { file } = this;
+    this.file = null;
+    this.made.set(null);
+    await file?.discard();
+  }
 }

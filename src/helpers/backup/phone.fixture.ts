@@ -1,7 +1,9 @@
 import { newDisk } from '../device/files.fixture';
 import { launch } from '../launch.fixture';
+import { Capacitor } from '@capacitor/core';
 import { createHash } from 'node:crypto';
 import { vi } from 'vitest';
+import { Database } from '../database/database';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
 import { Share } from '../device/phone-share.fixture';
 import { allRows } from '../family/full-family.fixture';
@@ -17,16 +19,33 @@ const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 /** The app on a phone that holds the given family, in grown-up mode. Import this before any helper. */
 export async function phoneWith(
-  { file = undefined, media = new Map() } = {},
+  {
+    file = undefined,
+    media = new Map(),
+    platform = 'ios',
+    sqlite = new PhoneSqlite(file, platform),
+    disk = undefined,
+  } = {},
   time = Date.parse('2027-01-11T12:00Z'),
 ) {
-  const [sqlite, disk] = [new PhoneSqlite(file), newDisk()];
-  const share = (device.share = new Share({ platform: 'ios', plugins: { Filesystem: disk } }));
+  vi.spyOn(Capacitor, 'getPlatform').mockReturnValue(platform);
+  disk = Object.assign(newDisk(), disk && { files: disk.files, folders: disk.folders }, {
+    phone: { sqlite },
+  });
+  const phone = {
+    platform,
+    plugins: { Filesystem: disk },
+    setActive: (isActive) => isActive || app.appState.left.next(null),
+  };
+  const share = (device.share = new Share(phone));
   for (const [name, bytes] of media) disk.media.set(name, bytes);
   const app = await launch(sqlite, time);
   void app.family.sweepMedia();
   await app.family.loaded;
-  if (!app.problem) await app.get(Media).named();
+  await app
+    .get(Database)
+    .read(async () => undefined)
+    .catch(() => undefined);
   await app.get(Media).withoutSweeping(async () => undefined);
   app.access.ask();
   app.access.unlock();
@@ -36,8 +55,12 @@ export async function phoneWith(
     disk,
     share,
     check,
-    backUp: async (onProgress = () => undefined) =>
-      (await app.get(Backups).make(onProgress)) ? share.sent.at(-1).bytes : null,
+    /** Gives the file that was shared, if one was. */
+    async backUp(onProgress = () => undefined) {
+      const before = share.sent.length;
+      await app.get(Backups).make(onProgress);
+      return share.sent[before]?.bytes ?? null;
+    },
     restore: async (bytes) => app.get(Restores).restore(await check(bytes), () => undefined),
     /** All that is stored, as text that is quick to compare. */
     stored: () => ({

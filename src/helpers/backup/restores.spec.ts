@@ -164,7 +164,11 @@ describe('a file is refused by its cause, and nothing changes', () => {
     const app = await phoneWith(OLD);
     const before = app.stored();
     const error = await app.restore(file()).catch((error) => error);
-    expect([error instanceof Refusal, error?.message]).toEqual([true, expect.stringContaining(words)]);
+    expect([error instanceof Refusal, `${error?.message} ${error?.cause}`]).toEqual([
+      true,
+      expect.stringContaining(words),
+    ]);
+    expect(error.message).not.toMatch(/Invalid|Expected|\w_\w/);
     expect(app.stored()).toEqual(before);
   });
 });

@@ -14,7 +14,7 @@ const DEFLATED = 8;
 /** Deflate unpacks to at most about a thousand times its size. */
 const PIECE_BYTES = 16 * 1024;
 /** Headers, and what macOS adds beside each file. */
-const MAX_ZIP_BYTES = MAX_BACKUP_BYTES + 64 * 1024 ** 2;
+export const MAX_ZIP_BYTES = MAX_BACKUP_BYTES + 64 * 1024 ** 2;
 
 export interface ZipEntry {
   readonly path: string;

@@ -5,43 +5,58 @@ import { noteError } from '../errors';
 import type { Connection, SqlValue, Statement } from './sql';
 import { letFramePass, startWebEngine } from './web-engine';
 
-const DATABASE = { database: 'children-routine', readonly: false };
+export const DATABASE_NAME = 'children-routine';
 
-/** Removes the database's file, given its address on a phone. */
-export type RemoveFile = (url: string | undefined) => Promise<void>;
-
-/** With `removeFile`, it replaces an earlier connection, and its database with an empty one. */
-export async function connect(removeFile?: RemoveFile): Promise<Connection> {
-  const onWeb = !Capacitor.isNativePlatform();
-  if (onWeb && !removeFile) {
-    await startWebEngine(DATABASE.database);
-    await sqlite.initWebStore();
+export async function connect(): Promise<Connection> {
+  if (Capacitor.isNativePlatform()) {
+    // A reload of the page leaves its connection open.
+    await disconnect();
   } else {
-    // Closes an earlier connection, such as one that a reload of the page has left open.
-    await sqlite.checkConnectionsConsistency({ dbNames: [], openModes: [] });
+    await startWebEngine(DATABASE_NAME);
+    await sqlite.initWebStore();
   }
+  return connectTo(DATABASE_NAME);
+}
+
+/** On the web, closing also saves. */
+export function disconnect(): Promise<unknown> {
+  return sqlite.checkConnectionsConsistency({ dbNames: [], openModes: [] });
+}
+
+/** Call it only after `connect`, with no connection open. */
+export async function connectTo(name: string): Promise<Connection> {
+  const onWeb = !Capacitor.isNativePlatform();
+  const target = { database: name, readonly: false };
   // The plugin is given no upgrade statements, so it ignores this version: see migrations.ts.
-  await sqlite.createConnection({ ...DATABASE, encrypted: false, mode: 'no-encryption', version: 1 });
-  // The plugin's own `delete` opens the file first, so it fails on a damaged one.
-  await removeFile?.(onWeb ? undefined : (await sqlite.getUrl(DATABASE)).url);
-  await sqlite.open(DATABASE);
+  await sqlite.createConnection({ ...target, encrypted: false, mode: 'no-encryption', version: 1 });
+  await sqlite.open(target);
+
+  async function select<Row>(statement: string, values: SqlValue[]): Promise<Row[]> {
+    const rows = ((await sqlite.query({ ...target, statement, values })).values ?? []) as object[];
+    // iOS puts a row of column names first.
+    return (rows[0] && 'ios_columns' in rows[0] ? rows.slice(1) : rows) as Row[];
+  }
+
+  function executeSet(set: Statement[], transaction: boolean): Promise<unknown> {
+    return sqlite.executeSet({ ...target, set, transaction, returnMode: 'no' });
+  }
 
   // On the web a write lands in memory first. If storing it fails, memory is ahead of the stored
   // copy and has foreign keys off. Opening again goes back to the last saved file; closing would save.
   let aheadOfStore = false;
   async function revertUnsaved(): Promise<void> {
-    if (aheadOfStore) await sqlite.open(DATABASE);
+    if (aheadOfStore) await sqlite.open(target);
     aheadOfStore = false;
   }
 
   async function writeInParts(first: Statement[], more: AsyncIterable<Statement[]>): Promise<void> {
-    await sqlite.beginTransaction(DATABASE);
+    await sqlite.beginTransaction(target);
     try {
       await executeSet(first, false);
       for await (const part of more) await executeSet(part, false);
-      await sqlite.commitTransaction(DATABASE);
+      await sqlite.commitTransaction(target);
     } catch (error) {
-      await sqlite.rollbackTransaction(DATABASE).catch(noteError);
+      await sqlite.rollbackTransaction(target).catch(noteError);
       throw error;
     }
   }
@@ -49,33 +64,33 @@ export async function connect(removeFile?: RemoveFile): Promise<Connection> {
   return {
     async query<Row>(statement: string, ...values: SqlValue[]): Promise<Row[]> {
       await revertUnsaved();
-      return select<Row>(statement, values);
+      const rows = await select<Row>(statement, values);
+      // On iOS a damaged page ends the rows with no error. Taken as whole, they would have photos swept away.
+      if (Capacitor.getPlatform() === 'ios' && !statement.startsWith('PRAGMA')) {
+        const [all] = await select<{ n: number }>(
+          `SELECT COUNT(*) AS n FROM (${statement.replace(/;\s*$/, '')});`,
+          values,
+        );
+        if (all?.n !== rows.length) throw new Error('The database is corrupt.');
+      }
+      return rows;
     },
 
     async write(statements, { scrub = false, more } = {}) {
       if (onWeb) await letFramePass();
       await revertUnsaved();
       if (scrub) await select('PRAGMA secure_delete = ON;', []);
-      await (more ? writeInParts(statements, more) : executeSet(statements, true));
+      if (more) await writeInParts(statements, more);
+      else if (statements.length > 0) await executeSet(statements, true);
       // VACUUM also clears what earlier edits left behind. It needs spare room, and by now the
       // deletion has happened, so a full disk must not report it as failed.
       if (scrub)
-        await sqlite.execute({ ...DATABASE, statements: 'VACUUM;', transaction: false }).catch(noteError);
+        await sqlite.execute({ ...target, statements: 'VACUUM;', transaction: false }).catch(noteError);
       if (onWeb) {
         aheadOfStore = true;
-        await sqlite.saveToStore(DATABASE);
+        await sqlite.saveToStore(target);
         aheadOfStore = false;
       }
     },
   };
-}
-
-async function select<Row>(statement: string, values: SqlValue[]): Promise<Row[]> {
-  const rows = ((await sqlite.query({ ...DATABASE, statement, values })).values ?? []) as object[];
-  // iOS puts a row of column names first.
-  return (rows[0] && 'ios_columns' in rows[0] ? rows.slice(1) : rows) as Row[];
-}
-
-function executeSet(set: Statement[], transaction: boolean): Promise<unknown> {
-  return sqlite.executeSet({ ...DATABASE, set, transaction, returnMode: 'no' });
 }

@@ -1,8 +1,8 @@
-import { inject, Injectable } from '@angular/core';
+import { inject, Injectable, signal } from '@angular/core';
 import { dayOf } from '../../models/day';
 import { Clock } from '../clock';
 import { noteError } from '../errors';
-import { connect, type RemoveFile } from './connection';
+import { connect } from './connection';
 import { hadFamily } from './family-mark';
 import { migrate } from './migrations';
 import type { Connection, Query, Statement, WriteOptions } from './sql';
@@ -21,7 +21,7 @@ export interface Change {
 @Injectable({ providedIn: 'root' })
 export class Database {
   private readonly clock = inject(Clock);
-  private readonly connecting = connect();
+  private connecting = connect();
 
   /** Settles before the tables have been made. A database that has vanished is no first launch. */
   readonly isFirstLaunch: Promise<boolean> = this.connecting
@@ -32,6 +32,9 @@ export class Database {
   private last: Promise<unknown> = this.opening.catch(() => undefined);
 
   private isBehind = false;
+
+  /** Set by `StorageWatch` on finding no room, until something is stored. */
+  readonly isFull = signal(false);
 
   /** Reads all of memory again, after a change that was stored but could not be shown. */
   catchUp?: (query: Query) => Promise<void>;
@@ -48,7 +51,10 @@ export class Database {
       if (!options?.scrub) await this.catchUpIfBehind();
       const changes = await plan(connection.query);
       const statements = changes.flatMap((change) => change.statements);
-      if (statements.length > 0) await connection.write(statements, options);
+      if (statements.length > 0) {
+        await connection.write(statements, options);
+        this.isFull.set(false);
+      }
       try {
         for (const change of changes) await change.show?.(connection.query);
       } catch (error) {
@@ -59,9 +65,21 @@ export class Database {
     });
   }
 
-  /** Gives up a database that cannot be read, for an empty one. Only a grown-up's typed word leads here. */
-  startAfresh(removeFile: RemoveFile): Promise<unknown> {
-    return this.enqueue(() => (this.opening = this.open(connect(removeFile))));
+  /** Like `read`, but it also works on a database that could not be migrated, and may write to it. */
+  asStored<T>(job: (connection: Connection) => Promise<T>): Promise<T> {
+    return this.enqueue(async () => job(await this.connecting));
+  }
+
+  /** Gives `job` a turn in which to close the connection and replace the file. Memory then follows the file. */
+  reopenAfter(job: () => Promise<void>, reconnect: () => Promise<Connection>): Promise<void> {
+    return this.enqueue(() =>
+      job().finally(() => {
+        this.connecting = reconnect();
+        this.opening = this.open(this.connecting);
+        this.isBehind = true;
+        return this.catchUpIfBehind().catch(noteError);
+      }),
+    );
   }
 
   private async catchUpIfBehind(): Promise<void> {

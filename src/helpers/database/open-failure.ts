@@ -27,6 +27,10 @@ export function isDamage(error: unknown): boolean {
   return /malformed|corrupt|not a database/i.test(String(error));
 }
 
+export function isOutOfSpace(error: unknown): boolean {
+  return /quota|full|space/i.test(String(error));
+}
+
 export function openProblemOf(error: unknown): OpenProblem {
   if (error instanceof OpenFailure) return error.problem;
   if (isMissingFile(error)) return 'missingFile';

@@ -2,6 +2,9 @@ import initSqlJs from 'sql.js';
 
 const SQL = await initSqlJs();
 
+const urlOf = (name = 'children-routine') => `file:///databases/${name}SQLite.db`;
+const MAIN = urlOf();
+
 /** sql.js binds a whole number as an integer, so the statement itself turns it into a double. */
 function withDoubles(statement: string, values): string {
   let at = 0;
@@ -15,7 +18,10 @@ function withDoubles(statement: string, values): string {
  * the plugin's Android or iOS source refuses, and fails when two calls overlap.
  */
 export class PhoneSqlite {
-  private database;
+  /** Every file in the plugin's folder, by its address. */
+  readonly files = new Map();
+  /** The file that the connection is to. */
+  private url = MAIN;
   private connected = false;
   private opened = false;
   private inTransaction = false;
@@ -27,7 +33,13 @@ export class PhoneSqlite {
     file?: Uint8Array,
     private readonly platform: 'android' | 'ios' = 'ios',
   ) {
-    this.database = new SQL.Database(file && Uint8Array.from(file));
+    this.files.set(MAIN, new SQL.Database(file && Uint8Array.from(file)));
+  }
+
+  /** Opening a file that is not there makes an empty one. */
+  private get database() {
+    if (!this.files.has(this.url)) this.files.set(this.url, new SQL.Database());
+    return this.files.get(this.url);
   }
 
   /** A call over the bridge. Tests that plant or inspect data use the methods directly. */
@@ -37,6 +49,8 @@ export class PhoneSqlite {
     try {
       await Promise.resolve();
       if (!this.connected && !/Connection/.test(method)) throw new Error('No available connection');
+      if (!/Connection/.test(method) && urlOf(options?.database) !== this.url)
+        throw new Error('No available connection');
       if (!this.opened && /query|execute|Transaction/.test(method)) throw new Error('Database not opened');
       const answer = this[method](options) ?? {};
       this.opened ||= method === 'open';
@@ -59,24 +73,32 @@ export class PhoneSqlite {
     return bytes;
   }
 
-  /** As when the file is removed from under the plugin. */
-  removeFile() {
-    this.database = new SQL.Database();
+  /** As when the file is removed from under the plugin. False if there was none. */
+  removeFile(url = MAIN) {
+    return this.files.delete(url);
+  }
+
+  moveFile(from: string, to: string) {
+    if (this.opened && [from, to].includes(this.url)) throw new Error('An open database was moved');
+    if (this.files.has(to)) throw new Error('The destination exists');
+    return this.files.has(from) && this.files.set(to, this.files.get(from)).delete(from);
   }
 
   checkConnectionsConsistency() {
     if (this.inTransaction) this.rollbackTransaction();
     this.connected = this.opened = false;
+    this.url = MAIN;
     return { result: false };
   }
 
-  createConnection() {
+  createConnection({ database = undefined } = {}) {
     if (this.connected) throw new Error('Connection already exists');
     this.connected = true;
+    this.url = urlOf(database);
   }
 
   getUrl() {
-    return { url: 'file:///databases/children-routineSQLite.db' };
+    return { url: this.url };
   }
 
   open() {
@@ -84,7 +106,7 @@ export class PhoneSqlite {
   }
 
   query({ statement, values }) {
-    const rows = this.step(statement, values);
+    const rows = this.step(statement, values, this.platform === 'ios');
     const header = this.platform === 'ios' && rows.length > 0 ? [{ ios_columns: Object.keys(rows[0]) }] : [];
     return { values: [...header, ...rows] };
   }
@@ -141,14 +163,19 @@ export class PhoneSqlite {
   }
 
   /** Runs only the first statement in the text, as both phones do. iOS binds every number as a double. */
-  private step(statement: string, values) {
+  private step(statement: string, values, endsQuietly = false) {
     const prepared = this.database.prepare(
       this.platform === 'ios' ? withDoubles(statement, values) : statement,
     );
     try {
       prepared.bind(values);
       const rows = [];
-      while (prepared.step()) rows.push(prepared.getAsObject());
+      try {
+        while (prepared.step()) rows.push(prepared.getAsObject());
+      } catch (error) {
+        // iOS takes a failed step of a query for the end of its rows.
+        if (!endsQuietly) throw error;
+      }
       return rows;
     } finally {
       prepared.free();

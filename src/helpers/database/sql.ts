@@ -42,6 +42,6 @@ export interface WriteOptions {
 /** The SQLite plugin, behaving alike on phones and on the web. It takes one call at a time. */
 export interface Connection {
   readonly query: Query;
-  /** Stores every statement durably, or rejects and changes nothing. */
+  /** Stores every statement durably, or rejects and changes nothing. On the web it saves even with none. */
   write(statements: Statement[], options?: WriteOptions): Promise<void>;
 }

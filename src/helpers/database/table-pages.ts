@@ -10,13 +10,18 @@ export async function countRows(query: Query, table: string): Promise<number> {
   return row?.count ?? 0;
 }
 
-/** Each page starts after the last one's key. OFFSET would walk all the earlier rows again. */
-export async function* readPages(query: Query, table: string): AsyncGenerator<Columns[]> {
+/** The columns of the primary key, in its order. */
+export async function readKey(query: Query, table: string): Promise<string[]> {
   const columns = await query<{ name: string; pk: number }>(`PRAGMA table_info(${table});`);
-  const key = columns
+  return columns
     .filter(({ pk }) => pk > 0)
     .sort((a, b) => a.pk - b.pk)
     .map(({ name }) => name);
+}
+
+/** Each page starts after the last one's key. OFFSET would walk all the earlier rows again. */
+export async function* readPages(query: Query, table: string): AsyncGenerator<Columns[]> {
+  const key = await readKey(query, table);
   for (let last: Columns | undefined; ;) {
     const after = last ? `WHERE (${key.join(', ')}) > (${marks(key.length)})` : '';
     const rows = await query<Columns>(

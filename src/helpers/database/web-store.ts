@@ -1,8 +1,45 @@
-/** Removes the IndexedDB database in which jeep-sqlite keeps the file. Its open connection gives way. */
-export function removeWebStore(): Promise<void> {
+// jeep-sqlite keeps each database's file under one key of an IndexedDB store.
+
+const DATABASE = 'jeepSqliteStore';
+const STORE = 'databases';
+const keyOf = (name: string): string => `${name}SQLite.db`;
+
+/** Removes every file. The plugin's open connection gives way. */
+export async function removeWebStore(): Promise<void> {
+  await resultOf(indexedDB.deleteDatabase(DATABASE));
+}
+
+export function removeFromWebStore(name: string): Promise<void> {
+  return inOneTransaction((store) => store.delete(keyOf(name)));
+}
+
+/** Puts one database in another's place, wholly or not at all. */
+export function moveInWebStore(from: string, to: string): Promise<void> {
+  return inOneTransaction((store) => {
+    const reading = store.get(keyOf(from));
+    reading.onsuccess = () => {
+      if (!reading.result) return store.transaction.abort();
+      store.put(reading.result, keyOf(to));
+      store.delete(keyOf(from));
+    };
+  });
+}
+
+async function inOneTransaction(work: (store: IDBObjectStore) => void): Promise<void> {
+  const opening = indexedDB.open(DATABASE);
+  opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
+  const database = await resultOf(opening);
+  await new Promise((resolve, reject) => {
+    const transaction = database.transaction(STORE, 'readwrite');
+    transaction.oncomplete = resolve;
+    transaction.onabort = () => reject(transaction.error ?? new Error('The store was not changed.'));
+    work(transaction.objectStore(STORE));
+  }).finally(() => database.close());
+}
+
+function resultOf<Result>(request: IDBRequest<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const request = indexedDB.deleteDatabase('jeepSqliteStore');
-    request.onsuccess = () => resolve();
-    request.onerror = () => reject(request.error ?? new Error('The store was not removed.'));
+    request.onsuccess = () => resolve(request.result);
+    request.onerror = () => reject(request.error ?? new Error('The store did not answer.'));
   });
 }

@@ -1,6 +1,8 @@
-import { Injectable } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
+import { HOUR } from '../../models/day';
+import { Clock } from '../clock';
 import { isMediaName, mediaTypeOf } from '../../models/media/media';
 import { fromBase64, toBase64 } from './base64';
 
@@ -19,65 +21,108 @@ export interface StoredFile {
 export interface ScratchFile {
   readonly uri: string;
   append(piece: Blob): Promise<void>;
+  /** Never rejects. */
+  remove(): Promise<void>;
 }
 
 /** The files that the app keeps outside its database. */
 @Injectable({ providedIn: 'root' })
 export class Files {
+  private readonly clock = inject(Clock);
+  private readonly startedAt = this.clock.now();
+  private scratchFiles = 0;
+  private plugin = Filesystem;
   /** Settles once the file is stored. If it rejects, a part of the file may be left. */
   async write(name: string, content: Blob): Promise<void> {
+    await this.makeFolder();
     const place = placeOf(name);
     const put = (data: string | Blob): Promise<unknown> =>
-      Filesystem.writeFile({ ...place, data, recursive: true });
+      this.plugin.writeFile({ ...place, data, recursive: true });
     const putAsText = async (): Promise<unknown> => put(await toBase64(content));
     // Listing text reads all of it, so a browser gets a Blob, unless it is WebKit in a private window and refuses.
     await (Capacitor.isNativePlatform() ? putAsText() : put(content).catch(putAsText));
     // On the web the plugin answers before its transaction commits, which is when a full disk shows.
-    await Filesystem.stat(place).catch((cause: unknown) => {
+    await this.plugin.stat(place).catch((cause: unknown) => {
       throw new Error('There was no space for the file.', { cause });
     });
   }
 
   /** Rejects if the file is missing. */
   async read(name: string): Promise<Blob> {
-    const { data } = await Filesystem.readFile(placeOf(name));
+    const { data } = await this.plugin.readFile(placeOf(name)).catch(async (error: unknown) => {
+      if (!(await this.renewAfter(error))) throw error;
+      return this.plugin.readFile(placeOf(name));
+    });
     const type = mediaTypeOf(name);
     return typeof data === 'string' ? fromBase64(data, type) : data.slice(0, data.size, type);
   }
 
   async list(): Promise<StoredFile[]> {
-    // Each platform reports a missing folder in its own way, and one that exists already as an error.
-    await Filesystem.mkdir({ ...MEDIA, recursive: true }).catch(() => undefined);
-    const { files } = await Filesystem.readdir(MEDIA);
+    await this.makeFolder();
+    const { files } = await this.plugin.readdir(MEDIA);
     return files.filter(({ name }) => isMediaName(name)).map(({ name, size }) => ({ name, size }));
   }
 
   async remove(name: string): Promise<void> {
-    await Filesystem.deleteFile(placeOf(name));
+    await this.plugin.deleteFile(placeOf(name));
   }
 
   /** Removes a file of the app's by its `file://` address. */
   async removeAt(uri: string): Promise<void> {
-    await Filesystem.deleteFile({ path: uri });
+    await this.plugin.deleteFile({ path: uri });
+  }
+
+  /** Both are `file://` addresses, and nothing may be at `to`. */
+  async moveAt(from: string, to: string): Promise<void> {
+    await this.plugin.rename({ from, to });
   }
 
   /** Removes the files whose names start with `prefix` from iOS's temporary folder. */
   async removeTemporary(prefix: string): Promise<void> {
-    const { files } = await Filesystem.readdir({ directory: Directory.Temporary, path: '' });
+    const { files } = await this.plugin.readdir({ directory: Directory.Temporary, path: '' });
     for (const { name, uri } of files) if (name.startsWith(prefix)) await this.removeAt(uri);
   }
 
-  /** Starts an empty scratch file in place of any earlier one. Only phones need one. */
+  /** Starts an empty scratch file, in a folder named for the time. Only phones need one. */
   async startScratch(name: string): Promise<ScratchFile> {
     await this.removeScratch();
-    const place = { ...SCRATCH, path: `${SCRATCH.path}/${name}` };
-    const { uri } = await Filesystem.writeFile({ ...place, data: '', recursive: true });
-    return { uri, append: async (piece) => Filesystem.appendFile({ ...place, data: await toBase64(piece) }) };
+    const folder = { ...SCRATCH, path: `${SCRATCH.path}/${this.clock.now()}-${this.scratchFiles++}` };
+    const place = { ...SCRATCH, path: `${folder.path}/${name}` };
+    const { uri } = await this.plugin.writeFile({ ...place, data: '', recursive: true });
+    return {
+      uri,
+      append: async (piece) => this.plugin.appendFile({ ...place, data: await toBase64(piece) }),
+      remove: () => this.plugin.rmdir({ ...folder, recursive: true }).catch(() => undefined),
+    };
   }
 
-  /** Never rejects: there may be none, and the system clears the cache in the end. */
+  /**
+   * Removes the scratch files of earlier starts. Another app may read a shared file at any time, and Android
+   * may restart this one meanwhile, so those of the hour before this start stay too. Never rejects.
+   */
   async removeScratch(): Promise<void> {
-    await Filesystem.rmdir({ ...SCRATCH, recursive: true }).catch(() => undefined);
+    try {
+      for (const { name, type, uri } of (await this.plugin.readdir(SCRATCH)).files) {
+        if (parseInt(name) > this.startedAt - HOUR) continue;
+        await (type === 'file' ? this.removeAt(uri) : this.plugin.rmdir({ path: uri, recursive: true }));
+      }
+    } catch {
+      // There may be none, and the system clears the cache in the end.
+    }
+  }
+
+  /** Each platform reports a missing folder in its own way, and one that exists already as an error. */
+  private async makeFolder(): Promise<void> {
+    await this.plugin.mkdir({ ...MEDIA, recursive: true }).catch(async (error: unknown) => {
+      if (await this.renewAfter(error)) await this.plugin.mkdir({ ...MEDIA, recursive: true });
+    });
+  }
+
+  /** The plugin's web version keeps its connection after the browser has cleared the store and closed it. */
+  private async renewAfter(error: unknown): Promise<boolean> {
+    if ((error as Error).name !== 'InvalidStateError') return false;
+    this.plugin = new (await import('@capacitor/filesystem/dist/esm/web')).FilesystemWeb();
+    return true;
   }
 }
 

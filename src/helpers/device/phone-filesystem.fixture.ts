@@ -6,6 +6,8 @@ const MEDIA = `${ROOTS.LIBRARY_NO_CLOUD}/media`;
 const failure = (code: number, message: string) =>
   Object.assign(new Error(message), { code: `OS-PLUG-FILE-${String(code).padStart(4, '0')}` });
 
+const isDatabase = (path: string) => path.startsWith('file:///databases/');
+
 function pathOf({ path, directory }) {
   if (typeof path !== 'string') throw failure(5, "The input parameters aren't valid.");
   if (directory ? !ROOTS[directory] : !path.startsWith('file://')) throw failure(6, 'Invalid path.');
@@ -62,7 +64,7 @@ export class Filesystem {
     delete: (name: string) => this.files.delete(`${MEDIA}/${name}`),
   };
 
-  constructor(readonly phone?) {}
+  constructor(public phone?) {}
 
   async writeFile(options) {
     return { uri: `file://${save(this, options, false)}` };
@@ -83,8 +85,16 @@ export class Filesystem {
   }
 
   async deleteFile(options) {
-    if (!options.directory && options.path.endsWith('SQLite.db')) return void this.phone.sqlite.removeFile();
+    if (isDatabase(options.path)) {
+      if (this.phone?.sqlite.removeFile(options.path)) return;
+      throw failure(8, `File at '${options.path}' does not exist.`);
+    }
     if (!this.files.delete(existing(this, options))) throw failure(12, 'Cannot delete a directory.');
+  }
+
+  /** The app moves only databases. */
+  async rename({ from, to }) {
+    if (!this.phone.sqlite.moveFile(from, to)) throw failure(8, `File at '${from}' does not exist.`);
   }
 
   async mkdir(options) {

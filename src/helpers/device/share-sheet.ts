@@ -1,14 +1,17 @@
 import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Share } from '@capacitor/share';
+import { type Delivery, deliveryByShare } from '../../models/backup/delivery';
 import { MINUTE } from '../../models/day';
 import { Files } from './files';
 
 /** A file on its way out of the app. Wait for each piece before appending the next. */
 export interface OutgoingFile {
   readonly append: (piece: Blob) => Promise<void>;
-  /** False if the grown-up closed the share sheet. */
-  send(): Promise<boolean>;
+  /** It can be called again, if the file did not arrive. */
+  send(): Promise<Delivery>;
+  /** Removes the file, unless another app may have been given it. */
+  discard(): Promise<void>;
 }
 
 /** Hands a file to the share sheet on a phone, and to the browser's downloads on the web. */
@@ -19,17 +22,27 @@ export class ShareSheet {
   async start(name: string, type: string): Promise<OutgoingFile> {
     if (!Capacitor.isNativePlatform()) return startDownload(name, type);
     const scratch = await this.files.startScratch(name);
-    return { append: (piece) => scratch.append(piece), send: () => share(scratch.uri) };
+    let mayBeInUse = false;
+    return {
+      append: (piece) => scratch.append(piece),
+      async send() {
+        const wasOffered = mayBeInUse;
+        mayBeInUse = true;
+        const delivery = deliveryByShare(Capacitor.getPlatform(), await share(scratch.uri));
+        mayBeInUse = wasOffered || delivery !== 'notSent';
+        return delivery;
+      },
+      discard: async () => (mayBeInUse ? undefined : scratch.remove()),
+    };
   }
 }
 
-/** The file has to stay afterwards: on Android the other app may not have read it yet. */
-async function share(uri: string): Promise<boolean> {
+/** Gives what was chosen, or null for "cancelled". Another app may read the file long after either. */
+async function share(uri: string): Promise<string | null> {
   try {
-    await Share.share({ files: [uri] });
-    return true;
+    return (await Share.share({ files: [uri] })).activityType ?? '';
   } catch (error) {
-    if (/cancel/i.test(String(error))) return false;
+    if (/cancel/i.test(String(error))) return null;
     throw error;
   }
 }
@@ -44,7 +57,8 @@ function startDownload(name: string, type: string): OutgoingFile {
       Object.assign(document.createElement('a'), { href, download: name }).click();
       // Safari asks before it starts to read.
       setTimeout(() => URL.revokeObjectURL(href), 10 * MINUTE);
-      return Promise.resolve(true);
+      return Promise.resolve('offered');
     },
+    discard: () => Promise.resolve(),
   };
 }

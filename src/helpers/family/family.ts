@@ -1,4 +1,4 @@
-import { inject, Injectable } from '@angular/core';
+import { inject, Injectable, Injector } from '@angular/core';
 import type { SettingName } from '../../models/settings/settings';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
@@ -20,15 +20,20 @@ import { Settings } from '../settings/settings';
 export class Family {
   private readonly database = inject(Database);
   private readonly clock = inject(Clock);
+  private readonly injector = inject(Injector);
+  private readonly settings = inject(Settings);
   private readonly runs = inject(Runs);
   private readonly children = inject(Children);
   private readonly media = inject(Media);
   private readonly draft = inject(Draft);
   /** Settings come first, so that the PIN still guards a database whose other tables are damaged. */
-  private readonly parts = [inject(Settings), this.children, inject(Routines), this.runs, inject(Rewards)];
+  private readonly parts = [this.settings, this.children, inject(Routines), this.runs, inject(Rewards)];
 
   /** Why the data did not load. It stays so until the app is started again. */
   problem: OpenProblem | null = null;
+
+  /** True once the data has been restored or erased, so that starting again would end the problem. */
+  isMended = false;
 
   /** Settles with null once everything is loaded, or with what went wrong. */
   readonly loaded: Promise<OpenProblem | null> = this.start().then((problem) => (this.problem = problem));
@@ -65,6 +70,10 @@ export class Family {
     return this.erase(emptyEveryTable);
   }
 
+  private isLost(): boolean {
+    return this.children.all().length === 0 && hadFamily();
+  }
+
   private erase(plan: (query: Query) => Statement[] | Promise<Statement[]>): Promise<void> {
     return this.database.commit(
       async (query) => [{ statements: await plan(query), show: () => this.reload(query) }],
@@ -76,11 +85,17 @@ export class Family {
     this.database.catchUp = (query) => this.load(query);
     try {
       await this.database.read((query) => this.load(query));
+      if (this.isLost()) {
+        const { DatabaseFile } = await import('../database/database-file');
+        await this.injector.get(DatabaseFile).finishReplacing().catch(noteError);
+      }
     } catch (error) {
       noteError(error);
+      // The PIN also guards a database that could not be migrated.
+      await this.database.asStored(({ query }) => this.settings.load(query)).catch(noteError);
       return openProblemOf(error);
     }
-    if (this.children.all().length === 0 && hadFamily()) return 'lost';
+    if (this.isLost()) return 'lost';
     // A read that fails is tried again on the next tick, and before any write.
     this.clock.ticks.subscribe(
       () => void this.database.read((query) => this.runs.followToday(query)).catch(noteError),

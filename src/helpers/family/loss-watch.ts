@@ -1,12 +1,20 @@
 import { effect, inject, Injectable } from '@angular/core';
 import { Children } from '../children/children';
+import { DatabaseFile } from '../database/database-file';
 import { markFamily } from '../database/family-mark';
+import { noteError } from '../errors';
+import { StorageWatch } from './storage-watch';
 
-/** Keeps the mark that tells lost data from a first launch. Make it only once the family has loaded. */
+/**
+ * Keeps the mark that tells lost data from a first launch, and looks over the storage after a start. Make it
+ * only once the family has loaded.
+ */
 @Injectable({ providedIn: 'root' })
 export class LossWatch {
   constructor() {
     const children = inject(Children).all;
     effect(() => markFamily(children().length > 0));
+    inject(DatabaseFile).removeSpare().catch(noteError);
+    void inject(StorageWatch).checkIfShort();
   }
 }

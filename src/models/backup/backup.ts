@@ -7,11 +7,12 @@ import { Refusal } from '../refusal';
 import { ownerOf } from '../settings/settings';
 import { msg, t } from '../words';
 import { instant, type Table, TABLES } from './backup-rows';
+import { PARTS } from './losses';
 
 // docs/backup.md describes this format.
 
 /** The first format that had backups. */
-const OLDEST_FORMAT = 2;
+export const OLDEST_FORMAT = 2;
 export const MANIFEST = 'backup.json';
 const APP = 'children-routine';
 
@@ -43,6 +44,9 @@ export const REFUSALS = {
   locked: msg(
     'This zip has a password, or was packed in a way that the app cannot read. Zip it again plainly. Nothing was changed.',
   ),
+  nothingReadable: msg(
+    'The data is too damaged for any child to be read. Restore an earlier backup, or start again.',
+  ),
   tooLargeToMake: msg(
     'There is more than a backup can hold (1 GB). Remove some photos or voice-overs, then try again.',
   ),
@@ -52,11 +56,10 @@ export function refusal(cause: keyof typeof REFUSALS, options?: ErrorOptions): R
   return new Refusal(t(REFUSALS[cause]), options);
 }
 
-export function damaged(detail: string): Refusal {
+export function damaged(detail: string, options?: ErrorOptions): Refusal {
   return new Refusal(
-    t('This backup has been altered or damaged: {detail}. Nothing was changed.', {
-      detail: detail.replace(/\.$/, ''),
-    }),
+    t('This backup has been altered or damaged: {detail}. Nothing was changed.', { detail }),
+    options,
   );
 }
 
@@ -76,6 +79,7 @@ const WHOLE = v.object({
   createdAt: instant,
   pages: v.array(v.object({ table: v.picklist(TABLES), ...file })),
   media: v.array(v.object({ name: v.pipe(v.string(), v.check(isMediaName)), ...file })),
+  unread: v.optional(v.array(v.picklist(PARTS))),
   checksum: sha256,
 });
 

@@ -14,6 +14,8 @@ export interface SettingValues {
   readonly tipPendingSince: Instant | null;
   readonly installAdviceSeen: boolean;
   readonly lastBackup: Instant | null;
+  /** How many photos and recordings a grown-up has been told are missing. */
+  readonly missingMediaSeen: number;
   readonly draft: StoredDraft | null;
 }
 
@@ -46,6 +48,7 @@ export const SETTINGS = {
   tipPendingSince: { owner: 'device', initial: null },
   installAdviceSeen: { owner: 'device', initial: false },
   lastBackup: { owner: 'data', initial: null },
+  missingMediaSeen: { owner: 'data', initial: 0 },
   draft: { owner: 'data', initial: null },
 } as const satisfies { [Name in SettingName]: { owner: Owner; initial: SettingValues[Name] } };
 

@@ -1,24 +1,34 @@
-import { computed, inject, signal } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
 import { Backups } from '../../../helpers/backup/backups';
 import { t } from '../../../models/words';
 import { injectGrownUpCheck } from '../grown-up-check';
 import { Job } from './job';
 
-/** What "Back up" does, wherever it is tapped. */
+/** The backup that is being made. It outlives its page, so that the gate can close without losing the outcome. */
+@Injectable({ providedIn: 'root' })
 export class BackingUp extends Job {
   private readonly backups = inject(Backups);
-  private readonly check = injectGrownUpCheck();
-  private readonly sent = signal(false);
 
-  readonly wasSent = this.sent.asReadonly();
   override readonly problem = computed(() => {
     const cause = this.cause();
-    return cause && `${t('No backup was made.')} ${cause}`;
+    if (!cause) return null;
+    return `${this.backups.latest() ? t('The backup could not be sent.') : t('No backup was made.')} ${cause}`;
   });
+  readonly hasNews = computed(() => this.busy() || this.problem() !== null || this.backups.latest() !== null);
 
-  async backUp(): Promise<void> {
-    if (this.busy() || !(await this.check())) return;
-    this.sent.set(false);
-    this.sent.set((await this.start((onProgress) => this.backups.make(onProgress))) === true);
+  forget(): void {
+    this.dismiss();
+    void this.backups.forget();
   }
+}
+
+/** Returns what "Back up" does, wherever it is tapped. `again` sends the file that has been made already. */
+export function injectBackUp(): (again?: boolean) => Promise<void> {
+  const backups = inject(Backups);
+  const job = inject(BackingUp);
+  const check = injectGrownUpCheck();
+  return async (again = false) => {
+    if (job.busy() || !(await check())) return;
+    await job.start((onProgress) => (again ? backups.send() : backups.make(onProgress)));
+  };
 }

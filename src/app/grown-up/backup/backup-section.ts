@@ -6,18 +6,18 @@ import { t } from '../../../models/words';
 import { RESTORE_URL } from '../../gate/gate-opener';
 import { Icon } from '../../icon';
 import { Opens } from '../opens';
-import { BackingUp } from './backing-up';
+import { BackingUp, injectBackUp } from './backing-up';
+import { BackupOutcome } from './backup-outcome';
 import { InstallSteps } from './install-steps';
-import { JobProgress } from './job-progress';
 
 @Component({
   selector: 'app-backup-section',
-  imports: [Icon, InstallSteps, JobProgress, Opens],
+  imports: [BackupOutcome, Icon, InstallSteps, Opens],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <h2 class="section">{{ t('Backup') }}</h2>
     <div class="rows">
-      <button type="button" [disabled]="job.busy()" (click)="job.backUp()">
+      <button type="button" [disabled]="job.busy()" (click)="backUp()">
         <span>
           {{ t('Back up') }}
           <small>{{ lastMade() }}</small>
@@ -28,16 +28,11 @@ import { JobProgress } from './job-progress';
         <app-icon name="onward" />
       </button>
     </div>
-    <app-job-progress [label]="t('Backing up')" [job]="job" />
-    <p class="problem" role="alert">{{ job.problem() }}</p>
-    <p class="note" role="status">
-      @if (job.wasSent()) {
-        <strong>{{ t('Backup made.') }}</strong> {{ t('Keep the file somewhere other than this device.') }}
-      } @else {
-        {{
-          t('One file with every child, routine, star, photo and voice-over. Anyone who has it can open it.')
-        }}
-      }
+    <app-backup-outcome />
+    <p class="note">
+      {{
+        t('One file with every child, routine, star, photo and voice-over. Anyone who has it can open it.')
+      }}
     </p>
     @if (install.applies()) {
       <p class="note"><app-install-steps /></p>
@@ -52,6 +47,7 @@ export class BackupSection {
     return instant ? t('Last backup: {when}', { when: describeDateAndTime(instant) }) : t('No backup yet');
   });
   protected readonly install = inject(InstallAdvice);
-  protected readonly job = new BackingUp();
+  protected readonly job = inject(BackingUp);
+  protected readonly backUp = injectBackUp();
   protected readonly restoreUrl = RESTORE_URL;
 }

@@ -1,15 +1,21 @@
 import { inject, signal } from '@angular/core';
 import type { OnProgress } from '../../../helpers/backup/progress';
+import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 
-/** Work that is long enough to show its progress. The gate does not count the wait as idle. */
+/** Work that is long enough to show its progress. The screen stays on, and the gate does not count the wait as idle. */
 export class Job extends SaveAttempt {
   private readonly access = inject(GrownUpAccess);
   private readonly done = signal(0);
 
   /** From 0 to 1. */
   readonly share = this.done.asReadonly();
+
+  constructor() {
+    super();
+    keepScreenAwake(this.busy);
+  }
 
   /** Null if it failed, or was running already. */
   async start<Result>(work: (onProgress: OnProgress) => Promise<Result>): Promise<Result | null> {

@@ -1,7 +1,7 @@
 <app-page-header
   [heading]="t('Restore')"
   [backTo]="hasFamily() ? settingsUrl : '/'"
-  [problem]="checking.cause() ?? restoring.problem()"
+  [problem]="checking.cause() ?? replacing.problem() ?? erasing.problem()"
 />
 
 <ion-content (pointerdown)="noteReturn()">
@@ -10,17 +10,24 @@
 
   @if (backup(); as backup) {
     <h2 class="section">{{ t('Backup of {when}', { when: describeDateAndTime(backup.createdAt) }) }}</h2>
-    <div class="rows" role="list">
-      @for (child of backup.children; track $index) {
-        <div role="listitem">
-          <span
-            ><bdi>{{ child.name }}</bdi
-            ><small>{{ describeStars(child.stars) }}</small></span
-          >
-        </div>
-      }
-    </div>
+    @if (hasFamily() && !isRestored() && !replacing.busy()) {
+      <app-restore-comparison [backup]="backup" />
+    } @else {
+      <div class="rows" role="list">
+        @for (child of backup.children; track $index) {
+          <div role="listitem">
+            <span
+              ><bdi>{{ child.name }}</bdi
+              ><small>{{ describeStars(child.stars) }}</small></span
+            >
+          </div>
+        }
+      </div>
+    }
     <p class="note">{{ describeMedia(backup.mediaNames) }}</p>
+    @for (loss of describeLosses(backup); track loss) {
+      <p class="problem">{{ loss }}</p>
+    }
 
     @if (isRestored()) {
       <aside class="card" [attr.aria-label]="t('Restored')">
@@ -29,12 +36,12 @@
         </p>
       </aside>
       <ion-button expand="block" (click)="finish()">{{ t('Continue') }}</ion-button>
-    } @else if (!restoring.busy()) {
+    } @else if (!replacing.busy()) {
       @if (hasFamily()) {
         <app-delete-section [action]="t('Restore')" prominent (confirmed)="restore(backup)">
           {{ t('Every child, routine and star on this device is erased, and the backup takes their place.') }}
         </app-delete-section>
-      } @else if (openProblem === 'unreadable') {
+      } @else if (holdsOldData) {
         <app-delete-section [action]="t('Restore')" prominent (confirmed)="restore(backup)">
           {{ t('The data that could not be read is erased, and the backup takes its place.') }}
         </app-delete-section>
@@ -58,6 +65,16 @@
     <ion-button expand="block" [disabled]="checking.busy()" (click)="choose(picker)">{{
       t('Choose file')
     }}</ion-button>
+    @if (holdsOldData && !checking.busy()) {
+      <h2 class="section">{{ t('Save what is left') }}</h2>
+      <p class="note">
+        {{ t('Much of the data may still be readable. Back that up first, then restore the file here.') }}
+      </p>
+      <ion-button expand="block" fill="outline" [disabled]="backingUp.busy()" (click)="backUp()">{{
+        t('Back up what can be read')
+      }}</ion-button>
+      <app-backup-outcome />
+    }
     @if (openProblem && !checking.busy()) {
       <h2 class="section">{{ t('No backup?') }}</h2>
       <app-delete-section [action]="t('Start again')" (confirmed)="startAgain()">
@@ -66,5 +83,5 @@
     }
   }
   <app-job-progress [label]="t('Checking the backup')" [job]="checking" />
-  <app-job-progress [label]="t('Restoring')" [job]="restoring" />
+  <app-job-progress [label]="t('Restoring')" [job]="replacing" />
 </ion-content>

@@ -1,25 +1,31 @@
-import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
-import { type CheckedBackup, Restores } from '../../../helpers/backup/restores';
+import type { CheckedBackup } from '../../../helpers/backup/restores';
 import { Children } from '../../../helpers/children/children';
 import { Family } from '../../../helpers/family/family';
+import { FreshStart } from '../../../helpers/family/fresh-start';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
 import { describeMedia } from '../../../models/backup/backup';
+import { describeLosses } from '../../../models/backup/losses';
 import { describeDateAndTime } from '../../../models/day';
 import { describeStars } from '../../../models/stars';
 import { t } from '../../../models/words';
 import { DeleteSection } from '../delete-section';
 import { GROWN_UP_HOME, SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
-import { Job } from './job';
+import { BackingUp, injectBackUp } from './backing-up';
+import { BackupOutcome } from './backup-outcome';
 import { JobProgress } from './job-progress';
+import { RestoreComparison } from './restore-comparison';
+import { Restoring } from './restoring';
 
 @Component({
   selector: 'app-restore-page',
-  imports: [IonButton, IonContent, DeleteSection, JobProgress, PageHeader],
+  imports: [IonButton, IonContent, BackupOutcome, DeleteSection, JobProgress, PageHeader, RestoreComparison],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './restore-page.html',
 })
@@ -28,16 +34,22 @@ export class RestorePage {
   private readonly children = inject(Children).all;
   private readonly guard = inject(TapGuard);
   private readonly navigation = inject(NavController);
-  private readonly restores = inject(Restores);
+  private readonly freshStart = inject(FreshStart);
+  private readonly restoring = inject(Restoring);
   private endTrip = (): void => undefined;
 
   protected readonly t = t;
   protected readonly openProblem = inject(Family).problem;
   protected readonly hasFamily = computed(() => !this.openProblem && this.children().length > 0);
-  protected readonly checking = new Job();
-  protected readonly restoring = new Job();
-  protected readonly backup = signal<CheckedBackup | null>(null);
-  protected readonly isRestored = signal(false);
+  protected readonly holdsOldData = this.openProblem !== null && this.openProblem !== 'lost';
+  protected readonly checking = this.restoring.checking;
+  protected readonly replacing = this.restoring.replacing;
+  protected readonly backup = this.restoring.backup;
+  protected readonly isRestored = this.restoring.isRestored;
+  protected readonly erasing = new SaveAttempt();
+  protected readonly backingUp = inject(BackingUp);
+  protected readonly backUp = injectBackUp();
+  protected readonly describeLosses = describeLosses;
   protected readonly describeStars = describeStars;
   protected readonly describeMedia = describeMedia;
   protected readonly describeDateAndTime = describeDateAndTime;
@@ -49,7 +61,9 @@ export class RestorePage {
 
   /** The gate may always take the page away. The restore then carries on. */
   mayLeave(): boolean {
-    return !this.restoring.busy() || this.access.state() !== 'open';
+    if (this.access.state() !== 'open') return true;
+    this.restoring.forget();
+    return !this.replacing.busy();
   }
 
   protected choose(picker: HTMLInputElement): void {
@@ -66,31 +80,22 @@ export class RestorePage {
 
   protected async check(file: File | undefined): Promise<void> {
     this.endTrip();
-    if (!file) return;
-    this.backup.set(null);
-    this.restoring.dismiss();
-    this.backup.set(await this.checking.start((onProgress) => this.restores.check(file, onProgress)));
+    if (file) await this.restoring.check(file);
   }
 
   protected async restore(backup: CheckedBackup): Promise<void> {
-    if (await this.change((onProgress) => this.restores.restore(backup, onProgress)))
-      this.isRestored.set(true);
+    await this.restoring.restore(backup);
+    this.guard.sleep();
   }
 
-  protected startAgain(): void {
-    void this.change(() => this.restores.startAgain());
+  protected async startAgain(): Promise<void> {
+    if (!this.erasing.busy() && (await this.erasing.run(this.freshStart.eraseEverything())))
+      location.reload();
   }
 
   protected finish(): void {
-    void this.navigation.navigateRoot(GROWN_UP_HOME);
-  }
-
-  private async change(work: Parameters<Job['start']>[0]): Promise<boolean> {
-    this.checking.dismiss();
-    const changed = (await this.restoring.start(work)) !== null;
-    this.guard.sleep();
     // An app whose data did not load has skipped the rest of its start.
-    if (changed && this.openProblem) location.reload();
-    return changed;
+    if (this.openProblem) location.reload();
+    else void this.navigation.navigateRoot(GROWN_UP_HOME);
   }
 }

@@ -28,22 +28,7 @@
     ><app-icon name="plus" />{{ t('Add child') }}</ion-button
   >
 
-  <app-data-reminders />
-  @if (gate.offersPin()) {
-    <aside class="card" [attr.aria-label]="t('PIN')">
-      <p>
-        {{
-          t(
-            'Can a child in your family multiply? A four-digit PIN can guard these pages in place of the sum.'
-          )
-        }}
-      </p>
-      <div class="actions">
-        <ion-button fill="clear" (click)="declinePin()">{{ t('No thanks') }}</ion-button>
-        <ion-button fill="clear" [appOpens]="pinUrl">{{ t('Set a PIN') }}</ion-button>
-      </div>
-    </aside>
-  }
+  <app-home-notice />
 </ion-content>
 
 <ion-footer class="ion-no-border">

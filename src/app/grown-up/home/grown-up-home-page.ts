@@ -4,7 +4,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children/children';
-import { Gate } from '../../../helpers/gate/gate';
+
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -14,12 +14,11 @@ import { canTakeStarters } from '../../../models/routines/starter-routine';
 import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
-import { DataReminders } from '../backup/data-reminders';
+
 import {
   childEditorUrl,
   DAYS_OFF_URL,
   INSIGHTS_URL,
-  PIN_URL,
   REWARDS_URL,
   ROUTINES_URL,
   SETTINGS_URL,
@@ -27,6 +26,7 @@ import {
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { ChildCard } from './child-card';
+import { HomeNotice } from './home-notice';
 
 const PLACES = [
   { name: msg('Routines'), icon: 'list', url: ROUTINES_URL },
@@ -37,7 +37,7 @@ const PLACES = [
 
 @Component({
   selector: 'app-grown-up-home-page',
-  imports: [IonButton, IonContent, IonFooter, ChildCard, DataReminders, Icon, Opens, PageHeader],
+  imports: [IonButton, IonContent, IonFooter, ChildCard, HomeNotice, Icon, Opens, PageHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './grown-up-home-page.html',
   styleUrl: './grown-up-home-page.css',
@@ -48,13 +48,13 @@ export class GrownUpHomePage {
   private readonly leaveFor = injectLeaveFor();
   protected readonly t = t;
   protected readonly children = inject(Children).all;
-  protected readonly gate = inject(Gate);
+
   protected readonly routines = inject(Routines);
   protected readonly today = inject(Today);
   protected readonly saving = new TapGuardedSave();
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly places = PLACES;
-  protected readonly pinUrl = PIN_URL;
+
   protected readonly settingsUrl = SETTINGS_URL;
   protected readonly canTakeStarters = canTakeStarters;
 
@@ -64,10 +64,6 @@ export class GrownUpHomePage {
 
   protected addStarters(childId: string): void {
     void this.saving.run(this.edits.addStarters(childId));
-  }
-
-  protected declinePin(): void {
-    void this.saving.run(this.gate.declinePin());
   }
 
   protected addChild(): void {

@@ -4,14 +4,16 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { version } from '../../../../package.json';
-import { Family } from '../../../helpers/family/family';
+import { FreshStart } from '../../../helpers/family/fresh-start';
 import { Gate } from '../../../helpers/gate/gate';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { Settings } from '../../../helpers/settings/settings';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
+import { BackingUp } from '../backup/backing-up';
 import { BackupSection } from '../backup/backup-section';
+import { Restoring } from '../backup/restoring';
 import { DeleteSection } from '../delete-section';
 import { DEFAULT_TIMES_URL, GROWN_UP_HOME, PIN_URL } from '../links';
 import { OnlineSection } from '../online/online-section';
@@ -36,7 +38,9 @@ import { PageHeader } from '../page-header';
   templateUrl: './settings-page.html',
 })
 export class SettingsPage {
-  private readonly family = inject(Family);
+  private readonly backingUp = inject(BackingUp);
+  private readonly freshStart = inject(FreshStart);
+  private readonly restoring = inject(Restoring);
   private readonly leaveFor = injectLeaveFor();
   protected readonly t = t;
   protected readonly gate = inject(Gate);
@@ -55,6 +59,11 @@ export class SettingsPage {
   }
 
   protected async deleteEverything(): Promise<void> {
-    if (await this.saving.run(this.family.deleteEverything())) this.leaveFor('/');
+    const erasing = this.freshStart.eraseEverything();
+    if (!(await this.saving.run(erasing))) return;
+    this.backingUp.forget();
+    this.restoring.forget();
+    if (await erasing) this.leaveFor('/');
+    else location.reload();
   }
 }

@@ -1,0 +1,40 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { type CheckedBackup, Restores } from '../../../helpers/backup/restores';
+import { Job } from './job';
+
+/** The restore that is under way. It outlives its page, so that the gate can close without losing the outcome. */
+@Injectable({ providedIn: 'root' })
+export class Restoring {
+  private readonly restores = inject(Restores);
+  private readonly checked = signal<CheckedBackup | null>(null);
+  private readonly restored = signal(false);
+
+  readonly checking = new Job();
+  readonly replacing = new Job();
+  readonly backup = this.checked.asReadonly();
+  readonly isRestored = this.restored.asReadonly();
+  readonly hasNews = computed(
+    () => this.replacing.busy() || this.replacing.problem() !== null || this.isRestored(),
+  );
+
+  async check(file: File): Promise<void> {
+    if (this.checking.busy() || this.replacing.busy()) return;
+    this.forget();
+    this.checked.set(await this.checking.start((onProgress) => this.restores.check(file, onProgress)));
+  }
+
+  async restore(backup: CheckedBackup): Promise<void> {
+    await this.replacing.start(async (onProgress) => {
+      await this.restores.restore(backup, onProgress);
+      this.restored.set(true);
+    });
+  }
+
+  forget(): void {
+    if (this.replacing.busy()) return;
+    this.checking.dismiss();
+    this.replacing.dismiss();
+    this.checked.set(null);
+    this.restored.set(false);
+  }
+}

@@ -1,0 +1,77 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  signal,
+  untracked,
+} from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { Backups } from '../../../helpers/backup/backups';
+import { InstallAdvice } from '../../../helpers/backup/install-advice';
+import { MissingMedia } from '../../../helpers/backup/missing-media';
+import { noteError } from '../../../helpers/errors';
+import { StorageWatch } from '../../../helpers/family/storage-watch';
+import { Gate } from '../../../helpers/gate/gate';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import { describeMissingMedia } from '../../../models/backup/losses';
+import { firstNotice } from '../../../models/settings/home-notice';
+import { t } from '../../../models/words';
+import { RESTORE_URL } from '../../gate/gate-opener';
+import { BackingUp, injectBackUp } from '../backup/backing-up';
+import { BackupOutcome } from '../backup/backup-outcome';
+import { InstallSteps } from '../backup/install-steps';
+import { JobProgress } from '../backup/job-progress';
+import { Restoring } from '../backup/restoring';
+import { PIN_URL } from '../links';
+import { Opens } from '../opens';
+
+/** The one quiet card on Grown-up Home. It blocks nothing. */
+@Component({
+  selector: 'app-home-notice',
+  imports: [IonButton, BackupOutcome, InstallSteps, JobProgress, Opens],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './home-notice.html',
+})
+export class HomeNotice {
+  private readonly backingUp = inject(BackingUp);
+  private readonly storage = inject(StorageWatch);
+  private readonly isBackupDue = signal(false);
+
+  protected readonly t = t;
+  protected readonly gate = inject(Gate);
+  protected readonly install = inject(InstallAdvice);
+  protected readonly missingMedia = inject(MissingMedia);
+  protected readonly restoring = inject(Restoring);
+  protected readonly backUp = injectBackUp();
+  protected readonly saving = new TapGuardedSave();
+  protected readonly describeMissingMedia = describeMissingMedia;
+  protected readonly pinUrl = PIN_URL;
+  protected readonly restoreUrl = RESTORE_URL;
+  protected readonly notice = computed(() =>
+    firstNotice({
+      restore: this.restoring.hasNews(),
+      backup: this.backingUp.hasNews(),
+      space: this.storage.isFull(),
+      missingMedia: this.missingMedia.isNew(),
+      backupDue: this.isBackupDue(),
+      pin: this.gate.offersPin(),
+      install: this.install.isNew(),
+    }),
+  );
+
+  constructor() {
+    const backups = inject(Backups);
+    void this.storage.storeAgain();
+    effect(() => {
+      // Both answers can change with a backup or a restore.
+      backups.lastMade();
+      backups.latest();
+      untracked(() => {
+        backups.isDue().then((isDue) => this.isBackupDue.set(isDue), noteError);
+        this.missingMedia.look().catch(noteError);
+      });
+    });
+  }
+}

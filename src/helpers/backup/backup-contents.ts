@@ -1,0 +1,87 @@
+import { inject, Injectable } from '@angular/core';
+import { OLDEST_FORMAT, refusal } from '../../models/backup/backup';
+import { TABLES } from '../../models/backup/backup-rows';
+import { BackupSieve } from '../../models/backup/backup-sieve';
+import type { Losses } from '../../models/backup/losses';
+import { Database } from '../database/database';
+import { isDamage } from '../database/open-failure';
+import { isSound, salvagePages } from '../database/salvage';
+import type { Query } from '../database/sql';
+import { countRows, readPages } from '../database/table-pages';
+import { Files } from '../device/files';
+import { noteError } from '../errors';
+import type { BackupWriter } from './backup-writer';
+import { counting, type OnProgress } from './progress';
+
+/** A photo takes about as long as this many rows. */
+const ROWS_PER_FILE = 500;
+
+/** Finds all of the family that can be read and will restore. */
+@Injectable({ providedIn: 'root' })
+export class BackupContents {
+  private readonly database = inject(Database);
+  private readonly files = inject(Files);
+
+  async writeTo(writer: BackupWriter, onProgress: OnProgress): Promise<Losses & { foundDamage: boolean }> {
+    const stored = (await this.files.list().catch(noteError)) ?? [];
+    // All tables are read in one turn, so that they agree.
+    const { sieve, sound, count } = await this.database
+      .asStored(async ({ query }) => {
+        const count = counting((await countAllRows(query)) + stored.length * ROWS_PER_FILE, onProgress);
+        return { ...(await writeRows(query, writer, count)), count };
+      })
+      .catch((error: unknown) => {
+        throw isDamage(error) ? refusal('nothingReadable') : error;
+      });
+    const missingMedia = [];
+    for (const name of sieve.mediaNames) {
+      const content = await this.readWhole(name);
+      if (content) await writer.addMedia(name, content);
+      else missingMedia.push(name);
+      count(ROWS_PER_FILE);
+    }
+    const { unread } = sieve;
+    await writer.finish(unread);
+    onProgress(1);
+    return { unread, missingMedia, foundDamage: !sound || unread.length > 0 };
+  }
+
+  /** A browser can still list a file whose bytes it has lost. */
+  private async readWhole(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
+    try {
+      const bytes = new Uint8Array(await (await this.files.read(name)).arrayBuffer());
+      return bytes.length > 0 ? bytes : null;
+    } catch (error) {
+      noteError(error);
+      return null;
+    }
+  }
+}
+
+async function writeRows(
+  query: Query,
+  writer: BackupWriter,
+  count: (rows: number) => void,
+): Promise<{ sieve: BackupSieve; sound: boolean }> {
+  const [header] = await query<{ user_version: number }>('PRAGMA user_version;');
+  if (!header || header.user_version < OLDEST_FORMAT) throw refusal('nothingReadable');
+  const sieve = new BackupSieve(header.user_version);
+  const sound = await isSound(query);
+  for (const table of TABLES) {
+    const pages = sound ? readPages(query, table) : salvagePages(query, table, () => sieve.noteUnread(table));
+    for await (const rows of pages) {
+      await writer.addPage(table, sieve.sift(table, rows));
+      count(rows.length);
+    }
+    // The children are the first table.
+    if (!sieve.hasChildren) throw refusal('nothingReadable');
+  }
+  return { sieve, sound };
+}
+
+/** Only for showing progress, so a table that cannot be counted counts as empty. */
+async function countAllRows(query: Query): Promise<number> {
+  let rows = 0;
+  for (const table of TABLES) rows += await countRows(query, table).catch(() => 0);
+  return rows;
+}
