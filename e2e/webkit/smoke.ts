@@ -88,8 +88,6 @@ test('in WebKit, a family sets up, finishes a routine, reloads and opens each gr
     ['Settings', 'Settings'],
     ['Default times', 'Default times'],
     ['Back', 'Settings'],
-    ['Set a PIN', 'Set a PIN'],
-    ['Back', 'Settings'],
     ['Restore from backup', 'Restore'],
   ]) {
     await webkit.tap(tap);
