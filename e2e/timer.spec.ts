@@ -164,3 +164,16 @@ test('a finger that is on the timer as it ends leaves the message, and one on Do
   await holdUntil('Done', '07:33');
   await app.expectStars('2 stars');
 });
+
+test('"Try it" chimes for its own timer, once @long', async ({ app, page }) => {
+  const tones = await listenForTones(page);
+  await app.open([{ name: 'Kit', tasks: timed(60) }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning');
+  await app.tap('Try it', 'Start timer');
+  await expect(app.button('Pause timer')).toBeVisible();
+  await page.clock.fastForward(60_000);
+  await expect(app.text(TIMES_UP)).toBeVisible();
+  await page.clock.runFor(2000);
+  expect(await tones()).toHaveLength(1);
+});

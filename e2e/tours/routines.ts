@@ -214,6 +214,7 @@ async function grownUpTour(app: App, look: Look) {
   await app.tap('Settings');
   await stop('settings', 'Settings');
   await app.tap(/^Set a PIN/);
+  await app.passCheck();
   await stop('pin', 'Set a PIN');
 }
 

@@ -15,10 +15,10 @@ const child: ResolveFn<Child> = ({ paramMap }) =>
 /** Only a screen that can be the first is loaded with the app. */
 const loadInnerRoutes = (): Promise<Routes> => import('./inner-routes').then((module) => module.innerRoutes);
 
-/** Gets the code and pictures of the screens that follow ready. */
+/** Gets the code and pictures of the screens that follow ready, and starts what serves them all. */
 export async function readyInnerScreens(injector: Injector): Promise<void> {
-  const [{ ReadyPictures }] = await Promise.all([import('./ready-pictures'), loadInnerRoutes()]);
-  injector.get(ReadyPictures);
+  const [{ startChildMode }] = await Promise.all([import('./start-child-mode'), loadInnerRoutes()]);
+  startChildMode(injector);
 }
 
 export const childRoutes: Routes = [
