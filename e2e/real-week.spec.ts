@@ -29,6 +29,7 @@ test("the whole family's holiday takes three taps, and ends by itself", async ({
   const taps = await countTaps(app);
   await app.tap('Days off');
   await app.expectHeading('Days off');
+  await page.getByLabel('First day').fill('2027-01-15');
   await page.getByLabel('Last day').fill('2027-01-14');
   await expect(app.text('The last day is before the first day.')).toBeVisible();
   await page.getByRole('radio', { name: 'Next week' }).tap();

@@ -7,6 +7,7 @@ import { Photos } from '../helpers/media/photos';
 import { Sweeps } from '../helpers/media/sweeps';
 import { CrashReports } from '../helpers/online/crash-reports';
 import { LeftOverBanner } from '../helpers/online/left-over-banner';
+import { Yesterdays } from '../helpers/today/yesterdays';
 
 /** The work that can wait until the first screen has been drawn. This file is loaded only then. */
 export function afterStart(injector: Injector): void {
@@ -17,5 +18,6 @@ export function afterStart(injector: Injector): void {
   injector.get(Photos).recover();
   injector.get(NextPhotos);
   injector.get(Sweeps);
+  injector.get(Yesterdays).watch();
   injector.get(CrashReports).start();
 }

@@ -8,6 +8,7 @@ import { type RunKey, sameRun } from '../../models/runs/run';
 import { Clock } from '../clock';
 import { Routines } from '../routines/routines';
 import { Runs } from '../runs/runs';
+import { UnseenMisses } from '../today/unseen-misses';
 
 /** What each child has to do right now. It follows the clock. */
 @Injectable({ providedIn: 'root' })
@@ -15,6 +16,7 @@ export class Agendas {
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
   private readonly clock = inject(Clock);
+  private readonly misses = inject(UnseenMisses);
 
   private readonly byChild = memoize((childId: string) => computed(() => this.exactlyNow(childId)));
 
@@ -29,7 +31,8 @@ export class Agendas {
   }
 
   glanceAt(childId: string): Glance {
-    return glanceAt(this.of(childId), this.clock.now());
+    const glance = glanceAt(this.of(childId), this.clock.now());
+    return this.misses.of(childId).length > 0 ? { ...glance, waitsForGrownUp: true } : glance;
   }
 
   offerFor(key: RunKey): Offer | undefined {

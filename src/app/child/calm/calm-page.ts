@@ -87,6 +87,7 @@ export class CalmPage implements ChildPage {
     inject(DestroyRef).onDestroy(inject(Announcements).enter({ name: 'calm' }));
     // A child who needs a break gets it even if these cannot be saved.
     effect(() => void runs.pauseTimersOf(this.child().id).catch(noteError));
+    inject(DestroyRef).onDestroy(() => void calmSessions.end().catch(noteError));
     const record = computed(() => {
       const { id } = this.child();
       return untracked(() => calmSessions.begin(id));
