@@ -53,7 +53,7 @@ export const grownUpTours = {
     await app.open(familyLeavingAt0810({ name: 'Kit', tasks: TASKS }, { name: 'Sam' }));
     await app.enterGrownUpMode();
     await app.tap(/^Today Morning 0 of 5/, 'Yesterday');
-    await expect(app.text('0 of 5 done')).toBeVisible();
+    await expect(app.text('Not done').first()).toBeVisible();
     await app.expectHeading('Yesterday');
     await look('yesterday');
     await app.backToGrownUpHome();
@@ -61,6 +61,10 @@ export const grownUpTours = {
     await app.expectHeading('Days off');
     await app.page.getByRole('radio', { name: 'Next week' }).check();
     await app.tap('Save', 'Days off');
+    await app.expectHeading('Days off');
+    await app.page.getByLabel('First day').fill('2027-01-10');
+    await app.page.getByLabel('Last day').fill('2027-01-12');
+    await app.tap('Save', 'Excuse', 'Days off');
     await app.expectHeading('Days off');
     await look('days-off');
     await app.page.getByLabel('First day').fill('2027-01-11');

@@ -44,9 +44,8 @@ export function offersOn(
     if (isFinished(run)) return { ...key, run, window, minute, state: 'done' };
     if (run.queue.length === 0) return [];
 
-    const closes = closingMinute(window, routines, day);
-    const byClock =
-      day > today || minute < window.start - EARLY_MINUTES ? 'early' : minute < closes ? 'open' : 'over';
+    const isOpen = minute < window.end || minute < closingMinute(window, routines, day);
+    const byClock = day > today || minute < window.start - EARLY_MINUTES ? 'early' : isOpen ? 'open' : 'over';
     return { ...key, run, window, minute, state: isAtIt(run, now) ? 'open' : byClock };
   });
 }
