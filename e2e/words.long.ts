@@ -87,6 +87,7 @@ test('with every word lengthened and the page mirrored, no screen has English le
   );
   for (const [name, path] of Object.entries({
     today: 'today/child-00',
+    yesterday: 'yesterday/child-00',
     routines: 'routines',
     insights: 'insights',
     rewards: 'rewards',

@@ -25,24 +25,26 @@ const PAST_AT_FIRST = 2;
                 {{ describeKind(daysOff) }}</small
               >
             </span>
-            @if (edits.canEnd(daysOff)) {
+            <div class="both">
+              @if (edits.canEnd(daysOff)) {
+                <button
+                  type="button"
+                  class="text-button"
+                  [attr.aria-label]="t('{action}: {what}', { action: t('End now'), what: range })"
+                  (click)="ended.emit(daysOff)"
+                >
+                  {{ t('End now') }}
+                </button>
+              }
               <button
                 type="button"
                 class="text-button"
-                [attr.aria-label]="t('{action}: {what}', { action: t('End now'), what: range })"
-                (click)="ended.emit(daysOff)"
+                [attr.aria-label]="t('{action}: {what}', { action: t('Remove'), what: range })"
+                (click)="removed.emit(daysOff)"
               >
-                {{ t('End now') }}
+                {{ t('Remove') }}
               </button>
-            }
-            <button
-              type="button"
-              class="text-button"
-              [attr.aria-label]="t('{action}: {what}', { action: t('Remove'), what: range })"
-              (click)="removed.emit(daysOff)"
-            >
-              {{ t('Remove') }}
-            </button>
+            </div>
           </div>
         }
       </div>
@@ -57,6 +59,10 @@ const PAST_AT_FIRST = 2;
     .rows > div {
       flex-wrap: wrap;
       justify-content: end;
+    }
+
+    .both {
+      display: flex;
     }
 
     .rows span {
