@@ -82,7 +82,7 @@ test('ordinary pictures work, and other files get a message and cost nothing', a
     [await pictureFile(page, 1600, 1200, 'image/webp'), '1280×960 red blue blue blue'],
     [await pictureFile(page, 1170, 2532, 'image/png'), '591×1280 red blue blue blue'],
     [svg('viewBox="0 0 48 24"'), '1280×640 red plate plate plate'],
-    [svg('width="0.5in" height="18pt"'), '1280×640 red plate plate plate'],
+    [svg('width="0.5in" height="1.5em"'), '1280×640 red plate plate plate'],
     [withWebpOrientation(await pictureFile(page, 80, 60, 'image/webp'), 6), '60×80 blue red blue blue'],
     [withWebpOrientation(await pictureFile(page, 80, 60, 'image/webp'), 7), '60×80 blue blue blue red'],
     [await pictureFile(page, 12000, 1500), '1280×160 red blue blue blue'],

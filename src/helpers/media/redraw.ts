@@ -77,9 +77,14 @@ async function decodeSvg(text: string): Promise<HTMLImageElement> {
 function sizeOf(svg: SVGSVGElement): Size {
   const box = svg.hasAttribute('viewBox') ? svg.viewBox.baseVal : null;
   if (box?.width && box.height) return { width: box.width, height: box.height };
-  // A length that is relative to a page has no value here. A browser draws such an image 300 by 150.
-  const lengthOf = ({ baseVal }: SVGAnimatedLength, otherwise: number): number =>
-    (baseVal.unitType === SVGLength.SVG_LENGTHTYPE_PERCENTAGE ? 0 : baseVal.value) || otherwise;
+  // A browser draws an image of no size 300 by 150.
+  const lengthOf = ({ baseVal: length }: SVGAnimatedLength, otherwise: number): number => {
+    // Outside a page, asking for the value of a relative length throws.
+    if (length.unitType === SVGLength.SVG_LENGTHTYPE_PERCENTAGE) return otherwise;
+    if (length.unitType === SVGLength.SVG_LENGTHTYPE_EMS) return length.valueInSpecifiedUnits * 16;
+    if (length.unitType === SVGLength.SVG_LENGTHTYPE_EXS) return length.valueInSpecifiedUnits * 8;
+    return length.value || otherwise;
+  };
   return { width: lengthOf(svg.width, 300), height: lengthOf(svg.height, 150) };
 }
 
