@@ -3,7 +3,8 @@ import { Phone } from './support/phone';
 import { listenForTones } from './support/tones';
 import { familyLeavingAt0810 } from './support/week-family';
 
-const MEDICINE = [{ title: 'Medicine', withGrownUp: true, stars: 2 }, { title: 'Shoes' }];
+/** On Mondays only, or yesterday's would leave a mark of its own. */
+const MEDICINE = [{ title: 'Medicine', weekdays: 1, withGrownUp: true, stars: 2 }, { title: 'Shoes' }];
 
 async function countTaps(app: App) {
   await app.page.evaluate(() => {

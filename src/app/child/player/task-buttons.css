@@ -24,7 +24,7 @@
 
 small {
   flex-basis: 100%;
-  font-size: 0.5em;
+  font-size: min(0.5em, max(0.7rem, 4.3vmin));
 }
 
 .skip {
