@@ -1,3 +1,4 @@
+import type { DaysOff } from '../../models/days-off/days-off';
 import {
   type Routine,
   type RoutineDetails,
@@ -7,7 +8,7 @@ import {
 import type { OtherTimes, Schedule } from '../../models/routines/schedule';
 import { type Task, type TaskDetails, withCurrentWords } from '../../models/routines/task';
 import { currentWords } from '../../models/supplied-title';
-import { insert, type Query, sql, type Statement, upsert } from './sql';
+import type { Query } from './sql';
 
 type RoutineRow = RoutineKey &
   Omit<RoutineDetails, 'startsDay'> &
@@ -49,50 +50,6 @@ export async function readRoutines(query: Query): Promise<Routine[]> {
   }));
 }
 
-/** Writes the routine whole. Its tasks can be replaced freely, because history holds copies of them. */
-export function writeRoutine(routine: Routine): Statement[] {
-  const { childId, routineId, schedule, tasks } = routine;
-  return [
-    upsert(
-      'routines',
-      { child_id: childId, kind: routineId },
-      {
-        name: routine.name,
-        name_key: routine.nameKey,
-        picture: routine.picture,
-        tint: routine.tint,
-        position: routine.position,
-        starts_day: Number(routine.startsDay),
-        enabled: Number(schedule.enabled),
-        start_time: schedule.startTime,
-        end_time: schedule.endTime,
-        weekdays: schedule.weekdays,
-        other_times: schedule.otherTimes && JSON.stringify(schedule.otherTimes),
-        show_time_left: Number(schedule.showTimeLeft),
-      },
-    ),
-    sql('DELETE FROM tasks WHERE child_id = ? AND kind = ?;', childId, routineId),
-    ...tasks.map((task, position) =>
-      insert('tasks', {
-        id: task.id,
-        child_id: childId,
-        kind: routineId,
-        position,
-        title: task.title,
-        title_key: task.titleKey,
-        picture: task.picture,
-        photo: task.photo,
-        voice: task.voice && JSON.stringify(task.voice),
-        steps: JSON.stringify(task.steps),
-        timer_seconds: task.timerSeconds,
-        stars: task.stars,
-        weekdays: task.weekdays,
-        with_grown_up: Number(task.withGrownUp),
-      }),
-    ),
-  ];
-}
-
 function taskOf({ childId: _childId, routineId: _routineId, ...row }: TaskRow): Task {
   return withCurrentWords({
     ...row,
@@ -100,4 +57,14 @@ function taskOf({ childId: _childId, routineId: _routineId, ...row }: TaskRow): 
     steps: JSON.parse(row.steps) as TaskDetails['steps'],
     withGrownUp: row.withGrownUp === 1,
   });
+}
+
+export async function readDaysOff(query: Query): Promise<DaysOff[]> {
+  const rows = await query<Omit<DaysOff, 'lastDayOnly'> & { lastDayOnly: string | null }>(
+    'SELECT id, child_id AS childId, first_day AS firstDay, last_day AS lastDay, runs_like AS runsLike, last_day_only AS lastDayOnly FROM days_off ORDER BY position;',
+  );
+  return rows.map((row) => ({
+    ...row,
+    lastDayOnly: JSON.parse(row.lastDayOnly ?? 'null') as DaysOff['lastDayOnly'],
+  }));
 }

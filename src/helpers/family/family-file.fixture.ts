@@ -11,7 +11,7 @@ import { runOf } from '../../models/runs/run-tasks';
 import { MIGRATIONS } from '../database/migrations';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
 import { insertRedemption, writeReward } from '../database/reward-rows';
-import { writeRoutine } from '../database/routine-rows';
+import { writeRoutine } from '../database/routine-writes';
 import { writeRun } from '../database/run-rows';
 import { insert, sql } from '../database/sql';
 

@@ -21,6 +21,7 @@ import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
 import { newId } from '../database/new-id';
 import { keepPlan } from '../database/plan-rows';
+import { writeRoutine } from '../database/routine-writes';
 import { Runs } from '../runs/runs';
 import { Routines } from './routines';
 
@@ -115,7 +116,7 @@ export class RoutineEdits {
       },
     );
     return [
-      this.routines.planSave(after),
+      { statements: writeRoutine(after), show: () => this.routines.show(after) },
       {
         statements: plansToKeep(routineId, standings, day, now).flatMap((plan) =>
           keepPlan(childId, plan, day),

@@ -6,9 +6,7 @@ import { todayOf } from '../../models/routines/due';
 import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
 import { routinesOf } from '../../models/routines/standard-routines';
 import { Clock } from '../clock';
-import type { Change } from '../database/database';
-import { readDaysOff } from '../database/days-off-rows';
-import { readRoutines, writeRoutine } from '../database/routine-rows';
+import { readDaysOff, readRoutines } from '../database/routine-rows';
 import type { Query } from '../database/sql';
 import { Settings } from '../settings/settings';
 
@@ -56,11 +54,8 @@ export class Routines {
     this.off.set(all);
   }
 
-  planSave(routine: Routine): Change {
-    return {
-      statements: writeRoutine(routine),
-      show: () =>
-        this.stored.update((all) => [...all.filter((each) => !sameRoutine(each, routine)), routine]),
-    };
+  /** For the change that has just stored it. */
+  show(routine: Routine): void {
+    this.stored.update((all) => [...all.filter((each) => !sameRoutine(each, routine)), routine]);
   }
 }

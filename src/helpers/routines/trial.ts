@@ -15,14 +15,14 @@ export class Trial {
     routines: inject(Routines, { skipSelf: true }),
     runs: inject(Runs, { skipSelf: true }),
   };
-  private readonly database = inject(Database);
+
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
 
   async begin(key: RunKey): Promise<void> {
     const routine = forTrial(this.real.routines.get(key));
     this.runs.countFrom(key.childId, this.real.runs.earningsOf(key.childId));
-    await this.database.commit(() => [this.routines.planSave(routine)]);
+    this.routines.show(routine);
     await this.runs.start(routine, key.day);
   }
 }

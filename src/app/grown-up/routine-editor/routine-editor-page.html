@@ -34,7 +34,12 @@
 
   <h2 class="section">{{ t('Tasks') }}</h2>
   @if (routine().tasks.length > 0) {
-    <app-task-list [tasks]="shown().tasks" (opened)="openTask($event)" (moved)="moveTask($event)" />
+    <app-task-list
+      [tasks]="shown().tasks"
+      [weekdays]="routine().schedule.weekdays"
+      (opened)="openTask($event)"
+      (moved)="moveTask($event)"
+    />
   } @else {
     <p class="note">{{ t('No tasks yet. Add one, and this routine appears in child mode.') }}</p>
   }

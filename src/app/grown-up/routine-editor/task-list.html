@@ -5,7 +5,7 @@
       <button type="button" class="task" (click)="opened.emit(task.id)">
         <app-picture class="thumb" [look]="task" />
         <span
-          ><bdi>{{ task.title }}</bdi> <small>{{ describeTask(task) }}</small></span
+          ><bdi>{{ task.title }}</bdi> <small>{{ describeTask(task, weekdays()) }}</small></span
         >
       </button>
       <button

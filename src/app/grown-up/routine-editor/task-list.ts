@@ -32,6 +32,8 @@ export interface Move {
 })
 export class TaskList {
   readonly tasks = input.required<readonly Task[]>();
+  /** The routine's. */
+  readonly weekdays = input.required<number>();
   readonly opened = output<string>();
   readonly moved = output<Move>();
   private readonly injector = inject(Injector);
