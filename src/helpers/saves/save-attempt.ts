@@ -8,7 +8,8 @@ import { noteError } from '../errors';
 function causeOf(error: unknown): string {
   if (/quota|full|space/i.test(String(error)))
     return t('The device is out of storage space: free some and try again.');
-  if (isDamage(error)) return t('The stored data is damaged: restore a backup.');
+  if (isDamage(error))
+    return t('The stored data is damaged. In Settings, back up what can be read, then restore that backup.');
   return isMissingFile(error)
     ? t('A file of the app is missing: close the app and open it again.')
     : t('The device’s storage did not answer: try again.');

@@ -1,31 +1,35 @@
 import type { Picture } from '../pictures/picture';
 import { findPictures } from '../pictures/picture-catalogue';
 import { PICTURE_LIST } from '../pictures/picture-list';
+import { msg, t } from '../words';
 
 export const DEFAULT_REWARD_PICTURE: Picture = 'present';
 
-/** One picture of each group that holds treats, the likeliest group first. A nappy is nobody's reward. */
-const TREAT_GROUPS: readonly Picture[] = ['present', 'swimming', 'story', 'backpack', 'breakfast', 'dog'];
+/** A nappy is nobody's reward. Each of these rules out its whole group. */
+const NO_TREATS: readonly Picture[] = ['toilet', 'shirt', 'medicine'];
 
-/** Shorter words, such as "up", find pictures by accident. */
-const MIN_WORD_LENGTH = 3;
+/** Words of a reward's title that would find a picture by accident. */
+const FILLERS = msg('a an the to with up out day time choose pick extra more new big');
 
 /** The picture that fits a reward's title, or the default where none does. */
 export function pictureForReward(title: string): Picture {
+  const fillers = t(FILLERS).split(' ');
   const words = title
+    .toLowerCase()
     .split(/\s+/)
-    .filter((word) => word.length >= MIN_WORD_LENGTH || /^\p{Lu}{2}$/u.test(word));
-  if (words.length === 0) return DEFAULT_REWARD_PICTURE;
-  const found = findPictures(words.join(' ')).flatMap(({ pictures }) => pictures);
-  const treats = TREAT_GROUPS.flatMap((sample) => {
-    const group = PICTURE_LIST.find(({ pictures }) => sample in pictures)?.pictures ?? {};
-    return found.filter((picture) => picture in group);
-  });
-  return treats[0] ?? DEFAULT_REWARD_PICTURE;
+    .filter((word) => word.length > 1 && !fillers.includes(word));
+  const best = words.length > 0 ? findPictures(words.join(' '))[0]?.pictures[0] : undefined;
+  return best && mayBeTreat(best) ? best : DEFAULT_REWARD_PICTURE;
 }
 
 /** A picture that nobody chose follows the title as it is typed. */
 export function pictureAfterRetitling(picture: Picture, before: string, title: string): Picture {
   const isFilledIn = picture === DEFAULT_REWARD_PICTURE || picture === pictureForReward(before);
   return isFilledIn ? pictureForReward(title) : picture;
+}
+
+function mayBeTreat(picture: Picture): boolean {
+  return !PICTURE_LIST.some(
+    ({ pictures }) => picture in pictures && NO_TREATS.some((each) => each in pictures),
+  );
 }

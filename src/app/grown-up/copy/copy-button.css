@@ -42,6 +42,7 @@ li + li {
 
 li p {
   flex: 1 1 8.5rem;
+  padding-inline-end: 8px;
 }
 
 small {

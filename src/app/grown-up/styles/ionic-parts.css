@@ -41,10 +41,6 @@ ion-app ion-list.list-inset[inset] {
   border-radius: 14px;
 }
 
-.secret input {
-  -webkit-text-security: disc;
-}
-
 /* The page shows the name elsewhere. Ionic reads `aria-label` only once, so a name that changes stays a label. */
 ion-input.named-outside .label-text-wrapper {
   display: none;
@@ -56,6 +52,11 @@ ion-app ion-toast {
   --button-color: var(--ground);
   /* The footer's height takes in the safe area, which the toast already keeps clear of. */
   translate: 0 min(0px, var(--ion-safe-area-bottom, 0px) - var(--footer, 0px));
+}
+
+/* A page's last control can be scrolled clear of the toast. */
+ion-app:has(> ion-toast:not(.overlay-hidden)) ion-content {
+  --padding-bottom: calc(24px + 5rem + var(--ion-safe-area-bottom, 0px));
 }
 
 ion-toast::part(button) {

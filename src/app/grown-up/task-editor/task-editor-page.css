@@ -14,6 +14,8 @@
 
 .step-name {
   grid-area: name;
+  align-self: end;
+  margin-bottom: -4px;
   color: var(--soft);
   font-size: 0.8125rem;
 }
@@ -33,6 +35,7 @@
   --highlight-height: 0;
   --border-color: transparent;
   grid-area: words;
+  margin-bottom: 2px;
   min-width: 0;
   min-height: 44px;
 }
