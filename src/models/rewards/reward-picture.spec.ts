@@ -10,7 +10,7 @@ it.each([
   ['Extra story', 'story'],
   ['New Lego', 'blocks'],
   ['TV', 'television'],
-  ['Choose the music', 'music'],
+  ['Choose dinner', 'dinner'],
   ['Day with Grandma', 'grandma'],
   ['A day out', 'present'],
   ['Stay up late', 'present'],

@@ -12,7 +12,7 @@
           <app-avatar class="thumb" [child]="child" />
           <p>
             <bdi>{{ child.name }}</bdi>&ngsp;
-            <small [id]="idPrefix + child.id">
+            <small [id]="idPrefix() + child.id">
               @if (target.namesake; as namesake) {
                 {{ t('{routine} already has “{title}”', { routine: name(), title: namesake.title }) }}
               } @else if (hasChoice) {
@@ -40,7 +40,7 @@
               <button
                 type="button"
                 [attr.aria-label]="t('Replace {name}’s tasks', { name: child.name })"
-                [attr.aria-describedby]="idPrefix + child.id"
+                [attr.aria-describedby]="idPrefix() + child.id"
                 (click)="copy(child, 'replace', target.count)"
               >
                 {{ t('Replace') }}
@@ -51,7 +51,7 @@
                 type="button"
                 class="filled"
                 [attr.aria-label]="t('Replace {name}’s task', { name: child.name })"
-                [attr.aria-describedby]="idPrefix + child.id"
+                [attr.aria-describedby]="idPrefix() + child.id"
                 (click)="copy(child, 'replace', 1)"
               >
                 {{ t('Replace') }}

@@ -9,7 +9,7 @@ import {
   viewChild,
 } from '@angular/core';
 import { Children } from '../../../helpers/children/children';
-import { newId } from '../../../helpers/database/new-id';
+
 import { Copies } from '../../../helpers/routines/copies';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -50,7 +50,7 @@ export class CopyButton {
   protected readonly t = t;
   protected readonly open = signal(false);
   /** The Routine Editor stays in the page behind the Task Editor, and both have this list. */
-  protected readonly idPrefix = `copy-${newId()}-`;
+  protected readonly idPrefix = computed(() => (this.task() ? 'copy-task-' : 'copy-routine-'));
   protected readonly saving = new TapGuardedSave();
   protected readonly name = computed(() => this.routines.get(this.routineKey()).name);
   protected readonly targets = computed(() =>

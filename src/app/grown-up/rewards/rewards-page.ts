@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, signa
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
-import { newId } from '../../../helpers/database/new-id';
+
 import { RewardEdits } from '../../../helpers/rewards/reward-edits';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Runs } from '../../../helpers/runs/runs';
@@ -70,9 +70,9 @@ export class RewardsPage {
   }
 
   protected async addIdea(idea: RewardDetails): Promise<void> {
-    if (this.saving.busy()) return;
-    const id = newId();
-    if (await this.saving.run(this.edits.save(idea, id))) await this.moveFocus(() => this.controlOf(id));
+    if (this.saving.busy() || !(await this.saving.run(this.edits.save(idea)))) return;
+    const added = this.rewards.all().find(({ titleKey }) => titleKey === idea.titleKey);
+    if (added) await this.moveFocus(() => this.controlOf(added.id));
   }
 
   protected redeem(child: Child, { id, title, cost }: Reward): void {

@@ -211,10 +211,10 @@ export class TaskEditorPage {
 
   protected delete({ id }: Task): void {
     void this.edit.finish(async () => {
-      void this.offerUndo(
-        t('Task deleted. Its stars are kept.'),
-        await this.edits.deleteTask(this.routineKey, id),
-      );
+      const message = this.edits.deletingFinishes(this.routineKey, id)
+        ? t('Task deleted. That finishes today’s routine.')
+        : t('Task deleted. Its stars are kept.');
+      void this.offerUndo(message, await this.edits.deleteTask(this.routineKey, id));
     }, this.backUrl);
   }
 
