@@ -50,14 +50,27 @@ export interface Savings {
   readonly uncheered: number;
 }
 
-export function readSavings(query: Query): Promise<Savings[]> {
+/**
+ * A goal has been reached, and makes way for the next, once a redemption of it has been celebrated since it
+ * was picked. `without` names a redemption, to learn how things would stand had it never been made.
+ */
+export function readSavings(query: Query, without = ''): Promise<Savings[]> {
   return query<Savings>(
-    'SELECT children.id AS childId, goals.reward_id AS goalId, TOTAL(cost) AS spent, TOTAL(cheer_due) AS uncheered FROM children LEFT JOIN goals ON goals.child_id = children.id LEFT JOIN redemptions ON redemptions.child_id = children.id GROUP BY children.id;',
+    'SELECT children.id AS childId, CASE WHEN TOTAL(ends_goal AND r.reward_id = goals.reward_id) = 0 THEN goals.reward_id END AS goalId, TOTAL(cost) AS spent, TOTAL(cheer_due) AS uncheered FROM children LEFT JOIN goals ON goals.child_id = children.id LEFT JOIN redemptions AS r ON r.child_id = children.id AND r.id <> ? GROUP BY children.id;',
+    without,
   );
 }
 
 export function writeGoal(childId: string, rewardId: string): Statement {
   return upsert('goals', { child_id: childId }, { reward_id: rewardId });
+}
+
+/** A goal that is picked anew has not been reached, however often it was before. */
+export function writeNewGoal(childId: string, rewardId: string): Statement[] {
+  return [
+    writeGoal(childId, rewardId),
+    sql('UPDATE redemptions SET ends_goal = 0 WHERE child_id = ? AND reward_id = ?;', childId, rewardId),
+  ];
 }
 
 /** The redemptions that their child has not seen celebrated, oldest first. */

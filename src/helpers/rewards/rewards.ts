@@ -8,13 +8,13 @@ import {
   readSavings,
   readUncheered,
   type StoredReward,
-  writeGoal,
+  writeNewGoal,
 } from '../database/reward-rows';
 import { type Query, sql } from '../database/sql';
 import { noteError } from '../errors';
 import { Runs } from '../runs/runs';
 
-interface Stored {
+export interface StoredRewards {
   readonly rewards: readonly StoredReward[];
   readonly goals: ReadonlyMap<string, string>;
   readonly spent: ReadonlyMap<string, number>;
@@ -26,7 +26,7 @@ interface Stored {
 export class Rewards {
   private readonly database = inject(Database);
   private readonly runs = inject(Runs);
-  private readonly stored = signal<Stored>({
+  private readonly stored = signal<StoredRewards>({
     rewards: [],
     goals: new Map(),
     spent: new Map(),
@@ -44,6 +44,11 @@ export class Rewards {
       spent: new Map(savings.map(({ childId, spent }) => [childId, spent])),
       uncheered: savings.some(({ uncheered }) => uncheered > 0) ? await readUncheered(query) : [],
     });
+  }
+
+  /** For the change that has just stored it. */
+  show(change: (stored: StoredRewards) => Partial<StoredRewards>): void {
+    this.stored.update((all) => ({ ...all, ...change(all) }));
   }
 
   find(id: string | null): StoredReward | undefined {
@@ -75,7 +80,7 @@ export class Rewards {
   pickGoal(childId: string, rewardId: string): Promise<void> {
     return this.database.commit(() => [
       {
-        statements: [writeGoal(childId, rewardId)],
+        statements: writeNewGoal(childId, rewardId),
         show: () =>
           this.stored.update((all) => ({ ...all, goals: new Map(all.goals).set(childId, rewardId) })),
       },
@@ -92,10 +97,7 @@ export class Rewards {
       goals: new Map([...all.goals].filter(([child, goal]) => child !== childId || goal !== rewardId)),
       uncheered: all.uncheered.filter((each) => each.id !== id),
     }));
-    const statements = [
-      sql('UPDATE redemptions SET cheer_due = 0 WHERE id = ?;', id),
-      sql('DELETE FROM goals WHERE child_id = ? AND reward_id = ?;', childId, rewardId),
-    ];
+    const statements = [sql('UPDATE redemptions SET cheer_due = 0, ends_goal = 1 WHERE id = ?;', id)];
     return this.database.commit(() => [{ statements }]).catch(noteError);
   }
 

@@ -63,6 +63,12 @@ export function toggleChild(
   return after.length === family.length ? null : after;
 }
 
+/** A child's only reward is their goal without a pick. It stays so when the reward `joiningId` joins it. */
+export function goalToKeep(choices: readonly Reward[], joiningId: string): Reward | undefined {
+  const [only, second] = choices;
+  return second || only?.id === joiningId ? undefined : only;
+}
+
 export function starsNeeded({ cost }: RewardDetails, balance: number): number {
   return Math.max(0, cost - balance);
 }
