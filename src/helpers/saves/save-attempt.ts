@@ -1,13 +1,11 @@
 import { computed, signal } from '@angular/core';
 import { Refusal } from '../../models/refusal';
 import { t } from '../../models/words';
-import { isDamage, isMissingFile } from '../database/open-failure';
+import { isDamage, isMissingFile, isOutOfSpace } from '../database/open-failure';
 import { noteError } from '../errors';
 
-/** The plugins pass a cause on only in words. */
 function causeOf(error: unknown): string {
-  if (/quota|full|space/i.test(String(error)))
-    return t('The device is out of storage space: free some and try again.');
+  if (isOutOfSpace(error)) return t('The device is out of storage space: free some and try again.');
   if (isDamage(error))
     return t('The stored data is damaged. In Settings, back up what can be read, then restore that backup.');
   return isMissingFile(error)
