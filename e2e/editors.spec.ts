@@ -194,6 +194,7 @@ test('steps move with their ids, and a double tap on ✕ removes one', async ({ 
   await app.tap(/^Dress/);
   await app.expectHeading('Edit task');
   await app.button('Remove step 1').dblclick();
+  await expect(app.button('Picture and voice for step 1')).toBeFocused();
   await app.button('Move step 1 down').press('Enter');
   await expect(app.button('Move step 2 down')).toBeFocused();
   await app.page.keyboard.press('Enter');
@@ -212,6 +213,7 @@ test('one day takes two taps, a day without the routine is warned of, and a pict
   await app.tap('Add task', 'Choose picture', 'Medicine');
   await expect(page.getByRole('switch', { name: 'With a grown-up' })).toBeChecked();
   await app.tap('Choose picture', 'Toothbrush', 'Untick all');
+  await expect(app.text('Choose at least one day.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Saturday' }).check();
   await expect(app.text('does not run on Sat, so your child will never get this task')).toBeVisible();
   await app.tap('Save');
