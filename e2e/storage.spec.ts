@@ -65,7 +65,7 @@ test('a first launch on a full disk says so, in place of Welcome', async ({ app,
   const phone = await Phone.around(page);
   phone.sqlite.diskFull = true;
   await app.open();
-  await app.expectHeading('Your data could not be made ready');
+  await app.expectHeading('This device is short of space');
   phone.sqlite.diskFull = false;
   await app.tap('Try again');
   await app.expectHeading('Welcome');

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import type { OpenProblem } from '../helpers/database/open-failure';
 import { Family } from '../helpers/family/family';
 import { type Message, msg, t } from '../models/words';
@@ -6,7 +6,11 @@ import { BuddyFigure } from './buddy-figure';
 import { injectGateOpener, RESTORE_URL } from './gate/gate-opener';
 import { Icon } from './icon';
 
-const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
+const WORDS: Record<OpenProblem | 'noRoom', { heading: Message; advice: Message }> = {
+  noRoom: {
+    heading: msg('This device is short of space'),
+    advice: msg('The app holds no data, and has no room to start. Free some space, then try again.'),
+  },
   otherTab: {
     heading: msg('The app is open in another tab'),
     advice: msg('Only one tab can save stars. Close the other one, then try again.'),
@@ -61,9 +65,9 @@ const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
       <div class="spread">
         <div class="stage"><app-buddy buddy="bunny" pose="rest" /></div>
         <div class="panel">
-          <h1 class="sentence">{{ t(words.heading) }}</h1>
-          <p>{{ t(words.advice) }}</p>
-          @if (problem === 'lost') {
+          <h1 class="sentence">{{ t(words().heading) }}</h1>
+          <p>{{ t(words().advice) }}</p>
+          @if (problem() === 'lost') {
             <button type="button" class="big sentence" (click)="restore()">
               {{ t('Restore from backup') }}
             </button>
@@ -73,7 +77,7 @@ const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
               <app-icon name="again" />{{ t('Try again') }}
             </button>
           }
-          @if (problem === 'unreadable' || problem === 'upgradeFailed') {
+          @if (problem() === 'unreadable' || problem() === 'upgradeFailed') {
             <button type="button" class="aside" (click)="restore()">{{ t('Restore from backup') }}</button>
           }
         </div>
@@ -94,11 +98,16 @@ const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
 export class OpenProblemPage {
   private readonly openGate = injectGateOpener();
   protected readonly t = t;
-  protected readonly problem = inject(Family).problem ?? 'unreadable';
-  protected readonly words = WORDS[this.problem];
+  private readonly family = inject(Family);
+  protected readonly problem = signal<keyof typeof WORDS>(this.family.problem ?? 'unreadable');
+  protected readonly words = computed(() => WORDS[this.problem()]);
 
   constructor() {
-    if (inject(Family).isMended) location.reload();
+    if (this.family.isMended) location.reload();
+    // With no tables yet, as after "Delete all data", there was no data to make ready.
+    void this.family.isFirstLaunch.then((isFirst) => {
+      if (isFirst && this.problem() === 'upgradeFailed') this.problem.set('noRoom');
+    });
   }
 
   protected tryAgain(): void {

@@ -2,6 +2,8 @@
 
 const DATABASE = 'jeepSqliteStore';
 const STORE = 'databases';
+const PROBE = 'room-probe';
+const PROBE_BYTES = 64 * 1024;
 const keyOf = (name: string): string => `${name}SQLite.db`;
 
 /** Removes every file. The plugin's open connection gives way. */
@@ -25,8 +27,20 @@ export function moveInWebStore(from: string, to: string): Promise<void> {
   });
 }
 
-async function inOneTransaction(work: (store: IDBObjectStore) => void): Promise<void> {
-  const opening = indexedDB.open(DATABASE);
+/** It tries a small write, since Chromium's `estimate()` reports gigabytes free whatever is left. */
+export async function hasRoom(): Promise<boolean> {
+  try {
+    await inOneTransaction((store) => store.put(new ArrayBuffer(PROBE_BYTES), PROBE), PROBE);
+    return true;
+  } catch {
+    return false;
+  } finally {
+    indexedDB.deleteDatabase(PROBE);
+  }
+}
+
+async function inOneTransaction(work: (store: IDBObjectStore) => void, name = DATABASE): Promise<void> {
+  const opening = indexedDB.open(name);
   opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
   const database = await resultOf(opening);
   await new Promise((resolve, reject) => {

@@ -4,10 +4,8 @@ import { Children } from '../children/children';
 import { Database } from '../database/database';
 import { markFamily } from '../database/family-mark';
 import { isOutOfSpace } from '../database/open-failure';
+import { hasRoom } from '../database/web-store';
 import { noteError } from '../errors';
-
-/** More than the database of a large family, which a browser stores whole at each save. */
-const AMPLE_BYTES = 20 * 1024 ** 2;
 
 /** A browser can clear or fill its storage under the open app, and tells nobody. */
 @Injectable({ providedIn: 'root' })
@@ -30,12 +28,8 @@ export class StorageWatch {
     }
   }
 
-  /** Costs no save while the browser says that there is plenty of room. */
+  /** Costs no save of the whole database while there is room. */
   async checkIfShort(): Promise<void> {
-    const estimate = await (navigator.storage as Partial<StorageManager> | undefined)
-      ?.estimate?.()
-      .catch(noteError);
-    if (estimate && (estimate.quota ?? Infinity) - (estimate.usage ?? 0) < AMPLE_BYTES)
-      await this.storeAgain();
+    if (!Capacitor.isNativePlatform() && !(await hasRoom())) await this.storeAgain();
   }
 }
