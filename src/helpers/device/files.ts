@@ -1,15 +1,14 @@
 import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
-import { HOUR } from '../../models/day';
+
 import { Clock } from '../clock';
 import { isMediaName, mediaTypeOf } from '../../models/media/media';
 import { fromBase64, toBase64 } from './base64';
+import type { ScratchFile } from './scratch-files';
 
 /** `Documents` is public on Android and goes into the cloud backup on iOS. */
 const MEDIA = { directory: Directory.LibraryNoCloud, path: 'media' };
-/** The share sheet may read only from the cache. */
-const SCRATCH = { directory: Directory.Cache, path: 'scratch' };
 
 export interface StoredFile {
   readonly name: string;
@@ -17,20 +16,12 @@ export interface StoredFile {
   readonly size: number;
 }
 
-/** A file to hand to the share sheet. Wait for each piece before appending the next. */
-export interface ScratchFile {
-  readonly uri: string;
-  append(piece: Blob): Promise<void>;
-  /** Never rejects. */
-  remove(): Promise<void>;
-}
-
 /** The files that the app keeps outside its database. */
 @Injectable({ providedIn: 'root' })
 export class Files {
   private readonly clock = inject(Clock);
   private readonly startedAt = this.clock.now();
-  private scratchFiles = 0;
+
   private plugin = Filesystem;
   /** Settles once the file is stored. If it rejects, a part of the file may be left. */
   async write(name: string, content: Blob): Promise<void> {
@@ -83,32 +74,17 @@ export class Files {
     for (const { name, uri } of files) if (name.startsWith(prefix)) await this.removeAt(uri);
   }
 
-  /** Starts an empty scratch file, in a folder named for the time. Only phones need one. */
+  /** Starts an empty file for the share sheet. Only phones need one. */
   async startScratch(name: string): Promise<ScratchFile> {
-    await this.removeScratch();
-    const folder = { ...SCRATCH, path: `${SCRATCH.path}/${this.clock.now()}-${this.scratchFiles++}` };
-    const place = { ...SCRATCH, path: `${folder.path}/${name}` };
-    const { uri } = await this.plugin.writeFile({ ...place, data: '', recursive: true });
-    return {
-      uri,
-      append: async (piece) => this.plugin.appendFile({ ...place, data: await toBase64(piece) }),
-      remove: () => this.plugin.rmdir({ ...folder, recursive: true }).catch(() => undefined),
-    };
+    return (await import('./scratch-files')).startScratch(name, this.clock.now());
   }
 
-  /**
-   * Removes the scratch files of earlier starts. Another app may read a shared file at any time, and Android
-   * may restart this one meanwhile, so those of the hour before this start stay too. Never rejects.
-   */
+  /** Removes those that no other app can still be reading. Never rejects: there may be none. */
   async removeScratch(): Promise<void> {
-    try {
-      for (const { name, type, uri } of (await this.plugin.readdir(SCRATCH)).files) {
-        if (parseInt(name) > this.startedAt - HOUR) continue;
-        await (type === 'file' ? this.removeAt(uri) : this.plugin.rmdir({ path: uri, recursive: true }));
-      }
-    } catch {
-      // There may be none, and the system clears the cache in the end.
-    }
+    if (Capacitor.isNativePlatform())
+      await import('./scratch-files')
+        .then(({ removeOldScratch }) => removeOldScratch(this.startedAt))
+        .catch(() => undefined);
   }
 
   /** Each platform reports a missing folder in its own way, and one that exists already as an error. */

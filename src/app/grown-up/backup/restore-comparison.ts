@@ -15,7 +15,7 @@ import { t } from '../../../models/words';
         <thead>
           <tr>
             <td></td>
-            <th scope="col">{{ t('Now') }}</th>
+            <th scope="col">{{ t('This device') }}</th>
             <th scope="col">{{ t('Backup') }}</th>
           </tr>
         </thead>

@@ -10,6 +10,7 @@
 
   @if (backup(); as backup) {
     <h2 class="section">{{ t('Backup of {when}', { when: describeDateAndTime(backup.createdAt) }) }}</h2>
+    <p class="note">{{ describeMedia(backup.mediaNames) }}</p>
     @if (hasFamily() && !isRestored() && !replacing.busy()) {
       <app-restore-comparison [backup]="backup" />
     } @else {
@@ -24,7 +25,7 @@
         }
       </div>
     }
-    <p class="note">{{ describeMedia(backup.mediaNames) }}</p>
+
     @for (loss of describeLosses(backup); track loss) {
       <p class="problem">{{ loss }}</p>
     }
