@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
 import { ActivationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
 import { afterPaint, FIRST_SCREEN_DRAWN } from '../helpers/after-paint';
-import { Database } from '../helpers/database/database';
+
 import { isMissingFile } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
 import { noteError } from '../helpers/errors';
@@ -54,7 +54,7 @@ export class App {
   private readonly family = inject(Family);
   protected readonly t = t;
   protected readonly access = inject(GrownUpAccess);
-  protected readonly isFull = inject(Database).isFull;
+  protected readonly isFull = this.family.isFull;
   protected readonly saves = inject(ChildSaves);
   protected readonly missingFile = signal(false);
   protected readonly started = signal(false);

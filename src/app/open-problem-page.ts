@@ -6,10 +6,10 @@ import { BuddyFigure } from './buddy-figure';
 import { injectGateOpener, RESTORE_URL } from './gate/gate-opener';
 import { Icon } from './icon';
 
-const WORDS: Record<OpenProblem | 'noRoom', { heading: Message; advice: Message }> = {
+const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
   noRoom: {
     heading: msg('This device is short of space'),
-    advice: msg('The app holds no data, and has no room to start. Free some space, then try again.'),
+    advice: msg('The app has no room to start. Free some space, then try again.'),
   },
   otherTab: {
     heading: msg('The app is open in another tab'),
@@ -99,7 +99,7 @@ export class OpenProblemPage {
   private readonly openGate = injectGateOpener();
   protected readonly t = t;
   private readonly family = inject(Family);
-  protected readonly problem = signal<keyof typeof WORDS>(this.family.problem ?? 'unreadable');
+  protected readonly problem = signal<OpenProblem>(this.family.problem ?? 'unreadable');
   protected readonly words = computed(() => WORDS[this.problem()]);
 
   constructor() {

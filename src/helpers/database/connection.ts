@@ -23,6 +23,12 @@ export function disconnect(): Promise<unknown> {
   return sqlite.checkConnectionsConsistency({ dbNames: [], openModes: [] });
 }
 
+/** The file's address on a phone. The plugin knows it once there is a connection, even one that did not open. */
+export async function phoneUrl(): Promise<string | undefined> {
+  if (!Capacitor.isNativePlatform()) return undefined;
+  return (await sqlite.getUrl({ database: DATABASE_NAME, readonly: false })).url;
+}
+
 /** Call it only after `connect`, with no connection open. */
 export async function connectTo(name: string): Promise<Connection> {
   const onWeb = !Capacitor.isNativePlatform();

@@ -1,11 +1,10 @@
-import { CapacitorSQLite as sqlite } from '@capacitor-community/sqlite';
 import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { dayOf } from '../../models/day';
 import { Clock } from '../clock';
 import { Files } from '../device/files';
 import { noteError } from '../errors';
-import { connectTo, DATABASE_NAME, disconnect } from './connection';
+import { connectTo, DATABASE_NAME, disconnect, phoneUrl } from './connection';
 import { Database } from './database';
 import { hadFamily, markFamily } from './family-mark';
 import { migrate } from './migrations';
@@ -125,12 +124,6 @@ export class DatabaseFile {
 /** On the web a full disk fails the first try, since closing saves. The second lets go. */
 async function close(): Promise<void> {
   await disconnect().catch(disconnect);
-}
-
-/** The plugin knows the address once there is a connection, even one that did not open. */
-async function phoneUrl(): Promise<string | undefined> {
-  if (!Capacitor.isNativePlatform()) return undefined;
-  return (await sqlite.getUrl({ database: DATABASE_NAME, readonly: false })).url;
 }
 
 function spareBeside(url: string): string {

@@ -7,7 +7,8 @@ export type OpenProblem =
   | 'missingFile'
   | 'insecure'
   | 'oldBrowser'
-  | 'noStorage';
+  | 'noStorage'
+  | 'noRoom';
 
 export class OpenFailure extends Error {
   constructor(
@@ -34,6 +35,8 @@ export function isOutOfSpace(error: unknown): boolean {
 export function openProblemOf(error: unknown): OpenProblem {
   if (error instanceof OpenFailure) return error.problem;
   if (isMissingFile(error)) return 'missingFile';
+  // jeep-sqlite drops the cause when it cannot make its first, empty entry.
+  if (isOutOfSpace(error) || String(error).includes('SetInitialDBToStore')) return 'noRoom';
   return /storage method|backing store|denied|insecure/i.test(String(error)) ? 'noStorage' : 'unreadable';
 }
 

@@ -63,6 +63,9 @@ export async function* salvagePages(
     const before = seen.size;
     stuck = yield* walk(false, [landing]);
     // Keys that are out of order could lead round in a circle.
-    if (stuck && seen.size === before) return void (yield* walk(true, []));
+    if (stuck && seen.size === before) {
+      yield* walk(true, []);
+      return;
+    }
   }
 }

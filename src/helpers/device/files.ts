@@ -10,6 +10,11 @@ import type { ScratchFile } from './scratch-files';
 /** `Documents` is public on Android and goes into the cloud backup on iOS. */
 const MEDIA = { directory: Directory.LibraryNoCloud, path: 'media' };
 
+/** The share sheet may read only from the cache. */
+export const SCRATCH = { directory: Directory.Cache, path: 'scratch' };
+
+export type FilePlugin = typeof Filesystem;
+
 export interface StoredFile {
   readonly name: string;
   /** In bytes, or a third more where a browser holds it as text. */
@@ -76,14 +81,14 @@ export class Files {
 
   /** Starts an empty file for the share sheet. Only phones need one. */
   async startScratch(name: string): Promise<ScratchFile> {
-    return (await import('./scratch-files')).startScratch(name, this.clock.now());
+    return (await import('./scratch-files')).startScratch(this.plugin, name, this.clock.now());
   }
 
   /** Removes those that no other app can still be reading. Never rejects: there may be none. */
   async removeScratch(): Promise<void> {
     if (Capacitor.isNativePlatform())
       await import('./scratch-files')
-        .then(({ removeOldScratch }) => removeOldScratch(this.startedAt))
+        .then(({ removeOldScratch }) => removeOldScratch(this.plugin, this.startedAt))
         .catch(() => undefined);
   }
 

@@ -1,9 +1,7 @@
-import { Directory, Filesystem } from '@capacitor/filesystem';
 import { HOUR, type Instant } from '../../models/day';
 import { toBase64 } from './base64';
 
-/** The share sheet may read only from the cache. */
-const SCRATCH = { directory: Directory.Cache, path: 'scratch' };
+import { type FilePlugin, SCRATCH } from './files';
 
 /** A file to hand to the share sheet. Wait for each piece before appending the next. */
 export interface ScratchFile {
@@ -16,14 +14,14 @@ export interface ScratchFile {
 let begun = 0;
 
 /** Each file has a folder of its own, named for the time, so that none is written over while it is read. */
-export async function startScratch(name: string, now: Instant): Promise<ScratchFile> {
+export async function startScratch(plugin: FilePlugin, name: string, now: Instant): Promise<ScratchFile> {
   const folder = { ...SCRATCH, path: `${SCRATCH.path}/${now}-${begun++}` };
   const place = { ...SCRATCH, path: `${folder.path}/${name}` };
-  const { uri } = await Filesystem.writeFile({ ...place, data: '', recursive: true });
+  const { uri } = await plugin.writeFile({ ...place, data: '', recursive: true });
   return {
     uri,
-    append: async (piece) => Filesystem.appendFile({ ...place, data: await toBase64(piece) }),
-    remove: () => Filesystem.rmdir({ ...folder, recursive: true }).catch(() => undefined),
+    append: async (piece) => plugin.appendFile({ ...place, data: await toBase64(piece) }),
+    remove: () => plugin.rmdir({ ...folder, recursive: true }).catch(() => undefined),
   };
 }
 
@@ -31,11 +29,9 @@ export async function startScratch(name: string, now: Instant): Promise<ScratchF
  * Another app may read a shared file at any time, and Android may restart this one meanwhile. So the files
  * of this start stay, and those of the hour before it.
  */
-export async function removeOldScratch(appStartedAt: Instant): Promise<void> {
-  for (const { name, type, uri } of (await Filesystem.readdir(SCRATCH)).files) {
+export async function removeOldScratch(plugin: FilePlugin, appStartedAt: Instant): Promise<void> {
+  for (const { name, type, uri } of (await plugin.readdir(SCRATCH)).files) {
     if (parseInt(name) > appStartedAt - HOUR) continue;
-    await (type === 'file'
-      ? Filesystem.deleteFile({ path: uri })
-      : Filesystem.rmdir({ path: uri, recursive: true }));
+    await (type === 'file' ? plugin.deleteFile({ path: uri }) : plugin.rmdir({ path: uri, recursive: true }));
   }
 }

@@ -32,6 +32,9 @@ export class Family {
   /** Why the data did not load. It stays so until the app is started again. */
   problem: OpenProblem | null = null;
 
+  /** Whether the device has been found to have no room for a save. */
+  readonly isFull = this.database.isFull.asReadonly();
+
   /** True once the data has been restored or erased, so that starting again would end the problem. */
   isMended = false;
 
