@@ -103,6 +103,8 @@ test('Grown-up Home offers a PIN once, which then takes the place of the sum', a
     expect(await heardByScreenReader(page)).not.toContain(pin);
     await app.tap('Enter');
   };
+  // Otherwise the advice to install comes first.
+  await page.addInitScript(() => (StorageManager.prototype.persisted = async () => true));
   await app.open(KIT);
   await app.enterGrownUpMode();
   await app.tap('Set a PIN');

@@ -44,7 +44,7 @@ self.oninstall = (event) => event.waitUntil(install());
 self.onactivate = (event) => event.waitUntil(self.clients.claim());
 
 // A page that has started sends the address of its main script.
-self.onmessage = (event) => event.waitUntil(fillCache().then(() => dropOtherBuilds(String(event.data))));
+self.onmessage = (event) => event.waitUntil(fillCache().finally(() => dropOtherBuilds(String(event.data))));
 
 self.onfetch = (event) => {
   const { method, mode, url } = event.request;
