@@ -18,7 +18,7 @@ const pageWith = (file, text) => Math.floor(file.lastIndexOf(text) / PAGE);
 
 const source = await phoneWith(fullFamily({ names: ['New'], days: 2 }));
 const [GOOD, WANTED] = [await source.backUp(), source.stored()];
-const FAMILY = fullFamily({ names: ['Kit', 'Sam'], days: 24 });
+const FAMILY = fullFamily({ names: ['Kit', 'Sam'], days: 40 });
 const ROWS = rowCount(new PhoneSqlite(FAMILY.file));
 
 function markAsHavingAFamily() {

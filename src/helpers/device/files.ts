@@ -13,6 +13,14 @@ const MEDIA = { directory: Directory.LibraryNoCloud, path: 'media' };
 /** The share sheet may read only from the cache. */
 export const SCRATCH = { directory: Directory.Cache, path: 'scratch' };
 
+const LEFTOVERS: Record<string, { directory: Directory; path: string; prefix: string }[]> = {
+  android: [
+    { directory: Directory.External, path: 'Pictures', prefix: 'JPEG_' },
+    { directory: Directory.Cache, path: '', prefix: 'recording-' },
+  ],
+  ios: [{ directory: Directory.Temporary, path: '', prefix: 'recording-' }],
+};
+
 export type FilePlugin = typeof Filesystem;
 
 export interface StoredFile {
@@ -77,6 +85,15 @@ export class Files {
   async removeTemporary(prefix: string): Promise<void> {
     const { files } = await this.plugin.readdir({ directory: Directory.Temporary, path: '' });
     for (const { name, uri } of files) if (name.startsWith(prefix)) await this.removeAt(uri);
+  }
+
+  /** Removes what the camera and the recorder leave behind when they are cut off. Never rejects. */
+  async removePluginLeftovers(): Promise<void> {
+    for (const { prefix, ...folder } of LEFTOVERS[Capacitor.getPlatform()] ?? []) {
+      const { files } = await this.plugin.readdir(folder).catch(() => ({ files: [] }));
+      for (const { name, uri } of files)
+        if (name.startsWith(prefix)) await this.removeAt(uri).catch(() => undefined);
+    }
   }
 
   /** Starts an empty file for the share sheet. Only phones need one. */

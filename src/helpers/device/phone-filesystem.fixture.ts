@@ -1,6 +1,11 @@
 import { posix } from 'node:path';
 
-const ROOTS = { LIBRARY_NO_CLOUD: '/app/files', CACHE: '/app/cache', TEMPORARY: '/app/tmp' };
+const ROOTS = {
+  LIBRARY_NO_CLOUD: '/app/files',
+  CACHE: '/app/cache',
+  TEMPORARY: '/app/tmp',
+  EXTERNAL: '/app/external',
+};
 const MEDIA = `${ROOTS.LIBRARY_NO_CLOUD}/media`;
 
 const failure = (code: number, message: string) =>
