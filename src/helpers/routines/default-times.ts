@@ -7,6 +7,7 @@ import { timesProblem } from '../../models/routines/schedule-form';
 import type { StandardId, TimesByRoutine } from '../../models/routines/standard-routines';
 import { Children } from '../children/children';
 import { Database } from '../database/database';
+import { writeRoutine } from '../database/routine-writes';
 import { Settings } from '../settings/settings';
 import { RoutineEdits } from './routine-edits';
 import { Routines } from './routines';
@@ -28,14 +29,15 @@ export class DefaultTimes {
     return this.database.commit(() => {
       refuseAny(timesProblem(times));
       // An emptied routine is as good as new, unless it has times of its own.
-      const following = this.routinesWith(routineId).filter(
-        (routine) => isEmpty(routine) && this.hasDefaultTimes(routine.schedule, routineId),
-      );
+      const following = this.routinesWith(routineId)
+        .filter((routine) => isEmpty(routine) && this.hasDefaultTimes(routine.schedule, routineId))
+        .map((routine) => withSchedule(routine, { ...routine.schedule, ...times }));
       return [
         this.settings.planSave('defaultTimes', { ...this.all(), [routineId]: times }),
-        ...following.map((routine) =>
-          this.routines.planSave(withSchedule(routine, { ...routine.schedule, ...times })),
-        ),
+        ...following.map((routine) => ({
+          statements: writeRoutine(routine),
+          show: () => this.routines.show(routine),
+        })),
       ];
     });
   }
