@@ -74,7 +74,7 @@ ion-app ion-item ion-input[class] {
   --border-color: transparent;
 }
 
-ion-item ion-input .input-bottom:has(.error-text:not(:empty)) {
+:is(ion-item ion-input, ion-input.named-outside) .input-bottom:has(.error-text:not(:empty)) {
   padding-bottom: 8px;
 }
 
