@@ -65,7 +65,7 @@ async function writeRows(
 ): Promise<{ sieve: BackupSieve; sound: boolean }> {
   const [header] = await query<{ user_version: number }>('PRAGMA user_version;');
   if (!header || header.user_version < OLDEST_FORMAT) throw refusal('nothingReadable');
-  const sieve = new BackupSieve(header.user_version);
+  const sieve = new BackupSieve(header.user_version, writer.createdAt);
   const sound = await isSound(query);
   for (const table of TABLES) {
     const pages = sound ? readPages(query, table) : salvagePages(query, table, () => sieve.noteUnread(table));

@@ -31,7 +31,7 @@ export class BackupWriter {
   private size = 0;
 
   constructor(
-    createdAt: Instant,
+    readonly createdAt: Instant,
     private readonly append: (piece: Blob) => Promise<void>,
   ) {
     this.contents = newContents(version, createdAt);

@@ -137,6 +137,18 @@ describe('a backup', () => {
     expect((await app.check(app.share.sent[0].bytes)).children).toHaveLength(2);
   });
 
+  it('holds the photo that only a run names while it can be played, and does not miss it afterwards', async () => {
+    const app = await phoneWith(fullFamily());
+    await app.runs.start(app.routines.of('child-00')[0], '2027-01-11');
+    app.sqlite.rows(
+      "UPDATE tasks SET steps = '[]', voice = NULL; UPDATE rewards SET photo = NULL; DELETE FROM redemptions;",
+    );
+    expect((await app.check(await app.backUp())).mediaNames).not.toEqual([]);
+    const later = await phoneWith(app, Date.now() + 48 * HOUR);
+    const { mediaNames, missingMedia } = await later.check(await later.backUp());
+    expect([mediaNames, missingMedia, later.get(Backups).latest().missingMedia]).toEqual([[], [], []]);
+  });
+
   it('reports its progress, and crosses the bridge in pieces', async () => {
     const app = await phoneWith(fullFamily({ photos: 40, photoBytes: 200_000 }));
     const [shares, append] = [[], vi.spyOn(app.disk, 'appendFile')];

@@ -1,5 +1,6 @@
 import { phoneWith } from './phone.fixture';
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
@@ -21,14 +22,14 @@ const withManifest = (changes) =>
   zipSync({ ...FILES, 'backup.json': strToU8(JSON.stringify({ ...manifest(), ...changes })) });
 
 /** Changes a table and makes the hashes agree, as a careful person with a text editor might. */
-function withRows(table, change) {
-  const contents = manifest();
+function withRows(table, change, files = FILES) {
+  const contents = JSON.parse(strFromU8(files['backup.json']));
   const index = contents.pages.findIndex((page) => page.table === table);
-  const bytes = strToU8(JSON.stringify(change(JSON.parse(strFromU8(FILES[pagePath(table, index)])))));
+  const bytes = strToU8(JSON.stringify(change(JSON.parse(strFromU8(files[pagePath(table, index)])))));
   contents.pages[index] = { table, size: bytes.length, sha256: sha256(bytes) };
   contents.checksum = sha256(summedText(contents));
   return zipSync({
-    ...FILES,
+    ...files,
     [pagePath(table, index)]: bytes,
     'backup.json': strToU8(JSON.stringify(contents)),
   });
@@ -196,4 +197,12 @@ it('random damage gives a refusal and the old family, or else the whole new one'
     { seed: 47, numRuns: 400 },
   );
   expect(Math.min(outcomes.refused, outcomes.restored)).toBeGreaterThan(10);
+});
+
+it('a backup from release 0.2 restores although a reward was redeemed twice with stars for one', async () => {
+  const files = unzipSync(readFileSync(`${import.meta.dirname}/released/format-2.zip`));
+  const zip = withRows('redemptions', (rows) => [...rows, { ...rows[0], id: 'again' }], files);
+  const app = await phoneWith();
+  await app.restore(zip);
+  expect(app.sqlite.rows('SELECT cost FROM redemptions;')).toEqual([{ cost: 6 }, { cost: 6 }]);
 });

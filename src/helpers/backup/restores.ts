@@ -62,7 +62,7 @@ export class Restores {
   async check(file: Blob, onProgress: OnProgress): Promise<CheckedBackup> {
     const reader = await BackupReader.open(await heldCopyOf(file));
     const { createdAt, format, unread = [] } = reader.manifest;
-    const audit = new BackupAudit(format === OLDEST_FORMAT);
+    const audit = new BackupAudit(createdAt, format === OLDEST_FORMAT);
     const count = counting(reader.fileCount, onProgress);
     for await (const { table, rows } of reader.pages()) {
       audit.check(table, rows);

@@ -15,6 +15,7 @@ export const SCRATCH = { directory: Directory.Cache, path: 'scratch' };
 
 const LEFTOVERS: Record<string, { directory: Directory; path: string; prefix: string }[]> = {
   android: [
+    // eslint-disable-next-line words/translated -- a folder's name
     { directory: Directory.External, path: 'Pictures', prefix: 'JPEG_' },
     { directory: Directory.Cache, path: '', prefix: 'recording-' },
   ],

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { MAX_CHILDREN } from '../children/child';
+import type { Instant } from '../day';
 import type { StoredRow } from '../formats/stored-row';
+import { isPlayable } from '../media/held-files';
 import { MEDIA_ENDINGS, mediaIn } from '../media/media';
 import type { Refusal } from '../refusal';
 import { MAX_REWARDS } from '../rewards/reward';
@@ -46,8 +48,11 @@ export class BackupAudit {
   private readonly rewards = new Set<string>();
   private readonly media = new Set<string>();
 
-  /** Release 0.2 could redeem a reward twice with stars for one, and its backups must still restore. */
-  constructor(private readonly allowsDebt = false) {}
+  constructor(
+    private readonly createdAt: Instant,
+    /** Release 0.2 could redeem a reward twice with stars for one, and its backups must still restore. */
+    private readonly allowsDebt = false,
+  ) {}
 
   private readonly rules: { [Name in Table]?: (row: RowOf<Name>) => void } = {
     children: ({ id, name, position }) => {
@@ -106,6 +111,7 @@ export class BackupAudit {
       if (issues) throw wrongValue(table, issues[0]);
       if (typeof row['child_id'] === 'string') this.child(row['child_id']);
       rule?.(output);
+      if (table === 'runs' && !this.holdsFiles(output as RowOf<'runs'>)) continue;
       for (const name of mediaInRow(row)) this.media.add(name);
     }
   }
@@ -116,6 +122,10 @@ export class BackupAudit {
     return [...this.children]
       .sort(([, a], [, b]) => a.position - b.position)
       .map(([id, { name, stars }]) => ({ id, name, stars }));
+  }
+
+  private holdsFiles(run: RowOf<'runs'>): boolean {
+    return isPlayable({ day: run.day, touchedAt: run.touched_at }, this.createdAt);
   }
 
   private child(id: string): { stars: number; spent: number } {

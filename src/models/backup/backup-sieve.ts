@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Instant } from '../day';
 import type { StoredRow } from '../formats/stored-row';
 import { upgradedRow } from '../formats/upgrades';
 import { travellingRows } from './backup';
@@ -13,11 +14,16 @@ const IDENTIFIES = /^(id|kind)$|_id$/;
 
 /** Lets into a new backup only the rows that a restore will take, and remembers where it could not. */
 export class BackupSieve {
-  private readonly audit = new BackupAudit();
+  private readonly audit: BackupAudit;
   private readonly damaged = new Set<Part>();
 
   /** `format` is the database's, which is an older one if it could not be migrated. */
-  constructor(private readonly format: number) {}
+  constructor(
+    private readonly format: number,
+    createdAt: Instant,
+  ) {
+    this.audit = new BackupAudit(createdAt);
+  }
 
   get unread(): Part[] {
     return [...this.damaged];
