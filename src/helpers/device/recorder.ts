@@ -49,8 +49,7 @@ export class Recorder {
       .catch(refuse)
       .finally(async () => {
         // There the plugin leaves its own copy behind.
-        if (Capacitor.getPlatform() === 'ios')
-          await this.files.removeTemporary('recording-').catch(noteError);
+        if (Capacitor.getPlatform() === 'ios') await this.files.removePluginLeftovers();
       });
     // The plugin passes a clip of no length as a success, on Android perhaps without its data.
     if (value.msDuration <= 0 || !value.recordDataBase64) throw new Refusal(t(NOTHING_RECORDED));

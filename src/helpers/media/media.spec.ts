@@ -1,7 +1,8 @@
 import { newDisk } from '../device/files.fixture';
 import { launch } from '../launch.fixture';
+import { Capacitor } from '@capacitor/core';
 import { firstValueFrom, Subject } from 'rxjs';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { HOUR } from '../../models/day';
 import { mediaIn } from '../../models/media/media';
 import { NEW_STEP } from '../../models/routines/task';
@@ -158,6 +159,23 @@ describe('the sweep', () => {
     await app.swept();
     expect(stored()).toEqual([]);
     expect(await app.media.urlOf(shared)).toBeNull();
+  });
+
+  it.each([
+    ['android', ['/app/external/Pictures/JPEG_20270111_073000_1.jpg', '/app/cache/recording-1.aac']],
+    ['ios', ['/app/tmp/recording-1.m4a', '/app/tmp/recording-1-segment-2.m4a']],
+  ])('takes what a cut-off capture or recording left on %s with all data', async (platform, leftovers) => {
+    const app = await start();
+    const getPlatform = vi.spyOn(Capacitor, 'getPlatform').mockReturnValue(platform);
+    onTestFinished(() => getPlatform.mockRestore());
+    disk.folders.add('/app/external/Pictures');
+    for (const path of [...leftovers, '/app/cache/another-plugin']) disk.files.set(path, Buffer.from(path));
+    // A photo that Android restarted the app behind is still on its way from there.
+    await app.media.sweep();
+    expect(disk.files.size).toBe(3);
+    await app.family.deleteEverything();
+    await app.swept();
+    expect([...disk.files.keys()]).toEqual(['/app/cache/another-plugin']);
   });
 
   it('waits while an undo is on offer, and spares a file that only an open editor names', async () => {

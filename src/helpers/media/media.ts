@@ -34,6 +34,7 @@ export class Media {
   /** Call it in the database's turn. No editor outlives the data that it was editing. */
   async sweepAfterErasing(query: Query): Promise<void> {
     this.added.clear();
+    this.sweeping = this.sweeping.then(() => this.files.removePluginLeftovers());
     this.scratchDue = true;
     await this.beginSweep(query);
   }
