@@ -100,7 +100,7 @@ export class RoutineEdits {
       .filter((run) => sameRoutine(run, routineKey) && !isPast(run, routines, this.clock.now()));
   }
 
-  private planEdit(after: Routine): Change[] {
+  planEdit(after: Routine): Change[] {
     const { childId, routineId } = after;
     const day = this.routines.todayOf(childId);
     const now = this.clock.now();

@@ -6,9 +6,7 @@ import { todayOf } from '../../models/routines/due';
 import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
 import { routinesOf } from '../../models/routines/standard-routines';
 import { Clock } from '../clock';
-import type { Change } from '../database/database';
 import { readDaysOff, readRoutines } from '../database/routine-rows';
-import { writeRoutine } from '../database/routine-writes';
 import type { Query } from '../database/sql';
 import { Settings } from '../settings/settings';
 
@@ -54,10 +52,6 @@ export class Routines {
   /** For the change that has just stored them. */
   showDaysOff(all: readonly DaysOff[]): void {
     this.off.set(all);
-  }
-
-  planSave(routine: Routine): Change {
-    return { statements: writeRoutine(routine), show: () => this.show(routine) };
   }
 
   /** For the change that has just stored it. */
