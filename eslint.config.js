@@ -24,7 +24,8 @@ const PLUGIN_OWNERS = {
 };
 
 const UP = '(\\.\\./)+';
-const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs|es-toolkit|fflate';
+/** es-toolkit is imported by part, since its index would bring what any screen uses into the first. */
+const HELPER_PACKAGES = '@angular/core|@capacitor/core|rxjs|es-toolkit/\\w+|fflate';
 
 const NOT_ONLINE = { '(?<!models)(^|/)online/': 'Only grown-up screens may reach a network.' };
 
@@ -73,7 +74,8 @@ function helper(files, packages = HELPER_PACKAGES, syntax = [READS_TIME, USES_SY
 
 function screens(files, banned = {}) {
   return boundary(`src/app/${files}`, {
-    '^(?!\\.|@angular/|@ionic/|(rxjs|es-toolkit)$)': 'Screens import models, helpers, Angular and Ionic.',
+    '^(?!\\.|@angular/|@ionic/|(rxjs|es-toolkit/\\w+)$)':
+      'Screens import models, helpers, Angular and Ionic.',
     'helpers/database/(?!open-failure$)': 'Screens hold no SQL: ask a helper.',
     ...banned,
   });
@@ -134,7 +136,7 @@ export default defineConfig(
   boundary(
     'src/models/**/*.ts',
     {
-      '^(?!\\.|(date-fns|es-toolkit|valibot|image-meta|@lingui/core)$)|(^|/)(helpers|app)/':
+      '^(?!\\.|(date-fns|es-toolkit/\\w+|valibot|image-meta|@lingui/core)$)|(^|/)(helpers|app)/':
         'Models import only models and pure libraries.',
     },
     [READS_TIME, USES_RANDOMNESS],

@@ -1,4 +1,4 @@
-import type { RunKey } from '../models/runs/run';
+import type { RunKey } from '../models/runs/run-record';
 
 // The ways from one mode into the other.
 

@@ -7,6 +7,7 @@ import { newChildDetails } from '../models/children/child';
 import { wholeTask } from '../models/routines/task.fixture';
 import { Agendas } from './agenda/agendas';
 import { CalmSessions } from './calm-corner/calm-sessions';
+import { ChildEdits } from './children/child-edits';
 import { Children } from './children/children';
 import { Database } from './database/database';
 import { PhoneSqlite } from './database/phone-sqlite.fixture';
@@ -57,6 +58,7 @@ export async function launch(sqlite = new PhoneSqlite(), time?: number) {
     edits,
     /** Any other helper. */
     get: (helper) => injector.get(helper),
+    childEdits: injector.get(ChildEdits),
     routines: injector.get(Routines),
     today: injector.get(Today),
     gate: injector.get(Gate),
@@ -76,7 +78,7 @@ export async function launch(sqlite = new PhoneSqlite(), time?: number) {
 
     /** Adds a child with a morning routine of the given tasks. */
     async addChild(name: string, ...tasks) {
-      await children.add({ ...newChildDetails(children.all()), name });
+      await injector.get(ChildEdits).add({ ...newChildDetails(children.all()), name });
       const routineKey = { childId: children.all().at(-1).id, routineId: 'morning' } as const;
       for (const task of tasks) await edits.saveTask(routineKey, wholeTask(task), `${name}-${task.title}`);
       return routineKey;

@@ -1,5 +1,4 @@
 import { PICTURE_TITLES } from './pictures/picture';
-import { cleanText } from './text';
 import { msg, t } from './words';
 
 // A title that the app supplied is stored with its key, and follows the app's language until it is edited.
@@ -34,10 +33,4 @@ export function currentWords(stored: string, key: TitleKey | null): string {
 
 export function withCurrentTitle<T extends Titled>(titled: T): T {
   return { ...titled, title: currentWords(titled.title, titled.titleKey) };
-}
-
-/** A title as it is saved. One that was edited is the grown-up's own from then on. */
-export function savedTitle({ title, titleKey }: Titled): Titled {
-  const cleaned = cleanText(title);
-  return { title: cleaned, titleKey: currentWords(cleaned, titleKey) === cleaned ? titleKey : null };
 }

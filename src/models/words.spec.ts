@@ -1,7 +1,8 @@
 import { i18n } from '@lingui/core';
 import { expect, it, onTestFinished } from 'vitest';
+import { savedTitle } from './saved-title';
 import { describeStars } from './stars';
-import { savedTitle, suppliedTitle, withCurrentTitle } from './supplied-title';
+import { suppliedTitle, withCurrentTitle } from './supplied-title';
 import { t } from './words';
 
 it('chooses the plural', () => {

@@ -1,5 +1,5 @@
 import { i18n } from '@lingui/core';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object';
 
 /** English that `msg` has marked, and that `t` has yet to put into the app's language. */
 export type Message = string & { readonly isMessage: true };

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
 import type { Destination } from '../../models/agenda/next-screen';
-import type { RunKey } from '../../models/runs/run';
+import type { RunKey } from '../../models/runs/run-record';
 import { injectLeaveFor } from '../leave-for';
 import { childUrl, runPath } from '../links';
 

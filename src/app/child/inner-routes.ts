@@ -1,5 +1,5 @@
 import type { ResolveFn, Routes } from '@angular/router';
-import type { RunKey } from '../../models/runs/run';
+import type { RunKey } from '../../models/runs/run-record';
 import { t } from '../../models/words';
 import { CalmPage } from './calm/calm-page';
 import { CompletePage } from './complete/complete-page';

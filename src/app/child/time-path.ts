@@ -1,11 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { FIRST_SCREEN_DRAWN } from '../../helpers/after-paint';
 import { Agendas } from '../../helpers/agenda/agendas';
-
 import { describeWalk } from '../../models/agenda/time-left';
 import type { Child } from '../../models/children/child';
-import type { RunKey } from '../../models/runs/run';
-
+import type { RunKey } from '../../models/runs/run-record';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 

@@ -11,7 +11,7 @@ import { ActivatedRoute, RouterOutlet } from '@angular/router';
 import { Announcements } from '../../helpers/agenda/announcements';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Trial, TRIAL_HELPERS } from '../../helpers/routines/trial';
-import type { RunKey } from '../../models/runs/run';
+import type { RunKey } from '../../models/runs/run-record';
 import { t } from '../../models/words';
 import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';

@@ -1,6 +1,6 @@
 import { effect, inject, Injectable } from '@angular/core';
 import { ToastController } from '@ionic/angular/toast-controller';
-import { pull } from 'es-toolkit';
+import { pull } from 'es-toolkit/array';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Media } from '../../helpers/media/media';
 import { TapGuardedSave } from '../../helpers/saves/tap-guarded-save';

@@ -1,10 +1,10 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 import { type Agenda, agendaOf } from '../../models/agenda/agenda';
 import { type Glance, glanceAt } from '../../models/agenda/glance';
 import type { Offer } from '../../models/agenda/offer';
 import { type Walk, walkOf } from '../../models/agenda/time-left';
-import { type RunKey, sameRun } from '../../models/runs/run';
+import { type RunKey, sameRun } from '../../models/runs/run-record';
 import { Clock } from '../clock';
 import { Routines } from '../routines/routines';
 import { Runs } from '../runs/runs';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
 import type { PlayableRuns } from '../../models/media/held-files';
 import { MEDIA_ENDINGS, mediaIn, TYPED_FIELDS } from '../../models/media/media';
 import type { Query } from './sql';

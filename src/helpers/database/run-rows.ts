@@ -1,8 +1,7 @@
 import type { Day } from '../../models/day';
 import { withCurrentWords } from '../../models/routines/task';
 import type { Earnings } from '../../models/runs/earnings';
-import { starsOf } from '../../models/runs/run';
-import type { ClosedTask, RunRecord } from '../../models/runs/run-record';
+import { type ClosedTask, type RunRecord, starsOf } from '../../models/runs/run-record';
 import { withCurrentTitle } from '../../models/supplied-title';
 import { type Query, sql, type Statement, upsert } from './sql';
 

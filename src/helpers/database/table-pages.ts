@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
 import { type Columns, type Query, sql, type Statement } from './sql';
 
 const PAGE_ROWS = 2000;

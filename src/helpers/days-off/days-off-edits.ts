@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array';
 import { dayOf } from '../../models/day';
 import { type DaysOff, daysOffOf, shapeOf } from '../../models/days-off/days-off';
 import { checkedDaysOff, type DaysOffDetails, endedNow, isOver } from '../../models/days-off/days-off-form';

@@ -1,7 +1,8 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { TextToSpeech } from '@capacitor-community/text-to-speech';
 import { Capacitor } from '@capacitor/core';
-import { delay, sortBy, withTimeout } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array';
+import { delay, withTimeout } from 'es-toolkit/promise';
 import { SECOND } from '../../models/day';
 import { patienceFor, type Voice, voicesFor } from '../../models/speech/voice';
 import { afterPaint } from '../after-paint';

@@ -42,7 +42,7 @@ describe('children', () => {
     const app = await launch();
     for (let count = 0; count < 11; count++) await app.addChild('Kit');
     const [first, second] = app.children.all();
-    await expect(app.children.update(second.id, first)).rejects.toThrow('Another child has the lion.');
+    await expect(app.childEdits.update(second.id, first)).rejects.toThrow('Another child has the lion.');
     await app.addChild('Kit');
     expect(new Set(app.children.all().map(({ avatar }) => avatar)).size).toBe(12);
     await app.addChild('Kit');
@@ -50,9 +50,9 @@ describe('children', () => {
   });
 
   it('keep their history when they or their schedule are edited', async () => {
-    const { children, edits, routines, sqlite } = await twoChildren();
+    const { children, childEdits, edits, routines, sqlite } = await twoChildren();
     const [child] = children.all();
-    await children.update(child.id, { ...child, name: 'Kit' });
+    await childEdits.update(child.id, { ...child, name: 'Kit' });
     const [morning] = routines.of(child.id);
     await edits.saveSchedule(morning, { ...morning.schedule, enabled: false });
     expect(counts(sqlite)).toEqual([2, 2, 2, 2, 2, 2]);
@@ -68,8 +68,8 @@ describe('deleting', () => {
   });
 
   it('all data leaves no readable name, not even an earlier one', async () => {
-    const { family, children, settings, sqlite } = await twoChildren();
-    await children.update(children.all()[0].id, { ...children.all()[0], name: 'K' });
+    const { family, children, childEdits, settings, sqlite } = await twoChildren();
+    await childEdits.update(children.all()[0].id, { ...children.all()[0], name: 'K' });
     await settings.save('soundOn', false);
     await family.deleteEverything();
     expect(counts(sqlite)).toEqual([0, 0, 0, 0, 0, 0]);

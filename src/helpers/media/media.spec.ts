@@ -95,7 +95,7 @@ describe('the sweep', () => {
       voice: voice('task.aac'),
       steps,
     });
-    await app.children.update(childId, { ...app.children.find(childId), photo: 'child.jpg' });
+    await app.childEdits.update(childId, { ...app.children.find(childId), photo: 'child.jpg' });
     const reward = sql(
       "INSERT INTO rewards (id, position, title, picture, photo, cost, for_everyone) VALUES ('r', 0, 'Park', 'star', 'reward.jpg', 5, 1);",
     );

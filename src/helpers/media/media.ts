@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { intersection, uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit/array';
 import { playableRunsAt } from '../../models/media/held-files';
 import { isPhoto, mediaIn, mediaNameFor } from '../../models/media/media';
 import { Clock } from '../clock';

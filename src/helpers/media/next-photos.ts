@@ -1,5 +1,5 @@
 import { computed, effect, inject, Injectable } from '@angular/core';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { nextTasks } from '../../models/agenda/agenda';
 import { isPhoto, mediaIn } from '../../models/media/media';
 import { Agendas } from '../agenda/agendas';

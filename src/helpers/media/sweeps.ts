@@ -1,5 +1,5 @@
 import { computed, DestroyRef, inject, Injectable } from '@angular/core';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array';
 import { debounceTime, filter, Subject } from 'rxjs';
 import { SECOND } from '../../models/day';
 import { isPlayable } from '../../models/media/held-files';

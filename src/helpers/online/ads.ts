@@ -1,5 +1,5 @@
 import { Injectable, signal } from '@angular/core';
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise';
 import { SECOND } from '../../models/day';
 import { noteError } from '../errors';
 import { readKeys } from './keys';

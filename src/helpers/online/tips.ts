@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import type { PurchasesStoreProduct } from '@revenuecat/purchases-capacitor';
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise';
 import { SECOND } from '../../models/day';
 import { IDLE_LIMIT } from '../../models/gate/gate-record';
 import {

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array';
 import { Refusal, refuseAny } from '../../models/refusal';
 import { isFor, type Redemption, type RewardDetails } from '../../models/rewards/reward';
 import {

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
 import { type Jar, jarOf } from '../../models/rewards/jar';
 import { isFor, type Redemption, type Reward } from '../../models/rewards/reward';
 import { Database } from '../database/database';

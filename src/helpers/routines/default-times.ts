@@ -7,7 +7,6 @@ import { timesProblem } from '../../models/routines/schedule-form';
 import type { StandardId, TimesByRoutine } from '../../models/routines/standard-routines';
 import { Children } from '../children/children';
 import { Database } from '../database/database';
-import { writeRoutine } from '../database/routine-writes';
 import { Settings } from '../settings/settings';
 import { RoutineEdits } from './routine-edits';
 import { Routines } from './routines';
@@ -34,10 +33,7 @@ export class DefaultTimes {
         .map((routine) => withSchedule(routine, { ...routine.schedule, ...times }));
       return [
         this.settings.planSave('defaultTimes', { ...this.all(), [routineId]: times }),
-        ...following.map((routine) => ({
-          statements: writeRoutine(routine),
-          show: () => this.routines.show(routine),
-        })),
+        ...following.flatMap((routine) => this.edits.planEdit(routine)),
       ];
     });
   }

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 import type { Day } from '../../models/day';
 import type { DaysOff } from '../../models/days-off/days-off';
 import { todayOf } from '../../models/routines/due';

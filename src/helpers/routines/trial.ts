@@ -1,6 +1,6 @@
 import { inject, Injectable, type Provider } from '@angular/core';
 import { forTrial } from '../../models/routines/routine-edits';
-import type { RunKey } from '../../models/runs/run';
+import type { RunKey } from '../../models/runs/run-record';
 import { Agendas } from '../agenda/agendas';
 import { CalmSessions } from '../calm-corner/calm-sessions';
 import { Database } from '../database/database';

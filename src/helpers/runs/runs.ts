@@ -1,5 +1,6 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { memoize, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { type Day, dayOf, type Instant, shiftDay } from '../../models/day';
 import { type Garden, gardenAfter } from '../../models/garden/garden';
 import type { Routine } from '../../models/routines/routine';
@@ -16,12 +17,10 @@ import {
   restartStalledTimer,
   resumeRun,
   type Run,
-  type RunKey,
-  sameRun,
   skipTask,
   type TimerChange,
 } from '../../models/runs/run';
-import type { RunRecord } from '../../models/runs/run-record';
+import { type RunKey, type RunRecord, sameRun } from '../../models/runs/run-record';
 import { runOf } from '../../models/runs/run-tasks';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';

@@ -1,5 +1,5 @@
 import { inject, Injectable, signal } from '@angular/core';
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise';
 import type { Child } from '../../models/children/child';
 import { SECOND } from '../../models/day';
 import type { Recording } from '../../models/media/media';

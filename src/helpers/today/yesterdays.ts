@@ -1,5 +1,5 @@
 import { computed, effect, inject, Injectable, Injector, untracked } from '@angular/core';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { type Day, shiftDay } from '../../models/day';
 import { routinesOn, type RoutineYesterday } from '../../models/today/yesterday';
 import { Children } from '../children/children';

@@ -11,8 +11,8 @@ import {
 import type { DaysOff } from '../days-off/days-off';
 import { EARLY_MINUTES, todayOf } from '../routines/due';
 import type { Routine, Tint } from '../routines/routine';
-import { isAtIt, type QueuedTask } from '../runs/run';
-import type { RunRecord } from '../runs/run-record';
+import { isAtIt } from '../runs/run';
+import type { QueuedTask, RunRecord } from '../runs/run-record';
 import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
 import { msg, t } from '../words';
 import { isInWindow, type Offer, offersOn } from './offer';

@@ -1,6 +1,7 @@
 import type { Child } from '../children/child';
 import type { Instant } from '../day';
-import { ATTENTION_SPAN, type QueuedTask, type RunKey, sameRun } from '../runs/run';
+import { ATTENTION_SPAN } from '../runs/run';
+import { type QueuedTask, type RunKey, sameRun } from '../runs/run-record';
 import { TIMES_UP, type Told } from '../runs/timer';
 import { appPhrases, type Phrase } from '../speech/phrase';
 import { t } from '../words';

@@ -1,6 +1,6 @@
 import type { Instant } from '../day';
-import { type Progress, progressOf, type QueuedTask, timerLength } from '../runs/run';
-import { closedAs } from '../runs/run-record';
+import { type Progress, progressOf, timerLength } from '../runs/run';
+import { closedAs, type QueuedTask } from '../runs/run-record';
 import { timeLeft } from '../runs/timer';
 import type { Agenda } from './agenda';
 import type { Offer } from './offer';

@@ -1,5 +1,6 @@
 import type { Day, Instant } from '../day';
-import { ATTENTION_SPAN, isAtIt, isFinished, type Run, type RunKey, sameRun } from '../runs/run';
+import { ATTENTION_SPAN, isAtIt, isFinished, type Run } from '../runs/run';
+import { type RunKey, sameRun } from '../runs/run-record';
 import type { Agenda } from './agenda';
 import type { Offer } from './offer';
 

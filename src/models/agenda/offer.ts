@@ -2,8 +2,8 @@ import { type Day, type Instant, minutesInto } from '../day';
 import { closingMinute, dueOn, EARLY_MINUTES } from '../routines/due';
 import { type Routine, sameRoutine } from '../routines/routine';
 import type { TimeWindow } from '../routines/schedule';
-import { isAtIt, isFinished, type Run, type RunKey } from '../runs/run';
-import { hasBegun, type RunRecord } from '../runs/run-record';
+import { isAtIt, isFinished, type Run } from '../runs/run';
+import { hasBegun, type RunKey, type RunRecord } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
 
 /** Only an `open` routine can be started by the child. The others rest, or are `done`. */

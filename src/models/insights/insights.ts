@@ -1,4 +1,5 @@
-import { groupBy, maxBy, median, sum, sumBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit/array';
+import { median, sum, sumBy } from 'es-toolkit/math';
 import type { Agenda } from '../agenda/agenda';
 import { type Day, minutesInto, shiftDay, weekdayOf, WEEKDAYS } from '../day';
 import { shapeOf } from '../days-off/days-off';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
 import { HOUR, MINUTE, SECOND } from '../day';
 import { MAX_TIMER_MINUTES } from '../routines/task';
 import { ATTENTION_SPAN, type Run } from '../runs/run';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 
 /** The parts of a parsed error that a report draws on. They may hold anything that a family typed. */
 export interface Thrown {

@@ -1,4 +1,5 @@
-import { once, sumBy } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
 import { type Message, msg, t } from '../words';
 import { type Picture, PICTURE_TITLES } from './picture';
 import { PICTURE_LIST } from './picture-list';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
 import { appPhrases, type Phrase } from '../speech/phrase';
 import type { Titled } from '../supplied-title';
 import { t } from '../words';

@@ -1,5 +1,5 @@
 import { refuseAny } from '../refusal';
-import { savedTitle } from '../supplied-title';
+import { savedTitle } from '../saved-title';
 import { parseWholeNumber, titleTextProblem } from '../text';
 import { t } from '../words';
 import {

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { refuseAny } from '../refusal';
 import { cleanText } from '../text';
 import { t } from '../words';

@@ -1,5 +1,6 @@
 import type { Picture } from '../pictures/picture';
-import { savedTitle, suppliedTitle, type Titled } from '../supplied-title';
+import { savedTitle } from '../saved-title';
+import { suppliedTitle, type Titled } from '../supplied-title';
 import type { Step, TaskDetails } from './task';
 
 // What the choice of a picture fills in for a task that is being edited. It follows the next choice.

@@ -1,6 +1,6 @@
 import { refuseAny } from '../refusal';
+import { savedTitle } from '../saved-title';
 import { describeStars } from '../stars';
-import { savedTitle } from '../supplied-title';
 import { cleanText, parseWholeNumber, textProblem, titleTextProblem } from '../text';
 import { t } from '../words';
 import { EVERY_DAY } from './schedule';

@@ -1,6 +1,6 @@
 import type { Day } from '../day';
-import { type Run, starsOf } from './run';
-import type { RunRecord } from './run-record';
+import type { Run } from './run';
+import { type RunRecord, starsOf } from './run-record';
 
 /** What a child's whole history adds up to. */
 export interface Earnings {

@@ -1,4 +1,5 @@
-import { isEqual, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import type { Instant } from '../day';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';

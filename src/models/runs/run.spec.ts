@@ -2,17 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { MINUTE } from '../day';
 import { at, finishedRun, routine, startRun, task } from '../examples.fixture';
 import { gardenRunsAt, starsOn } from './earnings';
-import {
-  canSkip,
-  changeTimer,
-  finishTask,
-  isAtIt,
-  isOnLastStep,
-  nextStep,
-  resumeRun,
-  skipTask,
-  starsOf,
-} from './run';
+import { canSkip, changeTimer, finishTask, isAtIt, isOnLastStep, nextStep, resumeRun, skipTask } from './run';
+import { starsOf } from './run-record';
 import { startTimer } from './timer';
 
 const now = at('2027-01-11 07:30');

@@ -2,24 +2,11 @@ import { type Instant, MINUTE, SECOND } from '../day';
 import type { DayShape } from '../days-off/days-off';
 import { isAsked } from '../routines/due';
 import type { Task } from '../routines/task';
-import {
-  closedAs,
-  closing,
-  hasBegun,
-  lastDoneAt,
-  QueuedTask,
-  RunKey,
-  type RunRecord,
-  sameRun,
-  starsOf,
-} from './run-record';
+import { closedAs, closing, hasBegun, lastDoneAt, QueuedTask, type RunRecord } from './run-record';
 import { isStalled, pauseTimer, READY_TIMER, startTimer, type Timer, timerPhase } from './timer';
 
 /** How long a child still counts as being at something after their last tap. */
 export const ATTENTION_SPAN = 30 * MINUTE;
-
-// Screens know a run by these too.
-export { type QueuedTask, type RunKey, sameRun, starsOf } from './run-record';
 
 /** A run as it stands: its record, and what follows from that on its day. */
 export interface Run extends RunRecord {

@@ -30,7 +30,7 @@ import {
   MIN_CYCLES,
 } from '../../../models/calm-corner/breathing';
 import type { Child } from '../../../models/children/child';
-import type { RunKey } from '../../../models/runs/run';
+import type { RunKey } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
 import { type Message, msg, t } from '../../../models/words';
 import { BackArrow } from '../../back-arrow';

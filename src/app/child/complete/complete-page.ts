@@ -9,7 +9,7 @@ import type { Child } from '../../../models/children/child';
 import { AGAIN, describeChange, gardenAfter, latestChange } from '../../../models/garden/garden';
 import { describeLevel, labelOfJar, levelOf } from '../../../models/rewards/jar';
 import { gardenRunsAt, starsOn } from '../../../models/runs/earnings';
-import { type RunKey, starsOf } from '../../../models/runs/run';
+import { type RunKey, starsOf } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';

@@ -26,7 +26,7 @@ import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Offer } from '../../../models/agenda/offer';
 import type { Child } from '../../../models/children/child';
 import { lookOf } from '../../../models/routines/task';
-import { sameRun } from '../../../models/runs/run';
+import { sameRun } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
 import { t } from '../../../models/words';
 import { ART } from '../../art';

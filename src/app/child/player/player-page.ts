@@ -16,7 +16,6 @@ import { Children } from '../../../helpers/children/children';
 import { Clock } from '../../../helpers/clock';
 import { keepScreenAwake } from '../../../helpers/device/screen-awake';
 import { Sound } from '../../../helpers/device/sound';
-
 import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
@@ -31,17 +30,14 @@ import {
   type Finisher,
   isAtIt,
   progressOf,
-  type QueuedTask,
   type Run,
-  type RunKey,
-  sameRun,
   starsFor,
   type TimerChange,
 } from '../../../models/runs/run';
+import { type QueuedTask, type RunKey, sameRun } from '../../../models/runs/run-record';
 import { phrasesOf } from '../../../models/speech/phrase';
 import { LOOK_MS } from '../../../models/taps/press';
 import { t } from '../../../models/words';
-
 import { BackArrow } from '../../back-arrow';
 import { GateQuestion } from '../../gate/gate-question';
 import { Icon } from '../../icon';

@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
-
-import { type QueuedTask, type TimerChange, timerLength } from '../../../models/runs/run';
+import { type TimerChange, timerLength } from '../../../models/runs/run';
+import type { QueuedTask } from '../../../models/runs/run-record';
 import {
   describeTimeLeft,
   pauseTimer,
   startTimer,
   timeLeft,
-  type TimerPhase,
   timerPhase,
+  type TimerPhase,
 } from '../../../models/runs/timer';
 import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
-import { forwardAction, type QueuedTask } from '../../../models/runs/run';
+import { forwardAction } from '../../../models/runs/run';
+import type { QueuedTask } from '../../../models/runs/run-record';
 import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';
 

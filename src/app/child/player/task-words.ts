@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Clock } from '../../../helpers/clock';
-import { isTimeUp, type QueuedTask } from '../../../models/runs/run';
+import { isTimeUp } from '../../../models/runs/run';
+import type { QueuedTask } from '../../../models/runs/run-record';
 import { TIMES_UP } from '../../../models/runs/timer';
 import { t } from '../../../models/words';
 import { ART } from '../../art';

@@ -7,6 +7,7 @@ import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
+import { ChildEdits } from '../../../helpers/children/child-edits';
 import { Children } from '../../../helpers/children/children';
 import { Family } from '../../../helpers/family/family';
 import {
@@ -57,6 +58,7 @@ import { VoiceLanguage } from './voice-language';
 })
 export class ChildEditorPage {
   private readonly children = inject(Children);
+  private readonly edits = inject(ChildEdits);
   private readonly family = inject(Family);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly nameField = viewChild.required(IonInput);
@@ -91,9 +93,9 @@ export class ChildEditorPage {
 
   protected save(): void {
     const details = (): ChildDetails => this.edit.form.getRawValue();
-    const { child, children } = this;
+    const { child, edits } = this;
     void this.edit.submit(
-      () => (child ? children.update(child.id, details()) : children.add(details())),
+      () => (child ? edits.update(child.id, details()) : edits.add(details())),
       GROWN_UP_HOME,
     );
   }

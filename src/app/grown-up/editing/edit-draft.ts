@@ -2,7 +2,7 @@ import { DestroyRef, inject, Injectable, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
 import { Router } from '@angular/router';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { auditTime, merge } from 'rxjs';
 import { AppState } from '../../../helpers/device/app-state';
 import { Draft } from '../../../helpers/saves/draft';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { Children } from '../../../helpers/children/children';
 import { DefaultTimes } from '../../../helpers/routines/default-times';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';

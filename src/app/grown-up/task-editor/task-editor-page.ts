@@ -7,7 +7,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object';
 import { Children } from '../../../helpers/children/children';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
