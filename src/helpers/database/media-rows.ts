@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit/array';
-import type { PlayableRuns } from '../../models/media/held-files';
+import type { Instant } from '../../models/day';
+import { playableRunsAt } from '../../models/media/held-files';
 import { MEDIA_ENDINGS, mediaIn, TYPED_FIELDS } from '../../models/media/media';
 import type { Query } from './sql';
 
@@ -12,11 +13,9 @@ const ONLY: Readonly<Record<string, string>> = {
   runs: 'day >= (SELECT first_day FROM playable) OR touched_at > (SELECT touched_after FROM playable)',
 };
 
-/** Every media file that a row names, each once. Drafts are not looked at, nor runs that are not `playable`. */
-export async function readMediaNames(
-  query: Query,
-  playable: PlayableRuns = { firstDay: '', touchedAfter: 0 },
-): Promise<string[]> {
+/** Every media file that a row names, each once. Drafts are not looked at, nor runs that are over at `now`. */
+export async function readMediaNames(query: Query, now: Instant = 0): Promise<string[]> {
+  const playable = playableRunsAt(now);
   const columns = await query<{ tableName: string; name: string }>(
     "SELECT t.name AS tableName, c.name FROM sqlite_master AS t, pragma_table_info(t.name) AS c WHERE t.type = 'table' AND c.type = 'TEXT' AND c.pk = 0;",
   );

@@ -1,10 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { intersection, uniq } from 'es-toolkit/array';
-import { playableRunsAt } from '../../models/media/held-files';
 import { isPhoto, mediaIn, mediaNameFor } from '../../models/media/media';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
-import { readMediaNames } from '../database/media-rows';
 import { newId } from '../database/new-id';
 import type { Query } from '../database/sql';
 import { Files } from '../device/files';
@@ -80,8 +78,10 @@ export class Media {
   }
 
   /** The same, in the database's turn. */
-  namedIn(query: Query): Promise<string[]> {
-    return readMediaNames(query, playableRunsAt(this.clock.now()));
+  async namedIn(query: Query): Promise<string[]> {
+    // The first screen does without the search.
+    const { readMediaNames } = await import('../database/media-rows');
+    return readMediaNames(query, this.clock.now());
   }
 
   /** The photos that can be used again, those of the unsaved edit first. */
