@@ -20,7 +20,6 @@ const ICONS = {
   sleep: { line: 'M4 11h7.500L4 20h7.500M14.5 4H20l-5.5 7H20' },
   onward: { line: 'm9 6 6 6-6 6' },
   list: { line: 'M9.5 6H20M9.5 12H20M9.5 18H20M4.5 6h.1m-.1 6h.1m-.1 6h.1' },
-  sliders: { line: 'M4 7.500h16M4 16.500h16M9 4.500v6m6 3v6' },
   calendar: { line: 'M4.5 6.500h15v13h-15zM4.5 11h15M8.5 4v3m7-3v3' },
   gift: {
     line: 'M4 9h16v4H4zM6 13v7h12v-7M12 9v11M12 9C7 9 6.5 4 9.5 4 11 4 12 6.5 12 9c0-2.5 1-5 2.5-5 3 0 2.5 5-2.5 5',

@@ -1,8 +1,8 @@
 import type { Redemption, Reward } from '../../models/rewards/reward';
 import { withCurrentTitle } from '../../models/supplied-title';
-import { insert, type Query, sql, type Statement, upsert } from './sql';
+import { type Query, sql, type Statement, upsert } from './sql';
 
-const REDEMPTIONS =
+export const REDEMPTIONS =
   'SELECT id, child_id AS childId, reward_id AS rewardId, title, title_key AS titleKey, picture, photo, cost, redeemed_at AS redeemedAt FROM redemptions';
 
 export interface StoredReward extends Reward {
@@ -18,27 +18,6 @@ export async function readRewards(query: Query): Promise<StoredReward[]> {
     ...withCurrentTitle(reward),
     childIds: forEveryone === 1 ? null : (childIds?.split(',') ?? []),
   }));
-}
-
-export function writeReward({
-  id,
-  position,
-  title,
-  titleKey,
-  picture,
-  photo,
-  cost,
-  childIds,
-}: StoredReward): Statement[] {
-  return [
-    upsert(
-      'rewards',
-      { id },
-      { position, title, title_key: titleKey, picture, photo, cost, for_everyone: Number(childIds === null) },
-    ),
-    sql('DELETE FROM reward_children WHERE reward_id = ?;', id),
-    ...(childIds ?? []).map((childId) => insert('reward_children', { reward_id: id, child_id: childId })),
-  ];
 }
 
 /** What a child's jar is worked out from. */
@@ -78,31 +57,4 @@ export async function readUncheered(query: Query): Promise<Redemption[]> {
   return (await query<Redemption>(`${REDEMPTIONS} WHERE cheer_due = 1 ORDER BY redeemed_at;`)).map(
     withCurrentTitle,
   );
-}
-
-/** Newest first. */
-export async function readLog(query: Query, childId: string, count: number): Promise<Redemption[]> {
-  const log = await query<Redemption>(
-    `${REDEMPTIONS} WHERE child_id = ? ORDER BY redeemed_at DESC LIMIT ?;`,
-    childId,
-    count,
-  );
-  return log.map(withCurrentTitle);
-}
-
-export function insertRedemption({
-  childId,
-  rewardId,
-  redeemedAt,
-  titleKey,
-  ...kept
-}: Redemption): Statement {
-  return insert('redemptions', {
-    ...kept,
-    title_key: titleKey,
-    child_id: childId,
-    reward_id: rewardId,
-    redeemed_at: redeemedAt,
-    cheer_due: 1,
-  });
 }

@@ -10,7 +10,7 @@ import { afterCheer, finishTask, isOnLastStep, nextStep, resumeRun, skipTask } f
 import { runOf } from '../../models/runs/run-tasks';
 import { MIGRATIONS } from '../database/migrations';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
-import { insertRedemption, writeReward } from '../database/reward-rows';
+import { insertRedemption, writeReward } from '../database/reward-edit-rows';
 import { writeRoutine } from '../database/routine-writes';
 import { writeRun } from '../database/run-rows';
 import { insert, sql } from '../database/sql';

@@ -9,7 +9,7 @@ import { NEW_STEP } from '../../models/routines/task';
 import { wholeTask } from '../../models/routines/task.fixture';
 import { Database } from '../database/database';
 import { PhoneSqlite } from '../database/phone-sqlite.fixture';
-import { insertRedemption } from '../database/reward-rows';
+import { insertRedemption } from '../database/reward-edit-rows';
 import { sql } from '../database/sql';
 import { Files } from '../device/files';
 import { Copies } from '../routines/copies';

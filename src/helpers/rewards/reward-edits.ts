@@ -14,16 +14,15 @@ import { Children } from '../children/children';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
 import { newId } from '../database/new-id';
-import { readBalance, readPickers, readRedeemer } from '../database/reward-edit-rows';
 import {
   insertRedemption,
+  readBalance,
   readLog,
-  readSavings,
-  type StoredReward,
-  writeGoal,
-  writeNewGoal,
+  readPickers,
+  readRedeemer,
   writeReward,
-} from '../database/reward-rows';
+} from '../database/reward-edit-rows';
+import { readSavings, type StoredReward, writeGoal, writeNewGoal } from '../database/reward-rows';
 import { sql, type Statement } from '../database/sql';
 import { onlyOnce, type Undo } from '../saves/undo';
 import { Rewards } from './rewards';
