@@ -23,8 +23,6 @@ export class Media {
   private readonly urls = new Map<string, string>();
   /** Files that an open editor may be alone in naming, each with whether it is still being written. */
   private readonly added = new Map<string, boolean>();
-  /** Another app may still be reading a file that was shared, so it stays until a start or an erasing. */
-  private scratchDue = true;
   private holds = 0;
   private sweepDue = false;
   private sweeping = Promise.resolve();
@@ -33,7 +31,6 @@ export class Media {
   async sweepAfterErasing(query: Query): Promise<void> {
     this.added.clear();
     this.sweeping = this.sweeping.then(() => this.files.removePluginLeftovers());
-    this.scratchDue = true;
     await this.beginSweep(query);
   }
 
@@ -127,8 +124,7 @@ export class Media {
       this.forget(name);
       await this.files.remove(name).catch(noteError);
     }
-    if (this.scratchDue) await this.files.removeScratch();
-    this.scratchDue = false;
+    await this.files.removeScratch();
   }
 
   /** Lets go of what memory holds of a file, so that it is read again. */
