@@ -119,7 +119,7 @@ it('opens the database of release 0.2.0 whole', async () => {
 
 it.each([1, 2])('leaves nothing of format %i that a backup would refuse', async (format) => {
   const { sqlite } = await launch(new PhoneSqlite(readFileSync(`${FOLDER}/format-${format}.db`)));
-  const audit = new BackupAudit();
+  const audit = new BackupAudit(Date.now());
   for (const table of TABLES)
     audit.check(table, travellingRows(table, sqlite.rows(`SELECT * FROM ${table};`)));
   expect(audit.summary()).toHaveLength(2);

@@ -196,7 +196,7 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
             }
           }
           // Whatever a family has done, its backup must pass the checks of a restore.
-          const audit = new BackupAudit();
+          const audit = new BackupAudit(Date.now());
           for (const table of TABLES)
             audit.check(table, travellingRows(table, app.sqlite.rows(`SELECT * FROM ${table};`)));
           const [{ fed }] = app.sqlite.rows(
