@@ -15,7 +15,7 @@ const PLUGIN_OWNERS = {
   '@capacitor-community/keep-awake': 'device/screen-awake',
   '@capacitor/app': 'device/app-state',
   '@capacitor/camera': 'device/camera',
-  '@capacitor/filesystem': 'device/files',
+  '@capacitor/filesystem': 'device/{files,scratch-files}',
   '@capacitor/share': 'device/share-sheet',
   '@independo/capacitor-voice-recorder': 'device/recorder',
   '@capacitor-community/admob': 'online/ads',

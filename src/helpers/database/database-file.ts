@@ -90,7 +90,8 @@ export class DatabaseFile {
 
   private async moveSpareTo(url: string | undefined): Promise<void> {
     if (!url) return moveInWebStore(SPARE_NAME, DATABASE_NAME);
-    const [spare, aside] = [spareBeside(url), asideOf(url)];
+    const spare = spareBeside(url);
+    const aside = asideOf(url);
     await this.removeIfThere(aside);
     await this.files.moveAt(url, aside);
     try {

@@ -6,14 +6,12 @@ import { sql } from './sql';
 describe('a change that is stored but cannot be shown', () => {
   const names = (app) => app.children.all().map(({ name }) => name);
   const rename = (app) =>
-    app
-      .get(Database)
-      .commit(() => [
-        {
-          statements: [sql("UPDATE children SET name = 'Sam';")],
-          show: () => Promise.reject(new Error('No answer')),
-        },
-      ]);
+    app.get(Database).commit(() => [
+      {
+        statements: [sql("UPDATE children SET name = 'Sam';")],
+        show: () => Promise.reject(new Error('No answer')),
+      },
+    ]);
 
   it('counts as saved, and memory catches up', async () => {
     const app = await launch();

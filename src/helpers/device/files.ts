@@ -10,9 +10,6 @@ import type { ScratchFile } from './scratch-files';
 /** `Documents` is public on Android and goes into the cloud backup on iOS. */
 const MEDIA = { directory: Directory.LibraryNoCloud, path: 'media' };
 
-/** The share sheet may read only from the cache. */
-export const SCRATCH = { directory: Directory.Cache, path: 'scratch' };
-
 const LEFTOVERS: Record<string, { directory: Directory; path: string; prefix: string }[]> = {
   android: [
     // eslint-disable-next-line words/translated -- a folder's name
@@ -21,8 +18,6 @@ const LEFTOVERS: Record<string, { directory: Directory; path: string; prefix: st
   ],
   ios: [{ directory: Directory.Temporary, path: '', prefix: 'recording-' }],
 };
-
-export type FilePlugin = typeof Filesystem;
 
 export interface StoredFile {
   readonly name: string;

@@ -17,8 +17,11 @@ export class Sweeps {
   private editors = 0;
 
   constructor() {
-    const [family, media, clock] = [inject(Family), inject(Media), inject(Clock)];
-    const [children, runs] = [inject(Children), inject(Runs)];
+    const family = inject(Family);
+    const media = inject(Media);
+    const clock = inject(Clock);
+    const children = inject(Children);
+    const runs = inject(Runs);
     this.asked
       .pipe(
         // The pause keeps the search out of a page's transition.

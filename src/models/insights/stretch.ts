@@ -36,6 +36,6 @@ export function routineDayOf(routine: Routine, day: Day, { runs, plans }: Stretc
   );
   const due = dueThen(routine, plans, day);
   // From its first Done a run has its own tasks, whatever the plan says.
-  const asked: readonly PlannedTask[] = hasBegun(run) || !due ? run.queue : due.tasks;
+  const asked = hasBegun(run) || !due ? run.queue : due.tasks;
   return { run, due, left: asked.filter(({ id }) => !closedAs(run, id)) };
 }

@@ -44,7 +44,8 @@ export function largestSize(size: Size): Size {
 }
 
 export function upright(size: Size, orientation: Orientation = 1): Drawing {
-  const [picture, quarterTurns] = [storedSize(size), QUARTER_TURNS[orientation]];
+  const picture = storedSize(size);
+  const quarterTurns = QUARTER_TURNS[orientation];
   const canvas = quarterTurns % 2 ? onItsSide(picture) : picture;
   return { canvas, picture, quarterTurns, mirrored: MIRRORED.includes(orientation), mark: '' };
 }

@@ -52,7 +52,8 @@ export function withRoutineCopy(
 /** `current` without the copy that made `after` of `before`. What has been edited since stays. */
 export function withoutCopy(current: Routine, before: Routine, after: Routine): Routine {
   const stillThere = current.tasks.flatMap((task) => {
-    const [original, copy] = [taskWithId(before, task.id), taskWithId(after, task.id)];
+    const original = taskWithId(before, task.id);
+    const copy = taskWithId(after, task.id);
     return copy && !original ? [] : reverted(task, original ?? task, copy);
   });
   const keptOrder = before.tasks.every(({ id }, index) => after.tasks[index]?.id === id);

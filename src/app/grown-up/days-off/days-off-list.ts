@@ -31,7 +31,7 @@ const PAST_AT_FIRST = 2;
                   type="button"
                   class="text-button"
                   [attr.aria-label]="t('{action}: {what}', { action: t('End now'), what: range })"
-                  (click)="ended.emit(daysOff)"
+                  (click)="endedNow.emit(daysOff)"
                 >
                   {{ t('End now') }}
                 </button>
@@ -75,7 +75,7 @@ const PAST_AT_FIRST = 2;
   `,
 })
 export class DaysOffList {
-  readonly ended = output<DaysOff>();
+  readonly endedNow = output<DaysOff>();
   readonly removed = output<DaysOff>();
 
   protected readonly t = t;

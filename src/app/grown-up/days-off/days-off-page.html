@@ -9,7 +9,7 @@
 </app-page-header>
 
 <ion-content>
-  <app-days-off-list (ended)="end($event)" (removed)="remove($event)" />
+  <app-days-off-list (endedNow)="end($event)" (removed)="remove($event)" />
 
   <h2 class="section">{{ t('Add days off') }}</h2>
   <div class="choices halves" role="radiogroup" [attr.aria-label]="t('Kind')">
