@@ -27,9 +27,7 @@ test('a phone stores through the native plugin, and never loads the web SQLite e
   await finishRoutine(app);
   const fetched = await Promise.all(responses);
   expect(fetched.length).toBeGreaterThan(5);
-  expect(fetched.filter((body) => body.includes('jeepSqliteStore') || body.startsWith('\0asm'))).toHaveLength(
-    0,
-  );
+  expect(fetched.filter((body) => body.includes('sqlite3_open') || body.startsWith('\0asm'))).toHaveLength(0);
   expect(phone.sqlite.rows('SELECT stars FROM runs;')).toEqual([{ stars: 2 }]);
   await app.launch();
   await app.expectStars('2 stars');

@@ -102,7 +102,9 @@ it('opens the database of release 0.2.0 whole', async () => {
 
   const key = { childId: first, routineId: 'morning', day: '2027-01-18' };
   const run = app.runs.find(key);
-  expect(putBack(run, morning, run.closed[1].id).queue.map(({ title }) => title)).toContain('Eat breakfast');
+  expect(putBack(run, morning, run.closed[1].id, Date.now()).queue.map(({ title }) => title)).toContain(
+    'Eat breakfast',
+  );
   expect(run.closed.map(({ title, outcome }) => `${title} ${outcome}`)).toEqual([
     'Go to the toilet done',
     'Eat breakfast letGo',

@@ -5,7 +5,7 @@ import { type ClosedTask, type RunRecord, starsOf } from '../../models/runs/run-
 import { withCurrentTitle } from '../../models/supplied-title';
 import { type Query, sql, type Statement, upsert } from './sql';
 
-type Place = Pick<RunRecord, 'tasks' | 'excused'>;
+type Place = Pick<RunRecord, 'tasks' | 'excused' | 'window'>;
 
 type RunRow = Omit<RunRecord, keyof Place | 'closed' | 'uncheered' | 'repeated' | 'growthUnseen'> & {
   id: number;
@@ -66,7 +66,11 @@ export function writeRun(before: RunRecord | undefined, after: RunRecord): State
       place:
         after.tasks.length === 0
           ? null
-          : JSON.stringify({ tasks: after.tasks, excused: after.excused } satisfies Place),
+          : JSON.stringify({
+              tasks: after.tasks,
+              excused: after.excused,
+              window: after.window,
+            } satisfies Place),
       cheer_due: Number(after.uncheered),
       repeated: Number(after.repeated),
     }),
@@ -92,6 +96,6 @@ export function writeRun(before: RunRecord | undefined, after: RunRecord): State
 }
 
 function placeOf(json: string | null): Place {
-  const { tasks, excused }: Place = json === null ? { tasks: [], excused: [] } : (JSON.parse(json) as Place);
-  return { tasks: tasks.map(withCurrentWords), excused };
+  const place: Place = json === null ? { tasks: [], excused: [] } : (JSON.parse(json) as Place);
+  return { ...place, tasks: place.tasks.map(withCurrentWords) };
 }

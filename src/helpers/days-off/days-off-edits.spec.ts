@@ -2,7 +2,7 @@ import { launch } from '../launch.fixture';
 import { expect, it } from 'vitest';
 import { at } from '../../models/examples.fixture';
 import { dueThen } from '../../models/routines/plan-history';
-import { SCHOOL_DAYS, WEEKEND } from '../../models/routines/schedule';
+import { EVERY_DAY, SCHOOL_DAYS, WEEKEND } from '../../models/routines/schedule';
 import { wholeTask } from '../../models/routines/task.fixture';
 import { History } from '../insights/history';
 import { DaysOffEdits } from './days-off-edits';
@@ -103,4 +103,19 @@ it('at 02:00, today is the day that is coming', async () => {
   const { app } = await family();
   await app.setClock(at(`${TUE} 02:00`));
   expect(app.get(DaysOffEdits).today()).toBe(TUE);
+});
+
+it.each([
+  ['finishes a run that had only the holiday’s own task left', EVERY_DAY, WEEKEND, '', 1],
+  ['lets a weekend routine that it began carry on', WEEKEND, EVERY_DAY, 'B', 0],
+])('removing a holiday %s', async (_, weekdays, ofB, left, gardenRuns) => {
+  const app = await launch(undefined, at(`${MON} 07:00`));
+  const kit = await app.addChild('Kit', { title: 'A' }, { title: 'B', weekdays: ofB });
+  await app.edits.saveSchedule(kit, { ...app.routines.get(kit).schedule, weekdays });
+  const id = await app.get(DaysOffEdits).add({ childId: null, firstDay: MON, lastDay: MON, runsLike: 5 });
+  await app.runs.start(kit, MON);
+  await app.runs.finishTask({ ...kit, day: MON }, 'Kit-A');
+  await app.get(DaysOffEdits).remove(id);
+  for (const each of [app, await launch(app.sqlite)])
+    expect([toDo(each, kit), each.runs.earningsOf(kit.childId).gardenRuns]).toEqual([left, gardenRuns]);
 });

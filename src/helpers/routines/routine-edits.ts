@@ -15,8 +15,9 @@ import { canTakeStarters, withStarterTasks } from '../../models/routines/starter
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
 import type { Run } from '../../models/runs/run';
-import { markDeleted } from '../../models/runs/run-corrections';
+import { markDeleted, markDeletedLate } from '../../models/runs/run-corrections';
 import { hasBegun, sameRun } from '../../models/runs/run-record';
+import { Children } from '../children/children';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
 import { newId } from '../database/new-id';
@@ -29,6 +30,7 @@ import { Routines } from './routines';
 @Injectable({ providedIn: 'root' })
 export class RoutineEdits {
   private readonly database = inject(Database);
+  private readonly children = inject(Children);
   private readonly clock = inject(Clock);
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
@@ -46,24 +48,28 @@ export class RoutineEdits {
     return this.edit(routineKey, (routine) => withTaskMoved(routine, taskId, position));
   }
 
-  /** Settles with a function that undoes it. A run whose time is over is history, and keeps the task. */
+  /** Settles with a function that undoes it.  */
   async deleteTask(routineKey: RoutineKey, taskId: string): Promise<() => Promise<void>> {
     const { tasks } = this.routines.get(routineKey);
     const position = tasks.findIndex(({ id }) => id === taskId);
     const task = tasks[position];
-    const reached = this.runsUnderWay(routineKey);
+    const underWay = this.runsUnderWay(routineKey);
+    const today = this.routines.todayOf(routineKey.childId);
+    const isUnderWay = (run: Run): boolean => underWay.some((each) => sameRun(each, run));
     const commit = (deleted: boolean, change: (routine: Routine) => Routine): Promise<void> =>
       this.database.commit(async (query) => [
         ...this.planEdit(change(this.routines.get(routineKey))),
         ...(await this.runs.plan(
           query,
-          (run) => reached.some((each) => sameRun(each, run)),
-          (run) => markDeleted(run, taskId, deleted),
+          (run) => isUnderWay(run) || sameRun(run, { ...routineKey, day: today }),
+          (run, now) =>
+            isUnderWay(run) ? markDeleted(run, taskId, deleted, now) : markDeletedLate(run, taskId, deleted),
         )),
       ]);
     await commit(true, (routine) => withoutTask(routine, taskId));
     return async () => {
-      if (task && !this.routines.get(routineKey).tasks.some(({ id }) => id === taskId))
+      const isBack = this.routines.get(routineKey).tasks.some(({ id }) => id === taskId);
+      if (task && !isBack && this.children.find(routineKey.childId))
         await commit(false, (routine) => withTaskAt(routine, task, position));
     };
   }
@@ -71,7 +77,7 @@ export class RoutineEdits {
   /** Whether the task is the last that a run under way has left. */
   deletingFinishes(routineKey: RoutineKey, taskId: string): boolean {
     return this.runsUnderWay(routineKey).some(
-      (run) => !run.complete && markDeleted(run, taskId, true).complete,
+      (run) => !run.complete && markDeleted(run, taskId, true, this.clock.now()).complete,
     );
   }
 

@@ -20,7 +20,7 @@ import {
   skipTask,
   type TimerChange,
 } from '../../models/runs/run';
-import { type RunKey, type RunRecord, sameRun } from '../../models/runs/run-record';
+import { newRecord, type RunKey, type RunRecord, sameRun } from '../../models/runs/run-record';
 import { runOf } from '../../models/runs/run-tasks';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
@@ -87,8 +87,8 @@ export class Runs {
 
   /** Growth that an undo could still take back is first shown on Routine Complete. */
   gardenOf(childId: string): Garden {
-    const unseen = this.of(childId).filter(
-      (run) => run.growthUnseen && run.day >= this.routines.todayOf(childId),
+    const unseen = this.recent().filter(
+      (run) => run.childId === childId && run.growthUnseen && run.day >= this.routines.todayOf(childId),
     );
     return gardenAfter(this.earningsOf(childId).gardenRuns - unseen.length);
   }
@@ -177,7 +177,10 @@ export class Runs {
 
   private show(run: Run): void {
     const before = this.recordOf(run);
-    this.countFrom(run.childId, earningsAfter(this.earningsOf(run.childId), before ?? run, run));
+    this.countFrom(
+      run.childId,
+      earningsAfter(this.earningsOf(run.childId), before ?? newRecord(run, 0), run),
+    );
     this.recent.update((all) => [...all.filter((each) => each !== before), run]);
   }
 }

@@ -1,7 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Task } from '../../models/routines/task';
-import { resumeRun } from '../../models/runs/run';
-import { doAgain, letGo, putBack, useChanges } from '../../models/runs/run-corrections';
+import { doAgain, letGo, putBack, startNow, useChanges } from '../../models/runs/run-corrections';
 import { routinesToday, type RoutineToday } from '../../models/today/today';
 import { Agendas } from '../agenda/agendas';
 import { Routines } from '../routines/routines';
@@ -26,11 +25,11 @@ export class Today {
   }
 
   startNow(entry: RoutineToday): Promise<void> {
-    return this.correct(entry, resumeRun);
+    return this.correct(entry, startNow);
   }
 
   doAgain(entry: RoutineToday, tasks: readonly Task[] = entry.routine.tasks): Promise<void> {
-    return this.correct(entry, (run, now) => resumeRun(doAgain(run, entry.routine, tasks, now), now));
+    return this.correct(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
   }
 
   letGo(entry: RoutineToday, taskId: string): Promise<void> {
@@ -38,7 +37,7 @@ export class Today {
   }
 
   putBack(entry: RoutineToday, taskId: string): Promise<void> {
-    return this.correct(entry, (run) => putBack(run, entry.routine, taskId));
+    return this.correct(entry, (run, now) => putBack(run, entry.routine, taskId, now));
   }
 
   useChanges(entry: RoutineToday): Promise<void> {

@@ -20,7 +20,11 @@ export interface Offer extends RunKey {
 }
 
 export function isInWindow({ window, minute }: Offer): boolean {
-  return minute >= window.start && minute < window.end;
+  return holds(window, minute);
+}
+
+function holds({ start, end }: TimeWindow, minute: number): boolean {
+  return minute >= start && minute < end;
 }
 
 /**
@@ -37,9 +41,12 @@ export function offersOn(
   const minute = minutesInto(day, now);
   const dues = routines.map((routine) => ({ routine, ...dueOn(routine, day) }));
 
-  return dues.flatMap(({ routine, expected, window }) => {
+  return dues.flatMap(({ routine, expected, window: usual }) => {
     const key = { childId: routine.childId, routineId: routine.routineId, day, routine };
     const run = runOf(routine, day, day > today ? [] : runs, now);
+    // New times do not take a run away from the child while its own window lasts.
+    const window =
+      hasBegun(run) && run.window && holds(run.window, minute) && !holds(usual, minute) ? run.window : usual;
     if (!routine.schedule.enabled || !(expected || hasBegun(run) || isAtIt(run, now))) return [];
     if (isFinished(run)) return { ...key, run, window, minute, state: 'done' };
     if (run.queue.length === 0) return [];

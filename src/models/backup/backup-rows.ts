@@ -109,6 +109,7 @@ const queuedTask = v.object({
   skipped: v.boolean(),
   skippedAt: v.nullable(instant),
   deleted: v.boolean(),
+  deletedLate: v.optional(v.boolean()),
 });
 const plan = v.object({
   closes: v.optional(count),
@@ -208,7 +209,15 @@ export const ROWS = {
     touched_at: instant,
     completed_at: v.nullable(instant),
     growth_unseen: flag,
-    place: v.nullable(json(v.object({ tasks: v.array(queuedTask), excused: v.array(id) }))),
+    place: v.nullable(
+      json(
+        v.object({
+          tasks: v.array(queuedTask),
+          excused: v.array(id),
+          window: v.optional(v.object({ start: count, end: count })),
+        }),
+      ),
+    ),
   }),
   closed_tasks: v.strictObject({
     run_id: count,

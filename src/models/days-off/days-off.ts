@@ -2,6 +2,7 @@ import { type Day, shiftDay, weekdayOf } from '../day';
 
 export const SATURDAY = 5;
 
+/** Spelled out, since routines import this file. */
 interface RoutineKey {
   readonly childId: string;
   readonly routineId: string;

@@ -1,8 +1,19 @@
 import { describe, expect, it } from 'vitest';
+import { agendaOf } from '../agenda/agenda';
 import { at, finishedRun, routine, startRun, task } from '../examples.fixture';
+import { WEEKEND } from '../routines/schedule';
 import { NEW_STEP } from '../routines/task';
 import { afterCheer, changeTimer, finishTask, isFinished, nextStep, progressOf, skipTask } from './run';
-import { doAgain, hasChanges, letGo, markDeleted, putBack, useChanges } from './run-corrections';
+import {
+  doAgain,
+  hasChanges,
+  letGo,
+  markDeleted,
+  markDeletedLate,
+  putBack,
+  startNow,
+  useChanges,
+} from './run-corrections';
 import { closedAs, starsOf } from './run-record';
 import { runOf } from './run-tasks';
 import { startTimer } from './timer';
@@ -46,6 +57,21 @@ describe('an edit', () => {
     expect(shown.map(({ queue: [{ steps, step }] }) => steps[step].id)).toEqual([step, step]);
   });
 
+  it('leaves a child on the first step that they are looking at, and starts a later task from its first', () => {
+    const stepped = (id, ids) => task(id, { steps: [...ids].map((id) => ({ ...NEW_STEP, id, text: id })) });
+    const run = afterEdit(
+      start(stepped('X', 'ab'), stepped('Y', 'ab')),
+      morning(stepped('X', 'ba'), stepped('Y', 'ba')),
+    );
+    expect(run.queue.map(({ steps, step }) => steps[step].id)).toEqual(['a', 'b']);
+  });
+
+  it('of the times leaves a begun run in the lead', () => {
+    const later = routine('morning', { startTime: '10:00', endTime: '11:00', weekdays: WEEKEND }, [A, B]);
+    const { lead } = agendaOf([later], [finishTask(start(A, B), 'A', now)], at(`${DAY} 08:30`));
+    expect([lead.state, titles(lead.offer.run)]).toEqual(['start', 'B']);
+  });
+
   it('waits after the first Done, unless the changes are used today', () => {
     const edited = morning(A, { ...B, title: 'b' }, C);
     const run = afterEdit(finishTask(start(A, B), 'A', now), edited);
@@ -62,20 +88,36 @@ describe('an edit', () => {
 });
 
 describe('deleting a task', () => {
-  const deleted = markDeleted(finishTask(start(A, B), 'A', now), 'B', true);
+  const deleted = markDeleted(finishTask(start(A, B), 'A', now), 'B', true, now);
 
   it('finishes the run if it was the last, and keeps the stars of a finished one', () => {
-    expect([starsOf(markDeleted(deleted, 'A', true)), deleted.grownAt, deleted.cheerDue]).toEqual([
+    expect([starsOf(markDeleted(deleted, 'A', true, now)), deleted.grownAt, deleted.cheerDue]).toEqual([
       3,
       now,
       true,
     ]);
   });
 
+  it('can be undone after "Use changes today"', () => {
+    const run = markDeleted(finishTask(start(A, B, C), 'A', now), 'B', true, now);
+    expect(titles(markDeleted(useChanges(run, morning(A, { ...C, title: 'c' })), 'B', false, now))).toBe(
+      'Bc',
+    );
+  });
+
+  it('once the time is over changes nothing, until the run is started again', () => {
+    const run = markDeletedLate(finishTask(start(A, B, C), 'A', now), 'B', true);
+    expect([run, startNow(run, now), markDeletedLate(startNow(run, now), 'B', false)].map(titles)).toEqual([
+      'BC',
+      'C',
+      'BC',
+    ]);
+  });
+
   it('can be undone: the task then pays, and the garden keeps only growth that was shown', () => {
-    const undone = markDeleted(deleted, 'B', false);
+    const undone = markDeleted(deleted, 'B', false, now);
     expect([titles(undone), undone.grownAt, starsOf(finishAll(undone))]).toEqual(['B', null, 4]);
-    expect(markDeleted(afterCheer(deleted, now), 'B', false)).toMatchObject({
+    expect(markDeleted(afterCheer(deleted, now), 'B', false, now)).toMatchObject({
       complete: false,
       grownAt: now,
     });
@@ -96,13 +138,22 @@ describe('Not today', () => {
   it('outlives an edit, and can be taken back', () => {
     const run = afterEdit(letGo(start(A, B), 'A', now), morning(A, B, C));
     expect(titles(run)).toBe('BC');
-    expect(starsOf(finishAll(putBack(run, morning(A, B, C), 'A')))).toBe(5);
+    expect(starsOf(finishAll(putBack(run, morning(A, B, C), 'A', now)))).toBe(5);
+  });
+
+  it('and Put back pause the timer that the child had gone on to', () => {
+    const tasks = [A, task('B', { timerSeconds: 60 })];
+    const run = changeTimer(letGo(start(...tasks), 'A', now), 'B', startTimer, now);
+    expect(putBack(run, morning(...tasks), 'A', now + 20_000).queue[1].timer).toEqual({
+      state: 'paused',
+      leftMs: 40_000,
+    });
   });
 
   it('and Put back leave the task next, on its step', () => {
     const tasks = [A, task('B', { steps: ['1', '2'] }), C];
     const run = nextStep(finishTask(start(...tasks), 'A', now), 'B', 0, now);
-    expect(putBack(letGo(run, 'B', now), morning(...tasks), 'B')).toEqual(run);
+    expect(putBack(letGo(run, 'B', now), morning(...tasks), 'B', now)).toEqual(run);
   });
 });
 

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { Instant } from '../day';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
-import { changed, pauseForBreak, type Run, withTaskChanged } from './run';
+import { changed, pauseForBreak, resumeRun, type Run, withTaskChanged } from './run';
 import { closedAs, closing, hasBegun, queued, type QueuedTask } from './run-record';
 import { copiesOf } from './run-tasks';
 
@@ -19,11 +19,15 @@ export function letGo(run: Run, taskId: string, now: Instant): Run {
 }
 
 export function canPutBack(run: Run, routine: Routine, taskId: string): boolean {
-  return putBack(run, routine, taskId).queue.length > run.queue.length;
+  return withoutLetGo(run, routine, taskId).queue.length > run.queue.length;
 }
 
 /** Undoes `letGo`. */
-export function putBack(run: Run, routine: Routine, taskId: string): Run {
+export function putBack(run: Run, routine: Routine, taskId: string, now: Instant): Run {
+  return withHiddenTimerPaused(run, withoutLetGo(run, routine, taskId), now);
+}
+
+function withoutLetGo(run: Run, routine: Routine, taskId: string): Run {
   if (closedAs(run, taskId)?.outcome !== 'letGo') return run;
   const closed = run.closed.filter(({ id }) => id !== taskId);
   if (run.tasks.some(({ id }) => id === taskId)) return changed(run, { closed });
@@ -33,9 +37,33 @@ export function putBack(run: Run, routine: Routine, taskId: string): Run {
 }
 
 /** Deleting a task is the one edit that reaches a run after its first Done. `deleted: false` undoes it. */
-export function markDeleted(run: Run, taskId: string, deleted: boolean): Run {
-  const isOwn = hasBegun(run) && run.tasks.some(({ id }) => id === taskId);
-  return isOwn ? withTaskChanged(run, taskId, { deleted }) : run;
+export function markDeleted(run: Run, taskId: string, deleted: boolean, now: Instant): Run {
+  return isOwn(run, taskId)
+    ? withHiddenTimerPaused(run, withTaskChanged(run, taskId, { deleted }), now)
+    : run;
+}
+
+/** The same for a run whose time is over, which stays as it was for history. */
+export function markDeletedLate(run: Run, taskId: string, deleted: boolean): Run {
+  if (!isOwn(run, taskId)) return run;
+  return withTaskChanged(run, taskId, deleted ? { deletedLate: true } : { deletedLate: undefined, deleted });
+}
+
+/** "Start now". The child is not handed a task that has been deleted since. */
+export function startNow(run: Run, now: Instant): Run {
+  const tasks = run.tasks.map((task) => (task.deletedLate ? { ...task, deleted: true } : task));
+  return resumeRun(changed(run, { tasks }), now);
+}
+
+function isOwn(run: Run, taskId: string): boolean {
+  return hasBegun(run) && run.tasks.some(({ id }) => id === taskId);
+}
+
+/** A task that comes back in front of the one in hand must not leave that one's timer running unseen. */
+function withHiddenTimerPaused(before: Run, after: Run, now: Instant): Run {
+  const [task] = before.queue;
+  if (!task || after.queue.findIndex(({ id }) => id === task.id) < 1) return after;
+  return withTaskChanged(after, task.id, { timer: pauseForBreak(before, now).queue[0]?.timer ?? task.timer });
 }
 
 export function canDoAgain(run: Run, { id }: Task): boolean {
@@ -54,7 +82,13 @@ export function doAgain(run: Run, routine: Routine, tasks: readonly Task[], now:
 /** "Use changes today": the routine's tasks as they are now replace those still to do. */
 export function useChanges(run: Run, routine: Routine): Run {
   const repeats = run.tasks.filter(({ id }) => closedAs(run, id)?.outcome === 'done');
-  return changed(run, { tasks: [...repeats, ...copiesOf(routine, run)] });
+  const tasks = [...repeats, ...copiesOf(routine, run)];
+  // A deleted task keeps its place behind the one before it, in case that is undone.
+  run.tasks.forEach((task, index) => {
+    if (!task.deleted || tasks.some(({ id }) => id === task.id)) return;
+    tasks.splice(tasks.findIndex(({ id }) => id === run.tasks[index - 1]?.id) + 1, 0, task);
+  });
+  return changed(run, { tasks });
 }
 
 export function hasChanges(run: Run, routine: Routine): boolean {

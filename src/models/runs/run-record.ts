@@ -1,5 +1,6 @@
 import type { Day, Instant } from '../day';
 import { type RoutineKey, sameRoutine } from '../routines/routine';
+import type { TimeWindow } from '../routines/schedule';
 import type { Task } from '../routines/task';
 import { READY_TIMER, type Timer } from './timer';
 
@@ -20,6 +21,8 @@ export interface QueuedTask extends Task {
   readonly skippedAt: Instant | null;
   /** A grown-up deleted it from the routine. The copy stays, in case that is undone. */
   readonly deleted: boolean;
+  /** It was deleted once the run's time was over, so it leaves the run only if that is started again. */
+  readonly deletedLate?: boolean;
 }
 
 /** `letGo` is a grown-up's "Not today". Only `done` has stars. Earlier formats also closed a task as `deleted`. */
@@ -41,6 +44,8 @@ export interface RunRecord extends RunKey {
   readonly touchedAt: Instant;
   /** Its own tasks that are not done, in order. One that is closed as done is to be done again, and pays nothing. */
   readonly tasks: readonly QueuedTask[];
+  /** Its window at its first Done, kept while it has tasks left. */
+  readonly window?: TimeWindow;
   readonly closed: readonly ClosedTask[];
   /** The ids of the tasks that a day off had already excused at the child's latest Done. */
   readonly excused: readonly string[];

@@ -1,5 +1,6 @@
 import { type Day, type Instant, weekdayOf } from '../day';
 import { shapeOf } from '../days-off/days-off';
+import { dueOn } from '../routines/due';
 import type { Routine } from '../routines/routine';
 import { EVERY_DAY, hasWeekday } from '../routines/schedule';
 import type { Task } from '../routines/task';
@@ -27,8 +28,9 @@ export function runOf(routine: Routine, day: Day, stored: readonly RunRecord[], 
   const tasks = copiesOf(routine, record);
   // The child's place in a task that has gone is kept, in case it comes back.
   const gone = record.tasks.filter(({ id }) => !tasks.some((task) => task.id === id));
+  const { window } = dueOn(routine, day);
   return runFrom(
-    { ...record, tasks: [...tasks, ...gone.map((task) => ({ ...task, deleted: true }))] },
+    { ...record, window, tasks: [...tasks, ...gone.map((task) => ({ ...task, deleted: true }))] },
     shape,
   );
 }
@@ -39,34 +41,42 @@ export function runOf(routine: Routine, day: Day, stored: readonly RunRecord[], 
  */
 export function copiesOf({ tasks, schedule, daysOff }: Routine, record: RunRecord): QueuedTask[] {
   const { weekday } = shapeOf(record.day, daysOff);
-  // A routine that is started on a day when it does not run is excused by no later holiday.
-  const runsOn = hasWeekday(schedule.weekdays, weekday) ? schedule.weekdays : EVERY_DAY;
-  return tasks
-    .map((task) => ({ ...task, weekdays: task.weekdays & runsOn }))
-    .filter(({ weekdays }) => hasWeekday(weekdays, weekday) || hasWeekday(weekdays, weekdayOf(record.day)))
+  const runsOn = (day: number): boolean => hasWeekday(schedule.weekdays, day);
+  const ownDay = weekdayOf(record.day);
+  // A routine that runs today only by a holiday or by "Start now" carries on, whatever days off come or go.
+  const own =
+    runsOn(weekday) && runsOn(ownDay)
+      ? tasks
+          .map((task) => ({ ...task, weekdays: task.weekdays & schedule.weekdays }))
+          .filter(({ weekdays }) => hasWeekday(weekdays, weekday) || hasWeekday(weekdays, ownDay))
+      : tasks
+          .filter(({ weekdays }) => hasWeekday(weekdays, weekday))
+          .map((task) => ({ ...task, weekdays: EVERY_DAY }));
+  const shown = record.touchedAt > 0 ? runFrom(record, shapeOf(record.day, daysOff)).queue[0] : undefined;
+  return own
     .filter(({ id }) => closedAs(record, id)?.outcome !== 'done')
     .map((task) =>
       withPlace(
         task,
         record.tasks.find(({ id }) => id === task.id),
+        task.id === shown?.id,
       ),
     );
 }
 
-function withPlace(task: Task, old: QueuedTask | undefined): QueuedTask {
+function withPlace(task: Task, old: QueuedTask | undefined, isShown: boolean): QueuedTask {
   if (!old) return queued(task);
   return {
     ...old,
     ...task,
     deleted: false,
-    step: stepIn(task, old),
+    step: isShown || old.step > 0 ? stepIn(task, old) : 0,
     timer: old.timerSeconds === task.timerSeconds ? old.timer : READY_TIMER,
   };
 }
 
 /** The step that the child is on, wherever it has moved to. If it has gone, the next that is left, or the last. */
 function stepIn({ steps }: Task, old: QueuedTask): number {
-  if (old.step === 0) return 0;
   const places = old.steps.slice(old.step).map(({ id }) => steps.findIndex((step) => step.id === id));
-  return places.find((place) => place >= 0) ?? Math.max(0, steps.length - 1);
+  return places.find((place) => place >= 0) ?? (old.step > 0 ? Math.max(0, steps.length - 1) : 0);
 }

@@ -28,11 +28,13 @@ export function runFrom(record: RunRecord, shape: DayShape): Run {
     return !task.deleted && (closed ? closed.outcome === 'done' : isAsked(task, shape));
   });
   const queue = [...left.filter(({ skipped }) => !skipped), ...left.filter(({ skipped }) => skipped)];
-  const cutShort = hasBegun(record) && excusedIn(record, shape).some((id) => !record.excused.includes(id));
+  const cutShort =
+    shape.isOff && hasBegun(record) && excusedIn(record, shape).some((id) => !record.excused.includes(id));
   const complete = hasBegun(record) && !cutShort && queue.every(({ id }) => closedAs(record, id));
   const seen = record.growthUnseen ? null : record.grownAt;
   return {
     ...record,
+    window: record.tasks.length > 0 ? record.window : undefined,
     shape,
     queue,
     cutShort,

@@ -33,7 +33,7 @@ export function taskRows(
     ({ id, outcome }) => outcome === 'done' || (outcome === 'letGo' && !isDeleted(id)),
   );
   return [...new Map([...kept, ...left].map(({ id, title }) => [id, title]))]
-    .sort(([a], [b]) => position(a) - position(b))
+    .sort(([a], [b]) => Number(position(a) < 0) - Number(position(b) < 0) || position(a) - position(b))
     .map(([id, title]) => {
       const closed = closedAs(run, id);
       const waiting = left.find((task) => task.id === id);

@@ -78,7 +78,8 @@ function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string
     return t('{done} of {total} done, then switched off', { done, total });
   if (hasBegun(run) || (offer && offer.minute >= offer.window.start)) return describeProgress(run);
   if (offer) return t('Starts at {time}', { time: describeTime(offer.window.start) });
-  return run.shape.isOff ? t('Day off') : t('Not on today');
+  if (run.shape.isOff) return t('Day off');
+  return run.closed.some(({ outcome }) => outcome === 'letGo') ? t('Let go for today') : t('Not on today');
 }
 
 function actionFor({ schedule, tasks }: Routine, run: Run): RoutineToday['action'] {

@@ -28,7 +28,9 @@ export function routinesOn(day: Day, routines: readonly Routine[], past: Stretch
         : [];
     const summary = hasBegun(run)
       ? describeProgress({ ...run, queue: run.queue.filter(({ id }) => !closedAs(run, id)) })
-      : t('{done} of {total} done', { done: 0, total: left.length });
+      : left.length === 0
+        ? t('Let go')
+        : t('{done} of {total} done', { done: 0, total: left.length });
     const misses = left
       .filter(({ withGrownUp }) => withGrownUp)
       .map(({ title }) => ({ routineId: routine.routineId, title }));

@@ -22,8 +22,11 @@ const PAST_AT_FIRST = 2;
               {{ range }}
               <small
                 ><bdi>{{ children.find(daysOff.childId)?.name ?? t('Everyone') }}</bdi> ·
-                {{ describeKind(daysOff) }}</small
-              >
+                {{ describeKind(daysOff) }}
+                @if (daysOff.lastDayOnly) {
+                  · {{ t('Ended during its last day') }}
+                }
+              </small>
             </span>
             <div class="both">
               @if (edits.canEnd(daysOff)) {
