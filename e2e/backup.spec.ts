@@ -279,6 +279,45 @@ test('storage cleared under the open app is stored again, and the backup counts 
   expect(Object.keys(await webMedia(page))).toHaveLength(3);
 });
 
+test('on a small phone, each outcome comes into view, and a restore ends the offer to undo', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open(fullFamily({ names: ['Kit'], days: 1, photos: 1 }).file);
+  await app.enterGrownUpMode();
+  await expect(app.text('1 photo is missing.')).toBeInViewport({ ratio: 1 });
+  await app.tap('Settings', 'Delete all data');
+  await expect(app.text('No backup has been saved.')).toBeVisible();
+  await app.tap('Cancel', /^Back up/);
+  const [download] = await Promise.all([page.waitForEvent('download'), app.passCheck()]);
+  const card = page.getByRole('complementary', { name: 'Backup' });
+  await expect(card).toBeFocused();
+  await expect(card).toBeInViewport({ ratio: 0.99 });
+  await app.tap('I have it');
+  await expect(app.text('Backup made.')).toBeInViewport();
+  await expect(card).toBeFocused();
+  await app.tap('Delete all data');
+  await expect(app.text('The last saved backup is from 11 January 2027')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.text('Backup made.').filter({ visible: true })).toBeInViewport();
+
+  await app.openRoutine('Morning');
+  await app.tap(/^Get dressed/, 'Delete task');
+  await app.backToGrownUpHome();
+  // Only the restore may take the toast away.
+  await page
+    .locator('ion-toast')
+    .evaluate((toast: HTMLElement & { durationTimeout: number }) => clearTimeout(toast.durationTimeout));
+  await page.setViewportSize({ width: 320, height: 1200 });
+  await app.tap('Settings', 'Restore from backup');
+  await chooseFile(app, readFileSync(await download.path()));
+  await expect(app.button('Undo')).toBeVisible();
+  await confirmWithWord(app, 'Restore');
+  await expect(app.button('Continue')).toBeVisible();
+  await expect(app.button('Undo')).toHaveCount(0);
+});
+
 test('the screen stays on for a backup and a restore, and each outcome waits behind the gate', async ({
   app,
   page,

@@ -24,7 +24,7 @@ export function injectUndoToast(): (message: string, undo: () => Promise<unknown
 
 /** One toast for the changes that can still be undone. It offers the latest, and then the one before. */
 @Injectable({ providedIn: 'root' })
-class UndoToast {
+export class UndoToast {
   private readonly access = inject(GrownUpAccess);
   private readonly toasts = inject(ToastController);
   private readonly media = inject(Media);
@@ -87,7 +87,8 @@ class UndoToast {
       : `${message} ${t('{count, plural, one {# earlier change} other {# earlier changes}} can be undone next.', { count })}`;
   }
 
-  private endAll(): void {
+  /** Call it before the data is replaced: an undo would write the old family into the new one. */
+  endAll(): void {
     this.shown.abort();
     for (const { end } of this.offers.splice(0)) end();
   }

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { OLDEST_FORMAT, refusal } from '../../models/backup/backup';
+import { refusal } from '../../models/backup/backup';
 import { TABLES } from '../../models/backup/backup-rows';
 import { BackupSieve } from '../../models/backup/backup-sieve';
 import type { Losses } from '../../models/backup/losses';
@@ -64,11 +64,13 @@ async function writeRows(
   count: (rows: number) => void,
 ): Promise<{ sieve: BackupSieve; sound: boolean }> {
   const [header] = await query<{ user_version: number }>('PRAGMA user_version;');
-  if (!header || header.user_version < OLDEST_FORMAT) throw refusal('nothingReadable');
+  if (!header || header.user_version < 1) throw refusal('nothingReadable');
   const sieve = new BackupSieve(header.user_version, writer.createdAt);
   const sound = await isSound(query);
-  for (const table of TABLES) {
-    const pages = sound ? readPages(query, table) : salvagePages(query, table, () => sieve.noteUnread(table));
+  for (const table of sieve.tables) {
+    const pages = sound
+      ? readPages(query, table)
+      : salvagePages(query, table, () => sieve.noteLostRows(table));
     for await (const rows of pages) {
       await writer.addPage(table, sieve.sift(table, rows));
       count(rows.length);

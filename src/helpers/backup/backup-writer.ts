@@ -13,7 +13,7 @@ import {
   summedText,
 } from '../../models/backup/backup';
 import type { Table } from '../../models/backup/backup-rows';
-import type { Part } from '../../models/backup/losses';
+import type { Unread } from '../../models/backup/losses';
 import type { Instant } from '../../models/day';
 import { sha256 } from './sha256';
 
@@ -54,7 +54,7 @@ export class BackupWriter {
     this.contents.media.push({ name, size: bytes.length, sha256: await sha256(bytes) });
   }
 
-  async finish(unread: readonly Part[]): Promise<void> {
+  async finish(unread: readonly Unread[]): Promise<void> {
     const manifest = { ...this.contents, unread, checksum: await sha256(summedText(this.contents)) };
     await this.add(new ZipDeflate(MANIFEST), new TextEncoder().encode(JSON.stringify(manifest, null, 1)));
     this.zip.end();

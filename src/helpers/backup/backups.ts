@@ -38,6 +38,7 @@ export class Backups {
   private readonly made = signal<MadeBackup | null>(null);
   private file: OutgoingFile | null = null;
 
+  readonly keepsSentFiles = this.shareSheet.keepsSentFiles;
   /** Since the app started, until it is forgotten. */
   readonly latest = this.made.asReadonly();
   /** When the last backup that is known to have been saved was made. */

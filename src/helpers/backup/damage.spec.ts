@@ -18,8 +18,12 @@ const pageWith = (file, text) => Math.floor(file.lastIndexOf(text) / PAGE);
 
 const source = await phoneWith(fullFamily({ names: ['New'], days: 2 }));
 const [GOOD, WANTED] = [await source.backUp(), source.stored()];
+const CHECKED = await source.check(GOOD);
 const FAMILY = fullFamily({ names: ['Kit', 'Sam'], days: 40 });
 const ROWS = rowCount(new PhoneSqlite(FAMILY.file));
+
+/** Checking a file is a good part of a restore's time, and one check serves any number of them. */
+const restore = (app, checked) => app.get(Restores).restore(checked, () => undefined);
 
 function markAsHavingAFamily() {
   const marks = new Map([['hasFamily', '']]);
@@ -40,7 +44,7 @@ describe.each(['android', 'ios'])('with each page of the database zeroed in turn
       const app = await damagedAt(page);
       problems.add(app.problem);
       expect(app.disk.media.names()).toHaveLength(FAMILY.media.size);
-      await app.restore(GOOD);
+      await restore(app, CHECKED);
       expect([app.stored(), app.children.all()[0].name, app.sqlite.files.size]).toEqual([WANTED, 'New', 1]);
     }
     expect(problems).toEqual(new Set([null, 'unreadable']));
@@ -62,8 +66,9 @@ describe.each(['android', 'ios'])('with each page of the database zeroed in turn
       const zip = await app.backUp().catch((error) => error);
       if (zip instanceof Refusal) continue;
       const { unread, foundDamage } = app.get(Backups).latest();
-      expect((await app.check(zip)).unread).toEqual(unread);
-      await app.restore(zip);
+      const checked = await app.check(zip);
+      expect(checked.unread).toEqual(unread);
+      await restore(app, checked);
       const rows = rowCount(app.sqlite);
       expect([page, unread.length > 0, foundDamage]).toEqual([page, rows < ROWS, true]);
       kept.push(rows / ROWS);
@@ -154,7 +159,7 @@ describe('a restore', () => {
     // The app is closed at each call to a plugin in turn, until a restore gets through them all.
     for (let moment = 0, finished = false; !finished; moment++) {
       const app = await phoneWith({ ...OLD, file });
-      const backup = await app.check(GOOD);
+
       let calls = 0;
       finished = await new Promise((resolve) => {
         const methods = ['writeFile', 'stat', 'deleteFile', 'rename'].map((name) => [app.disk, name]);
@@ -167,10 +172,7 @@ describe('a restore', () => {
             return new Promise(() => undefined);
           };
         }
-        void app
-          .get(Restores)
-          .restore(backup, () => undefined)
-          .then(() => resolve(true));
+        void restore(app, CHECKED).then(() => resolve(true));
       });
       delete app.sqlite.call;
       const after = await phoneWith(app);

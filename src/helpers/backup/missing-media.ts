@@ -19,6 +19,8 @@ export class MissingMedia {
     const named = await this.media.named();
     const stored = new Set((await this.files.list()).filter(({ size }) => size > 0).map(({ name }) => name));
     this.found.set(named.filter((name) => !stored.has(name)));
+    // Once some are back, the next loss is news again.
+    if (this.names().length < this.settings.get('missingMediaSeen')) await this.noteSeen();
   }
 
   noteSeen(): Promise<void> {

@@ -77,12 +77,6 @@ export class Files {
     await this.plugin.rename({ from, to });
   }
 
-  /** Removes the files whose names start with `prefix` from iOS's temporary folder. */
-  async removeTemporary(prefix: string): Promise<void> {
-    const { files } = await this.plugin.readdir({ directory: Directory.Temporary, path: '' });
-    for (const { name, uri } of files) if (name.startsWith(prefix)) await this.removeAt(uri);
-  }
-
   /** Removes what the camera and the recorder leave behind when they are cut off. Never rejects. */
   async removePluginLeftovers(): Promise<void> {
     for (const { prefix, ...folder } of LEFTOVERS[Capacitor.getPlatform()] ?? []) {

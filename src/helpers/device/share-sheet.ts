@@ -19,6 +19,9 @@ export interface OutgoingFile {
 export class ShareSheet {
   private readonly files = inject(Files);
 
+  /** Whether a file that was sent stays in the app's cache for a while. */
+  readonly keepsSentFiles = Capacitor.isNativePlatform();
+
   async start(name: string, type: string): Promise<OutgoingFile> {
     if (!Capacitor.isNativePlatform()) return startDownload(name, type);
     const scratch = await this.files.startScratch(name);

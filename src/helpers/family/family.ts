@@ -44,6 +44,10 @@ export class Family {
   /** True as soon as it is known that there is nothing to load. */
   readonly isFirstLaunch: Promise<boolean> = this.database.isFirstLaunch;
 
+  constructor() {
+    this.media.openProblem = this.loaded;
+  }
+
   /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
   async load(query: Query): Promise<void> {
     for (const part of this.parts) await part.load(query);
@@ -56,9 +60,8 @@ export class Family {
     await this.media.sweepAfterErasing(query);
   }
 
-  /** A database that did not open names nothing, and its files may be all that is left. */
-  async sweepMedia(): Promise<void> {
-    if (!(await this.loaded)) await this.media.sweep();
+  sweepMedia(): Promise<void> {
+    return this.media.sweep();
   }
 
   /** Takes the child's routines and history with it, and any draft, which could name them. */

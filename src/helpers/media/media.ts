@@ -4,6 +4,7 @@ import { isPhoto, mediaIn, mediaNameFor } from '../../models/media/media';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
 import { newId } from '../database/new-id';
+import type { OpenProblem } from '../database/open-failure';
 import type { Query } from '../database/sql';
 import { Files } from '../device/files';
 import { noteError } from '../errors';
@@ -27,8 +28,15 @@ export class Media {
   private sweepDue = false;
   private sweeping = Promise.resolve();
 
+  /**
+   * Set by `Family`. A database that did not open names nothing, and its files may be all that is left,
+   * so nothing is swept until the data has been erased or replaced.
+   */
+  openProblem?: Promise<OpenProblem | null>;
+
   /** Call it in the database's turn. No editor outlives the data that it was editing. */
   async sweepAfterErasing(query: Query): Promise<void> {
+    delete this.openProblem;
     this.added.clear();
     this.sweeping = this.sweeping.then(() => this.files.removePluginLeftovers());
     await this.beginSweep(query);
@@ -105,6 +113,7 @@ export class Media {
 
   /** Removes the files that nothing names. Never rejects. Do not wait for it in the database's turn. */
   async sweep(): Promise<void> {
+    if (await this.openProblem) return;
     await this.database.read((query) => this.beginSweep(query)).catch(noteError);
     await this.sweeping;
   }

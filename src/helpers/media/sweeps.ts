@@ -6,7 +6,7 @@ import { isPlayable } from '../../models/media/held-files';
 import { mediaIn } from '../../models/media/media';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
-import { Family } from '../family/family';
+
 import { Runs } from '../runs/runs';
 import { Media } from './media';
 
@@ -17,7 +17,6 @@ export class Sweeps {
   private editors = 0;
 
   constructor() {
-    const family = inject(Family);
     const media = inject(Media);
     const clock = inject(Clock);
     const children = inject(Children);
@@ -28,10 +27,7 @@ export class Sweeps {
         debounceTime(SECOND),
         filter(() => this.editors === 0),
       )
-      .subscribe(() => {
-        // A database that did not open names nothing, and its files may be all that is left.
-        void family.loaded.then((problem) => (problem ? undefined : media.sweepAfterEditing()));
-      });
+      .subscribe(() => void media.sweepAfterEditing());
 
     // A run lets go of its files as the child goes through it, and when its day is over.
     const holders = computed(() =>

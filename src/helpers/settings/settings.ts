@@ -11,7 +11,14 @@ export class Settings {
 
   async load(query: Query): Promise<void> {
     const rows = await query<{ name: string; value: string }>('SELECT name, value FROM settings;');
-    this.stored.set(Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value) as unknown])));
+    const values: Record<string, unknown> = {};
+    for (const { name, value } of rows)
+      try {
+        values[name] = JSON.parse(value);
+      } catch {
+        // A damaged setting falls back to its initial value, and must not take the PIN with it.
+      }
+    this.stored.set(values);
   }
 
   get<Name extends SettingName>(name: Name): SettingValues[Name] {

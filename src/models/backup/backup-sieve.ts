@@ -1,31 +1,44 @@
 import * as v from 'valibot';
-import type { Instant } from '../day';
+import { dayOf, type Instant } from '../day';
+import { FORMAT_1_TABLES, format2Row } from '../formats/format-2';
 import type { StoredRow } from '../formats/stored-row';
 import { upgradedRow } from '../formats/upgrades';
+import { EVERY_DAY } from '../routines/schedule';
 import { travellingRows } from './backup';
 import { BackupAudit } from './backup-audit';
-import { ROWS, type Table } from './backup-rows';
-import { type Part, partOf } from './losses';
+import { ROWS, type Table, TABLES } from './backup-rows';
+import { partOf, type Unread } from './losses';
 
 /** The emptiest value of each sort, to stand in for a damaged one. */
-const BLANKS = [null, 0, '?', '[]', '00:00', '23:59'];
+const BLANKS = [null, 0, '?', '[]'];
+/** A routine's two times are checked as a pair, so either or both may be the damaged one. */
+const BLANK_TIMES: readonly StoredRow[] = [
+  { start_time: '00:00' },
+  { end_time: '23:59' },
+  { start_time: '00:00', end_time: '23:59' },
+];
 /** A blank here would give the row to someone else. */
 const IDENTIFIES = /^(id|kind)$|_id$/;
 
 /** Lets into a new backup only the rows that a restore will take, and remembers where it could not. */
 export class BackupSieve {
   private readonly audit: BackupAudit;
-  private readonly damaged = new Set<Part>();
+  private readonly damaged = new Set<Unread>();
 
   /** `format` is the database's, which is an older one if it could not be migrated. */
   constructor(
     private readonly format: number,
-    createdAt: Instant,
+    private readonly createdAt: Instant,
   ) {
     this.audit = new BackupAudit(createdAt);
   }
 
-  get unread(): Part[] {
+  /** Those that the database has, in the order in which to sift them. */
+  get tables(): Table[] {
+    return TABLES.filter((table) => this.format > 1 || FORMAT_1_TABLES.includes(table));
+  }
+
+  get unread(): Unread[] {
     return [...this.damaged];
   }
 
@@ -37,45 +50,58 @@ export class BackupSieve {
     return this.audit.hasChildren;
   }
 
-  noteUnread(table: Table): void {
-    this.damaged.add(partOf(table));
+  noteLostRows(table: Table): void {
+    this.damaged.add(table === 'children' ? 'wholeChild' : partOf(table));
   }
 
-  /** Call it in the order of the tables. */
   sift(table: Table, rows: readonly StoredRow[]): StoredRow[] {
-    return travellingRows(table, rows).flatMap<StoredRow>((stored) => {
-      const row = this.admitted(table, stored);
-      if (row) return row;
-      this.noteUnread(table);
-      // One bad value must not cost a child, and with them all their stars.
-      for (const mended of withOneBlank(table, stored)) {
-        const kept = this.admitted(table, mended);
-        if (kept) return kept;
-      }
-      return [];
+    // The upgrade comes first, since it renames a setting.
+    const upgraded = rows.map((row) => this.upgraded(table, row));
+    return travellingRows(table, upgraded).flatMap<StoredRow>((row) => {
+      if (this.admits(table, row)) return row;
+      // Bad values must not cost a child, and with them all their stars.
+      const mended = mendings(table, row).find((each) => this.admits(table, each));
+      if (mended) this.damaged.add(partOf(table));
+      else this.noteLostRows(table);
+      return mended ?? [];
     });
   }
 
-  private admitted(table: Table, stored: StoredRow): StoredRow | null {
+  private upgraded(table: Table, row: StoredRow): StoredRow {
+    return this.format === 1
+      ? upgradedRow(table, format2Row(table, row, dayOf(this.createdAt)), 2)
+      : upgradedRow(table, row, this.format);
+  }
+
+  private admits(table: Table, row: StoredRow): boolean {
     try {
-      const row = upgradedRow(table, stored, this.format);
       this.audit.check(table, [row]);
-      return row;
+      return true;
     } catch {
-      return null;
+      return false;
     }
   }
 }
 
-function* withOneBlank(table: Table, row: StoredRow): Generator<StoredRow> {
+/** The least changed first. */
+function mendings(table: Table, row: StoredRow): StoredRow[] {
+  const blanks = blanksFor(table, row);
+  // A run without its place would pass for one that has been finished and waits for its cheer.
+  const blanked = { ...row, ...blanks, ...('place' in blanks && { cheer_due: 0 }) };
+  return [blanked, ...(table === 'routines' ? BLANK_TIMES.map((times) => ({ ...blanked, ...times })) : [])];
+}
+
+/** A blank for each wrong value that can have one. A cost cannot: the reward would come to cost less. */
+function blanksFor(table: Table, row: StoredRow): StoredRow {
   const { entries } = ROWS[table] as { entries: Partial<Record<string, v.GenericSchema>> };
-  for (const [column, value] of Object.entries(row)) {
-    const schema = entries[column];
-    // Only a value that is wrong is replaced, or a reward that costs too much would come to cost less.
-    const mayBeWrong = schema && (typeof value === 'string' || !v.is(schema, value));
-    if (!mayBeWrong || IDENTIFIES.test(column)) continue;
-    const [firstChoice = null] = (schema as { options?: (string | number)[] }).options ?? [];
-    for (const blank of new Set([firstChoice, ...BLANKS]))
-      if (v.is(schema, blank)) yield { ...row, [column]: blank };
-  }
+  return Object.fromEntries(
+    Object.entries(row).flatMap(([column, value]) => {
+      const schema = entries[column];
+      if (!schema || v.is(schema, value) || IDENTIFIES.test(column)) return [];
+      const { options = [] } = schema as { options?: (string | number)[] };
+      const choices = column === 'weekdays' ? [EVERY_DAY] : [...options, ...BLANKS];
+      const blank = choices.find((choice): boolean => v.is(schema, choice));
+      return blank === undefined ? [] : [[column, blank] as const];
+    }),
+  );
 }

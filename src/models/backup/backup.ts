@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import { ownerOf } from '../settings/settings';
 import { msg, t } from '../words';
 import { instant, type Table, TABLES } from './backup-rows';
-import { PARTS } from './losses';
+import { UNREAD } from './losses';
 
 // docs/backup.md describes this format.
 
@@ -79,7 +79,7 @@ const WHOLE = v.object({
   createdAt: instant,
   pages: v.array(v.object({ table: v.picklist(TABLES), ...file })),
   media: v.array(v.object({ name: v.pipe(v.string(), v.check(isMediaName)), ...file })),
-  unread: v.optional(v.array(v.picklist(PARTS))),
+  unread: v.optional(v.array(v.picklist(UNREAD))),
   checksum: sha256,
 });
 
@@ -153,11 +153,15 @@ export function isBackupDue(oldestUnsaved: Day | null, today: Day): boolean {
   return oldestUnsaved !== null && oldestUnsaved <= shiftDay(today, -REMINDER_DAYS);
 }
 
-export function describeMedia(names: readonly string[]): string {
+export function describeMedia(names: readonly string[]): string | null {
   const photos = names.filter(isPhoto).length;
+  const voices = names.length - photos;
+  if (names.length === 0) return null;
+  if (voices === 0) return t('With {photos, plural, one {# photo} other {# photos}}.', { photos });
+  if (photos === 0) return t('With {voices, plural, one {# voice-over} other {# voice-overs}}.', { voices });
   return t(
     'With {photos, plural, one {# photo} other {# photos}} and {voices, plural, one {# voice-over} other {# voice-overs}}.',
-    { photos, voices: names.length - photos },
+    { photos, voices },
   );
 }
 

@@ -3,8 +3,12 @@ import { type Message, msg, t } from '../words';
 import type { Table } from './backup-rows';
 
 /** The tables, as a parent would group them. */
-export const PARTS = ['children', 'routines', 'rewards', 'settings', 'history'] as const;
+const PARTS = ['children', 'routines', 'rewards', 'settings', 'history'] as const;
 export type Part = (typeof PARTS)[number];
+
+/** What damage can take from a backup: a child with all that is theirs, or some of a part. */
+export const UNREAD = ['wholeChild', ...PARTS] as const;
+export type Unread = (typeof UNREAD)[number];
 
 const PART_OF: Partial<Record<Table, Part>> = {
   children: 'children',
@@ -18,7 +22,8 @@ const PART_OF: Partial<Record<Table, Part>> = {
   settings: 'settings',
 };
 
-const UNREAD: Record<Part, Message> = {
+const SENTENCES: Record<Unread, Message> = {
+  wholeChild: msg('At least one child could not be read, and is left out with all their routines and stars.'),
   children: msg('Some of a child’s details could not be read, and are left out.'),
   routines: msg('Some of the routines or tasks could not be read, and are left out.'),
   rewards: msg('Some of the rewards could not be read, and are left out.'),
@@ -29,7 +34,7 @@ const UNREAD: Record<Part, Message> = {
 /** What a backup lacks. */
 export interface Losses {
   /** The parts that were damaged on the device. */
-  readonly unread: readonly Part[];
+  readonly unread: readonly Unread[];
   /** The photos and recordings that its rows name, and that it does not hold. */
   readonly missingMedia: readonly string[];
 }
@@ -41,7 +46,7 @@ export function partOf(table: Table): Part {
 /** A sentence for each loss, and none for a whole backup. */
 export function describeLosses({ unread, missingMedia }: Losses): string[] {
   return [
-    ...PARTS.filter((part) => unread.includes(part)).map((part) => t(UNREAD[part])),
+    ...UNREAD.filter((each) => unread.includes(each)).map((each) => t(SENTENCES[each])),
     ...describeMissingMedia(missingMedia),
   ];
 }

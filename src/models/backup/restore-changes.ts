@@ -8,20 +8,31 @@ export interface ChildComparison {
   readonly inBackup: number | null;
 }
 
+const idOf = ({ id }: ChildSummary): string => id;
+const nameOf = ({ name }: ChildSummary): string => name.normalize('NFKC').toLowerCase();
+
 /** The backup's children, then those whom only the device has. */
 export function compareChildren(
   backup: readonly ChildSummary[],
   device: readonly ChildSummary[],
 ): ChildComparison[] {
+  const twins = new Map<ChildSummary, ChildSummary>();
+  const unpaired = new Set(device);
+  // A child who was set up again on a new device has the same name and another id.
+  for (const keyOf of [idOf, nameOf])
+    for (const child of backup.filter((each) => !twins.has(each))) {
+      const twin = [...unpaired].find((each) => keyOf(each) === keyOf(child));
+      if (!twin) continue;
+      twins.set(child, twin);
+      unpaired.delete(twin);
+    }
   return [
-    ...backup.map(({ id, name, stars }) => ({
-      name,
-      onDevice: device.find((child) => child.id === id)?.stars ?? null,
-      inBackup: stars,
+    ...backup.map((child) => ({
+      name: child.name,
+      onDevice: twins.get(child)?.stars ?? null,
+      inBackup: child.stars,
     })),
-    ...device
-      .filter(({ id }) => !backup.some((child) => child.id === id))
-      .map(({ name, stars }) => ({ name, onDevice: stars, inBackup: null })),
+    ...[...unpaired].map(({ name, stars }) => ({ name, onDevice: stars, inBackup: null })),
   ];
 }
 

@@ -1,7 +1,7 @@
 <app-job-progress [label]="t('Backing up')" [job]="job" />
 <p class="problem" role="alert">{{ job.problem() }}</p>
 @if (made(); as made) {
-  <aside class="card" [attr.aria-label]="t('Backup')">
+  <aside #card class="card" tabindex="-1" [attr.aria-label]="t('Backup')">
     <div role="status">
       @switch (made.delivery) {
         @case ('saved') {

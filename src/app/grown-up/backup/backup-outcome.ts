@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  viewChild,
+} from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Backups } from '../../../helpers/backup/backups';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
@@ -15,6 +23,11 @@ import { JobProgress } from './job-progress';
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './backup-outcome.html',
   styles: `
+    :host {
+      display: block;
+      scroll-margin-block: 16px;
+    }
+
     p + p {
       padding-top: 8px;
     }
@@ -27,11 +40,24 @@ import { JobProgress } from './job-progress';
 export class BackupOutcome {
   private readonly backups = inject(Backups);
   private readonly guard = inject(TapGuard);
+  private readonly card = viewChild<ElementRef<HTMLElement>>('card');
   protected readonly t = t;
   protected readonly job = inject(BackingUp);
   protected readonly backUp = injectBackUp();
   protected readonly made = computed(() => (this.job.busy() ? null : this.backups.latest()));
   protected readonly describeLosses = describeLosses;
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    // A page that opens after the backup was saved has no cause to jump to it.
+    const settled = this.made()?.delivery === 'saved' ? this.made() : undefined;
+    afterRenderEffect(() => {
+      if (!this.job.hasNews() || this.made() === settled) return;
+      this.job.problem();
+      this.card()?.nativeElement.focus({ preventScroll: true });
+      host.scrollIntoView({ block: 'nearest' });
+    });
+  }
 
   protected note(delivery: Delivery): void {
     this.guard.sleep();

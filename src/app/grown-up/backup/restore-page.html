@@ -10,7 +10,9 @@
 
   @if (backup(); as backup) {
     <h2 class="section">{{ t('Backup of {when}', { when: describeDateAndTime(backup.createdAt) }) }}</h2>
-    <p class="note">{{ describeMedia(backup.mediaNames) }}</p>
+    @if (describeMedia(backup.mediaNames); as media) {
+      <p class="note">{{ media }}</p>
+    }
     @if (hasFamily() && !isRestored() && !replacing.busy()) {
       <app-restore-comparison [backup]="backup" />
     } @else {

@@ -1,11 +1,13 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { type CheckedBackup, Restores } from '../../../helpers/backup/restores';
+import { UndoToast } from '../undo-toast';
 import { Job } from './job';
 
 /** The restore that is under way. It outlives its page, so that the gate can close without losing the outcome. */
 @Injectable({ providedIn: 'root' })
 export class Restoring {
   private readonly restores = inject(Restores);
+  private readonly undoToast = inject(UndoToast);
   private readonly checked = signal<CheckedBackup | null>(null);
   private readonly restored = signal(false);
 
@@ -24,6 +26,7 @@ export class Restoring {
   }
 
   async restore(backup: CheckedBackup): Promise<void> {
+    this.undoToast.endAll();
     await this.replacing.start(async (onProgress) => {
       await this.restores.restore(backup, onProgress);
       this.restored.set(true);

@@ -11,24 +11,24 @@
     }
   </nav>
 
-  @for (child of children(); track child.id) {
-    <section [attr.aria-label]="child.name">
-      <app-child-card [brief]="children().length > 2" [child]="child" [today]="today.of(child.id)" />
-      @if (routines.of(child.id).some(canTakeStarters)) {
-        <ion-button expand="block" fill="outline" (click)="addStarters(child.id)">{{
-          t('Add starter routines')
-        }}</ion-button>
-        <p class="note">{{ t('Fills the empty routines with everyday tasks, which you can change.') }}</p>
-      }
-    </section>
-  }
+  <app-home-notice>
+    @for (child of children(); track child.id) {
+      <section [attr.aria-label]="child.name">
+        <app-child-card [brief]="children().length > 2" [child]="child" [today]="today.of(child.id)" />
+        @if (routines.of(child.id).some(canTakeStarters)) {
+          <ion-button expand="block" fill="outline" (click)="addStarters(child.id)">{{
+            t('Add starter routines')
+          }}</ion-button>
+          <p class="note">{{ t('Fills the empty routines with everyday tasks, which you can change.') }}</p>
+        }
+      </section>
+    }
 
-  <p class="problem" role="alert">{{ limitProblem() }}</p>
-  <ion-button expand="block" fill="clear" (click)="addChild()"
-    ><app-icon name="plus" />{{ t('Add child') }}</ion-button
-  >
-
-  <app-home-notice />
+    <p class="problem" role="alert">{{ limitProblem() }}</p>
+    <ion-button expand="block" fill="clear" (click)="addChild()"
+      ><app-icon name="plus" />{{ t('Add child') }}</ion-button
+    >
+  </app-home-notice>
 </ion-content>
 
 <ion-footer class="ion-no-border">

@@ -46,6 +46,14 @@
       </div>
     </aside>
   }
+}
+@if (notice() === 'missingMedia' && saving.problem(); as problem) {
+  <p class="problem" role="alert">{{ problem }}</p>
+}
+
+<ng-content />
+
+@switch (notice()) {
   @case ('backupDue') {
     <aside class="card" [attr.aria-label]="t('Backup')">
       <p>
@@ -82,6 +90,6 @@
     </aside>
   }
 }
-@if (saving.problem(); as problem) {
+@if (notice() !== 'missingMedia' && saving.problem(); as problem) {
   <p class="problem" role="alert">{{ problem }}</p>
 }

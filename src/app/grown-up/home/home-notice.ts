@@ -27,7 +27,7 @@ import { Restoring } from '../backup/restoring';
 import { PIN_URL } from '../links';
 import { Opens } from '../opens';
 
-/** The one quiet card on Grown-up Home. It blocks nothing. */
+/** The one quiet card on Grown-up Home. It blocks nothing. News goes above the content, and advice below it. */
 @Component({
   selector: 'app-home-notice',
   imports: [IonButton, BackupOutcome, InstallSteps, JobProgress, Opens],

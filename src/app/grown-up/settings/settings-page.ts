@@ -1,13 +1,15 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { version } from '../../../../package.json';
+import { Backups } from '../../../helpers/backup/backups';
 import { FreshStart } from '../../../helpers/family/fresh-start';
 import { Gate } from '../../../helpers/gate/gate';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { Settings } from '../../../helpers/settings/settings';
+import { describeDateAndTime } from '../../../models/day';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
@@ -19,6 +21,7 @@ import { DEFAULT_TIMES_URL, GROWN_UP_HOME, PIN_URL } from '../links';
 import { OnlineSection } from '../online/online-section';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
+import { UndoToast } from '../undo-toast';
 
 @Component({
   selector: 'app-settings-page',
@@ -41,8 +44,10 @@ export class SettingsPage {
   private readonly backingUp = inject(BackingUp);
   private readonly freshStart = inject(FreshStart);
   private readonly restoring = inject(Restoring);
+  private readonly undoToast = inject(UndoToast);
   private readonly leaveFor = injectLeaveFor();
   protected readonly t = t;
+  protected readonly backups = inject(Backups);
   protected readonly gate = inject(Gate);
   protected readonly settings = inject(Settings);
 
@@ -52,6 +57,12 @@ export class SettingsPage {
   protected readonly defaultTimesUrl = DEFAULT_TIMES_URL;
 
   protected readonly version = version;
+  protected readonly lastBackup = computed(() => {
+    const instant = this.backups.lastMade();
+    return instant
+      ? t('The last saved backup is from {when}.', { when: describeDateAndTime(instant) })
+      : t('No backup has been saved.');
+  });
 
   protected async setSound(toggle: IonToggle): Promise<void> {
     const saved = await this.saving.run(this.settings.save('soundOn', toggle.checked));
@@ -59,6 +70,7 @@ export class SettingsPage {
   }
 
   protected async deleteEverything(): Promise<void> {
+    this.undoToast.endAll();
     const erasing = this.freshStart.eraseEverything();
     if (!(await this.saving.run(erasing))) return;
     this.backingUp.forget();
