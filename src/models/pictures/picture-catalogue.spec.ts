@@ -95,6 +95,12 @@ describe('searching', () => {
     ['Take off your shoes', 'shoes-off'],
     ['teeth', 'toothbrush'],
     ['zipping', 'zip'],
+    ['turn off tablet', 'computer'],
+    ['Turn off the TV', 'television'],
+    ['Take your tablet', 'medicine'],
+    ['Wait your turn', 'wait'],
+    ['take turns', 'wait'],
+    ['glass of milk', 'milk'],
     ['Extra screen time', 'television'],
   ])('for %j, puts %s first', (typed, picture) => {
     expect(found(typed)[0]).toBe(picture);
@@ -104,6 +110,7 @@ describe('searching', () => {
     ['  PÓTTY ', ['potty']],
     ['ｉｎｈａｌｅｒ', ['inhaler']],
     ['asthma', ['inhaler']],
+    ['put on glasses', ['glasses']],
     ['diaper', ['nappy']],
     ['nappies', ['nappy']],
     ['pajamas', ['pyjamas']],

@@ -24,7 +24,7 @@ const WEIGHTS = { label: 3, otherWords: 2.2, title: 2 };
 
 /** Words that find no picture beside a more telling one. They only settle a close call: "shoes off", "shoes on". */
 const FILLERS = msg(
-  'a an and or the my your his her their some to on off in into out up down of for with at before after put go get have do take say use see time',
+  'a an and or the my your his her their some to on off in into out up down of for with at before after put go get have do take say use see time turn wear bring find give keep',
 );
 const FILLER_SHARE = 0.1;
 

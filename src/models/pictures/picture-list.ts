@@ -136,7 +136,7 @@ export const PICTURE_LIST: readonly Group[] = [
       books: [msg('Books'), msg('library practice')],
       letters: [msg('Letters'), msg('abc spelling phonics alphabet practice')],
       numbers: [msg('Numbers'), msg('maths counting sums abacus practice')],
-      computer: [msg('Computer'), msg('laptop tablet ipad')],
+      computer: [msg('Computer'), msg('laptop tablet ipad off')],
       keyboard: [msg('Piano'), msg('keyboard instrument lesson practice')],
       guitar: [msg('Guitar'), msg('music instrument lesson practice')],
       violin: [msg('Violin'), msg('fiddle viola cello music instrument lesson practice')],
@@ -157,7 +157,7 @@ export const PICTURE_LIST: readonly Group[] = [
       blocks: [msg('Blocks'), msg('bricks lego toys play')],
       puzzle: [msg('Puzzle'), msg('jigsaw')],
       paints: [msg('Paints'), msg('art craft colouring coloring drawing painting')],
-      television: [msg('TV'), msg('television telly screen cartoons watch tablet ipad')],
+      television: [msg('TV'), msg('television telly screen cartoons watch tablet ipad off')],
     },
   },
   {

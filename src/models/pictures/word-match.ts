@@ -15,7 +15,11 @@ export interface Word {
   readonly forms: readonly string[];
 }
 
+/** These end like a plural, but are not more of the shorter word. */
+const WHOLE_WORDS = ['glasses', 'shorts', 'tights'];
+
 export function withForms(text: string): Word {
+  if (WHOLE_WORDS.includes(text)) return { text, forms: [text] };
   const stem = text.replace(/(?<=...)(ies|es|(?<!s)s|ing|ed)$/, '');
   const ending = text.slice(stem.length);
   if (ending === '' || ending === 's') return { text, forms: [text, stem] };
