@@ -94,6 +94,7 @@ test('ordinary pictures work, and other files get a message and cost nothing', a
     [Buffer.from('Milk, eggs, shoes'), 'This file is not a picture'],
     [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 'cannot open HEIC photos'],
     [svg('<'), 'This file is not a picture'],
+    [svg(''), 'This drawing does not say what size it is.'],
     [blackPng(23_000, 23_000), 'This picture has 529 megapixels.'],
   ]) {
     await chooseFile(app, 'Choose photo', file);

@@ -33,8 +33,8 @@ export async function redraw(
   const bytes = new Uint8Array(await picture.arrayBuffer().catch(refuseUnreadable));
   const file = pictureFileOf(bytes);
   refuseAny(pixelsProblem(file));
-  const { image, orientation } = await decode(bytes, file.format).catch(() => {
-    throw new Refusal(undecodableProblem(bytes));
+  const { image, orientation } = await decode(bytes, file.format).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : new Refusal(undecodableProblem(bytes));
   });
   const drawing = plan({ width: image.width, height: image.height }, orientation);
   const canvas = draw(image, drawing);
@@ -77,15 +77,19 @@ async function decodeSvg(text: string): Promise<HTMLImageElement> {
 function sizeOf(svg: SVGSVGElement): Size {
   const box = svg.hasAttribute('viewBox') ? svg.viewBox.baseVal : null;
   if (box?.width && box.height) return { width: box.width, height: box.height };
-  // A browser draws an image of no size 300 by 150.
-  const lengthOf = ({ baseVal: length }: SVGAnimatedLength, otherwise: number): number => {
+  const lengthOf = ({ baseVal: length }: SVGAnimatedLength): number => {
     // Outside a page, asking for the value of a relative length throws.
-    if (length.unitType === SVGLength.SVG_LENGTHTYPE_PERCENTAGE) return otherwise;
+    if (length.unitType === SVGLength.SVG_LENGTHTYPE_PERCENTAGE) return 0;
     if (length.unitType === SVGLength.SVG_LENGTHTYPE_EMS) return length.valueInSpecifiedUnits * 16;
     if (length.unitType === SVGLength.SVG_LENGTHTYPE_EXS) return length.valueInSpecifiedUnits * 8;
-    return length.value || otherwise;
+    return length.value;
   };
-  return { width: lengthOf(svg.width, 300), height: lengthOf(svg.height, 150) };
+  const size = { width: lengthOf(svg.width), height: lengthOf(svg.height) };
+  if (size.width > 0 && size.height > 0) return size;
+  // A browser would crop it to 300 by 150. Measuring it means putting it in the page, where its scripts would run.
+  throw new Refusal(
+    t('This drawing does not say what size it is. Take a screenshot of it, and choose that.'),
+  );
 }
 
 function draw(image: CanvasImageSource, drawing: Drawing): HTMLCanvasElement | null {
