@@ -1,13 +1,25 @@
-import { booleanAttribute, ChangeDetectionStrategy, Component, input, output, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  booleanAttribute,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  input,
+  output,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { FormControl, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
+import { componentOnReady } from '@ionic/core/components';
 import { deleteWordProblem } from '../../models/text';
 import { t } from '../../models/words';
 import { Autofocus } from './autofocus';
 import { obeys, problemOf } from './editing/form-rules';
+import { focusOn } from './focus-mover';
 
 /** Erasing history takes a typed word, which a child who got past the gate cannot stumble on. */
 @Component({
@@ -41,9 +53,11 @@ import { obeys, problemOf } from './editing/form-rules';
     } @else {
       <div>
         @if (prominent()) {
-          <ion-button (click)="asking.set(true)">{{ action() }}</ion-button>
+          <ion-button #opener (click)="asking.set(true)">{{ action() }}</ion-button>
         } @else {
-          <ion-button fill="clear" color="danger" (click)="asking.set(true)">{{ action() }}</ion-button>
+          <ion-button #opener fill="clear" color="danger" (click)="asking.set(true)">{{
+            action()
+          }}</ion-button>
         }
       </div>
     }
@@ -72,7 +86,18 @@ export class DeleteSection {
   protected readonly word = new FormControl('', obeys(deleteWordProblem));
   protected readonly problemOf = problemOf;
 
+  private readonly opener = viewChild<unknown, ElementRef<HTMLElement>>('opener', { read: ElementRef });
+  private wasCancelled = false;
+
+  constructor() {
+    afterRenderEffect(() => {
+      const opener = this.opener()?.nativeElement;
+      if (opener && this.wasCancelled) componentOnReady(opener, () => focusOn(opener));
+    });
+  }
+
   protected cancel(): void {
+    this.wasCancelled = true;
     this.asking.set(false);
     this.word.reset('');
   }

@@ -19,6 +19,7 @@ import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
 import { injectWrapInIonApp } from './one-ion-app';
 import { AdSlot } from './online/ad-slot';
+import { keepFocusInPages } from './page-focus';
 
 /** Leaving grown-up mode destroys this shell, and with it Ionic's whole stack of pages. */
 @Component({
@@ -51,6 +52,7 @@ export class GrownUpShell implements OnInit {
     effect(() => {
       if (this.access.state() === 'asking') leaveFor(gateUrl(untracked(() => router.url)));
     });
+    keepFocusInPages();
     inject(Tips).resumePending();
     // Any grown-up page may have taken away the last use of a photo or recording.
     const sweeps = inject(Sweeps);

@@ -22,7 +22,7 @@ import { t } from '../../models/words';
             ><ion-back-button [attr.aria-label]="t('Back')" [text]="backText" [defaultHref]="url"
           /></ion-buttons>
         }
-        <ion-title role="heading" aria-level="1">{{ heading() }}</ion-title>
+        <ion-title role="heading" aria-level="1" tabindex="-1">{{ heading() }}</ion-title>
         <ion-buttons slot="end"><ng-content /></ion-buttons>
       </ion-toolbar>
       @if (about(); as about) {
@@ -58,6 +58,11 @@ import { t } from '../../models/words';
     .md .about {
       margin-inline-start: 72px;
       text-align: start;
+    }
+
+    /* It takes the focus only as a place to start from. */
+    ion-title:focus {
+      outline: none;
     }
 
     ion-buttons[slot='end'] {
