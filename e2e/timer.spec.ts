@@ -131,6 +131,24 @@ test("a sibling's timer keeps the picker awake, and its end is named there once"
   expect([ends().length, (await tones()).length]).toEqual([1, 1]);
 });
 
+test("the grown-up's question is spoken, keeps the task's picture and shows the timer's end", async ({
+  app,
+  page,
+}) => {
+  const tasks = [{ title: 'Brush', picture: 'toothbrush', timerSeconds: 60, withGrownUp: true }] as const;
+  const phone = await Phone.around(page, familyFile({ name: 'Kit', tasks: [...tasks] }));
+  await app.open();
+  await app.tap('Start', 'Start timer', 'Done with a grown-up');
+  await expect.poll(() => phone.spoken.at(-1)).toBe('Ask a grown-up.');
+  await expect(page.locator('.asked-about img')).toHaveAttribute('src', 'pictures/toothbrush.svg');
+  await page.clock.fastForward(60_000);
+  await expect(page.locator('app-timer-notice img')).toBeVisible();
+  await expect.poll(() => phone.spoken.at(-1)).toBe(TIMES_UP);
+  await app.tap('Back');
+  await expect.poll(() => phone.spoken.at(-1)).toBe('Brush');
+  await expect(app.text(TIMES_UP)).toHaveCount(1);
+});
+
 test('an end that came while the app was closed is spoken after its task', async ({ app, page }) => {
   const phone = await Phone.around(page, familyFile({ name: 'Kit', tasks: timed(60) }));
   await app.open();

@@ -17,6 +17,31 @@ app-star-total {
   margin-inline-end: var(--gap);
 }
 
+/* In the bar, where it takes no height from the question or the keyboard. */
+.asked-about {
+  display: grid;
+  place-items: center;
+  width: var(--control);
+  height: var(--control);
+  margin-inline: auto;
+  border-radius: 50%;
+  background: var(--plate);
+}
+
+/* Balances the arrow, so that the picture is in the middle. */
+.bar:has(.asked-about)::after {
+  width: var(--control);
+  content: '';
+}
+
+.asked-about app-picture {
+  width: 70%;
+}
+
+.asked-about app-picture.photo {
+  width: 95%;
+}
+
 .speaker,
 app-sibling-swap {
   position: absolute;

@@ -4,7 +4,10 @@
   @let progress = progressOf(run);
   <main class="screen" [attr.data-tint]="tint()">
     @if (askingGrownUp()) {
-      <div class="bar"><app-back-arrow (back)="askingGrownUp.set(false)" /></div>
+      <div class="bar">
+        <app-back-arrow (back)="backToTask()" />
+        <div class="asked-about"><app-picture [look]="task" /></div>
+      </div>
       <app-gate-question strict (passed)="finish(run, task, 'grownUp')">{{
         t('A grown-up says when “{title}” is done', { title: task.title })
       }}</app-gate-question>
@@ -57,7 +60,7 @@
             [canSkip]="canSkip(run)"
             (next)="nextStep(task)"
             (done)="finish(run, task, 'child')"
-            (askGrownUp)="askingGrownUp.set(true)"
+            (askGrownUp)="askGrownUp()"
             (skip)="skip(task)"
           >
             @if (burst(); as paid) {

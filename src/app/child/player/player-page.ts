@@ -35,12 +35,13 @@ import {
   type TimerChange,
 } from '../../../models/runs/run';
 import { type QueuedTask, type RunKey, sameRun } from '../../../models/runs/run-record';
-import { phrasesOf } from '../../../models/speech/phrase';
+import { appPhrases, phrasesOf } from '../../../models/speech/phrase';
 import { LOOK_MS } from '../../../models/taps/press';
 import { t } from '../../../models/words';
 import { BackArrow } from '../../back-arrow';
 import { GateQuestion } from '../../gate/gate-question';
 import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
 import { CalmIcon } from '../calm-icon';
 import { ChildNavigation } from '../child-navigation';
 import { type ChildPage, ChildShell } from '../child-shell';
@@ -65,6 +66,7 @@ import { WhoseTurn } from './whose-turn';
     Dots,
     GateQuestion,
     Icon,
+    PictureView,
     RingTimer,
     SiblingSwap,
     StarBurst,
@@ -126,12 +128,20 @@ export class PlayerPage implements ChildPage {
       return run !== undefined && isAtIt(run, this.clock.now());
     });
     sleepOnChange(this.askingGrownUp);
-    effect((onCleanup) => {
+    effect(() => {
       this.place();
-      const key = this.key();
+      this.key();
       untracked(() => {
         guard.sleep(LOOK_MS);
         this.announce();
+      });
+    });
+    effect((onCleanup) => {
+      this.place();
+      const key = this.key();
+      // The question hides the task's own timer, so its end needs the notice.
+      if (this.askingGrownUp()) return;
+      untracked(() => {
         if (this.isPlaying()) onCleanup(announcements.enter({ name: 'task', key }));
       });
     });
@@ -151,6 +161,17 @@ export class PlayerPage implements ChildPage {
 
   protected canRead(task: QueuedTask): boolean {
     return this.speech.canSay(this.child(), phrasesOf(task, task.step));
+  }
+
+  protected askGrownUp(): void {
+    this.askingGrownUp.set(true);
+    this.speech.announce(this.child(), appPhrases(t('Ask a grown-up.')));
+  }
+
+  protected backToTask(): void {
+    this.askingGrownUp.set(false);
+    this.announced = undefined;
+    this.announce();
   }
 
   protected async finish(run: Run, task: QueuedTask, by: Finisher): Promise<void> {
