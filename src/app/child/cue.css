@@ -1,6 +1,6 @@
 .frame {
   /* The third term keeps the plate clear of the controls in the corners. */
-  --size: min(92cqw, 100cqh, 71cqw + 71cqh - var(--control) * 2.25, 620px);
+  --size: min(92cqw, 100cqh, 71cqw + 71cqh - var(--control) * 2.25, var(--most, 620px));
   --frame-width: min(100cqw, var(--size) + 140px);
   --frame-height: min(100cqh, var(--size) + 56px);
   position: relative;
@@ -29,6 +29,11 @@ app-picture {
 /* A photo fills the plate up to its rim. */
 app-picture.photo {
   width: 95%;
+}
+
+/* A timer's ring must not cover the corners of a picture that is shown whole. */
+.frame:has(app-timer-ring, app-ring-timer) app-picture.photo {
+  width: 86%;
 }
 
 app-buddy {

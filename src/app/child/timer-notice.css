@@ -26,12 +26,30 @@ app-avatar {
   background: #fffdf7;
 }
 
-.who {
-  display: flex;
+/* A short name keeps its width, and only long ones share what is left. */
+.names {
+  display: grid;
+  flex: none;
+  grid-auto-columns: var(--picture) minmax(0, max-content);
+  grid-auto-flow: column;
   align-items: center;
   gap: 0.25em;
-  min-width: var(--picture);
   max-width: 40%;
+}
+
+:host(.several) {
+  --picture: clamp(24px, 4.4vh, 56px);
+  flex-wrap: wrap;
+  row-gap: 0.15em;
+}
+
+:host(.several) .names {
+  max-width: 100%;
+  font-size: 0.85em;
+}
+
+bdi:not(:last-child) {
+  margin-inline-end: 0.3em;
 }
 
 bdi {
@@ -42,10 +60,9 @@ bdi {
   white-space: nowrap;
 }
 
-.who:only-of-type {
-  flex: none;
-}
-
 p {
+  display: flex;
+  align-items: center;
+  gap: 0.5em;
   margin: 0;
 }

@@ -24,19 +24,22 @@ const MOST_SHOWN = 3;
   selector: 'app-timer-notice',
   imports: [AvatarView],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { 'aria-live': 'polite', '[class.showing]': 'ended().length > 0' },
+  host: {
+    'aria-live': 'polite',
+    '[class.showing]': 'ended().length > 0',
+    '[class.several]': 'ended().length > 1',
+  },
   styleUrl: './timer-notice.css',
   template: `
     @if (ended().length > 0) {
-      <img [src]="art.timesUp" alt="" />
       @if (children().length > 1) {
-        @for (child of ended(); track $index) {
-          <span class="who"
-            ><app-avatar [child]="child" /><bdi>{{ child.name }}</bdi></span
-          >
-        }
+        <div class="names">
+          @for (child of ended(); track $index) {
+            <app-avatar [child]="child" /><bdi>{{ child.name }}</bdi>
+          }
+        </div>
       }
-      <p>{{ t(timesUp) }}</p>
+      <p><img [src]="art.timesUp" alt="" />{{ t(timesUp) }}</p>
     }
   `,
 })

@@ -23,6 +23,11 @@ app-timer-ring {
   margin: auto;
 }
 
+/* The ring stays clear of the jar's side, or else of its lower corner. */
+.scene:has(app-timer-ring):has(app-jar) {
+  --most: max(100cqw - max(122px, 36vmin), 71cqw + 71cqh - max(214px, 64vmin));
+}
+
 /* On the side away from the jar. */
 .medal {
   position: absolute;

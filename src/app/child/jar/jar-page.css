@@ -23,8 +23,9 @@ p {
   flex-wrap: wrap;
   justify-content: center;
   gap: var(--gap);
+  width: 100%;
   max-width: calc(4 * var(--tile) + 3 * var(--gap) + 1px);
-  margin-inline: auto;
+  margin: 0 auto 8px;
 }
 
 .goals button {
@@ -44,22 +45,30 @@ app-picture.photo {
   width: 82%;
 }
 
+/* Only words tell these apart, so they take the row's spare width and a second line. */
 .goals .alike {
+  flex-grow: 1;
   align-content: center;
+  max-width: calc(var(--tile) * 1.5);
   overflow: hidden;
+  border-radius: calc(var(--tile) * 0.26);
 }
 
 .alike app-picture {
-  width: 54%;
+  width: calc(var(--tile) * 0.46);
 }
 
 bdi {
-  max-width: calc(var(--tile) - 10px);
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  max-width: calc(100% - 10px);
   overflow: hidden;
   color: #3d3450;
   font-size: max(12px, var(--tile) * 0.14);
+  line-height: 1.1;
+  overflow-wrap: normal;
   text-overflow: ellipsis;
-  white-space: nowrap;
 }
 
 .goals button[aria-pressed='true'] {
