@@ -41,12 +41,10 @@ export interface Garden {
 }
 
 export type GardenChange =
-  | { readonly type: 'watered' | 'none' }
+  | { readonly type: 'watered' }
+  | { readonly type: 'none'; readonly doneAgain: boolean }
   | { readonly type: 'grew'; readonly plant: Plant }
   | { readonly type: 'visited'; readonly visitor: Visitor };
-
-/** A run that is done again changes nothing. */
-export const AGAIN: GardenChange = { type: 'none' };
 
 export function gardenAfter(runs: number): Garden {
   const milestones = Math.floor(runs / RUNS_PER_STAGE);
@@ -86,7 +84,7 @@ const ARRIVALS: Record<VisitorKind, Message> = {
 export function describeChange(change: GardenChange): string {
   switch (change.type) {
     case 'none':
-      return t('You did it again!');
+      return change.doneAgain ? t('You did it again!') : t('You did it!');
     case 'watered':
       return t('You watered your garden!');
     case 'grew':

@@ -14,7 +14,7 @@ import {
   startNow,
   useChanges,
 } from './run-corrections';
-import { closedAs, starsOf } from './run-record';
+import { closedAs, endedWithRepeat, starsOf } from './run-record';
 import { runOf } from './run-tasks';
 import { startTimer } from './timer';
 
@@ -200,4 +200,12 @@ describe('Do again', () => {
     const run = skipTask(doAgain(finishTask(start(A, B), 'A', now), all, [A], now), 'A', now);
     expect(finishTask(run, 'B', now).grownAt).toBe(now);
   });
+});
+
+it('says that a run was done again only when its latest Done was a repeat', () => {
+  const cheered = afterCheer(finishAll(letGo(start(A, B), 'B', now)), now);
+  const repeated = afterCheer(finishTask(doAgain(cheered, morning(A, B), [A], now), 'A', now + 1), now);
+  const putBackAndDone = finishTask(putBack(repeated, morning(A, B), 'B', now), 'B', now + 2);
+  expect([cheered, repeated, putBackAndDone].map(endedWithRepeat)).toEqual([false, true, false]);
+  expect(starsOf(putBackAndDone)).toBe(4);
 });

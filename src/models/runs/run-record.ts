@@ -123,3 +123,11 @@ export function starsOf({ closed }: RunRecord): number {
 export function lastDoneAt(record: RunRecord): Instant {
   return Math.max(...doneIn(record).map(({ closedAt }) => closedAt));
 }
+
+/** Whether the latest Done was of a task that had been done before. */
+export function endedWithRepeat({ closed }: RunRecord): boolean {
+  const done = closed.filter(({ outcome }) => outcome === 'done');
+  return done.some(
+    ({ repeatedAt }) => repeatedAt !== null && done.every(({ closedAt }) => closedAt <= repeatedAt),
+  );
+}

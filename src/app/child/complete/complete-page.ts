@@ -6,10 +6,10 @@ import { Runs } from '../../../helpers/runs/runs';
 import { Speech } from '../../../helpers/speech/speech';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
-import { AGAIN, describeChange, gardenAfter, latestChange } from '../../../models/garden/garden';
+import { describeChange, gardenAfter, type GardenChange, latestChange } from '../../../models/garden/garden';
 import { describeLevel, labelOfJar, levelOf } from '../../../models/rewards/jar';
 import { gardenRunsAt, starsOn } from '../../../models/runs/earnings';
-import { type RunKey, starsOf } from '../../../models/runs/run-record';
+import { endedWithRepeat, type RunKey, starsOf } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
@@ -78,7 +78,10 @@ export class CompletePage implements ChildPage, OnInit {
   protected readonly garden = computed(() =>
     gardenAfter(gardenRunsAt(this.run(), this.runs.earningsOf(this.child().id), this.recentRuns())),
   );
-  protected readonly news = computed(() => (this.run()?.repeated ? AGAIN : latestChange(this.garden())));
+  protected readonly news = computed((): GardenChange => {
+    const run = this.run();
+    return run?.repeated ? { type: 'none', doneAgain: endedWithRepeat(run) } : latestChange(this.garden());
+  });
   protected readonly words = computed(() => describeChange(this.news()));
   protected readonly starsToday = computed(() =>
     t('{count, plural, one {# star} other {# stars}} today', {
