@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { PhoneSqlite } from '../src/helpers/database/phone-sqlite.fixture';
 import { familyFile, seededRandom } from '../src/helpers/family/family-file.fixture';
-import { FORMAT } from '../src/models/formats/upgrades';
+import { FORMAT } from '../src/models/formats/format';
 import { App, expect, test, THREE_TASKS } from './support/app';
 import { Phone } from './support/phone';
 import { evictStore, storedFile } from './support/web-store';

@@ -6,7 +6,7 @@ import { ROWS } from '../../models/backup/backup-rows';
 import { describeLosses } from '../../models/backup/losses';
 import { compareChildren, describeSetbacks } from '../../models/backup/restore-changes';
 import { HOUR } from '../../models/day';
-import { FORMAT } from '../../models/formats/upgrades';
+import { FORMAT } from '../../models/formats/format';
 import { MIGRATIONS } from '../database/migrations';
 import { allRows, fullFamily } from '../family/full-family.fixture';
 import { Media } from '../media/media';

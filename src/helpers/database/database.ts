@@ -4,9 +4,10 @@ import { Clock } from '../clock';
 import { noteError } from '../errors';
 import { connect } from './connection';
 import { hadFamily } from './family-mark';
-import { migrate } from './migrations';
+
 import type { Connection, Query, Statement, WriteOptions } from './sql';
 import { readTableNames } from './tables';
+import { bringUpToDate } from './up-to-date';
 
 /** What to store, and how to show it once it is stored. */
 export interface Change {
@@ -89,7 +90,7 @@ export class Database {
 
   private async open(connecting: Promise<Connection>): Promise<Connection> {
     const connection = await connecting;
-    await migrate(connection, dayOf(this.clock.now()));
+    await bringUpToDate(connection, dayOf(this.clock.now()));
     return connection;
   }
 

@@ -6,7 +6,8 @@ import { type Connection, type Query, sql, type Statement } from './sql';
 /**
  * Entry n takes the format from version n to n + 1. Never edit a released entry, and only add:
  * foreign keys stay on, so rebuilding a table would cascade away the history below it.
- * * Its rows are then rewritten as `models/formats/` says. A statement's one `?` is bound to the date of the upgrade.
+ * Its rows are then rewritten as `models/formats/` says.
+ * A statement's one `?` is bound to the date of the upgrade.
  */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { type Day, dayOf, type Instant, shiftDay } from '../day';
 import type { StoredRow } from '../formats/stored-row';
-import { FORMAT } from '../formats/upgrades';
+import { FORMAT } from '../formats/format';
 import { isMediaName, isPhoto } from '../media/media';
 import { Refusal } from '../refusal';
 import { ownerOf } from '../settings/settings';

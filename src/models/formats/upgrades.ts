@@ -1,8 +1,6 @@
+import { FORMAT } from './format';
 import { TO_FORMAT_3 } from './format-3';
 import type { Rewrite, StoredRow } from './stored-row';
-
-/** The format of the database and of backups. */
-export const FORMAT = 3;
 
 /** By the format that they lead to. */
 export const REWRITES: Readonly<Record<number, readonly Rewrite[]>> = { 3: TO_FORMAT_3 };

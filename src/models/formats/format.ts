@@ -1,0 +1,2 @@
+/** The format of the database and of backups. */
+export const FORMAT = 3;
