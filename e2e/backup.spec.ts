@@ -299,8 +299,8 @@ test('on a small phone, each outcome comes into view, and a restore ends the off
   await expect(card).toBeFocused();
   await app.tap('Delete all data');
   await expect(app.text('The last saved backup is from 11 January 2027')).toBeVisible();
-  await app.tap('Back');
-  await expect(app.text('Backup made.').filter({ visible: true })).toBeInViewport();
+  await app.backToGrownUpHome();
+  await expect(app.text('Backup made.')).toBeInViewport();
 
   await app.openRoutine('Morning');
   await app.tap(/^Get dressed/, 'Delete task');

@@ -154,6 +154,7 @@ test('a task with a grown-up that was never done is marked next morning, until Y
   await expect(app.button('Grown-ups')).toHaveAccessibleDescription('A task is waiting for a grown-up');
   await app.enterGrownUpMode();
   await app.tap(/“Medicine” was not done yesterday/, 'Yesterday');
+  await app.expectHeading('Yesterday');
   await expect(row(app, 'Medicine')).toContainText('Skipped at 07:30 · Not done');
   await app.backToChildMode();
   await expect(app.button('Grown-ups')).toHaveAccessibleDescription('');

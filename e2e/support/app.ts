@@ -97,6 +97,7 @@ export class App {
       }).toPass({ intervals: [10], timeout: 15_000 });
       await button.tap();
     }
+    await this.settle();
   }
 
   /** Waits until the browser has stored what it was given. */
