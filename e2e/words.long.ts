@@ -46,6 +46,12 @@ test('with every word lengthened and the page mirrored, no screen has English le
     await page.locator(selector).filter({ visible: true }).first().click();
   };
 
+  const product = async () => {
+    const words = (await page.locator('#gate-prompt').textContent()).split(/[ ?]/);
+    const [a, b] = words.map((word) => FACTORS.indexOf(word) + 6).filter((factor) => factor >= 6);
+    return a * b;
+  };
+
   await app.open();
   await expect(page.locator('html')).toHaveCSS('direction', 'rtl');
   await look('welcome');
@@ -77,9 +83,7 @@ test('with every word lengthened and the page mirrored, no screen has English le
   await press('.big');
   await page.locator('app-grown-up-lock button').press('Enter');
   await look('gate', '.answers');
-  const words = (await page.locator('#gate-prompt').textContent()).split(/[ ?]/);
-  const [a, b] = words.map((word) => FACTORS.indexOf(word) + 6).filter((factor) => factor >= 6);
-  await press(`.answers button:text-is("${a * b}")`);
+  await press(`.answers button:text-is("${await product()}")`);
   await look('grown-up-home', 'app-grown-up-home-page');
 
   const [{ id: taskId }] = await app.rows(
@@ -102,6 +106,12 @@ test('with every word lengthened and the page mirrored, no screen has English le
     'task-editor': `child/child-00/morning/task/${taskId}`,
   })) {
     await go(`/grown-up/${path}`);
+    if (name === 'pin') {
+      await look('check', 'ion-modal input');
+      await page.locator('ion-modal input').fill(String(await product()));
+      await press('ion-modal .big');
+      await expect(page.locator('ion-modal')).toHaveCount(0);
+    }
     const shown = `app-${name}-page${PAGE}`;
     await look(name, `${shown} ion-content`);
     for (const fold of await page.locator(`${shown} [aria-expanded=false]`).elementHandles())

@@ -151,6 +151,7 @@ export class App {
   async passCheck() {
     await expect(this.field('Answer')).toBeFocused();
     await this.answerGate();
+    await expect(this.page.getByRole('dialog', { name: 'Grown-ups only' })).toHaveCount(0);
   }
 
   async enterGrownUpMode() {

@@ -21,7 +21,7 @@ const LABELS = {
   styleUrl: './routine-card.css',
   template: `
     @let name = routine().name;
-    <section class="card" [attr.aria-label]="name">
+    <section class="card" [attr.aria-label]="name" [attr.tabindex]="isRecord() ? 0 : null">
       <div class="row">
         <img class="thumb" [src]="art.picture(routine().picture)" alt="" />
         <div>
@@ -70,6 +70,8 @@ export class RoutineCard {
   readonly summary = input.required<string>();
   readonly tasks = input.required<readonly TaskRow[]>();
   readonly action = input<RoutineToday['action']>(null);
+  /** With no button on its page, the card takes the focus so that a keyboard can scroll. */
+  readonly isRecord = input(false);
   readonly chosen = output();
   readonly taskChosen = output<TaskRow>();
 

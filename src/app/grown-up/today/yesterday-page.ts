@@ -22,7 +22,12 @@ import { RoutineCard } from './routine-card';
         <p class="problem" role="alert">{{ t('Yesterday could not be read. Go back and open it again.') }}</p>
       } @else if (reading.value(); as entries) {
         @for (entry of entries; track entry.routine.routineId) {
-          <app-routine-card [routine]="entry.routine" [summary]="entry.summary" [tasks]="entry.tasks" />
+          <app-routine-card
+            [routine]="entry.routine"
+            [summary]="entry.summary"
+            [tasks]="entry.tasks"
+            [isRecord]="true"
+          />
         } @empty {
           <p class="card">{{ t('Nothing was planned or done yesterday.') }}</p>
         }
