@@ -22,7 +22,9 @@ export default defineConfig({
     actionTimeout: 15_000,
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts', grepInvert: /@long/, use: { reducedMotion: 'reduce' } },
+    { name: 'flows', testMatch: '*.spec.ts', grepInvert: /@long|@slow/, use: { reducedMotion: 'reduce' } },
+    // `npm run test:long` runs the next two. Only `long` plays with animations.
+    { name: 'slow', testMatch: '*.spec.ts', grep: /@slow/, use: { reducedMotion: 'reduce' } },
     { name: 'long', testMatch: ['*.spec.ts', '*.long.ts'], grep: /@long|\.long\.ts/ },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { launchOptions: launchOptions() } },
   ],

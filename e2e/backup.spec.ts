@@ -26,7 +26,7 @@ async function backupOfKit(app: App) {
   return (await downloadBackup(app)).buffer;
 }
 
-test('a family goes from Android to the web, through Delete all data, and on to an iPhone', async ({
+test('a family goes from Android to the web, through Delete all data, and on to an iPhone @slow', async ({
   app,
   browser,
   origin,
@@ -191,6 +191,8 @@ for (const state of ['sound', 'damaged'])
 
 test('lost, cut and damaged data each say so, and are restored through the gate', async ({ app, page }) => {
   const zip = await backupOfKit(app);
+  // An app that is still open would store the family again.
+  await page.goto(`${app.origin}/fonts/LICENSE.txt`);
   await evictStore(page);
   await app.launch();
   await app.expectHeading('Your data was lost');
@@ -279,7 +281,7 @@ test('storage cleared under the open app is stored again, and the backup counts 
   expect(Object.keys(await webMedia(page))).toHaveLength(3);
 });
 
-test('on a small phone, each outcome comes into view, and a restore ends the offer to undo', async ({
+test('on a small phone, each outcome comes into view, and a restore ends the offer to undo @slow', async ({
   app,
   page,
 }) => {

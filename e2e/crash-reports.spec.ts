@@ -104,7 +104,11 @@ test('a report holds a stack trace and the version, and no name, task or id', as
   expect(phone.calls.filter(({ plugin }) => /sentry/i.test(plugin))).toEqual([]);
 });
 
-test('nothing loads or arrives while reports are off, before or after', async ({ app, page, sentry }) => {
+test('nothing loads or arrives while reports are off, before or after @slow', async ({
+  app,
+  page,
+  sentry,
+}) => {
   await app.open(FAMILY);
   await openSettings(app);
   await expect(toggle(app)).not.toBeChecked();
@@ -139,7 +143,7 @@ test('nothing loads or arrives while reports are off, before or after', async ({
   expect(typesIn(sentry)).toEqual(['OnError', 'TypeError']);
 });
 
-test('a server that refuses, fails, hangs or answers late never shows to the family', async ({
+test('a server that refuses, fails, hangs or answers late never shows to the family @slow', async ({
   app,
   sentry,
 }) => {

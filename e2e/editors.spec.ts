@@ -57,7 +57,7 @@ test('quotes, markup and emoji come back exactly', async ({ app }) => {
   await expect(app.text(step)).toBeVisible();
 });
 
-test('a picture fills an empty title, and every picture loads', async ({ app, page }) => {
+test('a picture fills an empty title, and every picture loads @slow', async ({ app, page }) => {
   await openMorning(app, []);
   await app.tap('Add task', 'Choose picture', 'Hairbrush');
   await expect(app.field('Title')).toHaveValue('Brush your hair');

@@ -111,7 +111,7 @@ test('check 10: siblings see only their own routine, place, stars and garden', a
   await app.expectHeading('Eat breakfast');
 });
 
-test('every child screen survives a reload', async ({ app, page }) => {
+test('every child screen survives a reload @slow', async ({ app, page }) => {
   const reloadOn = async (heading) => {
     await app.expectHeading(heading);
     await page.reload();

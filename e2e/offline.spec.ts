@@ -131,7 +131,7 @@ test.describe('with the service worker', () => {
     expect(failed).toEqual([]);
   });
 
-  test('a new build leaves an open tab alone, arrives at the next start, and drops the old one', async ({
+  test('a new build leaves an open tab alone, arrives at the next start, and drops the old one @slow', async ({
     page,
   }) => {
     const { server, folder, app } = await install(page);
@@ -152,7 +152,7 @@ test.describe('with the service worker', () => {
     await expect.poll(() => cacheNames(page)).toHaveLength(1);
   });
 
-  test('with the real quota used up, the app starts, also after an update that found no room', async ({
+  test('with the real quota used up, the app starts, also after an update that found no room @slow', async ({
     page,
   }) => {
     const { server, folder, app } = await install(page);
@@ -174,7 +174,7 @@ test.describe('with the service worker', () => {
     server.close();
   });
 
-  test('an evicted cache is whole again after one visit', async ({ page }) => {
+  test('an evicted cache is whole again after one visit @slow', async ({ page }) => {
     const { server, folder, app } = await install(page);
     await page.evaluate(async () => Promise.all((await caches.keys()).map((name) => caches.delete(name))));
     await startAfresh(app);

@@ -73,7 +73,10 @@ test('a photo is stored upright at 960×1280 with no location, and fills the pla
   await expect(cue(app)).toHaveAttribute('src', 'pictures/shoes.svg');
 });
 
-test('ordinary pictures work, and other files get a message and cost nothing', async ({ app, page }) => {
+test('ordinary pictures work, and other files get a message and cost nothing @slow', async ({
+  app,
+  page,
+}) => {
   await app.open(FAMILY);
   await openTask(app);
   await app.field('Title').fill('Red shoes');
@@ -169,7 +172,7 @@ test("a browser's full disk, which shows only as the write commits, gets a messa
   await expect(app.button('Remove photo')).toBeHidden();
 });
 
-test("a child's photo is their avatar, can be used again on a step, and goes with the child", async ({
+test("a child's photo is their avatar, can be used again on a step, and goes with the child @slow", async ({
   app,
   page,
 }) => {

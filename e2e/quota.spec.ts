@@ -23,7 +23,7 @@ function fillStorage(page: Page) {
 
 test.use({ serviceWorkers: 'allow' });
 
-test('with the real quota used up, the app opens, says so, backs up and deletes', async ({ page }) => {
+test('with the real quota used up, the app opens, says so, backs up and deletes @slow', async ({ page }) => {
   const { server, folder, app } = await deploy(page);
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Storage.overrideQuotaForOrigin', { origin: server.origin, quotaSize: 12e6 });

@@ -79,7 +79,7 @@ test('Rewards and Insights open on the child whose screen the grown-up came from
   }
 });
 
-test('a long list of rewards pages in the jar and in the log, and "Try it" fills a pretend jar', async ({
+test('a long list of rewards pages in the jar and in the log, and "Try it" fills a pretend jar @slow', async ({
   app,
   page,
 }) => {
