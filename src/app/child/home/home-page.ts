@@ -10,6 +10,7 @@ import {
   untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { Runs } from '../../../helpers/runs/runs';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
@@ -106,7 +107,9 @@ export class HomePage implements ChildPage {
         .map(({ text }) => text)
         .join(),
     );
+    const isDrawn = inject(FIRST_SCREEN_DRAWN);
     effect(() => {
+      if (!isDrawn()) return;
       words();
       untracked(() => {
         if (this.shell.staysOnPage()) this.speech.announce(this.child(), phrasesOfLead(this.agenda().lead));

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import type { Child } from '../../../models/children/child';
 import { labelOfJar } from '../../../models/rewards/jar';
@@ -13,7 +14,11 @@ import { JarFigure } from './jar-figure';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (jar(); as jar) {
-      <button type="button" [attr.aria-label]="labelOfJar(jar)" [routerLink]="url() + '/jar'">
+      <button
+        type="button"
+        [attr.aria-label]="isDrawn() ? labelOfJar(jar) : null"
+        [routerLink]="url() + '/jar'"
+      >
         <app-jar [jar]="jar" />
       </button>
     }
@@ -42,4 +47,5 @@ export class JarButton {
   protected readonly jar = computed(() => this.rewards.jarOf(this.child().id));
   protected readonly url = computed(() => childUrl(this.child().id));
   protected readonly labelOfJar = labelOfJar;
+  protected readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
 }
