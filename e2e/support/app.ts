@@ -74,7 +74,10 @@ export class App {
   }
 
   field(name: string) {
-    return this.page.getByRole('textbox', { name, exact: true });
+    // On iOS, Ionic shows a clone for a moment while it scrolls a field into view.
+    return this.page
+      .getByRole('textbox', { name, exact: true })
+      .and(this.page.locator(':not(.cloned-input)'));
   }
 
   text(words: string | RegExp) {
