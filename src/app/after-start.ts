@@ -1,7 +1,7 @@
 import type { Injector } from '@angular/core';
 import { OfflineCopy } from '../helpers/device/offline-copy';
-import { Family } from '../helpers/family/family';
 import { LossWatch } from '../helpers/family/loss-watch';
+import { Media } from '../helpers/media/media';
 import { NextPhotos } from '../helpers/media/next-photos';
 import { Photos } from '../helpers/media/photos';
 import { Sweeps } from '../helpers/media/sweeps';
@@ -14,7 +14,7 @@ export function afterStart(injector: Injector): void {
   injector.get(LeftOverBanner);
   injector.get(LossWatch);
   injector.get(OfflineCopy).start();
-  void injector.get(Family).sweepMedia();
+  void injector.get(Media).sweep();
   injector.get(Photos).recover();
   injector.get(NextPhotos);
   injector.get(Sweeps);

@@ -40,7 +40,7 @@ export async function phoneWith(
   const share = (device.share = new Share(phone));
   for (const [name, bytes] of media) disk.media.set(name, bytes);
   const app = await launch(sqlite, time);
-  void app.family.sweepMedia();
+  void app.get(Media).sweep();
   await app.family.loaded;
   await app
     .get(Database)

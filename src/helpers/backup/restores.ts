@@ -96,7 +96,7 @@ export class Restores {
     } catch (error) {
       throw /constraint/i.test(String(error)) ? damaged(t('something is in it twice')) : error;
     } finally {
-      await this.family.sweepMedia();
+      await this.media.sweep();
     }
   }
 

@@ -60,10 +60,6 @@ export class Family {
     await this.media.sweepAfterErasing(query);
   }
 
-  sweepMedia(): Promise<void> {
-    return this.media.sweep();
-  }
-
   /** Takes the child's routines and history with it, and any draft, which could name them. */
   deleteChild(id: string): Promise<void> {
     return this.erase(() => [

@@ -34,7 +34,7 @@ async function start(sqlite?: PhoneSqlite, time = MORNING) {
     await app.get(Database).read(async () => undefined);
     await media.withoutSweeping(async () => undefined);
   };
-  void app.family.sweepMedia();
+  void media.sweep();
   await app.family.loaded;
   await swept();
   return { ...app, media, swept };
@@ -197,7 +197,7 @@ describe('the sweep', () => {
     const app = await launch(
       new PhoneSqlite(Buffer.from('not a database, though long enough to look like one')),
     );
-    void app.family.sweepMedia();
+    void app.get(Media).sweep();
     await new Promise((resolve) => setTimeout(resolve, 20));
     expect([app.problem, stored()]).toEqual(['unreadable', ['only-copy.jpg']]);
   });

@@ -48,7 +48,7 @@ export class RoutineEdits {
     return this.edit(routineKey, (routine) => withTaskMoved(routine, taskId, position));
   }
 
-  /** Settles with a function that undoes it.  */
+  /** Settles with a function that undoes it. */
   async deleteTask(routineKey: RoutineKey, taskId: string): Promise<() => Promise<void>> {
     const { tasks } = this.routines.get(routineKey);
     const position = tasks.findIndex(({ id }) => id === taskId);
