@@ -3,7 +3,7 @@ import { CapacitorSQLite as sqlite } from '@capacitor-community/sqlite';
 import { Capacitor } from '@capacitor/core';
 import { noteError } from '../errors';
 import type { Connection, SqlValue, Statement } from './sql';
-import { letFramePass, startWebEngine } from './web-engine';
+import { hasEngineRunBefore, letFramePass, startWebEngine } from './web-engine';
 
 export const DATABASE_NAME = 'children-routine';
 
@@ -16,6 +16,11 @@ export async function connect(): Promise<Connection> {
     await sqlite.initWebStore();
   }
   return connectTo(DATABASE_NAME);
+}
+
+/** True only if that is certain without connecting. */
+export async function isNeverOpened(): Promise<boolean> {
+  return !Capacitor.isNativePlatform() && !(await hasEngineRunBefore().catch(() => true));
 }
 
 /** On the web, closing also saves. */
@@ -50,8 +55,10 @@ export async function connectTo(name: string): Promise<Connection> {
   // On the web a write lands in memory first. If storing it fails, memory is ahead of the stored
   // copy and has foreign keys off. Opening again goes back to the last saved file; closing would save.
   let aheadOfStore = false;
+  let reverting: Promise<void> | undefined;
   async function revertUnsaved(): Promise<void> {
-    if (aheadOfStore) await sqlite.open(target);
+    if (!aheadOfStore) return;
+    await (reverting ??= sqlite.open(target).finally(() => (reverting = undefined)));
     aheadOfStore = false;
   }
 
@@ -70,15 +77,14 @@ export async function connectTo(name: string): Promise<Connection> {
   return {
     async query<Row>(statement: string, ...values: SqlValue[]): Promise<Row[]> {
       await revertUnsaved();
-      const rows = await select<Row>(statement, values);
+      if (Capacitor.getPlatform() !== 'ios' || statement.startsWith('PRAGMA'))
+        return select<Row>(statement, values);
       // On iOS a damaged page ends the rows with no error. Taken as whole, they would have photos swept away.
-      if (Capacitor.getPlatform() === 'ios' && !statement.startsWith('PRAGMA')) {
-        const [all] = await select<{ n: number }>(
-          `SELECT COUNT(*) AS n FROM (${statement.replace(/;\s*$/, '')});`,
-          values,
-        );
-        if (all?.n !== rows.length) throw new Error('The database is corrupt.');
-      }
+      const [rows, [all]] = await Promise.all([
+        select<Row>(statement, values),
+        select<{ n: number }>(`SELECT COUNT(*) AS n FROM (${statement.replace(/;\s*$/, '')});`, values),
+      ]);
+      if (all?.n !== rows.length) throw new Error('The database is corrupt.');
       return rows;
     },
 

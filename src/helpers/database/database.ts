@@ -2,7 +2,7 @@ import { inject, Injectable, signal } from '@angular/core';
 import { dayOf } from '../../models/day';
 import { Clock } from '../clock';
 import { noteError } from '../errors';
-import { connect } from './connection';
+import { connect, isNeverOpened } from './connection';
 import { hadFamily } from './family-mark';
 
 import type { Connection, Query, Statement, WriteOptions } from './sql';
@@ -16,7 +16,7 @@ export interface Change {
 }
 
 /**
- * The one queue for every read and write. The plugin fails on overlapping calls, and a change that
+ * The one queue for every read and write. The plugin fails on overlapping writes, and a change that
  * is planned in its turn always starts from the result of the one before.
  */
 @Injectable({ providedIn: 'root' })
@@ -24,12 +24,17 @@ export class Database {
   private readonly clock = inject(Clock);
   private connecting = connect();
 
-  /** Settles before the tables have been made. A database that has vanished is no first launch. */
-  readonly isFirstLaunch: Promise<boolean> = this.connecting
+  /** Whether there are no tables yet. A database that has vanished is not new. */
+  private readonly isNew = this.connecting
     .then(async ({ query }) => !hadFamily() && (await readTableNames(query)).length === 0)
     .catch(() => false);
 
-  private opening = this.isFirstLaunch.then(() => this.open(this.connecting));
+  /** Settles before the tables have been made, and on the web before the engine has started. */
+  readonly isFirstLaunch: Promise<boolean> = hadFamily()
+    ? Promise.resolve(false)
+    : Promise.race([this.isNew, isNeverOpened().then((never) => never || this.isNew)]);
+
+  private opening = this.isNew.then(() => this.open(this.connecting));
   private last: Promise<unknown> = this.opening.catch(() => undefined);
 
   private isBehind = false;

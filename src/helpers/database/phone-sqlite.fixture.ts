@@ -15,7 +15,7 @@ function withDoubles(statement: string, values): string {
 
 /**
  * Stands in for the native half of the SQLite plugin, on real SQLite with foreign keys on. It refuses what
- * the plugin's Android or iOS source refuses, and fails when two calls overlap.
+ * the plugin's Android or iOS source refuses, and fails when two calls overlap, unless both are queries.
  */
 export class PhoneSqlite {
   /** Every file in the plugin's folder, by its address. */
@@ -25,7 +25,7 @@ export class PhoneSqlite {
   private connected = false;
   private opened = false;
   private inTransaction = false;
-  private busy = false;
+  private readonly underWay = [];
   /** Makes the last statement of each write fail, as when the disk fills mid-transaction. */
   diskFull = false;
 
@@ -44,8 +44,9 @@ export class PhoneSqlite {
 
   /** A call over the bridge. Tests that plant or inspect data use the methods directly. */
   async call(method, options) {
-    if (this.busy) throw new Error(`${method} overlapped another call`);
-    this.busy = true;
+    if (this.underWay.some((other) => other !== 'query' || method !== 'query'))
+      throw new Error(`${method} overlapped another call`);
+    this.underWay.push(method);
     try {
       await Promise.resolve();
       if (!this.connected && !/Connection/.test(method)) throw new Error('No available connection');
@@ -56,7 +57,7 @@ export class PhoneSqlite {
       this.opened ||= method === 'open';
       return answer;
     } finally {
-      this.busy = false;
+      this.underWay.pop();
     }
   }
 

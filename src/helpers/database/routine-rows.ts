@@ -27,12 +27,14 @@ type TaskRow = RoutineKey &
 
 /** Without their days off, which have a table of their own. */
 export async function readRoutines(query: Query): Promise<Routine[]> {
-  const routines = await query<RoutineRow>(
-    'SELECT child_id AS childId, kind AS routineId, name, name_key AS nameKey, picture, tint, position, starts_day AS startsDay, enabled, start_time AS startTime, end_time AS endTime, weekdays, other_times AS otherTimes, show_time_left AS showTimeLeft FROM routines;',
-  );
-  const tasks = await query<TaskRow>(
-    'SELECT id, child_id AS childId, kind AS routineId, title, title_key AS titleKey, picture, photo, voice, steps, timer_seconds AS timerSeconds, stars, weekdays, with_grown_up AS withGrownUp FROM tasks ORDER BY position;',
-  );
+  const [routines, tasks] = await Promise.all([
+    query<RoutineRow>(
+      'SELECT child_id AS childId, kind AS routineId, name, name_key AS nameKey, picture, tint, position, starts_day AS startsDay, enabled, start_time AS startTime, end_time AS endTime, weekdays, other_times AS otherTimes, show_time_left AS showTimeLeft FROM routines;',
+    ),
+    query<TaskRow>(
+      'SELECT id, child_id AS childId, kind AS routineId, title, title_key AS titleKey, picture, photo, voice, steps, timer_seconds AS timerSeconds, stars, weekdays, with_grown_up AS withGrownUp FROM tasks ORDER BY position;',
+    ),
+  ]);
   return routines.map(({ startTime, endTime, weekdays, enabled, showTimeLeft, otherTimes, ...row }) => ({
     ...row,
     name: currentWords(row.name, row.nameKey),

@@ -19,16 +19,18 @@ type ClosedRow = Omit<ClosedTask, 'skipped'> & { runId: number; skipped: number 
 const RUN_ID = 'SELECT id FROM runs WHERE day = ? AND child_id = ? AND kind = ?';
 
 export async function readRuns(query: Query, from: Day, to: Day): Promise<RunRecord[]> {
-  const runs = await query<RunRow>(
-    'SELECT id, child_id AS childId, day, kind AS routineId, started_at AS startedAt, touched_at AS touchedAt, completed_at AS grownAt, growth_unseen AS growthUnseen, place, cheer_due AS uncheered, repeated FROM runs WHERE day BETWEEN ? AND ?;',
-    from,
-    to,
-  );
-  const closed = await query<ClosedRow>(
-    'SELECT run_id AS runId, task_id AS id, title, title_key AS titleKey, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt, repeated_at AS repeatedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
-    from,
-    to,
-  );
+  const [runs, closed] = await Promise.all([
+    query<RunRow>(
+      'SELECT id, child_id AS childId, day, kind AS routineId, started_at AS startedAt, touched_at AS touchedAt, completed_at AS grownAt, growth_unseen AS growthUnseen, place, cheer_due AS uncheered, repeated FROM runs WHERE day BETWEEN ? AND ?;',
+      from,
+      to,
+    ),
+    query<ClosedRow>(
+      'SELECT run_id AS runId, task_id AS id, title, title_key AS titleKey, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt, repeated_at AS repeatedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
+      from,
+      to,
+    ),
+  ]);
   return runs.map(({ id, place, ...run }) => ({
     ...run,
     uncheered: run.uncheered === 1,

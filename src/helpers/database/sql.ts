@@ -39,7 +39,7 @@ export interface WriteOptions {
   readonly more?: AsyncIterable<Statement[]>;
 }
 
-/** The SQLite plugin, behaving alike on phones and on the web. It takes one call at a time. */
+/** The SQLite plugin, behaving alike on phones and on the web. Only queries may overlap. */
 export interface Connection {
   readonly query: Query;
   /** Stores every statement durably, or rejects and changes nothing. On the web it saves even with none. */

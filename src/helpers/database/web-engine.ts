@@ -6,6 +6,14 @@ import { OpenFailure } from './open-failure';
 const WAIT_FOR_TAB_MS = 1500;
 const WAIT_FOR_FRAME_MS = 50;
 
+/** The IndexedDB database in which the engine keeps its files. */
+export const WEB_STORE = 'jeepSqliteStore';
+
+/** The browser can tell this well before the engine has started. */
+export async function hasEngineRunBefore(): Promise<boolean> {
+  return (await indexedDB.databases()).some(({ name }) => name === WEB_STORE);
+}
+
 export async function startWebEngine(lockName: string): Promise<void> {
   if (!isSecureContext) throw new OpenFailure('insecure');
   if (!('locks' in navigator && 'WebAssembly' in window)) throw new OpenFailure('oldBrowser');

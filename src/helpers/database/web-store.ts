@@ -1,6 +1,7 @@
+import { WEB_STORE } from './web-engine';
+
 // jeep-sqlite keeps each database's file under one key of an IndexedDB store.
 
-const DATABASE = 'jeepSqliteStore';
 const STORE = 'databases';
 const PROBE = 'room-probe';
 const PROBE_BYTES = 64 * 1024;
@@ -8,7 +9,7 @@ const keyOf = (name: string): string => `${name}SQLite.db`;
 
 /** Removes every file. The plugin's open connection gives way. */
 export async function removeWebStore(): Promise<void> {
-  await resultOf(indexedDB.deleteDatabase(DATABASE));
+  await resultOf(indexedDB.deleteDatabase(WEB_STORE));
 }
 
 export function removeFromWebStore(name: string): Promise<void> {
@@ -39,7 +40,7 @@ export async function hasRoom(): Promise<boolean> {
   }
 }
 
-async function inOneTransaction(work: (store: IDBObjectStore) => void, name = DATABASE): Promise<void> {
+async function inOneTransaction(work: (store: IDBObjectStore) => void, name = WEB_STORE): Promise<void> {
   const opening = indexedDB.open(name);
   opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
   const database = await resultOf(opening);

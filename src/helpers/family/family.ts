@@ -26,7 +26,6 @@ export class Family {
   private readonly children = inject(Children);
   private readonly media = inject(Media);
   private readonly draft = inject(Draft);
-  /** Settings come first, so that the PIN still guards a database whose other tables are damaged. */
   private readonly parts = [this.settings, this.children, inject(Routines), this.runs, inject(Rewards)];
 
   /** Why the data did not load. It stays so until the app is started again. */
@@ -50,7 +49,9 @@ export class Family {
 
   /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
   async load(query: Query): Promise<void> {
-    for (const part of this.parts) await part.load(query);
+    // Each part loads even if another fails, so that the PIN still guards a database with a damaged table.
+    for (const result of await Promise.allSettled(this.parts.map((part) => part.load(query))))
+      if (result.status === 'rejected') throw result.reason;
   }
 
   /** For when the stored family has been erased or replaced. Files that it no longer names go too. */

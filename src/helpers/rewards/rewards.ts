@@ -36,8 +36,7 @@ export class Rewards {
   readonly all = computed(() => this.stored().rewards);
 
   async load(query: Query): Promise<void> {
-    const rewards = await readRewards(query);
-    const savings = await readSavings(query);
+    const [rewards, savings] = await Promise.all([readRewards(query), readSavings(query)]);
     this.stored.set({
       rewards,
       goals: new Map(savings.flatMap(({ childId, goalId }) => (goalId === null ? [] : [[childId, goalId]]))),

@@ -25,8 +25,9 @@ export class Routines {
   readonly daysOff = this.off.asReadonly();
 
   async load(query: Query): Promise<void> {
-    this.stored.set(await readRoutines(query));
-    this.off.set(await readDaysOff(query));
+    const [routines, daysOff] = await Promise.all([readRoutines(query), readDaysOff(query)]);
+    this.stored.set(routines);
+    this.off.set(daysOff);
   }
 
   of(childId: string): readonly Routine[] {

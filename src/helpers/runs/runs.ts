@@ -54,9 +54,9 @@ export class Runs {
   private recentAround: Day | null = null;
 
   async load(query: Query): Promise<void> {
-    this.earnings.set(await readEarnings(query));
     this.recentAround = null;
-    await this.followToday(query);
+    const [earnings] = await Promise.all([readEarnings(query), this.followToday(query)]);
+    this.earnings.set(earnings);
   }
 
   /** Reads the runs around the date again once it has changed. */
