@@ -306,6 +306,7 @@ test('on a small phone, each outcome comes into view, and a restore ends the off
 
   await app.openRoutine('Morning');
   await app.tap(/^Get dressed/, 'Delete task');
+  await app.expectHeading('Morning');
   await app.backToGrownUpHome();
   // Only the restore may take the toast away.
   await page

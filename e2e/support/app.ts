@@ -177,12 +177,15 @@ export class App {
 
   /** From any grown-up page. */
   async backToGrownUpHome() {
-    while (!this.page.url().endsWith('#/grown-up')) {
-      await this.settle();
-      const leaving = await this.page.locator(SHOWN_PAGES).elementHandle();
-      await this.tap('Back');
-      await leaving.waitForElementState('hidden');
-    }
+    const isHome = () => this.page.url().endsWith('#/grown-up');
+    // A page that has just saved or deleted something may be leaving by itself.
+    await expect(async () => {
+      await this.saved();
+      await this.wake();
+      expect(await this.page.evaluate(isAtRest, SHOWN_PAGES)).toBe(true);
+      if (!isHome()) await this.button('Back').tap({ timeout: 1000 });
+      expect(isHome(), 'Grown-up Home is reached').toBe(true);
+    }).toPass({ intervals: [10], timeout: 15_000 });
     await this.expectHeading('Grown-ups');
   }
 
