@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { type Garden, plantsOf } from '../../../models/garden/garden';
 import { ART } from '../../art';
 
@@ -44,6 +45,10 @@ import { ART } from '../../art';
 })
 export class GardenThumbnail {
   readonly garden = input.required<Garden>();
-  protected readonly newest = computed(() => plantsOf(this.garden()).slice(-3).reverse());
+  private readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
+  /** At a launch they follow the task's picture, which would otherwise wait for them to be parsed. */
+  protected readonly newest = computed(() =>
+    this.isDrawn() ? plantsOf(this.garden()).slice(-3).reverse() : [],
+  );
   protected readonly art = ART;
 }

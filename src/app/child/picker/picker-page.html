@@ -17,7 +17,9 @@
             <span class="picture">
               @if (hasScenery()) {
                 <app-buddy [buddy]="tile.child.buddy" />
-                <img [src]="art.garden(tile.plant)" alt="" />
+                @if (isDrawn()) {
+                  <img [src]="art.garden(tile.plant)" alt="" />
+                }
               }
               <app-ringed-avatar [child]="tile.child" [timerLeft]="tile.timerLeft" />
             </span>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { Children } from '../../../helpers/children/children';
 import { Clock } from '../../../helpers/clock';
@@ -43,6 +44,7 @@ export class PickerPage {
     this.tiles().some(({ waitsForGrownUp }) => waitsForGrownUp),
   );
   protected readonly hasScenery = computed(() => this.children().length <= MOST_WITH_SCENERY);
+  protected readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
   protected readonly art = ART;
   protected readonly childUrl = childUrl;
 
