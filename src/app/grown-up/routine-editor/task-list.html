@@ -8,26 +8,13 @@
           ><bdi>{{ task.title }}</bdi> <small>{{ describeTask(task, weekdays()) }}</small></span
         >
       </button>
-      <button
-        #up
-        type="button"
-        class="icon-button"
-        [attr.aria-label]="t('Move {title} up', { title: task.title })"
-        [attr.aria-disabled]="$first"
-        (click)="nudge($index, $index - 1, up)"
-      >
-        <app-icon name="up" />
-      </button>
-      <button
-        #down
-        type="button"
-        class="icon-button"
-        [attr.aria-label]="t('Move {title} down', { title: task.title })"
-        [attr.aria-disabled]="$last"
-        (click)="nudge($index, $index + 1, down)"
-      >
-        <app-icon name="down" />
-      </button>
+      <app-move-buttons
+        [position]="$index"
+        [count]="$count"
+        [upLabel]="t('Move {title} up', { title: task.title })"
+        [downLabel]="t('Move {title} down', { title: task.title })"
+        (moved)="move($index, $event)"
+      />
     </div>
   }
 </ion-reorder-group>

@@ -1,13 +1,4 @@
-import {
-  afterNextRender,
-  ChangeDetectionStrategy,
-  Component,
-  inject,
-  Injector,
-  input,
-  output,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, output, signal } from '@angular/core';
 import { IonReorder } from '@ionic/angular/ion-reorder';
 import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
 import type { ReorderEndEventDetail } from '@ionic/core/components';
@@ -16,6 +7,7 @@ import { describeTask } from '../../../models/routines/task-form';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
+import { MoveButtons } from '../move-buttons';
 
 export interface Move {
   readonly taskId: string;
@@ -25,7 +17,7 @@ export interface Move {
 /** A routine's tasks, reordered by dragging or with buttons that a keyboard can reach. */
 @Component({
   selector: 'app-task-list',
-  imports: [IonReorder, IonReorderGroup, Icon, PictureView],
+  imports: [IonReorder, IonReorderGroup, Icon, MoveButtons, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './task-list.html',
   styleUrl: './task-list.css',
@@ -36,7 +28,6 @@ export class TaskList {
   readonly weekdays = input.required<number>();
   readonly opened = output<string>();
   readonly moved = output<Move>();
-  private readonly injector = inject(Injector);
 
   protected readonly t = t;
   protected readonly announcement = signal('');
@@ -48,13 +39,7 @@ export class TaskList {
     this.move(from, to);
   }
 
-  protected nudge(from: number, to: number, button: HTMLElement): void {
-    this.move(from, to);
-    // A row that is moved in the page loses focus.
-    afterNextRender(() => button.focus(), { injector: this.injector });
-  }
-
-  private move(from: number, to: number): void {
+  protected move(from: number, to: number): void {
     const tasks = this.tasks();
     const task = tasks[from];
     if (!task || from === to || !tasks[to]) return;

@@ -65,26 +65,13 @@
           />
           <div class="step-actions">
             @if ($count > 1) {
-              <button
-                #up
-                type="button"
-                class="icon-button"
-                [attr.aria-label]="t('Move step {number} up', { number })"
-                [attr.aria-disabled]="$first"
-                (click)="moveStep($index, $index - 1, up)"
-              >
-                <app-icon name="up" />
-              </button>
-              <button
-                #down
-                type="button"
-                class="icon-button"
-                [attr.aria-label]="t('Move step {number} down', { number })"
-                [attr.aria-disabled]="$last"
-                (click)="moveStep($index, $index + 1, down)"
-              >
-                <app-icon name="down" />
-              </button>
+              <app-move-buttons
+                [position]="$index"
+                [count]="$count"
+                [upLabel]="t('Move step {number} up', { number })"
+                [downLabel]="t('Move step {number} down', { number })"
+                (moved)="moveStep($index, $event)"
+              />
             }
             <button
               type="button"

@@ -47,6 +47,7 @@ import { type ControlsOf, type FormOf, obeys, problemOf } from '../editing/form-
 import { injectFocusMover } from '../focus-mover';
 import { routineUrl } from '../links';
 import { LookField } from '../look/look-field';
+import { MoveButtons } from '../move-buttons';
 import { PageHeader } from '../page-header';
 import { injectRoutineInUrl } from '../routine-in-url';
 import { injectUndoToast } from '../undo-toast';
@@ -74,6 +75,7 @@ type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormAr
     PageHeader,
     CopyButton,
     LookField,
+    MoveButtons,
     PictureView,
     TaskOptions,
     TaskPreview,
@@ -176,16 +178,14 @@ export class TaskEditorPage {
     this.addedStep.set(step);
   }
 
-  protected moveStep(from: number, to: number, button: HTMLElement): void {
+  protected moveStep(from: number, to: number): void {
     const { steps } = this.edit.form.controls;
     const step = steps.at(from);
-    if (to < 0 || to >= steps.length) return;
     // Another step's button is under the finger now.
     this.guard.sleep();
     steps.removeAt(from, { emitEvent: false });
     steps.insert(to, step);
     this.announcement.set(t('Step {from} is now step {to}', { from: from + 1, to: to + 1 }));
-    void this.moveFocus(() => button);
   }
 
   protected removeStep(index: number, click: MouseEvent, list: HTMLElement): void {
