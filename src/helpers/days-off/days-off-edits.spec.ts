@@ -36,6 +36,17 @@ it('spares one sick child the rest of a begun routine, and keeps their star', as
   expect(toDo(again, kit)).toBe('A,B,Pill');
 });
 
+it('refuses the same days a second time, but not for another child or of another kind', async () => {
+  const { app, kit } = await family();
+  const edits = app.get(DaysOffEdits);
+  const holiday = { childId: null, firstDay: MON, lastDay: WED, runsLike: 5 };
+  await edits.add(holiday);
+  await expect(edits.add(holiday)).rejects.toThrow('already in the list');
+  await edits.add({ ...holiday, childId: kit.childId });
+  await edits.add({ ...holiday, runsLike: null });
+  expect(edits.current()).toHaveLength(3);
+});
+
 it('gives the day back when ended early, and leaves the days gone by as they were', async () => {
   const { app, kit } = await family();
   const edits = app.get(DaysOffEdits);

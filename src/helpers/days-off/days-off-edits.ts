@@ -38,7 +38,7 @@ export class DaysOffEdits {
   /** Settles with its id. */
   async add(details: DaysOffDetails): Promise<string> {
     const id = newId();
-    await this.change(id, () => checkedDaysOff(id, details));
+    await this.change(id, () => checkedDaysOff(id, details, this.routines.daysOff()));
     return id;
   }
 

@@ -114,7 +114,8 @@ async function perform(app, childId, { type, pick }) {
     const day = app.routines.todayOf(childId);
     await app
       .get(DaysOffEdits)
-      .add({ childId, firstDay: day, lastDay: day, runsLike: pick < 7 ? pick : null });
+      .add({ childId, firstDay: day, lastDay: day, runsLike: pick < 7 ? pick : null })
+      .catch((error) => expect(error.message).toContain('already in the list'));
   }
   if (type === 'full' && run) {
     app.sqlite.diskFull = true;

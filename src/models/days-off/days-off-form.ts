@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns';
+import { isEqual } from 'es-toolkit/predicate';
 import {
   type Day,
   dayOf,
@@ -34,9 +35,16 @@ export function lastDayProblem({ firstDay, lastDay }: DayRange): string | null {
   return lastDay < shiftDay(firstDay, MAX_DAYS) ? null : t('Days off can last up to a year.');
 }
 
-export function checkedDaysOff(id: string, details: DaysOffDetails): DaysOff {
-  refuseAny(firstDayProblem(details), lastDayProblem(details));
-  return { ...details, id, lastDayOnly: null };
+export function checkedDaysOff(id: string, details: DaysOffDetails, others: readonly DaysOff[]): DaysOff {
+  const daysOff = { ...details, id, lastDayOnly: null };
+  // Removing one of two alike would seem to do nothing.
+  const isListed = others.some((other) => isEqual({ ...other, id }, daysOff));
+  refuseAny(
+    firstDayProblem(details),
+    lastDayProblem(details),
+    isListed ? t('These days off are already in the list.') : null,
+  );
+  return daysOff;
 }
 
 /** How many of the days have gone by. Excusing them, or taking that back, changes Insights. */
