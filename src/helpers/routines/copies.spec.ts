@@ -80,6 +80,19 @@ it('an undo keeps what was edited since, can be tried again, and does nothing a 
   expect(titles(app, sam)).toEqual(['B2', 'C', 'New']);
 });
 
+it('an undo also takes the copy out of a run that was told to use it today', async () => {
+  const { app, sam, copy } = await siblings(named('X', 'Y'), named('A', 'B', 'C'));
+  const entry = () => app.today.of(sam.childId)[0];
+  const left = () => entry().run.queue.map(({ title }) => title);
+  await app.today.startNow(entry());
+  await app.runs.finishTask(entry().run, 'Sam-A');
+  const undo = await copy(undefined, 'replace');
+  await app.today.useChanges(entry());
+  expect(left()).toEqual(['X', 'Y']);
+  await undo();
+  expect([left(), entry().hasChanges]).toEqual([['B', 'C'], false]);
+});
+
 it('any run of copies, undone from the last, leaves the sibling’s routine as it was', async () => {
   const tasks = fc.uniqueArray(fc.constantFrom('A', 'a', 'B', 'C', 'D'), { minLength: 1 });
   const copies = fc.array(fc.constantFrom('add', 'replace', 'A', 'b', 'E'), { minLength: 1, maxLength: 3 });

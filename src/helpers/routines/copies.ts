@@ -4,9 +4,14 @@ import { type CopyMode, withoutCopy, withRoutineCopy, withTaskCopy } from '../..
 import type { Routine, RoutineKey } from '../../models/routines/routine';
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
+import type { Run } from '../../models/runs/run';
+import { hasChanges, useChanges } from '../../models/runs/run-corrections';
+import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { t } from '../../models/words';
 import { Children } from '../children/children';
+import { Database } from '../database/database';
 import { newId } from '../database/new-id';
+import { Runs } from '../runs/runs';
 import { onlyOnce, type Undo } from '../saves/undo';
 import { RoutineEdits } from './routine-edits';
 import { Routines } from './routines';
@@ -14,6 +19,8 @@ import { Routines } from './routines';
 @Injectable({ providedIn: 'root' })
 export class Copies {
   private readonly children = inject(Children);
+  private readonly database = inject(Database);
+  private readonly runs = inject(Runs);
   private readonly edits = inject(RoutineEdits);
   private readonly routines = inject(Routines);
 
@@ -28,20 +35,31 @@ export class Copies {
     mode: CopyMode,
   ): Promise<Undo> {
     const to = { childId, routineId: from.routineId };
+    const today = { ...to, day: this.routines.todayOf(childId) };
     let before: Routine;
     let after: Routine;
+    let isHeldBack = false;
     await this.edits.editAll(() => {
       const source = this.routines.get(from);
       before = this.routines.find(to) ?? { ...source, childId, tasks: [] };
       after = task
         ? withTaskCopy(before, checkedTask('', detailsOf(task, source), newId), newId)
         : withRoutineCopy(before, source, mode, newId);
+      const run = this.runs.find(today);
+      isHeldBack = !!run && hasBegun(run) && hasChanges(run, after);
       return [after];
     });
     return onlyOnce(() =>
-      this.edits.editAll(() => {
+      this.database.commit(async (query) => {
         const current = this.children.find(childId) && this.routines.find(to);
-        return current ? [withoutCopy(current, before, after)] : [];
+        if (!current) return [];
+        const undone = withoutCopy(current, before, after);
+        // "Use changes today" may since have let the copy into the run.
+        const hasCopy = (run: Run): boolean => isHeldBack && sameRun(run, today) && !hasChanges(run, current);
+        return [
+          ...this.edits.planEdit(undone),
+          ...(await this.runs.plan(query, hasCopy, (run) => useChanges(run, undone))),
+        ];
       }),
     );
   }
