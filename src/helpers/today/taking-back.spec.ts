@@ -1,4 +1,5 @@
 import { launch } from '../launch.fixture';
+import { isEqual } from 'es-toolkit/predicate';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { isPast } from '../../models/agenda/offer';
@@ -121,12 +122,14 @@ async function act({ app, kit, sam }, { type, pick }) {
     default: {
       const [firstDay, lastDay] =
         type === 'otherDaysOff' ? ['2027-01-13', '2027-01-20'] : [pick % 4 ? DAY : MONDAY, DAY];
-      const id = await app.get(DaysOffEdits).add({
+      const details = {
         childId: pick % 5 ? kit.childId : null,
         firstDay,
         lastDay,
         runsLike: pick % 3 ? null : pick % 7,
-      });
+      };
+      if (app.routines.daysOff().some((each) => isEqual({ ...each, ...details }, each))) return;
+      const id = await app.get(DaysOffEdits).add(details);
       return () => app.get(DaysOffEdits).remove(id);
     }
   }
@@ -242,4 +245,15 @@ it("replacing a sibling's routine leaves their run, and its task with a grown-up
   await act(family, { type: 'copy', pick: 2 });
   expect(family.app.routines.get(family.kit).tasks).toHaveLength(2);
   expect(family.app.runs.find(family.kit)).toEqual(before);
+});
+
+it('Today counts nothing against a routine whose time was over before it was set up', async () => {
+  const app = await launch(undefined, at(`${DAY} 19:10`));
+  const { childId } = await app.addChild('Kit');
+  await app.edits.addStarters(childId);
+  expect(app.today.of(childId).map(({ summary }) => summary)).toEqual([
+    'Its time has passed',
+    'Its time has passed',
+    '0 of 5 done',
+  ]);
 });

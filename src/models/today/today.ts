@@ -76,6 +76,8 @@ function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string
   const { done, total } = progressOf(run);
   if (hasBegun(run) && !isFinished(run) && !routine.schedule.enabled)
     return t('{done} of {total} done, then switched off', { done, total });
+  // It may only have been set up since, so it is not counted against the child here.
+  if (!hasBegun(run) && offer?.state === 'over') return t('Its time has passed');
   if (hasBegun(run) || (offer && offer.minute >= offer.window.start)) return describeProgress(run);
   if (offer) return t('Starts at {time}', { time: describeTime(offer.window.start) });
   if (run.shape.isOff) return t('Day off');
