@@ -38,12 +38,16 @@ export class Database {
   private last: Promise<unknown> = this.opening.catch(() => undefined);
 
   private isBehind = false;
+  private catchUp?: (query: Query) => Promise<void>;
 
   /** Set by `StorageWatch` on finding no room, until something is stored. */
   readonly isFull = signal(false);
 
-  /** Reads all of memory again, after a change that was stored but could not be shown. */
-  catchUp?: (query: Query) => Promise<void>;
+  /** Reads all of memory with `job`: now, and again after a change that was stored but could not be shown. */
+  load(job: (query: Query) => Promise<void>): Promise<void> {
+    this.catchUp = job;
+    return this.read(job);
+  }
 
   read<T>(job: (query: Query) => Promise<T>): Promise<T> {
     return this.enqueue(async () => job((await this.opening).query));

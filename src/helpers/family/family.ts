@@ -44,7 +44,7 @@ export class Family {
   readonly isFirstLaunch: Promise<boolean> = this.database.isFirstLaunch;
 
   constructor() {
-    this.media.openProblem = this.loaded;
+    this.media.sweepOnlyOnceLoaded(this.loaded);
   }
 
   /** Replaces all that is in memory with what is stored. Call it in the database's turn, as often as needed. */
@@ -85,9 +85,8 @@ export class Family {
   }
 
   private async start(): Promise<OpenProblem | null> {
-    this.database.catchUp = (query) => this.load(query);
     try {
-      await this.database.read((query) => this.load(query));
+      await this.database.load((query) => this.load(query));
       if (this.isLost()) {
         const { DatabaseFile } = await import('../database/database-file');
         await this.injector.get(DatabaseFile).finishReplacing().catch(noteError);

@@ -28,11 +28,15 @@ export class Media {
   private sweepDue = false;
   private sweeping = Promise.resolve();
 
+  private openProblem?: Promise<OpenProblem | null>;
+
   /**
-   * Set by `Family`. A database that did not open names nothing, and its files may be all that is left,
-   * so nothing is swept until the data has been erased or replaced.
+   * A database that did not open names nothing, and its files may be all that is left, so nothing is
+   * then swept until the data has been erased or replaced.
    */
-  openProblem?: Promise<OpenProblem | null>;
+  sweepOnlyOnceLoaded(problem: Promise<OpenProblem | null>): void {
+    this.openProblem = problem;
+  }
 
   /** Call it in the database's turn. No editor outlives the data that it was editing. */
   async sweepAfterErasing(query: Query): Promise<void> {

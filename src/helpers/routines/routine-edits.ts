@@ -15,7 +15,7 @@ import { canTakeStarters, withStarterTasks } from '../../models/routines/starter
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
 import type { Run } from '../../models/runs/run';
-import { markDeleted, markDeletedLate } from '../../models/runs/run-corrections';
+import { withTaskDeleted, withTaskUndeleted } from '../../models/runs/run-corrections';
 import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
@@ -23,7 +23,7 @@ import { type Change, Database } from '../database/database';
 import { newId } from '../database/new-id';
 import { keepPlan } from '../database/plan-rows';
 import { writeRoutine } from '../database/routine-writes';
-import { Runs } from '../runs/runs';
+import { type Rule, Runs } from '../runs/runs';
 import { Routines } from './routines';
 
 /** A grown-up's changes to routines. Each also keeps the old plan for history. */
@@ -56,28 +56,30 @@ export class RoutineEdits {
     const underWay = this.runsUnderWay(routineKey);
     const today = this.routines.todayOf(routineKey.childId);
     const isUnderWay = (run: Run): boolean => underWay.some((each) => sameRun(each, run));
-    const commit = (deleted: boolean, change: (routine: Routine) => Routine): Promise<void> =>
+    const isReached = (run: Run): boolean => isUnderWay(run) || sameRun(run, { ...routineKey, day: today });
+    const commit = (change: (routine: Routine) => Routine, rule: Rule): Promise<void> =>
       this.database.commit(async (query) => [
         ...this.planEdit(change(this.routines.get(routineKey))),
-        ...(await this.runs.plan(
-          query,
-          (run) => isUnderWay(run) || sameRun(run, { ...routineKey, day: today }),
-          (run, now) =>
-            isUnderWay(run) ? markDeleted(run, taskId, deleted, now) : markDeletedLate(run, taskId, deleted),
-        )),
+        ...(await this.runs.plan(query, isReached, rule)),
       ]);
-    await commit(true, (routine) => withoutTask(routine, taskId));
+    await commit(
+      (routine) => withoutTask(routine, taskId),
+      (run) => withTaskDeleted(run, taskId, !isUnderWay(run)),
+    );
     return async () => {
       const isBack = this.routines.get(routineKey).tasks.some(({ id }) => id === taskId);
       if (task && !isBack && this.children.find(routineKey.childId))
-        await commit(false, (routine) => withTaskAt(routine, task, position));
+        await commit(
+          (routine) => withTaskAt(routine, task, position),
+          (run, now) => withTaskUndeleted(run, taskId, now),
+        );
     };
   }
 
   /** Whether the task is the last that a run under way has left. */
   deletingFinishes(routineKey: RoutineKey, taskId: string): boolean {
     return this.runsUnderWay(routineKey).some(
-      (run) => !run.complete && markDeleted(run, taskId, true, this.clock.now()).complete,
+      (run) => !run.complete && withTaskDeleted(run, taskId, false).complete,
     );
   }
 

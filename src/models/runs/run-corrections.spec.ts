@@ -8,11 +8,11 @@ import {
   doAgain,
   hasChanges,
   letGo,
-  markDeleted,
-  markDeletedLate,
   putBack,
   startNow,
   useChanges,
+  withTaskDeleted,
+  withTaskUndeleted,
 } from './run-corrections';
 import { closedAs, endedWithRepeat, starsOf } from './run-record';
 import { runOf } from './run-tasks';
@@ -88,10 +88,10 @@ describe('an edit', () => {
 });
 
 describe('deleting a task', () => {
-  const deleted = markDeleted(finishTask(start(A, B), 'A', now), 'B', true, now);
+  const deleted = withTaskDeleted(finishTask(start(A, B), 'A', now), 'B', false);
 
   it('finishes the run if it was the last, and keeps the stars of a finished one', () => {
-    expect([starsOf(markDeleted(deleted, 'A', true, now)), deleted.grownAt, deleted.cheerDue]).toEqual([
+    expect([starsOf(withTaskDeleted(deleted, 'A', false)), deleted.grownAt, deleted.cheerDue]).toEqual([
       3,
       now,
       true,
@@ -99,15 +99,13 @@ describe('deleting a task', () => {
   });
 
   it('can be undone after "Use changes today"', () => {
-    const run = markDeleted(finishTask(start(A, B, C), 'A', now), 'B', true, now);
-    expect(titles(markDeleted(useChanges(run, morning(A, { ...C, title: 'c' })), 'B', false, now))).toBe(
-      'Bc',
-    );
+    const run = withTaskDeleted(finishTask(start(A, B, C), 'A', now), 'B', false);
+    expect(titles(withTaskUndeleted(useChanges(run, morning(A, { ...C, title: 'c' })), 'B', now))).toBe('Bc');
   });
 
   it('once the time is over changes nothing, until the run is started again', () => {
-    const run = markDeletedLate(finishTask(start(A, B, C), 'A', now), 'B', true);
-    expect([run, startNow(run, now), markDeletedLate(startNow(run, now), 'B', false)].map(titles)).toEqual([
+    const run = withTaskDeleted(finishTask(start(A, B, C), 'A', now), 'B', true);
+    expect([run, startNow(run, now), withTaskUndeleted(startNow(run, now), 'B', now)].map(titles)).toEqual([
       'BC',
       'C',
       'BC',
@@ -115,9 +113,9 @@ describe('deleting a task', () => {
   });
 
   it('can be undone: the task then pays, and the garden keeps only growth that was shown', () => {
-    const undone = markDeleted(deleted, 'B', false, now);
+    const undone = withTaskUndeleted(deleted, 'B', now);
     expect([titles(undone), undone.grownAt, starsOf(finishAll(undone))]).toEqual(['B', null, 4]);
-    expect(markDeleted(afterCheer(deleted, now), 'B', false, now)).toMatchObject({
+    expect(withTaskUndeleted(afterCheer(deleted, now), 'B', now)).toMatchObject({
       complete: false,
       grownAt: now,
     });

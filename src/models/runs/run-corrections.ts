@@ -36,17 +36,24 @@ function withoutLetGo(run: Run, routine: Routine, taskId: string): Run {
   return changed(run, { closed, tasks: inOrderOf(routine, [...run.tasks, ...copies]) });
 }
 
-/** Deleting a task is the one edit that reaches a run after its first Done. `deleted: false` undoes it. */
-export function markDeleted(run: Run, taskId: string, deleted: boolean, now: Instant): Run {
+/**
+ * Deleting a task is the one edit that reaches a run after its first Done. A run whose time is over stays
+ * as it was for history, unless it is started again.
+ */
+export function withTaskDeleted(run: Run, taskId: string, isOver: boolean): Run {
   return isOwn(run, taskId)
-    ? withHiddenTimerPaused(run, withTaskChanged(run, taskId, { deleted }), now)
+    ? withTaskChanged(run, taskId, isOver ? { deletedLate: true } : { deleted: true })
     : run;
 }
 
-/** The same for a run whose time is over, which stays as it was for history. */
-export function markDeletedLate(run: Run, taskId: string, deleted: boolean): Run {
+/** Undoes `withTaskDeleted`. */
+export function withTaskUndeleted(run: Run, taskId: string, now: Instant): Run {
   if (!isOwn(run, taskId)) return run;
-  return withTaskChanged(run, taskId, deleted ? { deletedLate: true } : { deletedLate: undefined, deleted });
+  return withHiddenTimerPaused(
+    run,
+    withTaskChanged(run, taskId, { deleted: false, deletedLate: undefined }),
+    now,
+  );
 }
 
 /** "Start now". The child is not handed a task that has been deleted since. */
