@@ -4,16 +4,17 @@ import { expect, test } from './support/app';
 import { serve } from './support/server';
 
 test('at most 130 kB of gzipped JavaScript and words, besides the web SQLite engine, comes before the first screen', async ({
+  app,
   page,
-  origin,
 }) => {
+  // A first launch loads less, since Welcome does not wait for the database.
+  await app.replaceData([{ name: 'Kit' }]);
   await page.addInitScript(() =>
     new MutationObserver(() => {
       if (document.querySelector('main')) window.firstScreenAt ??= performance.now();
     }).observe(document, { childList: true, subtree: true }),
   );
-  await page.goto(origin);
-  await expect(page.getByRole('main')).toBeVisible();
+  await app.launch();
   const scripts = await page.evaluate(() =>
     performance
       .getEntriesByType('resource')
@@ -21,7 +22,7 @@ test('at most 130 kB of gzipped JavaScript and words, besides the web SQLite eng
       .map(({ name }) => new URL(name).pathname),
   );
   const files = [...new Set(scripts)].map((path) => readFileSync(`www${path}`));
-  const counted = files.filter((file) => !file.includes('jeepSqliteStore'));
+  const counted = files.filter((file) => !file.includes('sqlite3_open'));
   expect(files.length - counted.length).toBe(1);
   expect(counted.reduce((bytes, file) => bytes + gzipSync(file).length, 0)).toBeLessThanOrEqual(130_000);
 });

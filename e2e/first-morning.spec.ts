@@ -142,3 +142,22 @@ test('every child screen survives a reload @slow', async ({ app, page }) => {
     await app.expectHeading(/Whose turn is it\?|Morning/);
   }
 });
+
+test('a first launch shows Welcome before the web engine has arrived, and set-up then goes ahead', async ({
+  app,
+  page,
+}) => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/sql-wasm.wasm', (route) => held.then(() => route.continue()));
+  await page.clock.install({ time: at('07:30') });
+  await page.goto(app.origin, { waitUntil: 'commit' });
+  await app.tap('Set up');
+  await app.expectHeading('Grown-ups only');
+  release();
+  await app.answerGate();
+  await app.field('Name').fill('Kit');
+  await app.tap('Save');
+  await app.expectHeading('Grown-ups');
+  expect(await app.rows('SELECT name FROM children;')).toEqual([{ name: 'Kit' }]);
+});

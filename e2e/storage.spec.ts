@@ -7,7 +7,7 @@ import { Phone } from './support/phone';
 import { evictStore, storedFile } from './support/web-store';
 
 const starsShown = async (app: App) =>
-  parseInt(await app.page.locator('app-star-total').getAttribute('aria-label'));
+  parseInt(await app.page.getByRole('status', { name: /^\d+ stars?$/ }).getAttribute('aria-label'));
 
 test('closing the tab mid-save 40 times never loses an earlier star @long', async ({ app, context }) => {
   test.slow();
