@@ -51,7 +51,8 @@ export function parseKeys(text: string): BuildKeys {
 
   function keysOf(phone: Phone): PhoneKeys {
     const name = phone.toUpperCase();
-    const [adAppId, bannerId] = [given.get(`ADMOB_${name}_APP_ID`), given.get(`ADMOB_${name}_BANNER_ID`)];
+    const adAppId = given.get(`ADMOB_${name}_APP_ID`);
+    const bannerId = given.get(`ADMOB_${name}_BANNER_ID`);
     if (!adAppId !== !bannerId)
       throw new Error(`Give both ADMOB_${name}_APP_ID and ADMOB_${name}_BANNER_ID, or neither.`);
     const testing = ['both', phone].includes(given.get('ADMOB_TEST_IDS') ?? '');

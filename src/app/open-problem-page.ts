@@ -103,7 +103,7 @@ export class OpenProblemPage {
   protected readonly words = computed(() => WORDS[this.problem()]);
 
   constructor() {
-    if (this.family.isMended) location.reload();
+    if (this.family.isRepaired) location.reload();
     // With no tables yet, as after "Delete all data", there was no data to make ready.
     void this.family.isFirstLaunch.then((isFirst) => {
       if (isFirst && this.problem() === 'upgradeFailed') this.problem.set('noRoom');

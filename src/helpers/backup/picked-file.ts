@@ -22,7 +22,8 @@ export async function heldCopyOf(file: Blob): Promise<Blob> {
       waitingBytes += next.value.length;
       if (waitingBytes < PIECE_BYTES) continue;
       pieces.push(new Blob(waiting));
-      [waiting, waitingBytes] = [[], 0];
+      waiting = [];
+      waitingBytes = 0;
     }
   } catch (cause) {
     throw refusal('unreadable', { cause });

@@ -90,7 +90,7 @@ export class Restores {
         const sound = await this.database.read(isSound).catch(() => false);
         const rows = statementsOf(reader, count);
         await (sound ? this.swapRows(createdAt, rows) : this.swapFile(createdAt, rows));
-        this.family.isMended = true;
+        this.family.isRepaired = true;
         await this.backups.forget();
       });
     } catch (error) {

@@ -35,7 +35,7 @@ export class Family {
   readonly isFull = this.database.isFull.asReadonly();
 
   /** True once the data has been restored or erased, so that starting again would end the problem. */
-  isMended = false;
+  isRepaired = false;
 
   /** Settles with null once everything is loaded, or with what went wrong. */
   readonly loaded: Promise<OpenProblem | null> = this.start().then((problem) => (this.problem = problem));

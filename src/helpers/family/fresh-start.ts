@@ -19,7 +19,7 @@ export class FreshStart {
   async eraseEverything(): Promise<boolean> {
     const isReady = (await this.emptyTables()) || (await this.removeFile());
     markFamily(false);
-    this.family.isMended = true;
+    this.family.isRepaired = true;
     return isReady && !this.family.problem;
   }
 

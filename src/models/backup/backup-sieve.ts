@@ -60,10 +60,10 @@ export class BackupSieve {
     return travellingRows(table, upgraded).flatMap<StoredRow>((row) => {
       if (this.admits(table, row)) return row;
       // Bad values must not cost a child, and with them all their stars.
-      const mended = mendings(table, row).find((each) => this.admits(table, each));
-      if (mended) this.damaged.add(partOf(table));
+      const repaired = repairsOf(table, row).find((each) => this.admits(table, each));
+      if (repaired) this.damaged.add(partOf(table));
       else this.noteLostRows(table);
-      return mended ?? [];
+      return repaired ?? [];
     });
   }
 
@@ -84,7 +84,7 @@ export class BackupSieve {
 }
 
 /** The least changed first. */
-function mendings(table: Table, row: StoredRow): StoredRow[] {
+function repairsOf(table: Table, row: StoredRow): StoredRow[] {
   const blanks = blanksFor(table, row);
   // A run without its place would pass for one that has been finished and waits for its cheer.
   const blanked = { ...row, ...blanks, ...('place' in blanks && { cheer_due: 0 }) };

@@ -1,7 +1,9 @@
 import type { Orientation } from './photo';
 
 const ORIENTATION_TAG = 0x0112;
-const [RIFF_HEADER, CHUNK_HEADER, TAG_SIZE] = [12, 8, 12];
+const RIFF_HEADER = 12;
+const CHUNK_HEADER = 8;
+const TAG_SIZE = 12;
 
 /**
  * Some browsers turn a WebP as its EXIF says, and some do not. This gives the orientation, and a copy
