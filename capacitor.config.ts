@@ -30,7 +30,8 @@ const config: CapacitorConfig = {
   // Capacitor's debug log prints every plugin call, children's names included.
   loggingBehavior: 'none',
   // The oldest engine that Angular 21 supports. Without `errorPath`, an older one is only logged.
-  android: { minWebViewVersion: 111, includePlugins: pluginsFor(keys.android) },
+  // Before 113 a WebView does not tell when the file picker has been cancelled.
+  android: { minWebViewVersion: 113, includePlugins: pluginsFor(keys.android) },
   ios: { includePlugins: pluginsFor(keys.ios) },
   server: { errorPath: 'update-device.html' },
   plugins: {

@@ -7,6 +7,7 @@ import { t } from '../../models/words';
 import { noteError } from '../errors';
 import { AppState } from './app-state';
 import { fromBase64 } from './base64';
+import { pickFile } from './file-picker';
 
 /** The camera cannot be used at all, so another photo would not help. */
 export class NoPhotos extends Refusal {}
@@ -19,7 +20,9 @@ export class Camera {
   /** The picture as it comes, or null if cancelled. A phone opens its camera only once `ready` has settled. */
   async get(source: PhotoSource, ready: Promise<void>): Promise<Blob | null> {
     // The plugin's own picker asks for the whole library on iOS, and fails where Android has no photo picker.
-    if (source === 'library' || !Capacitor.isNativePlatform()) return fromFileInput(source);
+    if (source === 'library') return pickFile({ accept: 'image/*' });
+    // Its web half is this same picker, but reads the whole file as text before its size can be checked.
+    if (!Capacitor.isNativePlatform()) return pickFile({ accept: 'image/*', capture: 'environment' });
     await ready;
     try {
       return await take();
@@ -59,23 +62,4 @@ async function take(): Promise<Blob> {
     quality: 95,
   });
   return fromBase64(base64String);
-}
-
-/** The plugin's web half is this same input, but reads the whole file as text before its size can be checked. */
-function fromFileInput(source: PhotoSource): Promise<Blob | null> {
-  const input = Object.assign(document.createElement('input'), {
-    type: 'file',
-    accept: 'image/*',
-    hidden: true,
-  });
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  // Safari may drop an input that is outside the document before it answers.
-  document.body.append(input);
-  return new Promise<Blob | null>((resolve) => {
-    input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
-    input.click();
-  }).finally(() => {
-    input.onchange = input.oncancel = null;
-    input.remove();
-  });
 }

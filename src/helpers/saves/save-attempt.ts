@@ -20,11 +20,12 @@ const lastSaved = signal(0);
 /** How a screen's latest save went. A failure goes as soon as a later save has worked, here or anywhere. */
 export class SaveAttempt {
   protected readonly provesSaving: boolean = true;
+  protected readonly outlastsSaves: boolean = false;
   private readonly pending = signal(0);
   private readonly failed = signal<{ error: unknown; after: number } | null>(null);
   private readonly failure = computed(() => {
     const failed = this.failed();
-    return failed && failed.after >= lastSaved() ? failed : null;
+    return failed && (this.outlastsSaves || failed.after >= lastSaved()) ? failed : null;
   });
   private latest = Promise.resolve(true);
 

@@ -8,12 +8,13 @@ import {
   viewChild,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import { BackingUp } from '../../../helpers/backup/backing-up';
 import { Backups } from '../../../helpers/backup/backups';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
 import type { Delivery } from '../../../models/backup/delivery';
 import { describeLosses } from '../../../models/backup/losses';
 import { t } from '../../../models/words';
-import { BackingUp, injectBackUp } from './backing-up';
+import { injectBackUp } from './back-up';
 import { JobProgress } from './job-progress';
 
 /** How the latest backup is going, and no more than is known of where it went. */

@@ -1,12 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { BackingUp } from '../../../helpers/backup/backing-up';
 import { Backups } from '../../../helpers/backup/backups';
 import { InstallAdvice } from '../../../helpers/backup/install-advice';
 import { describeDateAndTime } from '../../../models/day';
 import { t } from '../../../models/words';
-import { RESTORE_URL } from '../../gate/gate-opener';
 import { Icon } from '../../icon';
+import { RESTORE_URL } from '../../links';
 import { Opens } from '../opens';
-import { BackingUp, injectBackUp } from './backing-up';
+import { injectBackUp } from './back-up';
 import { BackupOutcome } from './backup-outcome';
 import { InstallSteps } from './install-steps';
 

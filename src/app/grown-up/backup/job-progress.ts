@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Job } from '../../../helpers/backup/job';
 import { t } from '../../../models/words';
-import type { Job } from './job';
 
 @Component({
   selector: 'app-job-progress',

@@ -4,10 +4,7 @@
   [problem]="checking.cause() ?? replacing.problem() ?? erasing.problem()"
 />
 
-<ion-content (pointerdown)="noteReturn()">
-  <!-- No `accept`: a backup may have been renamed. -->
-  <input #picker type="file" hidden (change)="check(picker.files?.[0])" (cancel)="noteReturn()" />
-
+<ion-content>
   @if (backup(); as backup) {
     <h2 class="section">{{ t('Backup of {when}', { when: describeDateAndTime(backup.createdAt) }) }}</h2>
     @if (describeMedia(backup.mediaNames); as media) {
@@ -51,9 +48,7 @@
       } @else {
         <ion-button expand="block" (click)="restore(backup)">{{ t('Restore') }}</ion-button>
       }
-      <ion-button expand="block" fill="clear" (click)="choose(picker)">{{
-        t('Choose another file')
-      }}</ion-button>
+      <ion-button expand="block" fill="clear" (click)="choose()">{{ t('Choose another file') }}</ion-button>
     }
   } @else {
     <div class="card">
@@ -65,7 +60,7 @@
         }}
       </p>
     </div>
-    <ion-button expand="block" [disabled]="checking.busy()" (click)="choose(picker)">{{
+    <ion-button expand="block" [disabled]="checking.busy()" (click)="choose()">{{
       t('Choose file')
     }}</ion-button>
     @if (holdsOldData && !checking.busy()) {
@@ -78,7 +73,7 @@
       }}</ion-button>
       <app-backup-outcome />
     }
-    @if (openProblem && !checking.busy()) {
+    @if (openProblem && !checking.busy() && !backingUp.busy()) {
       <h2 class="section">{{ t('No backup?') }}</h2>
       <app-delete-section [action]="t('Start again')" (confirmed)="startAgain()">
         {{ t('This erases whatever is left of the old data, and leads to set-up.') }}

@@ -1,27 +1,31 @@
-import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
+import { BackingUp } from '../../../helpers/backup/backing-up';
 import type { CheckedBackup } from '../../../helpers/backup/restores';
+import { Restoring } from '../../../helpers/backup/restoring';
 import { Children } from '../../../helpers/children/children';
+import { pickFile } from '../../../helpers/device/file-picker';
 import { Family } from '../../../helpers/family/family';
 import { FreshStart } from '../../../helpers/family/fresh-start';
-import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
+import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
 import { describeMedia } from '../../../models/backup/backup';
 import { describeLosses } from '../../../models/backup/losses';
 import { describeDateAndTime } from '../../../models/day';
 import { describeStars } from '../../../models/stars';
 import { t } from '../../../models/words';
+import { GROWN_UP_HOME } from '../../links';
 import { DeleteSection } from '../delete-section';
-import { GROWN_UP_HOME, SETTINGS_URL } from '../links';
+import { SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
-import { BackingUp, injectBackUp } from './backing-up';
+import { UndoToast } from '../undo-toast';
+import { injectBackUp } from './back-up';
 import { BackupOutcome } from './backup-outcome';
 import { JobProgress } from './job-progress';
 import { RestoreComparison } from './restore-comparison';
-import { Restoring } from './restoring';
 
 @Component({
   selector: 'app-restore-page',
@@ -36,7 +40,7 @@ export class RestorePage {
   private readonly navigation = inject(NavController);
   private readonly freshStart = inject(FreshStart);
   private readonly restoring = inject(Restoring);
-  private endTrip = (): void => undefined;
+  private readonly undoToast = inject(UndoToast);
 
   protected readonly t = t;
   protected readonly openProblem = inject(Family).problem;
@@ -55,10 +59,6 @@ export class RestorePage {
   protected readonly describeDateAndTime = describeDateAndTime;
   protected readonly settingsUrl = SETTINGS_URL;
 
-  constructor() {
-    inject(DestroyRef).onDestroy(() => this.endTrip());
-  }
-
   /** The gate may always take the page away. The restore then carries on. */
   mayLeave(): boolean {
     if (this.access.state() !== 'open') return true;
@@ -66,24 +66,14 @@ export class RestorePage {
     return !this.replacing.busy();
   }
 
-  protected choose(picker: HTMLInputElement): void {
-    this.endTrip();
-    void this.access.during(() => new Promise<void>((resolve) => (this.endTrip = resolve)));
-    picker.value = '';
-    picker.click();
-  }
-
-  /** Older WebViews send no `cancel`, so the next touch also ends the trip. */
-  protected noteReturn(): void {
-    this.endTrip();
-  }
-
-  protected async check(file: File | undefined): Promise<void> {
-    this.endTrip();
+  protected async choose(): Promise<void> {
+    // Any file, since a backup may have been renamed.
+    const file = await this.access.during(pickFile);
     if (file) await this.restoring.check(file);
   }
 
   protected async restore(backup: CheckedBackup): Promise<void> {
+    this.undoToast.endAll();
     await this.restoring.restore(backup);
     this.guard.sleep();
   }

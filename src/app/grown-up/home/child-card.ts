@@ -7,7 +7,8 @@ import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
 import { Icon } from '../../icon';
-import { childEditorUrl, ROUTINES_URL, todayUrl } from '../links';
+import { childEditorUrl } from '../../links';
+import { ROUTINES_URL, todayUrl } from '../links';
 import { Opens } from '../opens';
 
 /** A child, and how far each of today's routines has got. */

@@ -4,7 +4,6 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children/children';
-
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -14,15 +13,8 @@ import { canTakeStarters } from '../../../models/routines/starter-routine';
 import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
-
-import {
-  childEditorUrl,
-  DAYS_OFF_URL,
-  INSIGHTS_URL,
-  REWARDS_URL,
-  ROUTINES_URL,
-  SETTINGS_URL,
-} from '../links';
+import { childEditorUrl } from '../../links';
+import { DAYS_OFF_URL, INSIGHTS_URL, REWARDS_URL, ROUTINES_URL, SETTINGS_URL } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { ChildCard } from './child-card';

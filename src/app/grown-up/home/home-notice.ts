@@ -8,9 +8,11 @@ import {
   untracked,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import { BackingUp } from '../../../helpers/backup/backing-up';
 import { Backups } from '../../../helpers/backup/backups';
 import { InstallAdvice } from '../../../helpers/backup/install-advice';
 import { MissingMedia } from '../../../helpers/backup/missing-media';
+import { Restoring } from '../../../helpers/backup/restoring';
 import { noteError } from '../../../helpers/errors';
 import { StorageWatch } from '../../../helpers/family/storage-watch';
 import { Gate } from '../../../helpers/gate/gate';
@@ -18,12 +20,11 @@ import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { describeMissingMedia } from '../../../models/backup/losses';
 import { firstNotice } from '../../../models/settings/home-notice';
 import { t } from '../../../models/words';
-import { RESTORE_URL } from '../../gate/gate-opener';
-import { BackingUp, injectBackUp } from '../backup/backing-up';
+import { RESTORE_URL } from '../../links';
+import { injectBackUp } from '../backup/back-up';
 import { BackupOutcome } from '../backup/backup-outcome';
 import { InstallSteps } from '../backup/install-steps';
 import { JobProgress } from '../backup/job-progress';
-import { Restoring } from '../backup/restoring';
 import { PIN_URL } from '../links';
 import { Opens } from '../opens';
 

@@ -62,15 +62,17 @@
       )
     }}
   </p>
-  <app-delete-section [action]="t('Delete all data')" (confirmed)="deleteEverything()">
-    {{ t('This erases every child, routine, star, garden, reward, photo and recording.') }}
-    <strong>{{ lastBackup() }}</strong>
-    @if (backups.keepsSentFiles) {
-      {{
-        t(
-          'If you have just shared a backup, the app keeps its copy until it is next started, an hour or more from now.'
-        )
-      }}
-    }
-  </app-delete-section>
+  @if (!isDataInUse()) {
+    <app-delete-section [action]="t('Delete all data')" (confirmed)="deleteEverything()">
+      {{ t('This erases every child, routine, star, garden, reward, photo and recording.') }}
+      <strong>{{ lastBackup() }}</strong>
+      @if (backups.keepsSentFiles) {
+        {{
+          t(
+            'If you have just shared a backup, the app keeps its copy until it is next started, an hour or more from now.'
+          )
+        }}
+      }
+    </app-delete-section>
+  }
 </ion-content>

@@ -4,7 +4,9 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { version } from '../../../../package.json';
+import { BackingUp } from '../../../helpers/backup/backing-up';
 import { Backups } from '../../../helpers/backup/backups';
+import { Restoring } from '../../../helpers/backup/restoring';
 import { FreshStart } from '../../../helpers/family/fresh-start';
 import { Gate } from '../../../helpers/gate/gate';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
@@ -13,11 +15,10 @@ import { describeDateAndTime } from '../../../models/day';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
-import { BackingUp } from '../backup/backing-up';
+import { GROWN_UP_HOME } from '../../links';
 import { BackupSection } from '../backup/backup-section';
-import { Restoring } from '../backup/restoring';
 import { DeleteSection } from '../delete-section';
-import { DEFAULT_TIMES_URL, GROWN_UP_HOME, PIN_URL } from '../links';
+import { DEFAULT_TIMES_URL, PIN_URL } from '../links';
 import { OnlineSection } from '../online/online-section';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
@@ -57,6 +58,8 @@ export class SettingsPage {
   protected readonly defaultTimesUrl = DEFAULT_TIMES_URL;
 
   protected readonly version = version;
+  /** A backup or restore that is under way would outlive the deletion. */
+  protected readonly isDataInUse = computed(() => this.backingUp.busy() || this.restoring.replacing.busy());
   protected readonly lastBackup = computed(() => {
     const instant = this.backups.lastMade();
     return instant

@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { Backups } from '../../../helpers/backup/backups';
-import { t } from '../../../models/words';
-import { injectGrownUpCheck } from '../grown-up-check';
+import { Backups } from './backups';
+import { t } from '../../models/words';
+
 import { Job } from './job';
 
 /** The backup that is being made. It outlives its page, so that the gate can close without losing the outcome. */
@@ -20,15 +20,4 @@ export class BackingUp extends Job {
     this.dismiss();
     void this.backups.forget();
   }
-}
-
-/** Returns what "Back up" does, wherever it is tapped. `again` sends the file that has been made already. */
-export function injectBackUp(): (again?: boolean) => Promise<void> {
-  const backups = inject(Backups);
-  const job = inject(BackingUp);
-  const check = injectGrownUpCheck();
-  return async (again = false) => {
-    if (job.busy() || !(await check())) return;
-    await job.start((onProgress) => (again ? backups.send() : backups.make(onProgress)));
-  };
 }

@@ -1,11 +1,14 @@
 import { inject, signal } from '@angular/core';
-import type { OnProgress } from '../../../helpers/backup/progress';
-import { keepScreenAwake } from '../../../helpers/device/screen-awake';
-import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
-import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import type { OnProgress } from './progress';
+import { keepScreenAwake } from '../device/screen-awake';
+import { GrownUpAccess } from '../gate/grown-up-access';
+import { SaveAttempt } from '../saves/save-attempt';
 
 /** Work that is long enough to show its progress. The screen stays on, and the gate does not count the wait as idle. */
 export class Job extends SaveAttempt {
+  protected override readonly provesSaving = false;
+  /** A child can be back at their routine before a grown-up has seen how it went. */
+  protected override readonly outlastsSaves = true;
   private readonly access = inject(GrownUpAccess);
   private readonly done = signal(0);
 
