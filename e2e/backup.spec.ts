@@ -307,11 +307,9 @@ test('on a small phone, each outcome comes into view, and a restore ends the off
   await app.openRoutine('Morning');
   await app.tap(/^Get dressed/, 'Delete task');
   await app.expectHeading('Morning');
-  await app.backToGrownUpHome();
   // Only the restore may take the toast away.
-  await page
-    .locator('ion-toast')
-    .evaluate((toast: HTMLElement & { durationTimeout: number }) => clearTimeout(toast.durationTimeout));
+  await app.keepToast();
+  await app.backToGrownUpHome();
   await page.setViewportSize({ width: 320, height: 1200 });
   await app.tap('Settings', 'Restore from backup');
   await chooseFile(app, readFileSync(await download.path()));

@@ -51,7 +51,7 @@ test("the timer's ring is clear of a whole picture and the jar, and look-alike r
   await app.expectHeading('Morning');
   await app.backToChildMode();
   await app.tap('Start', 'Start timer');
-  await expectPictureInside('app-ring-timer > svg');
+  await expectPictureInside('app-task-timer > svg');
   await app.tap('Back');
   await expectPictureInside('app-timer-ring');
   const [ring, jar] = [await boxOf(app, 'app-timer-ring'), await boxOf(app, 'app-jar')];

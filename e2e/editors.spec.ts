@@ -98,6 +98,8 @@ test('tasks reorder by keyboard and by drag', async ({ app, page }) => {
   await page.keyboard.press('Enter');
   await expect.poll(() => storedTitles(app)).toEqual(['Eat breakfast', 'Put on shoes', 'Get dressed']);
 
+  await app.wake();
+  await expect(page.locator('.asleep')).toHaveCount(0);
   const [first, last] = [
     await page.locator('ion-reorder').first().boundingBox(),
     await page.locator('ion-reorder').last().boundingBox(),
@@ -105,7 +107,8 @@ test('tasks reorder by keyboard and by drag', async ({ app, page }) => {
   await page.mouse.move(last.x + 20, last.y + 20);
   await page.mouse.down();
   await page.mouse.move(first.x + 20, first.y + 5, { steps: 20 });
-  await page.waitForTimeout(100);
+  // The other rows have made way.
+  await expect(page.locator('ion-reorder-group > div').first()).toHaveAttribute('style', /translateY/);
   await page.mouse.up();
   await expect.poll(() => storedTitles(app)).toEqual(['Get dressed', 'Eat breakfast', 'Put on shoes']);
   await expect(page.locator('app-task-list bdi')).toHaveText([
@@ -342,4 +345,17 @@ test('deleting a child needs DELETE typed, and deleting the last leads to Welcom
   await app.expectHeading('New child');
   await app.tap('Back');
   await app.expectHeading('Welcome');
+});
+
+test('a double tap on a task’s arrow moves it once', async ({ app, page }) => {
+  await openMorning(app);
+  await app.stopClock();
+  const { x, y } = await app.button('Move Get dressed down').boundingBox();
+  await page.touchscreen.tap(x + 10, y + 10);
+  await page.clock.runFor(100);
+  await expect(page.locator('app-task-list bdi').first()).toHaveText('Eat breakfast');
+  await page.touchscreen.tap(x + 10, y + 10);
+  await page.clock.runFor(1000);
+  await app.saved();
+  await expect(page.locator('app-task-list bdi').first()).toHaveText('Eat breakfast');
 });

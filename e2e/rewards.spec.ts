@@ -65,6 +65,8 @@ test('a routine is copied to a sibling, and a skipped task leads from Insights t
   await app.expectHeading('Insights');
   await app.page.getByRole('region', { name: 'Most often skipped' }).getByRole('button').tap();
   await expect(app.field('Title')).toHaveValue('Get dressed');
+  await app.tap('Save');
+  await app.expectHeading('Insights');
 });
 
 test('Rewards and Insights open on the child whose screen the grown-up came from', async ({ app, page }) => {

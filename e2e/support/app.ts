@@ -194,6 +194,20 @@ export class App {
     await this.tap('Back to child mode');
   }
 
+  /** Stops the toast from going by itself. */
+  async keepToast() {
+    await expect(this.button('Undo')).toBeVisible();
+    // Its time starts once it has slid in.
+    await expect
+      .poll(() =>
+        this.page.locator('ion-toast').evaluate((toast: HTMLElement & { durationTimeout?: number }) => {
+          clearTimeout(toast.durationTimeout);
+          return toast.durationTimeout;
+        }),
+      )
+      .toBeDefined();
+  }
+
   /** Goes to the background, and comes back at the given time. */
   async leaveUntil(time: Date) {
     const setHidden = (hidden) => {

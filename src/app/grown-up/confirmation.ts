@@ -9,12 +9,18 @@ export interface Question {
   readonly yes: string;
 }
 
-/** Returns a function that asks before something is lost. Android's back button answers no. */
+/**
+ * Returns a function that asks before something is lost. Android's back button answers no.
+ * So does a question asked over another, since a double tap lands twice before the first is up.
+ */
 export function injectConfirmation(): (question: Question) => Promise<boolean> {
   const alerts = inject(AlertController);
   const appState = inject(AppState);
   const page = inject(DestroyRef);
+  let isAsking = false;
   return async ({ header, message, no, yes }) => {
+    if (isAsking) return false;
+    isAsking = true;
     const buttons = [
       { text: no, role: 'cancel' },
       { text: yes, role: 'destructive' },
@@ -24,6 +30,7 @@ export function injectConfirmation(): (question: Question) => Promise<boolean> {
     // The gate can take the page away, alert and all, before there is an answer.
     const stopWatching = page.onDestroy(releaseBackButton);
     const [{ role }] = await Promise.all([alert.onWillDismiss(), alert.present()]);
+    isAsking = false;
     stopWatching();
     releaseBackButton();
     return role === 'destructive';

@@ -8,7 +8,7 @@ import { Icon } from '../icon';
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <button type="button" [attr.aria-expanded]="open()" (click)="open.set(!open())">
+    <button type="button" [attr.aria-expanded]="open()" (click)="open.set(hasProblem() || !open())">
       {{ t('More options') }}<app-icon [name]="open() ? 'up' : 'down'" />
     </button>
     @if (open()) {
@@ -32,6 +32,8 @@ import { Icon } from '../icon';
 })
 export class Fold {
   readonly inUse = input.required<boolean>();
+  /** It then stays open, or the message would be folded away too. */
+  readonly hasProblem = input.required<boolean>();
   protected readonly t = t;
   protected readonly open = linkedSignal<boolean, boolean>({
     source: this.inUse,

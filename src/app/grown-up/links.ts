@@ -1,6 +1,6 @@
 import type { RoutineKey } from '../../models/routines/routine';
+import { childEditorUrl, GROWN_UP_HOME } from '../links';
 
-export const GROWN_UP_HOME = '/grown-up';
 export const ROUTINES_URL = `${GROWN_UP_HOME}/routines`;
 export const SETTINGS_URL = `${GROWN_UP_HOME}/settings`;
 export const DEFAULT_TIMES_URL = `${SETTINGS_URL}/times`;
@@ -8,11 +8,6 @@ export const REWARDS_URL = `${GROWN_UP_HOME}/rewards`;
 export const INSIGHTS_URL = `${GROWN_UP_HOME}/insights`;
 export const DAYS_OFF_URL = `${GROWN_UP_HOME}/days-off`;
 export const PIN_URL = `${GROWN_UP_HOME}/pin`;
-
-/** Without an id, the editor for a new child. */
-export function childEditorUrl(childId?: string): string {
-  return childId ? `${GROWN_UP_HOME}/child/${childId}` : `${GROWN_UP_HOME}/child`;
-}
 
 /** Without an id, the editor for a new reward. */
 export function rewardUrl(rewardId?: string): string {
@@ -34,4 +29,11 @@ export function routineUrl({ childId, routineId }: RoutineKey): string {
 /** Without an id, the editor for a new task. */
 export function taskUrl(routineKey: RoutineKey, taskId?: string): string {
   return taskId ? `${routineUrl(routineKey)}/task/${taskId}` : `${routineUrl(routineKey)}/task`;
+}
+
+/** Marks a Task Editor that leads back to Insights, and not to its routine. */
+export const FROM_INSIGHTS = 'insights';
+
+export function taskFromInsightsUrl(routineKey: RoutineKey, taskId: string): string {
+  return `${taskUrl(routineKey, taskId)}?${FROM_INSIGHTS}=1`;
 }

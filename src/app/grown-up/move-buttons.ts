@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import { TapGuard } from '../../helpers/taps/tap-guard';
 import { Icon } from '../icon';
 import { injectFocusMover } from './focus-mover';
 
@@ -42,10 +43,13 @@ export class MoveButtons {
   readonly downLabel = input.required<string>();
   /** With the row's new position. */
   readonly moved = output<number>();
+  private readonly guard = inject(TapGuard);
   private readonly moveFocus = injectFocusMover();
 
   protected moveTo(position: number, button: HTMLElement): void {
     if (position < 0 || position >= this.count()) return;
+    // Another row's button comes under the finger.
+    this.guard.sleep();
     this.moved.emit(position);
     // A row that is moved in the page loses focus.
     void this.moveFocus(() => button);

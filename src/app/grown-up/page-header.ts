@@ -1,13 +1,14 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { Config } from '@ionic/angular/config';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
 import { IonButtons } from '@ionic/angular/ion-buttons';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonTitle } from '@ionic/angular/ion-title';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
-import { Config } from '@ionic/angular/config';
 import { NavController } from '@ionic/angular/nav-controller';
 import { onBackButton } from '../../helpers/device/app-state';
 import { t } from '../../models/words';
+import { injectGoBack } from './go-back';
 
 /** The toolbar of a grown-up page. A failed save shows under it, where scrolling cannot hide it. */
 @Component({
@@ -83,7 +84,11 @@ export class PageHeader {
 
   constructor() {
     const navigation = inject(NavController);
-    onBackButton(() => void navigation.navigateBack(this.backTo() ?? '/'));
+    const goBack = injectGoBack();
+    onBackButton(() => {
+      const url = this.backTo();
+      void (url ? goBack(url) : navigation.navigateBack('/'));
+    });
   }
 
   protected readonly t = t;

@@ -10,26 +10,20 @@ import { focusOn } from './focus-mover';
 const TOAST_MS = 10_000;
 const SHOWN_PAGE = 'ion-router-outlet > .ion-page:not(.ion-page-hidden)';
 
-interface Offer {
+interface Undoable {
   readonly message: string;
   readonly undo: () => Promise<unknown>;
   readonly end: () => void;
 }
 
-/** Returns a function that says what was done and offers to undo it. The toast outlives the calling page. */
-export function injectUndoToast(): (message: string, undo: () => Promise<unknown>) => Promise<void> {
-  const toast = inject(UndoToast);
-  return (message, undo) => toast.offer(message, undo);
-}
-
-/** One toast for the changes that can still be undone. It offers the latest, and then the one before. */
+/** One toast for the changes that can still be undone. It outlives pages, and offers the latest change first. */
 @Injectable({ providedIn: 'root' })
 export class UndoToast {
   private readonly access = inject(GrownUpAccess);
   private readonly toasts = inject(ToastController);
   private readonly media = inject(Media);
   private readonly undoing = new TapGuardedSave();
-  private readonly offers: Offer[] = [];
+  private readonly offers: Undoable[] = [];
   private shown = new AbortController();
 
   constructor() {
@@ -70,7 +64,7 @@ export class UndoToast {
     else this.endAll();
   }
 
-  private async undo(offer: Offer): Promise<void> {
+  private async undo(offer: Undoable): Promise<void> {
     if (await this.undoing.run(offer.undo())) {
       pull(this.offers, [offer]);
       offer.end();
@@ -80,7 +74,7 @@ export class UndoToast {
     await this.show({ problem: this.undoing.problem(), takesFocus: true });
   }
 
-  private messageFor({ message }: Offer): string {
+  private messageFor({ message }: Undoable): string {
     const count = this.offers.length - 1;
     return count === 0
       ? message

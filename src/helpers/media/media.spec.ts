@@ -49,7 +49,7 @@ describe('files', () => {
       { title: 'A', photo: 'a.jpg', voice: voice('a.aac') },
       { title: 'B', photo: 'b.jpg' },
     );
-    await app.get(Copies).copy(kit, 'Kit-A', (await app.addChild('Sam')).childId, 'add');
+    await app.get(Copies).copyTask(kit, app.routines.get(kit).tasks[0], (await app.addChild('Sam')).childId);
     await app.family.deleteChild(kit.childId);
     await app.swept();
     expect(stored()).toEqual(['a.aac', 'a.jpg']);

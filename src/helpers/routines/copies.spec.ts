@@ -11,7 +11,10 @@ const named = (...names) => names.map((title) => ({ title }));
 async function siblings(kitsTasks, samsTasks) {
   const app = await launch();
   const [kit, sam] = [await app.addChild('Kit', ...kitsTasks), await app.addChild('Sam', ...samsTasks)];
-  const copy = (task, mode = 'add') => app.get(Copies).copy(kit, task, sam.childId, mode);
+  const copy = (task, mode = 'add') =>
+    task
+      ? app.get(Copies).copyTask(kit, task, sam.childId)
+      : app.get(Copies).copyRoutine(kit, sam.childId, mode);
   const reschedule = (key, change) =>
     app.edits.saveSchedule(key, { ...app.routines.get(key).schedule, ...change });
   return { app, kit, sam, copy, reschedule };
@@ -28,8 +31,8 @@ it('a task is copied as it is on screen, and outlives its original', async () =>
 it('a task replaces only the one with its title, which keeps its place, id and steps’ ids', async () => {
   const dress = { title: 'get DRESSED', steps: ['Top', 'Socks'] };
   const { app, sam, copy } = await siblings([], [{ title: 'A' }, dress, { title: 'B' }]);
-  await copy(wholeTask({ title: 'Get dressed', stars: 3, steps: ['socks', 'Hat'] }), 'replace');
-  await copy(wholeTask({ title: 'C' }), 'replace');
+  await copy(wholeTask({ title: 'Get dressed', stars: 3, steps: ['socks', 'Hat'] }));
+  await copy(wholeTask({ title: 'C' }));
   expect(titles(app, sam)).toEqual(['A', 'Get dressed', 'B', 'C']);
   const { id, stars, steps } = app.routines.get(sam).tasks[1];
   expect([id, stars, steps[0].id]).toEqual(['Sam-get DRESSED', 3, 's1']);

@@ -1,5 +1,4 @@
 import { inject, Injectable } from '@angular/core';
-import { Refusal } from '../../models/refusal';
 import { type CopyMode, withoutCopy, withRoutineCopy, withTaskCopy } from '../../models/routines/copy';
 import type { Routine, RoutineKey } from '../../models/routines/routine';
 import type { TaskDetails } from '../../models/routines/task';
@@ -7,7 +6,6 @@ import { checkedTask } from '../../models/routines/task-form';
 import type { Run } from '../../models/runs/run';
 import { hasChanges, useChanges } from '../../models/runs/run-corrections';
 import { hasBegun, sameRun } from '../../models/runs/run-record';
-import { t } from '../../models/words';
 import { Children } from '../children/children';
 import { Database } from '../database/database';
 import { newId } from '../database/new-id';
@@ -24,15 +22,20 @@ export class Copies {
   private readonly edits = inject(RoutineEdits);
   private readonly routines = inject(Routines);
 
-  /**
-   * Copies into a sibling's routine with the same id, and settles with the undo. `task` is one as its
-   * editor shows it, or a saved one's id. Without it the whole routine is copied, as `mode` says.
-   */
-  async copy(
+  /** Copies a task, as its editor shows it, into a sibling's routine with the same id. Settles with the undo. */
+  copyTask(from: RoutineKey, task: TaskDetails, childId: string): Promise<Undo> {
+    return this.copy(from, childId, (target) => withTaskCopy(target, checkedTask('', task, newId), newId));
+  }
+
+  /** The same for all of a routine's tasks. */
+  copyRoutine(from: RoutineKey, childId: string, mode: CopyMode): Promise<Undo> {
+    return this.copy(from, childId, (target, source) => withRoutineCopy(target, source, mode, newId));
+  }
+
+  private async copy(
     from: RoutineKey,
-    task: TaskDetails | string | undefined,
     childId: string,
-    mode: CopyMode,
+    withCopy: (target: Routine, source: Routine) => Routine,
   ): Promise<Undo> {
     const to = { childId, routineId: from.routineId };
     const today = { ...to, day: this.routines.todayOf(childId) };
@@ -42,9 +45,7 @@ export class Copies {
     await this.edits.editAll(() => {
       const source = this.routines.get(from);
       before = this.routines.find(to) ?? { ...source, childId, tasks: [] };
-      after = task
-        ? withTaskCopy(before, checkedTask('', detailsOf(task, source), newId), newId)
-        : withRoutineCopy(before, source, mode, newId);
+      after = withCopy(before, source);
       const run = this.runs.find(today);
       isHeldBack = !!run && hasBegun(run) && hasChanges(run, after);
       return [after];
@@ -63,10 +64,4 @@ export class Copies {
       }),
     );
   }
-}
-
-function detailsOf(task: TaskDetails | string, source: Routine): TaskDetails {
-  const details = typeof task === 'string' ? source.tasks.find(({ id }) => id === task) : task;
-  if (!details) throw new Refusal(t('There is nothing to copy.'));
-  return details;
 }

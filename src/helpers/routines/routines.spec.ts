@@ -38,7 +38,7 @@ it('a fourth routine is only data: it is stored, leads, pays, is copied and show
   );
   expect(routines.map(describeRoutineFigures)).toEqual(['Homework: 1 of 1 routine finished']);
 
-  await app.get(Copies).copy(homework, undefined, sam.childId, 'add');
+  await app.get(Copies).copyRoutine(homework, sam.childId, 'add');
   expect(app.routines.of(sam.childId).map(({ name }) => name)).toEqual([
     'Homework',
     'Morning',

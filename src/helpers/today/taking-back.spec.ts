@@ -116,9 +116,9 @@ async function act({ app, kit, sam }, { type, pick }) {
         app.edits.deleteTask(kit, (routine.tasks.find(({ id }) => pick % 2 && id === left?.id) ?? task).id)
       );
     case 'copy':
-      return app
-        .get(Copies)
-        .copy(sam, pick % 3 ? undefined : 'Sam-Eat breakfast', kit.childId, pick % 2 ? 'add' : 'replace');
+      return pick % 3
+        ? app.get(Copies).copyRoutine(sam, kit.childId, pick % 2 ? 'add' : 'replace')
+        : app.get(Copies).copyTask(sam, app.routines.get(sam).tasks[0], kit.childId);
     default: {
       const [firstDay, lastDay] =
         type === 'otherDaysOff' ? ['2027-01-13', '2027-01-20'] : [pick % 4 ? DAY : MONDAY, DAY];

@@ -38,6 +38,7 @@ export function routinesToday(
     const missed = misses.filter(({ routineId }) => routineId === routine.routineId);
     if (missed.length === 0 && !hasBegun(run) && (isEmpty(routine) || !routine.schedule.enabled)) return [];
     const waiting = offer ? waitingForGrownUp(offer) : [];
+    const rows = offer || run.closed.length > 0 ? taskRows(run, run.queue, routine.tasks, 'today') : [];
     return {
       routine,
       run,
@@ -50,10 +51,7 @@ export function routinesToday(
         ...missed.map(({ title }) => t('“{title}” was not done yesterday', { title })),
       ].join(' · '),
       action: actionFor(routine, run),
-      tasks: taskRows(run, run.queue, routine.tasks, 'today').map((row) => ({
-        ...row,
-        action: taskActionFor(row, routine, run),
-      })),
+      tasks: rows.map((row) => ({ ...row, action: taskActionFor(row, routine, run) })),
     };
   });
 }

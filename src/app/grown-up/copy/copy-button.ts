@@ -9,7 +9,6 @@ import {
   viewChild,
 } from '@angular/core';
 import { Children } from '../../../helpers/children/children';
-
 import { Copies } from '../../../helpers/routines/copies';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -19,7 +18,7 @@ import { isEmpty, type RoutineKey } from '../../../models/routines/routine';
 import type { TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
-import { injectUndoToast } from '../undo-toast';
+import { UndoToast } from '../undo-toast';
 
 /** The task of an open editor, saved or not. */
 export interface TaskOnScreen {
@@ -45,7 +44,7 @@ export class CopyButton {
   private readonly children = inject(Children);
   private readonly copies = inject(Copies);
   private readonly routines = inject(Routines);
-  private readonly offerUndo = injectUndoToast();
+  private readonly undoToast = inject(UndoToast);
 
   protected readonly t = t;
   protected readonly open = signal(false);
@@ -76,7 +75,9 @@ export class CopyButton {
     if (this.copying) return;
     this.copying = true;
     const task = await this.task()?.details();
-    const copying = task === null ? null : this.copies.copy(this.routineKey(), task, child.id, mode);
+    const copying = this.task()
+      ? task && this.copies.copyTask(this.routineKey(), task, child.id)
+      : this.copies.copyRoutine(this.routineKey(), child.id, mode);
     const copied = copying && (await this.saving.run(copying));
     this.copying = false;
     if (!copied) return;
@@ -90,6 +91,6 @@ export class CopyButton {
             'Copied to {name}’s {routine}. {going, plural, one {# task was} other {# tasks were}} replaced.',
             { ...copy, going },
           );
-    await this.offerUndo(message, await copying);
+    await this.undoToast.offer(message, await copying);
   }
 }

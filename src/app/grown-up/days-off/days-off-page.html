@@ -65,7 +65,7 @@
   <div class="rows">
     <label
       ><span>{{ t('First day') }}</span
-      ><input type="date" [formControl]="form.controls.firstDay" (change)="followFirstDay()"
+      ><input type="date" [formControl]="form.controls.firstDay"
     /></label>
     <label
       ><span>{{ t('Last day') }}</span

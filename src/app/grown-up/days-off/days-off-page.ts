@@ -1,8 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
+import { pairwise, startWith } from 'rxjs';
 import { Children } from '../../../helpers/children/children';
 import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -17,10 +19,10 @@ import {
   usualRanges,
 } from '../../../models/days-off/days-off-form';
 import { t } from '../../../models/words';
-import { injectConfirmation, type Question } from '../confirmation';
+import { GROWN_UP_HOME } from '../../links';
+import { injectConfirmation } from '../confirmation';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
-import { GROWN_UP_HOME } from '../links';
 import { PageHeader } from '../page-header';
 import { DaysOffList } from './days-off-list';
 
@@ -33,7 +35,6 @@ import { DaysOffList } from './days-off-list';
   styleUrl: './days-off-page.css',
 })
 export class DaysOffPage {
-  private asking = false;
   private hasChangedList = false;
   private readonly forms = inject(NonNullableFormBuilder);
 
@@ -64,10 +65,14 @@ export class DaysOffPage {
       ),
   );
 
-  /** One day needs choosing only once. */
-  protected followFirstDay(): void {
+  constructor() {
     const { firstDay, lastDay } = this.edit.form.controls;
-    if (!lastDay.value) lastDay.setValue(firstDay.value);
+    // One day needs choosing only once, and correcting it does not make it a range.
+    firstDay.valueChanges
+      .pipe(startWith(firstDay.value), pairwise(), takeUntilDestroyed())
+      .subscribe(([before, day]) => {
+        if (!lastDay.value || lastDay.value === before) lastDay.setValue(day);
+      });
   }
 
   protected async save(): Promise<void> {
@@ -87,7 +92,7 @@ export class DaysOffPage {
       no: t('Cancel'),
       yes: t('Excuse'),
     };
-    if (count > 0 && !(await this.askOnce(question))) return;
+    if (count > 0 && !(await this.confirm(question))) return;
     this.ending.dismiss();
     await this.edit.submit(() => this.edits.add(form.getRawValue()), GROWN_UP_HOME);
   }
@@ -107,19 +112,12 @@ export class DaysOffPage {
       no: t('Cancel'),
       yes: t('Remove'),
     };
-    if (count === 0 || (await this.askOnce(question))) this.changeList(this.edits.remove(daysOff.id));
+    if (count === 0 || (await this.confirm(question))) this.changeList(this.edits.remove(daysOff.id));
   }
 
   private changeList(saving: Promise<void>): void {
     this.hasChangedList = true;
     this.edit.saving.dismiss();
     void this.ending.run(saving);
-  }
-
-  /** A double tap lands twice before the question is up. */
-  private async askOnce(question: Question): Promise<boolean> {
-    if (this.asking) return false;
-    this.asking = true;
-    return this.confirm(question).finally(() => (this.asking = false));
   }
 }

@@ -11,7 +11,7 @@ import { ArrivingMedia } from './arriving-media';
 import { EditDraft } from './edit-draft';
 
 /** For an editor that saves as it goes, where discarding has to put back what was there. */
-export interface Discarding {
+interface Discarding {
   message(): string;
   revert(): Promise<void>;
 }
@@ -23,7 +23,9 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   private readonly access = inject(GrownUpAccess);
   private readonly navigation = inject(NavController);
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly view = inject(ChangeDetectorRef);
   private readonly confirm = injectConfirmation();
+  private asking?: Promise<boolean>;
 
   readonly form: Form;
   readonly saving = this.draft.saving;
@@ -37,8 +39,7 @@ export class Edit<Value extends object, Form extends AbstractControl> {
     this.form = buildForm((this.draft.interrupted() as Value | undefined) ?? saved());
     this.draft.follow(this.form, saved);
     // A photo or recording changes the form with no event from the page.
-    const view = inject(ChangeDetectorRef);
-    this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => view.markForCheck());
+    this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => this.view.markForCheck());
     // iOS's swipe takes the page away before a guard can ask, so it is off while there is something to lose.
     const outlet = inject(IonRouterOutlet);
     const changes = toSignal(this.form.valueChanges);
@@ -59,7 +60,7 @@ export class Edit<Value extends object, Form extends AbstractControl> {
     if (this.media.isWaiting() && !(await this.media.arrived())) return false;
     this.form.markAllAsTouched();
     if (this.form.valid) return true;
-    await this.page.querySelector<HTMLIonInputElement>('ion-input.ng-invalid')?.setFocus();
+    await this.showProblem();
     return false;
   }
 
@@ -84,9 +85,24 @@ export class Edit<Value extends object, Form extends AbstractControl> {
       await arrived;
     }
     await this.saving.settled();
-    const mayLeave = !this.hasUnsaved() || this.access.state() !== 'open' || (await this.discard());
+    const mayLeave = !this.hasUnsaved() || this.access.state() !== 'open' || (await this.askToDiscard());
     void this.draft.keep();
     return mayLeave;
+  }
+
+  private async showProblem(): Promise<void> {
+    const input = this.page.querySelector<HTMLIonInputElement>('ion-input.ng-invalid');
+    if (input) return input.setFocus();
+    // Some show only once the form has been touched.
+    this.view.detectChanges();
+    Array.from(this.page.querySelectorAll('ion-content .problem[role=alert]'))
+      .find(({ textContent }) => textContent.trim())
+      ?.scrollIntoView({ block: 'center' });
+  }
+
+  /** A second tap on Back takes the first one's place, and waits for the same answer. */
+  private askToDiscard(): Promise<boolean> {
+    return (this.asking ??= this.discard().finally(() => delete this.asking));
   }
 
   private async discard(): Promise<boolean> {

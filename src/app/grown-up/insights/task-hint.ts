@@ -5,7 +5,7 @@ import { suggestionFor } from '../../../models/insights/insight-words';
 import type { TaskFigure } from '../../../models/insights/insights';
 import { t } from '../../../models/words';
 import { PictureView } from '../../picture';
-import { taskUrl } from '../links';
+import { taskFromInsightsUrl } from '../links';
 import { Opens } from '../opens';
 
 /** A task that stands out in a week. While it still exists, it comes with an idea and the way to its editor. */
@@ -28,7 +28,9 @@ import { Opens } from '../opens';
       @if (task(); as task) {
         <p class="idea">{{ suggestionFor(task, why()) }}</p>
         <div class="actions">
-          <ion-button fill="clear" [appOpens]="taskUrl(routine(), task.id)">{{ t('Edit task') }}</ion-button>
+          <ion-button fill="clear" [appOpens]="taskFromInsightsUrl(routine(), task.id)">{{
+            t('Edit task')
+          }}</ion-button>
         </div>
       }
     </section>
@@ -76,5 +78,5 @@ export class TaskHint {
   );
   protected readonly task = computed(() => this.routine().tasks.find(({ id }) => id === this.figure().id));
   protected readonly suggestionFor = suggestionFor;
-  protected readonly taskUrl = taskUrl;
+  protected readonly taskFromInsightsUrl = taskFromInsightsUrl;
 }

@@ -11,7 +11,7 @@ import { type CanDeactivateFn, Router } from '@angular/router';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { Ads } from '../../../helpers/online/ads';
 import { t } from '../../../models/words';
-import { GROWN_UP_HOME } from '../links';
+import { GROWN_UP_HOME } from '../../links';
 
 /** Holds back the next screen until the banner has left this one. */
 export const afterBannerIsGone: CanDeactivateFn<unknown> = () =>

@@ -13,13 +13,13 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
-import { NavController } from '@ionic/angular/nav-controller';
 import { Gate } from '../../../helpers/gate/gate';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { pinProblem, repeatedPinProblem } from '../../../models/gate/gate';
 import { t } from '../../../models/words';
 import { obeys, problemOf } from '../editing/form-rules';
+import { injectGoBack } from '../go-back';
 import { injectGrownUpCheck } from '../grown-up-check';
 import { SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
@@ -74,7 +74,7 @@ import { PageHeader } from '../page-header';
   `,
 })
 export class PinPage {
-  private readonly navigation = inject(NavController);
+  private readonly goBack = injectGoBack();
   private readonly firstField = viewChild(IonInput);
   private readonly access = inject(GrownUpAccess);
   private readonly lifetime = inject(DestroyRef);
@@ -108,7 +108,7 @@ export class PinPage {
       // The check may have ended a forgotten PIN.
       this.hadPin.set(this.gate.hasPin());
       this.allowed.set(true);
-    } else if (!this.lifetime.destroyed && this.access.state() === 'open') await this.leave();
+    } else if (!this.lifetime.destroyed && this.access.state() === 'open') await this.goBack(SETTINGS_URL);
   }
 
   protected save(): void {
@@ -122,15 +122,11 @@ export class PinPage {
   protected async finish(saving: Promise<void>): Promise<void> {
     if (!(await this.saving.run(saving)) || this.hasFinished) return;
     this.hasFinished = true;
-    await this.leave();
+    await this.goBack(SETTINGS_URL);
   }
 
   private async focus(field: IonInput | undefined): Promise<void> {
     // An Ionic input has no field to focus until it has drawn itself.
     (await field?.getInputElement())?.focus();
-  }
-
-  private async leave(): Promise<void> {
-    if (!(await this.navigation.pop())) await this.navigation.navigateBack(SETTINGS_URL);
   }
 }

@@ -28,7 +28,7 @@ import { type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { REWARDS_URL } from '../links';
 import { LookField } from '../look/look-field';
 import { PageHeader } from '../page-header';
-import { injectUndoToast } from '../undo-toast';
+import { UndoToast } from '../undo-toast';
 
 type TypedReward = Omit<RewardDetails, 'cost'> & { readonly cost: string };
 
@@ -62,7 +62,7 @@ const NEW_REWARD: TypedReward = {
 export class RewardEditorPage {
   private readonly edits = inject(RewardEdits);
   private readonly forms = inject(NonNullableFormBuilder);
-  private readonly offerUndo = injectUndoToast();
+  private readonly undoToast = inject(UndoToast);
   private hasChosenPicture = false;
   protected readonly t = t;
   protected readonly children = inject(Children).all();
@@ -122,7 +122,10 @@ export class RewardEditorPage {
 
   protected delete(id: string): void {
     void this.edit.finish(async () => {
-      void this.offerUndo(t('Reward deleted. Stars and the log are kept.'), await this.edits.delete(id));
+      void this.undoToast.offer(
+        t('Reward deleted. Stars and the log are kept.'),
+        await this.edits.delete(id),
+      );
     }, REWARDS_URL);
   }
 }

@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, computed, ElementRef, inject, signa
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
-
 import { RewardEdits } from '../../../helpers/rewards/reward-edits';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Runs } from '../../../helpers/runs/runs';
@@ -19,11 +18,12 @@ import { ideasBeside } from '../../../models/rewards/reward-ideas';
 import { describeStars } from '../../../models/stars';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
+import { GROWN_UP_HOME } from '../../links';
 import { PictureView } from '../../picture';
 import { ChildTabs, injectChosenChild } from '../child-tabs';
 import { injectConfirmation, type Question } from '../confirmation';
 import { injectFocusMover } from '../focus-mover';
-import { GROWN_UP_HOME, rewardUrl } from '../links';
+import { rewardUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { RedemptionLog } from './redemption-log';
@@ -41,7 +41,7 @@ export class RewardsPage {
   private readonly confirm = injectConfirmation();
   private readonly moveFocus = injectFocusMover();
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  private asking = false;
+
   protected readonly t = t;
   protected readonly rewards = inject(Rewards);
   protected readonly runs = inject(Runs);
@@ -109,16 +109,11 @@ export class RewardsPage {
       : this.page.querySelector('ion-content > ion-button');
   }
 
-  /** A double tap lands twice before the question is up, and must ask once. */
   private async askThen(
     question: Question,
     save: () => Promise<void>,
     nextControl: () => Element | null,
   ): Promise<void> {
-    if (this.asking) return;
-    this.asking = true;
-    const saved = (await this.confirm(question)) && (await this.saving.run(save()));
-    this.asking = false;
-    if (saved) await this.moveFocus(nextControl);
+    if ((await this.confirm(question)) && (await this.saving.run(save()))) await this.moveFocus(nextControl);
   }
 }

@@ -19,7 +19,9 @@
         {{
           isFinished(entry.run)
             ? t("Today's routine is finished, so changes to its tasks apply from next time.")
-            : t("Today's routine has begun, so changes to its tasks apply from next time.")
+            : t(
+                "Today's routine has begun, so changes to its tasks apply from next time. A deleted task goes at once."
+              )
         }}
       </p>
       @if (entry.hasChanges || !isFinished(entry.run)) {

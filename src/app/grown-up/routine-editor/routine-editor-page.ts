@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  linkedSignal,
+  signal,
+} from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -7,6 +15,7 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { NavController } from '@ionic/angular/nav-controller';
+import { isEqual } from 'es-toolkit/predicate';
 import { Children } from '../../../helpers/children/children';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
@@ -79,7 +88,9 @@ export class RoutineEditorPage {
   protected readonly isFinished = isFinished;
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly routinesUrl = ROUTINES_URL;
-  private readonly original = this.routine().schedule;
+  /** What discarding goes back to. */
+  private original = this.routine().schedule;
+  private readonly savedHere = new WeakSet<Schedule>([this.original]);
 
   readonly edit: Edit<Schedule, FormOf<Schedule>> = new Edit(
     () => this.routine().schedule,
@@ -98,6 +109,14 @@ export class RoutineEditorPage {
 
   constructor() {
     this.edit.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => this.saveSchedule());
+    // Undoing a copy can change the times under the open page.
+    const stored = computed(() => this.routine().schedule, { equal: isEqual });
+    effect(() => {
+      if (this.savedHere.has(stored())) return;
+      this.original = stored();
+      this.savedHere.add(this.original);
+      this.edit.form.reset(this.original, { emitEvent: false });
+    });
   }
 
   ionViewWillEnter(): void {
@@ -106,7 +125,10 @@ export class RoutineEditorPage {
 
   protected saveSchedule(): void {
     const { form, saving } = this.edit;
-    if (form.valid) void saving.run(this.edits.saveSchedule(this.routineKey, form.getRawValue()));
+    if (!form.valid) return;
+    const schedule = form.getRawValue();
+    this.savedHere.add(schedule);
+    void saving.run(this.edits.saveSchedule(this.routineKey, schedule));
   }
 
   protected async moveTask({ taskId, position }: Move): Promise<void> {

@@ -3,7 +3,7 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import type { OtherTimes, Schedule } from '../../../models/routines/schedule';
-import { newOtherTimes, unusedTimesNote } from '../../../models/routines/schedule-form';
+import { newOtherTimes, scheduleProblem, unusedTimesNote } from '../../../models/routines/schedule-form';
 import { t } from '../../../models/words';
 import { Fold } from '../fold';
 import { TimesFields } from '../times-fields';
@@ -15,7 +15,10 @@ import { WeekdayBoxes } from '../weekday-boxes';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let other = schedule().otherTimes;
-    <app-fold [inUse]="other !== null || schedule().showTimeLeft">
+    <app-fold
+      [inUse]="other !== null || schedule().showTimeLeft"
+      [hasProblem]="other !== null && scheduleProblem(schedule()) !== null"
+    >
       <ion-list inset lines="none">
         <ion-item>
           <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)">{{
@@ -64,6 +67,7 @@ export class ScheduleOptions {
   readonly startsDay = input.required<boolean>();
   readonly changed = output<Partial<Schedule>>();
   protected readonly t = t;
+  protected readonly scheduleProblem = scheduleProblem;
   protected readonly unusedTimesNote = unusedTimesNote;
 
   protected useOtherTimes(use: boolean): void {

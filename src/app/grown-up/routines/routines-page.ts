@@ -6,7 +6,8 @@ import { describeRoutine } from '../../../models/routines/routine-edits';
 import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { Icon } from '../../icon';
-import { GROWN_UP_HOME, routineUrl } from '../links';
+import { GROWN_UP_HOME } from '../../links';
+import { routineUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 

@@ -45,12 +45,12 @@ import { CopyButton, type TaskOnScreen } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
 import { type ControlsOf, type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { injectFocusMover } from '../focus-mover';
-import { routineUrl } from '../links';
+import { FROM_INSIGHTS, INSIGHTS_URL, routineUrl } from '../links';
 import { LookField } from '../look/look-field';
 import { MoveButtons } from '../move-buttons';
 import { PageHeader } from '../page-header';
 import { injectRoutineInUrl } from '../routine-in-url';
-import { injectUndoToast } from '../undo-toast';
+import { UndoToast } from '../undo-toast';
 import { TaskOptions } from './task-options';
 import { TaskPreview } from './task-preview';
 import { VoiceField } from './voice-field';
@@ -90,7 +90,7 @@ export class TaskEditorPage {
   private readonly routines = inject(Routines);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly edits = inject(RoutineEdits);
-  private readonly offerUndo = injectUndoToast();
+  private readonly undoToast = inject(UndoToast);
   protected readonly t = t;
   protected readonly routineKey = injectRoutineInUrl();
   private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
@@ -103,8 +103,13 @@ export class TaskEditorPage {
 
   protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
   protected readonly child = inject(Children).find(this.routineKey.childId);
-  protected readonly about = `${this.child?.name} · ${this.routine.name}`;
-  protected readonly backUrl = routineUrl(this.routineKey);
+  protected readonly about = t('{name} · {routine}', {
+    name: this.child?.name ?? '',
+    routine: this.routine.name,
+  });
+  protected readonly backUrl = inject(ActivatedRoute).snapshot.queryParamMap.has(FROM_INSIGHTS)
+    ? INSIGHTS_URL
+    : routineUrl(this.routineKey);
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly announcement = signal('');
   protected readonly addedStep = signal<FormOf<Step> | null>(null);
@@ -181,8 +186,7 @@ export class TaskEditorPage {
   protected moveStep(from: number, to: number): void {
     const { steps } = this.edit.form.controls;
     const step = steps.at(from);
-    // Another step's button is under the finger now.
-    this.guard.sleep();
+
     steps.removeAt(from, { emitEvent: false });
     steps.insert(to, step);
     this.announcement.set(t('Step {from} is now step {to}', { from: from + 1, to: to + 1 }));
@@ -214,7 +218,7 @@ export class TaskEditorPage {
       const message = this.edits.deletingFinishes(this.routineKey, id)
         ? t('Task deleted. That finishes today’s routine.')
         : t('Task deleted. Its stars are kept.');
-      void this.offerUndo(message, await this.edits.deleteTask(this.routineKey, id));
+      void this.undoToast.offer(message, await this.edits.deleteTask(this.routineKey, id));
     }, this.backUrl);
   }
 

@@ -4,6 +4,7 @@ import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import type { GrownUpSwitch } from '../../../models/routines/picture-choice';
 import { EVERY_DAY } from '../../../models/routines/schedule';
+import { weekdaysProblem } from '../../../models/routines/schedule-form';
 import type { TaskDetails } from '../../../models/routines/task';
 import { unusedDaysNote } from '../../../models/routines/task-form';
 import { t } from '../../../models/words';
@@ -17,7 +18,10 @@ type Options = Pick<TaskDetails, 'weekdays'> & GrownUpSwitch;
   imports: [IonItem, IonList, IonToggle, Fold, WeekdayBoxes],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-fold [inUse]="options().withGrownUp || options().weekdays !== everyDay">
+    <app-fold
+      [inUse]="options().withGrownUp || options().weekdays !== everyDay"
+      [hasProblem]="weekdaysProblem(options().weekdays) !== null"
+    >
       <h2 class="section">{{ t('Days') }}</h2>
       <app-weekday-boxes
         [label]="t('Days')"
@@ -50,6 +54,7 @@ export class TaskOptions {
   readonly routineWeekdays = input.required<number>();
   readonly changed = output<Partial<Options>>();
   protected readonly t = t;
+  protected readonly weekdaysProblem = weekdaysProblem;
   protected readonly everyDay = EVERY_DAY;
   protected readonly unusedDaysNote = unusedDaysNote;
 }

@@ -18,10 +18,10 @@
       @let playing = voiceOvers.playing() === voice.file;
       <button
         type="button"
-        [attr.aria-label]="nameFor(playing ? t('Pause') : t('Replay'), step())"
+        [attr.aria-label]="nameFor(playing ? t('Stop') : t('Replay'), step())"
         (click)="replayOrHush(voice)"
       >
-        <app-icon [name]="playing ? 'pause' : 'play'" />{{ playing ? t('Pause') : t('Replay') }}
+        <app-icon [name]="playing ? 'stop' : 'play'" />{{ playing ? t('Stop') : t('Replay') }}
       </button>
       <button
         type="button"

@@ -7,7 +7,7 @@
       [routine]="entry.routine"
       [summary]="entry.summary"
       [action]="entry.action"
-      [tasks]="entry.offered || entry.run.closed.length > 0 ? entry.tasks : []"
+      [tasks]="entry.tasks"
       (chosen)="correctRoutine(entry)"
       (taskChosen)="correctTask(entry, $event)"
     />

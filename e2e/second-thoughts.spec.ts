@@ -1,0 +1,114 @@
+import { familyFile } from '../src/helpers/family/family-file.fixture';
+import { expect, test, THREE_TASKS } from './support/app';
+import { chooseFile, downloadBackup } from './support/backups';
+import { Phone } from './support/phone';
+
+const KIT = { name: 'Kit', tasks: [...THREE_TASKS] };
+
+test('undoing a copy reaches the sibling’s open Routine Editor', async ({ app, page }) => {
+  await app.open([KIT, { name: 'Sam', tasks: [{ title: 'Hop' }] }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning', 'Kit');
+  await page.getByLabel('End time').fill('08:00');
+  await app.tap('Copy to another child', 'Replace Sam’s tasks');
+  await app.keepToast();
+  await app.backToGrownUpHome();
+  await app.openRoutine('Morning', 'Sam');
+  await expect(page.getByLabel('End time')).toHaveValue('08:00');
+  await app.tap('Undo');
+  await expect(page.getByLabel('End time')).toHaveValue('09:00');
+  await app.tap('Back');
+  await app.expectHeading('Routines');
+  expect(await app.rows("SELECT end_time FROM routines WHERE child_id = 'child-01';")).toEqual([
+    { end_time: '09:00' },
+  ]);
+});
+
+test('Save brings a task’s missing days into view, and they cannot be folded away', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning');
+  await app.tap(/^Get dressed/, 'More options', 'Untick all', 'More options');
+  await app.field('Title').scrollIntoViewIfNeeded();
+  await expect(app.text('Choose at least one day.')).not.toBeInViewport();
+  await app.tap('Save');
+  await expect(app.text('Choose at least one day.')).toBeInViewport();
+});
+
+test('correcting one day off leaves it one day, and correcting a range keeps its end', async ({
+  app,
+  page,
+}) => {
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.tap('Days off');
+  await page.getByLabel('First day').fill('2027-02-15');
+  await page.getByLabel('First day').fill('2027-02-08');
+  await expect(page.getByLabel('Last day')).toHaveValue('2027-02-08');
+  await page.getByLabel('Last day').fill('2027-02-12');
+  await page.getByLabel('First day').fill('2027-02-09');
+  await expect(page.getByLabel('Last day')).toHaveValue('2027-02-12');
+});
+
+test('two quick taps on Back ask once, and Discard then leaves', async ({ app, page }) => {
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.tap('Days off');
+  await page.getByLabel('First day').fill('2027-02-15');
+  await app.button('Back').evaluate((button: HTMLElement) => (button.click(), button.click()));
+  await expect(page.locator('ion-alert')).toHaveCount(1);
+  await app.tap('Discard');
+  await app.expectHeading('Grown-ups');
+});
+
+test('if "Try it" cannot load, the editor still locks in the background', async ({ app, page }) => {
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning');
+  await page.route('**/chunk-*.js', (route) =>
+    route.fulfill({
+      contentType: 'text/javascript',
+      body: 'throw new TypeError("Failed to fetch the module");',
+    }),
+  );
+  await app.tap('Try it');
+  await expect(app.text('A file of the app is missing.')).toBeVisible();
+  await app.leaveUntil(new Date(await page.evaluate(() => Date.now())));
+  await app.expectHeading('Grown-ups only');
+});
+
+test('nothing can be deleted during a backup', async ({ app, page }) => {
+  const phone = await Phone.around(page, familyFile(KIT));
+  await app.open();
+  await app.enterGrownUpMode();
+  await app.tap('Settings', /^Back up/);
+  let release;
+  phone.beforeSql = new Promise((resolve) => (release = resolve));
+  await app.passCheck();
+  await expect(page.getByRole('progressbar', { name: 'Backing up' })).toBeVisible();
+  await expect(app.button('Delete all data')).toHaveCount(0);
+  release();
+  await expect(app.button('Delete all data')).toBeVisible();
+});
+
+test('a backup that was left while it was being checked is forgotten', async ({ app, page }) => {
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.tap('Settings');
+  const { buffer } = await downloadBackup(app);
+  await app.tap('Restore from backup');
+  await page.evaluate(() => {
+    const digest = crypto.subtle.digest.bind(crypto.subtle);
+    const held = new Promise((resolve) => (window.releaseDigests = resolve));
+    crypto.subtle.digest = (...values) => held.then(() => digest(...values));
+  });
+  await chooseFile(app, buffer);
+  await expect(page.getByRole('progressbar', { name: 'Checking the backup' })).toBeVisible();
+  await app.tap('Back');
+  await app.expectHeading('Settings');
+  await page.evaluate(() => window.releaseDigests());
+  await app.tap('Restore from backup');
+  await expect(app.button('Choose file')).toBeEnabled();
+  await expect(app.text(/^Backup of/)).toHaveCount(0);
+});
