@@ -1,7 +1,15 @@
-import { ChangeDetectionStrategy, Component, effect, inject, Injector, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  effect,
+  inject,
+  Injector,
+  signal,
+  viewChild,
+  ViewContainerRef,
+} from '@angular/core';
 import { ActivationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
 import { afterPaint, FIRST_SCREEN_DRAWN } from '../helpers/after-paint';
-
 import { isMissingFile } from '../helpers/database/open-failure';
 import { StatusBar } from '../helpers/device/status-bar';
 import { noteError } from '../helpers/errors';
@@ -10,6 +18,7 @@ import { GrownUpAccess } from '../helpers/gate/grown-up-access';
 import { ChildSaves } from '../helpers/saves/child-saves';
 import { TapGuard } from '../helpers/taps/tap-guard';
 import { t } from '../models/words';
+import { GROWN_UP_HOME } from './links';
 import { NoticeBand } from './notice-band';
 import { Presses } from './presses';
 import { preloadNextScreens } from './routes';
@@ -21,6 +30,7 @@ import { preloadNextScreens } from './routes';
   hostDirectives: [Presses],
   host: { class: 'banded', '[class.started]': 'started()' },
   template: `
+    <ng-container #timerNotice />
     @if (saves.cause(); as cause) {
       <app-notice-band role="alert" icon="again">
         {{ t("That didn't save, but your stars are safe. Ask a grown-up.") }} {{ cause }}
@@ -57,6 +67,8 @@ export class App {
   protected readonly isFull = this.family.isFull;
   protected readonly saves = inject(ChildSaves);
   protected readonly missingFile = signal(false);
+  /** It follows the first screen. `@defer` would put 2 kB of Angular before that, which is over the limit. */
+  private readonly timerNotice = viewChild.required('timerNotice', { read: ViewContainerRef });
   protected readonly started = signal(false);
 
   constructor() {
@@ -72,14 +84,16 @@ export class App {
     // Between grown-up pages, Ionic itself ignores taps while one slides in.
     const guard = inject(TapGuard);
     router.events.subscribe((event) => {
-      const staysGrownUp = access.state() === 'open' && router.url.startsWith('/grown-up');
+      const isOnGrownUpPage = router.url.startsWith(GROWN_UP_HOME);
+      const staysGrownUp = access.state() === 'open' && isOnGrownUpPage;
       if (event instanceof ActivationEnd && router.navigated && !staysGrownUp) guard.sleep();
       if (!(event instanceof NavigationError)) return;
       noteError(event.error);
       this.missingFile.set(isMissingFile(event.error));
       this.started.set(true);
-      // The gate must not be left standing, answered or not.
-      if (!router.url.startsWith('/grown-up')) access.leave(access.state());
+      // Neither the gate nor "Try it" may be left standing without its screen.
+      if (isOnGrownUpPage) access.endTrial();
+      else access.close();
     });
   }
 
@@ -102,6 +116,9 @@ export class App {
 
   private catchUp(): void {
     this.injector.get(FIRST_SCREEN_DRAWN).set(true);
+    import('./timer-notice')
+      .then(({ TimerNotice }) => this.timerNotice().createComponent(TimerNotice))
+      .catch(noteError);
     preloadNextScreens(this.injector);
     import('./after-start').then(({ afterStart }) => afterStart(this.injector)).catch(noteError);
   }

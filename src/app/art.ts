@@ -1,7 +1,7 @@
 import type { Avatar } from '../models/children/child';
 import type { Picture } from '../models/pictures/picture';
 
-export interface Art {
+interface Art {
   readonly timesUp: string;
   picture(picture: Picture): string;
   avatar(avatar: Avatar): string;

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Child } from '../models/children/child';
 import { ART } from './art';
-import { photoSource } from './photo-source';
+import { shownImage } from './shown-image';
 
 /** A child's avatar. It is square, and as wide as it is styled to be. */
 @Component({
@@ -17,7 +17,7 @@ import { photoSource } from './photo-source';
 })
 export class AvatarView {
   readonly child = input.required<Pick<Child, 'avatar' | 'photo'>>();
-  protected readonly source = photoSource(
+  protected readonly source = shownImage(
     () => this.child().photo,
     () => ART.avatar(this.child().avatar),
   );

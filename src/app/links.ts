@@ -2,6 +2,15 @@ import type { RunKey } from '../models/runs/run-record';
 
 // The ways from one mode into the other.
 
+export const GROWN_UP_HOME = '/grown-up';
+/** The one grown-up screen that Welcome and a problem with the data both lead to. */
+export const RESTORE_URL = `${GROWN_UP_HOME}/restore`;
+
+/** Without an id, the editor for a new child. */
+export function childEditorUrl(childId?: string): string {
+  return childId ? `${GROWN_UP_HOME}/child/${childId}` : `${GROWN_UP_HOME}/child`;
+}
+
 export function childUrl(childId: string): string {
   return `/child/${childId}`;
 }

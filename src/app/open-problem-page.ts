@@ -3,8 +3,9 @@ import type { OpenProblem } from '../helpers/database/open-failure';
 import { Family } from '../helpers/family/family';
 import { type Message, msg, t } from '../models/words';
 import { BuddyFigure } from './buddy-figure';
-import { injectGateOpener, RESTORE_URL } from './gate/gate-opener';
+import { injectGateOpener } from './gate/gate-opener';
 import { Icon } from './icon';
+import { RESTORE_URL } from './links';
 
 const WORDS: Record<OpenProblem, { heading: Message; advice: Message }> = {
   noRoom: {

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Look } from '../models/media/media';
 import { ART } from './art';
-import { photoSource } from './photo-source';
+import { shownImage } from './shown-image';
 
 /** A task's, step's or reward's picture. It is square, and as wide as it is styled to be. */
 @Component({
@@ -17,7 +17,7 @@ import { photoSource } from './photo-source';
 })
 export class PictureView {
   readonly look = input.required<Look>();
-  protected readonly source = photoSource(
+  protected readonly source = shownImage(
     () => this.look().photo,
     () => ART.picture(this.look().picture),
   );

@@ -8,8 +8,7 @@ import { loadGrownUpWords } from '../helpers/words';
 import { describeTime } from '../models/day';
 import { t } from '../models/words';
 import { childRoutes, readyInnerScreens } from './child/routes';
-import { RESTORE_URL } from './gate/gate-opener';
-import { childUrl } from './links';
+import { childUrl, RESTORE_URL } from './links';
 import { WelcomePage } from './welcome/welcome-page';
 
 function onlyWhile(state: AccessState): CanMatchFn {
@@ -28,7 +27,7 @@ export function preloadNextScreens(injector: Injector): void {
 
 /** Gets grown-up mode ready while the question is being read. */
 const preloadGrownUpMode: CanActivateFn = () => {
-  // The first time to be written is slow, and Grown-up Home writes several.
+  // Formatting a first time of day starts `Intl`, which is slow, and Grown-up Home shows several.
   loadGrownUpRoutes().then(() => describeTime(0), noteError);
   return true;
 };

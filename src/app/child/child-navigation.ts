@@ -1,6 +1,7 @@
-import { inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
-import type { Destination } from '../../models/agenda/next-screen';
+import { Children } from '../../helpers/children/children';
+import { type Destination, handoverAmong } from '../../models/agenda/next-screen';
 import type { RunKey } from '../../models/runs/run-record';
 import { injectLeaveFor } from '../leave-for';
 import { childUrl, runPath } from '../links';
@@ -8,13 +9,13 @@ import { childUrl, runPath } from '../links';
 /** Goes from one child screen to another. "Try it" plays the same screens with a navigation of its own. */
 @Injectable({ providedIn: 'root' })
 export class ChildNavigation {
+  private readonly children = inject(Children).all;
   private readonly router = inject(Router);
   private readonly leaveFor = injectLeaveFor();
 
-  /** False where the device cannot be handed to a sibling. */
-  readonly takesTurns: boolean = true;
+  readonly handover = computed(() => handoverAmong(this.children().length));
 
-  /** Only this adds to the browser's history, so that its back button leads home. */
+  /** Unlike the ways below, it adds to the browser's history, so that the back button leads home. */
   async start(key: RunKey): Promise<void> {
     await this.router.navigateByUrl(this.baseUrl(key.childId) + runPath(key));
   }

@@ -32,7 +32,7 @@ app-picture.photo {
 }
 
 /* A timer's ring must not cover the corners of a picture that is shown whole. */
-.frame:has(app-timer-ring, app-ring-timer) app-picture.photo {
+.frame:has(app-timer-ring, app-task-timer) app-picture.photo {
   width: 86%;
 }
 

@@ -3,6 +3,7 @@ import { HOLD_TO_OPEN } from '../../models/gate/gate-record';
 import { t } from '../../models/words';
 import { injectGateOpener } from '../gate/gate-opener';
 import { Icon } from '../icon';
+import { GROWN_UP_HOME } from '../links';
 
 const HINT_MS = 3000;
 
@@ -55,7 +56,7 @@ export class GrownUpLock {
 
   protected hold(): void {
     this.state.set('holding');
-    this.after(HOLD_TO_OPEN, () => this.openGate('/grown-up'));
+    this.after(HOLD_TO_OPEN, () => this.openGate(GROWN_UP_HOME));
   }
 
   protected letGo(): void {
@@ -66,7 +67,7 @@ export class GrownUpLock {
 
   /** A keyboard or screen reader clicks with no click count, or (TalkBack) with the button still down. */
   protected openUnlessTapped(click: MouseEvent): void {
-    if (click.detail === 0 || click.buttons === 1) this.openGate('/grown-up');
+    if (click.detail === 0 || click.buttons === 1) this.openGate(GROWN_UP_HOME);
   }
 
   private after(ms: number, action: () => void): void {

@@ -8,7 +8,7 @@ import { JarPage } from './jar/jar-page';
 import { RewardPage } from './jar/reward-page';
 import { PlayerPage } from './player/player-page';
 
-/** A key that names no run leads home. */
+/** It need not name a run: `nextScreen` then leads home. */
 const key: ResolveFn<RunKey> = ({ params }) => {
   const { childId, routineId, day } = params as RunKey;
   return { childId, routineId, day };

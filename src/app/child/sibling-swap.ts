@@ -17,9 +17,9 @@ import { TurnAvatar } from './turn-avatar';
   imports: [Icon, RingedAvatar, TurnAvatar],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    @if (siblings().length > 1) {
+    @if (navigation.handover() === 'picker') {
       <app-turn-avatar [child]="child()" />
-    } @else if (siblings()[0]; as sibling) {
+    } @else if (sibling(); as sibling) {
       @let left = timerLeft();
       <button
         type="button"
@@ -71,13 +71,15 @@ export class SiblingSwap {
   private readonly agendas = inject(Agendas);
   private readonly children = inject(Children).all;
   private readonly saves = inject(ChildSaves);
-  private readonly navigation = inject(ChildNavigation);
+  protected readonly navigation = inject(ChildNavigation);
 
-  protected readonly siblings = computed(() =>
-    this.children().filter(({ id }) => this.navigation.takesTurns && id !== this.child().id),
+  protected readonly sibling = computed(() =>
+    this.navigation.handover() === 'swap'
+      ? this.children().find(({ id }) => id !== this.child().id)
+      : undefined,
   );
   protected readonly timerLeft = computed(() => {
-    const [sibling] = this.siblings();
+    const sibling = this.sibling();
     return sibling ? this.agendas.glanceAt(sibling.id).timerLeft : null;
   });
 

@@ -1,6 +1,7 @@
 import {
   ChangeDetectionStrategy,
   Component,
+  computed,
   DestroyRef,
   effect,
   inject,
@@ -17,12 +18,12 @@ import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
 import { NoticeBand } from '../notice-band';
 import { ChildNavigation } from './child-navigation';
-import { TimerNotice } from './timer-notice';
+import { TimerNotice } from '../timer-notice';
 
 @Injectable()
 class TrialNavigation extends ChildNavigation {
   private readonly access = inject(GrownUpAccess);
-  override readonly takesTurns = false;
+  override readonly handover = computed(() => 'none' as const);
 
   override toHome(): void {
     this.access.endTrial();

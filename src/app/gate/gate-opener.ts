@@ -3,9 +3,6 @@ import { Router } from '@angular/router';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { gateUrl } from '../links';
 
-/** The one grown-up screen that Welcome and a problem with the data both lead to. */
-export const RESTORE_URL = '/grown-up/restore';
-
 /** The screen that the gate was last opened from. */
 @Injectable({ providedIn: 'root' })
 export class GateOrigin {

@@ -12,7 +12,7 @@ import { Draft } from '../../helpers/saves/draft';
 import { t } from '../../models/words';
 import { BackArrow } from '../back-arrow';
 import { injectLeaveFor } from '../leave-for';
-import { RESTORE_URL } from './gate-opener';
+import { RESTORE_URL } from '../links';
 import { GateQuestion } from './gate-question';
 
 @Component({
@@ -22,7 +22,7 @@ import { GateQuestion } from './gate-question';
   host: { '(keydown)': 'access.noteActivity()' },
   template: `
     <main class="screen" data-tint="afterSchool">
-      <div class="bar"><app-back-arrow (back)="access.leave(access.state())" /></div>
+      <div class="bar"><app-back-arrow (back)="access.close()" /></div>
       <app-gate-question (passed)="access.unlock()">{{ t('Grown-ups only') }}</app-gate-question>
     </main>
   `,

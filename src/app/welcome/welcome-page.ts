@@ -2,8 +2,9 @@ import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { t } from '../../models/words';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
-import { injectGateOpener, RESTORE_URL } from '../gate/gate-opener';
+import { injectGateOpener } from '../gate/gate-opener';
 import { Icon } from '../icon';
+import { childEditorUrl, RESTORE_URL } from '../links';
 
 @Component({
   selector: 'app-welcome-page',
@@ -23,7 +24,7 @@ import { Icon } from '../icon';
           <h1>{{ t('Welcome') }}</h1>
           <p>{{ t('Mornings, after school and bedtime, one picture at a time.') }}</p>
           <p>{{ t("No account. Your family's names, photos and routines stay on this device.") }}</p>
-          <button type="button" class="big" (click)="openGate('/grown-up/child')">
+          <button type="button" class="big" (click)="openGate(setUpUrl)">
             {{ t('Set up') }}<app-icon name="next" />
           </button>
           <button type="button" class="aside" (click)="openGate(restoreUrl)">
@@ -37,6 +38,7 @@ import { Icon } from '../icon';
 export class WelcomePage {
   protected readonly t = t;
   protected readonly art = ART;
+  protected readonly setUpUrl = childEditorUrl();
   protected readonly restoreUrl = RESTORE_URL;
   protected readonly openGate = injectGateOpener();
 }

@@ -40,9 +40,13 @@ export class GrownUpAccess {
     if (this.current() === 'asking') this.enter('open');
   }
 
+  close(): void {
+    this.current.set('closed');
+  }
+
   /** Ends `state`, unless access has already moved on from it. */
   leave(state: AccessState): void {
-    if (this.current() === state) this.current.set('closed');
+    if (this.current() === state) this.close();
   }
 
   noteActivity(): void {

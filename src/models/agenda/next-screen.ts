@@ -47,7 +47,7 @@ export function nextScreen(
     }
     case 'player':
       if (!screen.run || !isFinished(screen.run))
-        return screen.run && isPlayable(screen.run, agenda, now) ? null : HOME;
+        return screen.run && staysInPlayer(screen.run, agenda, now) ? null : HOME;
       if (!screen.run.cheerDue) return HOME;
       return screen.cheering ? null : completeOf(screen.run);
     case 'complete': {
@@ -59,6 +59,12 @@ export function nextScreen(
     default:
       return ('isEmpty' in screen && screen.isEmpty) || isStale(lastTap, agenda, now) ? HOME : null;
   }
+}
+
+/** How a child hands the device over: straight to the other of two children, or else by way of the picker. */
+export function handoverAmong(children: number): 'none' | 'swap' | 'picker' {
+  if (children < 2) return 'none';
+  return children === 2 ? 'swap' : 'picker';
 }
 
 /** The run that a sibling who is handed the device goes straight into, or null for their Routine Home. */
@@ -75,7 +81,7 @@ function completeOf({ childId, routineId, day }: RunKey): Destination {
   return { name: 'complete', key: { childId, routineId, day } };
 }
 
-function isPlayable(run: Run, { offers, lead }: Agenda, now: Instant): boolean {
+function staysInPlayer(run: Run, { offers, lead }: Agenda, now: Instant): boolean {
   const offer = offers.find((each) => sameRun(each, run));
   const hidesAnother = lead.state === 'start' && lead.offer !== offer && !isAtIt(run, now);
   return offer?.state === 'open' && !hidesAnother;

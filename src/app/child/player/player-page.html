@@ -15,7 +15,7 @@
       <div class="bar">
         <app-back-arrow (back)="navigation.toHome(child().id)" />
         @if (children().length > 1) {
-          <app-whose-turn [child]="child()" [opensPicker]="children().length > 2 && navigation.takesTurns" />
+          <app-whose-turn [child]="child()" [opensPicker]="navigation.handover() === 'picker'" />
         }
         <div class="progress">
           <app-dots counts="tasks" [done]="progress.done" [total]="progress.total" />
@@ -34,9 +34,9 @@
             [pose]="burst() ? 'cheer' : 'wait'"
           >
             @if (task.timerSeconds > 0) {
-              <app-ring-timer [task]="task" (changed)="changeTimer(task, $event)" />
+              <app-task-timer [task]="task" (changed)="changeTimer(task, $event)" />
             }
-            @if (children().length === 2) {
+            @if (navigation.handover() === 'swap') {
               <app-sibling-swap [child]="child()" />
             }
             @if (canRead(task)) {

@@ -50,7 +50,7 @@ import { Dots } from '../dots';
 import { SiblingSwap } from '../sibling-swap';
 import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
-import { RingTimer } from './ring-timer';
+import { TaskTimer } from './task-timer';
 import { StarBurst } from './star-burst';
 import { TaskButtons } from './task-buttons';
 import { TaskWords } from './task-words';
@@ -67,7 +67,7 @@ import { WhoseTurn } from './whose-turn';
     GateQuestion,
     Icon,
     PictureView,
-    RingTimer,
+    TaskTimer,
     SiblingSwap,
     StarBurst,
     StarTotal,

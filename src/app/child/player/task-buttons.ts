@@ -4,7 +4,7 @@ import type { QueuedTask } from '../../../models/runs/run-record';
 import { msg, t } from '../../../models/words';
 import { Icon } from '../../icon';
 
-const LOOKS = {
+const FORWARD_BUTTONS = {
   next: { icon: 'next', label: msg('Next') },
   done: { icon: 'done', label: msg('Done') },
   askGrownUp: { icon: 'lock', label: msg('Done') },
@@ -43,5 +43,5 @@ export class TaskButtons {
 
   protected readonly t = t;
   protected readonly action = computed(() => forwardAction(this.task()));
-  protected readonly look = computed(() => LOOKS[this.action()]);
+  protected readonly look = computed(() => FORWARD_BUTTONS[this.action()]);
 }

@@ -22,13 +22,13 @@ const CONTROLS = {
 
 /** A ring around the plate that shrinks as time passes. The whole plate is its button. */
 @Component({
-  selector: 'app-ring-timer',
+  selector: 'app-task-timer',
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  templateUrl: './ring-timer.html',
-  styleUrl: './ring-timer.css',
+  templateUrl: './task-timer.html',
+  styleUrl: './task-timer.css',
 })
-export class RingTimer {
+export class TaskTimer {
   readonly task = input.required<QueuedTask>();
   readonly changed = output<TimerChange>();
 

@@ -7,14 +7,14 @@ import {
   input,
   untracked,
 } from '@angular/core';
-import { Announcements } from '../../helpers/agenda/announcements';
-import { Children } from '../../helpers/children/children';
-import { keepScreenAwake } from '../../helpers/device/screen-awake';
-import { type AccessState, GrownUpAccess } from '../../helpers/gate/grown-up-access';
-import { TIMES_UP } from '../../models/runs/timer';
-import { t } from '../../models/words';
-import { ART } from '../art';
-import { AvatarView } from '../avatar';
+import { Announcements } from '../helpers/agenda/announcements';
+import { Children } from '../helpers/children/children';
+import { keepScreenAwake } from '../helpers/device/screen-awake';
+import { type AccessState, GrownUpAccess } from '../helpers/gate/grown-up-access';
+import { TIMES_UP } from '../models/runs/timer';
+import { t } from '../models/words';
+import { ART } from './art';
+import { AvatarView } from './avatar';
 
 /** More avatars than this would push the words off a small phone. */
 const MOST_SHOWN = 3;

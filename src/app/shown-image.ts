@@ -1,7 +1,7 @@
 import { computed, effect, inject, signal, type Signal } from '@angular/core';
 import { Media } from '../helpers/media/media';
 
-export interface PhotoSource {
+export interface ShownImage {
   /** False without a photo, and once it turns out to be missing or damaged. */
   readonly isPhoto: Signal<boolean>;
   /** Null while the photo is being read, so that the built-in picture never flashes first. */
@@ -10,7 +10,7 @@ export interface PhotoSource {
 }
 
 /** What an image shows: a photo, or else the built-in picture. A photo that has been read before shows in the same frame as its words. */
-export function photoSource(photo: () => string | null, builtIn: () => string): PhotoSource {
+export function shownImage(photo: () => string | null, builtIn: () => string): ShownImage {
   const media = inject(Media);
   const name = computed(photo);
   const read = signal<{ name: string | null; url: string | null } | null>(null);
