@@ -169,6 +169,17 @@ async function starters(time = '2027-01-10 22:00') {
   return { app, morning, words, setSchedule };
 }
 
+it('counts a task that "Use changes today" brought into a run, and not one that was deleted from it', async () => {
+  const app = await launch(undefined, at('2027-01-11 05:00'));
+  const kit = await app.addChild('Kit', { title: 'A' }, { title: 'B' });
+  await play(app, kit, '2027-01-11', [done(1)]);
+  await app.edits.deleteTask(kit, 'Kit-B');
+  for (const title of ['C', 'D']) await app.edits.saveTask(kit, wholeTask({ title }));
+  await app.today.useChanges(app.today.of(kit.childId)[0]);
+  await app.setClock(at('2027-01-12 05:00'));
+  expect((await weekOf(app, kit.childId, '2027-01-11')).tasks).toMatchObject({ finished: 1, due: 3 });
+});
+
 it('a finished Bedtime stays counted when its weekday is unticked', async () => {
   const { app, morning, words, setSchedule } = await starters();
   await app.setClock(at('2027-01-11 19:10'));
