@@ -10,10 +10,13 @@
       <div>
         <p role="status">{{ describeBalance(balance) }}</p>
         <small>{{
-          t('{name} has earned {stars} in all. Spending never lowers that.', {
-            name: child.name,
-            stars: runs.earningsOf(child.id).stars,
-          })
+          t(
+            '{name} has earned {stars, plural, one {# star} other {# stars}} in all. Spending never lowers that.',
+            {
+              name: child.name,
+              stars: runs.earningsOf(child.id).stars,
+            }
+          )
         }}</small>
       </div>
     </section>
