@@ -153,9 +153,9 @@ test('a first launch shows Welcome before the web engine has arrived, and set-up
   await page.clock.install({ time: at('07:30') });
   await page.goto(app.origin, { waitUntil: 'commit' });
   await app.tap('Set up');
-  await app.expectHeading('Grown-ups only');
-  release();
   await app.answerGate();
+  await expect(app.text('One moment')).toBeVisible();
+  release();
   await app.field('Name').fill('Kit');
   await app.tap('Save');
   await app.expectHeading('Grown-ups');

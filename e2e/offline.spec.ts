@@ -309,9 +309,10 @@ test('plain HTTP, a missing file, blocked storage and an old browser are not cal
   const engine = readdirSync('www').find(
     (name) => name.endsWith('.js') && readFileSync(`www/${name}`).includes('GetDBFromStore'),
   );
-  for (const { heading, scheme = 'https', missing = '', script = () => undefined } of [
+  for (const { heading, scheme = 'https', missing = '', isCutOff = false, script = () => undefined } of [
     { heading: 'This address is not secure', scheme: 'http' },
     { heading: 'A file of the app is missing', missing: '/assets/sql-wasm.wasm' },
+    { heading: 'A file of the app is missing', missing: '/assets/sql-wasm.wasm', isCutOff: true },
     { heading: 'A file of the app is missing', missing: `/${engine}` },
     { heading: 'The browser’s storage is not available', script: () => delete window.indexedDB },
     { heading: 'This browser cannot run the app', script: () => delete Navigator.prototype.locks },
@@ -320,6 +321,7 @@ test('plain HTTP, a missing file, blocked storage and an old browser are not cal
     // The test answers every request itself.
     await page.route('**', (route) => {
       const path = new URL(route.request().url()).pathname.replace(/\/$/, '/index.html');
+      if (path === missing && isCutOff) return route.abort();
       return route.fulfill(path === missing ? { status: 404, body: 'Not found' } : { path: `www${path}` });
     });
     await page.addInitScript(script);

@@ -111,7 +111,9 @@ export class App {
     const isFirstLaunch = await this.family.isFirstLaunch;
     if (!isFirstLaunch) await this.family.loaded;
     router.initialNavigation();
-    if (isFirstLaunch && (await this.family.loaded)) await router.navigateByUrl('/', { replaceUrl: true });
+    if (!isFirstLaunch || !(await this.family.loaded)) return;
+    this.access.close();
+    await router.navigateByUrl('/', { replaceUrl: true });
   }
 
   private catchUp(): void {

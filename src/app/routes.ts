@@ -66,7 +66,8 @@ export const routes: Routes = [
   {
     path: 'grown-up',
     canMatch: [onlyWhile('open')],
-    loadChildren: loadGrownUpRoutes,
+    // On a first launch the gate can be answered before the database is open.
+    loadChildren: () => inject(Family).loaded.then(loadGrownUpRoutes),
   },
   ...childRoutes,
   { path: '**', redirectTo: () => inject(Router).parseUrl(firstScreen()) },
