@@ -7,13 +7,19 @@ import { Phone } from './support/phone';
 import { evictStore, storedFile } from './support/web-store';
 
 const starsShown = async (app: App) =>
-  parseInt(await app.page.getByRole('status', { name: /^\d+ stars?$/ }).getAttribute('aria-label'));
+  Number(
+    (await app.page.getByRole('status', { name: /^[\d,]+ stars$/ }).getAttribute('aria-label')).replace(
+      /\D/g,
+      '',
+    ),
+  );
 
 test('closing the tab mid-save 40 times never loses an earlier star @long', async ({ app, context }) => {
   test.slow();
   const random = seededRandom(40);
   await app.open([{ name: 'Kit', tasks: Array(50).fill({ title: 'Hop' }), runs: 300 }]);
   let shown = await starsShown(app);
+  expect([{ stars: shown }]).toEqual(await app.rows('SELECT SUM(stars) AS stars FROM runs;'));
   for (let round = 0; round < 40; round++) {
     await app.tap('Start');
     await app.expectHeading('Hop');
