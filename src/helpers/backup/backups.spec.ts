@@ -133,8 +133,21 @@ describe('a backup', () => {
     expect(await app.backUp(() => app.appState.left.next(null))).toBeNull();
     expect(app.get(Backups).latest().delivery).toBe('notSent');
     app.access.unlock();
-    await app.get(Backups).send();
+    await app.get(Backups).sendAgain(() => undefined);
     expect((await app.check(app.share.sent[0].bytes)).children).toHaveLength(2);
+  });
+
+  it('that has waited for an hour is made again, with the stars earned since', async () => {
+    const app = await phoneWith();
+    const kit = await app.addChild('Kit', { title: 'A' });
+    await app.backUp(() => app.appState.left.next(null));
+    await app.setClock(Date.now() + HOUR);
+    await app.runs.start(app.routines.get(kit), '2027-01-11');
+    await app.runs.finishTask({ ...kit, day: '2027-01-11' }, 'Kit-A');
+    app.access.ask();
+    app.access.unlock();
+    await app.get(Backups).sendAgain(() => undefined);
+    expect((await app.check(app.share.sent[0].bytes)).children).toMatchObject([{ stars: 1 }]);
   });
 
   it('holds the photo that only a run names while it can be played, and does not miss it afterwards', async () => {

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { backupFileName, isBackupDue } from '../../models/backup/backup';
-import type { Delivery } from '../../models/backup/delivery';
+import { type Delivery, isFresh } from '../../models/backup/delivery';
 import type { Losses } from '../../models/backup/losses';
 import { type Day, dayOf, type Instant } from '../../models/day';
 import { Clock } from '../clock';
@@ -79,8 +79,14 @@ export class Backups {
     await this.send();
   }
 
-  /** Once the gate has closed, a child may have the device. The file then waits for this to be called again. */
-  async send(): Promise<void> {
+  /** For the file that has been made, and not saved yet. */
+  async sendAgain(onProgress: OnProgress): Promise<void> {
+    const made = this.made();
+    await (made && isFresh(made.createdAt, this.clock.now()) ? this.send() : this.make(onProgress));
+  }
+
+  /** Once the gate has closed, a child may have the device. The file then waits for `sendAgain`. */
+  private async send(): Promise<void> {
     const { file } = this;
     if (file && this.access.state() === 'open') await this.note(await this.access.during(() => file.send()));
   }

@@ -59,3 +59,13 @@ it('asks again after five idle minutes, and closes an unattended gate after five
   }
   expect(states).toEqual(['open', 'open', 'asking', 'closed']);
 });
+
+it('a trip that never ends does not keep the next visit unlocked', async () => {
+  const app = await unlocked();
+  void app.access.during(() => new Promise(() => undefined));
+  app.access.close();
+  app.access.ask();
+  app.access.unlock();
+  app.appState.left.next(null);
+  expect(app.access.state()).toBe('asking');
+});

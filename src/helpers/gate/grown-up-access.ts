@@ -16,7 +16,7 @@ export class GrownUpAccess {
   private readonly clock = inject(Clock);
   private readonly current = signal<AccessState>('closed');
   private lastActivity = 0;
-  private trips = 0;
+  private readonly trips = new Set<unknown>();
   private leftDuringTrial = false;
 
   readonly state = this.current.asReadonly();
@@ -26,12 +26,14 @@ export class GrownUpAccess {
   constructor() {
     inject(AppState).left.subscribe(() => {
       this.leftDuringTrial = true;
-      if (this.current() === 'open' && this.trips === 0) this.ask();
+      if (this.current() === 'open' && this.trips.size === 0) this.ask();
     });
     this.clock.ticks.subscribe(() => this.checkTime());
   }
 
   ask(): void {
+    // A picker that never answered must not keep the next visit unlocked.
+    this.trips.clear();
     this.enter('asking');
   }
 
@@ -55,11 +57,12 @@ export class GrownUpAccess {
 
   /** Runs a trip that the app itself begins, such as to the camera, without the background locking it. */
   async during<T>(trip: () => Promise<T>): Promise<T> {
-    this.trips++;
+    const token = {};
+    this.trips.add(token);
     try {
       return await trip();
     } finally {
-      this.trips--;
+      this.trips.delete(token);
     }
   }
 

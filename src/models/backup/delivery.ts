@@ -1,3 +1,5 @@
+import { HOUR, type Instant } from '../day';
+
 /**
  * How far a file is known to have got. A browser tells nothing about a download, and a share sheet little,
  * so most files are only `offered` until a grown-up says that they arrived.
@@ -12,4 +14,9 @@ export function deliveryByShare(platform: string, target: string | null): Delive
   if (platform !== 'ios') return 'offered';
   if (target === null) return 'notSent';
   return target === IOS_FILES ? 'saved' : 'offered';
+}
+
+/** A file that has waited longer to be sent is made again, since it may lack stars. */
+export function isFresh(createdAt: Instant, now: Instant): boolean {
+  return Math.abs(now - createdAt) < HOUR;
 }

@@ -10,6 +10,6 @@ export function injectBackUp(): (again?: boolean) => Promise<void> {
   const check = injectGrownUpCheck();
   return async (again = false) => {
     if (job.busy() || !(await check())) return;
-    await job.start((onProgress) => (again ? backups.send() : backups.make(onProgress)));
+    await job.start((onProgress) => (again ? backups.sendAgain(onProgress) : backups.make(onProgress)));
   };
 }

@@ -1,6 +1,14 @@
 <app-job-progress [label]="t('Backing up')" [job]="job" />
-<p class="problem" role="alert">{{ job.problem() }}</p>
-@if (made(); as made) {
+<p class="problem" role="alert">{{ made() && job.problem() }}</p>
+@if (!made() && job.problem(); as problem) {
+  <aside #card class="card" tabindex="-1" [attr.aria-label]="t('Backup')">
+    <p role="alert">{{ problem }}</p>
+    <div class="actions">
+      <ion-button fill="clear" (click)="dismiss()">{{ t('Not now') }}</ion-button>
+      <ion-button fill="clear" (click)="backUp()">{{ t('Try again') }}</ion-button>
+    </div>
+  </aside>
+} @else if (made(); as made) {
   <aside #card class="card" tabindex="-1" [attr.aria-label]="t('Backup')">
     <div role="status">
       @switch (made.delivery) {

@@ -67,6 +67,8 @@ export class RestorePage {
   }
 
   protected async choose(): Promise<void> {
+    // A double tap would open two pickers.
+    this.guard.sleep();
     // Any file, since a backup may have been renamed.
     const file = await this.access.during(pickFile);
     if (file) await this.restoring.check(file);
