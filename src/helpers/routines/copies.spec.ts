@@ -83,18 +83,28 @@ it('an undo keeps what was edited since, can be tried again, and does nothing a 
   expect(titles(app, sam)).toEqual(['B2', 'C', 'New']);
 });
 
-it('an undo also takes the copy out of a run that was told to use it today', async () => {
-  const { app, sam, copy } = await siblings(named('X', 'Y'), named('A', 'B', 'C'));
-  const entry = () => app.today.of(sam.childId)[0];
-  const left = () => entry().run.queue.map(({ title }) => title);
-  await app.today.startNow(entry());
-  await app.runs.finishTask(entry().run, 'Sam-A');
-  const undo = await copy(undefined, 'replace');
-  await app.today.useChanges(entry());
-  expect(left()).toEqual(['X', 'Y']);
-  await undo();
-  expect([left(), entry().hasChanges]).toEqual([['B', 'C'], false]);
-});
+it.each([false, true])(
+  'an undo takes the copy out of a run that had taken it in, and finds the child’s step (edited since: %s)',
+  async (isEdited) => {
+    const { app, sam, copy } = await siblings(named('X', 'Y'), [
+      { title: 'A' },
+      { title: 'B', steps: ['1', '2'] },
+      { title: 'C' },
+    ]);
+    const entry = () => app.today.of(sam.childId)[0];
+    await app.today.startNow(entry());
+    await app.runs.finishTask(entry().run, 'Sam-A');
+    await app.runs.nextStep(entry().run, 'Sam-B', 0);
+    const { queue } = entry().run;
+    const undo = await copy(undefined, 'replace');
+    expect(entry().tasks.map(({ title }) => title)).toEqual(['A', 'B', 'C']);
+    await app.today.useChanges(entry());
+    expect(entry().run.queue.map(({ title }) => title)).toEqual(['X', 'Y']);
+    if (isEdited) await app.edits.moveTask(sam, entry().run.queue[1].id, 0);
+    await undo();
+    expect([entry().run.queue, entry().hasChanges]).toEqual([queue, false]);
+  },
+);
 
 it('any run of copies, undone from the last, leaves the sibling’s routine as it was', async () => {
   const tasks = fc.uniqueArray(fc.constantFrom('A', 'a', 'B', 'C', 'D'), { minLength: 1 });

@@ -4,7 +4,7 @@ import type { Routine, RoutineKey } from '../../models/routines/routine';
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
 import type { Run } from '../../models/runs/run';
-import { hasChanges, useChanges } from '../../models/runs/run-corrections';
+import { useChanges, wasEditedSince } from '../../models/runs/run-corrections';
 import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
 import { Database } from '../database/database';
@@ -41,13 +41,12 @@ export class Copies {
     const today = { ...to, day: this.routines.todayOf(childId) };
     let before: Routine;
     let after: Routine;
-    let isHeldBack = false;
+    let runBefore: Run | undefined;
     await this.edits.editAll(() => {
       const source = this.routines.get(from);
       before = this.routines.find(to) ?? { ...source, childId, tasks: [] };
       after = withCopy(before, source);
-      const run = this.runs.find(today);
-      isHeldBack = !!run && hasBegun(run) && hasChanges(run, after);
+      runBefore = this.runs.find(today);
       return [after];
     });
     return onlyOnce(() =>
@@ -56,7 +55,8 @@ export class Copies {
         if (!current) return [];
         const undone = withoutCopy(current, before, after);
         // "Use changes today" may since have let the copy into the run.
-        const hasCopy = (run: Run): boolean => isHeldBack && sameRun(run, today) && !hasChanges(run, current);
+        const hasCopy = (run: Run): boolean =>
+          !!runBefore && sameRun(run, runBefore) && hasBegun(run) && wasEditedSince(run, runBefore);
         return [
           ...this.edits.planEdit(undone),
           ...(await this.runs.plan(query, hasCopy, (run) => useChanges(run, undone))),

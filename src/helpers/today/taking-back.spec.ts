@@ -257,3 +257,19 @@ it('Today counts nothing against a routine whose time was over before it was set
     '0 of 5 done',
   ]);
 });
+
+it('Today lists a begun run in the order that the child will get', async () => {
+  const app = await launch(undefined, at(`${DAY} 07:00`));
+  const kit = await app.addChild('Kit', { title: 'A' }, { title: 'B' }, { title: 'C' });
+  const entry = () => app.today.of(kit.childId)[0];
+  const listed = () =>
+    entry()
+      .tasks.map(({ title }) => title)
+      .join('');
+  await app.today.startNow(entry());
+  await app.runs.finishTask(entry().run, 'Kit-A');
+  await app.edits.moveTask(kit, 'Kit-C', 1);
+  expect(listed()).toBe('ABC');
+  await app.today.useChanges(entry());
+  expect(listed()).toBe('ACB');
+});

@@ -90,10 +90,13 @@ export function doAgain(run: Run, routine: Routine, tasks: readonly Task[], now:
 export function useChanges(run: Run, routine: Routine): Run {
   const repeats = run.tasks.filter(({ id }) => closedAs(run, id)?.outcome === 'done');
   const tasks = [...repeats, ...copiesOf(routine, run)];
-  // A deleted task keeps its place behind the one before it, in case that is undone.
+  // A task that goes keeps its place behind the one before it, in case that is undone.
   run.tasks.forEach((task, index) => {
-    if (!task.deleted || tasks.some(({ id }) => id === task.id)) return;
-    tasks.splice(tasks.findIndex(({ id }) => id === run.tasks[index - 1]?.id) + 1, 0, task);
+    if (tasks.some(({ id }) => id === task.id)) return;
+    tasks.splice(tasks.findIndex(({ id }) => id === run.tasks[index - 1]?.id) + 1, 0, {
+      ...task,
+      deleted: true,
+    });
   });
   return changed(run, { tasks });
 }
@@ -101,6 +104,13 @@ export function useChanges(run: Run, routine: Routine): Run {
 export function hasChanges(run: Run, routine: Routine): boolean {
   const shown = ({ queue }: Run): object[] => queue.map(({ weekdays: _, ...task }) => task);
   return !isEqual(shown(useChanges(run, routine)), shown(run));
+}
+
+/** Whether an edit has reached the run since it was as `earlier`. */
+export function wasEditedSince(run: Run, earlier: Run): boolean {
+  const toDo = ({ tasks }: Run): Task[] =>
+    tasks.filter(({ id, deleted }) => !deleted && closedAs(run, id)?.outcome !== 'done').map(queued);
+  return !isEqual(toDo(run), toDo(earlier));
 }
 
 function inOrderOf({ tasks: order }: Routine, tasks: readonly QueuedTask[]): QueuedTask[] {

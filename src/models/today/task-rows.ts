@@ -23,7 +23,7 @@ export interface TaskRow {
 export function taskRows(
   run: RunRecord,
   left: readonly PlannedTask[],
-  planned: readonly PlannedTask[],
+  planned: readonly Pick<PlannedTask, 'id'>[],
   when: 'today' | 'yesterday',
 ): TaskRow[] {
   const position = (id: string): number => planned.findIndex((task) => task.id === id);

@@ -38,13 +38,16 @@ export function routinesToday(
     const missed = misses.filter(({ routineId }) => routineId === routine.routineId);
     if (missed.length === 0 && !hasBegun(run) && (isEmpty(routine) || !routine.schedule.enabled)) return [];
     const waiting = offer ? waitingForGrownUp(offer) : [];
-    const rows = offer || run.closed.length > 0 ? taskRows(run, run.queue, routine.tasks, 'today') : [];
+    const isBehind = hasChanges(run, routine);
+    // Until the changes are used, the child gets the tasks in the run's own order.
+    const order = isBehind ? [...doneIn(run), ...run.tasks] : routine.tasks;
+    const rows = offer || run.closed.length > 0 ? taskRows(run, run.queue, order, 'today') : [];
     return {
       routine,
       run,
       ...progressOf(run),
       offered: offer !== undefined,
-      hasChanges: hasChanges(run, routine),
+      hasChanges: isBehind,
       summary: [
         summaryOf(routine, run, offer),
         ...waiting.map(({ title }) => t('“{title}” needs you', { title })),
