@@ -15,15 +15,16 @@ import { FittedText } from '../fitted-text';
   host: { 'aria-live': 'polite' },
   styleUrl: './task-words.css',
   template: `
+    <!-- First, since with enlarged text the last lines lie under the big button. -->
+    @if (timeIsUp()) {
+      <p class="times-up raised"><img [src]="art.timesUp" alt="" />{{ t(timesUp) }}</p>
+    }
     <h1 [appFittedText]="task().title">{{ task().title }}</h1>
     @if (task().steps[task().step]; as step) {
       <div class="step raised">
         <p [appFittedText]="step.text">{{ step.text }}</p>
         <app-dots counts="steps" [done]="task().step" [total]="task().steps.length" />
       </div>
-    }
-    @if (timeIsUp()) {
-      <p class="times-up raised"><img [src]="art.timesUp" alt="" />{{ t(timesUp) }}</p>
     }
   `,
 })
