@@ -112,3 +112,73 @@ test('a backup that was left while it was being checked is forgotten', async ({ 
   await expect(app.button('Choose file')).toBeEnabled();
   await expect(app.text(/^Backup of/)).toHaveCount(0);
 });
+
+test('undoing a copy closes the sibling’s open Task Editor, which would save it again', async ({ app }) => {
+  await app.open([KIT, { name: 'Sam', tasks: [{ title: 'Get dressed', stars: 3 }] }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning', 'Kit');
+  await app.tap('Copy to another child', 'Replace Sam’s tasks');
+  await app.keepToast();
+  await app.backToGrownUpHome();
+  await app.openRoutine('Morning', 'Sam');
+  await app.tap(/^Get dressed/);
+  await app.expectHeading('Edit task');
+  await app.tap('Undo');
+  await app.expectHeading('Morning');
+  await expect(app.button('Get dressed 3 stars')).toBeVisible();
+});
+
+test('discarding a time leaves a routine switched off', async ({ app, page }) => {
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning');
+  await page.getByRole('switch', { name: 'Enabled' }).click();
+  await page.getByLabel('End time').fill('');
+  await app.tap('Back', 'Discard');
+  await expect(app.button('Morning 3 tasks · Switched off')).toBeVisible();
+});
+
+test('the second half of a double tap neither cancels a question nor presses the next page', async ({
+  app,
+  page,
+}) => {
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.tap('Days off');
+  await page.getByLabel('First day').fill('2026-01-07');
+  // The guard's own time is held, however slow the machine.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.guardTimers = [];
+    window.setTimeout = (action, ms) =>
+      ms === 500 ? window.guardTimers.push(action) && 0 : setTimeout(action, ms);
+  });
+  const { x, y } = await app.button('Save').boundingBox();
+  const tapSave = () => page.touchscreen.tap(x + 10, y + 10);
+  const wake = () => page.evaluate(() => window.guardTimers.splice(0).forEach((action) => action()));
+  await tapSave();
+  await expect(app.button('Excuse')).toBeVisible();
+  await tapSave();
+  await wake();
+  await app.tap('Excuse');
+  await app.expectHeading('Grown-ups');
+  await tapSave();
+  await wake();
+  await app.tap('Days off');
+  await expect(app.text('Wed, 7 Jan 2026')).toBeVisible();
+});
+
+test('a backup that failed can be tried again from its card', async ({ app, page }) => {
+  const phone = await Phone.around(page, familyFile(KIT));
+  await app.open();
+  await app.enterGrownUpMode();
+  await app.tap('Settings', /^Back up/);
+  phone.faults.Filesystem = () => Promise.reject(new Error('No space left on device'));
+  await app.passCheck();
+  await expect(app.text('No backup was made. The device is out of storage space')).toBeVisible();
+  delete phone.faults.Filesystem;
+  await app.backToGrownUpHome();
+  await app.tap('Try again');
+  await app.passCheck();
+  await expect(app.text('Did the backup arrive?')).toBeVisible();
+});

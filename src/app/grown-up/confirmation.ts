@@ -1,6 +1,7 @@
 import { DestroyRef, inject } from '@angular/core';
 import { AlertController } from '@ionic/angular/alert-controller';
 import { AppState } from '../../helpers/device/app-state';
+import { TapGuard } from '../../helpers/taps/tap-guard';
 
 export interface Question {
   readonly header: string;
@@ -17,10 +18,13 @@ export function injectConfirmation(): (question: Question) => Promise<boolean> {
   const alerts = inject(AlertController);
   const appState = inject(AppState);
   const page = inject(DestroyRef);
+  const guard = inject(TapGuard);
   let isAsking = false;
   return async ({ header, message, no, yes }) => {
     if (isAsking) return false;
     isAsking = true;
+    // The second half of a double tap would land on the backdrop, and cancel.
+    guard.sleep();
     const buttons = [
       { text: no, role: 'cancel' },
       { text: yes, role: 'destructive' },

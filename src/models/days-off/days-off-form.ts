@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays, isSameYear } from 'date-fns';
 import { isEqual } from 'es-toolkit/predicate';
 import {
   type Day,
@@ -35,16 +35,16 @@ export function lastDayProblem({ firstDay, lastDay }: DayRange): string | null {
   return lastDay < shiftDay(firstDay, MAX_DAYS) ? null : t('Days off can last up to a year.');
 }
 
+/** Removing one of two alike would seem to do nothing. */
+export function repeatProblem(details: DaysOffDetails, others: readonly DaysOff[]): string | null {
+  return others.some((other) => isEqual(other, { ...details, id: other.id, lastDayOnly: null }))
+    ? t('These days off are already in the list.')
+    : null;
+}
+
 export function checkedDaysOff(id: string, details: DaysOffDetails, others: readonly DaysOff[]): DaysOff {
-  const daysOff = { ...details, id, lastDayOnly: null };
-  // Removing one of two alike would seem to do nothing.
-  const isListed = others.some((other) => isEqual({ ...other, id }, daysOff));
-  refuseAny(
-    firstDayProblem(details),
-    lastDayProblem(details),
-    isListed ? t('These days off are already in the list.') : null,
-  );
-  return daysOff;
+  refuseAny(firstDayProblem(details), lastDayProblem(details), repeatProblem(details, others));
+  return { ...details, id, lastDayOnly: null };
 }
 
 /** How many of the days have gone by. Excusing them, or taking that back, changes Insights. */
@@ -88,9 +88,15 @@ export function usualRanges(today: Day): (DayRange & { readonly name: string })[
   ];
 }
 
-/** Like "Mon 15 Feb – Fri 19 Feb". */
-export function describeRange({ firstDay, lastDay }: DayRange): string {
-  const format = new Intl.DateTimeFormat(undefined, { weekday: 'short', day: 'numeric', month: 'short' });
+/** Like "Mon 15 Feb – Fri 19 Feb". Another year than today's is named, since it may be a slip. */
+export function describeRange({ firstDay, lastDay }: DayRange, today: Day): string {
+  const isThisYear = [firstDay, lastDay].every((day) => isSameYear(noonOf(day), noonOf(today)));
+  const format = new Intl.DateTimeFormat(undefined, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    year: isThisYear ? undefined : 'numeric',
+  });
   return [...new Set([firstDay, lastDay])].map((day) => format.format(noonOf(day))).join(' – ');
 }
 

@@ -16,7 +16,7 @@ const PAST_AT_FIRST = 2;
       <h2 class="section">{{ group.heading }}</h2>
       <div class="rows">
         @for (daysOff of group.all; track daysOff.id) {
-          @let range = describeRange(daysOff);
+          @let range = describeRange(daysOff, edits.today());
           <div>
             <span>
               {{ range }}

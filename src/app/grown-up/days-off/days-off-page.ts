@@ -7,6 +7,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { pairwise, startWith } from 'rxjs';
 import { Children } from '../../../helpers/children/children';
 import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
+import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { nameOfWeekday, WEEKDAYS } from '../../../models/day';
 import { type DaysOff, SATURDAY } from '../../../models/days-off/days-off';
@@ -16,6 +17,7 @@ import {
   firstDayProblem,
   lastDayProblem,
   pastDaysIn,
+  repeatProblem,
   usualRanges,
 } from '../../../models/days-off/days-off-form';
 import { t } from '../../../models/words';
@@ -42,6 +44,7 @@ export class DaysOffPage {
   protected readonly children = inject(Children);
   private readonly confirm = injectConfirmation();
   private readonly navigation = inject(NavController);
+  private readonly routines = inject(Routines);
   private readonly edits = inject(DaysOffEdits);
 
   protected readonly homeUrl = GROWN_UP_HOME;
@@ -67,11 +70,12 @@ export class DaysOffPage {
 
   constructor() {
     const { firstDay, lastDay } = this.edit.form.controls;
+    this.edit.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => this.edit.saving.dismiss());
     // One day needs choosing only once, and correcting it does not make it a range.
     firstDay.valueChanges
       .pipe(startWith(firstDay.value), pairwise(), takeUntilDestroyed())
       .subscribe(([before, day]) => {
-        if (!lastDay.value || lastDay.value === before) lastDay.setValue(day);
+        if (!lastDay.value || (lastDay.value === before && !lastDay.dirty)) lastDay.setValue(day);
       });
   }
 
@@ -80,7 +84,8 @@ export class DaysOffPage {
     // Ending and removing have been saved already.
     if (!this.edit.hasUnsaved() && this.hasChangedList)
       return void this.navigation.navigateBack(GROWN_UP_HOME);
-    const count = form.valid ? pastDaysIn(form.getRawValue(), this.edits.today()) : 0;
+    const canBeSaved = form.valid && !repeatProblem(form.getRawValue(), this.routines.daysOff());
+    const count = canBeSaved ? pastDaysIn(form.getRawValue(), this.edits.today()) : 0;
     const question = {
       header: t(
         '{count, plural, one {Excuse # day that has gone by?} other {Excuse # days that have gone by?}}',
@@ -104,7 +109,7 @@ export class DaysOffPage {
   protected async remove(daysOff: DaysOff): Promise<void> {
     const count = pastDaysIn(daysOff, this.edits.today());
     const question = {
-      header: t('Remove {days}?', { days: describeRange(daysOff) }),
+      header: t('Remove {days}?', { days: describeRange(daysOff, this.edits.today()) }),
       message: t(
         '{count, plural, one {Insights will count the # day that has gone by as a usual day.} other {Insights will count the # days that have gone by as usual days.}}',
         { count },

@@ -1,10 +1,11 @@
-import { ChangeDetectorRef, effect, ElementRef, inject } from '@angular/core';
+import { ChangeDetectorRef, effect, ElementRef, inject, type Signal, untracked } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
 import type { CanDeactivateFn } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
+import { TapGuard } from '../../../helpers/taps/tap-guard';
 import { t } from '../../../models/words';
 import { injectConfirmation } from '../confirmation';
 import { ArrivingMedia } from './arriving-media';
@@ -24,6 +25,7 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   private readonly navigation = inject(NavController);
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly view = inject(ChangeDetectorRef);
+  private readonly guard = inject(TapGuard);
   private readonly confirm = injectConfirmation();
   private asking?: Promise<boolean>;
 
@@ -74,7 +76,15 @@ export class Edit<Value extends object, Form extends AbstractControl> {
     if (this.saving.busy() || this.draft.finished()) return;
     if (!(await this.saving.run(job().then(() => this.draft.finished.set(true))))) return;
     void this.draft.keep();
-    if (this.access.state() === 'open') await this.navigation.navigateBack(backTo, { replaceUrl: true });
+    await this.leaveFor(backTo);
+  }
+
+  /** An undo can change what is being edited, and saving the form would then write the old back. */
+  leaveOnceStale(isStale: Signal<boolean>, backTo: string): void {
+    effect(() => {
+      if (isStale())
+        untracked(() => void (this.saving.busy() || this.draft.finished() || this.leaveFor(backTo)));
+    });
   }
 
   async mayLeave(): Promise<boolean> {
@@ -88,6 +98,12 @@ export class Edit<Value extends object, Form extends AbstractControl> {
     const mayLeave = !this.hasUnsaved() || this.access.state() !== 'open' || (await this.askToDiscard());
     void this.draft.keep();
     return mayLeave;
+  }
+
+  private async leaveFor(backTo: string): Promise<void> {
+    // The next page has a button of its own where Save was.
+    this.guard.sleep();
+    if (this.access.state() === 'open') await this.navigation.navigateBack(backTo, { replaceUrl: true });
   }
 
   private async showProblem(): Promise<void> {

@@ -98,11 +98,12 @@ export class RoutineEditorPage {
     {
       message: () =>
         t('The days and times go back to what they were: {schedule}.', {
-          schedule: describeSchedule(this.original).join(', '),
+          schedule: describeSchedule({ ...this.original, enabled: true }).join(', '),
         }),
       revert: async () => {
-        if (this.routine().schedule !== this.original)
-          await this.edits.saveSchedule(this.routineKey, this.original);
+        const { schedule } = this.routine();
+        const reverted = { ...this.original, enabled: schedule.enabled, showTimeLeft: schedule.showTimeLeft };
+        if (!isEqual(reverted, schedule)) await this.edits.saveSchedule(this.routineKey, reverted);
       },
     },
   );

@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, ElementRef, inject, signal, viewChild } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { type FormArray, type FormGroup, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
@@ -8,6 +16,7 @@ import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { Children } from '../../../helpers/children/children';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
@@ -161,6 +170,16 @@ export class TaskEditorPage {
     }),
     details: async () => ((await this.edit.isReady()) ? this.details() : null),
   };
+
+  constructor() {
+    const stored = computed(() =>
+      this.routines.find(this.routineKey)?.tasks.find(({ id }) => id === this.taskId),
+    );
+    this.edit.leaveOnceStale(
+      computed(() => !isEqual(stored(), this.task)),
+      this.backUrl,
+    );
+  }
 
   protected choosePicture(picture: Picture): void {
     const typed = this.edit.form.getRawValue();

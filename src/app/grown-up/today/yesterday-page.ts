@@ -51,7 +51,7 @@ export class YesterdayPage {
   protected readonly about = computed(() =>
     t('{name} · {day}', {
       name: this.name,
-      day: describeRange({ firstDay: this.day(), lastDay: this.day() }),
+      day: describeRange({ firstDay: this.day(), lastDay: this.day() }, this.day()),
     }),
   );
   protected readonly reading = resource({
