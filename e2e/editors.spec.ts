@@ -172,12 +172,16 @@ test('two deleted tasks both come back from the toast, which leaves the way out 
   page,
 }) => {
   await openMorning(app);
-  await app.tap(/^Eat breakfast/, 'Delete task', /^Get dressed/, 'Delete task');
+  await app.tap(/^Eat breakfast/, 'Delete task');
+  await app.keepToast();
+  await app.tap(/^Get dressed/, 'Delete task');
   await expect(app.text('1 earlier change can be undone next.')).toBeVisible();
+  await app.keepToast();
   await app.tap('Undo');
   await expect.poll(() => storedTitles(app)).toEqual(['Get dressed', 'Put on shoes']);
   await expect(app.text('1 earlier change')).toHaveCount(0);
   await expect(app.button('Undo')).toBeFocused();
+  await app.keepToast();
   await app.backToGrownUpHome();
   const gap = async () => {
     const toast = await page.locator('ion-toast .toast-wrapper').boundingBox();
@@ -271,6 +275,7 @@ test('a task is copied as it is on screen, over the sibling’s task of that tit
   await page.getByRole('radio', { name: '3 stars' }).check();
   await app.tap('Copy to another child', 'Replace Sam’s task');
   await expect(app.text('1 task was replaced.')).toBeVisible();
+  await app.keepToast();
   expect(await sams()).toEqual([
     { title: 'Get dressed', stars: 3 },
     { title: 'Medicine', stars: 1 },
@@ -352,8 +357,10 @@ test('a double tap on a task’s arrow moves it once', async ({ app, page }) => 
   await app.stopClock();
   const { x, y } = await app.button('Move Get dressed down').boundingBox();
   await page.touchscreen.tap(x + 10, y + 10);
-  await page.clock.runFor(100);
-  await expect(page.locator('app-task-list bdi').first()).toHaveText('Eat breakfast');
+  await expect(async () => {
+    await page.clock.runFor(20);
+    await expect(page.locator('app-task-list bdi').first()).toHaveText('Eat breakfast', { timeout: 500 });
+  }).toPass({ timeout: 10_000 });
   await page.touchscreen.tap(x + 10, y + 10);
   await page.clock.runFor(1000);
   await app.saved();

@@ -139,6 +139,7 @@ test("a deleted task's photo waits for Undo, and goes with the offer", async ({ 
   await save(app);
   await app.tap(/^Shoes/, 'Delete task');
   await app.expectHeading('Morning');
+  await app.keepToast();
   await page.clock.fastForward(3000);
   await app.tap('Undo', /^Shoes/);
   expect(Object.keys(await webMedia(page))).toHaveLength(1);

@@ -43,6 +43,7 @@ test('correcting one day off leaves it one day, and correcting a range keeps its
   await app.open([KIT]);
   await app.enterGrownUpMode();
   await app.tap('Days off');
+  await app.expectHeading('Days off');
   await page.getByLabel('First day').fill('2027-02-15');
   await page.getByLabel('First day').fill('2027-02-08');
   await expect(page.getByLabel('Last day')).toHaveValue('2027-02-08');
@@ -55,6 +56,7 @@ test('two quick taps on Back ask once, and Discard then leaves', async ({ app, p
   await app.open([KIT]);
   await app.enterGrownUpMode();
   await app.tap('Days off');
+  await app.expectHeading('Days off');
   await page.getByLabel('First day').fill('2027-02-15');
   await app.button('Back').evaluate((button: HTMLElement) => (button.click(), button.click()));
   await expect(page.locator('ion-alert')).toHaveCount(1);
@@ -78,7 +80,7 @@ test('if "Try it" cannot load, the editor still locks in the background', async 
   await app.expectHeading('Grown-ups only');
 });
 
-test('nothing can be deleted during a backup', async ({ app, page }) => {
+test('Delete all data waits for a backup that is under way', async ({ app, page }) => {
   const phone = await Phone.around(page, familyFile(KIT));
   await app.open();
   await app.enterGrownUpMode();
@@ -145,7 +147,9 @@ test('the second half of a double tap neither cancels a question nor presses the
   await app.open([KIT]);
   await app.enterGrownUpMode();
   await app.tap('Days off');
+  await app.expectHeading('Days off');
   await page.getByLabel('First day').fill('2026-01-07');
+  await app.button('Save').tap({ trial: true });
   // The guard's own time is held, however slow the machine.
   await page.evaluate(() => {
     const { setTimeout } = window;

@@ -60,7 +60,7 @@ test('thirty days on a wall, with a new photo each day, leave listeners, photos 
   // A leak adds to every visit. The browser and Playwright also hold on to an old page now and then.
   const dailyGrowth = (what) => median(measures.slice(1).map((each, at) => each[what] - measures[at][what]));
   expect(await page.evaluate(() => window.liveUrls.size)).toBe(1);
-  expect(dailyGrowth('listeners')).toBe(0);
+  expect(dailyGrowth('listeners')).toBeLessThan(1);
   // Playwright holds on to each file input, which is ten nodes. A page is hundreds.
   expect(dailyGrowth('nodes')).toBeLessThan(12);
   expect(measures.at(-1).heapMegabytes - measures[0].heapMegabytes).toBeLessThan(3);

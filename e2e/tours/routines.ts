@@ -207,7 +207,7 @@ async function grownUpTour(app: App, look: Look) {
   await app.tap('Back');
   await app.expectHeading('Morning');
   await app.tap(/^Put on shoes/, 'Delete task');
-  await expect(app.button('Undo')).toBeVisible();
+  await app.keepToast();
   await stop('undo-toast', 'Morning');
   await app.tap('Undo');
   await app.backToGrownUpHome();
