@@ -6,8 +6,8 @@ import { noteError } from '../errors';
 import { StorageWatch } from './storage-watch';
 
 /**
- * Keeps the mark that tells lost data from a first launch, and looks over the storage after a start. Make it
- * only once the family has loaded.
+ * Keeps the mark that tells lost data from a first launch, and looks over the storage after a start. Never make
+ * it while a stored family has yet to load.
  */
 @Injectable({ providedIn: 'root' })
 export class LossWatch {

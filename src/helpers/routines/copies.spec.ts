@@ -106,6 +106,20 @@ it.each([false, true])(
   },
 );
 
+it('an undo lets no waiting edit into a run that never took the copy in', async () => {
+  const { app, sam, copy } = await siblings(named('X'), named('A', 'B', 'C'));
+  const entry = () => app.today.of(sam.childId)[0];
+  await app.today.startNow(entry());
+  await app.runs.finishTask(entry().run, 'Sam-A');
+  await app.edits.saveTask(sam, wholeTask({ title: 'New' }));
+  const undoCopy = await copy();
+  await (
+    await app.edits.deleteTask(sam, 'Sam-B')
+  )();
+  await undoCopy();
+  expect(entry().run.queue.map(({ title }) => title)).toEqual(['B', 'C']);
+});
+
 it('any run of copies, undone from the last, leaves the sibling’s routine as it was', async () => {
   const tasks = fc.uniqueArray(fc.constantFrom('A', 'a', 'B', 'C', 'D'), { minLength: 1 });
   const copies = fc.array(fc.constantFrom('add', 'replace', 'A', 'b', 'E'), { minLength: 1, maxLength: 3 });

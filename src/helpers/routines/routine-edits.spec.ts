@@ -2,7 +2,9 @@ import { launch } from '../launch.fixture';
 import { expect, it } from 'vitest';
 import { at } from '../../models/examples.fixture';
 import { dueThen } from '../../models/routines/plan-history';
+import { WEEKEND } from '../../models/routines/schedule';
 import { NEW_TASK } from '../../models/routines/task';
+import { wholeTask } from '../../models/routines/task.fixture';
 import { Database } from '../database/database';
 import { readPlanHistory } from '../database/plan-rows';
 
@@ -36,4 +38,17 @@ it('lets no edit made under a clock set forward hide a later one', async () => {
   await app.setClock(at('2027-01-13 07:00'));
   await app.edits.saveTask(routineKey, { ...NEW_TASK, title: 'C' });
   expect(await week(app, routineKey)).toEqual(['A', 'A', 'ABC', 'ABC', 'ABC']);
+});
+
+it('undoing a deletion does not bring back a task that today had done without', async () => {
+  const app = await launch(undefined, at('2027-01-11 07:00'));
+  const kit = await app.addChild('Kit', { title: 'A' }, { title: 'B' }, { title: 'C' });
+  const entry = () => app.today.of(kit.childId)[0];
+  await app.today.startNow(entry());
+  await app.runs.finishTask(entry().run, 'Kit-A');
+  await app.edits.saveTask(kit, wholeTask({ title: 'B', weekdays: WEEKEND }), 'Kit-B');
+  await app.today.useChanges(entry());
+  const undo = await app.edits.deleteTask(kit, 'Kit-B');
+  await undo();
+  expect(entry().run.queue.map(({ title }) => title)).toEqual(['C']);
 });

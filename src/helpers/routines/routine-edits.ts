@@ -15,7 +15,7 @@ import { canTakeStarters, withStarterTasks } from '../../models/routines/starter
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
 import type { Run } from '../../models/runs/run';
-import { withTaskDeleted, withTaskUndeleted } from '../../models/runs/run-corrections';
+import { hasDropped, withTaskDeleted, withTaskUndeleted } from '../../models/runs/run-corrections';
 import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
@@ -56,7 +56,11 @@ export class RoutineEdits {
     const underWay = this.runsUnderWay(routineKey);
     const today = this.routines.todayOf(routineKey.childId);
     const isUnderWay = (run: Run): boolean => underWay.some((each) => sameRun(each, run));
-    const isReached = (run: Run): boolean => isUnderWay(run) || sameRun(run, { ...routineKey, day: today });
+    // A run that had dropped the task already must not get it back from the undo.
+    const without = this.runs.of(routineKey.childId).filter((run) => hasDropped(run, taskId));
+    const isReached = (run: Run): boolean =>
+      (isUnderWay(run) || sameRun(run, { ...routineKey, day: today })) &&
+      !without.some((each) => sameRun(each, run));
     const commit = (change: (routine: Routine) => Routine, rule: Rule): Promise<void> =>
       this.database.commit(async (query) => [
         ...this.planEdit(change(this.routines.get(routineKey))),

@@ -37,13 +37,17 @@ function withoutLetGo(run: Run, routine: Routine, taskId: string): Run {
 }
 
 /**
- * Deleting a task is the one edit that reaches a run after its first Done. A run whose time is over stays
+ * Deleting a task is the one edit that reaches a run unasked after its first Done. A run whose time is over stays
  * as it was for history, unless it is started again.
  */
 export function withTaskDeleted(run: Run, taskId: string, isOver: boolean): Run {
   return isOwn(run, taskId)
     ? withTaskChanged(run, taskId, isOver ? { deletedLate: true } : { deleted: true })
     : run;
+}
+
+export function hasDropped(run: Run, taskId: string): boolean {
+  return run.tasks.some(({ id, deleted }) => id === taskId && deleted);
 }
 
 /** Undoes `withTaskDeleted`. */
@@ -92,7 +96,8 @@ export function useChanges(run: Run, routine: Routine): Run {
   const tasks = [...repeats, ...copiesOf(routine, run)];
   // A task that goes keeps its place behind the one before it, in case that is undone.
   run.tasks.forEach((task, index) => {
-    if (tasks.some(({ id }) => id === task.id)) return;
+    // One that was let go keeps its row in Today, which a deleted one would not.
+    if (tasks.some(({ id }) => id === task.id) || (closedAs(run, task.id) && !task.deleted)) return;
     tasks.splice(tasks.findIndex(({ id }) => id === run.tasks[index - 1]?.id) + 1, 0, {
       ...task,
       deleted: true,
@@ -109,7 +114,9 @@ export function hasChanges(run: Run, routine: Routine): boolean {
 /** Whether an edit has reached the run since it was as `earlier`. */
 export function wasEditedSince(run: Run, earlier: Run): boolean {
   const toDo = ({ tasks }: Run): Task[] =>
-    tasks.filter(({ id, deleted }) => !deleted && closedAs(run, id)?.outcome !== 'done').map(queued);
+    tasks
+      .filter(({ id, deleted }) => !deleted && closedAs(run, id)?.outcome !== 'done')
+      .map(({ deletedLate: _, ...task }) => queued(task));
   return !isEqual(toDo(run), toDo(earlier));
 }
 

@@ -19,7 +19,7 @@ export interface QueuedTask extends Task {
   readonly skipped: boolean;
   /** Null too for a skip stored by format 1, which kept no time. */
   readonly skippedAt: Instant | null;
-  /** A grown-up deleted it from the routine. The copy stays, in case that is undone. */
+  /** A grown-up deleted it, or used changes that leave it out. The copy stays, in case that is undone. */
   readonly deleted: boolean;
   /** It was deleted once the run's time was over, so it leaves the run only if that is started again. */
   readonly deletedLate?: boolean;

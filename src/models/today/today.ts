@@ -5,7 +5,7 @@ import { describeClockTime, describeTime } from '../day';
 import { isEmpty, type Routine, sameRoutine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import { isFinished, type Progress, progressOf, type Run } from '../runs/run';
-import { canDoAgain, canPutBack, hasChanges } from '../runs/run-corrections';
+import { canDoAgain, canPutBack, hasChanges, useChanges, wasEditedSince } from '../runs/run-corrections';
 import { doneIn, hasBegun } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
 import { t } from '../words';
@@ -38,7 +38,7 @@ export function routinesToday(
     const missed = misses.filter(({ routineId }) => routineId === routine.routineId);
     if (missed.length === 0 && !hasBegun(run) && (isEmpty(routine) || !routine.schedule.enabled)) return [];
     const waiting = offer ? waitingForGrownUp(offer) : [];
-    const isBehind = hasChanges(run, routine);
+    const isBehind = wasEditedSince(useChanges(run, routine), run);
     // Until the changes are used, the child gets the tasks in the run's own order.
     const order = isBehind ? [...doneIn(run), ...run.tasks] : routine.tasks;
     const rows = offer || run.closed.length > 0 ? taskRows(run, run.queue, order, 'today') : [];
@@ -47,7 +47,7 @@ export function routinesToday(
       run,
       ...progressOf(run),
       offered: offer !== undefined,
-      hasChanges: isBehind,
+      hasChanges: hasChanges(run, routine),
       summary: [
         summaryOf(routine, run, offer),
         ...waiting.map(({ title }) => t('“{title}” needs you', { title })),

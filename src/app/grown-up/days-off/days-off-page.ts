@@ -3,7 +3,6 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { NavController } from '@ionic/angular/nav-controller';
 import { pairwise, startWith } from 'rxjs';
 import { Children } from '../../../helpers/children/children';
 import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
@@ -43,7 +42,7 @@ export class DaysOffPage {
   protected readonly t = t;
   protected readonly children = inject(Children);
   private readonly confirm = injectConfirmation();
-  private readonly navigation = inject(NavController);
+
   private readonly routines = inject(Routines);
   private readonly edits = inject(DaysOffEdits);
 
@@ -82,8 +81,7 @@ export class DaysOffPage {
   protected async save(): Promise<void> {
     const { form } = this.edit;
     // Ending and removing have been saved already.
-    if (!this.edit.hasUnsaved() && this.hasChangedList)
-      return void this.navigation.navigateBack(GROWN_UP_HOME);
+    if (!this.edit.hasUnsaved() && this.hasChangedList) return this.edit.leaveFor(GROWN_UP_HOME);
     const canBeSaved = form.valid && !repeatProblem(form.getRawValue(), this.routines.daysOff());
     const count = canBeSaved ? pastDaysIn(form.getRawValue(), this.edits.today()) : 0;
     const question = {

@@ -100,7 +100,7 @@ export class Edit<Value extends object, Form extends AbstractControl> {
     return mayLeave;
   }
 
-  private async leaveFor(backTo: string): Promise<void> {
+  async leaveFor(backTo: string): Promise<void> {
     // The next page has a button of its own where Save was.
     this.guard.sleep();
     if (this.access.state() === 'open') await this.navigation.navigateBack(backTo, { replaceUrl: true });

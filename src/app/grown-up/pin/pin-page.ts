@@ -15,7 +15,7 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { Gate } from '../../../helpers/gate/gate';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
-import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { pinProblem, repeatedPinProblem } from '../../../models/gate/gate';
 import { t } from '../../../models/words';
 import { obeys, problemOf } from '../editing/form-rules';
@@ -89,7 +89,7 @@ export class PinPage {
   protected readonly gate = inject(Gate);
   protected readonly hadPin = signal(this.gate.hasPin());
   protected readonly allowed = signal(false);
-  protected readonly saving = new SaveAttempt();
+  protected readonly saving = new TapGuardedSave();
   protected readonly fields = [
     { label: t('PIN'), control: this.pin },
     { label: t('PIN again'), control: this.again },
