@@ -125,8 +125,8 @@ export function lastDoneAt(record: RunRecord): Instant {
 }
 
 /** Whether the latest Done was of a task that had been done before. */
-export function endedWithRepeat({ closed }: RunRecord): boolean {
-  const done = closed.filter(({ outcome }) => outcome === 'done');
+export function endedWithRepeat(record: RunRecord): boolean {
+  const done = doneIn(record);
   return done.some(
     ({ repeatedAt }) => repeatedAt !== null && done.every(({ closedAt }) => closedAt <= repeatedAt),
   );

@@ -40,7 +40,8 @@ export function runOf(routine: Routine, day: Day, stored: readonly RunRecord[], 
  * that a day off excuses, so that calling it off brings them back.
  */
 export function copiesOf({ tasks, schedule, daysOff }: Routine, record: RunRecord): QueuedTask[] {
-  const { weekday } = shapeOf(record.day, daysOff);
+  const shape = shapeOf(record.day, daysOff);
+  const { weekday } = shape;
   const runsOn = (day: number): boolean => hasWeekday(schedule.weekdays, day);
   const ownDay = weekdayOf(record.day);
   // A routine that runs today only by a holiday or by "Start now" carries on, whatever days off come or go.
@@ -52,7 +53,7 @@ export function copiesOf({ tasks, schedule, daysOff }: Routine, record: RunRecor
       : tasks
           .filter(({ weekdays }) => hasWeekday(weekdays, weekday))
           .map((task) => ({ ...task, weekdays: EVERY_DAY }));
-  const shown = record.touchedAt > 0 ? runFrom(record, shapeOf(record.day, daysOff)).queue[0] : undefined;
+  const shown = record.touchedAt > 0 ? runFrom(record, shape).queue[0] : undefined;
   return own
     .filter(({ id }) => closedAs(record, id)?.outcome !== 'done')
     .map((task) =>
