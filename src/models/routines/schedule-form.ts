@@ -69,6 +69,11 @@ export function describeSchedule(schedule: Schedule): string[] {
   return enabled ? [describeWeekdays(weekdays), describeTimes(schedule), ...other] : [t('Switched off')];
 }
 
+/** Discarding an edit puts back the `original` days and times, and leaves the switches as they are. */
+export function withDaysAndTimesOf(original: Schedule, { enabled, showTimeLeft }: Schedule): Schedule {
+  return { ...original, enabled, showTimeLeft };
+}
+
 function isTime(time: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(time);
 }

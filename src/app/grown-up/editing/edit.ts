@@ -82,8 +82,11 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   /** An undo can change what is being edited, and saving the form would then write the old back. */
   leaveOnceStale(isStale: Signal<boolean>, backTo: string): void {
     effect(() => {
-      if (isStale())
-        untracked(() => void (this.saving.busy() || this.draft.finished() || this.leaveFor(backTo)));
+      if (!isStale()) return;
+      untracked(() => {
+        const isOwnSave = this.saving.busy() || this.draft.finished();
+        if (!isOwnSave) void this.leaveFor(backTo);
+      });
     });
   }
 

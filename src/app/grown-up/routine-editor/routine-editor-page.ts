@@ -24,7 +24,11 @@ import { Today } from '../../../helpers/today/today';
 import { sameRoutine } from '../../../models/routines/routine';
 import { roomForTaskProblem, withTaskMoved } from '../../../models/routines/routine-edits';
 import type { Schedule } from '../../../models/routines/schedule';
-import { describeSchedule, scheduleProblem } from '../../../models/routines/schedule-form';
+import {
+  describeSchedule,
+  scheduleProblem,
+  withDaysAndTimesOf,
+} from '../../../models/routines/schedule-form';
 import { isFinished } from '../../../models/runs/run';
 import { hasBegun } from '../../../models/runs/run-record';
 import type { RoutineToday } from '../../../models/today/today';
@@ -102,7 +106,7 @@ export class RoutineEditorPage {
         }),
       revert: async () => {
         const { schedule } = this.routine();
-        const reverted = { ...this.original, enabled: schedule.enabled, showTimeLeft: schedule.showTimeLeft };
+        const reverted = withDaysAndTimesOf(this.original, schedule);
         if (!isEqual(reverted, schedule)) await this.edits.saveSchedule(this.routineKey, reverted);
       },
     },
