@@ -1,19 +1,31 @@
 import { familyFile } from '../src/helpers/family/family-file.fixture';
-import { expect, test, THREE_TASKS } from './support/app';
+import { type App, expect, test, THREE_TASKS } from './support/app';
 import { chooseFile, downloadBackup } from './support/backups';
 import { Phone } from './support/phone';
 
 const KIT = { name: 'Kit', tasks: [...THREE_TASKS] };
+
+async function openDaysOff(app: App) {
+  await app.open([KIT]);
+  await app.enterGrownUpMode();
+  await app.tap('Days off');
+  await app.expectHeading('Days off');
+}
+
+/** From Kit's Routine Editor. The copy can still be undone. */
+async function replaceSamsAndOpenIt(app: App) {
+  await app.tap('Copy to another child', 'Replace Sam’s tasks');
+  await app.keepToast();
+  await app.backToGrownUpHome();
+  await app.openRoutine('Morning', 'Sam');
+}
 
 test('undoing a copy reaches the sibling’s open Routine Editor', async ({ app, page }) => {
   await app.open([KIT, { name: 'Sam', tasks: [{ title: 'Hop' }] }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning', 'Kit');
   await page.getByLabel('End time').fill('08:00');
-  await app.tap('Copy to another child', 'Replace Sam’s tasks');
-  await app.keepToast();
-  await app.backToGrownUpHome();
-  await app.openRoutine('Morning', 'Sam');
+  await replaceSamsAndOpenIt(app);
   await expect(page.getByLabel('End time')).toHaveValue('08:00');
   await app.tap('Undo');
   await expect(page.getByLabel('End time')).toHaveValue('09:00');
@@ -40,10 +52,7 @@ test('correcting one day off leaves it one day, and correcting a range keeps its
   app,
   page,
 }) => {
-  await app.open([KIT]);
-  await app.enterGrownUpMode();
-  await app.tap('Days off');
-  await app.expectHeading('Days off');
+  await openDaysOff(app);
   await page.getByLabel('First day').fill('2027-02-15');
   await page.getByLabel('First day').fill('2027-02-08');
   await expect(page.getByLabel('Last day')).toHaveValue('2027-02-08');
@@ -53,10 +62,7 @@ test('correcting one day off leaves it one day, and correcting a range keeps its
 });
 
 test('two quick taps on Back ask once, and Discard then leaves', async ({ app, page }) => {
-  await app.open([KIT]);
-  await app.enterGrownUpMode();
-  await app.tap('Days off');
-  await app.expectHeading('Days off');
+  await openDaysOff(app);
   await page.getByLabel('First day').fill('2027-02-15');
   await app.button('Back').evaluate((button: HTMLElement) => (button.click(), button.click()));
   await expect(page.locator('ion-alert')).toHaveCount(1);
@@ -119,10 +125,7 @@ test('undoing a copy closes the sibling’s open Task Editor, which would save i
   await app.open([KIT, { name: 'Sam', tasks: [{ title: 'Get dressed', stars: 3 }] }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning', 'Kit');
-  await app.tap('Copy to another child', 'Replace Sam’s tasks');
-  await app.keepToast();
-  await app.backToGrownUpHome();
-  await app.openRoutine('Morning', 'Sam');
+  await replaceSamsAndOpenIt(app);
   await app.tap(/^Get dressed/);
   await app.expectHeading('Edit task');
   await app.tap('Undo');
@@ -144,10 +147,7 @@ test('the second half of a double tap neither cancels a question nor presses the
   app,
   page,
 }) => {
-  await app.open([KIT]);
-  await app.enterGrownUpMode();
-  await app.tap('Days off');
-  await app.expectHeading('Days off');
+  await openDaysOff(app);
   await page.getByLabel('First day').fill('2026-01-07');
   await app.button('Save').tap({ trial: true });
   // The guard's own time is held, however slow the machine.
