@@ -1,10 +1,12 @@
 import { PICTURE_TITLES } from './pictures/picture';
+import { OLDER_TITLES } from './routines/older-titles';
 import { msg, t } from './words';
 
 // A title that the app supplied is stored with its key, and follows the app's language until it is edited.
 
 const TITLES = {
   ...PICTURE_TITLES,
+  ...OLDER_TITLES,
   'step-top': msg('Your top'),
   'routine-morning': msg('Morning'),
   'routine-after-school': msg('After school'),

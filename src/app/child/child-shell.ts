@@ -34,7 +34,7 @@ export interface ChildPage {
   selector: 'app-child-shell',
   imports: [RouterOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { '(click)': 'noteTap()' },
+  host: { '[class.older]': 'child().isOlder', '(click)': 'noteTap()' },
   template: `<router-outlet (activate)="page.set($event)" (deactivate)="leavePage()" />`,
 })
 export class ChildShell {

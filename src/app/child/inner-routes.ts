@@ -3,7 +3,7 @@ import type { RunKey } from '../../models/runs/run-record';
 import { t } from '../../models/words';
 import { CalmPage } from './calm/calm-page';
 import { CompletePage } from './complete/complete-page';
-import { GardenPage } from './garden/garden-page';
+import { gardenRoutes } from './garden/routes';
 import { JarPage } from './jar/jar-page';
 import { RewardPage } from './jar/reward-page';
 import { PlayerPage } from './player/player-page';
@@ -16,7 +16,7 @@ const key: ResolveFn<RunKey> = ({ params }) => {
 
 /** The screens that Routine Home leads to. */
 export const innerRoutes: Routes = [
-  { path: 'garden', title: () => t('Garden'), component: GardenPage },
+  ...gardenRoutes,
   { path: 'jar', title: () => t('Reward jar'), component: JarPage },
   { path: 'reward', title: () => t('You earned it'), component: RewardPage },
   { path: 'calm', title: () => t('Calm Corner'), component: CalmPage },

@@ -36,6 +36,6 @@ export class StarTotal {
   readonly childId = input.required<string>();
   private readonly runs = inject(Runs);
   private readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
-  protected readonly stars = computed(() => this.runs.earningsOf(this.childId()).stars);
+  protected readonly stars = computed(() => this.runs.shownStarsOf(this.childId()));
   protected readonly label = computed(() => (this.isDrawn() ? describeStars(this.stars()) : null));
 }

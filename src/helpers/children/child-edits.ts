@@ -24,7 +24,7 @@ export class ChildEdits {
       refuseAny(roomForChildProblem(all));
       const child = checkedChild(newId(), details, all);
       const insert = sql(
-        'INSERT INTO children (name, avatar, photo, buddy, read_aloud, voice_language, id, created_at, position) SELECT ?, ?, ?, ?, ?, ?, ?, ?, COALESCE(MAX(position) + 1, 0) FROM children;',
+        'INSERT INTO children (name, avatar, photo, buddy, read_aloud, voice_language, is_older, nudge, id, created_at, position) SELECT ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, COALESCE(MAX(position) + 1, 0) FROM children;',
         ...columnsOf(child),
         this.clock.now(),
       );
@@ -37,7 +37,7 @@ export class ChildEdits {
       const all = this.children.all();
       const child = checkedChild(id, details, all);
       const update = sql(
-        'UPDATE children SET name = ?, avatar = ?, photo = ?, buddy = ?, read_aloud = ?, voice_language = ? WHERE id = ?;',
+        'UPDATE children SET name = ?, avatar = ?, photo = ?, buddy = ?, read_aloud = ?, voice_language = ?, is_older = ?, nudge = ? WHERE id = ?;',
         ...columnsOf(child),
       );
       return [
@@ -50,6 +50,16 @@ export class ChildEdits {
   }
 }
 
-function columnsOf({ name, avatar, photo, buddy, readAloud, voiceLanguage, id }: Child): SqlValue[] {
-  return [name, avatar, photo, buddy, Number(readAloud), voiceLanguage, id];
+function columnsOf({
+  name,
+  avatar,
+  photo,
+  buddy,
+  readAloud,
+  voiceLanguage,
+  isOlder,
+  nudge,
+  id,
+}: Child): SqlValue[] {
+  return [name, avatar, photo, buddy, Number(readAloud), voiceLanguage, Number(isOlder), Number(nudge), id];
 }

@@ -2,7 +2,8 @@ import { Injectable, signal } from '@angular/core';
 import type { Child } from '../../models/children/child';
 import type { Query } from '../database/sql';
 
-type ChildRow = Omit<Child, 'readAloud'> & { readAloud: number };
+type Flag = 'readAloud' | 'isOlder' | 'nudge';
+type ChildRow = Omit<Child, Flag> & Record<Flag, number>;
 
 /** The children as they stand. Grown-ups change them through `ChildEdits`. */
 @Injectable({ providedIn: 'root' })
@@ -13,9 +14,16 @@ export class Children {
 
   async load(query: Query): Promise<void> {
     const rows = await query<ChildRow>(
-      'SELECT id, name, avatar, photo, buddy, read_aloud AS readAloud, voice_language AS voiceLanguage FROM children ORDER BY position;',
+      'SELECT id, name, avatar, photo, buddy, read_aloud AS readAloud, voice_language AS voiceLanguage, is_older AS isOlder, nudge FROM children ORDER BY position;',
     );
-    this.stored.set(rows.map((row) => ({ ...row, readAloud: row.readAloud === 1 })));
+    this.stored.set(
+      rows.map((row) => ({
+        ...row,
+        readAloud: row.readAloud === 1,
+        isOlder: row.isOlder === 1,
+        nudge: row.nudge === 1,
+      })),
+    );
   }
 
   find(id: string | null): Child | undefined {

@@ -53,7 +53,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     "ALTER TABLE routines ADD name TEXT NOT NULL DEFAULT '';",
     'ALTER TABLE routines ADD name_key TEXT;',
     "ALTER TABLE routines ADD picture TEXT NOT NULL DEFAULT 'star';",
-    "ALTER TABLE routines ADD tint TEXT NOT NULL DEFAULT 'afterSchool';",
+    'ALTER TABLE routines ADD tint TEXT;',
     'ALTER TABLE routines ADD position INTEGER NOT NULL DEFAULT 0;',
     'ALTER TABLE routines ADD starts_day INTEGER NOT NULL DEFAULT 0;',
     'ALTER TABLE tasks ADD title_key TEXT;',
@@ -66,6 +66,22 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'ALTER TABLE calm_sessions ADD ended_at INTEGER;',
     'ALTER TABLE days_off ADD last_day_only TEXT;',
     'ALTER TABLE redemptions ADD ends_goal INTEGER NOT NULL DEFAULT 0;',
+
+    'ALTER TABLE routines ADD photo TEXT;',
+    'ALTER TABLE routines ADD by_hand INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE routines ADD remind INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE routines ADD deleted INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE closed_tasks ADD away TEXT;',
+    'ALTER TABLE runs ADD kept_stars TEXT;',
+    'ALTER TABLE runs ADD stars_unseen INTEGER NOT NULL DEFAULT 0;',
+    'CREATE INDEX runs_unseen ON runs (stars_unseen) WHERE stars_unseen > 0;',
+    'CREATE TABLE first_then (child_id TEXT PRIMARY KEY NOT NULL REFERENCES children (id) ON DELETE CASCADE, day TEXT NOT NULL, first_picture TEXT NOT NULL, first_photo TEXT, then_picture TEXT NOT NULL, then_photo TEXT, first_done INTEGER NOT NULL) WITHOUT ROWID;',
+
+    'ALTER TABLE children ADD nudge INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE children ADD is_older INTEGER NOT NULL DEFAULT 0;',
+    'ALTER TABLE tasks ADD known INTEGER NOT NULL DEFAULT 0;',
+    'CREATE TABLE chosen_places (child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, number INTEGER NOT NULL, place TEXT NOT NULL, PRIMARY KEY (child_id, number)) WITHOUT ROWID;',
+    'CREATE TABLE chosen_things (child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, parcel INTEGER NOT NULL, thing TEXT NOT NULL, PRIMARY KEY (child_id, parcel)) WITHOUT ROWID;',
   ],
 ];
 

@@ -20,6 +20,8 @@ export const TODAY = '2027-01-11';
 
 export interface ChildPlan {
   name: string;
+  isOlder?: boolean;
+  nudge?: boolean;
   /** The morning routine's tasks. */
   tasks?: PartialTask[];
   /** Whether starter routines fill the rest. They do by default if no tasks are given. */
@@ -56,7 +58,7 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
       const routine = emptyRoutine(childId, id);
       if (id === 'morning' && plan.tasks)
         return { ...routine, tasks: plan.tasks.map((task) => wholeTask({ id: newId(), ...task })) };
-      return (plan.starters ?? !plan.tasks) ? withStarterTasks(routine, newId) : routine;
+      return (plan.starters ?? !plan.tasks) ? withStarterTasks(routine, newId, plan.isOlder) : routine;
     }).filter(({ tasks }) => tasks.length > 0);
     const child = {
       id: childId,
@@ -65,6 +67,8 @@ export function familyFile(...plans: ChildPlan[]): Buffer {
       avatar: AVATARS[position % AVATARS.length],
       buddy: BUDDIES[position % BUDDIES.length],
       read_aloud: 1,
+      is_older: Number(plan.isOlder ?? false),
+      nudge: Number(plan.nudge ?? false),
       created_at: 0,
     };
     const past = pastRoutines(routines, plan).reverse();

@@ -27,7 +27,14 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
   const onSteps = steps.splice(0, tasks.length * MAX_STEPS);
   const child_id = 'child-00';
   const reward = { title: 'Zoo "trip"', picture: 'star', photo: onSteps[0]?.photo ?? null, cost: 2 };
-  const schedule = { ...STARTER_TIMES.morning, enabled: true, weekdays: 1, showTimeLeft: false };
+  const schedule = {
+    ...STARTER_TIMES.morning,
+    enabled: true,
+    weekdays: 1,
+    showTimeLeft: false,
+    byHand: false,
+    remind: false,
+  };
   const otherTimes = { ...STARTER_TIMES.morning, weekdays: 96 };
   const plan = JSON.stringify({ schedule: { ...schedule, otherTimes }, tasks: [] });
   sqlite.executeSet({
@@ -77,6 +84,15 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
           cheer_due: 0,
         }),
       ),
+      insert('first_then', {
+        child_id,
+        day: '2027-01-11',
+        first_picture: 'dentist',
+        then_picture: 'park',
+        first_done: 0,
+      }),
+      insert('chosen_places', { child_id, number: 0, place: 'farm' }),
+      insert('chosen_things', { child_id, parcel: 0, thing: 'cow' }),
       insert('calm_sessions', { id: 'calm', child_id, day: '2027-01-10', started_at: 1, cycles: 3 }),
       insert('settings', { name: 'soundOn', value: 'false' }),
       insert('settings', { name: 'defaultTimes', value: JSON.stringify(STARTER_TIMES) }),

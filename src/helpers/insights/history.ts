@@ -32,7 +32,9 @@ export class History {
   /** A week with nothing in it yet opens on the one before. */
   async openingWeek(childId: string, monday: Day): Promise<Week> {
     const week = await this.week(childId, monday);
-    const isEmpty = isQuiet(insightsOf(monday, this.routines.of(childId), week, this.agendas.of(childId)));
+    const isEmpty = isQuiet(
+      insightsOf(monday, this.routines.withDeletedOf(childId), week, this.agendas.of(childId)),
+    );
     return isEmpty && week.hasEarlier ? this.week(childId, shiftDay(monday, -7)) : week;
   }
 

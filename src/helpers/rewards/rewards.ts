@@ -67,7 +67,7 @@ export class Rewards {
   }
 
   /** Stars stay in the jar until their reward has been celebrated. "Try it" brings its own `lifetimeStars`. */
-  jarOf(childId: string, lifetimeStars: number = this.runs.earningsOf(childId).stars): Jar | null {
+  jarOf(childId: string, lifetimeStars: number = this.runs.shownStarsOf(childId)): Jar | null {
     const spent = this.spentBy(childId) - sumBy(this.uncheeredOf(childId), ({ cost }) => cost);
     return jarOf(this.of(childId), this.goalIdOf(childId), lifetimeStars - spent);
   }

@@ -92,7 +92,7 @@ export class RoutineEdits {
       this.routines
         .of(childId)
         .filter(canTakeStarters)
-        .map((routine) => withStarterTasks(routine, newId)),
+        .map((routine) => withStarterTasks(routine, newId, this.children.find(childId)?.isOlder)),
     );
   }
 

@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit/function';
 import type { Day } from '../../models/day';
 import type { DaysOff } from '../../models/days-off/days-off';
 import { todayOf } from '../../models/routines/due';
-import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
+import { type Routine, type RoutineKey, sameRoutine, type Tint, tintOf } from '../../models/routines/routine';
 import { routinesOf } from '../../models/routines/standard-routines';
 import { Clock } from '../clock';
 import { readDaysOff, readRoutines } from '../database/routine-rows';
@@ -22,6 +22,10 @@ export class Routines {
     computed(() => routinesOf(childId, this.stored(), this.off(), this.settings.get('defaultTimes'))),
   );
 
+  private readonly liveByChild = memoize((childId: string) =>
+    computed(() => this.withDeletedOf(childId).filter(({ deleted }) => !deleted)),
+  );
+
   readonly daysOff = this.off.asReadonly();
 
   async load(query: Query): Promise<void> {
@@ -31,11 +35,17 @@ export class Routines {
   }
 
   of(childId: string): readonly Routine[] {
+    return this.liveByChild(childId)();
+  }
+
+  /** For history, which outlives a routine. */
+  withDeletedOf(childId: string): readonly Routine[] {
     return this.byChild(childId)();
   }
 
+  /** It may have been deleted. */
   find(key: RoutineKey): Routine | undefined {
-    return this.of(key.childId).find((routine) => sameRoutine(routine, key));
+    return this.withDeletedOf(key.childId).find((routine) => sameRoutine(routine, key));
   }
 
   /** For a key that is known to name a routine. */
@@ -43,6 +53,11 @@ export class Routines {
     const routine = this.find(key);
     if (!routine) throw new Error('There is no such routine.');
     return routine;
+  }
+
+  /** It follows the clock. */
+  tintOf(key: RoutineKey): Tint {
+    return tintOf(this.get(key), this.clock.now());
   }
 
   /** The day that the child is in. It follows the clock. */

@@ -17,6 +17,7 @@ import {
   restartStalledTimer,
   resumeRun,
   type Run,
+  showSteps,
   skipTask,
   type TimerChange,
 } from '../../models/runs/run';
@@ -85,12 +86,21 @@ export class Runs {
     this.earnings.update((all) => new Map(all).set(childId, earnings));
   }
 
-  /** Growth that an undo could still take back is first shown on Routine Complete. */
+  /** The total that the child sees. */
+  shownStarsOf(childId: string): number {
+    return this.earningsOf(childId).stars;
+  }
+
   gardenOf(childId: string): Garden {
+    return gardenAfter(this.shownRunsOf(childId));
+  }
+
+  /** The runs whose growth the child sees. What an undo could still take back is first shown in a cheer. */
+  shownRunsOf(childId: string): number {
     const unseen = this.recent().filter(
       (run) => run.childId === childId && run.growthUnseen && run.day >= this.routines.todayOf(childId),
     );
-    return gardenAfter(this.earningsOf(childId).gardenRuns - unseen.length);
+    return this.earningsOf(childId).gardenRuns - unseen.length;
   }
 
   /** Puts the day's run in front of the child, new or where they left it. */
@@ -111,6 +121,10 @@ export class Runs {
 
   nextStep(key: RunKey, taskId: string, step: number): Promise<void> {
     return this.apply(key, (run, now) => nextStep(run, taskId, step, now));
+  }
+
+  showSteps(key: RunKey, taskId: string): Promise<void> {
+    return this.apply(key, (run, now) => showSteps(run, taskId, now));
   }
 
   finishTask(key: RunKey, taskId: string, by?: Finisher): Promise<void> {

@@ -29,7 +29,7 @@ export class Yesterdays {
   async of(childId: string): Promise<RoutineYesterday[]> {
     const day = this.dayOf(childId);
     const past = await this.history.between(childId, day, day);
-    return routinesOn(day, this.routines.of(childId), past);
+    return routinesOn(day, this.routines.withDeletedOf(childId), past);
   }
 
   /** Looks for misses now, and again whenever a child's yesterday can have changed. */

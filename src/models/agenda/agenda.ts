@@ -2,7 +2,6 @@ import {
   type Day,
   describeTime,
   type Instant,
-  minuteOfDay,
   MINUTES_IN_DAY,
   nameOfWeekday,
   shiftDay,
@@ -10,7 +9,7 @@ import {
 } from '../day';
 import type { DaysOff } from '../days-off/days-off';
 import { EARLY_MINUTES, todayOf } from '../routines/due';
-import type { Routine, Tint } from '../routines/routine';
+import { type Routine, timeOfDay, type Tint } from '../routines/routine';
 import { isAtIt } from '../runs/run';
 import type { QueuedTask, RunRecord } from '../runs/run-record';
 import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
@@ -48,7 +47,7 @@ export function agendaOf(routines: readonly Routine[], runs: readonly RunRecord[
     ...on(today),
   ];
   const lead = currentLead(offers, now) ?? nextLead(on, today, routines[0]?.daysOff ?? []);
-  const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.routine.tint : timeOfDay(now);
+  const tint = lead.state === 'start' || lead.state === 'done' ? lead.offer.tint : timeOfDay(now);
   return { routines, now, today, lead, offers, tint };
 }
 
@@ -60,12 +59,6 @@ export function othersOf({ lead, offers }: Agenda): Offer[] {
 /** The task in front of the child and the one after it, whose pictures are worth having ready. */
 export function nextTasks({ lead }: Agenda): readonly QueuedTask[] {
   return lead.offer?.run.queue.slice(0, 2) ?? [];
-}
-
-export function timeOfDay(now: Instant): Tint {
-  const hour = minuteOfDay(now) / 60;
-  if (hour < 5 || hour >= 19) return 'bedtime';
-  return hour < 12 ? 'morning' : 'afterSchool';
 }
 
 /** Like "Morning tomorrow at 06:00", by the calendar. */

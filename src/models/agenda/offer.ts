@@ -1,6 +1,6 @@
 import { type Day, type Instant, minutesInto } from '../day';
 import { closingMinute, dueOn, EARLY_MINUTES } from '../routines/due';
-import { type Routine, sameRoutine } from '../routines/routine';
+import { type Routine, sameRoutine, type Tint, tintOf } from '../routines/routine';
 import type { TimeWindow } from '../routines/schedule';
 import { isAtIt, isFinished, type Run } from '../runs/run';
 import { hasBegun, type RunKey, type RunRecord } from '../runs/run-record';
@@ -14,6 +14,7 @@ export interface Offer extends RunKey {
   readonly routine: Routine;
   readonly run: Run;
   readonly state: OfferState;
+  readonly tint: Tint;
   readonly window: TimeWindow;
   /** What the wall clock reads, on the window's scale. */
   readonly minute: number;
@@ -42,7 +43,13 @@ export function offersOn(
   const dues = routines.map((routine) => ({ routine, ...dueOn(routine, day) }));
 
   return dues.flatMap(({ routine, expected, window: usual }) => {
-    const key = { childId: routine.childId, routineId: routine.routineId, day, routine };
+    const key = {
+      childId: routine.childId,
+      routineId: routine.routineId,
+      day,
+      routine,
+      tint: tintOf(routine, now),
+    };
     const run = runOf(routine, day, day > today ? [] : runs, now);
     // New times do not take a run away from the child while its own window lasts.
     const window =

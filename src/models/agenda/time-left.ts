@@ -15,11 +15,11 @@ export interface Walk {
 }
 
 /** Null once a finished routine's window is over, when there is nothing left to show. */
-export function walkOf({ routine, state, window, minute }: Offer): Walk | null {
+export function walkOf({ tint, state, window, minute }: Offer): Walk | null {
   const left = window.end - minute;
   const share = Math.min(1, Math.max(0, 1 - left / (window.end - window.start)));
 
-  const walk = { share, minutesLeft: left, tint: routine.tint };
+  const walk = { share, minutesLeft: left, tint };
   if (state === 'done') return left > 0 ? { ...walk, phase: 'play' } : null;
   if (left <= 0) return { ...walk, phase: 'arrived' };
   return { ...walk, phase: left > NEARLY_MINUTES ? 'walking' : 'nearly' };

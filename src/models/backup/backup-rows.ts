@@ -100,6 +100,7 @@ const queuedTask = v.object({
   stars,
   weekdays,
   withGrownUp: v.boolean(),
+  known: v.boolean(),
   step: v.pipe(count, v.maxValue(MAX_STEPS)),
   timer: v.variant('state', [
     v.object({ state: v.literal('ready') }),
@@ -110,6 +111,9 @@ const queuedTask = v.object({
   skippedAt: v.nullable(instant),
   deleted: v.boolean(),
   deletedLate: v.optional(v.boolean()),
+  stepsShown: v.optional(v.boolean()),
+  nudged: v.optional(v.boolean()),
+  setAside: v.optional(v.boolean()),
 });
 const plan = v.object({
   closes: v.optional(count),
@@ -120,6 +124,8 @@ const plan = v.object({
       weekdays,
       otherTimes: v.nullable(otherTimes),
       showTimeLeft: v.boolean(),
+      byHand: v.boolean(),
+      remind: v.boolean(),
     }),
     v.check(
       (value) => scheduleProblem(value) === null,
@@ -127,7 +133,7 @@ const plan = v.object({
     ),
   ),
   tasks: v.pipe(
-    v.array(v.object({ id, title, titleKey, weekdays, withGrownUp: v.boolean() })),
+    v.array(v.object({ id, title, titleKey, weekdays, withGrownUp: v.boolean(), stars: v.optional(stars) })),
     v.maxLength(MAX_TASKS),
   ),
 });
@@ -149,6 +155,8 @@ export const ROWS = {
     avatar: v.picklist(AVATARS),
     buddy: v.picklist(BUDDIES),
     read_aloud: flag,
+    nudge: flag,
+    is_older: flag,
     plans_known_from: v.nullable(day),
     misses_seen: v.nullable(day),
     voice_language: v.nullable(
@@ -165,7 +173,11 @@ export const ROWS = {
       name: title,
       name_key: titleKey,
       picture,
-      tint: v.picklist(TINTS),
+      photo,
+      tint: v.nullable(v.picklist(TINTS)),
+      by_hand: flag,
+      remind: flag,
+      deleted: flag,
       position: count,
       starts_day: flag,
       enabled: flag,
@@ -195,6 +207,7 @@ export const ROWS = {
     voice: v.nullable(json(recording)),
     timer_seconds: timerSeconds,
     with_grown_up: flag,
+    known: flag,
   }),
   runs: v.strictObject({
     id: count,
@@ -209,6 +222,8 @@ export const ROWS = {
     touched_at: instant,
     completed_at: v.nullable(instant),
     growth_unseen: flag,
+    kept_stars: v.nullable(json(v.array(v.object({ id, stars })))),
+    stars_unseen: count,
     place: v.nullable(
       json(
         v.object({
@@ -231,6 +246,7 @@ export const ROWS = {
     skipped_at: v.nullable(instant),
     repeated_at: v.nullable(instant),
     outcome: v.picklist(['done', 'letGo', 'deleted']),
+    away: v.nullable(json(v.object({ seen: v.boolean(), excused: v.array(id) }))),
   }),
   calm_sessions: v.strictObject({
     id,
@@ -282,6 +298,17 @@ export const ROWS = {
     ends_goal: flag,
     cheer_due: flag,
   }),
+  first_then: v.strictObject({
+    child_id: id,
+    day,
+    first_picture: picture,
+    first_photo: photo,
+    then_picture: picture,
+    then_photo: photo,
+    first_done: flag,
+  }),
+  chosen_places: v.strictObject({ child_id: id, number: count, place: id }),
+  chosen_things: v.strictObject({ child_id: id, parcel: count, thing: id }),
 } as const;
 
 export type Table = keyof typeof ROWS;

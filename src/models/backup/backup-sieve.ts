@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { dayOf, type Instant } from '../day';
 import { FORMAT_1_TABLES, format2Row } from '../formats/format-2';
+import { NEW_TABLES } from '../formats/format-3';
 import type { StoredRow } from '../formats/stored-row';
 import { upgradedRow } from '../formats/upgrades';
 import { EVERY_DAY } from '../routines/schedule';
@@ -35,7 +36,9 @@ export class BackupSieve {
 
   /** Those that the database has, in the order in which to sift them. */
   get tables(): Table[] {
-    return TABLES.filter((table) => this.format > 1 || FORMAT_1_TABLES.includes(table));
+    return TABLES.filter((table) =>
+      this.format === 1 ? FORMAT_1_TABLES.includes(table) : this.format > 2 || !NEW_TABLES.includes(table),
+    );
   }
 
   get unread(): Unread[] {

@@ -15,6 +15,7 @@ const PART_OF: Partial<Record<Table, Part>> = {
   routines: 'routines',
   tasks: 'routines',
   days_off: 'routines',
+  first_then: 'routines',
   rewards: 'rewards',
   reward_children: 'rewards',
   goals: 'rewards',

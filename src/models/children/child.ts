@@ -35,6 +35,10 @@ export interface ChildDetails {
   readonly readAloud: boolean;
   /** The language that typed words are spoken in. Null for the device's. */
   readonly voiceLanguage: string | null;
+  /** Their "Look" is "Older". */
+  readonly isOlder: boolean;
+  /** "Gentle nudge". */
+  readonly nudge: boolean;
 }
 
 export interface Child extends ChildDetails {
@@ -70,6 +74,8 @@ export function newChildDetails(siblings: readonly Child[]): ChildDetails {
     buddy: 'bunny',
     readAloud: true,
     voiceLanguage: null,
+    isOlder: false,
+    nudge: false,
   };
 }
 

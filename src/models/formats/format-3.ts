@@ -18,7 +18,8 @@ const STARTER_STEPS: Readonly<Partial<Record<TitleKey, Picture>>> = {
   'trousers-or-skirt': 'trousers-or-skirt',
 };
 
-const ADDED_TO_TASK = { photo: null, voice: null, weekdays: EVERY_DAY, withGrownUp: false };
+const ADDED_TO_TASK = { photo: null, voice: null, weekdays: EVERY_DAY, withGrownUp: false, known: false };
+const ADDED_TO_SCHEDULE = { otherTimes: null, showTimeLeft: false, byHand: false, remind: false };
 const UNTOUCHED = { step: 0, timer: READY_TIMER, skipped: false, skippedAt: null, deleted: false };
 
 /** The pictures whose titles format 2 could fill in. */
@@ -85,18 +86,23 @@ function runColumns({ place, repeated }: StoredRow): StoredRow {
   return place ? { place: changedJson(place, wholePlace), cheer_due: Number(!repeated) } : {};
 }
 
-function keyedPlan(plan: { tasks: readonly Fields[] }): Fields {
+function keyedPlan(plan: { schedule: Fields; tasks: readonly Fields[] }): Fields {
   return {
     ...plan,
+    schedule: { ...ADDED_TO_SCHEDULE, ...plan.schedule },
 
     tasks: plan.tasks.map((task) => ({ ...task, titleKey: keyOf(task['title']) })),
   };
 }
 
+export const NEW_TABLES: readonly string[] = ['first_then', 'chosen_places', 'chosen_things'];
+
 const NEW_COLUMNS = {
-  children: { misses_seen: null },
-  runs: { growth_unseen: 0 },
-  closed_tasks: { repeated_at: null },
+  children: { misses_seen: null, nudge: 0, is_older: 0 },
+  routines: { photo: null, by_hand: 0, remind: 0, deleted: 0 },
+  tasks: { known: 0 },
+  runs: { growth_unseen: 0, kept_stars: null, stars_unseen: 0 },
+  closed_tasks: { repeated_at: null, away: null },
   calm_sessions: { ended_at: null },
   days_off: { last_day_only: null },
   redemptions: { ends_goal: 0 },
@@ -111,8 +117,8 @@ function wholeGate(record: Partial<GateRecord>): GateRecord {
 function wholeEdit(edit: Fields): Fields {
   if ('steps' in edit) return keyedTask(edit);
   if ('cost' in edit) return { ...edit, titleKey: keyOf(edit['title']) };
-  if ('buddy' in edit) return { photo: null, voiceLanguage: null, ...edit };
-  return 'startTime' in edit ? { otherTimes: null, showTimeLeft: false, ...edit } : edit;
+  if ('buddy' in edit) return { photo: null, voiceLanguage: null, nudge: false, isOlder: false, ...edit };
+  return 'startTime' in edit ? { ...ADDED_TO_SCHEDULE, ...edit } : edit;
 }
 
 /** A value that is null or damaged stays as it is, so that one bad row cannot stop the upgrade. */

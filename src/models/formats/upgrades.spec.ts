@@ -45,8 +45,16 @@ it('completes the gate’s record and each editor’s draft', () => {
     buddy: 'fox',
     photo: null,
     voiceLanguage: null,
+    nudge: false,
+    isOlder: false,
   });
-  expect(edit({ startTime: '07:00' })).toEqual({ startTime: '07:00', otherTimes: null, showTimeLeft: false });
+  expect(edit({ startTime: '07:00' })).toEqual({
+    startTime: '07:00',
+    otherTimes: null,
+    showTimeLeft: false,
+    byHand: false,
+    remind: false,
+  });
   expect(json('settings', 'value', null, { name: 'draft' })).toBeNull();
 });
 

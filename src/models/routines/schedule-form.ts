@@ -70,8 +70,11 @@ export function describeSchedule(schedule: Schedule): string[] {
 }
 
 /** Discarding an edit puts back the `original` days and times, and leaves the switches as they are. */
-export function withDaysAndTimesOf(original: Schedule, { enabled, showTimeLeft }: Schedule): Schedule {
-  return { ...original, enabled, showTimeLeft };
+export function withDaysAndTimesOf(
+  original: Schedule,
+  { enabled, showTimeLeft, byHand, remind }: Schedule,
+): Schedule {
+  return { ...original, enabled, showTimeLeft, byHand, remind };
 }
 
 function isTime(time: string): boolean {

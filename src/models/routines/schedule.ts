@@ -25,6 +25,10 @@ export interface Schedule extends Times {
   readonly weekdays: number;
   readonly otherTimes: OtherTimes | null;
   readonly showTimeLeft: boolean;
+  /** "Only when I start it". Its days and times are kept, and not used. */
+  readonly byHand: boolean;
+  /** "Remind us". */
+  readonly remind: boolean;
 }
 
 /** Wall-clock minutes since the midnight that began the window's day. Both can pass 24 hours. */

@@ -28,7 +28,7 @@ export const STANDARD_DETAILS = {
     startsDay: false,
   },
   bedtime: { nameKey: 'routine-bedtime', picture: 'moon', tint: 'bedtime', position: 2, startsDay: false },
-} as const satisfies Record<StandardId, Omit<RoutineDetails, 'name'>>;
+} as const satisfies Record<StandardId, Omit<RoutineDetails, 'name' | 'photo' | 'deleted'>>;
 
 export function isStandardId(routineId: unknown): routineId is StandardId {
   return STANDARD_IDS.some((id) => id === routineId);
@@ -36,7 +36,7 @@ export function isStandardId(routineId: unknown): routineId is StandardId {
 
 export function standardDetails(routineId: StandardId): RoutineDetails {
   const details = STANDARD_DETAILS[routineId];
-  return { ...details, name: suppliedTitle(details.nameKey).title };
+  return { ...details, name: suppliedTitle(details.nameKey).title, photo: null, deleted: false };
 }
 
 /** A standard routine that has never been saved. */
@@ -51,6 +51,8 @@ export function emptyRoutine(
     weekdays: STARTER_WEEKDAYS[routineId],
     otherTimes: null,
     showTimeLeft: false,
+    byHand: false,
+    remind: false,
   };
   return { childId, routineId, ...standardDetails(routineId), schedule, tasks: [], daysOff: [] };
 }

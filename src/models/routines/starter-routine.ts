@@ -43,7 +43,7 @@ export function canTakeStarters(routine: Routine): routine is Routine & { routin
 }
 
 /** Fills a standard routine that has no tasks. Times and days that a grown-up has already chosen stay. */
-export function withStarterTasks(routine: Routine, newId: () => string): Routine {
+export function withStarterTasks(routine: Routine, newId: () => string, _isOlder = false): Routine {
   if (!canTakeStarters(routine)) return routine;
   return { ...routine, tasks: STARTER_TASKS[routine.routineId]().map((task) => ({ ...task, id: newId() })) };
 }

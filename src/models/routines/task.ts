@@ -31,6 +31,8 @@ export interface TaskDetails extends Look, Titled {
   readonly weekdays: number;
   /** A grown-up finishes it, by answering the gate. */
   readonly withGrownUp: boolean;
+  /** "Knows this": it is one Done, with no steps and nothing spoken unasked. */
+  readonly known: boolean;
 }
 
 export interface Task extends TaskDetails {
@@ -50,6 +52,7 @@ export const NEW_TASK: TaskDetails = {
   stars: 1,
   weekdays: EVERY_DAY,
   withGrownUp: false,
+  known: false,
 };
 
 /** A stored task, with the words that the app supplied in the app's language. */

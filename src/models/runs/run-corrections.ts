@@ -114,9 +114,7 @@ export function hasChanges(run: Run, routine: Routine): boolean {
 /** Whether an edit has reached the run since it was as `earlier`. */
 export function wasEditedSince(run: Run, earlier: Run): boolean {
   const toDo = ({ tasks }: Run): Task[] =>
-    tasks
-      .filter(({ id, deleted }) => !deleted && closedAs(run, id)?.outcome !== 'done')
-      .map(({ deletedLate: _, ...task }) => queued(task));
+    tasks.filter(({ id, deleted }) => !deleted && closedAs(run, id)?.outcome !== 'done').map(queued);
   return !isEqual(toDo(run), toDo(earlier));
 }
 

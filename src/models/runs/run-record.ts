@@ -23,6 +23,9 @@ export interface QueuedTask extends Task {
   readonly deleted: boolean;
   /** It was deleted once the run's time was over, so it leaves the run only if that is started again. */
   readonly deletedLate?: boolean;
+  /** The child has asked for the steps of a task that they know. */
+  readonly stepsShown?: boolean;
+  readonly nudged?: boolean;
 }
 
 /** `letGo` is a grown-up's "Not today". Only `done` has stars. Earlier formats also closed a task as `deleted`. */
@@ -80,8 +83,10 @@ export function newRecord({ childId, routineId, day }: RunKey, now: Instant): Ru
   };
 }
 
+/** A copy that nothing has been done with yet. */
 export function queued(task: Task): QueuedTask {
-  return { ...task, step: 0, timer: READY_TIMER, skipped: false, skippedAt: null, deleted: false };
+  const { deletedLate: _late, stepsShown: _shown, nudged: _nudged, ...plain } = task as QueuedTask;
+  return { ...plain, step: 0, timer: READY_TIMER, skipped: false, skippedAt: null, deleted: false };
 }
 
 export function closing(

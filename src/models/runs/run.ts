@@ -11,7 +11,7 @@ export const ATTENTION_SPAN = 30 * MINUTE;
 /** A run as it stands: its record, and what follows from that on its day. */
 export interface Run extends RunRecord {
   readonly shape: DayShape;
-  /** The tasks left: its own less those let go, deleted or excused, with skipped ones last. */
+  /** The tasks left, as they are shown: its own less those let go, deleted or excused, with skipped ones last. */
   readonly queue: readonly QueuedTask[];
   /** A day off has taken tasks away since the child's latest Done. */
   readonly cutShort: boolean;
@@ -27,7 +27,9 @@ export function runFrom(record: RunRecord, shape: DayShape): Run {
     const closed = closedAs(record, task.id);
     return !task.deleted && (closed ? closed.outcome === 'done' : isAsked(task, shape));
   });
-  const queue = [...left.filter(({ skipped }) => !skipped), ...left.filter(({ skipped }) => skipped)];
+  const queue = [...left.filter(({ skipped }) => !skipped), ...left.filter(({ skipped }) => skipped)].map(
+    asShown,
+  );
   const cutShort =
     shape.isOff && hasBegun(record) && excusedIn(record, shape).some((id) => !record.excused.includes(id));
   const complete = hasBegun(record) && !cutShort && queue.every(({ id }) => closedAs(record, id));
@@ -43,6 +45,12 @@ export function runFrom(record: RunRecord, shape: DayShape): Run {
     grownAt: seen ?? (complete ? lastDoneAt(record) : null),
     growthUnseen: seen === null && complete,
   };
+}
+
+/** A task that the child knows has no steps, until they ask for them. It is then like any other. */
+function asShown(task: QueuedTask): QueuedTask {
+  if (!task.known) return task;
+  return task.stepsShown ? { ...task, known: false } : { ...task, steps: [], step: 0 };
 }
 
 /** The run with some of its facts changed. */
@@ -123,6 +131,15 @@ export function nextStep(run: Run, taskId: string, step: number, now: Instant): 
   const [task] = run.queue;
   if (task?.id !== taskId || task.step !== step || isOnLastStep(task)) return run;
   return touch(withTaskChanged(run, taskId, { step: step + 1 }), now);
+}
+
+export function hasHiddenSteps({ queue: [task], tasks }: Run): boolean {
+  return !!task?.known && tasks.some(({ id, steps }) => id === task.id && steps.length > 0);
+}
+
+export function showSteps(run: Run, taskId: string, now: Instant): Run {
+  if (run.queue[0]?.id !== taskId || !hasHiddenSteps(run)) return run;
+  return touch(withTaskChanged(run, taskId, { stepsShown: true }), now);
 }
 
 export type Finisher = 'child' | 'grownUp';

@@ -74,7 +74,7 @@ export class CompletePage implements ChildPage, OnInit {
   private readonly recentRuns = computed(() => this.runs.of(this.child().id));
   protected readonly t = t;
   protected readonly stays = computed(() => this.shell.staysOnPage());
-  protected readonly tint = computed(() => this.routines.get(this.key()).tint);
+  protected readonly tint = computed(() => this.routines.tintOf(this.key()));
   protected readonly garden = computed(() =>
     gardenAfter(gardenRunsAt(this.run(), this.runs.earningsOf(this.child().id), this.recentRuns())),
   );
@@ -95,7 +95,7 @@ export class CompletePage implements ChildPage, OnInit {
   protected readonly gained = computed(() => (this.run()?.repeated ? 0 : this.stars()));
   /** Without a goal there is nothing to fill, and picking one is for Routine Home. */
   protected readonly jar = computed(() => {
-    const jar = this.rewards.jarOf(this.child().id, this.runs.earningsOf(this.child().id).stars);
+    const jar = this.rewards.jarOf(this.child().id, this.runs.shownStarsOf(this.child().id));
     return jar?.goal ? jar : null;
   });
   protected readonly labelOfJar = labelOfJar;

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
-import { type Garden, plantsOf } from '../../../models/garden/garden';
+import { Runs } from '../../../helpers/runs/runs';
+import { plantsOf } from '../../../models/garden/garden';
 import { ART } from '../../art';
 
 /** The whole scene would be specks at this size, so it shows the three newest plants. */
@@ -44,11 +45,12 @@ import { ART } from '../../art';
   `,
 })
 export class GardenThumbnail {
-  readonly garden = input.required<Garden>();
+  readonly childId = input.required<string>();
+  private readonly runs = inject(Runs);
   private readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
   /** At a launch they follow the task's picture, which would otherwise wait for them to be parsed. */
   protected readonly newest = computed(() =>
-    this.isDrawn() ? plantsOf(this.garden()).slice(-3).reverse() : [],
+    this.isDrawn() ? plantsOf(this.runs.gardenOf(this.childId())).slice(-3).reverse() : [],
   );
   protected readonly art = ART;
 }

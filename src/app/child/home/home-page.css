@@ -46,7 +46,8 @@ app-timer-ring {
   font-size: clamp(0.88rem, 4.4vmin, 1.6rem);
 }
 
-.routine img {
+.routine app-picture {
+  flex: none;
   width: 1.4em;
   height: 1.4em;
 }
@@ -133,7 +134,7 @@ li .tile {
   position: relative;
 }
 
-.badged img {
+.badged app-picture {
   width: calc(var(--control) * 0.55);
   aspect-ratio: 1;
 }
@@ -148,7 +149,7 @@ li .tile {
   color: #fff;
 }
 
-.resting img {
+.resting app-picture {
   opacity: 0.55;
 }
 

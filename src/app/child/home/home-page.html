@@ -47,7 +47,7 @@
       @if (lead.offer; as offer) {
         <div>
           <h1 class="routine">
-            <img [src]="art.picture(offer.routine.picture)" alt="" />{{
+            <app-picture [look]="offer.routine" />{{
               lead.state === 'later' ? describeStart(offer) : offer.routine.name
             }}
           </h1>
@@ -66,7 +66,7 @@
       <div class="tiles">
         <div class="places">
           <button type="button" class="tile raised" routerLink="garden">
-            <app-garden-thumbnail [garden]="garden()" />{{ t('Garden') }}
+            <app-garden-thumbnail [childId]="child().id" />{{ t('Garden') }}
           </button>
           <button type="button" class="tile raised" routerLink="calm">
             <app-calm-icon />{{ t('Calm Corner') }}
@@ -80,7 +80,8 @@
                 @if (other.state === 'done') {
                   <p class="tile finished">
                     <span class="badged"
-                      ><img [src]="art.picture(other.routine.picture)" [alt]="name" /><app-icon name="done"
+                      ><app-picture role="img" [attr.aria-label]="name" [look]="other.routine" /><app-icon
+                        name="done"
                     /></span>
                     {{ t('All done') }}
                   </p>
@@ -94,8 +95,7 @@
                     (click)="open ? start(other) : explain(other)"
                   >
                     <span class="badged"
-                      ><img [src]="art.picture(other.routine.picture)" alt="" /><app-icon
-                        [name]="open ? 'play' : 'sleep'"
+                      ><app-picture [look]="other.routine" /><app-icon [name]="open ? 'play' : 'sleep'"
                     /></span>
                     {{ name }}
                   </button>

@@ -12,7 +12,6 @@ import {
 import { RouterLink } from '@angular/router';
 import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { Agendas } from '../../../helpers/agenda/agendas';
-import { Runs } from '../../../helpers/runs/runs';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
 import { Speech } from '../../../helpers/speech/speech';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
@@ -30,9 +29,9 @@ import { lookOf } from '../../../models/routines/task';
 import { sameRun } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
 import { t } from '../../../models/words';
-import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
 import { CalmIcon } from '../calm-icon';
 import { ChildNavigation } from '../child-navigation';
 import { type ChildPage, ChildShell } from '../child-shell';
@@ -61,6 +60,7 @@ const KIND_WORD_MS = 4000;
     GrownUpLock,
     Icon,
     JarButton,
+    PictureView,
     StarTotal,
     TimePath,
     TimerRing,
@@ -74,7 +74,7 @@ const KIND_WORD_MS = 4000;
 export class HomePage implements ChildPage {
   readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
-  private readonly runs = inject(Runs);
+
   private readonly saves = inject(ChildSaves);
   private readonly shell = inject(ChildShell);
   private readonly speech = inject(Speech);
@@ -83,7 +83,7 @@ export class HomePage implements ChildPage {
   protected readonly t = t;
   protected readonly agenda = computed(() => this.agendas.of(this.child().id));
   protected readonly others = computed(() => othersOf(this.agenda()));
-  protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
+
   protected readonly glance = computed(() => this.agendas.glanceAt(this.child().id));
   /** The routine whose time left is shown, if any. */
   protected readonly walking = computed(() => {
@@ -91,7 +91,7 @@ export class HomePage implements ChildPage {
     return offer && state !== 'later' && this.agendas.walkOf(offer) ? offer : null;
   });
   protected readonly kindWord = signal<string | null>(null);
-  protected readonly art = ART;
+
   protected readonly noRoutine = NO_ROUTINE;
   protected readonly describeStart = describeStart;
   protected readonly lookOf = lookOf;

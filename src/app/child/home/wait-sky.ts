@@ -2,16 +2,18 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import { waitFor } from '../../../models/agenda/agenda';
 import type { Offer } from '../../../models/agenda/offer';
 import { ART } from '../../art';
+import { PictureView } from '../../picture';
 
 /** Shows how long "Later" is: the sun, or the moon if a sleep comes first, crosses the sky to the routine. */
 @Component({
   selector: 'app-wait-sky',
+  imports: [PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[style.--share]': 'wait().share' },
   template: `
     <div class="arc"></div>
     <div class="arm"><img [src]="wait().afterSleep ? art.picture('moon') : art.garden('sun')" alt="" /></div>
-    <img class="goal" [src]="art.picture(offer().routine.picture)" alt="" />
+    <app-picture class="goal" [look]="offer().routine" />
   `,
   styles: `
     :host {
@@ -37,7 +39,8 @@ import { ART } from '../../art';
       rotate: var(--angle);
     }
 
-    img {
+    img,
+    .goal {
       position: absolute;
       width: calc(var(--size) * 0.24);
       translate: -50% -50%;

@@ -96,7 +96,7 @@ export class PlayerPage implements ChildPage {
   protected readonly navigation = inject(ChildNavigation);
 
   private readonly run = computed(() => this.runs.find(this.key()));
-  protected readonly tint = computed(() => this.routines.get(this.key()).tint);
+  protected readonly tint = computed(() => this.routines.tintOf(this.key()));
   /** The run as shown: its last task stays up while the final stars burst. */
   protected readonly shown = linkedSignal<Run | undefined, Run | undefined>({
     source: this.run,

@@ -76,7 +76,7 @@ export class ChildEditorPage {
 
   readonly edit: Edit<ChildDetails, FormOf<ChildDetails>> = new Edit(
     () => this.original,
-    ({ name, avatar, photo, buddy, readAloud, voiceLanguage }) =>
+    ({ name, avatar, photo, buddy, readAloud, voiceLanguage, isOlder, nudge }) =>
       this.forms.group({
         name: this.forms.control(name, obeys(nameProblem)),
         avatar,
@@ -84,6 +84,8 @@ export class ChildEditorPage {
         buddy,
         readAloud,
         voiceLanguage,
+        isOlder,
+        nudge,
       }),
   );
 

@@ -63,7 +63,7 @@
         <app-week-chart [days]="figures.days" [today]="today()" />
         @for (each of figures.routines; track each.routine.routineId) {
           <div class="routine">
-            <img class="thumb" [src]="art.picture(each.routine.picture)" alt="" />
+            <app-picture class="thumb" [look]="each.routine" />
             <div>
               <p>{{ describeRoutineFigures(each) }}</p>
               @if (each.usualTime; as time) {

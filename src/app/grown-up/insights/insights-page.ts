@@ -14,10 +14,10 @@ import {
 import { insightsOf, isQuiet, mondayOf } from '../../../models/insights/insights';
 import { describeDuration } from '../../../models/insights/task-times';
 import { t } from '../../../models/words';
-import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
 import { GROWN_UP_HOME } from '../../links';
+import { PictureView } from '../../picture';
 import { ChildTabs, injectChosenChild } from '../child-tabs';
 import { lastLoaded } from '../last-loaded';
 import { PageHeader } from '../page-header';
@@ -26,7 +26,7 @@ import { WeekChart } from './week-chart';
 
 @Component({
   selector: 'app-insights-page',
-  imports: [IonContent, BuddyFigure, ChildTabs, Icon, PageHeader, TaskHint, WeekChart],
+  imports: [IonContent, BuddyFigure, ChildTabs, Icon, PageHeader, PictureView, TaskHint, WeekChart],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './insights-page.html',
   styleUrl: './insights-page.css',
@@ -55,10 +55,11 @@ export class InsightsPage {
   protected readonly insights = computed(() => {
     const week = this.week();
     return (
-      week && insightsOf(week.monday, this.routines.of(week.childId), week, this.agendas.of(week.childId))
+      week &&
+      insightsOf(week.monday, this.routines.withDeletedOf(week.childId), week, this.agendas.of(week.childId))
     );
   });
-  protected readonly art = ART;
+
   protected readonly homeUrl = GROWN_UP_HOME;
   protected readonly describeDuration = describeDuration;
   protected readonly describeRoutineFigures = describeRoutineFigures;

@@ -110,6 +110,7 @@ export class TaskEditorPage {
   });
   protected readonly routine = this.routines.get(this.routineKey);
 
+  protected readonly tint = this.routines.tintOf(this.routineKey);
   protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
   protected readonly child = inject(Children).find(this.routineKey.childId);
   protected readonly about = t('{name} · {routine}', {
@@ -143,6 +144,7 @@ export class TaskEditorPage {
       stars,
       weekdays,
       withGrownUp,
+      known,
       switchedByPicture,
     }): TaskForm =>
       this.forms.group({
@@ -160,6 +162,7 @@ export class TaskEditorPage {
         voice: this.forms.control(voice),
         weekdays: this.forms.control(weekdays, obeys(weekdaysProblem)),
         withGrownUp: this.forms.control(withGrownUp),
+        known: this.forms.control(known),
         switchedByPicture: this.forms.control(switchedByPicture),
       }),
   );
