@@ -13,6 +13,7 @@ export function pluginsFor({ adAppId, tipsKey }: PhoneKeys): string[] {
     '@capacitor/app',
     '@capacitor/camera',
     '@capacitor/filesystem',
+    '@capacitor/local-notifications',
     '@capacitor/share',
     '@independo/capacitor-voice-recorder',
     ...(adAppId ? ['@capacitor-community/admob'] : []),

@@ -16,6 +16,7 @@ const PLUGIN_OWNERS = {
   '@capacitor/app': 'device/app-state',
   '@capacitor/camera': 'device/camera',
   '@capacitor/filesystem': 'device/{files,scratch-files}',
+  '@capacitor/local-notifications': 'device/notifications',
   '@capacitor/share': 'device/share-sheet',
   '@independo/capacitor-voice-recorder': 'device/recorder',
   '@capacitor-community/admob': 'online/ads',
