@@ -1,5 +1,6 @@
 @import '@ionic/angular/css/structure.css';
 @import './fonts.css';
+@import './older.css';
 
 /* Follows the text size chosen on iOS. Other browsers ignore it. */
 @supports (-webkit-touch-callout: none) {
@@ -71,6 +72,7 @@ app-root {
   --gap: clamp(6px, 1.6vmin, 16px);
   --edge: clamp(8px, 3.4vmin, 32px);
   --big-radius: 36px;
+  --tile-radius: 22px;
 
   position: absolute;
   inset: 0;

@@ -1,0 +1,290 @@
+/*
+ * The Older look: a range of hills in muted colours, flat controls and plainer type. It is here and not with
+ * the components, so that the first screen's script need not carry it. Later screens use `:host-context(.older)`.
+ */
+.older {
+  --ridges: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 120 60' preserveAspectRatio='none' fill='%23305068' fill-opacity='.075'%3E%3Cpath d='M0 9l9-6 11 8 8-4 12 6L47 2l7 6 7-3 9 5 6-10 11 11 9-5 12 7 12-9v56H0z'/%3E%3Cpath d='M0 15l14 3 13-5 17 6 12-5 13 5 13-7 15 7 11-3 12 3v41H0z'/%3E%3Cpath d='M0 25l22-3 27 4 25-3 24 3 22-4v38H0z'/%3E%3C/svg%3E");
+  --older-type: Barlow, system-ui, sans-serif;
+}
+
+.older [data-tint='bedtime'],
+[data-tint='bedtime'] .older,
+.older[data-tint='bedtime'] {
+  --ridges: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 120 60' preserveAspectRatio='none' fill='%230a0f18' fill-opacity='.24'%3E%3Cpath d='M0 9l9-6 11 8 8-4 12 6L47 2l7 6 7-3 9 5 6-10 11 11 9-5 12 7 12-9v56H0z'/%3E%3Cpath d='M0 15l14 3 13-5 17 6 12-5 13 5 13-7 15 7 11-3 12 3v41H0z'/%3E%3Cpath d='M0 25l22-3 27 4 25-3 24 3 22-4v38H0z'/%3E%3C/svg%3E");
+}
+
+.older main.screen {
+  --sky-top: #e9dfd0;
+  --sky-low: #f6f1e8;
+  /* What the ridges add up to, at the middle and at the foot of the screen. */
+  --hill-far: #dadad6;
+  --hill-near: #cdd0ce;
+  --ink: #1f2d37;
+  --ink-soft: #435360;
+  --surface: #fcfbf8;
+  --surface-quiet: #e3e5e2;
+  --plate: #fcfbf8;
+  --shade: #1f2d371f;
+  --faint: #1f2d3726;
+  --go: #24605e;
+  --go-edge: #1a4846;
+  --on: #3b5880;
+  --on-edge: #2c4362;
+  --star: #d39f3c;
+  --dot: #24605e;
+  --ring: #3f7f7c;
+  --big-radius: 18px;
+  --tile-radius: 14px;
+
+  background:
+    var(--ridges) bottom / max(100%, 110vh) 72% no-repeat,
+    linear-gradient(var(--sky-top), var(--sky-low) 45%);
+  font-family: var(--older-type);
+}
+
+.older main.screen[data-tint='afterSchool'] {
+  --sky-top: #cfdce4;
+  --sky-low: #eef3f3;
+  --hill-far: #d3dbdf;
+  --hill-near: #c6d1d6;
+  --surface-quiet: #dfe6e9;
+}
+
+.older main.screen[data-tint='bedtime'] {
+  --sky-top: #151b27;
+  --sky-low: #333e54;
+  --hill-far: #222a3b;
+  --hill-near: #1c2432;
+  --ink: #e4e9ef;
+  --ink-soft: #b4bfcc;
+  --surface: #364155;
+  --surface-quiet: #283142;
+  --plate: #c8d0da;
+  --shade: #0000002e;
+  --faint: #ffffff2b;
+  --go: #346b69;
+  --on: #45628a;
+  --star: #cfa659;
+  --dot: #79aeaa;
+  --ring: #447f7c;
+}
+
+.older .screen .raised {
+  box-shadow: 0 0 0 1px var(--shade);
+}
+
+.older .screen .big {
+  box-shadow: none;
+}
+
+.older .screen .round {
+  border-radius: var(--big-radius);
+}
+
+.older .screen button:is(.raised, .big)[data-pressed] {
+  translate: 0 2px;
+  filter: brightness(0.9);
+}
+
+.older .screen .big app-icon {
+  font-size: min(1.1em, max(32px, 9.5vmin));
+}
+
+.older .screen app-icon svg {
+  stroke-width: 2.1;
+}
+
+.older .screen app-star-total app-icon {
+  font-size: 1em;
+  filter: none;
+}
+
+.older .screen app-turn-avatar app-avatar {
+  width: calc(var(--control) * 0.58);
+}
+
+/* Progress is a row of bars. */
+.older.older app-dots {
+  gap: min(4px, 15% / var(--total));
+}
+
+.older.older app-dots span {
+  flex-basis: 3em;
+  height: max(4px, 0.4em);
+  border-radius: 2px;
+}
+
+.older.older app-dots .current {
+  background: var(--dot, #24605e);
+  box-shadow: none;
+  opacity: 0.5;
+}
+
+/* The plate is a dial: a smaller picture, with a timer's digits under it. */
+.older .screen app-cue .frame {
+  --most: min(56cqw, 380px);
+}
+
+.older .screen app-cue .plate {
+  box-shadow: 0 0 0 1px var(--shade);
+}
+
+.older .screen app-cue app-picture:not(.photo) {
+  width: 54%;
+}
+
+.older .screen app-cue .frame:has(.digits) .plate app-picture {
+  width: 42%;
+  translate: 0 calc(var(--size) * -0.12);
+}
+
+.older .screen app-cue .frame:has(.digits) .plate app-picture.photo {
+  width: 52%;
+}
+
+.older .screen app-cue .digits {
+  position: absolute;
+  inset: calc(50% + var(--size) * 0.14) 0 auto;
+  width: auto;
+  color: #1f2d37;
+  font-size: calc(var(--size) * 0.2);
+  font-variant-numeric: tabular-nums;
+  line-height: 1;
+}
+
+.older .screen app-cue app-timer-ring svg {
+  stroke: var(--ring);
+  stroke-width: 4;
+}
+
+.older .screen app-calm-icon circle {
+  fill: none;
+  stroke: var(--dot);
+  stroke-width: 2;
+  transform-origin: center;
+  scale: 0.72;
+}
+
+.older .screen app-calm-icon circle + circle {
+  fill: var(--dot);
+  scale: 0.5;
+}
+
+.older .screen app-calm-icon path {
+  display: none;
+}
+
+/* The time left is a bar and its minutes. */
+.older .screen app-time-path p {
+  display: flex;
+  align-items: center;
+  gap: 0.7em;
+  min-height: 1.15em;
+  color: var(--ink-soft);
+}
+
+.older .screen app-time-path p::before {
+  flex: 1 0 20%;
+  height: 4px;
+  border-radius: 2px;
+  background: linear-gradient(90deg, var(--faint) calc(var(--share) * 100%), var(--ink-soft) 0);
+  content: '';
+}
+
+.older .screen app-time-path p:dir(rtl)::before {
+  scale: -1 1;
+}
+
+/* The jar is a plain measure. */
+.older .screen app-jar .glass {
+  border: 2.5cqw solid #6c7f8e;
+  border-radius: 12cqw;
+  background: var(--surface);
+  box-shadow: none;
+}
+
+.older .screen app-jar .glass::after {
+  inset: 20% auto 0 0;
+  width: 16cqw;
+  border-radius: 0;
+  background: linear-gradient(#6c7f8e 2cqw, transparent 0) 0 0 / 100% 25%;
+}
+
+.older .screen app-jar .pile {
+  inset: 0;
+  background: var(--star) !important;
+}
+
+.older .screen app-jar .lid {
+  height: 9cqw;
+  border-radius: 2cqw;
+  background: #6c7f8e;
+}
+
+.older .screen app-jar .goal {
+  border: 2.5cqw solid #6c7f8e;
+  box-shadow: none;
+  animation: none;
+}
+
+.older .screen app-jar.full .goal {
+  border-color: var(--star);
+}
+
+/* Routine Home. */
+.older app-home-page .screen .routine {
+  color: var(--ink-soft);
+}
+
+.older app-home-page .screen .bubble {
+  border-radius: var(--tile-radius);
+}
+
+.older app-home-page .screen .bubble::before {
+  content: none;
+}
+
+.older app-home-page .screen .resting app-icon {
+  background: #5a6b79;
+}
+
+.older app-home-page .screen .sign {
+  padding: 0.6em;
+  border-radius: 50%;
+  background: var(--surface);
+  box-shadow: 0 0 0 1px var(--shade);
+  color: var(--dot);
+  font-size: min(22cqw, 38cqh, 9rem);
+}
+
+/* A tile on the Profile Picker, which younger children's tiles may stand beside. */
+app-picker-page .screen .older button {
+  border-radius: calc(var(--tile) * 0.06);
+  font-family: var(--older-type);
+}
+
+app-picker-page .screen .scenic .older button .picture {
+  border-radius: calc(var(--tile) * 0.04);
+  background:
+    var(--ridges) bottom / 130% 64% no-repeat,
+    linear-gradient(#b9cad6, #f1ebe0 60%);
+}
+
+app-picker-page .screen[data-tint='bedtime'] .scenic .older button .picture {
+  background:
+    var(--ridges) bottom / 130% 64% no-repeat,
+    linear-gradient(#1b2332, #47556f 60%);
+}
+
+app-picker-page .screen .scenic .older app-ringed-avatar {
+  width: calc(var(--tile) * 0.44);
+  box-shadow: none;
+}
+
+app-picker-page [data-tint='bedtime'] .older {
+  --dot: #79aeaa;
+}
+
+app-picker-page .older {
+  --dot: #24605e;
+}
