@@ -7,6 +7,7 @@ interface Art {
   avatar(avatar: Avatar): string;
 
   garden(name: string): string;
+  parcel(opened: number | 'open'): string;
 }
 
 /** Where the bundled pictures are. */
@@ -16,4 +17,5 @@ export const ART: Art = {
   avatar: (avatar) => `avatars/${avatar}.svg`,
 
   garden: (name) => `garden/${name}.svg`,
+  parcel: (opened) => `garden/parcel-${opened}.svg`,
 };

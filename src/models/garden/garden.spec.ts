@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { describeChange, gardenAfter, latestChange } from './garden';
+import { gardenAfter } from './garden';
+import { describeNews, newsBetween } from './news';
 
 it.each([
   [0, 0, 1],
@@ -17,19 +18,31 @@ it.each([
   [2, 'You watered your garden!'],
   [3, 'Your garden grew!'],
   [30, 'Your garden grew!'],
-  [31, 'You watered your garden!'],
-  [33, 'A butterfly came to visit!'],
-  [36, 'A bird came to visit!'],
-  [39, 'A ladybird came to visit!'],
+  [31, 'Your parcel opened a little!'],
+  [35, 'Your parcel is nearly open!'],
+  [36, 'Look what was in your parcel!'],
+  [102, 'You filled this place! It’s in your album.'],
 ])('run %i says "%s"', (runs, words) => {
-  expect(describeChange(latestChange(gardenAfter(runs)))).toBe(words);
+  expect(describeNews(newsBetween(runs - 1, runs), false)).toBe(words);
+});
+
+it.each([
+  [4, 4, 'none', 4],
+  [0, 2, 'watered', 2],
+  [2, 7, 'grew', 6],
+  [29, 32, 'grew', 30],
+  [33, 35, 'nearlyOpen', 35],
+  [34, 38, 'opened', 36],
+  [100, 109, 'filled', 102],
+])('the biggest news from %i runs to %i is "%s", of run %i', (before, after, type, runs) => {
+  expect(newsBetween(before, after)).toEqual({ type, runs });
 });
 
 it('changes with every run for years, without shrinking or crowding', () => {
   for (let runs = 1; runs < 3300; runs++) {
     const [before, after] = [gardenAfter(runs - 1), gardenAfter(runs)];
     expect(after).not.toEqual(before);
-    expect(latestChange(after).type === 'grew').toBe(after.stage > before.stage);
+    expect(newsBetween(runs - 1, runs).type === 'grew').toBe(after.stage > before.stage);
     expect(after.plantCount).toBeGreaterThanOrEqual(before.plantCount);
     expect(after.visitors.length).toBeGreaterThanOrEqual(before.visitors.length);
     expect(after.visitors.length).toBeLessThanOrEqual(5);

@@ -1,5 +1,3 @@
-import { type Message, msg, t } from '../words';
-
 export const RUNS_PER_STAGE = 3;
 
 /** One plant a stage, in the order they grow. */
@@ -19,6 +17,9 @@ export const PLANTS = [
 export type Plant = (typeof PLANTS)[number];
 
 export const LAST_STAGE = PLANTS.length - 1;
+
+/** The run that grows the last plant. Places begin here. */
+export const FULL_GARDEN_RUNS = LAST_STAGE * RUNS_PER_STAGE;
 
 const VISITOR_KINDS = ['butterfly', 'bird', 'ladybird'] as const;
 export type VisitorKind = (typeof VISITOR_KINDS)[number];
@@ -40,12 +41,6 @@ export interface Garden {
   readonly visitors: readonly Visitor[];
 }
 
-export type GardenChange =
-  | { readonly type: 'watered' }
-  | { readonly type: 'none'; readonly doneAgain: boolean }
-  | { readonly type: 'grew'; readonly plant: Plant }
-  | { readonly type: 'visited'; readonly visitor: Visitor };
-
 export function gardenAfter(runs: number): Garden {
   const milestones = Math.floor(runs / RUNS_PER_STAGE);
   const stage = Math.min(LAST_STAGE, milestones);
@@ -66,30 +61,4 @@ export function plantsOf({ plantCount }: Garden): Plant[] {
 /** The plant that is being watered, until all have grown. */
 export function nextPlantOf({ plantCount }: Garden): Plant | undefined {
   return PLANTS[plantCount];
-}
-
-/** What the last run did to bring the garden to this state. */
-export function latestChange({ stage, waterings, visitors }: Garden): GardenChange {
-  if (waterings > 0) return { type: 'watered' };
-  const visitor = visitors.at(-1);
-  return visitor ? { type: 'visited', visitor } : { type: 'grew', plant: PLANTS[stage] ?? PLANTS[0] };
-}
-
-const ARRIVALS: Record<VisitorKind, Message> = {
-  butterfly: msg('A butterfly came to visit!'),
-  bird: msg('A bird came to visit!'),
-  ladybird: msg('A ladybird came to visit!'),
-};
-
-export function describeChange(change: GardenChange): string {
-  switch (change.type) {
-    case 'none':
-      return change.doneAgain ? t('You did it again!') : t('You did it!');
-    case 'watered':
-      return t('You watered your garden!');
-    case 'grew':
-      return t('Your garden grew!');
-    case 'visited':
-      return t(ARRIVALS[change.visitor.kind]);
-  }
 }

@@ -21,8 +21,18 @@ export function starsOn(day: Day, runs: readonly Run[]): number {
   return runs.filter((run) => run.day === day).reduce((sum, run) => sum + starsOf(run), 0);
 }
 
-/** How many runs had fed the garden once `run` had. `runs` are the child's recent ones. */
-export function gardenRunsAt(run: Run | undefined, { gardenRuns }: Earnings, runs: readonly Run[]): number {
+/**
+ * How many runs the cheer for `run` shows: those that had fed the garden once it had. `runs` are the child's
+ * recent ones. Other runs' growth that an undo could still take back is not among `shownRuns`, and stays out.
+ */
+export function gardenRunsAt(
+  run: Run | undefined,
+  { gardenRuns }: Earnings,
+  runs: readonly Run[],
+  shownRuns = gardenRuns,
+): number {
+  if (run?.growthUnseen && shownRuns < gardenRuns) return shownRuns + 1;
   const fedAt = run?.grownAt ?? Infinity;
-  return gardenRuns - runs.filter(({ day, grownAt }) => day === run?.day && (grownAt ?? 0) > fedAt).length;
+  const later = runs.filter(({ day, grownAt }) => day === run?.day && (grownAt ?? 0) > fedAt);
+  return shownRuns - later.filter(({ growthUnseen }) => !growthUnseen).length;
 }

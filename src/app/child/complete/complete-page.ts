@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type OnInit } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  type OnInit,
+  untracked,
+} from '@angular/core';
 import { onBackButton } from '../../../helpers/device/app-state';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Routines } from '../../../helpers/routines/routines';
@@ -6,7 +14,7 @@ import { Runs } from '../../../helpers/runs/runs';
 import { Speech } from '../../../helpers/speech/speech';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
-import { describeChange, gardenAfter, type GardenChange, latestChange } from '../../../models/garden/garden';
+import { describeNews, describeRepeat, newsBetween } from '../../../models/garden/news';
 import { describeLevel, labelOfJar, levelOf } from '../../../models/rewards/jar';
 import { gardenRunsAt, starsOn } from '../../../models/runs/earnings';
 import { endedWithRepeat, type RunKey, starsOf } from '../../../models/runs/run-record';
@@ -31,11 +39,11 @@ import { GardenNews } from './garden-news';
         <div class="spread">
           <div class="stage">
             <app-garden-news
-              [buddy]="child().buddy"
+              [child]="child()"
               [stars]="stars()"
-              [garden]="garden()"
               [tint]="tint()"
-              [news]="news()"
+              [before]="before()"
+              [after]="after()"
             />
             <app-sibling-swap [child]="child()" />
           </div>
@@ -45,7 +53,7 @@ import { GardenNews } from './garden-news';
                 <app-jar role="img" [attr.aria-label]="labelOfJar(jar)" [jar]="jar" [gained]="gained()" />
               }
               <div>
-                <h1>{{ t('All done!') }}</h1>
+                <h1>{{ heading() }}</h1>
                 <p>{{ words() }}</p>
                 <p class="stars raised"><app-icon name="star" />{{ starsToday() }}</p>
               </div>
@@ -75,14 +83,26 @@ export class CompletePage implements ChildPage, OnInit {
   protected readonly t = t;
   protected readonly stays = computed(() => this.shell.staysOnPage());
   protected readonly tint = computed(() => this.routines.tintOf(this.key()));
-  protected readonly garden = computed(() =>
-    gardenAfter(gardenRunsAt(this.run(), this.runs.earningsOf(this.child().id), this.recentRuns())),
-  );
-  protected readonly news = computed((): GardenChange => {
-    const run = this.run();
-    return run?.repeated ? { type: 'none', doneAgain: endedWithRepeat(run) } : latestChange(this.garden());
+  /** Asked once for each run: marking it as cheered changes the answer, and the news must hold still. */
+  protected readonly after = computed(() => {
+    const { childId } = this.key();
+    return untracked(() =>
+      gardenRunsAt(
+        this.run(),
+        this.runs.earningsOf(childId),
+        this.recentRuns(),
+        this.runs.shownRunsOf(childId),
+      ),
+    );
   });
-  protected readonly words = computed(() => describeChange(this.news()));
+  protected readonly before = computed(() => this.after() - (this.run()?.repeated ? 0 : 1));
+  protected readonly heading = computed(() => (this.child().isOlder ? t('Finished') : t('All done!')));
+  protected readonly words = computed(() => {
+    const [run, { isOlder }] = [this.run(), this.child()];
+    return run?.repeated && endedWithRepeat(run)
+      ? describeRepeat(isOlder)
+      : describeNews(newsBetween(this.before(), this.after()), isOlder);
+  });
   protected readonly starsToday = computed(() =>
     t('{count, plural, one {# star} other {# stars}} today', {
       count: starsOn(this.key().day, this.recentRuns()),
@@ -112,7 +132,8 @@ export class CompletePage implements ChildPage, OnInit {
     if (!this.stays()) return;
     const jar = this.jar();
     const ofJar = jar && levelOf(jar) === 1 ? [describeLevel(jar)] : [];
-    this.speech.announce(this.child(), appPhrases(`${t('All done!')} ${this.words()}`, ...ofJar));
+    const cheer = this.child().isOlder ? t('Finished.') : t('All done!');
+    this.speech.announce(this.child(), appPhrases(`${cheer} ${this.words()}`, ...ofJar));
     void this.runs.markCheered(this.key());
   }
 

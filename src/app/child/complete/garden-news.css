@@ -78,9 +78,70 @@ app-buddy {
   transform-origin: 50% 95%;
 }
 
-.changed[data-change='visited'] {
-  bottom: calc(var(--unit) * 0.06);
-  width: 34%;
+/* The thing rises out of its box, and is the larger of the two. */
+.changed > .box {
+  position: absolute;
+  bottom: 0;
+  left: 17%;
+  width: 66%;
+}
+
+.thing {
+  position: absolute;
+  bottom: 38%;
+  width: 100%;
+  transform-origin: 50% 100%;
+}
+
+.backdrop {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+/* The Older look has no buddy, sunburst or bounce. */
+:host(.plain) {
+  border: 0;
+  border-radius: var(--big-radius);
+  box-shadow: 0 0 0 1px var(--shade);
+  background: linear-gradient(#c5dbe6, #eef2e6 70%);
+}
+
+:host(.plain.night) {
+  background: linear-gradient(#2c3152, #6d6f94 70%);
+}
+
+:host(.plain) .changed {
+  right: 30%;
+}
+
+:host(.plain) .new {
+  animation-name: appear;
+}
+
+.count {
+  top: 8%;
+  left: 50%;
+  display: flex;
+  align-items: center;
+  gap: 0.25em;
+  padding: 0.2em 0.6em;
+  border-radius: 0.5em;
+  background: var(--surface);
+  font-size: clamp(16px, var(--unit) * 0.08, 40px);
+  white-space: nowrap;
+  translate: -50%;
+}
+
+.count app-icon {
+  color: var(--star);
+}
+
+@keyframes appear {
+  from {
+    opacity: 0;
+  }
 }
 
 .new {
