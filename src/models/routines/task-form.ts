@@ -18,8 +18,8 @@ import {
 // Checking and describing a task that a grown-up edits.
 
 /** True if no step is left to show the task's own picture. */
-export function isHiddenBySteps({ steps }: Pick<TaskDetails, 'steps'>): boolean {
-  return steps.length > 0 && steps.every(({ picture, photo }) => picture ?? photo);
+export function isHiddenBySteps({ steps, known }: Pick<TaskDetails, 'steps' | 'known'>): boolean {
+  return !known && steps.length > 0 && steps.every(({ picture, photo }) => picture ?? photo);
 }
 
 export function titleProblem(typed: string): string | null {
@@ -79,7 +79,7 @@ export function unusedDaysNote(weekdays: number, routineWeekdays: number): strin
 }
 
 export function describeTask(
-  { stars, steps, timerSeconds, weekdays, withGrownUp }: Task,
+  { stars, steps, timerSeconds, weekdays, withGrownUp, known }: Task,
   routineWeekdays: number = EVERY_DAY,
 ): string {
   return [
@@ -87,6 +87,7 @@ export function describeTask(
     ...(steps.length > 0
       ? [t('{count, plural, one {# step} other {# steps}}', { count: steps.length })]
       : []),
+    ...(known ? [t('Knows this')] : []),
     ...(timerSeconds > 0 ? [t('{minutes} min', { minutes: timerSeconds / 60 })] : []),
     ...(weekdays === EVERY_DAY ? [] : [describeWeekdays(weekdays)]),
     ...(weekdays & routineWeekdays ? [] : [t('Never on the routine’s days')]),

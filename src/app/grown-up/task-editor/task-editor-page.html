@@ -104,6 +104,11 @@
       }
     </div>
     <p class="note">{{ t('Tap a step’s picture to give it its own picture, photo or voice.') }}</p>
+    @if (typed.known) {
+      <p class="note">
+        {{ t('“Knows this” is on, so your child sees these steps only after tapping the picture.') }}
+      </p>
+    }
   } @else {
     <p class="note">{{ t('Optional. Steps break a big task into small ones, shown one at a time.') }}</p>
   }

@@ -11,7 +11,7 @@ import { t } from '../../../models/words';
 import { Fold } from '../fold';
 import { WeekdayBoxes } from '../weekday-boxes';
 
-type Options = Pick<TaskDetails, 'weekdays'> & GrownUpSwitch;
+type Options = Pick<TaskDetails, 'weekdays' | 'known'> & GrownUpSwitch;
 
 @Component({
   selector: 'app-task-options',
@@ -19,7 +19,7 @@ type Options = Pick<TaskDetails, 'weekdays'> & GrownUpSwitch;
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-fold
-      [inUse]="options().withGrownUp || options().weekdays !== everyDay"
+      [inUse]="options().known || options().withGrownUp || options().weekdays !== everyDay"
       [hasProblem]="weekdaysProblem(options().weekdays) !== null"
     >
       <h2 class="section">{{ t('Days') }}</h2>
@@ -42,7 +42,23 @@ type Options = Pick<TaskDetails, 'weekdays'> & GrownUpSwitch;
       <p class="note">
         {{
           t(
-            'You finish it by answering the gate, and it stays on rest days. The app does not manage medicine or remind you of it.'
+            'You finish it by answering the gate, and it stays on rest days. The app does not manage medicine, and its reminders are not for medicine.'
+          )
+        }}
+      </p>
+      <ion-list inset lines="none" class="apart">
+        <ion-item>
+          <ion-toggle
+            [checked]="options().known"
+            (ionChange)="changed.emit({ known: $event.detail.checked })"
+            >{{ t('Knows this') }}</ion-toggle
+          >
+        </ion-item>
+      </ion-list>
+      <p class="note">
+        {{
+          t(
+            'Your child gets one Done, with no steps and nothing spoken unasked. The steps are kept, and a tap on the picture brings them back.'
           )
         }}
       </p>
