@@ -11,6 +11,14 @@ const TITLES = {
   'routine-morning': msg('Morning'),
   'routine-after-school': msg('After school'),
   'routine-bedtime': msg('Bedtime'),
+  'routine-homework': msg('Homework'),
+  'routine-chores': msg('Weekend chores'),
+  'routine-going-out': msg('Getting ready to go out'),
+  'routine-toilet': msg('Using the toilet'),
+  'routine-dentist': msg('Dentist’s visit'),
+  'homework-things': msg('Get your things out'),
+  'dentist-chair': msg('Sit in the chair'),
+  'open-wide': msg('Open wide'),
 };
 
 /** Keys are stored, so none is ever renamed or removed. */

@@ -19,6 +19,13 @@ export function cleanText(typed: string): string {
     .trim();
 }
 
+/** Alike but for letter case, width and spacing. Going by way of upper case makes "ß" and "SS" alike. */
+export function sameWords(a: string, b: string): boolean {
+  const fold = (text: string): string =>
+    cleanText(text).normalize('NFKC').replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+  return fold(a) === fold(b);
+}
+
 export function graphemeCount(text: string): number {
   if (!(Intl as Partial<typeof Intl>).Segmenter) return text.match(ROUGH_GRAPHEME)?.length ?? 0;
   graphemes ??= new Intl.Segmenter(undefined, { granularity: 'grapheme' });

@@ -6,6 +6,14 @@ import type { RunKey } from '../../models/runs/run-record';
 import { injectLeaveFor } from '../leave-for';
 import { childUrl, runPath } from '../links';
 
+const PATHS = {
+  player: '',
+  complete: '/complete',
+  reward: '/reward',
+  stars: '/stars',
+  firstThen: '/first-then',
+};
+
 /** Goes from one child screen to another. "Try it" plays the same screens with a navigation of its own. */
 @Injectable({ providedIn: 'root' })
 export class ChildNavigation {
@@ -29,10 +37,13 @@ export class ChildNavigation {
   }
 
   to(destination: Destination, childId: string): void {
-    if (destination.name === 'complete')
-      this.leaveFor(`${this.baseUrl(childId)}${runPath(destination.key)}/complete`);
-    else if (destination.name === 'reward') this.leaveFor(`${this.baseUrl(childId)}/reward`);
-    else this.toHome(childId);
+    if (destination.name === 'home') this.toHome(childId);
+    else
+      this.leaveFor(
+        this.baseUrl(childId) +
+          ('key' in destination ? runPath(destination.key) : '') +
+          PATHS[destination.name],
+      );
   }
 
   protected baseUrl(childId: string): string {

@@ -12,7 +12,9 @@ import {
 import { RouterOutlet } from '@angular/router';
 import { Agendas } from '../../helpers/agenda/agendas';
 import { Clock } from '../../helpers/clock';
+import { FirstThens } from '../../helpers/first-then/first-thens';
 import { Rewards } from '../../helpers/rewards/rewards';
+import { Runs } from '../../helpers/runs/runs';
 import { Speech } from '../../helpers/speech/speech';
 import type { Agenda } from '../../models/agenda/agenda';
 import {
@@ -42,6 +44,8 @@ export class ChildShell {
 
   private readonly agendas = inject(Agendas);
   private readonly clock = inject(Clock);
+  private readonly firstThens = inject(FirstThens);
+  private readonly runs = inject(Runs);
   private readonly rewards = inject(Rewards);
   private readonly speech = inject(Speech);
 
@@ -82,9 +86,14 @@ export class ChildShell {
 
   private destinationBy(agenda: Agenda): Destination | null {
     const page = this.page();
-    const rewardDue = this.rewards.uncheeredOf(this.child().id).length > 0;
-    return (
-      page && nextScreen(page.screen(), { agenda, lastTap: this.lastTap(), rewardDue }, this.clock.now())
-    );
+    const { id } = this.child();
+    const situation = {
+      agenda,
+      lastTap: this.lastTap(),
+      rewardDue: this.rewards.uncheeredOf(id).length > 0,
+      starsDue: this.runs.withUnseenStars(id).length > 0,
+      hasFirstThen: this.firstThens.of(id) !== undefined,
+    };
+    return page && nextScreen(page.screen(), situation, this.clock.now());
   }
 }

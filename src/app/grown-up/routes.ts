@@ -35,7 +35,7 @@ const namesWhatExists: CanActivateFn = ({ paramMap }) => {
   const exists =
     routineId === null
       ? child
-      : routine && (taskId === null || routine.tasks.some(({ id }) => id === taskId));
+      : routine && !routine.deleted && (taskId === null || routine.tasks.some(({ id }) => id === taskId));
   return exists ? true : inject(Router).parseUrl(GROWN_UP_HOME);
 };
 

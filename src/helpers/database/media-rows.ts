@@ -10,6 +10,7 @@ const NEVER_MEDIA = [...TYPED_FIELDS, 'title_key', 'outcome', 'child_id', 'day',
 /** Rows that are not searched, by table. */
 const ONLY: Readonly<Record<string, string>> = {
   settings: "name <> 'draft'",
+  first_then: 'day >= (SELECT first_day FROM playable)',
   runs: 'day >= (SELECT first_day FROM playable) OR touched_at > (SELECT touched_after FROM playable)',
 };
 

@@ -1,34 +1,55 @@
 import type { Day } from '../../models/day';
 import { withCurrentWords } from '../../models/routines/task';
 import type { Earnings } from '../../models/runs/earnings';
-import { type ClosedTask, type RunRecord, starsOf } from '../../models/runs/run-record';
+import { type ClosedTask, type RunRecord, starsOf, unseenStarsOf } from '../../models/runs/run-record';
 import { withCurrentTitle } from '../../models/supplied-title';
-import { type Query, sql, type Statement, upsert } from './sql';
+import { type Query, sql, type SqlValue, type Statement, upsert } from './sql';
 
 type Place = Pick<RunRecord, 'tasks' | 'excused' | 'window'>;
 
-type RunRow = Omit<RunRecord, keyof Place | 'closed' | 'uncheered' | 'repeated' | 'growthUnseen'> & {
+type RunRow = Omit<
+  RunRecord,
+  keyof Place | 'closed' | 'uncheered' | 'repeated' | 'growthUnseen' | 'keptStars'
+> & {
+  keptStars: string | null;
   id: number;
   place: string | null;
   uncheered: number;
   repeated: number;
   growthUnseen: number;
 };
-type ClosedRow = Omit<ClosedTask, 'skipped'> & { runId: number; skipped: number };
+type ClosedRow = Omit<ClosedTask, 'skipped' | 'away'> & {
+  runId: number;
+  skipped: number;
+  away: string | null;
+};
 
 const RUN_ID = 'SELECT id FROM runs WHERE day = ? AND child_id = ? AND kind = ?';
 
-export async function readRuns(query: Query, from: Day, to: Day): Promise<RunRecord[]> {
+export function readRuns(query: Query, from: Day, to: Day): Promise<RunRecord[]> {
+  return readRunsWhere(query, 'day BETWEEN ? AND ?', from, to);
+}
+
+/** The runs of some days, and those of any other whose stars a child has yet to be shown. */
+export function readCurrentRuns(query: Query, from: Day, to: Day): Promise<RunRecord[]> {
+  const ids =
+    'SELECT id FROM runs WHERE day BETWEEN ? AND ? UNION SELECT id FROM runs WHERE stars_unseen > 0';
+  return readRunsWhere(query, `id IN (${ids})`, from, to);
+}
+
+export async function readRunsWhere(
+  query: Query,
+  where: string,
+  ...values: SqlValue[]
+): Promise<RunRecord[]> {
   const [runs, closed] = await Promise.all([
     query<RunRow>(
-      'SELECT id, child_id AS childId, day, kind AS routineId, started_at AS startedAt, touched_at AS touchedAt, completed_at AS grownAt, growth_unseen AS growthUnseen, place, cheer_due AS uncheered, repeated FROM runs WHERE day BETWEEN ? AND ?;',
-      from,
-      to,
+      `SELECT id, child_id AS childId, day, kind AS routineId, started_at AS startedAt, touched_at AS touchedAt, completed_at AS grownAt, growth_unseen AS growthUnseen, place, cheer_due AS uncheered, repeated, kept_stars AS keptStars FROM runs WHERE ${where};`,
+      ...values,
     ),
     query<ClosedRow>(
-      'SELECT run_id AS runId, task_id AS id, title, title_key AS titleKey, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt, repeated_at AS repeatedAt FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE day BETWEEN ? AND ?) ORDER BY position;',
-      from,
-      to,
+      `SELECT run_id AS runId, task_id AS id, title, title_key AS titleKey, stars, skipped, skipped_at AS skippedAt, outcome, closed_at AS closedAt, repeated_at AS repeatedAt, away FROM closed_tasks WHERE run_id IN (SELECT id FROM runs WHERE ${where}) ORDER BY position;`,
+      ...values,
     ),
   ]);
   return runs.map(({ id, place, ...run }) => ({
@@ -36,10 +57,9 @@ export async function readRuns(query: Query, from: Day, to: Day): Promise<RunRec
     uncheered: run.uncheered === 1,
     growthUnseen: run.growthUnseen === 1,
     repeated: run.repeated === 1,
+    keptStars: JSON.parse(run.keptStars ?? '[]') as RunRecord['keptStars'],
     ...placeOf(place),
-    closed: closed.flatMap(({ runId, ...task }) =>
-      runId === id ? { ...withCurrentTitle(task), skipped: task.skipped === 1 } : [],
-    ),
+    closed: closed.filter(({ runId }) => runId === id).map(closedOf),
   }));
 }
 
@@ -65,6 +85,8 @@ export function writeRun(before: RunRecord | undefined, after: RunRecord): State
       completed_at: after.grownAt,
       growth_unseen: Number(after.growthUnseen),
       stars: starsOf(after),
+      stars_unseen: unseenStarsOf(after),
+      kept_stars: after.keptStars.length > 0 ? JSON.stringify(after.keptStars) : null,
       place:
         after.tasks.length === 0
           ? null
@@ -81,7 +103,7 @@ export function writeRun(before: RunRecord | undefined, after: RunRecord): State
     ),
     ...closed.map((task) =>
       sql(
-        `INSERT INTO closed_tasks (run_id, position, task_id, title, title_key, stars, skipped, skipped_at, outcome, closed_at, repeated_at) SELECT id, (SELECT COALESCE(MAX(position) + 1, 0) FROM closed_tasks WHERE run_id = run.id), ?, ?, ?, ?, ?, ?, ?, ?, ? FROM (${RUN_ID}) AS run;`,
+        `INSERT INTO closed_tasks (run_id, position, task_id, title, title_key, stars, skipped, skipped_at, outcome, closed_at, repeated_at, away) SELECT id, (SELECT COALESCE(MAX(position) + 1, 0) FROM closed_tasks WHERE run_id = run.id), ?, ?, ?, ?, ?, ?, ?, ?, ?, ? FROM (${RUN_ID}) AS run;`,
         task.id,
         task.title,
         task.titleKey,
@@ -91,10 +113,19 @@ export function writeRun(before: RunRecord | undefined, after: RunRecord): State
         task.outcome,
         task.closedAt,
         task.repeatedAt,
+        task.away && JSON.stringify(task.away),
         ...Object.values(key),
       ),
     ),
   ];
+}
+
+function closedOf({ runId: _, ...task }: ClosedRow): ClosedTask {
+  return {
+    ...withCurrentTitle(task),
+    skipped: task.skipped === 1,
+    away: JSON.parse(task.away ?? 'null') as ClosedTask['away'],
+  };
 }
 
 function placeOf(json: string | null): Place {

@@ -1,8 +1,9 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { compact } from 'es-toolkit/array';
 import { dayOf } from '../../models/day';
-import { type DaysOff, daysOffOf, shapeOf } from '../../models/days-off/days-off';
+import { type DaysOff, daysOffOf } from '../../models/days-off/days-off';
 import { checkedDaysOff, type DaysOffDetails, endedNow, isOver } from '../../models/days-off/days-off-form';
+import { shapeFor } from '../../models/routines/due';
 import { runFrom } from '../../models/runs/run';
 import { hasBegun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
@@ -82,7 +83,10 @@ export class DaysOffEdits {
         },
         // The garden is summed from what runs have stored.
         ...(await this.runs.plan(query, hasBegun, (run) => {
-          const reshaped = runFrom(run, shapeOf(run.day, daysOffOf(run, all)));
+          const reshaped = runFrom(
+            run,
+            shapeFor({ ...this.routines.get(run), daysOff: daysOffOf(run, all) }, run.day),
+          );
           return reshaped.grownAt === run.grownAt ? run : reshaped;
         })),
       ];

@@ -8,6 +8,8 @@ import { type OpenProblem, openProblemOf } from '../database/open-failure';
 import { type Query, sql, type Statement } from '../database/sql';
 import { emptyEveryTable } from '../database/tables';
 import { noteError } from '../errors';
+import { FirstThens } from '../first-then/first-thens';
+import { StoredChoices } from '../garden/stored-choices';
 import { Media } from '../media/media';
 import { Rewards } from '../rewards/rewards';
 import { Routines } from '../routines/routines';
@@ -26,7 +28,15 @@ export class Family {
   private readonly children = inject(Children);
   private readonly media = inject(Media);
   private readonly draft = inject(Draft);
-  private readonly parts = [this.settings, this.children, inject(Routines), this.runs, inject(Rewards)];
+  private readonly parts = [
+    this.settings,
+    this.children,
+    inject(Routines),
+    this.runs,
+    inject(Rewards),
+    inject(FirstThens),
+    inject(StoredChoices),
+  ];
 
   /** Why the data did not load. It stays so until the app is started again. */
   problem: OpenProblem | null = null;

@@ -6,7 +6,7 @@ import { isPlayable } from '../../models/media/held-files';
 import { mediaIn } from '../../models/media/media';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
-
+import { FirstThens } from '../first-then/first-thens';
 import { Runs } from '../runs/runs';
 import { Media } from './media';
 
@@ -21,6 +21,7 @@ export class Sweeps {
     const clock = inject(Clock);
     const children = inject(Children);
     const runs = inject(Runs);
+    const firstThens = inject(FirstThens);
     this.asked
       .pipe(
         // The pause keeps the search out of a page's transition.
@@ -29,9 +30,12 @@ export class Sweeps {
       )
       .subscribe(() => void media.sweepAfterEditing());
 
-    // A run lets go of its files as the child goes through it, and when its day is over.
+    // A run or a "First, then" lets go of its files as the child goes through it, and when its day is over.
     const holders = computed(() =>
-      children.all().flatMap(({ id }) => runs.of(id).map((run) => ({ run, names: mediaIn(run) }))),
+      [
+        ...children.all().flatMap(({ id }) => runs.of(id)),
+        ...firstThens.all().map((each) => ({ ...each, touchedAt: 0 })),
+      ].map((run) => ({ run, names: mediaIn(run) })),
     );
     const heldNow = (): string[] =>
       holders().flatMap(({ run, names }) => (names.length > 0 && isPlayable(run, clock.now()) ? names : []));

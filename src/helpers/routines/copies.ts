@@ -1,6 +1,13 @@
 import { inject, Injectable } from '@angular/core';
-import { type CopyMode, withoutCopy, withRoutineCopy, withTaskCopy } from '../../models/routines/copy';
-import type { Routine, RoutineKey } from '../../models/routines/routine';
+import {
+  type CopyMode,
+  counterpartIn,
+  withoutCopy,
+  withRoutineCopy,
+  withTaskCopy,
+} from '../../models/routines/copy';
+import { addedRoutine, asDeleted } from '../../models/routines/own-routines';
+import { isEmpty, type Routine, type RoutineKey } from '../../models/routines/routine';
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
 import type { Run } from '../../models/runs/run';
@@ -22,7 +29,7 @@ export class Copies {
   private readonly edits = inject(RoutineEdits);
   private readonly routines = inject(Routines);
 
-  /** Copies a task, as its editor shows it, into a sibling's routine with the same id. Settles with the undo. */
+  /** Copies a task, as its editor shows it, into a sibling's routine. Settles with the undo. */
   copyTask(from: RoutineKey, task: TaskDetails, childId: string): Promise<Undo> {
     return this.copy(from, childId, (target) => withTaskCopy(target, checkedTask('', task, newId), newId));
   }
@@ -37,23 +44,28 @@ export class Copies {
     childId: string,
     withCopy: (target: Routine, source: Routine) => Routine,
   ): Promise<Undo> {
-    const to = { childId, routineId: from.routineId };
-    const today = { ...to, day: this.routines.todayOf(childId) };
+    const day = this.routines.todayOf(childId);
+    let isNew = false;
     let before: Routine;
     let after: Routine;
     let runBefore: Run | undefined;
     await this.edits.editAll(() => {
       const source = this.routines.get(from);
-      before = this.routines.find(to) ?? { ...source, childId, tasks: [] };
+      const theirs = this.routines.of(childId);
+      const target = counterpartIn(theirs, source);
+      isNew = !target;
+      before =
+        target ?? addedRoutine({ childId, routineId: newId() }, { ...source, tasks: [] }, theirs, newId);
       after = withCopy(before, source);
-      runBefore = this.runs.find(today);
+      runBefore = this.runs.find({ ...before, day });
       return [after];
     });
     return onlyOnce(() =>
       this.database.commit(async (query) => {
-        const current = this.children.find(childId) && this.routines.find(to);
-        if (!current) return [];
-        const undone = withoutCopy(current, before, after);
+        const current = this.children.find(childId) && this.routines.find(after);
+        if (!current || current.deleted) return [];
+        const reverted = withoutCopy(current, before, after);
+        const undone = isNew && isEmpty(reverted) ? asDeleted(reverted) : reverted;
         // "Use changes today" may since have let the copy into the run.
         const hasCopy = (run: Run): boolean =>
           !!runBefore && sameRun(run, runBefore) && hasBegun(run) && wasEditedSince(run, runBefore);

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { isPast } from '../../models/agenda/offer';
 import type { Instant } from '../../models/day';
+import { othersThan } from '../../models/routines/own-routines';
 import { plansToKeep } from '../../models/routines/plan-history';
 import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
 import {
@@ -116,17 +117,15 @@ export class RoutineEdits {
     const { childId, routineId } = after;
     const day = this.routines.todayOf(childId);
     const now = this.clock.now();
-    const others = this.routines.of(childId);
-    const standings = (this.routines.find(after) ? others : [...others, { ...after, tasks: [] }]).map(
-      (routine) => {
-        const run = this.runs.find({ ...routine, day });
-        return {
-          routine,
-          hasBegun: run !== undefined && hasBegun(run),
-          editedAt: this.editedAt.get(childId + routine.routineId),
-        };
-      },
-    );
+    const before = this.routines.find(after) ?? { ...after, tasks: [] };
+    const standings = [...othersThan(after, this.routines.of(childId)), before].map((routine) => {
+      const run = this.runs.find({ ...routine, day });
+      return {
+        routine,
+        hasBegun: run !== undefined && hasBegun(run),
+        editedAt: this.editedAt.get(childId + routine.routineId),
+      };
+    });
     return [
       { statements: writeRoutine(after), show: () => this.routines.show(after) },
       {

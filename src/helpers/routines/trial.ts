@@ -5,6 +5,7 @@ import { Agendas } from '../agenda/agendas';
 import { CalmSessions } from '../calm-corner/calm-sessions';
 import { Database } from '../database/database';
 import { PretendDatabase } from '../database/pretend-database';
+import { FirstThens } from '../first-then/first-thens';
 import { Runs } from '../runs/runs';
 import { Routines } from './routines';
 
@@ -29,5 +30,5 @@ export class Trial {
 
 export const TRIAL_HELPERS: Provider[] = [
   { provide: Database, useClass: PretendDatabase },
-  [Agendas, CalmSessions, Routines, Runs, Trial],
+  [Agendas, CalmSessions, FirstThens, Routines, Runs, Trial],
 ];

@@ -1,12 +1,14 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
 import { type Day, dayOf, type Instant, shiftDay } from '../../models/day';
 import { type Garden, gardenAfter } from '../../models/garden/garden';
 import type { Routine } from '../../models/routines/routine';
 import { type Earnings, earningsAfter, NO_EARNINGS } from '../../models/runs/earnings';
 import {
   afterCheer,
+  afterShowing,
   changed,
   changeTimer,
   type Finisher,
@@ -21,11 +23,18 @@ import {
   skipTask,
   type TimerChange,
 } from '../../models/runs/run';
-import { newRecord, type RunKey, type RunRecord, sameRun } from '../../models/runs/run-record';
+import {
+  isGrowthHidden,
+  newRecord,
+  type RunKey,
+  type RunRecord,
+  sameRun,
+  unseenStarsOf,
+} from '../../models/runs/run-record';
 import { runOf } from '../../models/runs/run-tasks';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
-import { readEarnings, readRuns, writeRun } from '../database/run-rows';
+import { readCurrentRuns, readEarnings, writeRun } from '../database/run-rows';
 import type { Query } from '../database/sql';
 import { noteError } from '../errors';
 import { Routines } from '../routines/routines';
@@ -64,7 +73,9 @@ export class Runs {
   async followToday(query: Query): Promise<void> {
     const today = dayOf(this.clock.now());
     if (today === this.recentAround) return;
-    this.recent.set(await readRuns(query, shiftDay(today, -DAYS_AROUND), shiftDay(today, DAYS_AROUND)));
+    this.recent.set(
+      await readCurrentRuns(query, shiftDay(today, -DAYS_AROUND), shiftDay(today, DAYS_AROUND)),
+    );
     this.recentAround = today;
   }
 
@@ -88,7 +99,12 @@ export class Runs {
 
   /** The total that the child sees. */
   shownStarsOf(childId: string): number {
-    return this.earningsOf(childId).stars;
+    return this.earningsOf(childId).stars - sumBy(this.withUnseenStars(childId), unseenStarsOf);
+  }
+
+  /** The runs with stars from "We did this" that the child has yet to be shown. */
+  withUnseenStars(childId: string): Run[] {
+    return this.of(childId).filter((run) => unseenStarsOf(run) > 0);
   }
 
   gardenOf(childId: string): Garden {
@@ -97,9 +113,7 @@ export class Runs {
 
   /** The runs whose growth the child sees. What an undo could still take back is first shown in a cheer. */
   shownRunsOf(childId: string): number {
-    const unseen = this.recent().filter(
-      (run) => run.childId === childId && run.growthUnseen && run.day >= this.routines.todayOf(childId),
-    );
+    const unseen = this.recent().filter((run) => run.childId === childId && this.hidesGrowth(run));
     return this.earningsOf(childId).gardenRuns - unseen.length;
   }
 
@@ -110,13 +124,16 @@ export class Runs {
 
   /** Applies a rule to the routine's run for the day, which need not have been started. */
   change(routine: Routine, day: Day, rule: Rule): Promise<void> {
-    return this.database.commit(async (query) => {
-      await this.followToday(query);
-      const now = this.clock.now();
-      const before = runOf(this.routines.get(routine), day, this.recent(), now);
-      const after = rule(before, now);
-      return after === before ? [] : [this.planSave(after)];
-    });
+    return this.database.commit((query) => this.planChange(query, this.routines.get(routine), day, rule));
+  }
+
+  /** The same for a change that is under way, with the routine as it stood on that day. */
+  async planChange(query: Query, routine: Routine, day: Day, rule: Rule): Promise<Change[]> {
+    await this.followToday(query);
+    const now = this.clock.now();
+    const before = runOf(routine, day, this.recent(), now);
+    const after = rule(before, now);
+    return after === before ? [] : [this.planSave(after)];
   }
 
   nextStep(key: RunKey, taskId: string, step: number): Promise<void> {
@@ -151,13 +168,12 @@ export class Runs {
     return this.database.commit((query) => this.plan(query, (run) => run.childId === childId, pauseForBreak));
   }
 
-  /** Holds in memory even if it cannot be saved, or a full disk would show Routine Complete for ever. */
-  async markCheered(key: RunKey): Promise<void> {
-    await this.apply(key, afterCheer).catch((error: unknown) => {
-      noteError(error);
-      const run = this.find(key);
-      if (run) this.show(afterCheer(run, this.clock.now()));
-    });
+  markCheered(key: RunKey): Promise<void> {
+    return this.noteShown([key], afterCheer);
+  }
+
+  markStarsShown(keys: readonly RunKey[]): Promise<void> {
+    return this.noteShown(keys, afterShowing);
   }
 
   /** One change for each chosen run that the rule does not hand back as it was. */
@@ -173,14 +189,28 @@ export class Runs {
       });
   }
 
+  /** Holds in memory even if it cannot be saved, or a full disk would show the same cheer for ever. */
+  private async noteShown(keys: readonly RunKey[], rule: Rule): Promise<void> {
+    const isChosen = (run: Run): boolean => keys.some((key) => sameRun(run, key));
+    await this.database
+      .commit((query) => this.plan(query, isChosen, rule))
+      .catch((error: unknown) => {
+        noteError(error);
+        for (const run of keys.flatMap((key) => this.find(key) ?? [])) this.show(rule(run, this.clock.now()));
+      });
+  }
+
+  private hidesGrowth(record: RunRecord): boolean {
+    return isGrowthHidden(record, this.routines.todayOf(record.childId));
+  }
+
   private apply(key: RunKey, rule: Rule): Promise<void> {
     return this.database.commit((query) => this.plan(query, (run) => sameRun(run, key), rule));
   }
 
   private planSave(after: Run): Change {
     const before = this.recordOf(after);
-    // Once its day is over, the child has seen the garden that a run grew.
-    const isSeen = before?.growthUnseen && after.day < this.routines.todayOf(after.childId);
+    const isSeen = before?.growthUnseen && !this.hidesGrowth(before);
     const run = isSeen ? changed(after, { grownAt: before.grownAt, growthUnseen: false }) : after;
     return { statements: writeRun(before, run), show: () => this.show(run) };
   }

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Task } from '../../models/routines/task';
-import { doAgain, letGo, putBack, startNow, useChanges } from '../../models/runs/run-corrections';
+import { doAgain, letGo, putBack, startAgain, startNow, useChanges } from '../../models/runs/run-corrections';
 import { routinesToday, type RoutineToday } from '../../models/today/today';
 import { Agendas } from '../agenda/agendas';
 import { Routines } from '../routines/routines';
@@ -17,7 +17,7 @@ export class Today {
 
   of(childId: string): RoutineToday[] {
     return routinesToday(
-      this.routines.of(childId),
+      this.routines.withDeletedOf(childId),
       this.runs.of(childId),
       this.agendas.of(childId),
       this.misses.of(childId),
@@ -30,6 +30,10 @@ export class Today {
 
   doAgain(entry: RoutineToday, tasks: readonly Task[] = entry.routine.tasks): Promise<void> {
     return this.correct(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
+  }
+
+  startAgain(entry: RoutineToday): Promise<void> {
+    return this.correct(entry, (run, now) => startAgain(run, this.routines.get(run), now));
   }
 
   letGo(entry: RoutineToday, taskId: string): Promise<void> {

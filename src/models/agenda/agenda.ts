@@ -10,16 +10,19 @@ import {
 import type { DaysOff } from '../days-off/days-off';
 import { EARLY_MINUTES, todayOf } from '../routines/due';
 import { type Routine, timeOfDay, type Tint } from '../routines/routine';
+import { isOwn } from '../routines/standard-routines';
 import { isAtIt } from '../runs/run';
-import type { QueuedTask, RunRecord } from '../runs/run-record';
+import { type QueuedTask, type RunRecord, sameRun } from '../runs/run-record';
 import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
 import { msg, t } from '../words';
-import { isInWindow, type Offer, offersOn } from './offer';
+import { distanceOf, isInWindow, type Offer, offersOn } from './offer';
 
 const DAYS_AHEAD = 7;
 
 /** An unfinished routine still leads for this many minutes after its window. */
 const LATE_MINUTES = 60;
+
+const MAX_OTHERS = 3;
 
 const LONGEST_WAIT_SHOWN = 8 * 60;
 
@@ -51,9 +54,20 @@ export function agendaOf(routines: readonly Routine[], runs: readonly RunRecord[
   return { routines, now, today, lead, offers, tint };
 }
 
-/** The routines that Routine Home shows small. */
-export function othersOf({ lead, offers }: Agenda): Offer[] {
-  return offers.filter((offer) => lead.state === 'later' || offer !== lead.offer);
+/** The routines that Routine Home shows small: the nearest in time, in the day's order. */
+export function othersOf({ lead, offers, now }: Agenda): Offer[] {
+  // The one that comes next is always among them, since that is where it can be started early.
+  const distance = (offer: Offer): number =>
+    lead.offer && sameRun(offer, lead.offer) ? -1 : distanceOf(offer, now);
+  return offers
+    .filter((offer) => lead.state === 'later' || offer !== lead.offer)
+    .sort((a, b) => distance(a) - distance(b))
+    .slice(0, MAX_OTHERS)
+    .sort(byStart);
+}
+
+function byStart(a: Offer, b: Offer): number {
+  return a.window.start - a.minute - (b.window.start - b.minute);
 }
 
 /** The task in front of the child and the one after it, whose pictures are worth having ready. */
@@ -107,6 +121,7 @@ function currentLead(offers: readonly Offer[], now: Instant): Lead | undefined {
   const [atIt] = open.filter(({ run }) => isAtIt(run, now)).sort((a, b) => b.run.touchedAt - a.run.touchedAt);
   const toStart =
     atIt ??
+    open.filter(isOwn).sort(byStart).findLast(isInWindow) ??
     open.find(isInWindow) ??
     open.find(({ window, minute }) => minute >= window.end && minute < window.end + LATE_MINUTES);
   if (toStart) return { state: 'start', offer: toStart };

@@ -28,8 +28,9 @@ export function glanceAt({ lead, offers }: Agenda, now: Instant): Glance {
 }
 
 /** The tasks marked "With a grown-up" that were skipped, or are still undone after the window. */
-export function waitingForGrownUp({ run, window, minute }: Offer): QueuedTask[] {
+export function waitingForGrownUp({ routine, run, window, minute }: Offer): QueuedTask[] {
+  const isOverdue = !routine.schedule.byHand && minute >= window.end;
   return run.queue.filter(
-    ({ id, withGrownUp, skipped }) => withGrownUp && !closedAs(run, id) && (skipped || minute >= window.end),
+    ({ id, withGrownUp, skipped }) => withGrownUp && !closedAs(run, id) && (skipped || isOverdue),
   );
 }

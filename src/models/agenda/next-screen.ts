@@ -6,14 +6,15 @@ import type { Offer } from './offer';
 
 /** A child screen, with what it is showing. */
 export type ChildScreen =
-  | { readonly name: 'home' | 'garden' | 'calm' }
+  | { readonly name: 'home' | 'garden' | 'calm' | 'firstThen' }
   /** `cheering` lasts while the stars of a Done burst. */
   | { readonly name: 'player'; readonly run: Run | undefined; readonly cheering: boolean }
   | { readonly name: 'complete'; readonly run: Run | undefined }
-  | { readonly name: 'jar' | 'reward'; readonly isEmpty: boolean };
+  | { readonly name: 'jar' | 'reward' | 'stars'; readonly isEmpty: boolean };
 
 export type Destination =
-  { readonly name: 'home' | 'reward' } | { readonly name: 'complete'; readonly key: RunKey };
+  | { readonly name: 'home' | 'reward' | 'stars' | 'firstThen' }
+  | { readonly name: 'player' | 'complete'; readonly key: RunKey };
 
 /** The child's last tap on a screen, or their arrival there. */
 export interface LastTap {
@@ -26,23 +27,33 @@ export interface Situation {
   readonly lastTap: LastTap;
   /** A redeemed reward has not been celebrated yet. */
   readonly rewardDue: boolean;
+  /** There are stars from "We did this" that the child has not been shown. */
+  readonly starsDue: boolean;
+  readonly hasFirstThen: boolean;
 }
 
 const HOME: Destination = { name: 'home' };
 
 /**
  * Where a child is taken unasked, or null if they stay. Midnight takes no task away, an old screen hides
- * nothing that is due, and a missed Routine Complete comes before a reward.
+ * * nothing that is due, "First, then" gives way only to Calm Corner, and what was earned comes before a reward.
  */
 export function nextScreen(
   screen: ChildScreen,
-  { agenda, lastTap, rewardDue }: Situation,
+  { agenda, lastTap, rewardDue, starsDue, hasFirstThen }: Situation,
   now: Instant,
 ): Destination | null {
+  if (hasFirstThen && screen.name !== 'calm')
+    return screen.name === 'firstThen' ? null : { name: 'firstThen' };
   switch (screen.name) {
+    case 'firstThen': {
+      const offer = runToReturnTo(agenda);
+      return offer ? { name: 'player', key: offer } : HOME;
+    }
     case 'home': {
       const missed = missedCheer(agenda);
       if (missed) return completeOf(missed);
+      if (starsDue) return { name: 'stars' };
       return rewardDue ? { name: 'reward' } : null;
     }
     case 'player':
@@ -70,6 +81,12 @@ export function handoverAmong(children: number): 'none' | 'swap' | 'picker' {
 /** The run that a sibling who is handed the device goes straight into, or null for their Routine Home. */
 export function runForHandover(agenda: Agenda): Offer | null {
   return agenda.lead.state === 'start' && !missedCheer(agenda) ? agenda.lead.offer : null;
+}
+
+/** The run that a child was taken away from, while it still leads. */
+export function runToReturnTo(agenda: Agenda): Offer | null {
+  const offer = runForHandover(agenda);
+  return offer && offer.run.touchedAt > 0 ? offer : null;
 }
 
 /** A run that finished today without the child seeing Routine Complete. */

@@ -29,7 +29,8 @@ function holds({ start, end }: TimeWindow, minute: number): boolean {
 }
 
 /**
- * One child's routines for a day, in the order given: those that are due, and any other that was started.
+ * * One child's routines for a day, in the order given: those that are due, and any other that was started.
+ * One that is started by hand is there only while it is under way or owes its cheer.
  * `today` is the day that the child is in; nothing dated later is open.
  */
 export function offersOn(
@@ -40,9 +41,7 @@ export function offersOn(
   now: Instant,
 ): Offer[] {
   const minute = minutesInto(day, now);
-  const dues = routines.map((routine) => ({ routine, ...dueOn(routine, day) }));
-
-  return dues.flatMap(({ routine, expected, window: usual }) => {
+  return routines.flatMap((routine) => {
     const key = {
       childId: routine.childId,
       routineId: routine.routineId,
@@ -51,25 +50,40 @@ export function offersOn(
       tint: tintOf(routine, now),
     };
     const run = runOf(routine, day, day > today ? [] : runs, now);
-    // New times do not take a run away from the child while its own window lasts.
-    const window =
-      hasBegun(run) && run.window && holds(run.window, minute) && !holds(usual, minute) ? run.window : usual;
-    if (!routine.schedule.enabled || !(expected || hasBegun(run) || isAtIt(run, now))) return [];
-    if (isFinished(run)) return { ...key, run, window, minute, state: 'done' };
+    const { enabled, byHand } = routine.schedule;
+    const { expected, window: planned } = dueOn(routine, day);
+    const window = windowFor(routine, run, planned, minute);
+    if (!enabled || !(expected || byHand || hasBegun(run) || isAtIt(run, now))) return [];
+    if (isFinished(run)) return byHand && !run.cheerDue ? [] : { ...key, run, window, minute, state: 'done' };
     if (run.queue.length === 0) return [];
 
     const isOpen = minute < window.end || minute < closingMinute(window, routines, day);
     const byClock = day > today || minute < window.start - EARLY_MINUTES ? 'early' : isOpen ? 'open' : 'over';
-    return { ...key, run, window, minute, state: isAtIt(run, now) ? 'open' : byClock };
+    const state = isAtIt(run, now) ? 'open' : byClock;
+    return byHand && (state !== 'open' || run.touchedAt === 0) ? [] : { ...key, run, window, minute, state };
   });
+}
+
+function windowFor({ schedule }: Routine, run: Run, planned: TimeWindow, minute: number): TimeWindow {
+  // One that is started by hand is where the child left it, and closes as any other does.
+  const left = minutesInto(run.day, run.touchedAt);
+  if (schedule.byHand) return { start: left, end: left };
+  // New times do not take a run away from the child while its own window lasts.
+  return hasBegun(run) && run.window && holds(run.window, minute) && !holds(planned, minute)
+    ? run.window
+    : planned;
+}
+
+/** How many minutes the offer is from now, either way. */
+export function distanceOf({ run, window, minute }: Offer, now: Instant): number {
+  return isAtIt(run, now) ? 0 : Math.max(0, window.start - minute, minute - window.end);
 }
 
 /** Whether a run's time is over, switched on or not. `routines` are its child's. */
 export function isPast(run: Run, routines: readonly Routine[], now: Instant): boolean {
   const routine = routines.find((each) => sameRoutine(each, run));
-  return (
-    !routine ||
-    (!isAtIt(run, now) &&
-      minutesInto(run.day, now) >= closingMinute(dueOn(routine, run.day).window, routines, run.day))
-  );
+  if (!routine) return true;
+  const minute = minutesInto(run.day, now);
+  const window = windowFor(routine, run, dueOn(routine, run.day).window, minute);
+  return !isAtIt(run, now) && minute >= closingMinute(window, routines, run.day);
 }

@@ -6,7 +6,8 @@ import { isPlayable } from '../media/held-files';
 import { MEDIA_ENDINGS, mediaIn } from '../media/media';
 import type { Refusal } from '../refusal';
 import { MAX_REWARDS } from '../rewards/reward';
-import { MAX_TASKS } from '../routines/routine';
+import { MAX_ROUTINES, MAX_TASKS } from '../routines/routine';
+import { isStandardId, STANDARD_IDS } from '../routines/standard-routines';
 import { type Message, msg, t } from '../words';
 import { damaged } from './backup';
 import { type RowOf, ROWS, type Table } from './backup-rows';
@@ -42,6 +43,7 @@ export class BackupAudit {
     string,
     { name: string; position: number; stars: number; spent: number }
   >();
+  private readonly ownRoutines = new Map<string, number>();
   private readonly taskCounts = new Map<string, number>();
   private readonly runs = new Set<number>();
   private readonly runKeys = new Set<string>();
@@ -62,7 +64,14 @@ export class BackupAudit {
       );
       this.children.set(id, { name, position, stars: 0, spent: 0 });
     },
-    routines: (row) => this.taskCounts.set(`${row.child_id} ${row.kind}`, 0),
+    routines: (row) => {
+      const own = (this.ownRoutines.get(row.child_id) ?? 0) + Number(!isStandardId(row.kind) && !row.deleted);
+      insist(own + STANDARD_IDS.length <= MAX_ROUTINES, () =>
+        t('a child has more than {max} routines', { max: MAX_ROUTINES }),
+      );
+      this.ownRoutines.set(row.child_id, own);
+      this.taskCounts.set(`${row.child_id} ${row.kind}`, 0);
+    },
     tasks: (row) => {
       const routineKey = `${row.child_id} ${row.kind}`;
       const before = this.taskCounts.get(routineKey);
@@ -111,7 +120,7 @@ export class BackupAudit {
       if (issues) throw wrongValue(table, issues[0]);
       if (typeof row['child_id'] === 'string') this.child(row['child_id']);
       rule?.(output);
-      if (table === 'runs' && !this.holdsFiles(output as RowOf<'runs'>)) continue;
+      if (!this.holdsFiles(table, row)) continue;
       for (const name of mediaInRow(row)) this.media.add(name);
     }
   }
@@ -124,8 +133,9 @@ export class BackupAudit {
       .map(([id, { name, stars }]) => ({ id, name, stars }));
   }
 
-  private holdsFiles(run: RowOf<'runs'>): boolean {
-    return isPlayable({ day: run.day, touchedAt: run.touched_at }, this.createdAt);
+  private holdsFiles(table: Table, { day, touched_at: touchedAt = 0 }: StoredRow): boolean {
+    const endsWithItsDay = table === 'runs' || table === 'first_then';
+    return !endsWithItsDay || isPlayable({ day: String(day), touchedAt: Number(touchedAt) }, this.createdAt);
   }
 
   private child(id: string): { stars: number; spent: number } {

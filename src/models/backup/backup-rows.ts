@@ -141,6 +141,7 @@ const plan = v.object({
 const FAMILY_SETTINGS: Readonly<Record<string, v.GenericSchema>> = {
   soundOn: v.boolean(),
   tipsMade: count,
+  knowsCountedFrom: v.record(id, instant),
   defaultTimes: v.object(Object.fromEntries(STANDARD_IDS.map((each) => [each, validTimes]))),
 } satisfies Record<FamilySetting, v.GenericSchema>;
 

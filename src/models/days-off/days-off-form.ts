@@ -61,7 +61,8 @@ export function endedNow(daysOff: DaysOff, routines: readonly Routine[], now: In
   const today = dayOf(now);
   if (daysOff.lastDayOnly || today < daysOff.firstDay || today > daysOff.lastDay) return null;
   const passed = routines
-    .filter((routine) => (daysOff.childId ?? routine.childId) === routine.childId && !isEmpty(routine))
+    .filter((routine) => (daysOff.childId ?? routine.childId) === routine.childId)
+    .filter((routine) => !isEmpty(routine) && !routine.schedule.byHand)
     .filter((routine) =>
       [routine, { ...routine, daysOff: routine.daysOff.filter(({ id }) => id !== daysOff.id) }].some(
         (plan) => dueOn(plan, today).window.end <= minuteOfDay(now),

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { HOUR, MINUTE, SECOND } from '../day';
 import { MAX_TIMER_MINUTES } from '../routines/task';
 import { ATTENTION_SPAN, type Run } from '../runs/run';
-import { closedAs } from '../runs/run-record';
+import { closedAs, doneIn } from '../runs/run-record';
 import { t } from '../words';
 import type { CalmVisit } from './stretch';
 
@@ -11,14 +11,15 @@ const LONGEST_GAP = MAX_TIMER_MINUTES * MINUTE + ATTENTION_SPAN;
 
 /**
  * The milliseconds that each finished task was in front of the child, both goes at a skipped one together.
- * Calm Corner's minutes belong to no task. One that spans a break, a visit of unknown length or a clock set back has no time.
+ * * Calm Corner's minutes belong to no task. One that was done away from the device has no time, nor has one
+ * that spans a break, a visit of unknown length or a clock set back.
  */
 export function taskTimesOf(run: Run, calmVisits: readonly CalmVisit[]): Map<string, number> {
   const skips = [...run.closed, ...run.tasks.filter(({ id }) => !closedAs(run, id))].flatMap(
     ({ id, skippedAt }) => (skippedAt === null || skippedAt < run.startedAt ? [] : { id, at: skippedAt }),
   );
   const closings = run.closed.filter(
-    ({ outcome, closedAt }) => outcome === 'done' || closedAt >= run.startedAt,
+    ({ outcome, away, closedAt }) => (outcome === 'done' && !away) || closedAt >= run.startedAt,
   );
   const repeats = run.closed.flatMap(({ repeatedAt }) =>
     repeatedAt === null ? [] : { id: '', at: repeatedAt },
@@ -33,7 +34,8 @@ export function taskTimesOf(run: Run, calmVisits: readonly CalmVisit[]): Map<str
     const gap = at - from - sumBy(calm, ({ startedAt, endedAt }) => Math.min(at, endedAt ?? NaN) - startedAt);
     times.set(id, (times.get(id) ?? 0) + (gap >= 0 && gap <= LONGEST_GAP ? gap : NaN));
   });
-  return new Map([...times].filter(([id, time]) => closedAs(run, id)?.outcome === 'done' && time > 0));
+  const timed = doneIn(run).filter(({ away }) => !away);
+  return new Map([...times].filter(([id, time]) => timed.some((task) => task.id === id) && time > 0));
 }
 
 /** Like "40 seconds", "12 minutes" or "1 hour 5 minutes". */

@@ -1,16 +1,25 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { refuseAny } from '../refusal';
-import { cleanText } from '../text';
+import { sameWords } from '../text';
 import { t } from '../words';
+import { routineNamed } from './own-routines';
 import { isEmpty, MAX_TASKS, type Routine } from './routine';
 import { withTask } from './routine-edits';
 import type { Schedule, Times } from './schedule';
+import { isOwn } from './standard-routines';
 import type { Step, Task } from './task';
 
 // Copying to a sibling. Copies share media files, which never change. A copy that takes the place of a
 // task or step with the same words keeps its id, and with it the sibling's place and history.
 
 export type CopyMode = 'add' | 'replace';
+
+/** The sibling's routine that a copy goes into. One of the family's own is known by its name, and may not be there yet. */
+export function counterpartIn(routines: readonly Routine[], source: Routine): Routine | undefined {
+  return isOwn(source)
+    ? routineNamed(routines, source.name)
+    : routines.find(({ routineId }) => routineId === source.routineId);
+}
 
 /** The task that a copy with this title would replace. */
 export function namesakeIn(tasks: readonly Task[], title: string): Task | undefined {
@@ -45,7 +54,8 @@ export function withRoutineCopy(
     ),
   );
   const enabled = target.schedule.enabled || source.schedule.enabled;
-  const schedule = kept.length === 0 ? { ...source.schedule, enabled } : target.schedule;
+  const remind = target.schedule.remind || source.schedule.remind;
+  const schedule = kept.length === 0 ? { ...source.schedule, enabled, remind } : target.schedule;
   return { ...target, schedule, tasks: [...kept, ...copies] };
 }
 
@@ -85,12 +95,6 @@ function copyOf(task: Task, replaced: Task | undefined, newId: () => string): Ta
 function claim<T>(unclaimed: T[], matches: (each: T) => boolean): T | undefined {
   const index = unclaimed.findIndex(matches);
   return index < 0 ? undefined : unclaimed.splice(index, 1)[0];
-}
-
-/** Going by way of upper case makes "ß" and "SS" alike. */
-function sameWords(a: string, b: string): boolean {
-  const fold = (text: string): string => cleanText(text).normalize().toUpperCase().toLowerCase();
-  return fold(a) === fold(b);
 }
 
 function roomForCopiesProblem(kept: number, count: number): string | null {

@@ -6,7 +6,9 @@ import type { Task } from './task';
 /** A routine can be started this many minutes before its window. */
 export const EARLY_MINUTES = 60;
 
-export type PlannedTask = Pick<Task, 'id' | 'title' | 'titleKey' | 'weekdays' | 'withGrownUp'>;
+/** Format 2 kept no `stars` in a past plan. */
+export type PlannedTask = Pick<Task, 'id' | 'title' | 'titleKey' | 'weekdays' | 'withGrownUp'> &
+  Partial<Pick<Task, 'stars'>>;
 
 /** As much of a routine as decides what is due. */
 export interface Plan<T extends PlannedTask = PlannedTask> {
@@ -26,13 +28,19 @@ export interface Due<T extends PlannedTask = PlannedTask> {
 /** What a routine asks of its child on a day, and when. Everything that needs to know asks here. */
 export function dueOn<T extends PlannedTask>(plan: Plan<T>, day: Day): Due<T> {
   const { startsDay, schedule } = plan;
-  const shape = shapeOf(day, plan.daysOff);
+  const shape = shapeFor(plan, day);
   const { weekday } = shape;
   const tasks = plan.tasks.filter((task) => isAsked(task, shape));
   const times =
     schedule.otherTimes && hasWeekday(schedule.otherTimes.weekdays, weekday) ? schedule.otherTimes : schedule;
-  const expected = schedule.enabled && hasWeekday(schedule.weekdays, weekday) && tasks.length > 0;
+  const expected =
+    schedule.enabled && !schedule.byHand && hasWeekday(schedule.weekdays, weekday) && tasks.length > 0;
   return { expected, window: windowOf(times, startsDay), tasks };
+}
+
+/** Days off excuse nothing from a routine that is started by hand, since it is asked for on the day itself. */
+export function shapeFor({ schedule, daysOff }: Pick<Plan, 'schedule' | 'daysOff'>, day: Day): DayShape {
+  return shapeOf(day, schedule.byHand ? [] : daysOff);
 }
 
 /** A rest day keeps only the tasks that are done with a grown-up. */
@@ -40,11 +48,14 @@ export function isAsked(task: PlannedTask, { weekday, isRest }: DayShape): boole
   return hasWeekday(task.weekdays, weekday) && (task.withGrownUp || !isRest);
 }
 
-/** The minute at which a routine stops being open: when a later one of the child's `plans` begins, or the day ends. */
+/**
+ * The minute at which a routine stops being open: when a later one of the child's `plans` begins, or the day ends.
+ * One that lies inside its window is not later.
+ */
 export function closingMinute(window: TimeWindow, plans: readonly Plan[], day: Day): number {
   const laterStarts = plans
     .map((plan) => dueOn(plan, day))
-    .filter((due) => due.expected && due.window.start > window.start)
+    .filter((due) => due.expected && due.window.start > window.start && due.window.end >= window.end)
     .map((due) => due.window.start);
   return Math.max(window.end, Math.min(MINUTES_IN_DAY + startOfDay(plans, shiftDay(day, 1)), ...laterStarts));
 }

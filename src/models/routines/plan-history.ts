@@ -1,6 +1,7 @@
 import { type Day, type Instant, minutesInto, shiftDay } from '../day';
 import { closingMinute, type Due, dueOn, type Plan } from './due';
 import type { Routine, RoutineKey } from './routine';
+import { NEW_TASK } from './task';
 
 /** A routine as it stood on the days before `until`. */
 export interface PastPlan extends Pick<Plan, 'schedule' | 'tasks'> {
@@ -28,8 +29,19 @@ export interface Standing {
 /** What was due on a day as the routine stood then, or null if that is not known. */
 export function dueThen(routine: Routine, history: PlanHistory, day: Day): Due | null {
   if (history.knownFrom !== null && day < history.knownFrom) return null;
-  const plan: Plan = { ...routine, ...pastPlanOn(routine, history, day) };
-  return dueOn(plan, day);
+  return dueOn(routineThen(routine, history, day), day);
+}
+
+/** The routine as it stood on a day. A task that has since been deleted has only what the plan kept of it. */
+export function routineThen(routine: Routine, history: PlanHistory, day: Day): Routine {
+  const plan = pastPlanOn(routine, history, day);
+  if (!plan) return routine;
+  const tasks = plan.tasks.map((task) => ({
+    ...NEW_TASK,
+    ...routine.tasks.find(({ id }) => id === task.id),
+    ...task,
+  }));
+  return { ...routine, schedule: plan.schedule, tasks };
 }
 
 export function pastPlanOn({ routineId }: RoutineKey, { past }: PlanHistory, day: Day): PastPlan | undefined {
@@ -49,12 +61,13 @@ export function plansToKeep(
   const routines = standings.map(({ routine }) => routine);
   return standings.flatMap(({ routine, hasBegun, editedAt }): PastPlan[] => {
     const { routineId, schedule } = routine;
-    const tasks = routine.tasks.map(({ id, title, titleKey, weekdays, withGrownUp }) => ({
+    const tasks = routine.tasks.map(({ id, title, titleKey, weekdays, withGrownUp, stars }) => ({
       id,
       title,
       titleKey,
       weekdays,
       withGrownUp,
+      stars,
     }));
     const { window } = dueOn(routine, today);
     const hasEndedBy = (instant: Instant | undefined): boolean =>

@@ -18,14 +18,14 @@ export interface RoutineKey {
   readonly routineId: string;
 }
 
-/** What sets a routine apart from the child's others. No rule looks at its id. */
+/** What sets a routine apart from the child's others. Its id says only whether it is a standard one. */
 export interface RoutineDetails extends Look {
   readonly name: string;
   /** Null for a name that a grown-up typed. */
   readonly nameKey: TitleKey | null;
   /** Null for that of the time of day. */
   readonly tint: Tint | null;
-  /** Its place in lists. Where windows overlap, the lowest leads. */
+  /** Where the windows of standard routines overlap, the lowest leads. */
   readonly position: number;
   /** It follows the night's sleep, so a start in the small hours is its own day's and not the evening before's. */
   readonly startsDay: boolean;

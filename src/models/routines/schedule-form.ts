@@ -66,7 +66,10 @@ export function describeTimes(times: Times): string {
 export function describeSchedule(schedule: Schedule): string[] {
   const { enabled, weekdays, otherTimes } = schedule;
   const other = otherTimes ? [`${describeWeekdays(otherTimes.weekdays)} ${describeTimes(otherTimes)}`] : [];
-  return enabled ? [describeWeekdays(weekdays), describeTimes(schedule), ...other] : [t('Switched off')];
+  if (!enabled) return [t('Switched off')];
+  return schedule.byHand
+    ? [t('Only when I start it')]
+    : [describeWeekdays(weekdays), describeTimes(schedule), ...other];
 }
 
 /** Discarding an edit puts back the `original` days and times, and leaves the switches as they are. */
@@ -94,4 +97,9 @@ export function unusedTimesNote({ weekdays, otherTimes }: Schedule): string | nu
         days: describeWeekdays(unused),
       })
     : null;
+}
+
+/** The days on which a task of the routine can come up. */
+export function possibleWeekdays({ byHand, weekdays }: Schedule): number {
+  return byHand ? EVERY_DAY : weekdays;
 }

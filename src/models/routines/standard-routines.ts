@@ -1,6 +1,6 @@
 import { type DaysOff, daysOffOf } from '../days-off/days-off';
 import { suppliedTitle } from '../supplied-title';
-import type { Routine, RoutineDetails } from './routine';
+import type { Routine, RoutineDetails, RoutineKey } from './routine';
 import { EVERY_DAY, SCHOOL_DAYS, type Times } from './schedule';
 
 /** The three routines that every child has, saved or not. */
@@ -32,6 +32,11 @@ export const STANDARD_DETAILS = {
 
 export function isStandardId(routineId: unknown): routineId is StandardId {
   return STANDARD_IDS.some((id) => id === routineId);
+}
+
+/** One that the family added. */
+export function isOwn({ routineId }: RoutineKey): boolean {
+  return !isStandardId(routineId);
 }
 
 export function standardDetails(routineId: StandardId): RoutineDetails {

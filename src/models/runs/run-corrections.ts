@@ -4,7 +4,7 @@ import type { Instant } from '../day';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import { changed, pauseForBreak, resumeRun, type Run, withTaskChanged } from './run';
-import { closedAs, closing, hasBegun, queued, type QueuedTask } from './run-record';
+import { closedAs, closing, hasBegun, newRecord, queued, type QueuedTask } from './run-record';
 import { copiesOf } from './run-tasks';
 
 // What a grown-up can do to a run. Each adds or removes one fact, and none pays a star or takes one back.
@@ -13,6 +13,7 @@ import { copiesOf } from './run-tasks';
 export function letGo(run: Run, taskId: string, now: Instant): Run {
   const task = run.queue.find(({ id }) => id === taskId);
   if (!task) return run;
+  if (closedAs(run, taskId)?.away) return withTaskChanged(run, taskId, { setAside: true });
   return closedAs(run, taskId)
     ? changed(run, { tasks: run.tasks.filter(({ id }) => id !== taskId) })
     : changed(run, { closed: [...run.closed, closing(task, 'letGo', now)] });
@@ -71,7 +72,7 @@ function isOwn(run: Run, taskId: string): boolean {
 }
 
 /** A task that comes back in front of the one in hand must not leave that one's timer running unseen. */
-function withHiddenTimerPaused(before: Run, after: Run, now: Instant): Run {
+export function withHiddenTimerPaused(before: Run, after: Run, now: Instant): Run {
   const [task] = before.queue;
   if (!task || after.queue.findIndex(({ id }) => id === task.id) < 1) return after;
   return withTaskChanged(after, task.id, { timer: pauseForBreak(before, now).queue[0]?.timer ?? task.timer });
@@ -86,13 +87,26 @@ export function doAgain(run: Run, routine: Routine, tasks: readonly Task[], now:
   const again = tasks.filter((task) => canDoAgain(run, task)).map(queued);
   if (again.length === 0) return run;
   const own = pauseForBreak(run, now).tasks.filter(({ id }) => !again.some((task) => task.id === id));
-  const [repeats, others] = partition(own, ({ id }) => closedAs(run, id)?.outcome === 'done');
+  const [repeats, others] = partition(own, (task) => isRepeat(run, task));
   return changed(run, { tasks: [...inOrderOf(routine, [...repeats, ...again]), ...others] });
+}
+
+/** Another go at a routine that is started by hand, from its first task and with its tasks as they are now. */
+export function startAgain(run: Run, routine: Routine, now: Instant): Run {
+  const tasks = copiesOf(routine, newRecord(run, now)).map((task) => ({
+    ...task,
+    skippedAt: run.tasks.find(({ id }) => id === task.id)?.skippedAt ?? null,
+  }));
+  return resumeRun(changed(run, { tasks }), now);
+}
+
+function isRepeat(run: Run, { id, setAside }: QueuedTask): boolean {
+  return closedAs(run, id)?.outcome === 'done' && !setAside;
 }
 
 /** "Use changes today": the routine's tasks as they are now replace those still to do. */
 export function useChanges(run: Run, routine: Routine): Run {
-  const repeats = run.tasks.filter(({ id }) => closedAs(run, id)?.outcome === 'done');
+  const repeats = run.tasks.filter((task) => isRepeat(run, task));
   const tasks = [...repeats, ...copiesOf(routine, run)];
   // A task that goes keeps its place behind the one before it, in case that is undone.
   run.tasks.forEach((task, index) => {

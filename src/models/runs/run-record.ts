@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Day, Instant } from '../day';
 import { type RoutineKey, sameRoutine } from '../routines/routine';
 import type { TimeWindow } from '../routines/schedule';
@@ -26,10 +27,20 @@ export interface QueuedTask extends Task {
   /** The child has asked for the steps of a task that they know. */
   readonly stepsShown?: boolean;
   readonly nudged?: boolean;
+  /** A grown-up marked it "We did this". The copy stays, in case that is undone. */
+  readonly setAside?: boolean;
 }
 
 /** `letGo` is a grown-up's "Not today". Only `done` has stars. Earlier formats also closed a task as `deleted`. */
 export type Outcome = 'done' | 'letGo' | 'deleted';
+
+/** A grown-up's "We did this". */
+export interface Away {
+  /** The child has been shown its stars. */
+  readonly seen: boolean;
+  /** The ids of the tasks that a day off had excused by then. */
+  readonly excused: readonly string[];
+}
 
 export interface ClosedTask extends Pick<
   QueuedTask,
@@ -39,6 +50,8 @@ export interface ClosedTask extends Pick<
   readonly closedAt: Instant;
   /** When it was last done again. */
   readonly repeatedAt: Instant | null;
+  /** Null unless it was done away from the device. `closedAt` is then when it was marked. */
+  readonly away: Away | null;
 }
 
 export interface RunRecord extends RunKey {
@@ -50,6 +63,8 @@ export interface RunRecord extends RunKey {
   /** Its window at its first Done, kept while it has tasks left. */
   readonly window?: TimeWindow;
   readonly closed: readonly ClosedTask[];
+  /** What a "We did this" paid before it was undone, if the child had seen or spent it. It is not paid again. */
+  readonly keptStars: readonly Pick<Task, 'id' | 'stars'>[];
   /** The ids of the tasks that a day off had already excused at the child's latest Done. */
   readonly excused: readonly string[];
   /** There has been a Done since the last Routine Complete. */
@@ -75,6 +90,7 @@ export function newRecord({ childId, routineId, day }: RunKey, now: Instant): Ru
     touchedAt: 0,
     tasks: [],
     closed: [],
+    keptStars: [],
     excused: [],
     uncheered: false,
     repeated: false,
@@ -85,7 +101,13 @@ export function newRecord({ childId, routineId, day }: RunKey, now: Instant): Ru
 
 /** A copy that nothing has been done with yet. */
 export function queued(task: Task): QueuedTask {
-  const { deletedLate: _late, stepsShown: _shown, nudged: _nudged, ...plain } = task as QueuedTask;
+  const {
+    deletedLate: _late,
+    stepsShown: _shown,
+    nudged: _nudged,
+    setAside: _aside,
+    ...plain
+  } = task as QueuedTask;
   return { ...plain, step: 0, timer: READY_TIMER, skipped: false, skippedAt: null, deleted: false };
 }
 
@@ -104,6 +126,7 @@ export function closing(
     outcome,
     closedAt,
     repeatedAt: null,
+    away: null,
   };
 }
 
@@ -120,8 +143,28 @@ export function hasBegun(record: RunRecord): boolean {
   return doneIn(record).length > 0;
 }
 
-export function starsOf({ closed }: RunRecord): number {
-  return closed.reduce((sum, task) => sum + task.stars, 0);
+/** Whether any of it was done away from the device. */
+export function wasAway({ closed }: RunRecord): boolean {
+  return closed.some(({ away }) => away);
+}
+
+export function keptFor({ keptStars }: RunRecord, taskId: string): number | undefined {
+  return keptStars.find(({ id }) => id === taskId)?.stars;
+}
+
+export function starsOf(record: RunRecord): number {
+  const paid = record.closed.filter(({ id }) => !keptFor(record, id));
+  return sumBy([...paid, ...record.keptStars], ({ stars }) => stars);
+}
+
+/** The stars from "We did this" that the child has yet to be shown. */
+export function unseenStarsOf({ closed }: RunRecord): number {
+  return sumBy(closed, ({ away, stars }) => (away?.seen === false ? stars : 0));
+}
+
+/** Growth that an undo can still take back waits for its cheer. Without one it shows once its day is over. */
+export function isGrowthHidden(record: RunRecord, today: Day): boolean {
+  return record.growthUnseen && (record.day >= today || unseenStarsOf(record) > 0);
 }
 
 /** The latest Done that paid. */

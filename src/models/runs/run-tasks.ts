@@ -1,6 +1,5 @@
 import { type Day, type Instant, weekdayOf } from '../day';
-import { shapeOf } from '../days-off/days-off';
-import { dueOn } from '../routines/due';
+import { dueOn, shapeFor } from '../routines/due';
 import type { Routine } from '../routines/routine';
 import { EVERY_DAY, hasWeekday } from '../routines/schedule';
 import type { Task } from '../routines/task';
@@ -23,7 +22,7 @@ import { READY_TIMER } from './timer';
 export function runOf(routine: Routine, day: Day, stored: readonly RunRecord[], now: Instant): Run {
   const key = { ...routine, day };
   const record = stored.find((each) => sameRun(each, key)) ?? newRecord(key, now);
-  const shape = shapeOf(day, routine.daysOff);
+  const shape = shapeFor(routine, day);
   if (hasBegun(record)) return runFrom(record, shape);
   const tasks = copiesOf(routine, record);
   // The child's place in a task that has gone is kept, in case it comes back.
@@ -39,10 +38,11 @@ export function runOf(routine: Routine, day: Day, stored: readonly RunRecord[], 
  * Copies of the routine's tasks that are not done, each with the child's place in it. They include those
  * that a day off excuses, so that calling it off brings them back.
  */
-export function copiesOf({ tasks, schedule, daysOff }: Routine, record: RunRecord): QueuedTask[] {
-  const shape = shapeOf(record.day, daysOff);
+export function copiesOf(routine: Routine, record: RunRecord): QueuedTask[] {
+  const { tasks, schedule } = routine;
+  const shape = shapeFor(routine, record.day);
   const { weekday } = shape;
-  const runsOn = (day: number): boolean => hasWeekday(schedule.weekdays, day);
+  const runsOn = (day: number): boolean => !schedule.byHand && hasWeekday(schedule.weekdays, day);
   const ownDay = weekdayOf(record.day);
   // A routine that runs today only by a holiday or by "Start now" carries on, whatever days off come or go.
   const own =
@@ -54,15 +54,11 @@ export function copiesOf({ tasks, schedule, daysOff }: Routine, record: RunRecor
           .filter(({ weekdays }) => hasWeekday(weekdays, weekday))
           .map((task) => ({ ...task, weekdays: EVERY_DAY }));
   const shown = record.touchedAt > 0 ? runFrom(record, shape).queue[0] : undefined;
-  return own
-    .filter(({ id }) => closedAs(record, id)?.outcome !== 'done')
-    .map((task) =>
-      withPlace(
-        task,
-        record.tasks.find(({ id }) => id === task.id),
-        task.id === shown?.id,
-      ),
-    );
+  return own.flatMap((task) => {
+    const old = record.tasks.find(({ id }) => id === task.id);
+    const isDone = closedAs(record, task.id)?.outcome === 'done' && !old?.setAside;
+    return isDone ? [] : withPlace(task, old, task.id === shown?.id);
+  });
 }
 
 function withPlace(task: Task, old: QueuedTask | undefined, isShown: boolean): QueuedTask {

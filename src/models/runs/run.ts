@@ -2,7 +2,17 @@ import { type Instant, MINUTE, SECOND } from '../day';
 import type { DayShape } from '../days-off/days-off';
 import { isAsked } from '../routines/due';
 import type { Task } from '../routines/task';
-import { closedAs, closing, hasBegun, lastDoneAt, QueuedTask, type RunRecord } from './run-record';
+import {
+  closedAs,
+  closing,
+  doneIn,
+  hasBegun,
+  keptFor,
+  lastDoneAt,
+  QueuedTask,
+  type RunRecord,
+  unseenStarsOf,
+} from './run-record';
 import { isStalled, pauseTimer, READY_TIMER, startTimer, type Timer, timerPhase } from './timer';
 
 /** How long a child still counts as being at something after their last tap. */
@@ -25,13 +35,14 @@ export interface Run extends RunRecord {
 export function runFrom(record: RunRecord, shape: DayShape): Run {
   const left = record.tasks.filter((task) => {
     const closed = closedAs(record, task.id);
-    return !task.deleted && (closed ? closed.outcome === 'done' : isAsked(task, shape));
+    return !task.deleted && !task.setAside && (closed ? closed.outcome === 'done' : isAsked(task, shape));
   });
   const queue = [...left.filter(({ skipped }) => !skipped), ...left.filter(({ skipped }) => skipped)].map(
     asShown,
   );
+  const known = [record.excused, ...record.closed.map(({ away }) => away?.excused ?? [])].flat();
   const cutShort =
-    shape.isOff && hasBegun(record) && excusedIn(record, shape).some((id) => !record.excused.includes(id));
+    shape.isOff && hasBegun(record) && excusedIn(record, shape).some((id) => !known.includes(id));
   const complete = hasBegun(record) && !cutShort && queue.every(({ id }) => closedAs(record, id));
   const seen = record.growthUnseen ? null : record.grownAt;
   return {
@@ -41,7 +52,9 @@ export function runFrom(record: RunRecord, shape: DayShape): Run {
     queue,
     cutShort,
     complete,
-    cheerDue: complete && queue.length === 0 && record.uncheered,
+    // Growth that comes with stars from "We did this" is shown with those.
+    cheerDue:
+      complete && queue.length === 0 && (record.uncheered || (seen === null && unseenStarsOf(record) === 0)),
     grownAt: seen ?? (complete ? lastDoneAt(record) : null),
     growthUnseen: seen === null && complete,
   };
@@ -82,7 +95,7 @@ export function progressOf({ closed, queue }: Run): Progress {
 
 /** What Done will pay for the task. */
 export function starsFor(run: Run, task: Task): number {
-  return closedAs(run, task.id) ? 0 : task.stars;
+  return (closedAs(run, task.id) ?? keptFor(run, task.id)) ? 0 : task.stars;
 }
 
 export function canSkip(run: Run): boolean {
@@ -117,11 +130,19 @@ export function isAtIt({ queue: [task], touchedAt }: Run, now: Instant): boolean
 
 export function resumeRun(run: Run, now: Instant): Run {
   if (run.queue.length === 0) return run;
-  return touch(hasBegun(run) ? run : { ...run, startedAt: now }, now);
+  return touch(doneIn(run).some(({ away }) => !away) ? run : { ...run, startedAt: now }, now);
 }
 
 export function afterCheer(run: Run, now: Instant): Run {
-  return run.cheerDue ? changed(run, { uncheered: false, growthUnseen: false, touchedAt: now }) : run;
+  return run.cheerDue ? { ...changed(afterShowing(run), { uncheered: false }), touchedAt: now } : run;
+}
+
+/** The child has been shown the run's stars and growth, so no undo takes them back. */
+export function afterShowing(run: Run): Run {
+  const closed = run.closed.map((task) =>
+    task.away?.seen === false ? { ...task, away: { ...task.away, seen: true } } : task,
+  );
+  return changed(run, { closed, growthUnseen: false });
 }
 
 // Each tap names the task, and step, that was on screen. A tap that no longer matches changes
@@ -157,7 +178,7 @@ export function finishTask(run: Run, taskId: string, now: Instant, by: Finisher 
     ],
     excused: first ? run.excused : excusedIn(run, run.shape),
     uncheered: true,
-    repeated: run.repeated || (hasBegun(run) && !run.uncheered),
+    repeated: run.repeated || (run.grownAt !== null && !run.growthUnseen && !run.uncheered),
     touchedAt: now,
   });
   return changed(after, { growthUnseen: false });
@@ -199,7 +220,7 @@ export function pauseForBreak(run: Run, now: Instant): Run {
     : run;
 }
 
-function excusedIn(record: RunRecord, shape: DayShape): string[] {
+export function excusedIn(record: RunRecord, shape: DayShape): string[] {
   return record.tasks
     .filter((task) => !task.deleted && !closedAs(record, task.id) && !isAsked(task, shape))
     .map(({ id }) => id);

@@ -7,6 +7,8 @@ export interface SettingValues {
   readonly soundOn: boolean;
   readonly defaultTimes: TimesByRoutine;
   readonly tipsMade: number;
+  /** By task id: "Knows this" is suggested only on what was done after this instant. */
+  readonly knowsCountedFrom: Readonly<Record<string, Instant>>;
   readonly gate: GateRecord;
   readonly pin: string | null;
   readonly pinOffered: boolean;
@@ -40,6 +42,7 @@ export const SETTINGS = {
   soundOn: { owner: 'family', initial: true },
   defaultTimes: { owner: 'family', initial: STARTER_TIMES },
   tipsMade: { owner: 'family', initial: 0 },
+  knowsCountedFrom: { owner: 'family', initial: {} },
   gate: { owner: 'device', initial: CLEAN_RECORD },
   pin: { owner: 'device', initial: null },
   pinOffered: { owner: 'device', initial: false },

@@ -1,10 +1,22 @@
 import { describeClockTime } from '../day';
 import type { PlannedTask } from '../routines/due';
+import type { Routine } from '../routines/routine';
 import { isFinished, progressOf, type Run } from '../runs/run';
-import { closedAs, hasBegun, lastDoneAt, type RunRecord } from '../runs/run-record';
+import { closedAs, hasBegun, keptFor, lastDoneAt, type RunRecord } from '../runs/run-record';
+import { canUnmark } from '../runs/we-did-this';
 import { t } from '../words';
 
 export type TaskAction = 'doAgain' | 'letGo' | 'putBack';
+
+/** One routine on one day, as Today and Yesterday list it. */
+export interface RoutineEntry {
+  readonly routine: Routine;
+  readonly run: Run;
+  readonly summary: string;
+  readonly tasks: readonly TaskRow[];
+  /** What "We did this" marks for the whole routine. */
+  readonly markable: readonly PlannedTask[];
+}
 
 /** A task as a grown-up sees it in Today or Yesterday. */
 export interface TaskRow {
@@ -14,6 +26,8 @@ export interface TaskRow {
   /** Like "Skipped at 07:31 · Done at 07:40". */
   readonly story: string;
   readonly action: TaskAction | null;
+  /** What a tap on its circle does. */
+  readonly tick: 'mark' | 'unmark' | null;
 }
 
 /**
@@ -40,21 +54,31 @@ export function taskRows(
       const { skipped, skippedAt } = closed ?? run.tasks.find((task) => task.id === id) ?? {};
       const events = [
         skippedAt ? t('Skipped at {time}', { time: describeClockTime(skippedAt) }) : skipped && t('Skipped'),
-        closed?.outcome === 'done' && t('Done at {time}', { time: describeClockTime(closed.closedAt) }),
+        closed?.outcome === 'done' &&
+          (closed.away
+            ? t('Done away from the app')
+            : t('Done at {time}', { time: describeClockTime(closed.closedAt) })),
         closed?.repeatedAt && t('Done again at {time}', { time: describeClockTime(closed.repeatedAt) }),
         closed?.outcome === 'letGo' && (when === 'today' ? t('Let go for today') : t('Let go')),
         waiting && (when === 'yesterday' ? t('Not done') : closed ? t('To do again') : t('To do')),
+        !closed && keptFor(run, id) && t('Its stars are kept'),
         waiting?.withGrownUp && t('With a grown-up'),
       ];
       const state = waiting ? 'toDo' : closed?.outcome === 'done' ? 'done' : 'letGo';
-      return { id, title, state, story: events.filter(Boolean).join(' · '), action: null };
+      const tick = !closed ? 'mark' : state === 'done' && canUnmark(run, id) ? 'unmark' : null;
+      return { id, title, state, story: events.filter(Boolean).join(' · '), action: null, tick };
     });
 }
 
 /** How far a run that has begun has got. */
 export function describeProgress(run: Run): string {
   const { done, total } = progressOf(run);
-  if (isFinished(run)) return t('Finished at {time}', { time: describeClockTime(lastDoneAt(run)) });
+  if (isFinished(run)) {
+    const at = lastDoneAt(run);
+    // A mark's time is not when the task was done.
+    const isMark = run.closed.some(({ away, closedAt }) => away && closedAt === at);
+    return isMark ? t('Finished') : t('Finished at {time}', { time: describeClockTime(at) });
+  }
   if (run.cutShort && done === total) return t('{done} done before the day off', { done });
   return t('{done} of {total} done', { done, total });
 }

@@ -13,7 +13,7 @@ import { Copies } from '../../../helpers/routines/copies';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import type { Child } from '../../../models/children/child';
-import { type CopyMode, namesakeIn } from '../../../models/routines/copy';
+import { type CopyMode, counterpartIn, namesakeIn } from '../../../models/routines/copy';
 import { isEmpty, type RoutineKey } from '../../../models/routines/routine';
 import type { TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';
@@ -27,7 +27,7 @@ export interface TaskOnScreen {
   readonly details: () => Promise<TaskDetails | null>;
 }
 
-/** Copies to a sibling's routine with the same id. An only child has no such button. */
+/** Copies to a sibling's routine. An only child has no such button. */
 @Component({
   selector: 'app-copy-button',
   imports: [AvatarView],
@@ -59,7 +59,8 @@ export class CopyButton {
           .all()
           .filter(({ id }) => id !== this.routineKey().childId)
           .map((child) => {
-            const tasks = this.routines.find({ ...this.routineKey(), childId: child.id })?.tasks ?? [];
+            const tasks =
+              counterpartIn(this.routines.of(child.id), this.routines.get(this.routineKey()))?.tasks ?? [];
             const task = this.task();
             return { child, count: tasks.length, namesake: task && namesakeIn(tasks, task.title()) };
           }),

@@ -49,7 +49,8 @@
     <div>
       <span
         >{{ t('Lettering') }}
-        <small>{{ t('Andika by SIL International. SIL Open Font License 1.1.') }}</small></span
+        <small>{{ t('Andika by SIL International. SIL Open Font License 1.1.') }}</small>
+        <small>{{ t('Barlow by the Barlow Project Authors. SIL Open Font License 1.1.') }}</small></span
       >
     </div>
   </div>

@@ -38,10 +38,42 @@ h2 {
 }
 
 button.pill {
+  margin-inline-start: 8px;
   padding-inline: 14px;
   border-radius: 12px;
   background: var(--accent);
   color: var(--on-accent);
+}
+
+.tick {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  margin-inline: -4px 10px;
+  padding: 0;
+  border-radius: 50%;
+  background: none;
+}
+
+.tick[data-pressed] {
+  background: var(--line);
+}
+
+.all {
+  display: flex;
+  align-items: center;
+  gap: 23px;
+  width: 100%;
+  padding-inline: 23px;
+  border-top: 1px solid var(--line);
+  text-align: start;
+}
+
+.all app-icon {
+  flex: none;
+  font-size: 18px;
 }
 
 .mark {
@@ -49,7 +81,7 @@ button.pill {
   place-items: center;
   width: 24px;
   height: 24px;
-  margin-inline: 6px 20px;
+
   border: 2px solid var(--soft);
   border-radius: 50%;
   color: transparent;

@@ -1,81 +1,43 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
-import type { Routine } from '../../../models/routines/routine';
-import type { TaskRow } from '../../../models/today/task-rows';
-import type { RoutineToday } from '../../../models/today/today';
+import type { RoutineEntry, TaskRow } from '../../../models/today/task-rows';
+import type { RoutineAction } from '../../../models/today/today';
 import { msg, t } from '../../../models/words';
-import { ART } from '../../art';
 import { Icon } from '../../icon';
+import { PictureView } from '../../picture';
 
 const LABELS = {
   startNow: msg('Start now'),
+  another: msg('Start now'),
+  startAgain: msg('Start again'),
   doAgain: msg('Do again'),
   letGo: msg('Not today'),
   putBack: msg('Put back'),
+  weDidThis: msg('We did this'),
 };
 
 /** One routine's day, with its tasks and what a grown-up can do about them. */
 @Component({
   selector: 'app-routine-card',
-  imports: [Icon],
+  imports: [Icon, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './routine-card.html',
   styleUrl: './routine-card.css',
-  template: `
-    @let name = routine().name;
-    <section class="card" [attr.aria-label]="name" [attr.tabindex]="isRecord() ? 0 : null">
-      <div class="row">
-        <img class="thumb" [src]="art.picture(routine().picture)" alt="" />
-        <div>
-          <h2>{{ name }}</h2>
-          <p>{{ summary() }}</p>
-        </div>
-        @if (action(); as action) {
-          <button
-            type="button"
-            class="text-button pill"
-            [attr.aria-label]="t('{action}: {what}', { action: t(labels[action]), what: name })"
-            (click)="chosen.emit()"
-          >
-            {{ t(labels[action]) }}
-          </button>
-        }
-      </div>
-      @if (tasks().length > 0) {
-        <ul>
-          @for (row of tasks(); track row.id) {
-            <li class="row" [class]="row.state">
-              <span class="mark"><app-icon [name]="row.state === 'letGo' ? 'minus' : 'done'" /></span>
-              <div>
-                <bdi>{{ row.title }}</bdi>
-                <p>{{ row.story }}</p>
-              </div>
-              @if (row.action; as action) {
-                <button
-                  type="button"
-                  class="text-button"
-                  [attr.aria-label]="t('{action}: {what}', { action: t(labels[action]), what: row.title })"
-                  (click)="taskChosen.emit(row)"
-                >
-                  {{ t(labels[action]) }}
-                </button>
-              }
-            </li>
-          }
-        </ul>
-      }
-    </section>
-  `,
 })
 export class RoutineCard {
-  readonly routine = input.required<Routine>();
-  readonly summary = input.required<string>();
-  readonly tasks = input.required<readonly TaskRow[]>();
-  readonly action = input<RoutineToday['action']>(null);
-  /** With no button on its page, the card takes the focus so that a keyboard can scroll. */
+  readonly entry = input.required<RoutineEntry>();
+  /** The last is the main one. */
+  readonly actions = input<readonly RoutineAction[]>([]);
+  /** With perhaps no button on its page, the card takes the focus so that a keyboard can scroll. */
   readonly isRecord = input(false);
-  readonly chosen = output();
+  readonly chosen = output<RoutineAction>();
   readonly taskChosen = output<TaskRow>();
+  /** A task's circle, or "We did this" for the whole routine. */
+  readonly ticked = output<TaskRow | undefined>();
 
   protected readonly t = t;
-  protected readonly art = ART;
   protected readonly labels = LABELS;
+
+  protected nameOf(action: keyof typeof LABELS, what: string): string {
+    return t('{action}: {what}', { action: t(LABELS[action]), what });
+  }
 }

@@ -4,11 +4,10 @@
 <ion-content>
   @for (entry of entries(); track entry.routine.routineId) {
     <app-routine-card
-      [routine]="entry.routine"
-      [summary]="entry.summary"
-      [action]="entry.action"
-      [tasks]="entry.tasks"
-      (chosen)="correctRoutine(entry)"
+      [entry]="entry"
+      [actions]="entry.actions"
+      (chosen)="correctRoutine(entry, $event)"
+      (ticked)="tick(entry, $event)"
       (taskChosen)="correctTask(entry, $event)"
     />
   } @empty {
@@ -17,7 +16,7 @@
   <p class="note">
     {{
       t(
-        'Start now opens a routine whatever the time. Do again earns no second star, and takes none back. Not today lets a task go, with no mark against your child.'
+        'Start now opens a routine whatever the time. Do again earns no second star, and takes none back. Not today lets a task go, with no mark against your child. We did this, or a tick in a circle, gives the stars for what was done away from the app.'
       )
     }}
   </p>

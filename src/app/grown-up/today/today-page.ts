@@ -7,7 +7,7 @@ import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Today } from '../../../helpers/today/today';
 import type { Task } from '../../../models/routines/task';
 import type { TaskRow } from '../../../models/today/task-rows';
-import { repeatWarning, type RoutineToday } from '../../../models/today/today';
+import { repeatWarning, type RoutineAction, type RoutineToday } from '../../../models/today/today';
 import { t } from '../../../models/words';
 import { injectLeaveFor } from '../../leave-for';
 import { childUrl, GROWN_UP_HOME } from '../../links';
@@ -16,6 +16,7 @@ import { yesterdayUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { RoutineCard } from './routine-card';
+import { injectWeDidThis } from './we-did-this';
 
 @Component({
   selector: 'app-today-page',
@@ -34,12 +35,15 @@ export class TodayPage {
   protected readonly entries = computed(() => this.today.of(this.childId));
   protected readonly saving = new TapGuardedSave();
 
+  protected readonly tick = injectWeDidThis(this.saving);
   protected readonly yesterdayUrl = yesterdayUrl(this.childId);
   protected readonly homeUrl = GROWN_UP_HOME;
 
-  protected async correctRoutine(entry: RoutineToday): Promise<void> {
-    if (entry.action === 'doAgain') await this.doAgain(entry, entry.routine.tasks);
-    else if (await this.saving.run(this.today.startNow(entry))) this.leaveFor(childUrl(this.childId));
+  protected async correctRoutine(entry: RoutineToday, action: RoutineAction): Promise<void> {
+    if (action === 'doAgain') return this.doAgain(entry, entry.routine.tasks);
+    if (action !== 'startNow' && !(await this.mayRepeat(entry, entry.routine.tasks))) return;
+    const starting = action === 'startNow' ? this.today.startNow(entry) : this.today.startAgain(entry);
+    if (await this.saving.run(starting)) this.leaveFor(childUrl(this.childId));
   }
 
   protected async correctTask(entry: RoutineToday, { id, action }: TaskRow): Promise<void> {
@@ -52,12 +56,13 @@ export class TodayPage {
   }
 
   private async doAgain(entry: RoutineToday, tasks: readonly Task[]): Promise<void> {
-    const message = repeatWarning(entry.run, tasks);
-    if (
-      message &&
-      !(await this.confirm({ header: t('Do it again?'), message, no: t('Cancel'), yes: t('Do again') }))
-    )
-      return;
-    await this.saving.run(this.today.doAgain(entry, tasks));
+    if (await this.mayRepeat(entry, tasks)) await this.saving.run(this.today.doAgain(entry, tasks));
+  }
+
+  private async mayRepeat({ run }: RoutineToday, tasks: readonly Task[]): Promise<boolean> {
+    const message = repeatWarning(run, tasks);
+    return (
+      !message || this.confirm({ header: t('Do it again?'), message, no: t('Cancel'), yes: t('Do again') })
+    );
   }
 }

@@ -3,12 +3,16 @@ import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { noteError } from '../../../helpers/errors';
+import { Runs } from '../../../helpers/runs/runs';
+import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Yesterdays } from '../../../helpers/today/yesterdays';
 import { describeRange } from '../../../models/days-off/days-off-form';
 import { t } from '../../../models/words';
+import { lastLoaded } from '../last-loaded';
 import { todayUrl } from '../links';
 import { PageHeader } from '../page-header';
 import { RoutineCard } from './routine-card';
+import { injectWeDidThis } from './we-did-this';
 
 /** The day before, as it was planned and done. Opening it is how a grown-up has seen what was missed. */
 @Component({
@@ -16,18 +20,18 @@ import { RoutineCard } from './routine-card';
   imports: [IonContent, PageHeader, RoutineCard],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-page-header [heading]="t('Yesterday')" [about]="about()" [backTo]="todayUrl" />
+    <app-page-header
+      [heading]="t('Yesterday')"
+      [about]="about()"
+      [backTo]="todayUrl"
+      [problem]="saving.problem()"
+    />
     <ion-content>
       @if (reading.error()) {
         <p class="problem" role="alert">{{ t('Yesterday could not be read. Go back and open it again.') }}</p>
-      } @else if (reading.value(); as entries) {
+      } @else if (shown(); as entries) {
         @for (entry of entries; track entry.routine.routineId) {
-          <app-routine-card
-            [routine]="entry.routine"
-            [summary]="entry.summary"
-            [tasks]="entry.tasks"
-            [isRecord]="true"
-          />
+          <app-routine-card [entry]="entry" [isRecord]="true" (ticked)="tick(entry, $event)" />
         } @empty {
           <p class="card">{{ t('Nothing was planned or done yesterday.') }}</p>
         }
@@ -46,7 +50,11 @@ export class YesterdayPage {
   private readonly name = inject(Children).find(this.childId)?.name ?? '';
   private readonly day = computed(() => this.yesterdays.dayOf(this.childId));
 
+  private readonly runs = inject(Runs);
+
   protected readonly t = t;
+  protected readonly saving = new TapGuardedSave();
+  protected readonly tick = injectWeDidThis(this.saving);
   protected readonly todayUrl = todayUrl(this.childId);
   protected readonly about = computed(() =>
     t('{name} · {day}', {
@@ -55,11 +63,12 @@ export class YesterdayPage {
     }),
   );
   protected readonly reading = resource({
-    params: this.day,
+    params: () => [this.day(), this.runs.of(this.childId)],
     loader: async () => {
       const entries = await this.yesterdays.of(this.childId);
       this.yesterdays.markSeen(this.childId).catch(noteError);
       return entries;
     },
   });
+  protected readonly shown = lastLoaded(this.reading);
 }

@@ -1,0 +1,24 @@
+import { inject } from '@angular/core';
+import type { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { WeDidThis } from '../../../helpers/today/we-did-this';
+import type { RoutineEntry, TaskRow } from '../../../models/today/task-rows';
+import { t } from '../../../models/words';
+import { injectGrownUpCheck } from '../grown-up-check';
+import { UndoToast } from '../undo-toast';
+
+/** Returns what a tap on a task's circle does, or without a row, on "We did this" for a whole routine. */
+export function injectWeDidThis(saving: SaveAttempt): (entry: RoutineEntry, row?: TaskRow) => Promise<void> {
+  const marks = inject(WeDidThis);
+  const check = injectGrownUpCheck();
+  const undoToast = inject(UndoToast);
+  return async ({ routine, run, markable }, row) => {
+    if (row?.tick === 'unmark') return void (await saving.run(marks.unmark(run, [row.id])));
+    const tasks = markable.filter(({ id }) => !row || id === row.id);
+    const ids = tasks.map(({ id }) => id);
+    if (tasks.some(({ withGrownUp }) => withGrownUp) && !(await check())) return;
+    if ((await saving.run(marks.mark(run, ids))) && !row)
+      await undoToast.offer(t('{name} is marked as done.', { name: routine.name }), () =>
+        marks.unmark(run, ids),
+      );
+  };
+}

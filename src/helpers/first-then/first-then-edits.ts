@@ -1,0 +1,53 @@
+import { inject, Injectable } from '@angular/core';
+import type { Look } from '../../models/media/media';
+import { pauseForBreak } from '../../models/runs/run';
+import { type Change, Database } from '../database/database';
+import { sql, type Statement, upsert } from '../database/sql';
+import { Routines } from '../routines/routines';
+import { Runs } from '../runs/runs';
+import { FirstThens } from './first-thens';
+
+@Injectable({ providedIn: 'root' })
+export class FirstThenEdits {
+  private readonly database = inject(Database);
+  private readonly firstThens = inject(FirstThens);
+  private readonly routines = inject(Routines);
+  private readonly runs = inject(Runs);
+
+  /** Takes the place of any that the child has. Their timer waits, as it does for Calm Corner. */
+  begin(childId: string, first: Look, second: Look): Promise<void> {
+    return this.database.commit(async (query) => [
+      this.change(
+        upsert(
+          'first_then',
+          { child_id: childId },
+          {
+            day: this.routines.todayOf(childId),
+            first_picture: first.picture,
+            first_photo: first.photo,
+            then_picture: second.picture,
+            then_photo: second.photo,
+            first_done: 0,
+          },
+        ),
+      ),
+      ...(await this.runs.plan(query, (run) => run.childId === childId, pauseForBreak)),
+    ]);
+  }
+
+  finishFirst(childId: string): Promise<void> {
+    return this.database.commit(() => [
+      this.change(sql('UPDATE first_then SET first_done = 1 WHERE child_id = ?;', childId)),
+    ]);
+  }
+
+  end(childId: string): Promise<void> {
+    return this.database.commit(() => [
+      this.change(sql('DELETE FROM first_then WHERE child_id = ?;', childId)),
+    ]);
+  }
+
+  private change(statement: Statement): Change {
+    return { statements: [statement], show: (query) => this.firstThens.load(query) };
+  }
+}

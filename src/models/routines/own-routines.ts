@@ -1,0 +1,111 @@
+import type { Look } from '../media/media';
+import { refuseAny } from '../refusal';
+import { savedTitle } from '../saved-title';
+import { sameWords, textProblem } from '../text';
+import { t } from '../words';
+import { MAX_ROUTINES, type Routine, type RoutineDetails, type RoutineKey } from './routine';
+import { withSchedule } from './routine-edits';
+import { type Schedule, SCHOOL_DAYS, windowOf } from './schedule';
+import type { TaskDetails } from './task';
+
+// Adding, renaming and deleting a routine beyond the standard three. `routines` are the child's, less deleted ones.
+
+export const MAX_ROUTINE_NAME_LENGTH = 30;
+
+export type NameAndLook = Pick<RoutineDetails, 'name' | 'nameKey'> & Look;
+
+export interface NewRoutine extends NameAndLook {
+  readonly schedule: Schedule;
+  readonly tasks: readonly TaskDetails[];
+}
+
+export const BLANK_ROUTINE: NewRoutine = {
+  name: '',
+  nameKey: null,
+  picture: 'star',
+  photo: null,
+  schedule: {
+    enabled: true,
+    startTime: '16:30',
+    endTime: '17:00',
+    weekdays: SCHOOL_DAYS,
+    otherTimes: null,
+    showTimeLeft: false,
+    byHand: false,
+    remind: false,
+  },
+  tasks: [],
+};
+
+export function routineNamed(routines: readonly Routine[], name: string): Routine | undefined {
+  return routines.find((routine) => sameWords(routine.name, name));
+}
+
+export function roomForRoutineProblem(routines: readonly Routine[]): string | null {
+  return routines.length < MAX_ROUTINES
+    ? null
+    : t('A child can have up to {max} routines. Delete one to add another.', { max: MAX_ROUTINES });
+}
+
+/** Why there cannot be a routine of this name beside the `others`. */
+export function routineNameProblem(typed: string, others: readonly Routine[]): string | null {
+  const problem =
+    roomForRoutineProblem(others) ??
+    textProblem(typed, MAX_ROUTINE_NAME_LENGTH, {
+      blank: t('Enter a name.'),
+      tooLong: t('This name is too long. Use at most {max} characters.', { max: MAX_ROUTINE_NAME_LENGTH }),
+    });
+  const namesake = problem ? undefined : routineNamed(others, typed);
+  return namesake ? t('There is already a routine called “{name}”.', { name: namesake.name }) : problem;
+}
+
+export function othersThan({ routineId }: RoutineKey, routines: readonly Routine[]): Routine[] {
+  return routines.filter((routine) => routine.routineId !== routineId);
+}
+
+export function withNameAndLook(
+  routine: Routine,
+  { name, nameKey, picture, photo }: NameAndLook,
+  routines: readonly Routine[],
+): Routine {
+  refuseAny(routineNameProblem(name, othersThan(routine, routines)));
+  const { title, titleKey } = savedTitle({ title: name, titleKey: nameKey });
+  return { ...routine, name: title, nameKey: titleKey, picture, photo };
+}
+
+export function addedRoutine(
+  key: RoutineKey,
+  details: NewRoutine,
+  routines: readonly Routine[],
+  newId: () => string,
+): Routine {
+  const routine: Routine = {
+    ...details,
+    ...key,
+    tint: null,
+    position: Math.max(...routines.map(({ position }) => position)) + 1,
+    startsDay: false,
+    deleted: false,
+    tasks: details.tasks.map((task) => ({ ...task, id: newId() })),
+    daysOff: [],
+  };
+  return withSchedule(withNameAndLook(routine, details, routines), details.schedule);
+}
+
+/** All that history needs of a routine. It is never offered, and holds no file. */
+export function asDeleted(routine: Routine): Routine {
+  return {
+    ...routine,
+    deleted: true,
+    photo: null,
+    tasks: [],
+    schedule: { ...routine.schedule, enabled: false },
+  };
+}
+
+/** As grown-ups see them listed: by the clock, then those that are started by hand. */
+export function inDayOrder(routines: readonly Routine[]): Routine[] {
+  const start = ({ schedule, startsDay }: Routine): number =>
+    schedule.byHand ? Number.MAX_SAFE_INTEGER : windowOf(schedule, startsDay).start;
+  return routines.toSorted((a, b) => start(a) - start(b));
+}
