@@ -122,7 +122,7 @@
 
 /* The plate is a dial: a smaller picture, with a timer's digits under it. */
 .older .screen app-cue .frame {
-  --most: min(56cqw, 380px);
+  --cap: min(58cqw, 380px);
 }
 
 .older .screen app-cue .plate {

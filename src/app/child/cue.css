@@ -1,6 +1,6 @@
 .frame {
   /* The third term keeps the plate clear of the controls in the corners. */
-  --size: min(92cqw, 100cqh, 71cqw + 71cqh - var(--control) * 2.25, var(--most, 620px));
+  --size: min(92cqw, 100cqh, 71cqw + 71cqh - var(--control) * 2.25, var(--most, 620px), var(--cap, 620px));
   --frame-width: min(100cqw, var(--size) + 140px);
   --frame-height: min(100cqh, var(--size) + 56px);
   position: relative;

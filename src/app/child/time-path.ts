@@ -7,14 +7,17 @@ import type { RunKey } from '../../models/runs/run-record';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 
-/** "Show the time left": the buddy strolls along a path to a door. It takes no room while that is off. */
+/** "Show the time left": the buddy strolls along a path to a door, or a bar shortens. It takes no room while that is off. */
 @Component({
   selector: 'app-time-path',
   imports: [BuddyFigure],
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: './time-path.css',
   template: `
-    @if (walk(); as walk) {
+    @let walk = this.walk();
+    @if (walk && child().isOlder) {
+      <p [style.--share]="walk.share">{{ isDrawn() ? describeWalk(walk, true) : '' }}</p>
+    } @else if (walk) {
       <div
         class="path"
         role="img"

@@ -25,9 +25,10 @@ export function walkOf({ tint, state, window, minute }: Offer): Walk | null {
   return { ...walk, phase: left > NEARLY_MINUTES ? 'walking' : 'nearly' };
 }
 
-export function describeWalk({ phase, minutesLeft: left, tint }: Walk): string {
-  if (phase === 'arrived') return t('Waiting at the door');
+export function describeWalk({ phase, minutesLeft: left, tint }: Walk, isOlder = false): string {
+  if (phase === 'arrived') return isOlder ? t('Finish when ready') : t('Waiting at the door');
   if (phase !== 'play') return t('{left, plural, one {# minute left} other {# minutes left}}', { left });
+  if (isOlder) return t('Free time: {left, plural, one {# minute} other {# minutes}}', { left });
   return tint === 'bedtime'
     ? t('Quiet play time: {left, plural, one {# minute} other {# minutes}}', { left })
     : t('Play time: {left, plural, one {# minute} other {# minutes}}', { left });

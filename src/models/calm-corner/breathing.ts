@@ -12,6 +12,8 @@ export interface Breath {
   readonly cyclesDone: number;
   /** How full the lungs are, from 0 to 1, when this second ends. */
   readonly fullness: number;
+  /** The seconds left of this phase, counting this one. */
+  readonly count: number;
 }
 
 export function clampCycles(cycles: number): number {
@@ -21,9 +23,13 @@ export function clampCycles(cycles: number): number {
 /** `second` counts whole seconds from 0. */
 export function breathAt(second: number, cycles: number): Breath {
   const cyclesDone = Math.floor(second / CYCLE_SECONDS);
-  if (cyclesDone >= cycles) return { phase: 'finished', cyclesDone: cycles, fullness: 0 };
+  if (cyclesDone >= cycles) return { phase: 'finished', cyclesDone: cycles, fullness: 0, count: 0 };
   const into = second % CYCLE_SECONDS;
-  if (into < PHASE_SECONDS.in) return { phase: 'in', cyclesDone, fullness: (into + 1) / PHASE_SECONDS.in };
-  if (into < PHASE_SECONDS.in + PHASE_SECONDS.hold) return { phase: 'hold', cyclesDone, fullness: 1 };
-  return { phase: 'out', cyclesDone, fullness: (CYCLE_SECONDS - into - 1) / PHASE_SECONDS.out };
+  const untilFull = PHASE_SECONDS.in - into;
+  if (untilFull > 0)
+    return { phase: 'in', cyclesDone, fullness: (into + 1) / PHASE_SECONDS.in, count: untilFull };
+  if (untilFull + PHASE_SECONDS.hold > 0)
+    return { phase: 'hold', cyclesDone, fullness: 1, count: untilFull + PHASE_SECONDS.hold };
+  const count = CYCLE_SECONDS - into;
+  return { phase: 'out', cyclesDone, fullness: (count - 1) / PHASE_SECONDS.out, count };
 }

@@ -45,6 +45,11 @@ export interface Child extends ChildDetails {
   readonly id: string;
 }
 
+/** The Older look has none. The one chosen is kept, for a change back. */
+export function buddyOf({ buddy, isOlder }: ChildDetails): Buddy | null {
+  return isOlder ? null : buddy;
+}
+
 export function nameProblem(typed: string): string | null {
   return textProblem(typed, MAX_NAME_LENGTH, {
     blank: t('Enter a name.'),

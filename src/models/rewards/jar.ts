@@ -34,17 +34,21 @@ export function levelOf({ goal, stars }: Jar): number {
   return stars >= goal.cost ? 1 : LOWEST_LEVEL + ((HIGHEST_UNFILLED - LOWEST_LEVEL) * stars) / goal.cost;
 }
 
-export function describeLevel({ goal, stars }: Jar): string {
+export function describeLevel({ goal, stars }: Jar, isOlder = false): string {
   if (!goal) return t('Pick your reward');
   const share = stars / goal.cost;
+  if (isOlder)
+    return share >= 1
+      ? t('Goal reached. Tell an adult.')
+      : t('{percent}% of the way', { percent: Math.max(0, Math.floor((100 * stars) / goal.cost)) });
   if (share >= 1) return t('Your jar is full! Show a grown-up.');
   if (share >= 0.75) return t('Your jar is nearly full!');
   if (share >= 0.4) return t('Your jar is filling up!');
   return share > 0 ? t('Your jar has started to fill!') : t('Your stars will fill the jar!');
 }
 
-export function labelOfJar(jar: Jar): string {
-  const level = describeLevel(jar);
+export function labelOfJar(jar: Jar, isOlder = false): string {
+  const level = describeLevel(jar, isOlder);
   return jar.goal
     ? t('Reward jar: {goal}. {level}', { goal: jar.goal.title, level })
     : t('Reward jar: {level}', { level });
@@ -59,6 +63,6 @@ export function phraseOfReward({ title, titleKey }: Titled): Phrase {
   return { text: title, typed: titleKey === null };
 }
 
-export function phrasesOfJar(jar: Jar): Phrase[] {
-  return [...(jar.goal ? [phraseOfReward(jar.goal)] : []), ...appPhrases(describeLevel(jar))];
+export function phrasesOfJar(jar: Jar, isOlder: boolean): Phrase[] {
+  return [...(jar.goal ? [phraseOfReward(jar.goal)] : []), ...appPhrases(describeLevel(jar, isOlder))];
 }

@@ -1,6 +1,7 @@
 import type { Picture } from '../pictures/picture';
 import { suppliedTitle, type TitleKey } from '../supplied-title';
 import { isEmpty, type Routine } from './routine';
+import { SCHOOL_DAYS } from './schedule';
 import { isStandardId, type StandardId } from './standard-routines';
 import { NEW_STEP, NEW_TASK, type Step, type TaskDetails } from './task';
 
@@ -12,7 +13,9 @@ function step(picture: Picture, key: TitleKey = picture): Step {
   return { ...NEW_STEP, id: key, picture, text: suppliedTitle(key).title, textKey: key };
 }
 
-const STARTER_TASKS: Readonly<Record<StandardId, () => TaskDetails[]>> = {
+type Starters = Readonly<Record<StandardId, () => TaskDetails[]>>;
+
+const YOUNGER_STARTERS: Starters = {
   morning: () => [
     pictured('toilet'),
     pictured('shirt', {
@@ -38,12 +41,40 @@ const STARTER_TASKS: Readonly<Record<StandardId, () => TaskDetails[]>> = {
   ],
 };
 
+const OLDER_STARTERS: Starters = {
+  morning: () => [
+    pictured('make-bed'),
+    pictured('shirt'),
+    pictured('breakfast'),
+    pictured('toothbrush', { timerSeconds: 120 }),
+    pictured('backpack', {
+      stars: 2,
+      weekdays: SCHOOL_DAYS,
+      steps: [step('books', 'step-books'), step('lunchbox'), step('water-bottle')],
+    }),
+  ],
+  afterSchool: () => [
+    pictured('unpack-bag'),
+    pictured('snack'),
+    pictured('pencil', { stars: 2, timerSeconds: 1200 }),
+    pictured('table'),
+  ],
+  bedtime: () => [
+    pictured('hanger', { stars: 2, ...suppliedTitle('clothes-ready') }),
+    pictured('shower'),
+    pictured('toothbrush', { timerSeconds: 120 }),
+    pictured('books', { timerSeconds: 900, ...suppliedTitle('read') }),
+    pictured('light'),
+  ],
+};
+
 export function canTakeStarters(routine: Routine): routine is Routine & { routineId: StandardId } {
   return isEmpty(routine) && isStandardId(routine.routineId);
 }
 
 /** Fills a standard routine that has no tasks. Times and days that a grown-up has already chosen stay. */
-export function withStarterTasks(routine: Routine, newId: () => string, _isOlder = false): Routine {
+export function withStarterTasks(routine: Routine, newId: () => string, isOlder = false): Routine {
   if (!canTakeStarters(routine)) return routine;
-  return { ...routine, tasks: STARTER_TASKS[routine.routineId]().map((task) => ({ ...task, id: newId() })) };
+  const tasks = (isOlder ? OLDER_STARTERS : YOUNGER_STARTERS)[routine.routineId]();
+  return { ...routine, tasks: tasks.map((task) => ({ ...task, id: newId() })) };
 }

@@ -73,6 +73,32 @@ app-dots {
   opacity: 0.4;
 }
 
+:host-context(.older) .stage > * {
+  --size: min(80cqw, 98cqh, 480px);
+}
+
+:host-context(.older) .full {
+  border: 2px solid var(--dot);
+}
+
+:host-context(.older) .screen .breath {
+  background: var(--go);
+}
+
+:host-context(.older) .cycles {
+  --dot: inherit;
+}
+
+:host-context(.older) .stage .again {
+  translate: calc(var(--size) * 0.4) calc(var(--size) / 2 - var(--control) / 2);
+}
+
+.count {
+  z-index: 1;
+  color: #fff;
+  font-size: calc(var(--size) * 0.22);
+}
+
 @keyframes first-breath {
   from {
     scale: 0.48;

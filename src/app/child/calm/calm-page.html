@@ -29,7 +29,13 @@
     <div class="stage">
       <div class="full"></div>
       <div class="breath" [style.--fullness]="breath().fullness"></div>
-      <app-buddy [buddy]="child().buddy" [pose]="phase() === 'finished' ? 'wait' : 'rest'" />
+      @if (!child().isOlder) {
+        <app-buddy [buddy]="child().buddy" [pose]="phase() === 'finished' ? 'wait' : 'rest'" />
+      } @else if (breath().count; as count) {
+        <span class="count" aria-hidden="true">{{ count }}</span>
+      } @else {
+        <app-icon class="count" name="done" />
+      }
       @if (phase() === 'finished') {
         <button
           type="button"

@@ -72,7 +72,9 @@ export class CalmPage implements ChildPage {
   protected readonly breath = computed(() => breathAt(this.stopwatch.seconds(), this.cycles()));
   protected readonly phase = computed(() => this.breath().phase);
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
-  protected readonly words = computed(() => t(WORDS[this.phase()]));
+  protected readonly words = computed(() =>
+    this.child().isOlder && this.phase() === 'finished' ? t('Finished') : t(WORDS[this.phase()]),
+  );
   protected readonly min = MIN_CYCLES;
   protected readonly max = MAX_CYCLES;
 

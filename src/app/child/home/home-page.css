@@ -107,7 +107,7 @@ li {
   min-width: min-content;
   min-height: calc(var(--control) + 4px);
   padding: 3px;
-  border-radius: 22px;
+  border-radius: var(--tile-radius);
   font-size: clamp(0.95rem, 4vmin, 1.5rem);
   overflow-wrap: normal;
 }
@@ -115,6 +115,19 @@ li {
 li .tile {
   flex-flow: column;
   font-size: clamp(0.75rem, 3.4vmin, 1.15rem);
+}
+
+/* A name that was typed takes an equal share of the row and two lines, however long it is. */
+.typed-name bdi {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  width: 5em;
+  min-width: 100%;
+  margin-bottom: -0.15em;
+  padding-bottom: 0.15em;
+  overflow: hidden;
+  text-overflow: ellipsis;
 }
 
 .panel:not(.starting) .places .tile {
@@ -157,8 +170,12 @@ li .tile {
   background: #6f6a94;
 }
 
-.other:not(.resting) {
+.other:not(.resting, [data-pressed]) {
   background: var(--surface);
+}
+
+/* Beside Start, an outline would be a second call to action. */
+.panel:not(.starting) .other:not(.resting) {
   box-shadow: inset 0 0 0 3px var(--go);
 }
 
@@ -217,5 +234,34 @@ div[role='status'] {
 
   .starting .tile > :first-child {
     --control: 54px;
+  }
+
+  /* Five are too many for one row, so the garden goes up beside Start. */
+  .screen .starting.crowded {
+    flex-flow: row wrap;
+    place-content: center;
+    column-gap: 4px;
+  }
+
+  .starting.crowded > :first-child {
+    width: 100%;
+  }
+
+  .starting.crowded :is(.tiles, .places) {
+    display: contents;
+  }
+
+  .screen .starting.crowded .big {
+    flex: 99 1 calc(100% - 76px);
+    max-width: none;
+  }
+
+  .starting.crowded .places .tile {
+    flex: 1 0 64px;
+  }
+
+  .starting.crowded ul {
+    flex: 3 0 200px;
+    flex-wrap: wrap;
   }
 }

@@ -13,7 +13,7 @@
   <div class="spread">
     <div class="scene">
       @if (task) {
-        <app-cue [look]="lookOf(task, task.step)" [buddy]="walking() ? null : child().buddy" pose="wait">
+        <app-cue [look]="lookOf(task, task.step)" [buddy]="walking() ? null : buddy()" pose="wait">
           @let left = glance().timerLeft;
           @if (left !== null) {
             <app-timer-ring
@@ -21,21 +21,30 @@
               [attr.aria-label]="left ? t('Timer running') : t('Time’s up')"
               [left]="left"
             />
+            @if (isOlder()) {
+              <span class="digits" role="timer">{{ digitsOf(task) }}</span>
+            }
           }
         </app-cue>
-      } @else {
+      } @else if (buddy(); as buddy) {
         <div class="stage" [class.waiting]="lead.state === 'later'">
           @if (lead.state === 'later') {
             <app-wait-sky [offer]="lead.offer" />
           }
           <app-buddy
-            [buddy]="child().buddy"
+            [buddy]="buddy"
             [pose]="lead.state === 'done' ? 'cheer' : lead.state === 'later' ? 'rest' : 'wait'"
           />
           @if (lead.state === 'done') {
             <app-icon class="medal" name="star" />
           }
         </div>
+      } @else if (lead.state === 'later') {
+        <app-cue [look]="lead.offer.routine" [buddy]="null" pose="rest">
+          <app-timer-ring [left]="1 - waitFor(lead.offer).share" />
+        </app-cue>
+      } @else {
+        <div class="stage"><app-icon class="sign" [name]="lead.offer ? 'done' : 'list'" /></div>
       }
       @if (walking(); as key) {
         <app-time-path [child]="child()" [key]="key" />
@@ -43,16 +52,15 @@
       <app-jar-button [child]="child()" />
     </div>
 
-    <div class="panel" [class.starting]="lead.state === 'start'">
+    <div class="panel" [class.starting]="lead.state === 'start'" [class.crowded]="others().length > 2">
       @if (lead.offer; as offer) {
         <div>
           <h1 class="routine">
-            <app-picture [look]="offer.routine" />{{
+            <app-picture [look]="offer.routine" /><bdi>{{
               lead.state === 'later' ? describeStart(offer) : offer.routine.name
-            }}
+            }}</bdi>
           </h1>
-          @let title = lead.state === 'later' ? t('Later') : (task?.title ?? t('All done'));
-          <p class="title" [appFittedText]="title">{{ title }}</p>
+          <p class="title" [appFittedText]="title()">{{ title() }}</p>
         </div>
         @if (lead.state === 'start') {
           <button type="button" class="big" (click)="start(offer)">
@@ -60,7 +68,7 @@
           </button>
         }
       } @else {
-        <h1 class="bubble raised">{{ t(noRoutine) }}</h1>
+        <h1 class="bubble raised">{{ describeNoRoutine(isOlder()) }}</h1>
       }
 
       <div class="tiles">
@@ -75,15 +83,14 @@
         @if (others().length > 0) {
           <ul [attr.aria-label]="t('Other routines')">
             @for (other of others(); track other.routineId + other.day) {
-              <li>
+              <li [class.typed-name]="!other.routine.nameKey">
                 @let name = other.routine.name;
                 @if (other.state === 'done') {
                   <p class="tile finished">
-                    <span class="badged"
-                      ><app-picture role="img" [attr.aria-label]="name" [look]="other.routine" /><app-icon
-                        name="done"
+                    <span class="badged" role="img" [attr.aria-label]="isOlder() ? t('Finished') : name"
+                      ><app-picture [look]="other.routine" /><app-icon name="done"
                     /></span>
-                    {{ t('All done') }}
+                    <bdi>{{ isOlder() ? name : t('All done') }}</bdi>
                   </p>
                 } @else {
                   @let open = other.state === 'open';
@@ -91,13 +98,14 @@
                     type="button"
                     class="tile other"
                     [class.resting]="!open"
-                    [attr.aria-label]="open ? t('Start {name}', { name }) : t('{name} is resting', { name })"
+                    [attr.aria-label]="labelOfOther(other, isOlder())"
                     (click)="open ? start(other) : explain(other)"
                   >
                     <span class="badged"
-                      ><app-picture [look]="other.routine" /><app-icon [name]="open ? 'play' : 'sleep'"
+                      ><app-picture [look]="other.routine" /><app-icon
+                        [name]="open ? 'play' : isOlder() ? 'clock' : 'sleep'"
                     /></span>
-                    {{ name }}
+                    <bdi>{{ name }}</bdi>
                   </button>
                 }
               </li>

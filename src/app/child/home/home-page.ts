@@ -15,18 +15,21 @@ import { Agendas } from '../../../helpers/agenda/agendas';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
 import { Speech } from '../../../helpers/speech/speech';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
+import { describeStart, othersOf, waitFor } from '../../../models/agenda/agenda';
 import {
-  describeStart,
+  describeNoRoutine,
   kindWordFor,
-  NO_ROUTINE,
-  othersOf,
+  labelOfOther,
   phrasesOfLead,
-} from '../../../models/agenda/agenda';
+  titleOfLead,
+} from '../../../models/agenda/lead-words';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Offer } from '../../../models/agenda/offer';
-import type { Child } from '../../../models/children/child';
+import { buddyOf, type Child } from '../../../models/children/child';
 import { lookOf } from '../../../models/routines/task';
-import { sameRun } from '../../../models/runs/run-record';
+import { timerLength } from '../../../models/runs/run';
+import { type QueuedTask, sameRun } from '../../../models/runs/run-record';
+import { describeTimeLeft, timeLeft } from '../../../models/runs/timer';
 import { appPhrases } from '../../../models/speech/phrase';
 import { t } from '../../../models/words';
 import { BuddyFigure } from '../../buddy-figure';
@@ -92,7 +95,15 @@ export class HomePage implements ChildPage {
   });
   protected readonly kindWord = signal<string | null>(null);
 
-  protected readonly noRoutine = NO_ROUTINE;
+  protected readonly isOlder = computed(() => this.child().isOlder);
+  protected readonly buddy = computed(() => buddyOf(this.child()));
+  protected readonly title = computed(() =>
+    titleOfLead(this.agenda().lead, this.isOlder(), this.agenda().now),
+  );
+
+  protected readonly describeNoRoutine = describeNoRoutine;
+  protected readonly labelOfOther = labelOfOther;
+  protected readonly waitFor = waitFor;
   protected readonly describeStart = describeStart;
   protected readonly lookOf = lookOf;
   private kindWordTimeout?: number;
@@ -102,8 +113,9 @@ export class HomePage implements ChildPage {
       const { lead, offers } = this.agenda();
       return [lead.state, lead.offer?.routineId, ...offers.map(({ day, state }) => day + state)].join();
     });
+    const phrases = computed(() => phrasesOfLead(this.agenda().lead, this.isOlder()));
     const words = computed(() =>
-      phrasesOfLead(this.agenda().lead)
+      phrases()
         .map(({ text }) => text)
         .join(),
     );
@@ -112,7 +124,7 @@ export class HomePage implements ChildPage {
       if (!isDrawn()) return;
       words();
       untracked(() => {
-        if (this.shell.staysOnPage()) this.speech.announce(this.child(), phrasesOfLead(this.agenda().lead));
+        if (this.shell.staysOnPage()) this.speech.announce(this.child(), phrases());
       });
     });
     inject(DestroyRef).onDestroy(() => clearTimeout(this.kindWordTimeout));
@@ -129,8 +141,12 @@ export class HomePage implements ChildPage {
     if (await this.saves.run(this.agendas.start(offer))) await this.navigation.start(offer);
   }
 
+  protected digitsOf(task: QueuedTask): string {
+    return describeTimeLeft(timeLeft(task.timer, timerLength(task), this.agenda().now));
+  }
+
   protected explain(offer: Offer): void {
-    const words = kindWordFor(offer);
+    const words = kindWordFor(offer, this.isOlder());
     this.kindWord.set(words);
     this.speech.announce(this.child(), appPhrases(words));
     clearTimeout(this.kindWordTimeout);

@@ -7,7 +7,7 @@ import { labelOfJar } from '../../../models/rewards/jar';
 import { childUrl } from '../../links';
 import { JarFigure } from './jar-figure';
 
-/** The jar on Routine Home.  */
+/** The jar on Routine Home. */
 @Component({
   selector: 'app-jar-button',
   imports: [RouterLink, JarFigure],
@@ -16,7 +16,7 @@ import { JarFigure } from './jar-figure';
     @if (jar(); as jar) {
       <button
         type="button"
-        [attr.aria-label]="isDrawn() ? labelOfJar(jar) : null"
+        [attr.aria-label]="isDrawn() ? labelOfJar(jar, child().isOlder) : null"
         [routerLink]="url() + '/jar'"
       >
         <app-jar [jar]="jar" />

@@ -96,3 +96,15 @@ bdi {
     flex: 1.7;
   }
 }
+
+:host-context(.older) app-jar {
+  width: min(42cqw, 56cqh, 15rem);
+}
+
+:host-context(.older) .goals button {
+  border-radius: var(--tile-radius);
+}
+
+:host-context(.older) .goals button[aria-pressed='true'] {
+  box-shadow: inset 0 0 0 4px var(--go);
+}

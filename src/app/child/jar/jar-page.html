@@ -4,10 +4,10 @@
       <div class="stage"><app-jar [jar]="jar" /></div>
       <div class="panel">
         <div class="words" aria-live="polite">
-          @let title = jar.goal?.title ?? describeLevel(jar);
+          @let title = jar.goal?.title ?? describeLevel(jar, child().isOlder);
           <h1 [appFittedText]="title">{{ title }}</h1>
           @if (jar.goal) {
-            <p>{{ describeLevel(jar) }}</p>
+            <p>{{ describeLevel(jar, child().isOlder) }}</p>
           }
         </div>
         @if (jar.choices.length > 1) {

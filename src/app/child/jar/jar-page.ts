@@ -94,6 +94,6 @@ export class JarPage implements ChildPage, OnInit {
 
   private announce(): void {
     const jar = this.jar();
-    if (jar) this.speech.announce(this.child(), phrasesOfJar(jar));
+    if (jar) this.speech.announce(this.child(), phrasesOfJar(jar, this.child().isOlder));
   }
 }

@@ -53,3 +53,17 @@ p {
 app-picture.photo {
   width: 100%;
 }
+
+:host-context(.older) .party {
+  --unit: min(62cqw, 86cqh, 24rem);
+}
+
+:host-context(.older) .plate {
+  inset: 0;
+  box-shadow: 0 0 0 calc(var(--unit) * 0.035) var(--star);
+  animation: none;
+}
+
+:host-context(.older) app-picture:not(.photo) {
+  width: 56%;
+}

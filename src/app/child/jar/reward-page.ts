@@ -16,7 +16,7 @@ import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { phraseOfReward } from '../../../models/rewards/jar';
 import { appPhrases } from '../../../models/speech/phrase';
-import { msg, t } from '../../../models/words';
+import { t } from '../../../models/words';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
@@ -24,8 +24,6 @@ import { ChildNavigation } from '../child-navigation';
 import type { ChildPage } from '../child-shell';
 import { StarArch } from '../complete/star-arch';
 import { FittedText } from '../fitted-text';
-
-const PRAISE = msg('You earned it!');
 
 /** Celebrates a reward that a grown-up has redeemed. It shows no stars leaving. */
 @Component({
@@ -39,14 +37,16 @@ const PRAISE = msg('You earned it!');
         <div class="spread">
           <div class="stage">
             <div class="party">
-              <app-star-arch [count]="7" />
               <div class="plate"><app-picture [look]="redemption" /></div>
-              <app-buddy [buddy]="child().buddy" pose="cheer" />
+              @if (!child().isOlder) {
+                <app-star-arch [count]="7" />
+                <app-buddy [buddy]="child().buddy" pose="cheer" />
+              }
             </div>
           </div>
           <div class="panel">
             <div>
-              <h1>{{ praise }}</h1>
+              <h1>{{ praise() }}</h1>
               <p [appFittedText]="redemption.title">{{ redemption.title }}</p>
             </div>
             <button type="button" class="big" (click)="goHome()">
@@ -68,7 +68,9 @@ export class RewardPage implements ChildPage, OnInit {
 
   protected readonly t = t;
   protected readonly tint = computed(() => this.agendas.of(this.child().id).tint);
-  protected readonly praise = t(PRAISE);
+  protected readonly praise = computed(() =>
+    this.child().isOlder ? t('You earned it') : t('You earned it!'),
+  );
   /** The one that was due when the page opened. It stays on show once it has been marked as celebrated. */
   protected readonly redemption = computed(() => {
     const { id } = this.child();
@@ -87,7 +89,7 @@ export class RewardPage implements ChildPage, OnInit {
     const redemption = this.redemption();
     if (!redemption) return;
     this.sound.play('star', this.tint());
-    this.speech.announce(this.child(), [...appPhrases(this.praise), phraseOfReward(redemption)]);
+    this.speech.announce(this.child(), [...appPhrases(this.praise()), phraseOfReward(redemption)]);
     void this.rewards.markCheered(redemption);
   }
 

@@ -6,7 +6,7 @@
   <div class="stage">
     <ul [style]="grid()" [class.scenic]="hasScenery()">
       @for (tile of tiles(); track tile.child.id) {
-        <li>
+        <li [class.older]="tile.child.isOlder">
           <button
             type="button"
             class="raised"
@@ -15,7 +15,7 @@
             [routerLink]="childUrl(tile.child.id)"
           >
             <span class="picture">
-              @if (hasScenery()) {
+              @if (hasScenery() && !tile.child.isOlder) {
                 <app-buddy [buddy]="tile.child.buddy" />
                 @if (isDrawn()) {
                   <img [src]="art.garden(tile.plant)" alt="" />

@@ -22,6 +22,7 @@ const MOST_WITH_SCENERY = 6;
   selector: 'app-picker-page',
   imports: [RouterLink, BuddyFigure, Dots, GrownUpLock, RingedAvatar],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { '[class.older]': 'allAreOlder()' },
   templateUrl: './picker-page.html',
   styleUrl: './picker-page.css',
 })
@@ -44,6 +45,7 @@ export class PickerPage {
     this.tiles().some(({ waitsForGrownUp }) => waitsForGrownUp),
   );
   protected readonly hasScenery = computed(() => this.children().length <= MOST_WITH_SCENERY);
+  protected readonly allAreOlder = computed(() => this.children().every(({ isOlder }) => isOlder));
   protected readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
   protected readonly art = ART;
   protected readonly childUrl = childUrl;

@@ -56,6 +56,18 @@ app-sibling-swap {
   inset-inline-start: 0;
 }
 
+/* One line whatever its length, so that it never crowds the task. */
+.coming {
+  width: 0;
+  min-width: 100%;
+  overflow: hidden;
+  color: var(--ink-soft);
+  font-size: clamp(0.875rem, 4.4vmin, 1.6rem);
+  line-height: 1.25;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 /* On a narrow screen the dots take a line of their own, and the stars join them to make room for a name. */
 @media (max-width: 520px) {
   .bar {

@@ -9,7 +9,9 @@
         <div class="asked-about"><app-picture [look]="task" /></div>
       </div>
       <app-gate-question strict (passed)="finish(run, task, 'grownUp')">{{
-        t('A grown-up says when “{title}” is done', { title: task.title })
+        child().isOlder
+          ? t('An adult confirms “{title}”', { title: task.title })
+          : t('A grown-up says when “{title}” is done', { title: task.title })
       }}</app-gate-question>
     } @else {
       <div class="bar">
@@ -28,13 +30,16 @@
 
       <div class="spread" [attr.data-saving]="saves.busy() || null">
         <div class="scene">
-          <app-cue
-            [look]="lookOf(task, task.step)"
-            [buddy]="buddyWalks() ? null : child().buddy"
-            [pose]="burst() ? 'cheer' : 'wait'"
-          >
+          <app-cue [look]="lookOf(task, task.step)" [buddy]="buddy()" [pose]="burst() ? 'cheer' : 'wait'">
+            @if (hasHiddenSteps(run)) {
+              <app-steps-button (pressed)="showSteps(task)" />
+            }
             @if (task.timerSeconds > 0) {
-              <app-task-timer [task]="task" (changed)="changeTimer(task, $event)" />
+              <app-task-timer
+                [class.cornered]="hasHiddenSteps(run)"
+                [task]="task"
+                (changed)="changeTimer(task, $event)"
+              />
             }
             @if (navigation.handover() === 'swap') {
               <app-sibling-swap [child]="child()" />
@@ -54,13 +59,19 @@
         </div>
 
         <div class="panel">
-          <app-task-words [task]="task" />
+          <app-task-words [task]="task">
+            @if (child().isOlder) {
+              @let next = run.queue[1];
+              <p class="coming">{{ next ? t('Next: {title}', { title: next.title }) : t('Last task') }}</p>
+            }
+          </app-task-words>
           <app-task-buttons
+            [isOlder]="child().isOlder"
             [task]="task"
             [canSkip]="canSkip(run)"
             (next)="nextStep(task)"
             (done)="finish(run, task, 'child')"
-            (askGrownUp)="askGrownUp()"
+            (askGrownUp)="askGrownUp(task)"
             (skip)="skip(task)"
           >
             @if (burst(); as paid) {

@@ -22,12 +22,13 @@ import { ChildSaves } from '../../../helpers/saves/child-saves';
 import { Speech } from '../../../helpers/speech/speech';
 import { sleepOnChange, TapGuard } from '../../../helpers/taps/tap-guard';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
-import type { Child } from '../../../models/children/child';
+import { buddyOf, type Child } from '../../../models/children/child';
 import type { Look } from '../../../models/media/media';
 import { lookOf } from '../../../models/routines/task';
 import {
   canSkip,
   type Finisher,
+  hasHiddenSteps,
   isAtIt,
   progressOf,
   type Run,
@@ -50,9 +51,10 @@ import { Dots } from '../dots';
 import { SiblingSwap } from '../sibling-swap';
 import { StarTotal } from '../star-total';
 import { TimePath } from '../time-path';
-import { TaskTimer } from './task-timer';
 import { StarBurst } from './star-burst';
+import { StepsButton } from './steps-button';
 import { TaskButtons } from './task-buttons';
+import { TaskTimer } from './task-timer';
 import { TaskWords } from './task-words';
 import { WhoseTurn } from './whose-turn';
 
@@ -71,6 +73,7 @@ import { WhoseTurn } from './whose-turn';
     SiblingSwap,
     StarBurst,
     StarTotal,
+    StepsButton,
     TaskButtons,
     TaskWords,
     TimePath,
@@ -106,15 +109,17 @@ export class PlayerPage implements ChildPage {
   private readonly place = computed(() =>
     this.run()
       ?.queue.slice(0, 1)
-      .map(({ id, step }) => `${id} ${step}`)
+      .map(({ id, step, known }) => `${id} ${step} ${known}`)
       .join(),
   );
-  protected readonly buddyWalks = computed(() => this.agendas.walkOf(this.key()) !== null);
+  /** Null also while it walks the time path. */
+  protected readonly buddy = computed(() => (this.agendas.walkOf(this.key()) ? null : buddyOf(this.child())));
   /** The gate's question is up, for a task that is done with a grown-up. */
   protected readonly askingGrownUp = linkedSignal({ source: this.place, computation: () => false });
   /** The stars that the last Done paid and what they were for, while they burst. */
   protected readonly burst = signal<{ stars: number; look: Look } | null>(null);
   protected readonly canSkip = canSkip;
+  protected readonly hasHiddenSteps = hasHiddenSteps;
   protected readonly lookOf = lookOf;
   protected readonly progressOf = progressOf;
   private announced?: string;
@@ -163,9 +168,10 @@ export class PlayerPage implements ChildPage {
     return this.speech.canSay(this.child(), phrasesOf(task, task.step));
   }
 
-  protected askGrownUp(): void {
+  protected askGrownUp({ known }: QueuedTask): void {
     this.askingGrownUp.set(true);
-    this.speech.announce(this.child(), appPhrases(t('Ask a grown-up.')));
+    const words = this.child().isOlder ? t('Ask an adult.') : t('Ask a grown-up.');
+    this.speech.announce(this.child(), known ? [] : appPhrases(words));
   }
 
   protected backToTask(): void {
@@ -183,6 +189,10 @@ export class PlayerPage implements ChildPage {
 
   protected nextStep({ id, step }: QueuedTask): void {
     void this.save(() => this.runs.nextStep(this.key(), id, step));
+  }
+
+  protected showSteps({ id }: QueuedTask): void {
+    void this.save(() => this.runs.showSteps(this.key(), id));
   }
 
   protected skip({ id }: QueuedTask): void {
@@ -205,7 +215,8 @@ export class PlayerPage implements ChildPage {
     const task = this.run()?.queue[0];
     if (!task || !this.isPlaying()) return;
     // The title comes first unless the child has just heard it, with the step before.
-    this.speech.announce(this.child(), phrasesOf(task, task.step).slice(task.id === this.announced ? 1 : 0));
-    this.announced = task.id;
+    const phrases = phrasesOf(task, task.step).slice(task.id === this.announced ? 1 : 0);
+    this.speech.announce(this.child(), task.known ? [] : phrases);
+    this.announced = task.known ? undefined : task.id;
   }
 }

@@ -57,6 +57,25 @@ b {
   color: #3d3450;
 }
 
+:host-context(.older) {
+  bottom: 0;
+}
+
+:host-context(.older) .spark {
+  display: none;
+}
+
+:host-context(.older) .prize {
+  gap: 0.25em;
+  font-size: min(34cqh, 14cqw);
+  animation: none;
+}
+
+:host-context(.older) .prize app-icon {
+  font-size: 1em;
+  filter: none;
+}
+
 @keyframes glow {
   85% {
     opacity: 1;

@@ -68,3 +68,11 @@ small {
     font-size: 1.8em;
   }
 }
+
+:host-context(.older) .lock {
+  --go: #5d5680;
+}
+
+:host-context(.older) .skip {
+  border-radius: var(--big-radius);
+}

@@ -21,7 +21,7 @@ const FORWARD_BUTTONS = {
       <button type="button" class="big" [class]="look().icon" (click)="this[action()].emit()">
         <app-icon [name]="look().icon" />{{ t(look().label) }}
         @if (action() === 'askGrownUp') {
-          <small>{{ t('with a grown-up') }}</small>
+          <small>{{ isOlder() ? t('with an adult') : t('with a grown-up') }}</small>
         }
       </button>
       <ng-content />
@@ -36,6 +36,7 @@ const FORWARD_BUTTONS = {
 export class TaskButtons {
   readonly task = input.required<QueuedTask>();
   readonly canSkip = input.required<boolean>();
+  readonly isOlder = input.required<boolean>();
   readonly next = output();
   readonly done = output();
   readonly askGrownUp = output();

@@ -54,3 +54,39 @@ button[data-pressed] .round {
   font-size: calc(var(--control) * 0.21);
   pointer-events: none;
 }
+
+/* The plate has another job, so only the corner works the timer. */
+:host(.cornered) > svg {
+  pointer-events: none;
+}
+
+:host(.cornered) button {
+  inset-block-start: auto;
+  inset-inline-start: auto;
+  width: var(--control);
+  height: var(--control);
+  margin: 0;
+  border-radius: 0;
+}
+
+:host(.cornered) .round {
+  inset: 0;
+}
+
+:host-context(.older) circle {
+  stroke-width: 4;
+  scale: 1.032;
+  transform-origin: center;
+}
+
+:host-context(.older) .left {
+  stroke: var(--ring);
+}
+
+:host-context(.older) .left:not(.running) {
+  opacity: 0.5;
+}
+
+:host-context(.older) .round {
+  padding: 0;
+}

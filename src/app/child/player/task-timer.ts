@@ -20,7 +20,7 @@ const CONTROLS = {
   up: { label: msg('Start timer again'), icon: 'again' },
 } as const;
 
-/** A ring around the plate that shrinks as time passes. The whole plate is its button. */
+/** A ring around the plate that shrinks as time passes. The whole plate is its button, unless it has the class `cornered`. */
 @Component({
   selector: 'app-task-timer',
   imports: [Icon],

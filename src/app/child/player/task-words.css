@@ -41,6 +41,15 @@ h1 {
   height: 1.6em;
 }
 
+:host-context(.older) .step {
+  --dot: inherit;
+  border-radius: var(--tile-radius);
+}
+
+:host-context(.older) .times-up {
+  border-radius: 0.5em;
+}
+
 /* Sideways, the words take the spare room so that the big button stays put from task to task. */
 @media (orientation: landscape) {
   :host {

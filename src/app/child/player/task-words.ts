@@ -26,6 +26,7 @@ import { FittedText } from '../fitted-text';
         <app-dots counts="steps" [done]="task().step" [total]="task().steps.length" />
       </div>
     }
+    <ng-content />
   `,
 })
 export class TaskWords {

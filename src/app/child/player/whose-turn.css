@@ -33,3 +33,11 @@ bdi {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+
+:host-context(.older) .tag {
+  border-radius: var(--big-radius);
+}
+
+:host-context(.older) app-avatar {
+  width: calc(var(--control) * 0.66);
+}

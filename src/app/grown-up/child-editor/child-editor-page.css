@@ -8,6 +8,20 @@
   }
 }
 
+.looks {
+  grid-template-columns: repeat(auto-fit, minmax(4.5rem, 1fr));
+  align-items: center;
+  padding: 4px;
+}
+
+.looks span {
+  padding-inline-start: 12px;
+}
+
+.choices.looks label {
+  font-size: 1rem;
+}
+
 .buddies {
   grid-template-columns: repeat(3, 1fr);
   text-transform: capitalize;

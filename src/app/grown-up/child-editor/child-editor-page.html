@@ -25,6 +25,21 @@
     </ion-list>
   </form>
 
+  <div class="choices looks" role="radiogroup" aria-labelledby="look">
+    <span id="look">{{ t('Look') }}</span>
+    <label
+      >{{ t('Younger') }}<input type="radio" name="isOlder" [value]="false" [formControl]="controls.isOlder"
+    /></label>
+    <label
+      >{{ t('Older') }}<input type="radio" name="isOlder" [value]="true" [formControl]="controls.isOlder"
+    /></label>
+  </div>
+  <div aria-live="polite">
+    @if (controls.isOlder.value) {
+      <p class="note">{{ t('For about eight and up: no buddy, quieter colours and minutes in digits.') }}</p>
+    }
+  </div>
+
   <h2 class="section">{{ t('Avatar') }}</h2>
   <div class="choices avatars" role="radiogroup" [attr.aria-label]="t('Avatar')">
     @for (avatar of avatars; track avatar) {
@@ -52,16 +67,18 @@
     <app-photo-buttons [instead]="t('Or choose an animal.')" [formControl]="controls.photo" />
   </div>
 
-  <h2 class="section">{{ t('Buddy') }}</h2>
-  <div class="choices buddies" role="radiogroup" [attr.aria-label]="t('Buddy')">
-    @for (buddy of buddies; track buddy) {
-      <label>
-        <app-buddy [buddy]="buddy" [pose]="controls.buddy.value === buddy ? 'cheer' : 'wait'" />
-        {{ t(buddyNames[buddy]) }}
-        <input type="radio" name="buddy" [value]="buddy" [formControl]="controls.buddy" />
-      </label>
-    }
-  </div>
+  @if (!controls.isOlder.value) {
+    <h2 class="section">{{ t('Buddy') }}</h2>
+    <div class="choices buddies" role="radiogroup" [attr.aria-label]="t('Buddy')">
+      @for (buddy of buddies; track buddy) {
+        <label>
+          <app-buddy [buddy]="buddy" [pose]="controls.buddy.value === buddy ? 'cheer' : 'wait'" />
+          {{ t(buddyNames[buddy]) }}
+          <input type="radio" name="buddy" [value]="buddy" [formControl]="controls.buddy" />
+        </label>
+      }
+    </div>
+  }
 
   <ion-list inset lines="none" class="apart">
     <ion-item

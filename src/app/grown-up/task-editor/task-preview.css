@@ -65,3 +65,28 @@ span {
 .title {
   font-size: 14px;
 }
+
+:host(.older) {
+  --sky: #e9dfd0, #f6f1e8;
+  --plate: #fcfbf8;
+  justify-content: center;
+  background:
+    var(--ridges) bottom / 160% 72% no-repeat,
+    linear-gradient(var(--sky));
+  color: #1f2d37;
+  font-family: var(--older-type);
+}
+
+:host(.older[data-tint='afterSchool']) {
+  --sky: #cfdce4, #eef3f3;
+}
+
+:host(.older[data-tint='bedtime']) {
+  --sky: #151b27, #333e54;
+  --plate: #c8d0da;
+  color: #e4e9ef;
+}
+
+:host(.older) .plate {
+  width: 58%;
+}

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import type { Buddy } from '../../../models/children/child';
+import type { Buddy, Child } from '../../../models/children/child';
 import type { Tint } from '../../../models/routines/routine';
 import { lookOf, type TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';
@@ -11,12 +11,17 @@ import { PictureView } from '../../picture';
   selector: 'app-task-preview',
   imports: [BuddyFigure, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { role: 'img', '[attr.aria-label]': 'label', '[attr.data-tint]': 'tint()' },
+  host: {
+    role: 'img',
+    '[attr.aria-label]': 'label',
+    '[attr.data-tint]': 'tint()',
+    '[class.older]': 'child()?.isOlder',
+  },
   styleUrl: './task-preview.css',
   template: `
     <div class="plate">
       <app-picture [look]="look()" />
-      @if (buddy(); as buddy) {
+      @if (child()?.isOlder ? null : buddy(); as buddy) {
         <app-buddy [buddy]="buddy" pose="wait" />
       }
     </div>
@@ -29,7 +34,8 @@ export class TaskPreview {
   /** Left out for the task itself. */
   readonly step = input(-1);
   readonly tint = input.required<Tint>();
-  readonly buddy = input.required<Buddy | undefined>();
+  readonly buddy = input<Buddy>();
+  readonly child = input<Child>();
   protected readonly label = t('What your child will see');
   protected readonly look = computed(() => lookOf(this.task(), this.step()));
 }

@@ -1,0 +1,45 @@
+import { ChangeDetectionStrategy, Component, output } from '@angular/core';
+import { t } from '../../../models/words';
+import { Icon } from '../../icon';
+
+/** Makes the plate a button that brings a known task's steps back. A tab on its rim shows that it is one. */
+@Component({
+  selector: 'app-steps-button',
+  imports: [Icon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <button type="button" [attr.aria-label]="t('Show the steps')" (click)="pressed.emit()">
+      <app-icon name="list" />
+    </button>
+  `,
+  styles: `
+    button {
+      position: absolute;
+      inset: 0;
+      width: var(--size);
+      height: var(--size);
+      margin: auto;
+      border-radius: 50%;
+    }
+
+    app-icon {
+      position: absolute;
+      top: 0;
+      left: 50%;
+      padding: 0.15em 0.5em;
+      border-radius: 0.7em;
+      background: var(--on);
+      color: #fff;
+      font-size: clamp(16px, var(--size) * 0.09, 40px);
+      translate: -50% -15%;
+    }
+
+    button[data-pressed] {
+      background: #3a6ea524;
+    }
+  `,
+})
+export class StepsButton {
+  readonly pressed = output();
+  protected readonly t = t;
+}
