@@ -14,8 +14,9 @@ export interface Walk {
   readonly tint: Tint;
 }
 
-/** Null once a finished routine's window is over, when there is nothing left to show. */
+/** Null once a finished routine's window is over, and for one started by hand, which has no end. */
 export function walkOf({ tint, state, window, minute }: Offer): Walk | null {
+  if (window.start === window.end) return null;
   const left = window.end - minute;
   const share = Math.min(1, Math.max(0, 1 - left / (window.end - window.start)));
 

@@ -91,6 +91,10 @@
     (changed)="controls.voiceLanguage.setValue($event)"
   />
 
+  <app-fold [inUse]="controls.nudge.value" [hasProblem]="false">
+    <app-nudge-switch [control]="controls.nudge" />
+  </app-fold>
+
   @if (child) {
     <app-delete-section [action]="t('Delete child')" (confirmed)="delete(child.id)">
       {{ t('This erases {name}’s routines, stars, garden, photos and recordings.', { name: child.name }) }}

@@ -28,8 +28,10 @@ import { GROWN_UP_HOME } from '../../links';
 import { DeleteSection } from '../delete-section';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys, problemOf } from '../editing/form-rules';
+import { Fold } from '../fold';
 import { PhotoButtons } from '../look/photo-buttons';
 import { PageHeader } from '../page-header';
+import { NudgeSwitch } from '../reminders/nudge-switch';
 import { SrcWhenSeen } from '../src-when-seen';
 import { VoiceLanguage } from './voice-language';
 
@@ -45,6 +47,8 @@ import { VoiceLanguage } from './voice-language';
     IonToggle,
     AvatarView,
     BuddyFigure,
+    Fold,
+    NudgeSwitch,
     PhotoButtons,
     VoiceLanguage,
     DeleteSection,
