@@ -21,7 +21,7 @@ import { PictureView } from '../../picture';
   template: `
     <div class="plate">
       <app-picture [look]="look()" />
-      @if (child()?.isOlder ? null : buddy(); as buddy) {
+      @if (child()?.isOlder ? null : (child()?.buddy ?? buddy()); as buddy) {
         <app-buddy [buddy]="buddy" pose="wait" />
       }
     </div>
