@@ -1,5 +1,6 @@
 import { differenceInCalendarISOWeeks } from 'date-fns';
 import { type Day, nameOfWeekday, noonOf, shiftDay, weekdayOf } from '../day';
+import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import type { TitleKey } from '../supplied-title';
 import { t } from '../words';
@@ -26,6 +27,14 @@ const TASKS: Wording = {
     t('{finished} of {due, plural, one {# task} other {# tasks}} finished', { finished, due }),
   finished: (count) => t('{count, plural, one {# task} other {# tasks}} finished', { count }),
   planned: (count) => t('{count, plural, one {# task} other {# tasks}} planned', { count }),
+};
+
+/** For a routine that goes by its name. It counts once a day, however often it is run. */
+const DAYS: Wording = {
+  finishedOf: (finished, due) =>
+    t('finished on {finished} of {due, plural, one {# day} other {# days}}', { finished, due }),
+  finished: (count) => t('finished on {count, plural, one {# day} other {# days}}', { count }),
+  planned: (count) => t('planned for {count, plural, one {# day} other {# days}}', { count }),
 };
 
 const BY_SUPPLIED_NAME: Partial<Record<TitleKey, Wording>> = {
@@ -66,11 +75,16 @@ export function describeTaskTally(tally: Tally): string {
 }
 
 export function describeRoutineFigures(figures: RoutineFigures): string {
-  const { name, nameKey } = figures.routine;
+  const { nameKey } = figures.routine;
   const wording = nameKey && BY_SUPPLIED_NAME[nameKey];
   return wording
     ? describeTally(figures, wording)
-    : t('{name}: {facts}', { name, facts: describeTally(figures, ROUTINES) });
+    : t('{name}: {facts}', { name: nameInHistory(figures.routine), facts: describeTally(figures, DAYS) });
+}
+
+/** A later routine may have been given the name of one that was deleted. */
+export function nameInHistory({ name, deleted }: Routine): string {
+  return deleted ? t('{name} (deleted)', { name }) : name;
 }
 
 /** A bar of the chart, in words. */
@@ -105,9 +119,13 @@ export function datesOfWeek(monday: Day): string {
 }
 
 /** Something to try that the task does not have yet. */
-export function suggestionFor({ steps, timerSeconds, photo, voice }: Task, why: 'skipped' | 'slow'): string {
+export function suggestionFor(
+  { steps, timerSeconds, photo, voice, known }: Task,
+  why: 'skipped' | 'slow',
+): string {
   if (why === 'slow' && timerSeconds > 0) return t('It has a timer, so this may be just the time it needs.');
-  if (steps.length === 0) return t('Adding a few small steps can make it easier to get going.');
+  if (known && why === 'skipped') return t('It may go more easily with “Knows this” off for a while.');
+  if (steps.length === 0 && !known) return t('Adding a few small steps can make it easier to get going.');
   if (why === 'slow') return t('A gentle timer can show how long it lasts.');
   return photo && voice
     ? t('It may go more easily at another point in the routine.')

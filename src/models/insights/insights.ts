@@ -4,10 +4,11 @@ import type { Agenda } from '../agenda/agenda';
 import { type Day, minutesInto, shiftDay, weekdayOf, WEEKDAYS } from '../day';
 import { shapeOf } from '../days-off/days-off';
 import { closingMinute, dueOn } from '../routines/due';
+import { inDayOrder } from '../routines/own-routines';
 import { pastPlanOn, type PlanHistory } from '../routines/plan-history';
 import { type Routine, sameRoutine } from '../routines/routine';
 import { isAtIt, type Run } from '../runs/run';
-import { doneIn } from '../runs/run-record';
+import { doneIn, wasAway } from '../runs/run-record';
 import { type CalmVisit, type RoutineDay, routineDayOf, type Stretch } from './stretch';
 import { taskTimesOf } from './task-times';
 
@@ -24,8 +25,11 @@ export interface DayFigures extends Tally {
 }
 
 export interface RoutineFigures extends Tally {
-  readonly routine: Routine; /** The median of its finished runs, in milliseconds. */
+  readonly routine: Routine;
+  /** The median of the runs that were finished on the device, in milliseconds. */
   readonly usualTime: number | null;
+  /** How many runs that is the median of. */
+  readonly timedRuns: number;
 }
 
 export interface TaskFigure {
@@ -40,6 +44,8 @@ export interface Insights {
   readonly days: readonly DayFigures[];
   readonly routines: readonly RoutineFigures[];
   readonly tasks: Tally;
+  /** How many of `tasks.finished` were done on the device, and without a skip. */
+  readonly firstGo: number;
   /** With how many times. */
   readonly mostSkipped: TaskFigure | undefined;
   /** With its median time, in milliseconds. */
@@ -84,10 +90,11 @@ export function insightsOf(
       off: routines.some(({ daysOff }) => shapeOf(day, daysOff).isOff),
       ...total(cells.filter(({ run }) => run.day === day).map((cell) => cell.routine)),
     })),
-    routines: routines
+    routines: inDayOrder(routines)
+      .sort((a, b) => Number(a.deleted) - Number(b.deleted))
       .map((routine) => ({
         routine,
-        usualTime: usualTimeOf(
+        ...usualTimeOf(
           runs.filter((run) => sameRoutine(run, routine)),
           past.calmVisits,
         ),
@@ -95,6 +102,10 @@ export function insightsOf(
       }))
       .filter(({ due, besides }) => due + besides > 0),
     tasks: total(cells.map((cell) => cell.tasks)),
+    firstGo: cells
+      .filter((cell) => cell.tasks.finished > 0)
+      .flatMap(({ run }) => doneIn(run))
+      .filter(({ skipped, away }) => !skipped && away === null).length,
     mostSkipped: topTask(usual.flatMap(skipsOf), sum),
     slowest: topTask(
       runs.flatMap((run) => timesOf(run, past.calmVisits)),
@@ -122,6 +133,8 @@ function isStillToCome(
   const { day } = run;
   if (day < shiftDay(today, -1)) return false;
   const kept = pastPlanOn(routine, plans, day);
+  // One that is started by hand has no time to wait for.
+  if ((kept ?? routine).schedule.byHand) return isAtIt(run, now);
   const closes =
     (kept?.until === shiftDay(day, 1) ? kept.closes : undefined) ??
     closingMinute(dueOn({ ...routine, ...kept }, day).window, routines, day);
@@ -165,12 +178,15 @@ function timesOf(run: Run, calmVisits: readonly CalmVisit[]): TaskFigure[] {
   });
 }
 
-function usualTimeOf(runs: readonly Run[], calmVisits: readonly CalmVisit[]): number | null {
+function usualTimeOf(
+  runs: readonly Run[],
+  calmVisits: readonly CalmVisit[],
+): Pick<RoutineFigures, 'usualTime' | 'timedRuns'> {
   const times = runs
-    .filter(({ complete }) => complete)
+    .filter((run) => run.complete && !wasAway(run))
     .map((run) => sum([...taskTimesOf(run, calmVisits).values()]))
     .filter((time) => time > 0);
-  return times.length > 0 ? median(times) : null;
+  return { usualTime: times.length > 0 ? median(times) : null, timedRuns: times.length };
 }
 
 function topTask(

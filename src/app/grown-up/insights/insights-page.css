@@ -42,6 +42,15 @@ h2 {
   font-weight: 600;
 }
 
+.over-time {
+  margin: 24px 20px 0;
+}
+
+/* They take the focus only as a place to go on from. */
+h2:focus {
+  outline: none;
+}
+
 h2 app-icon {
   vertical-align: -0.1em;
 }

@@ -1,7 +1,7 @@
-<app-page-header [heading]="t('Insights')" [backTo]="homeUrl" />
+<app-page-header [heading]="t('Insights')" [backTo]="homeUrl" [problem]="saving.problem()" />
 
 <ion-content>
-  <app-child-tabs [(chosen)]="chosen" />
+  <app-child-tabs [chosen]="chosen()" (chosenChange)="choice.childId.set($event?.id ?? null)" />
 
   <div class="weeks">
     <button
@@ -14,7 +14,7 @@
       <app-icon name="onward" />
     </button>
     <div class="week">
-      <h2 aria-live="polite">
+      <h2 #weekName aria-live="polite" tabindex="-1">
         {{ nameOfWeek(monday(), today()) }} <small>{{ dates() }} <app-icon name="calendar" /></small>
       </h2>
       <input
@@ -46,7 +46,9 @@
   } @else if (figures && child) {
     @if (isQuiet(figures)) {
       <section class="card quiet">
-        <app-buddy [buddy]="child.buddy" [pose]="isThisWeek() ? 'wait' : 'rest'" />
+        @if (buddyOf(child); as buddy) {
+          <app-buddy [buddy]="buddy" [pose]="isThisWeek() ? 'wait' : 'rest'" />
+        }
         <p>
           {{
             !isThisWeek()
@@ -119,6 +121,25 @@
       <p class="note">
         {{ t('Days off, tasks that you let go and routines still to come or open count neither way.') }}
       </p>
+    }
+  }
+  @if (trend.error()) {
+    <p class="problem" role="alert">
+      {{ t('The last weeks could not be read. Go back and open Insights again.') }}
+    </p>
+  }
+  @let suggested = suggestion();
+  @if (child && (recentWeeks().length > 0 || suggested)) {
+    <h2 #overTime class="over-time" tabindex="-1">{{ t('Over the weeks') }}</h2>
+    @if (recentWeeks().length > 0) {
+      <app-weeks-chart [weeks]="recentWeeks()" [known]="describeKnown(child.name, agenda().routines)" />
+    }
+    @if (suggested) {
+      <app-knows-suggestion
+        [suggestion]="suggested"
+        (accepted)="accept(suggested)"
+        (putOff)="putOff(suggested)"
+      />
     }
   }
 </ion-content>

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Routines } from '../../../helpers/routines/routines';
-import { suggestionFor } from '../../../models/insights/insight-words';
+import { nameInHistory, suggestionFor } from '../../../models/insights/insight-words';
 import type { TaskFigure } from '../../../models/insights/insights';
 import { t } from '../../../models/words';
 import { PictureView } from '../../picture';
@@ -22,7 +22,9 @@ import { Opens } from '../opens';
         }
         <p>
           <bdi>{{ figure().title }}</bdi>&ngsp;
-          <small>{{ routine().name }} · <ng-content /></small>
+          <small
+            ><bdi>{{ nameInHistory(routine()) }}</bdi> · <ng-content
+          /></small>
         </p>
       </div>
       @if (task(); as task) {
@@ -35,35 +37,7 @@ import { Opens } from '../opens';
       }
     </section>
   `,
-  styles: `
-    .card {
-      margin-block: 12px;
-    }
-
-    h3,
-    small {
-      display: block;
-      margin: 0;
-      color: var(--soft);
-      font-size: 0.8125rem;
-    }
-
-    h3 {
-      font-size: 0.875rem;
-      font-weight: 600;
-    }
-
-    .task {
-      display: flex;
-      align-items: center;
-      margin-top: 8px;
-    }
-
-    .card .idea {
-      margin-top: 8px;
-      font-size: 0.9375rem;
-    }
-  `,
+  styleUrl: './task-card.css',
 })
 export class TaskHint {
   readonly heading = input.required<string>();
@@ -77,6 +51,7 @@ export class TaskHint {
     this.routines.get({ childId: this.childId(), routineId: this.figure().routineId }),
   );
   protected readonly task = computed(() => this.routine().tasks.find(({ id }) => id === this.figure().id));
+  protected readonly nameInHistory = nameInHistory;
   protected readonly suggestionFor = suggestionFor;
   protected readonly taskFromInsightsUrl = taskFromInsightsUrl;
 }

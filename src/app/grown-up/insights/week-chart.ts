@@ -53,9 +53,11 @@ const FULL_DAY = 3;
     }
 
     .plot {
+      /* Each routine's part of a bar has room for the bar's number. */
+      --unit: max(108px / var(--most), 1.25em);
       position: relative;
       width: 100%;
-      height: 108px;
+      height: calc(var(--unit) * var(--most));
       margin-bottom: 4px;
       border-bottom: 1px solid var(--line);
     }
@@ -64,11 +66,12 @@ const FULL_DAY = 3;
       position: absolute;
       inset: auto 16% 0;
       height: calc(100% * var(--count) / var(--most));
+      min-height: min-content;
       border-radius: 8px 8px 0 0;
       background: var(--accent);
       color: var(--on-accent);
       font-weight: 600;
-      line-height: 26px;
+      line-height: min(2em, var(--unit));
       text-align: center;
     }
 

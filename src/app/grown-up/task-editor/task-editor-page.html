@@ -25,7 +25,7 @@
   </ion-list>
 
   <app-look-field [look]="typed" [photo]="controls.photo" (pictureChosen)="choosePicture($event)">
-    <app-task-preview [task]="typed" [tint]="tint" [buddy]="child?.buddy" />
+    <app-task-preview [task]="typed" [tint]="tint" [child]="child" />
   </app-look-field>
   @if (isHiddenBySteps(typed)) {
     <p class="note">{{ t('Each step has its own picture, which your child sees in place of this one.') }}</p>
@@ -91,7 +91,7 @@
               [photo]="step.controls.photo"
               (pictureChosen)="chooseStepPicture(step, $event)"
             >
-              <app-task-preview [task]="typed" [step]="$index" [tint]="tint" [buddy]="child?.buddy" />
+              <app-task-preview [task]="typed" [step]="$index" [tint]="tint" [child]="child" />
             </app-look-field>
             @if (own.picture && !own.photo) {
               <button type="button" class="text-button" (click)="chooseStepPicture(step, null)">
@@ -152,7 +152,7 @@
 
   <app-task-options
     [options]="typed"
-    [routineWeekdays]="routine.schedule.weekdays"
+    [routineWeekdays]="routineWeekdays"
     (changed)="edit.form.patchValue($event)"
   />
 

@@ -18,6 +18,7 @@ import { IonList } from '@ionic/angular/ion-list';
 import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { Children } from '../../../helpers/children/children';
+import { Mastery } from '../../../helpers/insights/mastery';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
@@ -27,7 +28,7 @@ import {
   switchAfterChoosing,
   taskAfterChoosing,
 } from '../../../models/routines/picture-choice';
-import { weekdaysProblem } from '../../../models/routines/schedule-form';
+import { possibleWeekdays, weekdaysProblem } from '../../../models/routines/schedule-form';
 import {
   lookOf,
   NEW_STEP,
@@ -99,6 +100,7 @@ export class TaskEditorPage {
   private readonly routines = inject(Routines);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly edits = inject(RoutineEdits);
+  private readonly mastery = inject(Mastery);
   private readonly undoToast = inject(UndoToast);
   protected readonly t = t;
   protected readonly routineKey = injectRoutineInUrl();
@@ -110,6 +112,7 @@ export class TaskEditorPage {
   });
   protected readonly routine = this.routines.get(this.routineKey);
 
+  protected readonly routineWeekdays = possibleWeekdays(this.routine.schedule);
   protected readonly tint = this.routines.tintOf(this.routineKey);
   protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
   protected readonly child = inject(Children).find(this.routineKey.childId);
@@ -229,10 +232,11 @@ export class TaskEditorPage {
   }
 
   protected save(): void {
-    void this.edit.submit(
-      () => this.edits.saveTask(this.routineKey, this.details(), this.task?.id),
-      this.backUrl,
-    );
+    void this.edit.submit(async () => {
+      const details = this.details();
+      await this.edits.saveTask(this.routineKey, details, this.task?.id);
+      if (this.task) await this.mastery.noteEdit(this.task, details);
+    }, this.backUrl);
   }
 
   protected delete({ id }: Task): void {
