@@ -1,13 +1,17 @@
-import { computed, effect, inject, Injectable } from '@angular/core';
+import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { Agendas } from '../../helpers/agenda/agendas';
 import { Children } from '../../helpers/children/children';
+import { noteError } from '../../helpers/errors';
+import { StoredChoices } from '../../helpers/garden/stored-choices';
 import { Routines } from '../../helpers/routines/routines';
 import { Runs } from '../../helpers/runs/runs';
 import { nextTasks } from '../../models/agenda/agenda';
-import { type Garden, plantsOf } from '../../models/garden/garden';
+import { FULL_GARDEN_RUNS, type Garden, plantsOf } from '../../models/garden/garden';
 import { lookOf } from '../../models/routines/task';
 import { ART } from '../art';
 import { SCENERY, thirstyIn } from './garden/garden-layout';
+import type { partsOfPlace } from './garden/place-parts';
+import { loadPlaceRoutes } from './garden/routes';
 
 /**
  * A browser parses each SVG as a document of its own, and a full garden has some 25. This has them
@@ -23,12 +27,27 @@ export class ReadyPictures {
     const children = inject(Children);
     const routines = inject(Routines);
     const runs = inject(Runs);
+    const choices = inject(StoredChoices);
+    const withPlaces = computed(() =>
+      children.all().filter(({ id }) => runs.shownRunsOf(id) >= FULL_GARDEN_RUNS),
+    );
+    const placeParts = signal<typeof partsOfPlace | null>(null);
+    effect(() => {
+      if (withPlaces().length === 0 || placeParts()) return;
+      Promise.all([import('./garden/place-parts'), loadPlaceRoutes()]).then(
+        ([module]) => placeParts.set(module.partsOfPlace),
+        noteError,
+      );
+    });
     const wanted = computed(() => {
       const tasks = children.all().flatMap(({ id }) => nextTasks(agendas.of(id)));
       const looks = tasks.flatMap((task) => [lookOf(task, task.step), lookOf(task, task.step + 1)]);
       return [
         ...looks.flatMap(({ picture, photo }) => (photo ? [] : ART.picture(picture))),
         ...children.all().flatMap(({ id }) => routines.of(id).map(({ picture }) => ART.picture(picture))),
+        ...withPlaces().flatMap(
+          ({ id }) => placeParts()?.(runs.shownRunsOf(id), choices.of(id), agendas.of(id).tint) ?? [],
+        ),
         ...children.all().flatMap(({ id }) => partsOf(runs.gardenOf(id)).map((name) => ART.garden(name))),
       ];
     });

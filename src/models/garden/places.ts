@@ -68,6 +68,11 @@ export function canChooseThing({ current, parcel }: Journey, number: number, thi
   return number === parcel.number && !!current?.onOffer.includes(thing);
 }
 
+/** The album from front to back. The first garden is at the front, and is no visit. */
+export function pagesOf(journey: Journey | null): (Visit | undefined)[] {
+  return journey ? [undefined, ...journey.album] : [];
+}
+
 /** Where the newest thing stands, once there is one. */
 export function latestVisitOf({ album, current }: Journey): Visit | undefined {
   return current?.things.length ? current : album.at(-1);

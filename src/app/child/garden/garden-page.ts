@@ -28,12 +28,6 @@ import { GardenScene } from './garden-scene';
     </main>
   `,
   styles: `
-    /* The scene fills the screen, but its plants keep clear of a notch and the home bar. */
-    app-garden-scene {
-      --clear-beside: max(var(--safe-left), var(--safe-right));
-      --clear-below: var(--safe-bottom);
-    }
-
     app-back-arrow {
       z-index: 1;
       align-self: start;

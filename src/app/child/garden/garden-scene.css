@@ -1,4 +1,7 @@
+/* The scene fills the screen, but its plants keep clear of a notch and the home bar. */
 :host {
+  --clear-beside: max(var(--safe-left), var(--safe-right));
+  --clear-below: var(--safe-bottom);
   position: absolute;
   inset: 0;
   overflow: hidden;
@@ -85,8 +88,8 @@
 
 /* The lower something stands, the nearer it is. */
 .placed {
-  bottom: calc(var(--clear-below, 0px) + (100% - var(--clear-below, 0px)) * (100 - var(--y)) / 100);
-  left: calc(var(--clear-beside, 0px) + (100% - 2 * var(--clear-beside, 0px)) * var(--x) / 100);
+  bottom: calc(var(--clear-below) + (100% - var(--clear-below)) * (100 - var(--y)) / 100);
+  left: calc(var(--clear-beside) + (100% - 2 * var(--clear-beside)) * var(--x) / 100);
   z-index: var(--y);
   width: calc(var(--unit) * var(--size));
   translate: -50%;

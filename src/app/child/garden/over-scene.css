@@ -1,0 +1,22 @@
+/* The corners' controls lie over the scene, and the room between them lets a tap through to it. */
+.bar {
+  z-index: 1;
+  pointer-events: none;
+}
+
+.bar > * {
+  pointer-events: auto;
+}
+
+.onward {
+  background: var(--on);
+  color: #fff;
+}
+
+.onward[data-pressed] {
+  translate: 0 3px;
+}
+
+.onward:dir(rtl) app-icon {
+  scale: -1 1;
+}
