@@ -73,7 +73,8 @@ for (const [runs, words, picture] of [
 
 test('each of the eleven plants sways when tapped', async ({ app, page }) => {
   await app.open([{ name: 'Kit', runs: 60 }]);
-  await app.tap('Garden');
+  await app.tap('Garden', 'Album', 'First garden');
+  await expect(page.locator('.visitor')).toHaveCount(5);
   const plants = page.locator('app-garden-scene').getByRole('button');
   await expect(plants).toHaveCount(11);
   await (await page.context().newCDPSession(page)).send('Animation.setPlaybackRate', { playbackRate: 0.01 });

@@ -1,6 +1,7 @@
 /** `npm run screenshots` retakes every screen and garden stage into `screenshots/`, and the README's four. */
 import { copyFileSync, mkdirSync } from 'node:fs';
-import { type App, test } from './support/app';
+import { PLACE_NAMES, PLACES } from '../src/models/garden/place-list';
+import { type App, at, test } from './support/app';
 import { CHILD_TOURS, GROWN_UP_TOURS, SCREEN_SIZES } from './support/tours';
 
 const IN_README = ['home', 'player-timer', 'garden-stage-10', 'today'];
@@ -30,13 +31,7 @@ for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
         stage * 3,
       ]);
       await app.open();
-      for (const [name, runs] of [
-        ...stages,
-        ['watered-1', 4],
-        ['watered-2', 5],
-        ['visitors-1', 34],
-        ['visitors-5', 50],
-      ]) {
+      for (const [name, runs] of [...stages, ['watered-1', 4], ['watered-2', 5], ['visitors-1', 34]]) {
         await app.replaceData([{ name: 'Kit', runs }]);
         await app.launch();
         await app.tap('Garden');
@@ -44,6 +39,34 @@ for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
         await shooter(app, size)(`garden-${name}`);
       }
     });
+
+    for (const [number, place] of PLACES.entries())
+      test(`every stage of the ${place}`, async ({ app }) => {
+        const begin = async (runs: number, time: string) => {
+          await app.replaceData([{ name: 'Kit', runs: 30 + 72 * number + runs }]);
+          await app.page.clock.setSystemTime(at(time));
+          await app.launch();
+          await app.tap('Garden');
+        };
+        const stop = async (name: string) => {
+          await app.expectHeading(new RegExp(PLACE_NAMES[place]));
+          await shooter(app, size)(`${place}-${name}`);
+        };
+        await app.open();
+        await begin(0, '07:30');
+        if (place !== PLACES.at(-1)) await app.tap('New place', PLACE_NAMES[place], 'Go there');
+        await stop('empty');
+        await begin(39, '07:30');
+        await stop('half');
+        for (const [name, time] of [
+          ['full', '07:30'],
+          ['bedtime', '19:30'],
+        ]) {
+          await begin(78, time);
+          await app.tap('Album', ...(place === PLACES.at(-1) ? ['Later places'] : []), PLACE_NAMES[place]);
+          await stop(name);
+        }
+      });
   });
 }
 
