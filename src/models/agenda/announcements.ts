@@ -8,8 +8,10 @@ import { t } from '../words';
 import type { Agenda } from './agenda';
 import { type Walk, walkOf } from './time-left';
 
-/** A child screen, as far as announcements care. */
-export type Place = { readonly name: 'calm' | 'other' } | { readonly name: 'task'; readonly key: RunKey };
+/** A child screen, as far as announcements care. `question` is the gate's, over a task with a grown-up. */
+export type Place =
+  | { readonly name: 'calm' | 'firstThen' | 'question' | 'other' }
+  | { readonly name: 'task'; readonly key: RunKey };
 
 /** The child screen that is showing, and since when there has been one in front without a break. */
 export interface Audience {
@@ -89,6 +91,6 @@ export function phrasesOfCue(children: readonly Child[], family: readonly Child[
   return [...namesOf(children, family), ...appPhrases(t("It's nearly time."))];
 }
 
-function namesOf(children: readonly Child[], family: readonly Child[]): Phrase[] {
+export function namesOf(children: readonly Child[], family: readonly Child[]): Phrase[] {
   return family.length > 1 ? children.map(({ name }) => ({ text: name, typed: true })) : [];
 }
