@@ -17,7 +17,8 @@ test('Insights suggests "Knows this" for one task at a time, with Undo and "Not 
   await app.tap('Knows this');
   await expect(app.text(/^This could not be saved/)).toBeVisible();
   await app.setDiskFull(false);
-  await app.tap('Knows this');
+  await app.wake();
+  await app.button('Knows this').dblclick();
   await app.keepToast();
   await expect(card).toContainText('Put on shoes');
   await expect(app.text('Kit knows 1 task by heart.')).toBeVisible();

@@ -2,7 +2,7 @@ import { launch } from '../launch.fixture';
 import { expect, it } from 'vitest';
 import { MINUTE, shiftDay } from '../../models/day';
 import { at, startRun } from '../../models/examples.fixture';
-import { describeRoutineFigures } from '../../models/insights/insight-words';
+import { describeRoutineFigures, headingOf } from '../../models/insights/insight-words';
 import { insightsOf } from '../../models/insights/insights';
 import {
   captionOf,
@@ -118,7 +118,7 @@ it.each([
   [
     10,
     6,
-    `Morning usually takes 12 minutes lately, down from 20 minutes in the week of ${shortDateOf(mondayBack(2))}.`,
+    `Morning now takes about 12 minutes, down from 20 minutes in the week of ${shortDateOf(mondayBack(2))}.`,
   ],
   [10, 9.5, null],
   [6, 10, null],
@@ -130,7 +130,9 @@ it.each([
     play(mondayBack(2), allWeek(taking(before)));
     play(mondayBack(1), allWeek(taking(after)));
     await app.setClock(at(`${TODAY} 07:00`));
-    expect(describeQuicker(await compared(app, childId))).toBe(words);
+    const weeks = await compared(app, childId);
+    const untimed = [0, -1].map((back) => ({ ...weeks[0], monday: mondayBack(back) }));
+    expect([describeQuicker(weeks), describeQuicker([...weeks, ...untimed])]).toEqual([words, null]);
   },
 );
 
@@ -159,10 +161,11 @@ it('lists own routines in the day’s order, never misses one started by hand, a
   await add('Homework', {}, [taking(1), taking(1), taking(1)]);
   await app.setClock(at(`${TODAY} 07:00`));
   await app.get(OwnRoutines).delete({ childId, routineId: 'Piano' });
-  expect((await weekOf(app, childId, mondayBack(1))).routines.map(describeRoutineFigures)).toEqual([
-    '7 mornings planned',
-    'Homework: finished on 3 of 5 days',
-    'Toilet: finished on 2 days',
-    'Piano (deleted): finished on 1 of 5 days',
+  const { routines } = await weekOf(app, childId, mondayBack(1));
+  expect(routines.map((each) => [headingOf(each.routine), describeRoutineFigures(each)])).toEqual([
+    [null, '7 mornings planned'],
+    ['Homework', 'Finished on 3 of 5 days'],
+    ['Toilet', 'Finished on 2 days'],
+    ['Piano (deleted)', 'Finished on 1 of 5 days'],
   ]);
 });

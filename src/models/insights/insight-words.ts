@@ -29,12 +29,12 @@ const TASKS: Wording = {
   planned: (count) => t('{count, plural, one {# task} other {# tasks}} planned', { count }),
 };
 
-/** For a routine that goes by its name. It counts once a day, however often it is run. */
+/** For under a routine's name. It counts once a day, however often it is run. */
 const DAYS: Wording = {
   finishedOf: (finished, due) =>
-    t('finished on {finished} of {due, plural, one {# day} other {# days}}', { finished, due }),
-  finished: (count) => t('finished on {count, plural, one {# day} other {# days}}', { count }),
-  planned: (count) => t('planned for {count, plural, one {# day} other {# days}}', { count }),
+    t('Finished on {finished} of {due, plural, one {# day} other {# days}}', { finished, due }),
+  finished: (count) => t('Finished on {count, plural, one {# day} other {# days}}', { count }),
+  planned: (count) => t('Planned for {count, plural, one {# day} other {# days}}', { count }),
 };
 
 const BY_SUPPLIED_NAME: Partial<Record<TitleKey, Wording>> = {
@@ -74,12 +74,17 @@ export function describeTaskTally(tally: Tally): string {
   return describeTally(tally, TASKS);
 }
 
+function wordingOf({ nameKey }: Routine): Wording | undefined {
+  return nameKey ? BY_SUPPLIED_NAME[nameKey] : undefined;
+}
+
 export function describeRoutineFigures(figures: RoutineFigures): string {
-  const { nameKey } = figures.routine;
-  const wording = nameKey && BY_SUPPLIED_NAME[nameKey];
-  return wording
-    ? describeTally(figures, wording)
-    : t('{name}: {facts}', { name: nameInHistory(figures.routine), facts: describeTally(figures, DAYS) });
+  return describeTally(figures, wordingOf(figures.routine) ?? DAYS);
+}
+
+/** The line above a routine's figures. Null where they name it themselves, as "3 of 3 mornings finished" does. */
+export function headingOf(routine: Routine): string | null {
+  return wordingOf(routine) ? null : nameInHistory(routine);
 }
 
 /** A later routine may have been given the name of one that was deleted. */

@@ -70,7 +70,7 @@ export function describeWeek({ monday, isOver, tasks, firstGo, days }: WeekFigur
   });
 }
 
-/** The routine whose usual time has come down the most, from the first week that has one to the last. */
+/** The routine whose usual time has come down the most, from the first week that has one to one of the last two. */
 export function describeQuicker(weeks: readonly WeekFigures[]): string | null {
   const times = weeks.flatMap(({ monday, routines }) =>
     routines.flatMap(({ routine, usualTime: time, timedRuns }) =>
@@ -81,11 +81,12 @@ export function describeQuicker(weeks: readonly WeekFigures[]): string | null {
     const own = times.filter(({ routine }) => sameRoutine(routine, before.routine));
     const after = own.at(-1) ?? before;
     const isQuicker = after.time <= Math.min(before.time * QUICKER, before.time - MINUTE);
-    return before === own[0] && isQuicker ? { before, after } : [];
+    const isRecent = weeks.slice(-2).some(({ monday }) => monday === after.monday);
+    return before === own[0] && isQuicker && isRecent ? { before, after } : [];
   });
   const best = maxBy(changes, ({ before, after }) => before.time - after.time);
   if (!best) return null;
-  return t('{routine} usually takes {time} lately, down from {earlier} in the week of {date}.', {
+  return t('{routine} now takes about {time}, down from {earlier} in the week of {date}.', {
     routine: best.after.routine.name,
     time: describeDuration(best.after.time),
     earlier: describeDuration(best.before.time),

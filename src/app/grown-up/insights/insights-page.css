@@ -46,6 +46,12 @@ h2 {
   margin: 24px 20px 0;
 }
 
+/* Leaves the buttons clear of the toast that offers Undo. */
+app-knows-suggestion {
+  display: block;
+  padding-bottom: 72px;
+}
+
 /* They take the focus only as a place to go on from. */
 h2:focus {
   outline: none;

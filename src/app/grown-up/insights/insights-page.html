@@ -67,7 +67,14 @@
           <div class="routine">
             <app-picture class="thumb" [look]="each.routine" />
             <div>
-              <p>{{ describeRoutineFigures(each) }}</p>
+              @if (headingOf(each.routine); as name) {
+                <p>
+                  <bdi>{{ name }}</bdi
+                  >&ngsp;<small>{{ describeRoutineFigures(each) }}</small>
+                </p>
+              } @else {
+                <p>{{ describeRoutineFigures(each) }}</p>
+              }
               @if (each.usualTime; as time) {
                 <small>{{ t('Usually takes {time}', { time: describeDuration(time) }) }}</small>
               }
@@ -123,7 +130,7 @@
       </p>
     }
   }
-  @if (trend.error()) {
+  @if (trend.error() && !reading.error()) {
     <p class="problem" role="alert">
       {{ t('The last weeks could not be read. Go back and open Insights again.') }}
     </p>

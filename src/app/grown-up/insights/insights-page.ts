@@ -17,6 +17,7 @@ import { History } from '../../../helpers/insights/history';
 import { InsightsChoice } from '../../../helpers/insights/insights-choice';
 import { Mastery } from '../../../helpers/insights/mastery';
 import { Routines } from '../../../helpers/routines/routines';
+import { Runs } from '../../../helpers/runs/runs';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { buddyOf } from '../../../models/children/child';
 import { isDay, MINUTE, shiftDay } from '../../../models/day';
@@ -24,6 +25,7 @@ import {
   datesOfWeek,
   describeRoutineFigures,
   describeTaskTally,
+  headingOf,
   nameOfWeek,
   percentOf,
 } from '../../../models/insights/insight-words';
@@ -68,6 +70,7 @@ export class InsightsPage {
   private readonly agendas = inject(Agendas);
   private readonly history = inject(History);
   private readonly routines = inject(Routines);
+  private readonly runs = inject(Runs);
   private readonly children = inject(Children);
   private readonly mastery = inject(Mastery);
   private readonly undoToast = inject(UndoToast);
@@ -88,8 +91,16 @@ export class InsightsPage {
   protected readonly dates = computed(() => datesOfWeek(this.monday()));
   protected readonly isThisWeek = computed(() => this.monday() === this.thisMonday());
 
+  /** History is read again after any change to the child's routines or runs: an edit from here, or an Undo. */
+  private readonly subject = computed(() => ({
+    childId: this.childId(),
+    thisMonday: this.thisMonday(),
+    routines: this.routines.withDeletedOf(this.childId()),
+    runs: this.runs.of(this.childId()),
+  }));
+
   protected readonly reading = resource({
-    params: () => ({ childId: this.childId(), picked: this.picked(), thisMonday: this.thisMonday() }),
+    params: () => ({ ...this.subject(), picked: this.picked() }),
     loader: ({ params: { childId, picked, thisMonday } }) =>
       picked ? this.history.week(childId, picked) : this.history.openingWeek(childId, thisMonday),
   });
@@ -108,15 +119,12 @@ export class InsightsPage {
   });
 
   /** What is below the week waits until the page has slid in, so that it never holds that up. */
-  private readonly arrivals = signal(0);
+  private readonly hasEntered = signal(false);
   protected readonly trend = resource({
-    params: () =>
-      this.arrivals() > 0
-        ? { childId: this.childId(), monday: this.thisMonday(), arrivals: this.arrivals() }
-        : undefined,
-    loader: async ({ params: { childId, monday } }) => {
+    params: () => (this.hasEntered() ? this.subject() : undefined),
+    loader: async ({ params: { childId, thisMonday } }) => {
       await new Promise<void>(afterPaint);
-      const weeks = await this.history.recentWeeks(childId, monday);
+      const weeks = await this.history.recentWeeks(childId, thisMonday);
       return { childId, weeks, runs: await this.history.runsForMastery(childId) };
     },
   });
@@ -137,6 +145,7 @@ export class InsightsPage {
   protected readonly describeKnown = describeKnown;
   protected readonly describeRoutineFigures = describeRoutineFigures;
   protected readonly describeTaskTally = describeTaskTally;
+  protected readonly headingOf = headingOf;
   protected readonly isQuiet = isQuiet;
   protected readonly nameOfWeek = nameOfWeek;
   protected readonly percentOf = percentOf;
@@ -145,13 +154,8 @@ export class InsightsPage {
     inject(DestroyRef).onDestroy(() => this.choice.leave());
   }
 
-  /** An edit made from here can have changed today's run. */
-  ionViewWillEnter(): void {
-    this.reading.reload();
-  }
-
   ionViewDidEnter(): void {
-    this.arrivals.update((count) => count + 1);
+    this.hasEntered.set(true);
   }
 
   protected accept(suggestion: Suggestion): void {

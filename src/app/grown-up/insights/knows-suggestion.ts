@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Suggestion } from '../../../models/insights/mastery';
 import { t } from '../../../models/words';
 import { PictureView } from '../../picture';
-import { IonButton } from '@ionic/angular/ion-button';
 
 /** Suggests "Knows this" for one task. It never says how many times that was done. */
 @Component({
@@ -27,7 +27,7 @@ import { IonButton } from '@ionic/angular/ion-button';
       </p>
       <div class="actions">
         <ion-button fill="clear" (click)="putOff.emit()">{{ t('Not yet') }}</ion-button>
-        <ion-button fill="clear" (click)="accepted.emit()">{{ t('Knows this') }}</ion-button>
+        <ion-button fill="clear" [strong]="true" (click)="accepted.emit()">{{ t('Knows this') }}</ion-button>
       </div>
     </section>
   `,

@@ -48,7 +48,8 @@ h3 {
 }
 
 .bare {
-  align-self: end;
+  align-self: center;
+  color: var(--ink);
 }
 
 .now .date {

@@ -48,11 +48,11 @@ import { t } from '../../../models/words';
       @if (hasBars()) {
         <p class="key" aria-hidden="true">
           <span><i></i>{{ t('At the first go') }}</span>
-          <span><i class="later"></i>{{ t('After a skip, or away') }}</span>
+          <span><i class="later"></i>{{ t('After a skip, or “We did this”') }}</span>
         </p>
       }
       @if (weeks().some(isUnplanned)) {
-        <p class="key">{{ t('A week with no plan to count against says how many were done.') }}</p>
+        <p class="key">{{ t('A week without a plan, such as a holiday, shows only how many were done.') }}</p>
       }
       @for (line of news(); track $index) {
         <p class="news">{{ line }}</p>
