@@ -3,6 +3,7 @@ import type { RunKey } from '../../models/runs/run-record';
 import { t } from '../../models/words';
 import { CalmPage } from './calm/calm-page';
 import { CompletePage } from './complete/complete-page';
+import { FirstThenPage } from './first-then/first-then-page';
 import { gardenRoutes } from './garden/routes';
 import { JarPage } from './jar/jar-page';
 import { RewardPage } from './jar/reward-page';
@@ -20,6 +21,7 @@ export const innerRoutes: Routes = [
   { path: 'jar', title: () => t('Reward jar'), component: JarPage },
   { path: 'reward', title: () => t('You earned it'), component: RewardPage },
   { path: 'calm', title: () => t('Calm Corner'), component: CalmPage },
+  { path: 'first-then', title: () => t('First, then'), component: FirstThenPage },
   {
     path: 'run/:routineId/:day',
     resolve: { key },

@@ -26,6 +26,19 @@ export function routineUrl({ childId, routineId }: RoutineKey): string {
   return `${childEditorUrl(childId)}/${routineId}`;
 }
 
+/** With `copyOf`, the new routine starts as a copy of that one. */
+export function newRoutineUrl(childId: string, copyOf?: string): string {
+  return `${ROUTINES_URL}/${childId}${copyOf ? `/copy/${copyOf}` : ''}`;
+}
+
+export function routineNameUrl({ childId, routineId }: RoutineKey): string {
+  return `${ROUTINES_URL}/${childId}/name/${routineId}`;
+}
+
+export function firstThenUrl(childId: string): string {
+  return `${GROWN_UP_HOME}/first-then/${childId}`;
+}
+
 /** Without an id, the editor for a new task. */
 export function taskUrl(routineKey: RoutineKey, taskId?: string): string {
   return taskId ? `${routineUrl(routineKey)}/task/${taskId}` : `${routineUrl(routineKey)}/task`;

@@ -10,6 +10,7 @@ import { backupRoutes } from './backup/routes';
 import { ChildEditorPage } from './child-editor/child-editor-page';
 import { daysOffRoutes } from './days-off/routes';
 import { mayLeaveEditor } from './editing/edit';
+import { FirstThenEditorPage } from './first-then/first-then-editor-page';
 import { GrownUpShell } from './grown-up-shell';
 import { GrownUpHomePage } from './home/grown-up-home-page';
 import { InsightsPage } from './insights/insights-page';
@@ -17,6 +18,8 @@ import { afterBannerIsGone } from './online/ad-slot';
 import { PinPage } from './pin/pin-page';
 import { rewardRoutes } from './rewards/routes';
 import { RoutineEditorPage } from './routine-editor/routine-editor-page';
+import { AddRoutinePage } from './routines/add-routine-page';
+import { RoutineNamePage } from './routines/routine-name-page';
 import { RoutinesPage } from './routines/routines-page';
 import { DefaultTimesPage } from './settings/default-times-page';
 import { SettingsPage } from './settings/settings-page';
@@ -67,6 +70,25 @@ export const grownUpRoutes: Routes = [
         component: YesterdayPage,
       },
       { path: 'routines', title: () => t('Routines'), component: RoutinesPage },
+      { path: 'routines/:childId', title: () => t('Add routine'), ...editor, component: AddRoutinePage },
+      {
+        path: 'routines/:childId/copy/:routineId',
+        title: () => t('Add routine'),
+        ...editor,
+        component: AddRoutinePage,
+      },
+      {
+        path: 'routines/:childId/name/:routineId',
+        title: () => t('Name and picture'),
+        ...editor,
+        component: RoutineNamePage,
+      },
+      {
+        path: 'first-then/:childId',
+        title: () => t('First, then'),
+        ...editor,
+        component: FirstThenEditorPage,
+      },
       { path: 'insights', title: () => t('Insights'), canActivate: [hasAChild], component: InsightsPage },
       ...rewardRoutes,
       ...backupRoutes,

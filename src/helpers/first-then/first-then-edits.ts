@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import type { Look } from '../../models/media/media';
+import { checkedLooks, type Chosen } from '../../models/first-then/first-then-form';
 import { pauseForBreak } from '../../models/runs/run';
 import { type Change, Database } from '../database/database';
 import { sql, type Statement, upsert } from '../database/sql';
@@ -15,8 +15,9 @@ export class FirstThenEdits {
   private readonly runs = inject(Runs);
 
   /** Takes the place of any that the child has. Their timer waits, as it does for Calm Corner. */
-  begin(childId: string, first: Look, second: Look): Promise<void> {
-    return this.database.commit(async (query) => [
+  async begin(childId: string, ...chosen: [Chosen, Chosen]): Promise<void> {
+    const [first, second] = checkedLooks(...chosen);
+    await this.database.commit(async (query) => [
       this.change(
         upsert(
           'first_then',

@@ -20,8 +20,10 @@ export class OwnRoutines {
   private readonly edits = inject(RoutineEdits);
   private readonly routines = inject(Routines);
 
-  add(key: RoutineKey, details: NewRoutine): Promise<void> {
-    return this.edits.editAll(() => [addedRoutine(key, details, this.routines.of(key.childId), newId)]);
+  async add(childId: string, details: NewRoutine): Promise<RoutineKey> {
+    const key = { childId, routineId: newId() };
+    await this.edits.editAll(() => [addedRoutine(key, details, this.routines.of(childId), newId)]);
+    return key;
   }
 
   rename(key: RoutineKey, details: NameAndLook): Promise<void> {

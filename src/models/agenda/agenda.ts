@@ -13,8 +13,7 @@ import { type Routine, timeOfDay, type Tint } from '../routines/routine';
 import { isOwn } from '../routines/standard-routines';
 import { isAtIt } from '../runs/run';
 import { type QueuedTask, type RunRecord, sameRun } from '../runs/run-record';
-import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
-import { msg, t } from '../words';
+import { t } from '../words';
 import { distanceOf, isInWindow, type Offer, offersOn } from './offer';
 
 const DAYS_AHEAD = 7;
@@ -94,26 +93,6 @@ export function describeStart({ routine: { name }, day, window, minute }: Offer)
 export function waitFor({ routine, window, minute }: Offer): { share: number; afterSleep: boolean } {
   const afterSleep = minute < (routine.startsDay ? window.start - EARLY_MINUTES : 0);
   return { share: Math.max(0, 1 - (window.start - minute) / LONGEST_WAIT_SHOWN), afterSleep };
-}
-
-export const NO_ROUTINE = msg('No routine yet — ask a grown-up');
-
-/** What Routine Home says aloud. */
-export function phrasesOfLead({ state, offer }: Lead): Phrase[] {
-  if (!offer) return appPhrases(t(NO_ROUTINE));
-  const { name, nameKey } = offer.routine;
-  const [task] = offer.run.queue;
-  if (state === 'later') return appPhrases(t('{name} is later', { name }));
-  return task
-    ? [{ text: name, typed: nameKey === null }, ...phrasesOf(task, task.step).slice(0, 1)]
-    : appPhrases(t('{name}: all done!', { name }));
-}
-
-/** The buddy's answer to a tap on a routine that is resting. */
-export function kindWordFor({ routine: { name }, state }: Offer): string {
-  return state === 'early'
-    ? t('{name} is resting. It wakes up later!', { name })
-    : t('{name} is resting. See you next time!', { name });
 }
 
 function currentLead(offers: readonly Offer[], now: Instant): Lead | undefined {

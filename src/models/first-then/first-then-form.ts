@@ -1,5 +1,6 @@
 import type { Look } from '../media/media';
 import type { Picture } from '../pictures/picture';
+import { refuseAny } from '../refusal';
 import { t } from '../words';
 
 export type Slot = 'first' | 'second';
@@ -50,4 +51,9 @@ export function chosenLook({ picture, photo }: Chosen): Look | null {
 export function firstThenProblem({ first, second }: Readonly<Record<Slot, Chosen>>): string | null {
   if (!chosenLook(first)) return t('Choose a picture or photo for First.');
   return chosenLook(second) ? null : t('Choose a picture or photo for Then.');
+}
+
+export function checkedLooks(first: Chosen, second: Chosen): [Look, Look] {
+  refuseAny(firstThenProblem({ first, second }));
+  return [chosenLook(first), chosenLook(second)] as [Look, Look];
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import type { Look } from '../media/media';
 import { refuseAny } from '../refusal';
 import { savedTitle } from '../saved-title';
@@ -90,6 +91,17 @@ export function addedRoutine(
     daysOff: [],
   };
   return withSchedule(withNameAndLook(routine, details, routines), details.schedule);
+}
+
+/** A copy for the same child, with the first name like "Homework 2" that is free, or none if that is too long. */
+export function copyToName(
+  { name, picture, photo, schedule, tasks }: Routine,
+  routines: readonly Routine[],
+): NewRoutine {
+  const free = range(2, MAX_ROUTINES + 2)
+    .map((number) => `${name} ${number}`)
+    .find((each) => routineNameProblem(each, routines) === null);
+  return { name: free ?? '', nameKey: null, picture, photo, schedule, tasks };
 }
 
 /** All that history needs of a routine. It is never offered, and holds no file. */

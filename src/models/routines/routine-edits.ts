@@ -1,9 +1,9 @@
 import { refuseAny } from '../refusal';
 import { t } from '../words';
-import { isEmpty, MAX_TASKS, type Routine } from './routine';
+import { MAX_TASKS, type Routine } from './routine';
 import { EVERY_DAY, type Schedule } from './schedule';
 import { describeSchedule, scheduleProblem } from './schedule-form';
-import type { Task } from './task';
+import type { Task, TaskDetails } from './task';
 
 // What a grown-up does to a routine.
 
@@ -53,8 +53,10 @@ export function withTaskMoved(routine: Routine, taskId: string, position: number
 }
 
 /** Short facts, such as "5 tasks" and "Every day". */
-export function describeRoutine(routine: Routine): string[] {
-  if (isEmpty(routine)) return [t('No tasks yet')];
+export function describeRoutine(
+  routine: Pick<Routine, 'schedule'> & { readonly tasks: readonly TaskDetails[] },
+): string[] {
+  if (routine.tasks.length === 0) return [t('No tasks yet')];
   return [
     t('{count, plural, one {# task} other {# tasks}}', { count: routine.tasks.length }),
     ...describeSchedule(routine.schedule),

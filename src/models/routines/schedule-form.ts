@@ -103,3 +103,8 @@ export function unusedTimesNote({ weekdays, otherTimes }: Schedule): string | nu
 export function possibleWeekdays({ byHand, weekdays }: Schedule): number {
   return byHand ? EVERY_DAY : weekdays;
 }
+
+/** Days and times that are wrong give way to the `last` good ones, since they would be out of sight. */
+export function withByHand(schedule: Schedule, byHand: boolean, last: Schedule): Schedule {
+  return { ...(scheduleProblem(schedule) ? withDaysAndTimesOf(last, schedule) : schedule), byHand };
+}

@@ -67,16 +67,16 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   }
 
   /** Saves and goes back, or stays and shows what is wrong. */
-  async submit(save: () => Promise<unknown>, backTo: string): Promise<void> {
+  async submit(save: () => Promise<unknown>, backTo: string | (() => string)): Promise<void> {
     if (await this.isReady()) await this.finish(save, backTo);
   }
 
   /** Ends the edit with `job`, which runs once however often the button is tapped. */
-  async finish(job: () => Promise<unknown>, backTo: string): Promise<void> {
+  async finish(job: () => Promise<unknown>, backTo: string | (() => string)): Promise<void> {
     if (this.saving.busy() || this.draft.finished()) return;
     if (!(await this.saving.run(job().then(() => this.draft.finished.set(true))))) return;
     void this.draft.keep();
-    await this.leaveFor(backTo);
+    await this.leaveFor(typeof backTo === 'string' ? backTo : backTo());
   }
 
   /** An undo can change what is being edited, and saving the form would then write the old back. */

@@ -64,6 +64,18 @@ button.heading {
   font-weight: 400;
 }
 
+.first-then {
+  border-top: 1px solid var(--line);
+}
+
+.first-then small {
+  margin-inline: auto 2px;
+}
+
+.more {
+  grid-column: 1 / -1;
+}
+
 .routine {
   display: grid;
   grid-template-columns: 28px auto auto;
@@ -71,7 +83,7 @@ button.heading {
   gap: 4px 10px;
 }
 
-.routine img {
+.routine app-picture {
   grid-row: 1 / 3;
   width: 28px;
   height: 28px;
@@ -106,7 +118,7 @@ button.heading {
   align-content: start;
   gap: 2px 6px;
 
-  img {
+  app-picture {
     grid-row: 1;
     width: 22px;
     height: 22px;

@@ -1,20 +1,21 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { FirstThens } from '../../../helpers/first-then/first-thens';
 import { Routines } from '../../../helpers/routines/routines';
 import type { Child } from '../../../models/children/child';
 import { isEmpty } from '../../../models/routines/routine';
-import type { RoutineToday } from '../../../models/today/today';
+import { nearestOf, type RoutineToday } from '../../../models/today/today';
 import { t } from '../../../models/words';
-import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
 import { Icon } from '../../icon';
 import { childEditorUrl } from '../../links';
-import { ROUTINES_URL, todayUrl } from '../links';
+import { PictureView } from '../../picture';
+import { firstThenUrl, ROUTINES_URL, todayUrl } from '../links';
 import { Opens } from '../opens';
 
 /** A child, and how far each of today's routines has got. */
 @Component({
   selector: 'app-child-card',
-  imports: [AvatarView, Icon, Opens],
+  imports: [AvatarView, Icon, Opens, PictureView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'card', '[class.brief]': 'brief()' },
   styleUrl: './child-card.css',
@@ -26,15 +27,20 @@ import { Opens } from '../opens';
     @if (today().length > 0) {
       <button type="button" class="today" [appOpens]="todayUrl(child().id)">
         <span class="heading">{{ t('Today') }} <app-icon name="onward" /></span>
-        @for (entry of today(); track entry.routine.routineId) {
+        @for (entry of nearest(); track entry.routine.routineId) {
           <span class="routine">
-            <img [src]="art.picture(entry.routine.picture)" alt="" />
-            <span [class.unseen]="brief()">{{ entry.routine.name }}&ngsp;</span>
+            <app-picture [look]="entry.routine" />
+            <bdi [class.unseen]="brief()">{{ entry.routine.name }}&ngsp;</bdi>
             <small>{{ entry.summary }}&ngsp;</small>
             @if (entry.offered) {
               <span class="meter" [style.--share]="entry.done / entry.total"></span>
             }
           </span>
+        }
+        @if (today().length - nearest().length; as count) {
+          <small class="more">{{
+            t('{count, plural, one {# more routine} other {# more routines}}', { count })
+          }}</small>
         }
       </button>
     } @else if (hasRoutines()) {
@@ -44,6 +50,13 @@ import { Opens } from '../opens';
     } @else {
       <p>{{ t('No routines yet.') }}</p>
     }
+    <button type="button" class="heading first-then" [appOpens]="firstThenUrl(child().id)">
+      {{ t('First, then') }}&ngsp;
+      @if (firstThens.of(child().id)) {
+        <small>{{ t('Showing now') }}</small>
+      }
+      <app-icon name="onward" />
+    </button>
   `,
 })
 export class ChildCard {
@@ -55,7 +68,9 @@ export class ChildCard {
   protected readonly t = t;
   protected readonly hasRoutines = computed(() => !this.routines.of(this.child().id).every(isEmpty));
   protected readonly routinesUrl = ROUTINES_URL;
-  protected readonly art = ART;
+  protected readonly nearest = computed(() => nearestOf(this.today(), this.brief() ? 3 : 4));
+  protected readonly firstThens = inject(FirstThens);
+  protected readonly firstThenUrl = firstThenUrl;
   protected readonly childEditorUrl = childEditorUrl;
   protected readonly todayUrl = todayUrl;
 }

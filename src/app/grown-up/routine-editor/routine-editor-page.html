@@ -38,43 +38,60 @@
   @if (routine().tasks.length > 0) {
     <app-task-list
       [tasks]="shown().tasks"
-      [weekdays]="routine().schedule.weekdays"
+      [weekdays]="possibleWeekdays(routine().schedule)"
       (opened)="openTask($event)"
       (moved)="moveTask($event)"
     />
   } @else {
-    <p class="note">{{ t('No tasks yet. Add one, and this routine appears in child mode.') }}</p>
+    <p class="note">
+      {{
+        schedule.byHand
+          ? t('No tasks yet. Add one, and you can start this routine from Today.')
+          : t('No tasks yet. Add one, and this routine appears in child mode.')
+      }}
+    </p>
   }
   <p class="problem" role="alert">{{ limitProblem() }}</p>
   <ion-button expand="block" (click)="addTask()"><app-icon name="plus" />{{ t('Add task') }}</ion-button>
   <app-copy-button [routineKey]="routineKey" />
 
-  <h2 class="section">{{ t('When') }}</h2>
-  <ion-list inset lines="none">
+  <app-when-fields
+    [schedule]="schedule"
+    [startsDay]="routine().startsDay"
+    [isOwn]="isOwn"
+    (changed)="edit.form.patchValue($event)"
+    (byHand)="setByHand($event)"
+  >
     <ion-item
       ><ion-toggle [formControl]="edit.form.controls.enabled">{{ t('Enabled') }}</ion-toggle></ion-item
     >
-  </ion-list>
-  <app-times-fields
-    [times]="schedule"
-    [startsDay]="routine().startsDay"
-    (changed)="edit.form.patchValue($event)"
-  />
-  <app-weekday-boxes
-    [label]="t('Days')"
-    [weekdays]="schedule.weekdays"
-    (changed)="edit.form.patchValue({ weekdays: $event })"
-  />
-  <p class="note">
-    {{
-      t(
-        'Your child can start this from an hour before its start time until the next routine begins. Changes save as you make them.'
-      )
-    }}
-  </p>
-  <app-schedule-options
-    [schedule]="schedule"
-    [startsDay]="routine().startsDay"
-    (changed)="edit.form.patchValue($event)"
-  />
+  </app-when-fields>
+  @if (!schedule.byHand) {
+    <p class="note">
+      {{
+        t(
+          'Your child can start this from an hour before its start time until the next routine begins. Changes save as you make them.'
+        )
+      }}
+    </p>
+    <app-schedule-options
+      [schedule]="schedule"
+      [startsDay]="routine().startsDay"
+      (changed)="edit.form.patchValue($event)"
+    />
+  }
+  @if (isOwn) {
+    <div class="rows">
+      <button type="button" [appOpens]="nameUrl">
+        <app-picture class="thumb" [look]="routine()" /><span>{{ t('Name and picture') }}</span
+        ><app-icon name="onward" />
+      </button>
+      <button type="button" [appOpens]="copyUrl">
+        <span>{{ t('Make a copy') }}</span><app-icon name="onward" />
+      </button>
+    </div>
+    <ion-button expand="block" fill="clear" color="danger" (click)="delete()">{{
+      t('Delete routine')
+    }}</ion-button>
+  }
 </ion-content>

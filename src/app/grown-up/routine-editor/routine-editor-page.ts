@@ -12,12 +12,12 @@ import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
-import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { NavController } from '@ionic/angular/nav-controller';
 import { isEqual } from 'es-toolkit/predicate';
 import { Children } from '../../../helpers/children/children';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
+import { OwnRoutines } from '../../../helpers/routines/own-routines';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { Today } from '../../../helpers/today/today';
@@ -26,9 +26,12 @@ import { roomForTaskProblem, withTaskMoved } from '../../../models/routines/rout
 import type { Schedule } from '../../../models/routines/schedule';
 import {
   describeSchedule,
+  possibleWeekdays,
   scheduleProblem,
+  withByHand,
   withDaysAndTimesOf,
 } from '../../../models/routines/schedule-form';
+import { isOwn } from '../../../models/routines/standard-routines';
 import { isFinished } from '../../../models/runs/run';
 import { hasBegun } from '../../../models/runs/run-record';
 import type { RoutineToday } from '../../../models/today/today';
@@ -36,14 +39,16 @@ import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { trialUrl } from '../../links';
+import { PictureView } from '../../picture';
 import { CopyButton } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
-import { ROUTINES_URL, routineUrl, taskUrl } from '../links';
+import { newRoutineUrl, routineNameUrl, ROUTINES_URL, routineUrl, taskUrl } from '../links';
+import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { injectRoutineInUrl } from '../routine-in-url';
-import { TimesFields } from '../times-fields';
-import { WeekdayBoxes } from '../weekday-boxes';
+import { WhenFields } from '../routines/when-fields';
+import { UndoToast } from '../undo-toast';
 import { ScheduleOptions } from './schedule-options';
 import { type Move, TaskList } from './task-list';
 
@@ -55,15 +60,15 @@ import { type Move, TaskList } from './task-list';
     IonButton,
     IonContent,
     IonItem,
-    IonList,
     IonToggle,
     CopyButton,
     Icon,
+    Opens,
     PageHeader,
+    PictureView,
     ScheduleOptions,
     TaskList,
-    TimesFields,
-    WeekdayBoxes,
+    WhenFields,
   ],
   providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -74,6 +79,8 @@ export class RoutineEditorPage {
   private readonly edits = inject(RoutineEdits);
   private readonly routines = inject(Routines);
   private readonly today = inject(Today);
+  private readonly own = inject(OwnRoutines);
+  private readonly undoToast = inject(UndoToast);
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
   private readonly forms = inject(NonNullableFormBuilder);
@@ -92,6 +99,10 @@ export class RoutineEditorPage {
   protected readonly isFinished = isFinished;
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly routinesUrl = ROUTINES_URL;
+  protected readonly isOwn = isOwn(this.routineKey);
+  protected readonly nameUrl = routineNameUrl(this.routineKey);
+  protected readonly copyUrl = newRoutineUrl(this.routineKey.childId, this.routineKey.routineId);
+  protected readonly possibleWeekdays = possibleWeekdays;
   /** What discarding goes back to. */
   private original = this.routine().schedule;
   private readonly savedHere = new WeakSet<Schedule>([this.original]);
@@ -114,6 +125,10 @@ export class RoutineEditorPage {
 
   constructor() {
     this.edit.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => this.saveSchedule());
+    this.edit.leaveOnceStale(
+      computed(() => this.routine().deleted),
+      ROUTINES_URL,
+    );
     // Undoing a copy can change the times under the open page.
     const stored = computed(() => this.routine().schedule, { equal: isEqual });
     effect(() => {
@@ -134,6 +149,20 @@ export class RoutineEditorPage {
     const schedule = form.getRawValue();
     this.savedHere.add(schedule);
     void saving.run(this.edits.saveSchedule(this.routineKey, schedule));
+  }
+
+  protected setByHand(byHand: boolean): void {
+    this.edit.form.setValue(withByHand(this.edit.form.getRawValue(), byHand, this.routine().schedule));
+  }
+
+  protected delete(): void {
+    const { name } = this.routine();
+    void this.edit.finish(async () => {
+      void this.undoToast.offer(
+        t('{name} was deleted. Its stars and history are kept.', { name }),
+        await this.own.delete(this.routineKey),
+      );
+    }, ROUTINES_URL);
   }
 
   protected async moveTask({ taskId, position }: Move): Promise<void> {

@@ -1,19 +1,21 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
+import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children/children';
 import { Routines } from '../../../helpers/routines/routines';
-import { describeRoutine } from '../../../models/routines/routine-edits';
+import { inDayOrder, roomForRoutineProblem } from '../../../models/routines/own-routines';
 import { t } from '../../../models/words';
-import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { GROWN_UP_HOME } from '../../links';
-import { routineUrl } from '../links';
+import { newRoutineUrl, routineUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
+import { RoutineRow } from './routine-row';
 
 @Component({
   selector: 'app-routines-page',
-  imports: [IonContent, Icon, Opens, PageHeader],
+  imports: [IonButton, IonContent, Icon, Opens, PageHeader, RoutineRow],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page-header [heading]="t('Routines')" [backTo]="homeUrl" />
@@ -24,40 +26,39 @@ import { PageHeader } from '../page-header';
             <bdi>{{ child.name }}</bdi>
           </h2>
           <div class="rows">
-            @for (routine of routines.of(child.id); track routine.routineId) {
-              <button type="button" [appOpens]="routineUrl(routine)">
-                <img class="thumb" [src]="art.picture(routine.picture)" alt="" />
-                <span>
-                  {{ routine.name }}
-                  <small>
-                    @for (fact of describeRoutine(routine); track fact) {
-                      <span>{{ $last ? fact : fact + ' ·' }}</span>
-                    }
-                  </small>
-                </span>
+            @for (routine of inDayOrder(routines.of(child.id)); track routine.routineId) {
+              <button type="button" appRoutineRow [routine]="routine" [appOpens]="routineUrl(routine)">
                 <app-icon name="onward" />
               </button>
             }
           </div>
+          <p class="problem" role="alert">
+            {{ refused() === child.id ? roomForRoutineProblem(routines.of(child.id)) : '' }}
+          </p>
+          <ion-button expand="block" fill="clear" (click)="addRoutine(child.id)"
+            ><app-icon name="plus" />{{ t('Add routine') }}</ion-button
+          >
         </section>
       }
     </ion-content>
   `,
-  styles: `
-    /* Lines break between facts, never inside a time range. */
-    .rows small {
-      display: flex;
-      flex-wrap: wrap;
-      column-gap: 0.3em;
-    }
-  `,
 })
 export class RoutinesPage {
+  private readonly navigation = inject(NavController);
   protected readonly t = t;
   protected readonly children = inject(Children).all;
   protected readonly routines = inject(Routines);
-  protected readonly art = ART;
+  /** The child for whom there was no room. */
+  protected readonly refused = signal<string | null>(null);
   protected readonly homeUrl = GROWN_UP_HOME;
-  protected readonly describeRoutine = describeRoutine;
+
   protected readonly routineUrl = routineUrl;
+  protected readonly inDayOrder = inDayOrder;
+  protected readonly roomForRoutineProblem = roomForRoutineProblem;
+
+  protected addRoutine(childId: string): void {
+    const isFull = roomForRoutineProblem(this.routines.of(childId)) !== null;
+    this.refused.set(isFull ? childId : null);
+    if (!isFull) void this.navigation.navigateForward(newRoutineUrl(childId));
+  }
 }

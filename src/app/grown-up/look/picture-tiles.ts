@@ -1,0 +1,52 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output, signal } from '@angular/core';
+import { noteError } from '../../../helpers/errors';
+import { Media } from '../../../helpers/media/media';
+import type { Picture } from '../../../models/pictures/picture';
+import { descriptionOf, findPictures, labelOf } from '../../../models/pictures/picture-catalogue';
+import { withUsualFirst } from '../../../models/pictures/usual-pictures';
+import { t } from '../../../models/words';
+import { ART } from '../../art';
+import { PictureView } from '../../picture';
+import { SrcWhenSeen } from '../src-when-seen';
+
+/** Each photo is a file to read and decode, so the rest wait to be asked for. */
+const PHOTOS_AT_A_TIME = 8;
+
+/** The family's photos and the built-in pictures, or those that fit a search. */
+@Component({
+  selector: 'app-picture-tiles',
+  imports: [PictureView, SrcWhenSeen],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './picture-tiles.html',
+  styleUrl: './picture-tiles.css',
+})
+export class PictureTiles {
+  /** What is chosen now. */
+  readonly look = input.required<{ readonly picture: Picture | null; readonly photo: string | null }>();
+  readonly search = input.required<string>();
+  /** The pictures to put ahead of the rest. */
+  readonly usual = input<readonly Picture[]>([]);
+  readonly pictureChosen = output<Picture>();
+  readonly photoChosen = output<string>();
+  protected readonly t = t;
+  protected readonly art = ART;
+  protected readonly labelOf = labelOf;
+  protected readonly descriptionOf = descriptionOf;
+  protected readonly groups = computed(() =>
+    this.search().trim() ? findPictures(this.search()) : withUsualFirst(this.usual()),
+  );
+  /** Null until they are known, so that their arrival moves no picture from under a finger. */
+  protected readonly photos = signal<readonly string[] | null>(null);
+  protected readonly photosShown = signal(PHOTOS_AT_A_TIME);
+
+  constructor() {
+    void inject(Media)
+      .photos()
+      .catch(noteError)
+      .then((photos) => this.photos.set(photos ?? []));
+  }
+
+  protected showMorePhotos(): void {
+    this.photosShown.update((count) => count + 3 * PHOTOS_AT_A_TIME);
+  }
+}
