@@ -8,6 +8,7 @@ import { gardenRoutes } from './garden/routes';
 import { JarPage } from './jar/jar-page';
 import { RewardPage } from './jar/reward-page';
 import { PlayerPage } from './player/player-page';
+import { StarsPage } from './stars/stars-page';
 
 /** It need not name a run: `nextScreen` then leads home. */
 const key: ResolveFn<RunKey> = ({ params }) => {
@@ -21,6 +22,7 @@ export const innerRoutes: Routes = [
   { path: 'jar', title: () => t('Reward jar'), component: JarPage },
   { path: 'reward', title: () => t('You earned it'), component: RewardPage },
   { path: 'calm', title: () => t('Calm Corner'), component: CalmPage },
+  { path: 'stars', title: () => t('Your stars'), component: StarsPage },
   { path: 'first-then', title: () => t('First, then'), component: FirstThenPage },
   {
     path: 'run/:routineId/:day',
