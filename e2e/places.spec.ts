@@ -88,3 +88,16 @@ test('nothing of places is fetched before the first garden is full', async ({ ap
   expect(fetched.some((body) => body.includes('blossom-tree'))).toBe(true);
   expect(fetched.filter((body) => /sandcastle|\/places\//.test(body))).toEqual([]);
 });
+
+test('Try it shows the child’s own place, and stores nothing @slow', async ({ app, page }) => {
+  await app.open([{ name: 'Kit', tasks: SOCKS, runs: 35 }]);
+  await app.tap('Garden', 'New place', 'Farm', 'Go there', 'Back');
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning');
+  await app.tap('Try it', 'Done');
+  await expect(page.getByRole('img', { name: 'cow' })).toBeVisible();
+  await app.launch();
+  await app.tap('Garden');
+  await expect(app.button('Parcel')).toHaveAccessibleDescription('Opens in 1 routine');
+  expect(await app.rows('SELECT * FROM chosen_things;')).toEqual([]);
+});

@@ -50,7 +50,12 @@ import { GardenNews } from './garden-news';
           <div class="panel">
             <div class="praise">
               @if (jar(); as jar) {
-                <app-jar role="img" [attr.aria-label]="labelOfJar(jar)" [jar]="jar" [gained]="gained()" />
+                <app-jar
+                  role="img"
+                  [attr.aria-label]="labelOfJar(jar, child().isOlder)"
+                  [jar]="jar"
+                  [gained]="gained()"
+                />
               }
               <div>
                 <h1>{{ heading() }}</h1>
@@ -131,7 +136,7 @@ export class CompletePage implements ChildPage, OnInit {
   ngOnInit(): void {
     if (!this.stays()) return;
     const jar = this.jar();
-    const ofJar = jar && levelOf(jar) === 1 ? [describeLevel(jar)] : [];
+    const ofJar = jar && levelOf(jar) === 1 ? [describeLevel(jar, this.child().isOlder)] : [];
     const cheer = this.child().isOlder ? t('Finished.') : t('All done!');
     this.speech.announce(this.child(), appPhrases(`${cheer} ${this.words()}`, ...ofJar));
     void this.runs.markCheered(this.key());

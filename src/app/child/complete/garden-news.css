@@ -114,6 +114,7 @@ app-buddy {
 
 :host(.plain) .changed {
   right: 30%;
+  background: none;
 }
 
 :host(.plain) .new {

@@ -8,6 +8,10 @@ h1 {
   margin-inline-end: calc(var(--control) + var(--gap));
 }
 
+.screen .spread {
+  gap: calc(var(--gap) * 2);
+}
+
 .screen .stage {
   min-height: 270px;
 }

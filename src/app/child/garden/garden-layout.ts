@@ -38,7 +38,7 @@ export const SCENERY: readonly Scenery[] = [
   { name: 'hedge', stage: 0, tall: [82, 35], wide: [85, 40], size: 1.2, behindHills: true },
   { name: 'cloud', stage: 0, tall: [22, 21], wide: [30, 17], size: 0.85 },
   { name: 'cloud', stage: 1, tall: [86, 24], wide: [91, 32], size: 0.65 },
-  { name: 'balloon', stage: 8, tall: [42, 15], wide: [69, 20], size: 0.6 },
+  { name: 'balloon', stage: 8, tall: [42, 15], wide: [65, 18], size: 0.6 },
   { name: 'cottage', stage: 5, tall: [50, 36], wide: [50, 42], size: 0.7 },
   { name: 'stones', stage: 2, tall: [38, 68], wide: [50, 76], size: 1.3 },
   { name: 'mushrooms', stage: 4, tall: [68, 85], wide: [22, 76], size: 0.36 },

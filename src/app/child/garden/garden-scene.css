@@ -58,7 +58,8 @@
 
 .sun {
   top: 4%;
-  right: 9%;
+  /* Clear of the control that a full garden has in this corner. */
+  right: max(9%, var(--control) + max(var(--edge), var(--safe-right)));
   width: calc(var(--unit) * 0.95);
 }
 

@@ -47,7 +47,13 @@ button {
     radial-gradient(95% 62% at 80% 100%, #b9dc98 99%, transparent), linear-gradient(#b9e2f2, #f4f9e6 60%);
 }
 
-:host-context([data-tint='bedtime']) :is(.lawn, :not(.lawn) > .thing) {
+:host-context([data-tint='bedtime']) .lawn {
+  background:
+    radial-gradient(90% 50% at 30% 100%, #6f9878 99%, transparent),
+    radial-gradient(95% 62% at 80% 100%, #82a58c 99%, transparent), linear-gradient(#33376e, #8d82bd 60%);
+}
+
+:host-context([data-tint='bedtime']) .thing {
   filter: brightness(0.8) saturate(0.8);
 }
 
