@@ -1,10 +1,11 @@
-/** Copies the Noto pictures and Andika fonts that the app uses into `public/`. The result is committed. */
+/** Writes the Noto pictures, the places and the fonts that the app uses into `public/`. The result is committed. */
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import type { Avatar } from '../src/models/children/child';
 import type { Picture } from '../src/models/pictures/picture';
 import { ACTIONS } from './art/actions';
 import { icon } from './art/parts';
 import { SCENES } from './art/scenes';
+import { exportPlaces } from './export-places';
 
 /** A picture that is neither here nor among the scenes and actions was drawn for the app, and its file is its source. */
 const PICTURES: Partial<Record<Picture, string>> = {
@@ -164,6 +165,7 @@ for (const [key, parts] of Object.entries({ ...SCENES, ...ACTIONS })) {
 }
 exportIcons('public/avatars', AVATARS);
 exportIcons('public/signs', { hourglass: 'hourglass-done' });
+exportPlaces();
 mkdirSync('public/fonts', { recursive: true });
 for (const subset of FONT_SUBSETS) {
   copyFileSync(
@@ -172,3 +174,10 @@ for (const subset of FONT_SUBSETS) {
   );
 }
 copyFileSync('node_modules/@fontsource/andika/LICENSE', 'public/fonts/LICENSE.txt');
+for (const subset of ['latin', 'latin-ext', 'vietnamese']) {
+  copyFileSync(
+    `node_modules/@fontsource/barlow/files/barlow-${subset}-600-normal.woff2`,
+    `public/fonts/barlow-${subset}.woff2`,
+  );
+}
+copyFileSync('node_modules/@fontsource/barlow/LICENSE', 'public/fonts/barlow-LICENSE.txt');

@@ -1,6 +1,6 @@
 import type { Place, Thing } from '../../../models/garden/place-list';
 import type { Tint } from '../../../models/routines/routine';
-import type { Way } from './place-layout';
+import type { Rest, Way } from './place-layout';
 
 const lightOf = (tint?: Tint): string => (tint === 'bedtime' ? 'night' : 'day');
 
@@ -15,4 +15,8 @@ export function placePicture(place: Place, tint?: Tint): string {
 
 export function backdropPicture(place: Place, way: Way, tint: Tint): string {
   return `places/${place}/${way}-${lightOf(tint)}.svg`;
+}
+
+export function restPicture(rest: Rest): string {
+  return `places/rests/${rest}.svg`;
 }

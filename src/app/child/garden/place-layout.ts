@@ -20,60 +20,60 @@ export interface Standing extends Readonly<Record<Way, Square>> {
 /** In the order of `SPOTS`. The backdrops draw their branches, rocks and ponds from these, so run `npm run art` after a change. */
 export const LAYOUTS: Readonly<Record<Place, readonly Standing[]>> = {
   seaside: [
-    { on: 'water', tall: [105, 328, 96], wide: [215, 222, 92] }, // sailing boat
-    { on: 'ground', tall: [240, 535, 96], wide: [310, 342, 92] }, // sandcastle
+    { on: 'water', tall: [105, 328, 96], wide: [196, 214, 92] }, // sailing boat
+    { on: 'ground', tall: [236, 548, 100], wide: [330, 344, 92] }, // sandcastle
     { on: 'ground', tall: [295, 222, 112], wide: [490, 146, 108] }, // lighthouse
-    { on: 'ground', tall: [110, 605, 54], wide: [190, 345, 52] }, // crab
+    { on: 'ground', tall: [120, 612, 56], wide: [190, 345, 52] }, // crab
     { on: 'air', tall: [52, 185, 76], wide: [150, 105, 74] }, // kite
-    { on: 'water', tall: [245, 322, 76], wide: [345, 228, 72] }, // dolphin
+    { on: 'water', tall: [245, 322, 76], wide: [306, 226, 72] }, // dolphin
     { on: 'ground', tall: [68, 510, 128], wide: [72, 312, 130] }, // palm tree
     { on: 'ground', tall: [312, 402, 68], wide: [575, 232, 68] }, // seal
-    { on: 'water', tall: [150, 226, 64], wide: [360, 146, 62] }, // ferry
-    { on: 'ground', tall: [285, 615, 46], wide: [470, 340, 44] }, // seashell
-    { on: 'water', tall: [185, 408, 74], wide: [440, 240, 72] }, // surfer
+    { on: 'water', tall: [150, 226, 64], wide: [352, 144, 62] }, // ferry
+    { on: 'ground', tall: [292, 626, 46], wide: [470, 340, 44] }, // seashell
+    { on: 'water', tall: [185, 408, 74], wide: [430, 248, 72] }, // surfer
     { on: 'air', tall: [180, 110, 76], wide: [270, 80, 68] }, // aeroplane
   ],
   forest: [
-    { on: 'ground', tall: [72, 390, 104], wide: [140, 245, 100] }, // deer
+    { on: 'ground', tall: [72, 390, 104], wide: [160, 250, 100] }, // deer
     { on: 'ground', tall: [88, 190, 62], wide: [135, 125, 58] }, // owl
     { on: 'ground', tall: [200, 335, 104], wide: [300, 205, 100] }, // tent
     { on: 'ground', tall: [55, 600, 56], wide: [165, 342, 54] }, // hedgehog
     { on: 'water', tall: [268, 580, 80], wide: [505, 335, 76] }, // swan
     { on: 'ground', tall: [195, 420, 62], wide: [395, 235, 58] }, // campfire
     { on: 'ground', tall: [298, 440, 76], wide: [520, 232, 72] }, // fox
-    { on: 'air', tall: [200, 125, 76], wide: [320, 85, 70] }, // eagle
+    { on: 'air', tall: [208, 132, 76], wide: [310, 86, 70] }, // eagle
     { on: 'ground', tall: [140, 625, 54], wide: [70, 335, 52] }, // toadstools
     { on: 'ground', tall: [145, 525, 68], wide: [365, 325, 66] }, // beaver
     { on: 'ground', tall: [288, 220, 54], wide: [500, 125, 50] }, // nest
     { on: 'air', tall: [55, 480, 44], wide: [260, 295, 42] }, // butterfly
   ],
   farm: [
-    { on: 'ground', tall: [80, 385, 100], wide: [85, 258, 92] }, // cow
+    { on: 'ground', tall: [78, 396, 100], wide: [88, 268, 92] }, // cow
     { on: 'ground', tall: [100, 255, 124], wide: [180, 162, 116] }, // barn
-    { on: 'ground', tall: [55, 605, 60], wide: [70, 345, 56] }, // rooster
+    { on: 'ground', tall: [55, 605, 60], wide: [60, 348, 56] }, // rooster
     { on: 'ground', tall: [270, 335, 96], wide: [345, 195, 88] }, // tractor
-    { on: 'ground', tall: [190, 420, 72], wide: [220, 258, 68] }, // sheep
-    { on: 'water', tall: [275, 605, 60], wide: [510, 335, 56] }, // duck
+    { on: 'ground', tall: [186, 432, 72], wide: [220, 258, 68] }, // sheep
+    { on: 'water', tall: [275, 605, 60], wide: [516, 346, 56] }, // duck
     { on: 'ground', tall: [275, 225, 112], wide: [470, 148, 108] }, // windmill
     { on: 'ground', tall: [70, 495, 74], wide: [330, 335, 70] }, // pig
-    { on: 'ground', tall: [300, 480, 88], wide: [570, 250, 84] }, // scarecrow
+    { on: 'ground', tall: [300, 480, 88], wide: [570, 262, 84] }, // scarecrow
     { on: 'ground', tall: [150, 615, 60], wide: [195, 342, 58] }, // dog
     { on: 'air', tall: [185, 110, 80], wide: [325, 88, 72] }, // hot air balloon
-    { on: 'ground', tall: [185, 520, 66], wide: [435, 268, 62] }, // beehive
+    { on: 'ground', tall: [185, 520, 66], wide: [430, 284, 60] }, // beehive
   ],
   reef: [
-    { on: 'air', tall: [105, 305, 100], wide: [205, 190, 90] }, // sea turtle
+    { on: 'air', tall: [100, 300, 100], wide: [205, 190, 90] }, // sea turtle
     { on: 'ground', tall: [65, 520, 96], wide: [70, 290, 92] }, // coral
-    { on: 'air', tall: [175, 385, 56], wide: [305, 235, 52] }, // clownfish
+    { on: 'air', tall: [176, 376, 56], wide: [305, 235, 52] }, // clownfish
     { on: 'ground', tall: [180, 622, 76], wide: [290, 350, 72] }, // treasure chest
-    { on: 'air', tall: [185, 175, 140], wide: [340, 135, 128] }, // humpback whale
-    { on: 'air', tall: [290, 410, 80], wide: [425, 240, 74] }, // octopus
-    { on: 'air', tall: [52, 395, 62], wide: [78, 172, 58] }, // seahorse
-    { on: 'air', tall: [275, 290, 100], wide: [490, 150, 92] }, // submarine
+    { on: 'air', tall: [196, 186, 150], wide: [340, 135, 128] }, // humpback whale
+    { on: 'air', tall: [292, 420, 80], wide: [425, 240, 74] }, // octopus
+    { on: 'air', tall: [48, 404, 62], wide: [78, 172, 58] }, // seahorse
+    { on: 'air', tall: [278, 312, 100], wide: [490, 150, 92] }, // submarine
     { on: 'ground', tall: [285, 555, 112], wide: [550, 315, 108] }, // shipwreck
-    { on: 'air', tall: [175, 480, 54], wide: [185, 270, 50] }, // pufferfish
+    { on: 'air', tall: [176, 464, 54], wide: [185, 270, 50] }, // pufferfish
     { on: 'ground', tall: [70, 618, 58], wide: [420, 345, 56] }, // lobster
-    { on: 'air', tall: [55, 185, 76], wide: [160, 88, 72] }, // shoal
+    { on: 'air', tall: [58, 176, 76], wide: [160, 88, 72] }, // shoal
   ],
   space: [
     { on: 'air', tall: [180, 275, 100], wide: [315, 195, 92] }, // rocket
@@ -96,14 +96,23 @@ export const LAYOUTS: Readonly<Record<Place, readonly Standing[]>> = {
     { on: 'water', tall: [135, 572, 88], wide: [295, 345, 84] }, // hippo
     { on: 'ground', tall: [62, 440, 88], wide: [75, 285, 84] }, // lion
     { on: 'water', tall: [225, 575, 76], wide: [400, 340, 72] }, // flamingo
-    { on: 'ground', tall: [55, 310, 78], wide: [180, 205, 72] }, // safari truck
+    { on: 'ground', tall: [58, 322, 78], wide: [180, 205, 72] }, // safari truck
     { on: 'ground', tall: [88, 180, 58], wide: [135, 118, 54] }, // monkey
     { on: 'ground', tall: [312, 618, 62], wide: [565, 348, 60] }, // meerkats
     { on: 'ground', tall: [195, 458, 88], wide: [535, 268, 84] }, // rhino
-    { on: 'air', tall: [215, 115, 72], wide: [330, 80, 68] }, // helicopter
-    { on: 'ground', tall: [48, 628, 54], wide: [160, 348, 52] }, // aloe
+    { on: 'air', tall: [218, 104, 72], wide: [330, 80, 68] }, // helicopter
+    { on: 'ground', tall: [44, 630, 54], wide: [160, 348, 52] }, // aloe
   ],
 };
+
+export type Rest = 'shadow' | 'raft' | 'cloud' | 'bubble' | 'starlight';
+
+/** What the parcel rests on at a spot. */
+export function restAt(place: Place, { on }: Standing): Rest {
+  if (on !== 'air') return on === 'water' ? 'raft' : 'shadow';
+  if (place === 'reef') return 'bubble';
+  return place === 'space' ? 'starlight' : 'cloud';
+}
 
 /** These give their own light, so bedtime does not dim them. */
 export const LIT: ReadonlySet<Thing> = new Set([

@@ -63,6 +63,7 @@
 .next {
   --side: max(64px, 72 * var(--unit));
   top: min(var(--y) * var(--unit) - var(--side), 100% - var(--side));
+  isolation: isolate;
   place-items: stretch;
   grid-template: 100% / 100%;
 }
@@ -73,8 +74,23 @@ img {
   transform-origin: 50% 92%;
 }
 
+.rest {
+  position: absolute;
+  inset: -30%;
+  z-index: -1;
+  width: 160%;
+  max-width: none;
+  height: 160%;
+  pointer-events: none;
+}
+
 :host(.night) img:not(.lit, .stirring) {
-  filter: brightness(0.8) saturate(0.8);
+  filter: brightness(0.88) saturate(0.85);
+}
+
+/* A rim of moonlight keeps a dark bird or fish from vanishing. */
+:host(.night) [data-on='air'] img:not(.lit, .stirring) {
+  filter: brightness(0.92) saturate(0.85) drop-shadow(0 0 1.5px #dfe4ffb3);
 }
 
 button[data-pressed] img {

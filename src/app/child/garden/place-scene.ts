@@ -3,8 +3,8 @@ import { Sound } from '../../../helpers/device/sound';
 import { type Place, type Thing, THING_NAMES } from '../../../models/garden/place-list';
 import type { Tint } from '../../../models/routines/routine';
 import { t } from '../../../models/words';
-import { backdropPicture, thingPicture } from './place-art';
-import { LAYOUTS, LIT, styleOf, type Way } from './place-layout';
+import { backdropPicture, restPicture, thingPicture } from './place-art';
+import { LAYOUTS, LIT, restAt, styleOf, type Way } from './place-layout';
 
 /** As long as the animation. With reduced motion there is none to end, and the thing glows this long. */
 const STIR_MS = 1200;
@@ -35,7 +35,10 @@ const STIR_MS = 1200;
         </button>
       }
       @if (nextSpot(); as spot) {
-        <div class="spot next" [attr.data-on]="spot.on" [style]="styleOf(spot)"><ng-content /></div>
+        <div class="spot next" [style]="styleOf(spot)">
+          <img class="rest" [src]="restPicture(restAt(place(), spot))" alt="" />
+          <ng-content />
+        </div>
       }
     </div>
   `,
@@ -71,6 +74,8 @@ export class PlaceScene {
   protected readonly nextSpot = computed(() => LAYOUTS[this.place()][this.things().length]);
   protected readonly stirring = signal<Thing | null>(null);
   protected readonly styleOf = styleOf;
+  protected readonly restAt = restAt;
+  protected readonly restPicture = restPicture;
 
   protected stir(thing: Thing): void {
     this.stirring.set(thing);

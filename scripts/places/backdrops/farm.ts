@@ -1,0 +1,163 @@
+import { BLEED } from '../../../src/app/child/garden/place-layout';
+import { fill, stroke } from '../../art/parts';
+import {
+  type Backdrop,
+  band,
+  clouds,
+  flowers,
+  glimmers,
+  marks,
+  outside,
+  pool,
+  REEDS,
+  scatter,
+  sky,
+  specks,
+  type Stamp,
+  stamps,
+  strewn,
+  tufts,
+  type View,
+} from '../scenery';
+import { box, disc, dots, moved, oval, path, type Point, within } from '../shapes';
+
+const TREE =
+  stroke('#8a6a4c', 2.5, 'M0 0v-8') +
+  dots('#6fae6c', 13, '-4 -11, 4 -11, 0 -17') +
+  disc('#8cc47c', -2, -18, 4);
+const CABBAGE = oval('#4f9a5c', 0, -3, 8, 4.5) + disc('#9fd583', 0, -5, 4.5);
+const COTTAGE = box('#fff6e2', -8, -10, 16, 10) + fill('#9a86ad', 'M-10-9l4-7H6l4 7Z');
+
+function fence(from: number, to: number, y: number): string {
+  const posts = Array.from({ length: Math.floor((to - from) / 22) + 1 }, (_, post): Point => [
+    from + post * 22,
+    y,
+  ]);
+  return (
+    stroke('#eadfc8', 2.6, `M${from} ${y - 6}H${to}M${from} ${y - 13}H${to}`) +
+    marks('#fffaf0', 3.6, 'v-18', posts)
+  );
+}
+
+export function farm(view: View): Backdrop {
+  const horizon = view.byWay(178, 108);
+  const pond = view.byWay([292, 594, 84, 38] as const, [530, 338, 84, 27] as const);
+  const [barnX, barnY] = view.squareOf('barn');
+  const [millX, millY] = view.squareOf('windmill');
+  const [tractorX, tractorY] = view.squareOf('tractor');
+  const [plotX, plotY] = view.squareOf('scarecrow');
+  const meadow = tractorY + view.byWay(22, 16);
+  const ground = (gap: number): Point[] =>
+    strewn(view, meadow + 8, gap).filter(
+      (point) => outside(point, pond) && outside(point, [plotX + 20, plotY, 74, 22]),
+    );
+  const [fieldX, fieldEnd] = view.byWay([barnX + 96, tractorY - 26], [tractorX + 76, tractorY - 16]);
+  const wheat = path`M${fieldX} ${millY + 14}Q${millX} ${millY + 2} 1000 ${millY - 10}V${fieldEnd}H${fieldX + 70}Q${fieldX + 16} ${fieldEnd} ${fieldX} ${millY + 14}`;
+  const cottages = view.byWay<Point[]>(
+    [
+      [196, 186],
+      [14, 188],
+    ],
+    [
+      [300, 116],
+      [590, 118],
+      [50, 120],
+    ],
+  );
+  return {
+    sky: [
+      sky(view, horizon, ['#97d1f0', '#c6e8f5', '#fdf6d8'], view.byWay<Point>([108, 108], [402, 40]), 17),
+      clouds(
+        view,
+        view.byWay<Stamp[]>(
+          [
+            [268, 100, -0.7],
+            [24, 128, 0.6],
+            [250, -20, 1.1],
+            [80, -40, -0.8],
+            [410, 110],
+          ],
+          [
+            [246, 44, 0.7],
+            [580, 96, -0.6],
+            [70, 96, 0.6],
+            [470, -14],
+            [-50, 60],
+            [700, 50, -1],
+          ],
+        ),
+      ),
+    ],
+    land: [
+      band(view, '#c3e0b4', horizon, 8, 150, 40),
+      band(view, '#dfe6a0', horizon + 14, 7, 190, 170),
+      stamps('cottage', COTTAGE, cottages),
+      stamps(
+        'tree',
+        TREE,
+        scatter(view, horizon + 16, horizon + 24, 46).map(([x, y]) => [x, y, 0.6 + view.random() * 0.4]),
+      ),
+      band(view, '#b7db90', millY - 14, 5, 220, view.byWay(160, 200)),
+      oval('#b7db90', millX, millY + 14, 120, 32),
+      fill('#f0d377', wheat),
+      within(
+        'wheat',
+        wheat,
+        marks(
+          '#dcb653',
+          1.3,
+          'v-5m3 7v-5',
+          scatter(view, millY, fieldEnd + 4, 13).filter(([x]) => x > fieldX),
+        ),
+      ),
+      band(view, '#a6d283', meadow, 4, 200, 30),
+      band(view, '#94c777', meadow + view.byWay(170, 84), 9, 220, 120),
+      oval('#e8d5a6', barnX, barnY - 3, 72, 12),
+      stroke(
+        '#e8d5a6',
+        20,
+        path`M${barnX} ${barnY}C${barnX + 30} ${tractorY - 30} ${tractorX - 90} ${tractorY - 6} ${tractorX} ${tractorY - 6}S${tractorX + 200} ${tractorY - 12} 1000 ${tractorY - 2}`,
+      ),
+      fence(-320, view.byWay(76, 98), view.byWay(282, 166)),
+      fence(view.byWay(240, 416), view.width + BLEED, tractorY + view.byWay(32, 22)),
+      moved(
+        `translate(${plotX} ${plotY})`,
+        fill('#a67c56', 'M-44-16H96q8 0 10 8l8 26q2 8-8 8H-54q-10 0-8-8l8-26q2-8 10-8'),
+        stroke('#8c6544', 2.5, 'M-48-6H100M-52 7H104M-56 20H108'),
+        stamps('cabbage', CABBAGE, [
+          [-42, 20],
+          [-20, 20],
+          [2, 20],
+          [24, 20],
+          [46, 20],
+          [68, 20],
+          [90, 20],
+          [-40, 5, 0.9],
+          [46, 5, 0.9],
+          [66, 5, 0.9],
+          [86, 5, 0.9],
+        ]),
+      ),
+      pool(...pond, '#c9cf94'),
+      stamps('reeds', REEDS, [
+        [pond[0] + 46, pond[1] - pond[3] + 14],
+        [pond[0] + 60, pond[1] - pond[3] + 22, -0.8],
+      ]),
+      tufts('#78b066', ground(48)),
+      flowers('#fffaf0', ground(84)),
+      flowers('#f7b3d0', ground(130)),
+    ],
+    lights: [
+      specks(
+        '#ffd96647',
+        10,
+        cottages.map(([x, y]) => [x, y - 5]),
+      ),
+      marks('#ffd966', 3, 'm-3-5h.1m6 0h.1', cottages),
+      glimmers(
+        '#f4f79a',
+        scatter(view, meadow - 20, view.height + 40, 110).filter((point) => view.isFree(point)),
+      ),
+    ],
+  };
+}
