@@ -42,6 +42,13 @@ const config: CapacitorConfig = {
       iosIsEncryption: false,
       androidIsEncryption: false,
     },
+    LocalNotifications: {
+      // Android's own icon, which the plugin falls back to, is a circled "i".
+      smallIcon: 'ic_reminder',
+      iconColor: '#2f7d5b',
+      // With the app in front, iOS only lists a reminder: no banner or sound over a child's screen.
+      presentationOptions: ['list'],
+    },
     // The default also injects the insets as CSS variables, even where Android has already inset the window.
     SystemBars: { insetsHandling: 'native', initialViewportFitValueHint: 'cover' },
   },

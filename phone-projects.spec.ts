@@ -22,7 +22,7 @@ describe('the Android project', () => {
         expect(rules.split(`${section}>`)[1]).toContain(`<exclude domain="${domain}" path="." />`);
   });
 
-  it('prompts only for the microphone, installs without one, and refuses the advertising id', () => {
+  it('declares only the microphone and the network itself, installs without one, and refuses the advertising id', () => {
     expect(
       [...manifest.matchAll(/<uses-permission android:name="([\w.]+)" \/>/g)].map(([, name]) => name),
     ).toEqual(['android.permission.INTERNET', 'android.permission.RECORD_AUDIO']);
@@ -32,6 +32,24 @@ describe('the Android project', () => {
       'android.permission.ACCESS_ADSERVICES_AD_ID',
     ])
       expect(manifest).toContain(`"${name}" tools:node="remove"`);
+  });
+
+  it('gets only the permissions for reminders from its plugins', () => {
+    const added = pluginsFor({}).flatMap((name) =>
+      [
+        ...read(`node_modules/${name}/android/src/main/AndroidManifest.xml`).matchAll(
+          /<uses-permission\s+android:name="android\.permission\.(\w+)"/g,
+        ),
+      ].map(([, permission]) => permission),
+    );
+    expect(
+      [...new Set(added)].filter((name) => !manifest.includes(`"android.permission.${name}"`)).sort(),
+    ).toEqual(['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'WAKE_LOCK']);
+  });
+
+  it("has the reminders' small icon, in white alone", () => {
+    const icon = resource(`drawable/${config.plugins.LocalNotifications.smallIcon}`);
+    expect(icon.match(/#\w+/g)).toEqual(['#FFFFFFFF']);
   });
 
   it('can reach a speech engine on Android 11 and later', () => {
@@ -81,6 +99,10 @@ describe('the iOS project', () => {
 
   it('keeps the database out of backed-up Documents', () => {
     expect(config.plugins.CapacitorSQLite.iosDatabaseLocation).toBe('Library/CapacitorDatabase');
+  });
+
+  it("shows no reminder over a child's screen", () => {
+    expect(config.plugins.LocalNotifications.presentationOptions).toEqual(['list']);
   });
 
   it('explains the camera, microphone and photos, never asks to track, and may hide the status bar', () => {

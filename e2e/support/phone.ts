@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { PhoneSqlite, SQLITE_METHODS } from '../../src/helpers/database/phone-sqlite.fixture';
 import { Filesystem } from '../../src/helpers/device/phone-filesystem.fixture';
+import { LocalNotifications } from '../../src/helpers/device/phone-notifications.fixture';
 import { Share } from '../../src/helpers/device/phone-share.fixture';
 
 /**
@@ -10,6 +11,7 @@ import { Share } from '../../src/helpers/device/phone-share.fixture';
  */
 const STAND_INS = [
   Filesystem,
+  LocalNotifications,
   Share,
   ...(await Promise.all(
     readdirSync(`${import.meta.dirname}/plugins`).map(

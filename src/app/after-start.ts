@@ -7,7 +7,9 @@ import { Photos } from '../helpers/media/photos';
 import { Sweeps } from '../helpers/media/sweeps';
 import { CrashReports } from '../helpers/online/crash-reports';
 import { LeftOverBanner } from '../helpers/online/left-over-banner';
+import { Nudges } from '../helpers/reminders/nudges';
 import { Yesterdays } from '../helpers/today/yesterdays';
+import { followReminderTaps } from './reminder-taps';
 
 /** The work that can wait until the first screen has been drawn. This file is loaded only then. */
 export function afterStart(injector: Injector): void {
@@ -20,4 +22,6 @@ export function afterStart(injector: Injector): void {
   injector.get(Sweeps);
   injector.get(Yesterdays).watch();
   injector.get(CrashReports).start();
+  injector.get(Nudges);
+  followReminderTaps(injector);
 }

@@ -30,7 +30,7 @@ import { preloadNextScreens } from './routes';
   hostDirectives: [Presses],
   host: { class: 'banded', '[class.started]': 'started()' },
   template: `
-    <ng-container #timerNotice />
+    <ng-container #notices />
     @if (saves.cause(); as cause) {
       <app-notice-band role="alert" icon="again">
         {{ t("That didn't save, but your stars are safe. Ask a grown-up.") }} {{ cause }}
@@ -67,8 +67,8 @@ export class App {
   protected readonly isFull = this.family.isFull;
   protected readonly saves = inject(ChildSaves);
   protected readonly missingFile = signal(false);
-  /** It follows the first screen. `@defer` would put 2 kB of Angular before that, which is over the limit. */
-  private readonly timerNotice = viewChild.required('timerNotice', { read: ViewContainerRef });
+  /** They follow the first screen. `@defer` would put 2 kB of Angular before that, which is over the limit. */
+  private readonly notices = viewChild.required('notices', { read: ViewContainerRef });
   protected readonly started = signal(false);
 
   constructor() {
@@ -119,7 +119,10 @@ export class App {
   private catchUp(): void {
     this.injector.get(FIRST_SCREEN_DRAWN).set(true);
     import('./timer-notice')
-      .then(({ TimerNotice }) => this.timerNotice().createComponent(TimerNotice))
+      .then(({ TimerNotice }) => this.notices().createComponent(TimerNotice))
+      .catch(noteError);
+    import('./call-notice')
+      .then(({ CallNotice }) => this.notices().createComponent(CallNotice))
       .catch(noteError);
     preloadNextScreens(this.injector);
     import('./after-start').then(({ afterStart }) => afterStart(this.injector)).catch(noteError);

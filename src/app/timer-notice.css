@@ -14,8 +14,14 @@
     sans-serif;
 }
 
+:host(.showing.older) {
+  background: #1f2d37;
+  font-family: var(--older-type);
+}
+
 img,
-app-avatar {
+app-avatar,
+app-picture {
   flex: none;
   display: grid;
   box-sizing: border-box;

@@ -28,6 +28,7 @@ const MOST_SHOWN = 3;
     'aria-live': 'polite',
     '[class.showing]': 'ended().length > 0',
     '[class.several]': 'ended().length > 1',
+    '[class.older]': 'isOlder()',
   },
   styleUrl: './timer-notice.css',
   template: `
@@ -52,6 +53,7 @@ export class TimerNotice {
   protected readonly timesUp = TIMES_UP;
   protected readonly children = inject(Children).all;
   protected readonly ended = computed(() => this.announcements.ended().slice(0, MOST_SHOWN));
+  protected readonly isOlder = computed(() => this.ended().every(({ isOlder }) => isOlder));
 
   constructor() {
     const access = inject(GrownUpAccess);

@@ -42,6 +42,7 @@ export class Announcements {
   private inFront = true;
   private readonly since = signal<Instant | null>(null);
   private readonly place = signal(ELSEWHERE);
+  private enteredAt = 0;
   /** Ahead of what is stored, so that neither a slow save nor a full disk has an end told twice. */
   private readonly told = signal<ReadonlyMap<string, { told: Told; at: Instant }>>(new Map());
   private readonly waitingToSpeak = new Set<string>();
@@ -83,12 +84,24 @@ export class Announcements {
     this.check();
   }
 
-  /** Says that a task or Calm Corner is showing, until the returned function is called. */
+  /** Says which place is showing, until the returned function is called. */
   enter(place: Place): () => void {
     this.place.set(place);
+    this.enteredAt = this.clock.now();
     this.check();
     // The next tick does the check, by when the screen that follows has had its say.
     return () => this.place.update((current) => (current === place ? ELSEWHERE : current));
+  }
+
+  /** Since when the screen has shown what it does now. */
+  shownSince(): Instant {
+    return Math.max(this.enteredAt, this.since() ?? 0);
+  }
+
+  /** Null in the background, at the gate and in grown-up mode. */
+  audience(): Audience | null {
+    const since = this.since();
+    return since === null ? null : { place: this.place(), since };
   }
 
   private setInFront(inFront: boolean): void {
@@ -96,15 +109,11 @@ export class Announcements {
     this.check();
   }
 
-  private audience(): Audience | null {
-    const since = this.since();
-    return since === null ? null : { place: this.place(), since };
-  }
-
   private check(): void {
     const now = this.clock.now();
     // The earlier of the two, since the clock may be set back.
     this.since.update((since) => (this.inChildMode && this.inFront ? Math.min(since ?? now, now) : null));
+    this.enteredAt = Math.min(this.enteredAt, now);
     if (!this.audience()) return;
     this.restartStalledTimers(now);
     this.tellEnds(now);

@@ -53,6 +53,12 @@
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
+    <!--
+        The notifications plugin adds four for reminders. POST_NOTIFICATIONS is asked for at "Remind us".
+        SCHEDULE_EXACT_ALARM is used where Android has granted it, and never asked for.
+        RECEIVE_BOOT_COMPLETED and WAKE_LOCK need no prompt.
+    -->
+
     <!-- AdMob brings these along in a build that has ads. A children's app may not use them. -->
     <uses-permission android:name="com.google.android.gms.permission.AD_ID" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_ADSERVICES_AD_ID" tools:node="remove" />

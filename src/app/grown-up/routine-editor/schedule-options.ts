@@ -1,22 +1,24 @@
-import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
+import { Reminders } from '../../../helpers/reminders/reminders';
 import type { OtherTimes, Schedule } from '../../../models/routines/schedule';
 import { newOtherTimes, scheduleProblem, unusedTimesNote } from '../../../models/routines/schedule-form';
 import { t } from '../../../models/words';
 import { Fold } from '../fold';
+import { RemindSwitch } from '../reminders/remind-switch';
 import { TimesFields } from '../times-fields';
 import { WeekdayBoxes } from '../weekday-boxes';
 
 @Component({
   selector: 'app-schedule-options',
-  imports: [IonItem, IonList, IonToggle, Fold, TimesFields, WeekdayBoxes],
+  imports: [IonItem, IonList, IonToggle, Fold, RemindSwitch, TimesFields, WeekdayBoxes],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let other = schedule().otherTimes;
     <app-fold
-      [inUse]="other !== null || schedule().showTimeLeft"
+      [inUse]="other !== null || schedule().showTimeLeft || (schedule().remind && canRemind)"
       [hasProblem]="other !== null && scheduleProblem(schedule()) !== null"
     >
       <ion-list inset lines="none">
@@ -59,6 +61,7 @@ import { WeekdayBoxes } from '../weekday-boxes';
           )
         }}
       </p>
+      <app-remind-switch [on]="schedule().remind" (switched)="changed.emit({ remind: $event })" />
     </app-fold>
   `,
 })
@@ -67,6 +70,7 @@ export class ScheduleOptions {
   readonly startsDay = input.required<boolean>();
   readonly changed = output<Partial<Schedule>>();
   protected readonly t = t;
+  protected readonly canRemind = inject(Reminders).arePossible;
   protected readonly scheduleProblem = scheduleProblem;
   protected readonly unusedTimesNote = unusedTimesNote;
 

@@ -1,0 +1,72 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { type Instant, MINUTE } from '../../models/day';
+import { type Call, callOf, isBusy, phrasesOfCalls } from '../../models/reminders/call';
+import { Agendas } from '../agenda/agendas';
+import { Announcements } from '../agenda/announcements';
+import { Children } from '../children/children';
+import { Clock } from '../clock';
+import { Sound } from '../device/sound';
+import { Runs } from '../runs/runs';
+import { Speech } from '../speech/speech';
+
+/** Long enough to come from another room and see what the chime was for. */
+const SHOWN_MS = MINUTE;
+
+/** Calls the children as a routine's window begins, on whichever child screen is showing. */
+@Injectable({ providedIn: 'root' })
+export class Calls {
+  private readonly agendas = inject(Agendas);
+  private readonly announcements = inject(Announcements);
+  private readonly children = inject(Children).all;
+  private readonly clock = inject(Clock);
+  private readonly runs = inject(Runs);
+  private readonly sound = inject(Sound);
+  private readonly speech = inject(Speech);
+
+  /** The minutes that have had their call, or were let pass. A clock that is set back repeats none. */
+  private readonly dealtWith = new Set<Instant>();
+  private readonly given = signal<{ calls: readonly Call[]; at: Instant } | null>(null);
+
+  /** It gives way to a timer's end, since a small screen has no room for both. */
+  readonly shown = computed(() => {
+    const calls = this.given()?.calls;
+    return calls && this.isWelcome() && this.announcements.ended().length === 0 ? calls : [];
+  });
+
+  constructor() {
+    this.clock.ticks.subscribe(() => this.check());
+  }
+
+  private isWelcome(): boolean {
+    const place = this.announcements.audience()?.place;
+    const runs = place?.name === 'task' ? this.runs.of(place.key.childId) : [];
+    return place !== undefined && !isBusy(place, runs, this.clock.now());
+  }
+
+  private check(): void {
+    const now = this.clock.now();
+    const isWelcome = this.isWelcome();
+    this.given.update((given) => (given && isWelcome && Math.abs(now - given.at) < SHOWN_MS ? given : null));
+    const audience = this.announcements.audience();
+    // It waits for a timer's end to be told.
+    if (!audience || (isWelcome && this.announcements.ended().length > 0)) return;
+    const calls = this.children()
+      .flatMap((child) => callOf(child, this.agendas.of(child.id), audience) ?? [])
+      .filter(({ at }) => !this.dealtWith.has(at));
+    for (const { at } of calls) this.dealtWith.add(at);
+    if (isWelcome) this.give(calls, now);
+  }
+
+  private give(calls: readonly Call[], now: Instant): void {
+    const quietest = calls.find(({ offer }) => offer.tint === 'bedtime') ?? calls[0];
+    if (!quietest) return;
+    this.given.set({ calls, at: now });
+    this.sound.play('chime', quietest.offer.tint);
+    const spoken = calls.filter(({ child }) => child.readAloud);
+    // By the time that the voice is free, a child may have started.
+    if (spoken[0])
+      this.speech.interject(spoken[0].child, () =>
+        this.isWelcome() ? phrasesOfCalls(spoken, this.children()) : [],
+      );
+  }
+}
