@@ -3,7 +3,7 @@
  * the components, so that the first screen's script need not carry it. Later screens use `:host-context(.older)`.
  */
 .older {
-  --ridges: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 120 60' preserveAspectRatio='none' fill='%23305068' fill-opacity='.075'%3E%3Cpath d='M0 9l9-6 11 8 8-4 12 6L47 2l7 6 7-3 9 5 6-10 11 11 9-5 12 7 12-9v56H0z'/%3E%3Cpath d='M0 15l14 3 13-5 17 6 12-5 13 5 13-7 15 7 11-3 12 3v41H0z'/%3E%3Cpath d='M0 25l22-3 27 4 25-3 24 3 22-4v38H0z'/%3E%3C/svg%3E");
+  --ridges: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 120 60' preserveAspectRatio='none' fill='%23216a7c' fill-opacity='.09'%3E%3Cpath d='M0 9l9-6 11 8 8-4 12 6L47 2l7 6 7-3 9 5 6-10 11 11 9-5 12 7 12-9v56H0z'/%3E%3Cpath d='M0 15l14 3 13-5 17 6 12-5 13 5 13-7 15 7 11-3 12 3v41H0z'/%3E%3Cpath d='M0 25l22-3 27 4 25-3 24 3 22-4v38H0z'/%3E%3C/svg%3E");
   --older-type: Barlow, system-ui, sans-serif;
 }
 
@@ -14,15 +14,15 @@
 }
 
 .older main.screen {
-  --sky-top: #e9dfd0;
+  --sky-top: #ecdcc6;
   --sky-low: #f6f1e8;
   /* What the ridges add up to, at the middle and at the foot of the screen. */
-  --hill-far: #dadad6;
-  --hill-near: #cdd0ce;
+  --hill-far: #d1dad5;
+  --hill-near: #c1d0cd;
   --ink: #1f2d37;
   --ink-soft: #435360;
   --surface: #fcfbf8;
-  --surface-quiet: #e3e5e2;
+  --surface-quiet: #dfe8e4;
   --plate: #fcfbf8;
   --shade: #1f2d371f;
   --faint: #1f2d3726;
@@ -45,9 +45,9 @@
 .older main.screen[data-tint='afterSchool'] {
   --sky-top: #cfdce4;
   --sky-low: #eef3f3;
-  --hill-far: #d3dbdf;
-  --hill-near: #c6d1d6;
-  --surface-quiet: #dfe6e9;
+  --hill-far: #cbdbdf;
+  --hill-near: #bbd1d6;
+  --surface-quiet: #dce8eb;
 }
 
 .older main.screen[data-tint='bedtime'] {
@@ -122,7 +122,7 @@
 
 /* The plate is a dial: a smaller picture, with a timer's digits under it. */
 .older .screen app-cue .frame {
-  --cap: min(58cqw, 380px);
+  --cap: clamp(132px, 58cqw, 380px);
 }
 
 .older .screen app-cue .plate {
@@ -153,25 +153,18 @@
 }
 
 .older .screen app-cue app-timer-ring svg {
+  scale: 1.043;
   stroke: var(--ring);
   stroke-width: 4;
 }
 
-.older .screen app-calm-icon circle {
-  fill: none;
-  stroke: var(--dot);
-  stroke-width: 2;
-  transform-origin: center;
-  scale: 0.72;
-}
-
-.older .screen app-calm-icon circle + circle {
-  fill: var(--dot);
-  scale: 0.5;
-}
-
-.older .screen app-calm-icon path {
+.older .screen app-calm-icon svg > * {
   display: none;
+}
+
+.older .screen app-calm-icon svg > .waves {
+  display: inline;
+  stroke: var(--dot);
 }
 
 /* The time left is a bar and its minutes. */
@@ -195,24 +188,15 @@
   scale: -1 1;
 }
 
-/* The jar is a plain measure. */
+/* The jar is squarer, and does not glow or hop. */
 .older .screen app-jar .glass {
   border: 2.5cqw solid #6c7f8e;
-  border-radius: 12cqw;
-  background: var(--surface);
+  border-radius: 14cqw;
   box-shadow: none;
 }
 
-.older .screen app-jar .glass::after {
-  inset: 20% auto 0 0;
-  width: 16cqw;
-  border-radius: 0;
-  background: linear-gradient(#6c7f8e 2cqw, transparent 0) 0 0 / 100% 25%;
-}
-
 .older .screen app-jar .pile {
-  inset: 0;
-  background: var(--star) !important;
+  filter: saturate(0.7) brightness(0.94);
 }
 
 .older .screen app-jar .lid {
@@ -221,14 +205,15 @@
   background: #6c7f8e;
 }
 
-.older .screen app-jar .goal {
+.older .screen app-jar span.goal {
   border: 2.5cqw solid #6c7f8e;
   box-shadow: none;
   animation: none;
 }
 
-.older .screen app-jar.full .goal {
+.older .screen app-jar.full span.goal {
   border-color: var(--star);
+  box-shadow: 0 0 0 2.5cqw var(--star);
 }
 
 /* Routine Home. */
@@ -245,7 +230,10 @@
 }
 
 .older app-home-page .screen .resting app-icon {
-  background: #5a6b79;
+  padding: 0.05em;
+  background: var(--surface-quiet);
+  color: var(--ink-soft);
+  font-size: 1.25em;
 }
 
 .older app-home-page .screen .sign {
@@ -257,23 +245,24 @@
   font-size: min(22cqw, 38cqh, 9rem);
 }
 
+@media (orientation: landscape) {
+  .older app-home-page .screen > [role='status'] {
+    top: var(--edge);
+  }
+}
+
 /* A tile on the Profile Picker, which younger children's tiles may stand beside. */
 app-picker-page .screen .older button {
   border-radius: calc(var(--tile) * 0.06);
   font-family: var(--older-type);
 }
 
-app-picker-page .screen .scenic .older button .picture {
+app-picker-page .screen[data-tint] .scenic .older .picture {
   border-radius: calc(var(--tile) * 0.04);
   background:
     var(--ridges) bottom / 130% 64% no-repeat,
-    linear-gradient(#b9cad6, #f1ebe0 60%);
-}
-
-app-picker-page .screen[data-tint='bedtime'] .scenic .older button .picture {
-  background:
     var(--ridges) bottom / 130% 64% no-repeat,
-    linear-gradient(#1b2332, #47556f 60%);
+    linear-gradient(var(--dusk));
 }
 
 app-picker-page .screen .scenic .older app-ringed-avatar {
@@ -281,10 +270,12 @@ app-picker-page .screen .scenic .older app-ringed-avatar {
   box-shadow: none;
 }
 
-app-picker-page [data-tint='bedtime'] .older {
-  --dot: #79aeaa;
-}
-
 app-picker-page .older {
   --dot: #24605e;
+  --dusk: #9fbccd, #f3e2c9 60%;
+}
+
+app-picker-page [data-tint='bedtime'] .older {
+  --dot: #79aeaa;
+  --dusk: #1b2332, #5a6b8a 60%;
 }

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 
-/** Calm Corner's breathing circle, small and asleep. */
+/** Calm Corner's breathing circle, small and asleep. The Older look shows only the waves, and the Younger gives them no colour. */
 @Component({
   selector: 'app-calm-icon',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -13,6 +13,13 @@ import { ChangeDetectionStrategy, Component } from '@angular/core';
         fill="none"
         stroke="#27485a"
         stroke-width="2"
+        stroke-linecap="round"
+      />
+      <path
+        class="waves"
+        d="M9 16q7.500-6 15 0t15 0M9 24q7.500-6 15 0t15 0M9 32q7.500-6 15 0t15 0"
+        fill="none"
+        stroke-width="3"
         stroke-linecap="round"
       />
     </svg>

@@ -13,6 +13,10 @@ it('fills, stays full and empties', () => {
   ]);
 });
 
+it('counts each phase down', () => {
+  expect(cycle.map(({ count }) => count).join('')).toBe('432121654321');
+});
+
 it('finishes after five cycles by default', () => {
   expect(breathAt(59, DEFAULT_CYCLES)).toMatchObject({ phase: 'out', cyclesDone: 4 });
   expect(breathAt(60, DEFAULT_CYCLES)).toMatchObject({ phase: 'finished', cyclesDone: 5 });

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import type { Picture } from '../pictures/picture';
 import { suppliedTitle, type TitleKey } from '../supplied-title';
 import { isEmpty, type Routine } from './routine';
@@ -77,4 +78,22 @@ export function withStarterTasks(routine: Routine, newId: () => string, isOlder 
   if (!canTakeStarters(routine)) return routine;
   const tasks = (isOlder ? OLDER_STARTERS : YOUNGER_STARTERS)[routine.routineId]();
   return { ...routine, tasks: tasks.map((task) => ({ ...task, id: newId() })) };
+}
+
+/** Whether its tasks are the Younger look's starters just as they were added, so that none is a grown-up's work. */
+export function hasYoungerStarters({ routineId, tasks }: Routine): boolean {
+  return (
+    isStandardId(routineId) &&
+    isEqual(
+      tasks,
+      YOUNGER_STARTERS[routineId]().map((task, index) => ({ ...task, id: tasks[index]?.id })),
+    )
+  );
+}
+
+/** Those of a child's routines that have the Younger look's starters, with the Older look's in their place. */
+export function withOlderStarters(routines: readonly Routine[], newId: () => string): Routine[] {
+  return routines
+    .filter(hasYoungerStarters)
+    .map((routine) => withStarterTasks({ ...routine, tasks: [] }, newId, true));
 }

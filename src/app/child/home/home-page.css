@@ -254,14 +254,36 @@ div[role='status'] {
   .screen .starting.crowded .big {
     flex: 99 1 calc(100% - 76px);
     max-width: none;
+    margin-bottom: 3px;
   }
 
   .starting.crowded .places .tile {
     flex: 1 0 64px;
+    margin-bottom: 3px;
   }
 
   .starting.crowded ul {
     flex: 3 0 200px;
     flex-wrap: wrap;
+  }
+}
+
+/* On the smallest phones, sideways, the picture and the jar stand side by side. */
+@media (orientation: landscape) and (max-height: 340px) {
+  .screen .spread .panel:is(.crowded, :has(.long)) {
+    flex: 1.6;
+  }
+
+  .scene:has(app-jar) app-cue {
+    --control: 36px;
+    --most: 100cqw;
+    margin-inline-end: 58px;
+  }
+
+  .starting .routine bdi {
+    overflow: hidden;
+    line-height: 1.3;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
 }

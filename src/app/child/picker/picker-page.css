@@ -56,7 +56,7 @@ app-ringed-avatar {
     radial-gradient(85% 36% at 50% 100%, #abd48d 99%, transparent), linear-gradient(#c3e6f3, #eef8f2);
 }
 
-[data-tint='bedtime'] .scenic .picture {
+[data-tint='bedtime'] .scenic :not(.older) > * > .picture {
   background:
     radial-gradient(85% 36% at 50% 100%, #41685e 99%, transparent), linear-gradient(#2b2f5c, #55538a);
 }

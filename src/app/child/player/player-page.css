@@ -110,3 +110,14 @@ app-sibling-swap {
     margin-inline-start: auto;
   }
 }
+
+/* With a sibling and the time left, the smallest phones keep the total for Routine Home. */
+@media (max-width: 360px) and (max-height: 640px) {
+  .screen:has(app-whose-turn):has(app-time-path:not(:empty)) app-star-total {
+    display: none;
+  }
+
+  .screen:has(app-whose-turn):has(app-time-path:not(:empty)) .progress {
+    padding-inline: var(--control);
+  }
+}

@@ -26,12 +26,15 @@ import { Icon } from '../../icon';
       position: absolute;
       top: 0;
       left: 50%;
+      /* Over a timer's ring. */
+      z-index: 1;
       padding: 0.15em 0.5em;
+      border: 2px solid var(--plate);
       border-radius: 0.7em;
       background: var(--on);
       color: #fff;
-      font-size: clamp(16px, var(--size) * 0.09, 40px);
-      translate: -50% -15%;
+      font-size: clamp(18px, var(--size) * 0.1, 44px);
+      translate: -50% -8%;
     }
 
     button[data-pressed] {

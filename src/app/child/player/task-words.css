@@ -59,3 +59,20 @@ h1 {
     max-height: 20rem;
   }
 }
+
+/* The smallest phones, sideways, make room for the "Next:" line. */
+@media (orientation: landscape) and (max-height: 340px) {
+  :host-context(.older) {
+    gap: 2px;
+  }
+
+  :host-context(.older) h1 {
+    font-size: max(0.875rem, 1.4rem * var(--fit));
+    line-height: 1.05;
+  }
+
+  :host-context(.older) .step {
+    gap: 0.1em;
+    padding-block: 0.2em;
+  }
+}

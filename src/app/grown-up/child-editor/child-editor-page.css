@@ -22,6 +22,10 @@
   font-size: 1rem;
 }
 
+.wrapping {
+  white-space: normal;
+}
+
 .buddies {
   grid-template-columns: repeat(3, 1fr);
   text-transform: capitalize;

@@ -39,6 +39,23 @@
       <p class="note">{{ t('For about eight and up: no buddy, quieter colours and minutes in digits.') }}</p>
     }
   </div>
+  @if (controls.isOlder.value && swappable.length > 0) {
+    <ion-list inset lines="none">
+      <ion-item>
+        <ion-toggle [formControl]="controls.swapsStarters"
+          ><span class="wrapping">{{ t('Use older starter routines') }}</span></ion-toggle
+        >
+      </ion-item>
+    </ion-list>
+    <p class="note">
+      {{
+        t(
+          '{count, plural, one {Replaces the tasks of the starter routine whose tasks you have not changed.} other {Replaces the tasks of the # starter routines whose tasks you have not changed.}} Times and stars stay.',
+          { count: swappable.length }
+        )
+      }}
+    </p>
+  }
 
   <h2 class="section">{{ t('Avatar') }}</h2>
   <div class="choices avatars" role="radiogroup" [attr.aria-label]="t('Avatar')">

@@ -10,6 +10,7 @@ import { IonToggle } from '@ionic/angular/ion-toggle';
 import { ChildEdits } from '../../../helpers/children/child-edits';
 import { Children } from '../../../helpers/children/children';
 import { Family } from '../../../helpers/family/family';
+import { StarterSwap } from '../../../helpers/routines/starter-swap';
 import {
   AVATAR_NAMES,
   AVATARS,
@@ -34,6 +35,10 @@ import { PageHeader } from '../page-header';
 import { NudgeSwitch } from '../reminders/nudge-switch';
 import { SrcWhenSeen } from '../src-when-seen';
 import { VoiceLanguage } from './voice-language';
+
+interface ChildForm extends ChildDetails {
+  readonly swapsStarters: boolean;
+}
 
 @Component({
   selector: 'app-child-editor-page',
@@ -68,7 +73,12 @@ export class ChildEditorPage {
   private readonly nameField = viewChild.required(IonInput);
   protected readonly t = t;
   protected readonly child = this.children.find(inject(ActivatedRoute).snapshot.paramMap.get('childId'));
-  private readonly original = this.child ?? newChildDetails(this.children.all());
+  private readonly starters = inject(StarterSwap);
+  private readonly original = {
+    ...(this.child ?? newChildDetails(this.children.all())),
+    swapsStarters: false,
+  };
+  protected readonly swappable = this.child ? this.starters.swappableOf(this.child.id) : [];
   protected readonly free = freeAvatars(this.children.all(), this.child);
   protected readonly art = ART;
   protected readonly avatars = AVATARS;
@@ -78,9 +88,9 @@ export class ChildEditorPage {
   protected readonly homeUrl = GROWN_UP_HOME;
   protected readonly problemOf = problemOf;
 
-  readonly edit: Edit<ChildDetails, FormOf<ChildDetails>> = new Edit(
+  readonly edit: Edit<ChildForm, FormOf<ChildForm>> = new Edit(
     () => this.original,
-    ({ name, avatar, photo, buddy, readAloud, voiceLanguage, isOlder, nudge }) =>
+    ({ name, avatar, photo, buddy, readAloud, voiceLanguage, isOlder, nudge, swapsStarters }) =>
       this.forms.group({
         name: this.forms.control(name, obeys(nameProblem)),
         avatar,
@@ -90,6 +100,7 @@ export class ChildEditorPage {
         voiceLanguage,
         isOlder,
         nudge,
+        swapsStarters,
       }),
   );
 
@@ -98,15 +109,17 @@ export class ChildEditorPage {
   }
 
   protected save(): void {
-    const details = (): ChildDetails => this.edit.form.getRawValue();
-    const { child, edits } = this;
-    void this.edit.submit(
-      () => (child ? edits.update(child.id, details()) : edits.add(details())),
-      GROWN_UP_HOME,
-    );
+    void this.edit.submit(() => this.store(), GROWN_UP_HOME);
   }
 
   protected delete(id: string): void {
     void this.edit.finish(() => this.family.deleteChild(id), GROWN_UP_HOME);
+  }
+
+  private async store(): Promise<void> {
+    const { swapsStarters, ...details } = this.edit.form.getRawValue();
+    if (!this.child) return void (await this.edits.add(details));
+    await this.edits.update(this.child.id, details);
+    if (details.isOlder && swapsStarters) await this.starters.swap(this.child.id);
   }
 }
