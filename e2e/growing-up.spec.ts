@@ -94,3 +94,24 @@ test('a change to Older keeps the routines, unless a grown-up asks for the older
   await edit(() => page.getByRole('radio', { name: 'Younger' }).check());
   await expect(page.locator('app-buddy')).toHaveAttribute('data-buddy', 'bunny');
 });
+
+test('with reduced motion, nothing on an older child’s screens is animated @long', async ({ app, page }) => {
+  const moving = () =>
+    page
+      .locator('main, main *')
+      .evaluateAll(
+        (parts) =>
+          parts
+            .map((part) => getComputedStyle(part))
+            .filter((style) => style.animationName !== 'none' || style.transitionDuration !== '0s').length,
+      );
+  const rewards = [{ title: 'Pizza', picture: 'pizza', cost: 1 }];
+  await app.open([{ name: 'Ari', isOlder: true, tasks: [KNOWN], rewards, runs: 1 }]);
+  for (const taps of [[], ['Start', 'Start timer'], ['Calm Corner'], ["I'm ready", 'Done'], ['Back home']]) {
+    await app.tap(...taps);
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await expect.poll(moving).toBeGreaterThan(0);
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    expect(await moving()).toBe(0);
+  }
+});

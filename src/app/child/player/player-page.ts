@@ -145,7 +145,7 @@ export class PlayerPage implements ChildPage {
       this.place();
       const key = this.key();
       // The question hides the task's own timer, so its end needs the notice.
-      if (this.askingGrownUp()) return;
+      if (this.askingGrownUp()) return untracked(() => onCleanup(announcements.enter({ name: 'question' })));
       untracked(() => {
         if (this.isPlaying()) onCleanup(announcements.enter({ name: 'task', key }));
       });

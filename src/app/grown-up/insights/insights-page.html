@@ -69,8 +69,7 @@
             <div>
               @if (headingOf(each.routine); as name) {
                 <p>
-                  <bdi>{{ name }}</bdi
-                  >&ngsp;<small>{{ describeRoutineFigures(each) }}</small>
+                  <bdi>{{ name }}</bdi>&ngsp;<small>{{ describeRoutineFigures(each) }}</small>
                 </p>
               } @else {
                 <p>{{ describeRoutineFigures(each) }}</p>

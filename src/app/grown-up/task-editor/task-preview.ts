@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import type { Buddy, Child } from '../../../models/children/child';
+import { buddyOf, type Child } from '../../../models/children/child';
 import type { Tint } from '../../../models/routines/routine';
 import { lookOf, type TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';
@@ -21,7 +21,7 @@ import { PictureView } from '../../picture';
   template: `
     <div class="plate">
       <app-picture [look]="look()" />
-      @if (child()?.isOlder ? null : (child()?.buddy ?? buddy()); as buddy) {
+      @if (buddy(); as buddy) {
         <app-buddy [buddy]="buddy" pose="wait" />
       }
     </div>
@@ -34,8 +34,11 @@ export class TaskPreview {
   /** Left out for the task itself. */
   readonly step = input(-1);
   readonly tint = input.required<Tint>();
-  readonly buddy = input<Buddy>();
-  readonly child = input<Child>();
+  readonly child = input.required<Child | undefined>();
+  protected readonly buddy = computed(() => {
+    const child = this.child();
+    return child && buddyOf(child);
+  });
   protected readonly label = t('What your child will see');
   protected readonly look = computed(() => lookOf(this.task(), this.step()));
 }
