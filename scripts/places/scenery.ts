@@ -170,8 +170,10 @@ export const STONES =
   fill('#a9a8ab', 'M-11 0q0-11 9-11T8 0Z') +
   fill('#c4c2c2', 'M-9-5q2-6 7-6t7 4q-7-2-14 2M5 0q1-6 6-6t5 6Z');
 
-/** A pool with a bank, about its middle. */
-export function pool(x: number, y: number, across: number, down: number, bank: string): string {
+/** Its middle, and how far it reaches across and down from there. */
+export type Pool = readonly [x: number, y: number, across: number, down: number];
+
+export function pool([x, y, across, down]: Pool, bank: string): string {
   const outline = 'M-100 10C-104-50-56-84-14-92S62-104 88-52 104 50 62 80-20 92-52 84-98 52-100 10';
   const layer = (colour: string, grown: number, lower: number): string =>
     moved(
@@ -191,9 +193,6 @@ export function pool(x: number, y: number, across: number, down: number, bank: s
 }
 
 /** Whether a point is outside a pool and its bank. */
-export function outside(
-  [x, y]: Point,
-  [poolX, poolY, across, down]: readonly [number, number, number, number],
-): boolean {
+export function outside([x, y]: Point, [poolX, poolY, across, down]: Pool): boolean {
   return Math.hypot((x - poolX) / (across + 18), (y - poolY) / (down + 16)) > 1;
 }

@@ -9,6 +9,7 @@ import {
   marks,
   outside,
   pool,
+  type Pool,
   REEDS,
   scatter,
   sky,
@@ -41,7 +42,7 @@ function fence(from: number, to: number, y: number): string {
 
 export function farm(view: View): Backdrop {
   const horizon = view.byWay(178, 108);
-  const pond = view.byWay([292, 594, 84, 38] as const, [530, 338, 84, 27] as const);
+  const pond = view.byWay<Pool>([292, 594, 84, 38], [530, 338, 84, 27]);
   const [barnX, barnY] = view.squareOf('barn');
   const [millX, millY] = view.squareOf('windmill');
   const [tractorX, tractorY] = view.squareOf('tractor');
@@ -138,7 +139,7 @@ export function farm(view: View): Backdrop {
           [86, 5, 0.9],
         ]),
       ),
-      pool(...pond, '#c9cf94'),
+      pool(pond, '#c9cf94'),
       stamps('reeds', REEDS, [
         [pond[0] + 46, pond[1] - pond[3] + 14],
         [pond[0] + 60, pond[1] - pond[3] + 22, -0.8],

@@ -8,6 +8,7 @@ import {
   marks,
   outside,
   pool,
+  type Pool,
   REEDS,
   scatter,
   sky,
@@ -84,7 +85,7 @@ function branch(trunkX: number, [x, y]: readonly [number, number, number]): stri
 export function forest(view: View): Backdrop {
   const edge = view.byWay(268, 160);
   const [left, right] = view.byWay([4, 358], [28, 612]);
-  const lake = view.byWay([300, 570, 118, 52] as const, [520, 322, 118, 38] as const);
+  const lake = view.byWay<Pool>([300, 570, 118, 52], [520, 322, 118, 38]);
   const [campX, campY] = view.squareOf('tent');
   const [fireX, fireY] = view.squareOf('campfire');
   const ground = (gap: number): Point[] =>
@@ -129,7 +130,7 @@ export function forest(view: View): Backdrop {
       ),
       oval('#dcca98', campX, campY - 3, 64, 13),
       oval('#dcca98', fireX, fireY - 6, 42, 14),
-      pool(...lake, '#c9cf94'),
+      pool(lake, '#c9cf94'),
       tufts('#6fa862', ground(52)),
       flowers('#fffaf0', ground(105)),
       flowers('#b7a5ee', ground(135)),

@@ -1,3 +1,4 @@
+import { BLEED } from '../../../src/app/child/garden/place-layout';
 import { fill, stroke } from '../../art/parts';
 import {
   type Backdrop,

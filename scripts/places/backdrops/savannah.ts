@@ -7,6 +7,7 @@ import {
   marks,
   outside,
   pool,
+  type Pool,
   REEDS,
   scatter,
   sky,
@@ -28,7 +29,7 @@ const TALL_GRASS =
 
 export function savannah(view: View): Backdrop {
   const horizon = view.byWay(226, 146);
-  const hole = view.byWay([168, 562, 112, 44] as const, [340, 330, 118, 32] as const);
+  const hole = view.byWay<Pool>([168, 562, 112, 44], [340, 330, 118, 32]);
   const [rockX, rockY] = view.squareOf('lion');
   const [perchX, perchY] = view.squareOf('monkey');
   const trunkX = view.byWay(8, 44);
@@ -72,7 +73,7 @@ export function savannah(view: View): Backdrop {
       band(view, '#e9c878', horizon + view.byWay(100, 56), 7, 180, 20),
       band(view, '#dfba68', horizon + view.byWay(250, 130), 10, 220, 140),
       oval('#c4c470', hole[0], hole[1], hole[2] + 36, hole[3] + 20),
-      pool(...hole, '#bf9a62'),
+      pool(hole, '#bf9a62'),
       tufts('#c9a450', ground(46)),
       oval('#2b223320', trunkX + 20, foot, 70, 6),
       fill(
