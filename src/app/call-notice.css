@@ -1,7 +1,3 @@
-:host(.showing:not(.older)) {
-  background: #2f6b52;
-}
-
 p,
 p > span {
   min-width: 0;
@@ -16,5 +12,7 @@ p > span {
 }
 
 .routines bdi:not(:last-child) {
-  margin-inline-end: 0.6em;
+  margin-inline-end: 0.5em;
+  padding-inline-end: 0.5em;
+  border-inline-end: 1px solid #fffdf780;
 }

@@ -15,7 +15,7 @@
 }
 
 :host(.showing.older) {
-  background: #1f2d37;
+  background: #3b5880;
   font-family: var(--older-type);
 }
 

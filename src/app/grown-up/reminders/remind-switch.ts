@@ -40,6 +40,7 @@ import { mendingOf } from './reminder-mending';
         }
       </p>
     } @else {
+      <h2 class="section">{{ t('Reminders') }}</h2>
       <p class="note">
         {{
           t(

@@ -57,7 +57,7 @@ import { WeekdayBoxes } from '../weekday-boxes';
       <p class="note">
         {{
           t(
-            'The buddy walks towards the end time, so set that to when you leave. With read-aloud on, it says one soft word five minutes before. Being late costs nothing.'
+            'A path shows the end time coming nearer, so set that to when you leave. With read-aloud on, one soft word comes five minutes before. Being late costs nothing.'
           )
         }}
       </p>
