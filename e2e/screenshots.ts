@@ -43,7 +43,9 @@ for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
     for (const [number, place] of PLACES.entries())
       test(`every stage of the ${place}`, async ({ app }) => {
         const begin = async (runs: number, time: string) => {
-          await app.replaceData([{ name: 'Kit', runs: 30 + 72 * number + runs }]);
+          await app.replaceData([
+            { name: 'Kit', tasks: [{ title: 'Socks' }], starters: true, runs: 30 + 72 * number + runs },
+          ]);
           await app.page.clock.setSystemTime(at(time));
           await app.launch();
           await app.tap('Garden');
@@ -58,6 +60,9 @@ for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
         await stop('empty');
         await begin(39, '07:30');
         await stop('half');
+        await app.tap('Back', 'Start', 'Done');
+        await app.expectHeading('All done!');
+        await shooter(app, size)(`${place}-news`);
         for (const [name, time] of [
           ['full', '07:30'],
           ['bedtime', '19:30'],

@@ -48,7 +48,9 @@ export class ReadyPictures {
         ...withPlaces().flatMap(
           ({ id }) => placeParts()?.(runs.shownRunsOf(id), choices.of(id), agendas.of(id).tint) ?? [],
         ),
-        ...children.all().flatMap(({ id }) => partsOf(runs.gardenOf(id)).map((name) => ART.garden(name))),
+        ...children
+          .all()
+          .flatMap(({ id, isOlder }) => partsOf(runs.gardenOf(id), isOlder).map((name) => ART.garden(name))),
       ];
     });
     effect(() => wanted().forEach((url) => this.hold(url)));
@@ -63,11 +65,11 @@ export class ReadyPictures {
   }
 }
 
-function partsOf(garden: Garden): string[] {
+function partsOf(garden: Garden, isOlder: boolean): string[] {
   return [
     ...plantsOf(garden).reverse(),
     ...SCENERY.filter(({ stage }) => stage <= garden.stage).map(({ name }) => name),
     ...garden.visitors.map(({ kind }) => kind),
-    ...[thirstyIn(garden).name, 'sun', 'hills', 'grass', 'fence', 'watering-can'],
+    ...[thirstyIn(garden).name, isOlder ? 'sun-plain' : 'sun', 'hills', 'grass', 'fence', 'watering-can'],
   ];
 }

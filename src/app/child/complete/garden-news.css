@@ -93,11 +93,14 @@ app-buddy {
   transform-origin: 50% 100%;
 }
 
+/* The wide backdrop is 1280 by 1000 with its bleed. This shows the part of it that has open ground in front. */
 .backdrop {
+  --point: max(100cqh / 400, 100cqw / 520);
   position: absolute;
-  width: 100%;
-  height: 100%;
-  object-fit: cover;
+  bottom: calc(var(--point) * -280);
+  left: calc(50% - var(--point) * 560);
+  width: calc(var(--point) * 1280);
+  height: calc(var(--point) * 1000);
 }
 
 /* The Older look has no buddy, sunburst or bounce. */

@@ -10,19 +10,18 @@ import {
 import { chunk } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
-import type { Plant } from '../../../models/garden/garden';
+
 import { nameOf } from '../../../models/garden/place-words';
 import { pagesOf } from '../../../models/garden/places';
 import { t } from '../../../models/words';
-import { ART } from '../../art';
+
 import { BackArrow } from '../../back-arrow';
 import { Icon } from '../../icon';
-import { placePicture, thingPicture } from './place-art';
+import { placePicture } from './place-art';
 import { type Card, PlaceCards } from './place-cards';
 import { PlaceScreen } from './place-screen';
 
 const CARDS_ON_SHEET = 6;
-const COVER_PLANTS: readonly Plant[] = ['blossom-tree', 'sunflower', 'tulips'];
 
 /** The full places, six to a sheet. Only the sheet that is open has its pictures fetched. */
 @Component({
@@ -74,8 +73,7 @@ export class AlbumPage extends PlaceScreen implements OnInit {
     const cards = pagesOf(this.journey()).map((visit, key): Card<number> => ({
       key,
       name: nameOf(visit),
-      backdrop: visit ? placePicture(visit.place, this.tint()) : null,
-      pictures: visit?.things.slice(0, 3).map(thingPicture) ?? COVER_PLANTS.map((plant) => ART.garden(plant)),
+      picture: visit ? placePicture(visit.place, this.tint()) : null,
     }));
     return chunk(cards, CARDS_ON_SHEET);
   });

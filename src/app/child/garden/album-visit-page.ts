@@ -28,7 +28,7 @@ import { VisitScene } from './visit-scene';
           </button>
         }
       </div>
-      <app-visit-scene [childId]="child().id" [visit]="visit()" [tint]="tint()" />
+      <app-visit-scene [child]="child()" [visit]="visit()" [tint]="tint()" />
     </main>
   `,
 })

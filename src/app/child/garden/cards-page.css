@@ -62,6 +62,7 @@ button:disabled {
   .screen .big {
     flex-direction: column;
     min-height: 112px;
+    padding-block: 0.6em;
     font-size: clamp(1.25rem, 5vmin, 2.75rem);
   }
 }

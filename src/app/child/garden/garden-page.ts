@@ -24,7 +24,7 @@ import { GardenScene } from './garden-scene';
         }}
       </h1>
       <app-back-arrow (back)="navigation.toHome(child().id)" />
-      <app-garden-scene [garden]="garden()" [tint]="tint()" />
+      <app-garden-scene [garden]="garden()" [tint]="tint()" [isOlder]="child().isOlder" />
     </main>
   `,
   styles: `

@@ -1,5 +1,9 @@
 <div class="scene">
-  <img class="sun" [src]="tint() === 'bedtime' ? art.picture('moon') : art.garden('sun')" alt="" />
+  <img
+    class="sun"
+    [src]="tint() === 'bedtime' ? art.picture('moon') : art.garden(isOlder() ? 'sun-plain' : 'sun')"
+    alt=""
+  />
   @for (piece of scenery(); track piece) {
     <img
       class="placed"

@@ -51,6 +51,7 @@ const NAMES: Record<Plant | VisitorKind, Message> = {
 export class GardenScene {
   readonly garden = input.required<Garden>();
   readonly tint = input.required<Tint>();
+  readonly isOlder = input.required<boolean>();
   private readonly sound = inject(Sound);
   private swayTimeout?: number;
 

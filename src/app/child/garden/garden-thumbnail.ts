@@ -24,7 +24,11 @@ import { glimpseAfter } from './lazy-glimpse';
       height: calc(var(--control) * 0.72);
       overflow: hidden;
       border-radius: 14px;
-      background: linear-gradient(#c3e6f3 52%, #abd48d 52%) center / cover;
+      background: linear-gradient(#c3e6f3 52%, #abd48d 52%) 41% 52% / 256% 256%;
+    }
+
+    :host-context(.older) {
+      filter: saturate(0.7);
     }
 
     img {

@@ -8,12 +8,12 @@ import {
   signal,
 } from '@angular/core';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
-import { type Place, PLACE_NAMES, SPOTS } from '../../../models/garden/place-list';
+import { type Place, PLACE_NAMES } from '../../../models/garden/place-list';
 import { t } from '../../../models/words';
 import { BackArrow } from '../../back-arrow';
 import { Icon } from '../../icon';
 import { AlbumButton } from './album-button';
-import { placePicture, thingPicture } from './place-art';
+import { placePicture } from './place-art';
 import { type Card, PlaceCards } from './place-cards';
 import { PlaceScreen } from './place-screen';
 
@@ -55,8 +55,7 @@ export class NewPlacePage extends PlaceScreen implements OnInit {
     this.onOffer().map((place): Card<Place> => ({
       key: place,
       name: t(PLACE_NAMES[place]),
-      backdrop: placePicture(place, this.tint()),
-      pictures: SPOTS[place].slice(0, 3).map(([thing]) => thingPicture(thing)),
+      picture: placePicture(place, this.tint()),
     })),
   );
 

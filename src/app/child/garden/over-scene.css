@@ -4,6 +4,11 @@
   pointer-events: none;
 }
 
+/* A night sky is the colour of bedtime's controls. */
+[data-tint='bedtime'] .bar {
+  --surface: #646699;
+}
+
 .bar > * {
   pointer-events: auto;
 }

@@ -53,7 +53,7 @@ button {
     radial-gradient(95% 62% at 80% 100%, #82a58c 99%, transparent), linear-gradient(#33376e, #8d82bd 60%);
 }
 
-:host-context([data-tint='bedtime']) .thing {
+:host-context([data-tint='bedtime']) .plant {
   filter: brightness(0.8) saturate(0.8);
 }
 
@@ -61,29 +61,27 @@ img {
   position: absolute;
 }
 
-.backdrop {
+.place {
   width: 100%;
   height: 100%;
   object-fit: cover;
 }
 
-.thing {
-  bottom: 3%;
+.plant {
+  bottom: 14%;
   left: 50%;
-  z-index: 1;
-  width: min(44cqw, 66cqh);
+  width: min(66cqw, 82cqh);
   translate: -50%;
 }
 
-.thing:not([data-order='0']) {
-  bottom: 12%;
-  left: 17%;
-  z-index: 0;
-  width: min(30cqw, 46cqh);
+.plant:not(:first-child) {
+  bottom: 3%;
+  left: 19%;
+  width: min(38cqw, 52cqh);
 }
 
-.thing[data-order='2'] {
-  left: 83%;
+.plant:last-child {
+  left: 81%;
 }
 
 .name {

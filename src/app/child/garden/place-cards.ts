@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import type { Plant } from '../../../models/garden/garden';
+import { ART } from '../../art';
 import { Icon } from '../../icon';
 
 export interface Card<Key> {
   readonly key: Key;
   readonly name: string;
-  /** Null for the first garden's lawn. */
-  readonly backdrop: string | null;
-  /** Up to three, the middle one first. */
-  readonly pictures: readonly string[];
+  /** Null for the first garden. */
+  readonly picture: string | null;
 }
 
 /** Up to six places as pictures, filling a `.stage`. */
@@ -26,12 +26,13 @@ export interface Card<Key> {
             [attr.aria-pressed]="picked() === undefined ? null : card.key === picked()"
             (click)="pick.emit(card)"
           >
-            <span class="view" [class.lawn]="!card.backdrop">
-              @if (card.backdrop) {
-                <img class="backdrop" [src]="card.backdrop" alt="" />
-              }
-              @for (picture of card.pictures; track picture) {
-                <img class="thing" [attr.data-order]="$index" [src]="picture" alt="" />
+            <span class="view" [class.lawn]="!card.picture">
+              @if (card.picture) {
+                <img class="place" [src]="card.picture" alt="" />
+              } @else {
+                @for (plant of plants; track plant) {
+                  <img class="plant" [src]="art.garden(plant)" alt="" />
+                }
               }
             </span>
             <span class="name">{{ card.name }}</span>
@@ -49,4 +50,6 @@ export class PlaceCards<Key> {
   /** Null before a pick. Left out where a tap is no pick. */
   readonly picked = input<Key | null>();
   readonly pick = output<Card<Key>>();
+  protected readonly plants: readonly Plant[] = ['blossom-tree', 'sunflower', 'tulips'];
+  protected readonly art = ART;
 }

@@ -4,11 +4,11 @@ import { journeyAfter, latestVisitOf } from '../../../models/garden/places';
 import type { Tint } from '../../../models/routines/routine';
 import { t } from '../../../models/words';
 import { ART } from '../../art';
-import { placePicture, thingPicture } from './place-art';
+import { backdropPicture, thingPicture } from './place-art';
 
 /** The pictures with which other screens hint at a child's place. */
 export interface Glimpse {
-  /** Null while the place is yet to be chosen. */
+  /** The empty place as it is drawn for a wide screen. Null while it is yet to be chosen. */
   readonly backdrop: string | null;
   readonly parcel: string;
   /** Newest first. */
@@ -19,13 +19,13 @@ export interface Glimpse {
   readonly latest: { readonly picture: string; readonly name: string; readonly backdrop: string } | null;
 }
 
-export function glimpseOf(runs: number, choices: Choices, tint?: Tint): Glimpse {
+export function glimpseOf(runs: number, choices: Choices, tint: Tint = 'morning'): Glimpse {
   const journey = journeyAfter(runs, choices);
   const { current, parcel } = journey;
   const visit = latestVisitOf(journey);
   const thing = visit?.things.at(-1);
   return {
-    backdrop: current && placePicture(current.place, tint),
+    backdrop: current && backdropPicture(current.place, 'wide', tint),
     parcel: ART.parcel(parcel.opened),
     things: current?.things.map(thingPicture).reverse() ?? [],
     chosen: current?.chosen ? thingPicture(current.chosen) : null,
@@ -34,7 +34,7 @@ export function glimpseOf(runs: number, choices: Choices, tint?: Tint): Glimpse 
         ? {
             picture: thingPicture(thing),
             name: t(THING_NAMES[thing]),
-            backdrop: placePicture(visit.place, tint),
+            backdrop: backdropPicture(visit.place, 'wide', tint),
           }
         : null,
   };

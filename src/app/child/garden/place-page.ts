@@ -35,7 +35,7 @@ import { VisitScene } from './visit-scene';
             </button>
           }
         </div>
-        <app-visit-scene [childId]="child().id" [visit]="visit()" [tint]="tint()">
+        <app-visit-scene [child]="child()" [visit]="visit()" [tint]="tint()">
           <button
             type="button"
             class="parcel"

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Runs } from '../../../helpers/runs/runs';
+import type { Child } from '../../../models/children/child';
 import type { Visit } from '../../../models/garden/places';
 import type { Tint } from '../../../models/routines/routine';
 import { GardenScene } from './garden-scene';
@@ -16,7 +17,7 @@ import { PlaceScene } from './place-scene';
         ><ng-content
       /></app-place-scene>
     } @else {
-      <app-garden-scene [garden]="garden()" [tint]="tint()" />
+      <app-garden-scene [garden]="garden()" [isOlder]="child().isOlder" [tint]="tint()" />
     }
   `,
   styles: `
@@ -26,9 +27,9 @@ import { PlaceScene } from './place-scene';
   `,
 })
 export class VisitScene {
-  readonly childId = input.required<string>();
+  readonly child = input.required<Child>();
   readonly visit = input.required<Visit | undefined>();
   readonly tint = input.required<Tint>();
   private readonly runs = inject(Runs);
-  protected readonly garden = computed(() => this.runs.gardenOf(this.childId()));
+  protected readonly garden = computed(() => this.runs.gardenOf(this.child().id));
 }
