@@ -26,15 +26,11 @@ import { SPACE } from './places/things/space';
 const THINGS: Record<Thing, string> = { ...SEASIDE, ...FOREST, ...FARM, ...REEF, ...SPACE, ...SAVANNAH };
 const BACKDROPS: Record<Place, (view: View) => Backdrop> = { seaside, forest, farm, reef, space, savannah };
 
-function write(address: string, viewBox: string, body: string): void {
+function svgOf(viewBox: string, body: string): string {
   const credit = body.includes(FROM_NOTO)
     ? '<!-- Noto Emoji, Apache-2.0; recoloured, combined and drawn over -->'
     : '';
-  mkdirSync(dirname(`public/${address}`), { recursive: true });
-  writeFileSync(
-    `public/${address}`,
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${credit}${body.replaceAll(FROM_NOTO, '')}</svg>\n`,
-  );
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${credit}${body.replaceAll(FROM_NOTO, '')}</svg>\n`;
 }
 
 /** Moonlight takes most from red and least from blue. That would leave sand and wood grey, so those turn mauve. */
@@ -90,17 +86,25 @@ function smallPictureOf(place: Place, isNight: boolean): string {
 }
 
 export function exportPlaces(): void {
-  rmSync('public/places', { recursive: true, force: true });
-  for (const [name, body] of Object.entries(RESTS)) write(restPicture(name as Rest), '0 0 128 128', body);
+  const files = new Map<string, string>();
+  const draw = (address: string, viewBox: string, body: string): unknown =>
+    files.set(`public/${address}`, svgOf(viewBox, body));
+  for (const [name, body] of Object.entries(RESTS)) draw(restPicture(name as Rest), '0 0 128 128', body);
   for (const place of PLACES) {
-    for (const thing of SPOTS[place].flat()) write(thingPicture(thing), '0 0 128 128', THINGS[thing]);
+    for (const thing of SPOTS[place].flat()) draw(thingPicture(thing), '0 0 128 128', THINGS[thing]);
     for (const tint of ['morning', 'bedtime'] as const) {
-      write(placePicture(place, tint), '0 0 160 120', smallPictureOf(place, tint === 'bedtime'));
+      draw(placePicture(place, tint), '0 0 160 120', smallPictureOf(place, tint === 'bedtime'));
       for (const way of ['tall', 'wide'] as const) {
         const view = viewOf(place, way, tint === 'bedtime');
         const viewBox = [-BLEED, -BLEED, view.width + 2 * BLEED, view.height + 2 * BLEED].join(' ');
-        write(backdropPicture(place, way, tint), viewBox, backdropOf(place, view));
+        draw(backdropPicture(place, way, tint), viewBox, backdropOf(place, view));
       }
     }
+  }
+  // Only once all is drawn, so that a mistake in one picture does not cost the rest.
+  rmSync('public/places', { recursive: true, force: true });
+  for (const [file, svg] of files) {
+    mkdirSync(dirname(file), { recursive: true });
+    writeFileSync(file, svg);
   }
 }

@@ -92,6 +92,13 @@ export function hued(degrees: number, body: string, paler = 0): string {
   return recoloured(body, (hex) => colord(hex).rotate(degrees).desaturate(paler).toHex());
 }
 
+/** Leaves the palest colours, which are eyes, bellies and highlights. */
+export function darker(amount: number, body: string): string {
+  return recoloured(body, (hex) =>
+    colord(hex).brightness() > 0.85 ? hex : colord(hex).darken(amount).toHex(),
+  );
+}
+
 /** Marks what came from Noto, so that any file that holds some of it gets the credit. */
 export const FROM_NOTO = '<!--Noto-->';
 

@@ -1,4 +1,3 @@
-import { BLEED } from '../../../src/app/child/garden/place-layout';
 import { fill, stroke } from '../../art/parts';
 import {
   type Backdrop,
@@ -120,7 +119,7 @@ export function farm(view: View): Backdrop {
         path`M${barnX} ${barnY}C${barnX + 30} ${tractorY - 30} ${tractorX - 90} ${tractorY - 6} ${tractorX} ${tractorY - 6}S${tractorX + 200} ${tractorY - 12} 1000 ${tractorY - 2}`,
       ),
       fence(-320, view.byWay(76, 98), view.byWay(282, 166)),
-      fence(view.byWay(240, 416), view.width + BLEED, tractorY + view.byWay(32, 22)),
+      fence(view.byWay(240, 416), view.byWay(680, 504), tractorY + view.byWay(32, 22)),
       moved(
         `translate(${plotX} ${plotY})`,
         fill('#a67c56', 'M-44-16H96q8 0 10 8l8 26q2 8-8 8H-54q-10 0-8-8l8-26q2-8 10-8'),

@@ -2,6 +2,7 @@ import { fill, stroke } from '../../art/parts';
 import {
   type Backdrop,
   band,
+  below,
   clouds,
   flowers,
   glimmers,
@@ -94,12 +95,12 @@ export function forest(view: View): Backdrop {
     scatter(view, y, y + 10, gap).map(([x, foot]) => [x, foot, scale * (0.8 + view.random() * 0.45)]);
   return {
     sky: [
-      sky(view, edge, ['#9fd3ea', '#d3ecec', '#fbf5d6'], view.byWay<Point>([138, 32], [412, 40]), 16),
+      sky(view, edge, ['#93cdea', '#bfe3ef', '#e6f2e2'], view.byWay<Point>([138, 32], [412, 40]), 16),
       clouds(
         view,
         view.byWay<Stamp[]>(
           [
-            [196, 168, 0.5],
+            [140, 104, 0.5],
             [206, -30, -0.7],
           ],
           [
@@ -111,10 +112,11 @@ export function forest(view: View): Backdrop {
     ],
     land: [
       moved(
-        `translate(${view.width / 2} ${edge})`,
-        fill('#b3c9dc', 'M-520 0l130-90 90 50 90-44 90 40L10-104l70 58 60-36 100 56 110-66L520 0Z'),
-        fill('#f4f8fb', 'M10-104l26 21.5-12-2-8 9-9-9-16 6-32-4ZM140-82l24 13.4-14 0-9 7-6-8-16 0Z'),
+        `translate(${view.width / 2} ${edge}) scale(1 ${view.byWay(1, 0.8)})`,
+        fill('#a3bbd6', 'M-520 0l130-90 90 50 90-44 90 40L10-104l70 58 60-36 100 56 110-66L520 0Z'),
+        fill('#ffffff', 'M10-104l26 21.5-12-2-8 9-9-9-16 6-32-4ZM140-82l24 13.4-14 0-9 7-6-8-16 0Z'),
       ),
+      below(view, '#7fb19d', edge - 10),
       stamps('far', pine('#93bfae'), row(edge - 8, 24, 0.7)),
       stamps('near', pine('#5f9f7e'), row(edge + 4, 34, 0.85)),
       band(view, '#b4d88e', edge + 8, 4, 130),

@@ -57,7 +57,7 @@ export function reef(view: View): Backdrop {
       fade('ray', -40, floor - 60, `${light}${view.isNight ? '24' : '4d'}`, `${light}00`),
       fill('url(#ray)', rays.join('')),
       fill(`${light}${view.isNight ? '14' : '33'}`, `${waving(view, 12, 3, 34)}V${-BLEED}H${-BLEED}Z`),
-      fill(view.isNight ? '#1e2252' : '#ffffff40', `${waving(view, -4, 4, 48, 20)}V${-BLEED}H${-BLEED}Z`),
+      fill(view.isNight ? '#1e2252' : '#d3f3f5', `${waving(view, -4, 4, 48, 20)}V${-BLEED}H${-BLEED}Z`),
       view.isNight ? specks('#fff3c4', 1.6, scatter(view, -130, -14, 50)) : '',
       band(view, far, floor - 44, 14, 74, 30),
       stamps(

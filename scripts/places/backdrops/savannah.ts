@@ -17,7 +17,7 @@ import {
   tufts,
   type View,
 } from '../scenery';
-import { moved, oval, path, type Point } from '../shapes';
+import { dots, moved, oval, path, type Point } from '../shapes';
 
 const acacia = (wood: string, leaves: string): string =>
   stroke(wood, 2.2, 'M0 0v-12l-10-12M0-12l9-13M0-14v-11') +
@@ -26,6 +26,11 @@ const acacia = (wood: string, leaves: string): string =>
 const TALL_GRASS =
   stroke('#bf9a44', 1.6, 'M0 0q-2-14-9-22M2 0q0-16 1-28M4 0q3-12 10-20M-3 0q-4-8-12-11M7 0q4-6 11-8') +
   stroke('#f7e6b0', 3, 'M-9-22l-3-4M3-28v-5M14-20l3-4');
+
+const SHRUB =
+  oval('#2b223320', 0, 0, 22, 3) +
+  dots('#8fa552', 16, '-12 -7, 0 -12, 12 -7, 0 -7') +
+  dots('#aabd68', 9, '-12 -10, -1 -15, 9 -10');
 
 export function savannah(view: View): Backdrop {
   const horizon = view.byWay(226, 146);
@@ -103,6 +108,27 @@ export function savannah(view: View): Backdrop {
         fill('#b08f78', 'M-130 26q0-34 40-36l46-2h74q22 0 26 12l-14 8q12 6 12 18Z'),
         fill('#cfb097', 'M-112-3q8-7 22-7l46-2h74q22 0 26 12-70 10-168-3'),
         stroke('#96765f', 1.6, 'M-24 8l-5 10 4 7M42 8H18'),
+      ),
+      stamps(
+        'shrub',
+        SHRUB,
+        view.byWay<Stamp[]>(
+          [
+            [356, 292, 0.9],
+            [282, 452, 0.9],
+            [-22, 340],
+            [386, 430, -1.1],
+            [76, 692, 1.4],
+          ],
+          [
+            [600, 196],
+            [96, 184, 0.7],
+            [424, 166, 0.6],
+            [-36, 224],
+            [680, 250, -1.1],
+            [520, 398, 1.4],
+          ],
+        ),
       ),
       stamps('reeds', REEDS, [
         [hole[0] - hole[2] + 10, hole[1] + 4],

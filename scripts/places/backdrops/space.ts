@@ -22,7 +22,7 @@ const BOULDER = fill('#8f89b3', 'M-9 0l3-8 8-3 6 5 2 6Z') + fill('#b9b4d6', 'M-6
 export function space(view: View): Backdrop {
   const horizon = view.byWay(432, 250);
   const middle = view.width / 2;
-  const [sunX, sunY] = view.byWay<Point>([246, 20], [196, 168]);
+  const [sunX, sunY] = view.byWay<Point>([246, 20], [184, 184]);
   const tones = view.isNight ? ['#10122f', '#1c1d4a', '#37306b'] : ['#232a6b', '#3d3f96', '#8468bd'];
   const haze = moved(
     `translate(${middle} ${horizon * 0.55}) rotate(${view.byWay(-48, -16)}) scale(1 .36)`,

@@ -1,6 +1,20 @@
 import type { Thing } from '../../../src/models/garden/place-list';
 import { at, fill, mirrored, stroke, turned } from '../../art/parts';
-import { box, disc, dots, eye, hued, INK, moved, noto, oval, sparkle, standing, within } from '../shapes';
+import {
+  box,
+  darker,
+  disc,
+  dots,
+  eye,
+  hued,
+  INK,
+  moved,
+  noto,
+  oval,
+  sparkle,
+  standing,
+  within,
+} from '../shapes';
 
 const minnow =
   fill('#f2a81d', 'M90 64l34-24v48Z') +
@@ -153,7 +167,7 @@ export const REEF = {
   ),
   anchor: standing(
     44,
-    turned(-14, at(14, 24, 100, noto('anchor'))),
+    turned(-14, at(14, 24, 100, darker(0.2, noto('anchor')))),
     stroke('#4fae7f', 4, 'M28 120q-8-10-2-18t-2-16M104 120q8-10 2-18'),
   ),
   pufferfish: noto('blowfish'),

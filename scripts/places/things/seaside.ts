@@ -1,6 +1,20 @@
 import type { Thing } from '../../../src/models/garden/place-list';
 import { at, fill, mirrored, stroke } from '../../art/parts';
-import { afloat, box, disc, dots, eye, glow, hued, moved, noto, oval, path, standing } from '../shapes';
+import {
+  afloat,
+  box,
+  darker,
+  disc,
+  dots,
+  eye,
+  glow,
+  hued,
+  moved,
+  noto,
+  oval,
+  path,
+  standing,
+} from '../shapes';
 
 const tower = (x: number, top: number, width: number): string =>
   box('#e0a552', x, top, width, 121 - top, 2) +
@@ -86,7 +100,7 @@ export const SEASIDE = {
   ].join(''),
   dolphin:
     afloat(116, 44, hued(16, noto('dolphin'), 0.2)) + dots('#fff', 4, '28 104, 20 96, 102 106, 110 98'),
-  whale: afloat(108, 62, at(0, -8, 128, noto('spouting-whale'))),
+  whale: afloat(108, 62, at(0, -8, 128, darker(0.14, hued(28, noto('spouting-whale'), -0.15)))),
   'palm-tree': standing(36, mirrored(noto('palm-tree'))),
   'beach-hut': standing(
     50,

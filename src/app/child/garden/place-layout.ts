@@ -76,18 +76,18 @@ export const LAYOUTS: Readonly<Record<Place, readonly Standing[]>> = {
     { on: 'air', tall: [58, 176, 76], wide: [160, 88, 72] }, // shoal
   ],
   space: [
-    { on: 'air', tall: [180, 275, 100], wide: [315, 195, 92] }, // rocket
-    { on: 'ground', tall: [175, 580, 80], wide: [305, 335, 76] }, // astronaut
-    { on: 'air', tall: [180, 130, 110], wide: [190, 110, 100] }, // saturn
+    { on: 'air', tall: [180, 275, 100], wide: [304, 190, 100] }, // rocket
+    { on: 'ground', tall: [175, 580, 80], wide: [305, 322, 76] }, // astronaut
+    { on: 'air', tall: [180, 130, 110], wide: [180, 116, 108] }, // saturn
     { on: 'ground', tall: [85, 485, 116], wide: [105, 292, 108] }, // moon base
-    { on: 'air', tall: [298, 205, 84], wide: [470, 100, 80] }, // earth
+    { on: 'air', tall: [298, 205, 84], wide: [476, 116, 80] }, // earth
     { on: 'ground', tall: [288, 615, 92], wide: [435, 345, 88] }, // rover
     { on: 'air', tall: [58, 195, 76], wide: [60, 172, 70] }, // satellite
     { on: 'ground', tall: [285, 490, 80], wide: [555, 295, 76] }, // telescope
-    { on: 'air', tall: [58, 320, 76], wide: [335, 82, 70] }, // comet
+    { on: 'air', tall: [58, 320, 76], wide: [350, 74, 70] }, // comet
     { on: 'ground', tall: [62, 610, 64], wide: [205, 348, 58] }, // crystals
-    { on: 'air', tall: [300, 340, 80], wide: [570, 185, 74] }, // flying saucer
-    { on: 'air', tall: [190, 380, 76], wide: [445, 205, 74] }, // galaxy
+    { on: 'air', tall: [300, 340, 80], wide: [582, 180, 74] }, // flying saucer
+    { on: 'air', tall: [190, 380, 76], wide: [440, 222, 74] }, // galaxy
   ],
   savannah: [
     { on: 'ground', tall: [172, 355, 124], wide: [290, 228, 120] }, // giraffe

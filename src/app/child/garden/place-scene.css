@@ -6,6 +6,10 @@
   isolation: isolate;
 }
 
+:host-context(.older) {
+  filter: saturate(0.8);
+}
+
 /* Lengths inside the stage are counted in its units, as the layouts and the backdrops are. */
 .stage {
   --across: 360;
