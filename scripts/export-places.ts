@@ -41,7 +41,7 @@ function moonlit(body: string): string {
     return colord(
       isWarm
         ? { r: 12 + r * 0.46, g: 14 + g * 0.44, b: 36 + r * 0.22 + b * 0.3, a }
-        : { r: 14 + r * 0.36, g: 20 + g * 0.45, b: 54 + b * 0.5, a },
+        : { r: 14 + r * 0.36, g: 16 + g * 0.41, b: 54 + b * 0.38, a },
     ).toHex();
   });
 }

@@ -119,7 +119,7 @@ export function crescent(x: number, y: number, radius: number): string {
 /** The sky down to a horizon, with the sun or else the moon and stars. */
 export function sky(view: View, horizon: number, day: readonly string[], [x, y]: Point, radius = 19): string {
   // Drawn by day too, to use up the same random numbers.
-  const starry = stars(view, horizon - 12);
+  const starry = stars(view, horizon - 12, [x, y]);
   return view.isNight
     ? fade('sky', -60, horizon, '#1e2252', '#3a3d7c', '#8a7cb4') +
         below(view, 'url(#sky)') +
@@ -132,14 +132,17 @@ export function sky(view: View, horizon: number, day: readonly string[], [x, y]:
         disc('#ffd966', x, y, radius);
 }
 
-export function stars(view: View, bottom: number): string {
+/** None shines through the moon or the sun, which is at `light`. */
+export function stars(view: View, bottom: number, light: Point): string {
+  const points = (gap: number): Point[] =>
+    scatter(view, -MARGIN, bottom, gap).filter(([x, y]) => Math.hypot(x - light[0], y - light[1]) > 28);
   return (
-    specks('#ffffff99', 1.4, scatter(view, -MARGIN, bottom, 44)) +
-    specks('#fff3c4', 2.2, scatter(view, -MARGIN, bottom, 84)) +
+    specks('#ffffff99', 1.4, points(44)) +
+    specks('#fff3c4', 2.2, points(84)) +
     stamps(
       'star',
       sparkle('#fff3c4', 0, 0, 4.5),
-      scatter(view, -MARGIN, bottom, 140).filter((point) => view.isFree(point)),
+      points(140).filter((point) => view.isFree(point)),
     )
   );
 }

@@ -73,8 +73,8 @@ export function farm(view: View): Backdrop {
           [
             [268, 100, -0.7],
             [24, 128, 0.6],
-            [250, -20, 1.1],
-            [80, -40, -0.8],
+            [204, -20, 1.1],
+            [116, -62, -0.8],
             [410, 110],
           ],
           [
@@ -82,8 +82,8 @@ export function farm(view: View): Backdrop {
             [580, 96, -0.6],
             [70, 96, 0.6],
             [470, -14],
-            [-50, 60],
-            [700, 50, -1],
+            [-56, 96, 0.7],
+            [706, 98, -0.7],
           ],
         ),
       ),
@@ -119,7 +119,7 @@ export function farm(view: View): Backdrop {
         path`M${barnX} ${barnY}C${barnX + 30} ${tractorY - 30} ${tractorX - 90} ${tractorY - 6} ${tractorX} ${tractorY - 6}S${tractorX + 200} ${tractorY - 12} 1000 ${tractorY - 2}`,
       ),
       fence(-320, view.byWay(76, 98), view.byWay(282, 166)),
-      fence(view.byWay(240, 416), view.byWay(680, 504), tractorY + view.byWay(32, 22)),
+      fence(view.byWay(240, 416), view.byWay(680, 960), tractorY + view.byWay(32, 22)),
       moved(
         `translate(${plotX} ${plotY})`,
         fill('#a67c56', 'M-44-16H96q8 0 10 8l8 26q2 8-8 8H-54q-10 0-8-8l8-26q2-8 10-8'),

@@ -39,15 +39,15 @@ export function seaside(view: View): Backdrop {
   const waves = scatter(view, horizon + 22, shore - 26, 52).filter((point) => view.isFree(point));
   return {
     sky: [
-      sky(view, horizon, ['#8fcdf0', '#bfe5f5', '#fdf4dc'], sun),
+      sky(view, horizon, ['#84c6ee', '#a9dbf4', '#dcf1f0'], sun),
       clouds(
         view,
         view.byWay<Stamp[]>(
           [
             [104, 92, 0.6],
             [266, 100, -0.6],
-            [250, -24, 1.1],
-            [70, -44, -0.8],
+            [204, -24, 1.1],
+            [116, -62, -0.8],
             [-50, 120],
             [420, 140, -0.9],
           ],
@@ -56,8 +56,8 @@ export function seaside(view: View): Backdrop {
             [50, 112, 0.6],
             [590, 108, 0.8],
             [330, -20],
-            [-50, 70],
-            [700, 60, -1],
+            [-56, 104, 0.8],
+            [706, 98, -0.7],
           ],
         ),
       ),
@@ -137,7 +137,10 @@ export function seaside(view: View): Backdrop {
         '#fff3c499',
         1.8,
         [9, 14, 8, 17, 11]
-          .map((reach, row) => path`M${sun[0] - reach / 2 + (row % 2) * 5} ${horizon + 6 + row * 7}h${reach}`)
+          .map(
+            (reach, row) =>
+              path`M${sun[0] - reach / 2 + (row % 2) * 6 - 3} ${horizon + 6 + row * 7}h${reach}`,
+          )
           .join(''),
       ),
       stroke('#9ff0ea66', 2.5, waving(view, shore - 7, 5, 44, 12)),

@@ -40,7 +40,7 @@ export function space(view: View): Backdrop {
       fade('sky', -40, horizon, ...tones),
       below(view, 'url(#sky)'),
       `<g opacity="${view.isNight ? 0.35 : 0.6}">${haze}</g>`,
-      stars(view, horizon + 20),
+      stars(view, horizon + 20, [sunX, sunY]),
       specks('#bfd4ff80', 1, scatter(view, -100, horizon, 32)),
       view.isNight
         ? ''

@@ -167,7 +167,7 @@ export const REEF = {
   ),
   anchor: standing(
     44,
-    turned(-14, at(14, 24, 100, darker(0.2, noto('anchor')))),
+    turned(-14, at(14, 24, 100, darker(0.08, hued(-160, noto('anchor'), -0.25)))),
     stroke('#4fae7f', 4, 'M28 120q-8-10-2-18t-2-16M104 120q8-10 2-18'),
   ),
   pufferfish: noto('blowfish'),

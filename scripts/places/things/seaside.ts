@@ -99,8 +99,11 @@ export const SEASIDE = {
     stroke('#ffb72b', 3, 'M48 93l-10 8M56 94l-10 9'),
   ].join(''),
   dolphin:
-    afloat(116, 44, hued(16, noto('dolphin'), 0.2)) + dots('#fff', 4, '28 104, 20 96, 102 106, 110 98'),
-  whale: afloat(108, 62, at(0, -8, 128, darker(0.14, hued(28, noto('spouting-whale'), -0.15)))),
+    afloat(116, 44, hued(12, noto('dolphin'), 0.1)) + dots('#fff', 4, '28 104, 20 96, 102 106, 110 98'),
+  whale:
+    afloat(108, 62, darker(0.1, hued(28, noto('whale'), -0.1))) +
+    stroke('#fff', 4, 'M44 58V40M44 46q-4-14-16-10M44 46q4-14 16-10') +
+    dots('#fff', 4, '44 28, 22 42, 66 42'),
   'palm-tree': standing(36, mirrored(noto('palm-tree'))),
   'beach-hut': standing(
     50,

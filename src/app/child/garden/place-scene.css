@@ -93,7 +93,7 @@ img {
 }
 
 /* A rim of moonlight keeps a dark bird or fish from vanishing. */
-:host(.night) [data-on='air'] img:not(.lit, .stirring) {
+:host(.night) :is([data-on='air'], [data-on='water']) img:not(.lit, .stirring) {
   filter: brightness(0.92) saturate(0.85) drop-shadow(0 0 1.5px #dfe4ffb3);
 }
 
