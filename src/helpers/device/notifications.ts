@@ -106,9 +106,8 @@ export class Notifications {
     await LocalNotifications.schedule({ notifications });
   }
 
-  /** Android can switch off the app's notifications, or only this kind, and still call the permission granted. */
+  /** Android can switch off this kind of notification alone, and still call the permission granted. */
   private async areSwitchedOff(): Promise<boolean> {
-    if (!(await LocalNotifications.areEnabled()).value) return true;
     const listed = await LocalNotifications.listChannels().catch(unlessBeforeChannels);
     return !!listed?.channels.some(({ id, importance }) => id === CHANNEL && importance === SWITCHED_OFF);
   }

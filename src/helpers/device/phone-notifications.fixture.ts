@@ -11,7 +11,7 @@ export class LocalNotifications {
   display = 'prompt';
   /** Whether the grown-up allows notifications when the system asks. */
   allows = true;
-  /** Android's switch for the whole app, which before version 13 is all that there is. */
+  /** Android's switch for the whole app, in place of the permission before version 13. */
   enabled = true;
   exactAlarms = false;
   androidVersion = 14;
@@ -64,10 +64,6 @@ export class LocalNotifications {
     return this.checkPermissions();
   }
 
-  async areEnabled() {
-    return { value: this.enabled && (await this.checkPermissions()).display === 'granted' };
-  }
-
   async checkExactNotificationSetting() {
     if (!this.#isAndroid) throw failure('not implemented', 'UNIMPLEMENTED');
     return { exact_alarm: this.exactAlarms || this.androidVersion < 12 ? 'granted' : 'denied' };
@@ -90,7 +86,7 @@ export class LocalNotifications {
       this.blunders.push('scheduling asked for permission');
       await this.requestPermissions();
     }
-    if (!(await this.areEnabled()).value)
+    if ((await this.checkPermissions()).display !== 'granted')
       throw failure('Notifications are not enabled on this device.', 'OS-PLUG-LNOT-0005');
     const now = await this.now();
     for (const notification of notifications) {
