@@ -4,6 +4,7 @@ import { downloadBackup } from './support/backups';
 
 const KIT = {
   name: 'Kit',
+  starters: true,
   tasks: [{ title: 'Dress', stars: 2 }, { title: 'Swimming bag' }, { title: 'Medicine' }],
 };
 const SAM = { name: 'Sam', tasks: [{ title: 'Brush', timerSeconds: 60 }, { title: 'Shoes' }] };
@@ -11,6 +12,7 @@ const SAM = { name: 'Sam', tasks: [{ title: 'Brush', timerSeconds: 60 }, { title
 /** Monday the 11th to Sunday the 24th. */
 const DATES = Array.from({ length: 14 }, (_, index) => 11 + index);
 const [SWIMMING, MEDICINE_LEFT, SAM_ILL, HOLIDAY] = [12, 13, 14, [18, 19, 20]];
+const [HOMEWORK, TOILET, NIGHT_AWAY] = [21, 16, 22];
 const SLOW_MORNINGS = [16, 17, ...HOLIDAY, 23, 24];
 
 async function setUpTheWeek(app: App) {
@@ -33,6 +35,16 @@ async function setUpTheWeek(app: App) {
   await app.tap('Save');
   await app.expectHeading('Morning');
 
+  await app.tap('Back');
+  for (const ready of [/^Homework/, /^Using the toilet/]) {
+    await app.expectHeading('Routines');
+    await app.wake();
+    await page.getByRole('region', { name: 'Kit' }).getByRole('button', { name: 'Add routine' }).tap();
+    await app.expectHeading('Add routine');
+    await app.tap(ready);
+  }
+  await app.expectHeading('Routines');
+
   await app.backToGrownUpHome();
   await app.tap('Days off');
   await app.expectHeading('Days off');
@@ -41,6 +53,50 @@ async function setUpTheWeek(app: App) {
   await app.tap('Save');
   await app.expectHeading('Grown-ups');
   await app.tap('Back to child mode', 'Kit');
+}
+
+/** Homework lies inside After school, and takes the lead from it. */
+async function doHomework(app: App) {
+  await app.leaveUntil(at('15:10', `2027-01-${HOMEWORK}`));
+  await app.expectHeading('After school');
+  await app.tap('Start', 'Done', 'Back');
+  await app.leaveUntil(at('16:35', `2027-01-${HOMEWORK}`));
+  await app.expectHeading('Homework');
+  await app.tap('Start', 'Done', 'Done', 'Done', 'Back home');
+  await app.expectHeading('After school');
+  await app.tap('Start', 'Done', 'Done', 'Done', 'Back home');
+}
+
+async function openToday(app: App) {
+  await app.enterGrownUpMode();
+  await app.page
+    .getByRole('region', { name: 'Kit' })
+    .getByRole('button', { name: /^Today/ })
+    .tap();
+  await app.expectHeading('Today');
+}
+
+async function useTheToiletTwice(app: App) {
+  for (const [time, news] of [
+    ['11:00', /^You watered|^Your garden grew/],
+    ['14:00', 'You did it again!'],
+  ] as const) {
+    await app.leaveUntil(at(time, `2027-01-${TOILET}`));
+    await openToday(app);
+    await app.tap('Start now: Using the toilet', 'Start', ...Array(6).fill('Done'));
+    await expect(app.text(news)).toBeVisible();
+    await app.tap('Back home');
+    await expect(app.text('Using the toilet')).toHaveCount(0);
+  }
+}
+
+async function markLastNight(app: App) {
+  await openToday(app);
+  await app.tap('Yesterday', 'We did this: Bedtime');
+  await app.backToChildMode();
+  await app.tap('Kit');
+  await app.expectHeading('Stars for you!');
+  await app.tap('Back home');
 }
 
 async function keepSamHome(app: App) {
@@ -70,6 +126,7 @@ test('two children live through a fortnight, and Today, Insights and a backup ag
     await app.leaveUntil(at(isSlow ? '08:45' : '07:50', `2027-01-${date}`));
     await app.expectHeading('Morning');
     if (date === SAM_ILL) await keepSamHome(app);
+    if (date === NIGHT_AWAY + 1) await markLastNight(app);
     await app.tap('Start');
     await app.expectHeading('Dress');
     await expect(
@@ -99,9 +156,12 @@ test('two children live through a fortnight, and Today, Insights and a backup ag
     await app.answerGate();
     await expect(app.text(/Play time: \d+ minutes/)).toBeVisible();
     await app.tap('Back home');
+    if (date === HOMEWORK) await doHomework(app);
+    if (date === TOILET) await useTheToiletTwice(app);
   }
 
-  const stars = { 'child-00': 14 * 2 + 1 + 13, 'child-01': 13 * 2 };
+  const [mornings, homework, afterSchool, toilet, nightAway] = [14 * 2 + 1 + 13, 4, 5, 6, 6];
+  const stars = { 'child-00': mornings + homework + afterSchool + toilet + nightAway, 'child-01': 13 * 2 };
   await app.launch();
   await app.tap('Kit');
   await app.expectStars(`${stars['child-00']} stars`);
@@ -111,13 +171,26 @@ test('two children live through a fortnight, and Today, Insights and a backup ag
     .getByRole('button', { name: /^Today Morning Finished at 08:4/ })
     .tap();
   await app.expectHeading('Today');
-  await expect(page.getByRole('listitem')).toHaveText([/Dress\s*Done at 08:4/, /Medicine\s*Done at 08:4/]);
+  await expect(page.getByRole('region', { name: 'Morning' }).getByRole('listitem')).toHaveText([
+    /Dress\s*Done at 08:4/,
+    /Medicine\s*Done at 08:4/,
+  ]);
 
   await app.tap('Back', 'Insights');
   await expect(app.text('4 of 4 mornings finished, and 3 more besides')).toBeVisible();
+  for (const words of [
+    '1 of 2 after-school routines finished',
+    'Finished on 1 of 2 days',
+    '1 of 3 bedtimes finished',
+  ])
+    await expect(app.text(words)).toBeVisible();
   await app.tap('Earlier week');
   await expect(app.text('6 of 7 mornings finished')).toBeVisible();
-  await expect(app.text('14 of 15 tasks finished')).toBeVisible();
+  await expect(app.text('Finished on 1 day')).toBeVisible();
+  // The mornings, then five each of After school and Homework and seven of Bedtime that nobody began.
+  await expect(
+    app.text(`14 of ${15 + 5 * (4 + 3) + 7 * 5} tasks finished, and 6 more besides`),
+  ).toBeVisible();
   await page.getByRole('radio', { name: 'Sam' }).check();
   await expect(app.text('6 of 6 mornings finished')).toBeVisible();
 

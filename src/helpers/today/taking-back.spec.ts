@@ -6,17 +6,23 @@ import { isPast } from '../../models/agenda/offer';
 import { MINUTE } from '../../models/day';
 import { at } from '../../models/examples.fixture';
 import { insightsOf } from '../../models/insights/insights';
+import { readyRoutines } from '../../models/routines/ready-routines';
 import { SCHOOL_DAYS } from '../../models/routines/schedule';
+import { isOwn } from '../../models/routines/standard-routines';
 import { wholeTask } from '../../models/routines/task.fixture';
 import { isOnLastStep } from '../../models/runs/run';
 import { closedAs, hasBegun } from '../../models/runs/run-record';
 import { startTimer } from '../../models/runs/timer';
 import { suppliedTitle } from '../../models/supplied-title';
 import { DaysOffEdits } from '../days-off/days-off-edits';
+import { FirstThenEdits } from '../first-then/first-then-edits';
 import { History } from '../insights/history';
 import { RewardEdits } from '../rewards/reward-edits';
 import { Rewards } from '../rewards/rewards';
 import { Copies } from '../routines/copies';
+import { OwnRoutines } from '../routines/own-routines';
+import { WeDidThis } from './we-did-this';
+import { Yesterdays } from './yesterdays';
 
 const [MONDAY, DAY] = ['2027-01-11', '2027-01-12'];
 const pickFrom = (items, pick) => items[pick % items.length];
@@ -37,12 +43,20 @@ const history = fc.array(
     'delete',
     'dayOff',
     'rename',
+    'mark',
+    'see',
+    'firstThen',
   ),
   { maxLength: 14, size: 'max' },
 );
 
-/** Kit has the starter routines and a task with a grown-up, and has lived through `actions` since Tuesday at 07:00. */
-async function familyAfter(actions) {
+const kinds = fc.constantFrom('morning', 'morning', 'own', 'byHand');
+
+/**
+ * Kit has the starter routines and a task with a grown-up, and has lived through `actions` since Tuesday at 07:00.
+ * They go to Morning, or to a copy of it that is of the family's own.
+ */
+async function familyAfter(actions, kind = 'morning') {
   const app = await launch(undefined, at('2027-01-10 22:00'));
   const [kit, sam] = [
     await app.addChild('Kit'),
@@ -53,15 +67,22 @@ async function familyAfter(actions) {
   await app
     .get(RewardEdits)
     .save({ ...suppliedTitle('park'), picture: 'park', photo: null, cost: 4, childIds: null });
+  const inUse = (key) => {
+    const morning = app.routines.get(key);
+    const schedule = { ...morning.schedule, byHand: kind === 'byHand' };
+    return kind === 'morning'
+      ? key
+      : app.get(OwnRoutines).add(key.childId, { ...morning, name: 'Own', schedule });
+  };
+  const family = { app, kit: { ...(await inUse(kit)), day: DAY }, sam: await inUse(sam) };
   await app.setClock(at(`${DAY} 07:00`));
-  const family = { app, kit: { ...kit, day: DAY }, sam };
   for (const each of actions) await act(family, each);
   return family;
 }
 
 /** Does what a screen would. Settles with its undo, if it has one and was possible. */
 async function act({ app, kit, sam }, { type, pick }) {
-  const entry = () => app.today.of(kit.childId).find(({ routine }) => routine.routineId === 'morning');
+  const entry = () => app.today.of(kit.childId).find(({ routine }) => routine.routineId === kit.routineId);
   const routine = app.routines.get(kit);
   const [next, left, task] = [
     entry()?.run.queue[0],
@@ -82,6 +103,33 @@ async function act({ app, kit, sam }, { type, pick }) {
       return next && app.runs.changeTimer(kit, next.id, startTimer);
     case 'cheer':
       return app.runs.markCheered(kit);
+    case 'see':
+      return app.runs.markStarsShown(app.runs.withUnseenStars(kit.childId));
+    case 'mark':
+    case 'markYesterday': {
+      const entries = type === 'mark' ? app.today.of(kit.childId) : await app.get(Yesterdays).of(kit.childId);
+      const { run, markable = [] } = entries.find((each) => each.routine.routineId === kit.routineId) ?? {};
+      const ids = (pick % 3 ? markable.filter((each) => each === pickFrom(markable, pick)) : markable).map(
+        ({ id }) => id,
+      );
+      if (ids.length === 0) return;
+      await app.get(WeDidThis).mark(run, ids);
+      return () => app.get(WeDidThis).unmark(run, ids);
+    }
+    case 'firstThen':
+      // A running timer would be left paused.
+      if (next?.timer.state === 'running') return;
+      await app.get(FirstThenEdits).begin(kit.childId, routine, routine);
+      return () => app.get(FirstThenEdits).end(kit.childId);
+    case 'addRoutine': {
+      const key = await app.get(OwnRoutines).add(kit.childId, {
+        ...pickFrom(readyRoutines(false), pick),
+        name: `Added ${app.routines.of(kit.childId).length}`,
+      });
+      return () => app.get(OwnRoutines).delete(key);
+    }
+    case 'deleteRoutine':
+      return isOwn(kit) && app.get(OwnRoutines).delete(kit);
     case 'wait':
       return app.setClock(Math.min(Date.now() + pick * 12 * MINUTE, at(`${DAY} 23:00`)));
     case 'doAgain':
@@ -135,7 +183,7 @@ async function act({ app, kit, sam }, { type, pick }) {
   }
 }
 
-async function insightsFor(app, childId, routines = app.routines.of(childId)) {
+async function insightsFor(app, childId, routines = app.routines.withDeletedOf(childId)) {
   const week = insightsOf(
     MONDAY,
     routines,
@@ -160,6 +208,8 @@ async function everything(app, childId) {
     insights: await insightsFor(app, childId),
     earnings: app.runs.earningsOf(childId),
     garden: app.runs.gardenOf(childId),
+    shownStars: app.runs.shownStarsOf(childId),
+    yesterday: (await app.get(Yesterdays).of(childId)).map(({ summary, tasks }) => [summary, tasks]),
     jar: app.get(Rewards).jarOf(childId),
   };
 }
@@ -169,10 +219,24 @@ it('any change that has an undo, once undone, is as if it had never been made', 
   await fc.assert(
     fc.asyncProperty(
       history,
-      action('letGo', 'letGo', 'delete', 'delete', 'dayOff', 'copy'),
+      action(
+        'letGo',
+        'letGo',
+        'delete',
+        'delete',
+        'dayOff',
+        'copy',
+        'mark',
+        'mark',
+        'markYesterday',
+        'firstThen',
+        'addRoutine',
+        'deleteRoutine',
+      ),
       fc.boolean(),
-      async (actions, change, twice) => {
-        const family = await familyAfter(actions);
+      kinds,
+      async (actions, change, twice, kind) => {
+        const family = await familyAfter(actions, kind);
         const { app, kit } = family;
         const [before, run] = [await everything(app, kit.childId), app.runs.find(kit)];
         const undo = await act(family, change);
@@ -188,7 +252,7 @@ it('any change that has an undo, once undone, is as if it had never been made', 
         expect(await everything(await launch(app.sqlite), kit.childId)).toEqual(before);
       },
     ),
-    { seed: 48, numRuns: 300 },
+    { seed: 48, numRuns: 400 },
   );
   await annotate(`Reached: ${JSON.stringify(reached)}`);
   expect(Math.min(...Object.values(reached))).toBeGreaterThanOrEqual(5);
@@ -199,40 +263,56 @@ it('no edit, copy or other day off changes Insights for a routine that has begun
 }) => {
   const reached = { begun: 0, passed: 0, finished: 0 };
   const changes = fc.array(
-    action('rename', 'add', 'delete', 'schedule', 'schedule', 'copy', 'otherDaysOff'),
+    action(
+      'rename',
+      'add',
+      'delete',
+      'schedule',
+      'schedule',
+      'copy',
+      'otherDaysOff',
+      'addRoutine',
+      'firstThen',
+    ),
     { minLength: 1, maxLength: 3 },
   );
   await fc.assert(
-    fc.asyncProperty(history, action('wait', 'cheer'), changes, async (actions, last, changes) => {
-      // The same family twice, with and without the changes, now and once the day is over.
-      const lived = async (made) => {
-        const family = await familyAfter([...actions, last]);
-        const { app, kit } = family;
-        const run = app.runs.find(kit);
-        const state = {
-          begun: !!run && hasBegun(run),
-          passed: Date.now() >= at(`${DAY} 09:00`),
-          finished: !!run?.complete,
+    fc.asyncProperty(
+      history,
+      action('wait', 'cheer'),
+      changes,
+      kinds,
+      async (actions, last, changes, kind) => {
+        // The same family twice, with and without the changes, now and once the day is over.
+        const lived = async (made) => {
+          const family = await familyAfter([...actions, last], kind);
+          const { app, kit } = family;
+          const run = app.runs.find(kit);
+          const state = {
+            begun: !!run && hasBegun(run),
+            passed: Date.now() >= at(`${DAY} 09:00`),
+            finished: !!run?.complete,
+          };
+          // A task that is deleted from a run still under way leaves it, and counts neither way.
+          const isUnderWay =
+            state.begun && !state.finished && !isPast(run, app.routines.of(kit.childId), Date.now());
+          for (const change of made) if (change.type !== 'delete' || !isUnderWay) await act(family, change);
+          const morning = async () =>
+            JSON.parse(
+              JSON.stringify(await insightsFor(app, kit.childId, [app.routines.get(kit)]), (key, value) =>
+                ['id', 'routineId', 'off'].includes(key) ? undefined : value,
+              ),
+            );
+          const now = await morning();
+          await app.setClock(at('2027-01-13 04:30'));
+          return { state, figures: [now, await morning()] };
         };
-        // A task that is deleted from a run still under way leaves it, and counts neither way.
-        const isUnderWay =
-          state.begun && !state.finished && !isPast(run, app.routines.of(kit.childId), Date.now());
-        for (const change of made) if (change.type !== 'delete' || !isUnderWay) await act(family, change);
-        const morning = async () =>
-          JSON.parse(
-            JSON.stringify(await insightsFor(app, kit.childId, [app.routines.get(kit)]), (key, value) =>
-              key === 'id' || key === 'off' ? undefined : value,
-            ),
-          );
-        const now = await morning();
-        await app.setClock(at('2027-01-13 04:30'));
-        return { state, figures: [now, await morning()] };
-      };
-      const { state, figures } = await lived([]);
-      fc.pre(state.begun || state.passed);
-      for (const name of Object.keys(reached)) reached[name] += Number(state[name]);
-      expect((await lived(changes)).figures).toEqual(figures);
-    }),
+        const { state, figures } = await lived([]);
+        fc.pre(state.begun || state.passed);
+        for (const name of Object.keys(reached)) reached[name] += Number(state[name]);
+        expect((await lived(changes)).figures).toEqual(figures);
+      },
+    ),
     { seed: 39, numRuns: 150 },
   );
   await annotate(`Reached: ${JSON.stringify(reached)}`);

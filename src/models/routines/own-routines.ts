@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { Look } from '../media/media';
 import { refuseAny } from '../refusal';
@@ -115,9 +116,9 @@ export function asDeleted(routine: Routine): Routine {
   };
 }
 
-/** As grown-ups see them listed: by the clock, then those that are started by hand. */
-export function inDayOrder(routines: readonly Routine[]): Routine[] {
-  const start = ({ schedule, startsDay }: Routine): number =>
-    schedule.byHand ? Number.MAX_SAFE_INTEGER : windowOf(schedule, startsDay).start;
-  return routines.toSorted((a, b) => start(a) - start(b));
+/** By the clock. Those that are started by hand come first in Today, where they are wanted in a hurry, and last elsewhere. */
+export function inDayOrder(routines: readonly Routine[], byHand: 'first' | 'last' = 'last'): Routine[] {
+  const [untimed, timed] = partition(routines, ({ schedule }) => schedule.byHand);
+  timed.sort((a, b) => windowOf(a.schedule, a.startsDay).start - windowOf(b.schedule, b.startsDay).start);
+  return byHand === 'first' ? [...untimed, ...timed] : [...timed, ...untimed];
 }

@@ -139,9 +139,11 @@ export function afterCheer(run: Run, now: Instant): Run {
 
 /** The child has been shown the run's stars and growth, so no undo takes them back. */
 export function afterShowing(run: Run): Run {
-  const closed = run.closed.map((task) =>
-    task.away?.seen === false ? { ...task, away: { ...task.away, seen: true } } : task,
-  );
+  const unseen = run.closed.filter(({ away }) => away?.seen === false);
+  const closed = [
+    ...run.closed.filter((task) => !unseen.includes(task)),
+    ...unseen.map((task) => ({ ...task, away: task.away && { ...task.away, seen: true } })),
+  ];
   return changed(run, { closed, growthUnseen: false });
 }
 

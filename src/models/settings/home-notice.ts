@@ -1,5 +1,14 @@
 /** What Grown-up Home may have to say, the most pressing first. It shows one at a time. */
-const NOTICES = ['restore', 'backup', 'space', 'missingMedia', 'backupDue', 'install', 'pin'] as const;
+const NOTICES = [
+  'restore',
+  'backup',
+  'space',
+  'reminders',
+  'missingMedia',
+  'backupDue',
+  'install',
+  'pin',
+] as const;
 
 export type HomeNotice = (typeof NOTICES)[number];
 

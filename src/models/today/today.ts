@@ -36,7 +36,7 @@ export function routinesToday(
   { offers, today, now }: Agenda,
   misses: readonly Miss[],
 ): RoutineToday[] {
-  return inDayOrder(routines).flatMap((routine) => {
+  return inDayOrder(routines, 'first').flatMap((routine) => {
     const offer = offers.find((each) => sameRoutine(each, routine));
     const run = offer?.run ?? runOf(routine, today, runs, now);
     const missed = misses.filter(({ routineId }) => routineId === routine.routineId);

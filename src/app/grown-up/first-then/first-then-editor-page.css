@@ -57,7 +57,7 @@ app-picture.photo {
   display: flex;
   flex-wrap: wrap;
   margin-block: 8px;
-  padding-block: 2px;
+  padding: 2px 4px;
 }
 
 .card[hidden] {

@@ -29,14 +29,3 @@ section {
 section ion-button {
   margin-inline: 16px;
 }
-
-ion-footer {
-  padding: 8px calc(var(--side) + 14px) calc(8px + var(--ion-safe-area-bottom, 0px));
-  border-top: 1px solid var(--line);
-  background: var(--ground);
-}
-
-ion-footer ion-button {
-  min-height: 52px;
-  font-size: 1.05rem;
-}

@@ -19,6 +19,9 @@
   @case ('backup') {
     <app-backup-outcome />
   }
+  @case ('reminders') {
+    <app-reminders-notice />
+  }
   @case ('space') {
     <aside class="card" [attr.aria-label]="t('Space')">
       <p role="status">

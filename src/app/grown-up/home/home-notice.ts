@@ -16,6 +16,7 @@ import { Restoring } from '../../../helpers/backup/restoring';
 import { noteError } from '../../../helpers/errors';
 import { StorageWatch } from '../../../helpers/family/storage-watch';
 import { Gate } from '../../../helpers/gate/gate';
+import { Reminders } from '../../../helpers/reminders/reminders';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { describeMissingMedia } from '../../../models/backup/losses';
 import { firstNotice } from '../../../models/settings/home-notice';
@@ -27,16 +28,18 @@ import { InstallSteps } from '../backup/install-steps';
 import { JobProgress } from '../backup/job-progress';
 import { PIN_URL } from '../links';
 import { Opens } from '../opens';
+import { RemindersNotice } from '../reminders/reminders-notice';
 
 /** The one quiet card on Grown-up Home. It blocks nothing. News goes above the content, and advice below it. */
 @Component({
   selector: 'app-home-notice',
-  imports: [IonButton, BackupOutcome, InstallSteps, JobProgress, Opens],
+  imports: [IonButton, BackupOutcome, InstallSteps, JobProgress, Opens, RemindersNotice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './home-notice.html',
 })
 export class HomeNotice {
   private readonly backingUp = inject(BackingUp);
+  private readonly reminders = inject(Reminders);
   private readonly storage = inject(StorageWatch);
   private readonly isBackupDue = signal(false);
 
@@ -55,6 +58,7 @@ export class HomeNotice {
       restore: this.restoring.hasNews(),
       backup: this.backingUp.hasNews(),
       space: this.storage.isFull(),
+      reminders: this.reminders.areMissed(),
       missingMedia: this.missingMedia.isNew(),
       backupDue: this.isBackupDue(),
       pin: this.gate.offersPin(),

@@ -81,6 +81,7 @@
     />
   }
   @if (isOwn) {
+    <h2 class="section">{{ t('This routine') }}</h2>
     <div class="rows">
       <button type="button" [appOpens]="nameUrl">
         <app-picture class="thumb" [look]="routine()" /><span>{{ t('Name and picture') }}</span

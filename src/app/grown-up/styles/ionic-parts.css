@@ -85,3 +85,14 @@ ion-button app-icon {
 ion-app ion-list.list-inset.apart {
   margin-top: 16px;
 }
+
+ion-app ion-footer {
+  padding: 8px calc(var(--side) + 14px) calc(8px + var(--ion-safe-area-bottom, 0px));
+  border-top: 1px solid var(--line);
+  background: var(--ground);
+}
+
+ion-app ion-footer ion-button {
+  min-height: 52px;
+  font-size: 1.05rem;
+}
