@@ -2,7 +2,7 @@ import { afterEveryRender, type Injector } from '@angular/core';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 
 /** A screen's most useful control: its big button, a child or a place to go to, or else the way back. */
-const IN_ORDER = ['.big', '.stage li button', 'button.tile', 'button'];
+const IN_ORDER = ['.big:enabled', '.stage li button', 'button.tile', 'button'];
 
 /**
  * A child screen takes its controls with it when it goes, and a keyboard, switch or screen reader would have

@@ -25,7 +25,7 @@ import {
 } from '../../../models/agenda/lead-words';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Offer } from '../../../models/agenda/offer';
-import { buddyOf, type Child } from '../../../models/children/child';
+import type { Child } from '../../../models/children/child';
 import { lookOf } from '../../../models/routines/task';
 import { timerLength } from '../../../models/runs/run';
 import { type QueuedTask, sameRun } from '../../../models/runs/run-record';
@@ -96,7 +96,8 @@ export class HomePage implements ChildPage {
   protected readonly kindWord = signal<string | null>(null);
 
   protected readonly isOlder = computed(() => this.child().isOlder);
-  protected readonly buddy = computed(() => buddyOf(this.child()));
+
+  protected readonly buddy = computed(() => (this.isOlder() ? null : this.child().buddy));
   protected readonly title = computed(() =>
     titleOfLead(this.agenda().lead, this.isOlder(), this.agenda().now),
   );

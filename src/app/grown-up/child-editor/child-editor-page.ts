@@ -118,8 +118,8 @@ export class ChildEditorPage {
 
   private async store(): Promise<void> {
     const { swapsStarters, ...details } = this.edit.form.getRawValue();
-    if (!this.child) return void (await this.edits.add(details));
-    await this.edits.update(this.child.id, details);
-    if (details.isOlder && swapsStarters) await this.starters.swap(this.child.id);
+    const { child, edits } = this;
+    await (child ? edits.update(child.id, details) : edits.add(details));
+    if (child && details.isOlder && swapsStarters) await this.starters.swap(child.id);
   }
 }
