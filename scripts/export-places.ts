@@ -72,12 +72,15 @@ function backdropOf(place: Place, view: View): string {
 }
 
 function smallPictureOf(place: Place, isNight: boolean): string {
-  const { sky, grounds, things } = SMALL_PICTURES[place];
-  const land = grounds.map(([colour, y]) => fill(colour, `M0 ${y}q40-7 80 0t80-2V120H0Z`)).join('');
+  const { sky, distance, grounds, things } = SMALL_PICTURES[place];
+  const isUnderWater = place === 'reef';
+  const nightSky = isUnderWater ? ['#2f5a9a', '#20386f'] : ['#1e2252', '#5a5899'];
+  const land =
+    distance + grounds.map(([colour, y]) => fill(colour, `M0 ${y}q40-7 80 0t80-2V120H0Z`)).join('');
   return [
-    fade('sky', 0, 100, ...(isNight ? ['#1e2252', '#5a5899'] : sky)),
+    fade('sky', 0, 100, ...(isNight ? nightSky : sky)),
     box('url(#sky)', 0, 0, 160, 120),
-    isNight || place === 'space'
+    (isNight && !isUnderWater) || place === 'space'
       ? dots('#fff3c4', 2, '12 14, 34 8, 70 16, 96 6, 146 12, 152 48, 8 46, 128 30')
       : '',
     isNight ? moonlit(land) : land,

@@ -11,7 +11,7 @@ export const RESTS: Record<Rest, string> = {
     stroke('#c9955f', 8, 'M28 99h72') +
     stroke('#f3e6c4', 2, 'M36 95l-2 14M92 95l2 14'),
   cloud: fill(
-    '#fff',
+    '#e9f3fc',
     'M24 114a11 11 0 0 1 0-22q8-10 20-4h40q14-6 21 4a11 11 0 0 1 0 22q-12 6-24 1-16 8-34 0-12 5-23-1',
   ),
   bubble:

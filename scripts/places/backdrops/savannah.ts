@@ -43,7 +43,13 @@ export function savannah(view: View): Backdrop {
     strewn(view, horizon + 34, gap).filter((point) => outside(point, hole));
   return {
     sky: [
-      sky(view, horizon, ['#a5d3e6', '#fbe9c4', '#fbcf94'], view.byWay<Point>([222, 166], [402, 92]), 24),
+      sky(
+        view,
+        horizon,
+        ['#a5d3e6', '#fbe9c4', '#fbcf94'],
+        view.byWay<Point>([222, view.isNight ? 140 : 166], [410, view.isNight ? 62 : 94]),
+        24,
+      ),
       clouds(
         view,
         view.byWay<Stamp[]>(
@@ -105,9 +111,9 @@ export function savannah(view: View): Backdrop {
       moved(
         `translate(${rockX} ${rockY})`,
         oval('#2b223320', -10, 26, 84, 7),
-        fill('#b08f78', 'M-130 26q0-34 40-36l46-2h74q22 0 26 12l-14 8q12 6 12 18Z'),
-        fill('#cfb097', 'M-112-3q8-7 22-7l46-2h74q22 0 26 12-70 10-168-3'),
-        stroke('#96765f', 1.6, 'M-24 8l-5 10 4 7M42 8H18'),
+        fill('#968780', 'M-130 26q0-34 40-36l46-2h74q22 0 26 12l-14 8q12 6 12 18Z'),
+        fill('#cdc2ba', 'M-112-3q8-7 22-7l46-2h74q22 0 26 12-70 10-168-3'),
+        stroke('#7d6f69', 1.6, 'M-24 8l-5 10 4 7M42 8H18'),
       ),
       stamps(
         'shrub',

@@ -45,7 +45,7 @@ export const LAYOUTS: Readonly<Record<Place, readonly Standing[]>> = {
     { on: 'ground', tall: [140, 625, 54], wide: [70, 335, 52] }, // toadstools
     { on: 'ground', tall: [145, 525, 68], wide: [365, 325, 66] }, // beaver
     { on: 'ground', tall: [288, 220, 54], wide: [500, 125, 50] }, // nest
-    { on: 'air', tall: [55, 480, 44], wide: [260, 295, 42] }, // butterfly
+    { on: 'ground', tall: [55, 480, 44], wide: [260, 295, 42] }, // butterfly
   ],
   farm: [
     { on: 'ground', tall: [78, 396, 100], wide: [88, 268, 92] }, // cow
