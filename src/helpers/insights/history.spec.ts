@@ -12,6 +12,7 @@ import { PhoneSqlite } from '../database/phone-sqlite.fixture';
 import { DaysOffEdits } from '../days-off/days-off-edits';
 import { Rewards } from '../rewards/rewards';
 import { History } from './history';
+import { RecentHistory } from './recent-history';
 
 async function weekOf(app, childId, monday) {
   const past = await app.get(History).between(childId, monday, shiftDay(monday, 6));
@@ -251,7 +252,7 @@ it.each([
 it('opens on last week until this one has something in it', async () => {
   const app = await launch(undefined, at('2027-01-11 05:00'));
   const key = await app.addChild('Kit', { title: 'A' });
-  const opening = async (monday) => (await app.get(History).openingWeek(key.childId, monday)).monday;
+  const opening = async (monday) => (await app.get(RecentHistory).openingWeek(key.childId, monday)).monday;
   expect(await opening('2027-01-11')).toBe('2027-01-11');
   await play(app, key, '2027-01-17', [done(1)]);
   await app.setClock(at('2027-01-18 06:30'));

@@ -8,8 +8,8 @@ import { finishTask, skipTask } from '../../models/runs/run';
 import { letGo } from '../../models/runs/run-corrections';
 import { withMarks } from '../../models/runs/we-did-this';
 import { writeRun } from '../database/run-rows';
-import { History } from './history';
 import { Mastery } from './mastery';
+import { RecentHistory } from './recent-history';
 
 const TODAY = '2027-01-11';
 
@@ -36,7 +36,7 @@ async function family(goes, others = [{ title: 'B' }]) {
   const mastery = app.get(Mastery);
   const suggestion = async (of = app) =>
     suggestionOf(
-      await of.get(History).runsForMastery(key.childId),
+      await of.get(RecentHistory).runsForMastery(key.childId),
       of.get(Mastery).countedFrom(),
       of.agendas.exactlyNow(key.childId),
     );
@@ -69,7 +69,7 @@ it('reads one page by index for a daily task, and passes over the days when a we
   for (const goes of [Array(140).fill('done'), weekly]) {
     const { app, key, suggestion } = await family(goes);
     const call = vi.spyOn(app.sqlite, 'call');
-    expect(await app.get(History).runsForMastery(key.childId)).toHaveLength(16);
+    expect(await app.get(RecentHistory).runsForMastery(key.childId)).toHaveLength(16);
     const plans = call.mock.calls
       .flatMap(([, { statement }]) =>
         app.sqlite.rows(`EXPLAIN QUERY PLAN ${statement.replaceAll('?', "''")}`),

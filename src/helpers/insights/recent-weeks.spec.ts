@@ -21,11 +21,12 @@ import { DaysOffEdits } from '../days-off/days-off-edits';
 import { familyFile, TODAY } from '../family/family-file.fixture';
 import { OwnRoutines } from '../routines/own-routines';
 import { History } from './history';
+import { RecentHistory } from './recent-history';
 
 const mondayBack = (weeks) => shiftDay(TODAY, -7 * weeks);
 
 async function compared(app, childId) {
-  const weeks = await app.get(History).recentWeeks(childId, TODAY);
+  const weeks = await app.get(RecentHistory).recentWeeks(childId, TODAY);
   return comparedWeeks(weeks, app.routines.withDeletedOf(childId), app.agendas.of(childId));
 }
 
@@ -85,8 +86,8 @@ it('shows nothing until two weeks are over, and this week once it has something 
   expect(await compared(app, childId)).toEqual([]);
   play(mondayBack(2), [taking(1)]);
   expect((await compared(app, childId)).map(describeWeek).slice(1)).toEqual([
-    `Week of ${shortDateOf(mondayBack(1))}: 100%, 14 of 14 tasks finished, 14 at the first go`,
-    'This week so far: 100%, 2 of 2 tasks finished, 2 at the first go',
+    `Week of ${shortDateOf(mondayBack(1))}: 100%; 14 of 14 tasks finished; 14 at the first go`,
+    'This week so far: 100%; 2 of 2 tasks finished; 2 at the first go',
   ]);
 });
 
@@ -107,10 +108,10 @@ it('gives no share to a week from 0.1, a holiday, rest days or a quiet week', as
   expect(weeks.map(captionOf)).toEqual(['14 done', '2 done', 'off', '–', '57%']);
   expect(weeks.map((week) => describeWeek(week).split(': ')[1])).toEqual([
     '14 tasks finished',
-    '2 tasks finished, 7 days off',
+    '2 tasks finished; 7 days off',
     '7 days off',
     'a quiet week',
-    '57%, 8 of 14 tasks finished, 4 at the first go',
+    '57%; 8 of 14 tasks finished; 4 at the first go',
   ]);
 });
 
@@ -148,19 +149,19 @@ it('"We did this" counts as finished, and never towards how long a routine takes
 it('lists own routines in the day’s order, never misses one started by hand, and keeps a deleted one', async () => {
   const { app, childId, play } = await kit(1);
   const add = async (name, schedule, goes) => {
-    const key = { childId, routineId: name };
     const tasks = [wholeTask({ title: 'Task' })];
-    await app
+    const key = await app
       .get(OwnRoutines)
-      .add(key, { ...BLANK_ROUTINE, name, tasks, schedule: { ...BLANK_ROUTINE.schedule, ...schedule } });
+      .add(childId, { ...BLANK_ROUTINE, name, tasks, schedule: { ...BLANK_ROUTINE.schedule, ...schedule } });
     play(mondayBack(1), goes, key);
+    return key;
   };
-  await add('Piano', {}, [taking(1)]);
+  const piano = await add('Piano', {}, [taking(1)]);
   await add('Toilet', { byHand: true }, [taking(1), (run) => run, taking(1)]);
   await add('Dentist', { byHand: true }, [(run) => run]);
   await add('Homework', {}, [taking(1), taking(1), taking(1)]);
   await app.setClock(at(`${TODAY} 07:00`));
-  await app.get(OwnRoutines).delete({ childId, routineId: 'Piano' });
+  await app.get(OwnRoutines).delete(piano);
   const { routines } = await weekOf(app, childId, mondayBack(1));
   expect(routines.map((each) => [headingOf(each.routine), describeRoutineFigures(each)])).toEqual([
     [null, '7 mornings planned'],

@@ -66,7 +66,7 @@ export function describeWeek({ monday, isOver, tasks, firstGo, days }: WeekFigur
   ];
   return t('{name}: {facts}', {
     name: isOver ? t('Week of {date}', { date: shortDateOf(monday) }) : t('This week so far'),
-    facts: facts.join(', ') || t('a quiet week'),
+    facts: facts.join('; ') || t('a quiet week'),
   });
 }
 

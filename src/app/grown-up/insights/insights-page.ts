@@ -16,6 +16,7 @@ import { Children } from '../../../helpers/children/children';
 import { History } from '../../../helpers/insights/history';
 import { InsightsChoice } from '../../../helpers/insights/insights-choice';
 import { Mastery } from '../../../helpers/insights/mastery';
+import { RecentHistory } from '../../../helpers/insights/recent-history';
 import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -69,6 +70,7 @@ import { WeeksChart } from './weeks-chart';
 export class InsightsPage {
   private readonly agendas = inject(Agendas);
   private readonly history = inject(History);
+  private readonly recent = inject(RecentHistory);
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
   private readonly children = inject(Children);
@@ -102,7 +104,7 @@ export class InsightsPage {
   protected readonly reading = resource({
     params: () => ({ ...this.subject(), picked: this.picked() }),
     loader: ({ params: { childId, picked, thisMonday } }) =>
-      picked ? this.history.week(childId, picked) : this.history.openingWeek(childId, thisMonday),
+      picked ? this.history.week(childId, picked) : this.recent.openingWeek(childId, thisMonday),
   });
   protected readonly week = lastLoaded(this.reading);
   protected readonly insights = computed(() => {
@@ -124,8 +126,8 @@ export class InsightsPage {
     params: () => (this.hasEntered() ? this.subject() : undefined),
     loader: async ({ params: { childId, thisMonday } }) => {
       await new Promise<void>(afterPaint);
-      const weeks = await this.history.recentWeeks(childId, thisMonday);
-      return { childId, weeks, runs: await this.history.runsForMastery(childId) };
+      const weeks = await this.recent.recentWeeks(childId, thisMonday);
+      return { childId, weeks, runs: await this.recent.runsForMastery(childId) };
     },
   });
   private readonly lastTrend = lastLoaded(this.trend);
