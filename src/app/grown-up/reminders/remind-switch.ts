@@ -50,6 +50,11 @@ import { mendingOf } from './reminder-mending';
       </p>
     }
   `,
+  styles: `
+    ion-button {
+      margin-inline: 16px;
+    }
+  `,
 })
 export class RemindSwitch {
   readonly on = input.required<boolean>();
