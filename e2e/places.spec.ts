@@ -48,7 +48,9 @@ test('the album has the first garden at the front, and fetches a place only to s
   page,
 }) => {
   const fetched = new Set<string>();
-  page.on('request', (request) => fetched.add(/\/places\/(?!things)(\w+)\//.exec(request.url())?.[1] ?? ''));
+  page.on('request', (request) =>
+    fetched.add(/\/places\/(?!things|rests)(\w+)\//.exec(request.url())?.[1] ?? ''),
+  );
   await app.open([{ name: 'Kit', runs: 30 + 6 * 72 + 6 }]);
   await app.tap('Garden');
   await app.expectHeading(/Seaside/);

@@ -30,7 +30,8 @@ import { ART } from '../../art';
       width: 40%;
       padding: 4%;
       border-radius: 28%;
-      background: #fffdf7;
+      background: #b5d9ec;
+      outline: 2px solid #fffdf7;
       box-shadow: 0 2px 0 #0000002e;
       rotate: 8deg;
     }

@@ -32,7 +32,12 @@ p {
   width: var(--tile);
   height: var(--tile);
   border-radius: var(--tile-radius, 22%);
-  background: var(--plate);
+  /* A sky, since white things would vanish on the plate. */
+  background: #b5d9ec;
+}
+
+.things.space button {
+  background: #5558b0;
 }
 
 .things img {

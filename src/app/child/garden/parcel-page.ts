@@ -35,7 +35,7 @@ import { PlaceScreen } from './place-screen';
                 <p aria-hidden="true">{{ describeWait(journey.parcel) }}</p>
               }
             </div>
-            <div class="things">
+            <div class="things" [class.space]="journey.current?.place === 'space'">
               @for (thing of onOffer(); track thing) {
                 <button
                   type="button"
