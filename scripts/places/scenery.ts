@@ -88,7 +88,10 @@ export function marks(colour: string, width: number, mark: string, points: reado
 
 export type Stamp = readonly [x: number, y: number, scale?: number];
 
-/** Draws one shape, whose foot is at 0 0, in many places. A negative scale mirrors it. */
+/**
+ * Draws one shape, whose foot is at 0 0, in several places. A negative scale mirrors it. A browser copies the
+ * shape for each, which slows a place's opening, so anything that comes by the dozen is one path instead.
+ */
 export function stamps(id: string, shape: string, places: readonly Stamp[]): string {
   const uses = places.map(([x, y, scale = 1]) =>
     scale === 1
@@ -157,10 +160,9 @@ export function tufts(colour: string, points: readonly Point[]): string {
 }
 
 export function flowers(petals: string, points: readonly Point[]): string {
-  return stamps(
-    `flower${petals.slice(1)}`,
-    dots(petals, 3.4, '0 -2.4, 2.3 -.7, 1.4 2, -1.4 2, -2.3 -.7') + disc('#f7bd3c', 0, 0, 1.4),
-    points,
+  return (
+    marks(petals, 3.4, 'm0-2.4h.1m2.2 1.7h.1m-1 2.7h.1m-2.9 0h.1m-1-2.7h.1', points) +
+    specks('#f7bd3c', 2.8, points)
   );
 }
 

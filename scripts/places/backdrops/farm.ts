@@ -19,14 +19,21 @@ import {
   tufts,
   type View,
 } from '../scenery';
-import { box, disc, dots, moved, oval, path, type Point, within } from '../shapes';
+import { box, moved, oval, path, type Point, within } from '../shapes';
 
-const TREE =
-  stroke('#8a6a4c', 2.5, 'M0 0v-8') +
-  dots('#6fae6c', 13, '-4 -11, 4 -11, 0 -17') +
-  disc('#8cc47c', -2, -18, 4);
-const CABBAGE = oval('#4f9a5c', 0, -3, 8, 4.5) + disc('#9fd583', 0, -5, 4.5);
 const COTTAGE = box('#fff6e2', -8, -10, 16, 10) + fill('#9a86ad', 'M-10-9l4-7H6l4 7Z');
+
+function trees(points: readonly Point[]): string {
+  return (
+    marks('#8a6a4c', 2, 'v-7', points) +
+    marks('#6fae6c', 11, 'm-3-9h6m-3-5h.1', points) +
+    marks('#8cc47c', 6, 'm-2-14h.1', points)
+  );
+}
+
+function cabbages(points: readonly Point[]): string {
+  return marks('#4f9a5c', 9, 'm-3.5 2h7', points) + specks('#9fd583', 9, points);
+}
 
 function fence(from: number, to: number, y: number): string {
   const posts = Array.from({ length: Math.floor((to - from) / 22) + 1 }, (_, post): Point => [
@@ -92,11 +99,7 @@ export function farm(view: View): Backdrop {
       band(view, '#c3e0b4', horizon, 8, 150, 40),
       band(view, '#dfe6a0', horizon + 14, 7, 190, 170),
       stamps('cottage', COTTAGE, cottages),
-      stamps(
-        'tree',
-        TREE,
-        scatter(view, horizon + 16, horizon + 24, 46).map(([x, y]) => [x, y, 0.6 + view.random() * 0.4]),
-      ),
+      trees(scatter(view, horizon + 16, horizon + 24, 46)),
       band(view, '#b7db90', millY - 14, 5, 220, view.byWay(160, 200)),
       oval('#b7db90', millX, millY + 14, 120, 32),
       fill('#f0d377', wheat),
@@ -124,19 +127,16 @@ export function farm(view: View): Backdrop {
         `translate(${plotX} ${plotY})`,
         fill('#a67c56', 'M-44-16H96q8 0 10 8l8 26q2 8-8 8H-54q-10 0-8-8l8-26q2-8 10-8'),
         stroke('#8c6544', 2.5, 'M-48-6H100M-52 7H104M-56 20H108'),
-        stamps('cabbage', CABBAGE, [
-          [-42, 20],
-          [-20, 20],
-          [2, 20],
-          [24, 20],
-          [46, 20],
-          [68, 20],
-          [90, 20],
-          [-40, 5, 0.9],
-          [46, 5, 0.9],
-          [66, 5, 0.9],
-          [86, 5, 0.9],
-        ]),
+        cabbages(
+          [-42, -20, 2, 24, 46, 68, 90].flatMap((x): Point[] =>
+            Math.abs(x) > 30
+              ? [
+                  [x, 14],
+                  [x, 0],
+                ]
+              : [[x, 14]],
+          ),
+        ),
       ),
       pool(pond, '#c9cf94'),
       stamps('reeds', REEDS, [

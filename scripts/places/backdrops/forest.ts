@@ -22,7 +22,27 @@ import {
 } from '../scenery';
 import { dots, moved, oval, path, type Point } from '../shapes';
 
-const pine = (colour: string): string => fill(colour, 'M0-62l11 20H6l11 20h-6L23 2h-46l12-24h-6l11-20h-5Z');
+const PINE = [
+  [0, -62],
+  [11, 20],
+  [-5, 0],
+  [11, 20],
+  [-6, 0],
+  [12, 24],
+  [-46, 0],
+  [12, -24],
+  [-6, 0],
+  [11, -20],
+  [-5, 0],
+] as const;
+
+function pines(colour: string, places: readonly Stamp[]): string {
+  const outlines = places.map(
+    ([x, y, scale = 1]) =>
+      `M${x} ${y}m${PINE.map((step) => step.map((length) => Math.round(length * scale)).join(' ')).join(' ')}Z`,
+  );
+  return fill(colour, outlines.join('').replaceAll(' -', '-'));
+}
 
 const FERN =
   stroke('#3f8552', 1.4, 'M0 0Q-6-16-22-20M0 0q0-18 3-28M0 0q8-14 24-16') +
@@ -117,8 +137,8 @@ export function forest(view: View): Backdrop {
         fill('#ffffff', 'M10-104l26 21.5-12-2-8 9-9-9-16 6-32-4ZM140-82l24 13.4-14 0-9 7-6-8-16 0Z'),
       ),
       below(view, '#7fb19d', edge - 10),
-      stamps('far', pine('#93bfae'), row(edge - 8, 24, 0.7)),
-      stamps('near', pine('#5f9f7e'), row(edge + 4, 34, 0.85)),
+      pines('#93bfae', row(edge - 8, 24, 0.7)),
+      pines('#5f9f7e', row(edge + 4, 34, 0.85)),
       band(view, '#b4d88e', edge + 8, 4, 130),
       band(view, '#a0cd80', edge + view.byWay(100, 62), 9, 170, 70),
       band(view, '#8cc074', edge + view.byWay(230, 130), 11, 210, 10),

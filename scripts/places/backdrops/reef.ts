@@ -35,7 +35,7 @@ const FAN =
     2.2,
     'M0 0v-44M0-6q-18-6-24-24M0-6q18-6 24-24M0-14q-10-8-12-28M0-14q10-8 12-28M-14-14l-12-2M14-14l12-2M-15-15l-3-22M15-15l3-22M0-28l-5-16M0-28l5-16',
   ) + dots('#fbd0e2', 4, '0 -46, -12 -42, 12 -42, -18 -37, 18 -37, -24 -30, 24 -30, -26 -16, 26 -16');
-const FAR_FISH = fill('#ffffff2e', 'M-6 0q6-5 11-1l4-3v8L5 1Q0 5-6 0');
+const FAR_SHOAL = ['m-6 0', 'm14 7', 'm3-13'].map((step) => `${step}q6-5 11-1l4-3v8l-4-3q-5 4-11-1`).join('');
 const BUBBLES =
   '<g fill="#ffffff24" stroke="#ffffff73" stroke-width=".8"><circle r="2"/><circle cx="5" cy="-10" r="3"/><circle cy="-23" r="4"/></g>';
 
@@ -65,16 +65,12 @@ export function reef(view: View): Backdrop {
         kelp(far),
         scatter(view, floor - 30, floor - 20, 84).map(([x, y]) => [x, y, 0.5 + view.random() * 0.4]),
       ),
-      stamps(
-        'far-fish',
-        FAR_FISH,
+      fill(
+        '#ffffff2e',
         scatter(view, 40, floor - 110, 120)
           .filter((point) => view.isFree(point))
-          .flatMap(([x, y]): Stamp[] => [
-            [x, y],
-            [x + 14, y + 7],
-            [x + 17, y - 6],
-          ]),
+          .map(([x, y]) => `M${x} ${y}${FAR_SHOAL}`)
+          .join(''),
       ),
       stamps(
         'bubbles',
