@@ -123,6 +123,11 @@
 /* The plate is a dial: a smaller picture, with a timer's digits under it. */
 .older .screen app-cue .frame {
   --cap: clamp(132px, 58cqw, 380px);
+  --frame-height: min(100cqh, var(--size) + 92px);
+}
+
+.older .screen app-cue .round {
+  border-radius: 50%;
 }
 
 .older .screen app-cue .plate {

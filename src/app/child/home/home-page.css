@@ -259,6 +259,9 @@ div[role='status'] {
 
   .starting.crowded .places .tile {
     flex: 1 0 64px;
+  }
+
+  .starting.crowded .places .tile:first-child {
     margin-bottom: 3px;
   }
 
@@ -274,7 +277,7 @@ div[role='status'] {
     flex: 1.6;
   }
 
-  .scene:has(app-jar) app-cue {
+  .scene:has(app-jar) .stage {
     --control: 36px;
     --most: 100cqw;
     margin-inline-end: 58px;
