@@ -16,6 +16,9 @@
 
 .looks span {
   padding-inline-start: 12px;
+  color: var(--soft);
+  font-size: 0.875rem;
+  font-weight: 600;
 }
 
 .choices.looks label {
