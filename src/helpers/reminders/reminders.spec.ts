@@ -2,19 +2,22 @@ import { phoneWith } from '../backup/phone.fixture';
 import { memoize } from 'es-toolkit/function';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { offersOn } from '../../models/agenda/offer';
 import { dayOf, HOUR, MINUTE, minuteOfDay, SECOND, shiftDay, timeOf } from '../../models/day';
 import { at } from '../../models/examples.fixture';
-import { offersOn } from '../../models/agenda/offer';
+import { Refusal } from '../../models/refusal';
 import { dueOn } from '../../models/routines/due';
-import { STANDARD_IDS } from '../../models/routines/standard-routines';
+import { BLANK_ROUTINE } from '../../models/routines/own-routines';
+import { isOwn, STANDARD_IDS } from '../../models/routines/standard-routines';
 import { wholeTask } from '../../models/routines/task.fixture';
 import { finishTask, isAtIt, resumeRun } from '../../models/runs/run';
 import { hasBegun } from '../../models/runs/run-record';
-import { Refusal } from '../../models/refusal';
 import { DaysOffEdits } from '../days-off/days-off-edits';
 import { LocalNotifications } from '../device/phone-notifications.fixture';
 import { familyFile } from '../family/family-file.fixture';
 import { FreshStart } from '../family/fresh-start';
+import { OwnRoutines } from '../routines/own-routines';
+import { WeDidThis } from '../today/we-did-this';
 import { Reminders } from './reminders';
 
 const device = vi.hoisted(() => ({ system: null, calls: [], fails: false }));
@@ -223,6 +226,9 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
         step('emptyRoutine', key),
         step('addTask', key),
         step('deleteChild'),
+        step('addOwn', key, times, fc.boolean()),
+        step('deleteOwn'),
+        step('weDidThis', key),
         step('restore'),
         step(
           'zone',
@@ -259,6 +265,21 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
           for (const { id } of phone.app.routines.get(of).tasks) await phone.app.edits.deleteTask(of, id);
         },
         addTask: (to) => phone.app.edits.saveTask(to, wholeTask({ title: 'Pill', withGrownUp: true })),
+        addOwn: (like, when, byHand) =>
+          phone.app.get(OwnRoutines).add(like.childId, {
+            ...phone.app.routines.get(like),
+            name: `Kit at ${when.startTime}`,
+            schedule: { ...BLANK_ROUTINE.schedule, ...when, byHand, remind: true },
+          }),
+        async deleteOwn() {
+          for (const each of phone.reminders().switchedOn().filter(isOwn))
+            await phone.app.get(OwnRoutines).delete(each);
+        },
+        weDidThis: (of) =>
+          phone.app.get(WeDidThis).mark(
+            { ...of, day: phone.app.routines.todayOf(of.childId) },
+            phone.app.routines.get(of).tasks.map(({ id }) => id),
+          ),
         deleteChild: () => phone.app.family.deleteChild('child-01'),
         restore: () => phone.app.restore(backup),
         zone: (zone) => void vi.stubEnv('TZ', zone),
@@ -287,9 +308,18 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
       }
       expect(phone.system.prompts).toBe(0);
     });
-    await fc.assert(property, { seed: platform === 'ios' ? 21 : 52, numRuns: 6 });
+    await fc.assert(property, { seed: platform === 'ios' ? 21 : 52, numRuns: 10 });
     expect([...changedBy]).toEqual(
-      expect.arrayContaining(['edit', 'finishAll', 'wait', 'daysOff', 'deleteChild', 'restore', 'zone']),
+      expect.arrayContaining([
+        'edit',
+        'finishAll',
+        'wait',
+        'daysOff',
+        'deleteChild',
+        'restore',
+        'zone',
+        'addOwn',
+      ]),
     );
   });
 });

@@ -1,5 +1,5 @@
 import { differenceInCalendarISOWeeks } from 'date-fns';
-import { type Day, nameOfWeekday, noonOf, shiftDay, weekdayOf } from '../day';
+import { type Day, HOUR, MINUTE, nameOfWeekday, noonOf, SECOND, shiftDay, weekdayOf } from '../day';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import type { TitleKey } from '../supplied-title';
@@ -135,4 +135,19 @@ export function suggestionFor(
   return photo && voice
     ? t('It may go more easily at another point in the routine.')
     : t('Your own photo or voice can make it more inviting.');
+}
+
+/** Like "40 seconds", "12 minutes" or "1 hour 5 minutes". */
+export function describeDuration(duration: number): string {
+  const seconds = Math.max(1, Math.round(duration / SECOND));
+  if (seconds < MINUTE / SECOND) return t('{seconds, plural, one {# second} other {# seconds}}', { seconds });
+  const rounded = Math.round(duration / MINUTE) * MINUTE;
+  const hours = Math.floor(rounded / HOUR);
+  const minutes = (rounded % HOUR) / MINUTE;
+  if (hours === 0) return t('{minutes, plural, one {# minute} other {# minutes}}', { minutes });
+  if (minutes === 0) return t('{hours, plural, one {# hour} other {# hours}}', { hours });
+  return t(
+    '{hours, plural, one {# hour} other {# hours}} {minutes, plural, one {# minute} other {# minutes}}',
+    { hours, minutes },
+  );
 }

@@ -30,9 +30,8 @@ export function firstDayRemembered(today: Day): Day {
   return shiftDay(today, -DAYS_REMEMBERED);
 }
 
-/** A Done that a grown-up has to give says nothing of what the child can do alone. */
 export function masterableTasks({ schedule, tasks }: Routine): Task[] {
-  return schedule.enabled ? tasks.filter(({ steps, withGrownUp }) => steps.length > 0 && !withGrownUp) : [];
+  return schedule.enabled ? tasks.filter(({ steps }) => steps.length > 0) : [];
 }
 
 /** The first of the child's tasks that was done ten times running. `runs` are theirs, in any order. */

@@ -3,10 +3,9 @@ import type { Agenda } from '../agenda/agenda';
 import { type Day, MINUTE, shiftDay } from '../day';
 import { type Routine, sameRoutine } from '../routines/routine';
 import { t } from '../words';
-import { describeTaskTally, percentOf } from './insight-words';
+import { describeDuration, describeTaskTally, percentOf } from './insight-words';
 import { allFinished, type Insights, insightsOf } from './insights';
 import type { Stretch } from './stretch';
-import { describeDuration } from './task-times';
 
 // One child's last weeks, side by side.
 

@@ -1,9 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
-import { HOUR, MINUTE, SECOND } from '../day';
+import { MINUTE } from '../day';
 import { MAX_TIMER_MINUTES } from '../routines/task';
 import { ATTENTION_SPAN, type Run } from '../runs/run';
 import { closedAs, doneIn } from '../runs/run-record';
-import { t } from '../words';
 import type { CalmVisit } from './stretch';
 
 /** A longer wait between two taps than the longest timer can explain was a break. */
@@ -36,19 +35,4 @@ export function taskTimesOf(run: Run, calmVisits: readonly CalmVisit[]): Map<str
   });
   const timed = doneIn(run).filter(({ away }) => !away);
   return new Map([...times].filter(([id, time]) => timed.some((task) => task.id === id) && time > 0));
-}
-
-/** Like "40 seconds", "12 minutes" or "1 hour 5 minutes". */
-export function describeDuration(duration: number): string {
-  const seconds = Math.max(1, Math.round(duration / SECOND));
-  if (seconds < MINUTE / SECOND) return t('{seconds, plural, one {# second} other {# seconds}}', { seconds });
-  const rounded = Math.round(duration / MINUTE) * MINUTE;
-  const hours = Math.floor(rounded / HOUR);
-  const minutes = (rounded % HOUR) / MINUTE;
-  if (hours === 0) return t('{minutes, plural, one {# minute} other {# minutes}}', { minutes });
-  if (minutes === 0) return t('{hours, plural, one {# hour} other {# hours}}', { hours });
-  return t(
-    '{hours, plural, one {# hour} other {# hours}} {minutes, plural, one {# minute} other {# minutes}}',
-    { hours, minutes },
-  );
 }

@@ -24,6 +24,7 @@ import { buddyOf } from '../../../models/children/child';
 import { isDay, MINUTE, shiftDay } from '../../../models/day';
 import {
   datesOfWeek,
+  describeDuration,
   describeRoutineFigures,
   describeTaskTally,
   headingOf,
@@ -33,7 +34,6 @@ import {
 import { insightsOf, isQuiet, mondayOf } from '../../../models/insights/insights';
 import { type Suggestion, suggestionOf } from '../../../models/insights/mastery';
 import { comparedWeeks, describeKnown } from '../../../models/insights/recent-weeks';
-import { describeDuration } from '../../../models/insights/task-times';
 import { t } from '../../../models/words';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
