@@ -308,7 +308,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
       }
       expect(phone.system.prompts).toBe(0);
     });
-    await fc.assert(property, { seed: platform === 'ios' ? 21 : 52, numRuns: 10 });
+    await fc.assert(property, { seed: platform === 'ios' ? 21 : 52, numRuns: 14 });
     expect([...changedBy]).toEqual(
       expect.arrayContaining([
         'edit',
