@@ -41,7 +41,7 @@ export const LAYOUTS: Readonly<Record<Place, readonly Standing[]>> = {
     { on: 'water', tall: [268, 580, 80], wide: [505, 335, 76] }, // swan
     { on: 'ground', tall: [195, 420, 62], wide: [395, 235, 58] }, // campfire
     { on: 'ground', tall: [298, 440, 76], wide: [520, 232, 72] }, // fox
-    { on: 'air', tall: [208, 132, 76], wide: [310, 86, 70] }, // eagle
+    { on: 'air', tall: [208, 132, 76], wide: [276, 76, 70] }, // eagle
     { on: 'ground', tall: [140, 625, 54], wide: [70, 335, 52] }, // toadstools
     { on: 'ground', tall: [145, 525, 68], wide: [365, 325, 66] }, // beaver
     { on: 'ground', tall: [288, 220, 54], wide: [500, 125, 50] }, // nest
@@ -100,7 +100,7 @@ export const LAYOUTS: Readonly<Record<Place, readonly Standing[]>> = {
     { on: 'ground', tall: [88, 180, 58], wide: [135, 118, 54] }, // monkey
     { on: 'ground', tall: [312, 618, 62], wide: [565, 348, 60] }, // meerkats
     { on: 'ground', tall: [195, 458, 88], wide: [535, 268, 84] }, // rhino
-    { on: 'air', tall: [218, 104, 72], wide: [330, 80, 68] }, // helicopter
+    { on: 'air', tall: [218, 104, 72], wide: [314, 72, 68] }, // helicopter
     { on: 'ground', tall: [44, 630, 54], wide: [160, 348, 52] }, // aloe
   ],
 };
