@@ -103,6 +103,9 @@ test('"First, then" takes a photo, says what it lacks, and can be ended by a gro
   await app.expectHeading('First');
   await expect(page.locator('.first app-picture.photo img')).toBeVisible();
   await app.enterGrownUpMode();
+  await app.tap('First, then Showing now', 'Shoes', 'Playground', 'Hand over');
+  await app.expectHeading('First Put on shoes');
+  await app.enterGrownUpMode();
   await app.tap('First, then Showing now', 'End now');
   await app.backToChildMode();
   await app.expectHeading('Morning');
@@ -143,4 +146,23 @@ test('a circle marks and unmarks a task, and one with a grown-up needs the typed
   await app.tap('Back home', 'Start', 'Next', 'Done', 'Done');
   await app.expectHeading('All done!');
   await expect(app.text('4 stars today')).toBeVisible();
+});
+
+test('tonight’s bedtime is marked only after a question, and its toast stays clear of Hand over @slow', async ({
+  app,
+  page,
+}) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.tap(/^Today/, 'We did this: Bedtime');
+  await expect(app.text('It does not start until 19:00.')).toBeVisible();
+  await app.tap('We did this');
+  await app.keepToast();
+  await app.tap('Back', 'First, then');
+  const top = async () => (await app.button('Hand over').boundingBox()).y;
+  await expect(async () => {
+    const { y, height } = await app.button('Undo').boundingBox();
+    expect(y + height).toBeLessThan(await top());
+  }).toPass();
+  await expect(page.locator('ion-toast')).toContainText('Today’s Bedtime is marked as done.');
 });

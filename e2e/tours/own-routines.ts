@@ -64,7 +64,7 @@ export const grownUpTours = {
     await app.tap('Routines', 'Add routine');
     await expect(app.text('up to 12 routines')).toBeVisible();
     await look('twelve-list');
-    await app.tap('Back', /^Today/);
+    await app.tap('Back', /^Today/, 'Tasks: Morning');
     await app.page.getByRole('checkbox', { name: 'We did this: Get dressed' }).tap();
     await expect(app.text('Done away from the app')).toBeVisible();
     await look('twelve-today');

@@ -90,11 +90,15 @@ export class UndoToast {
 
 /** Ionic's `positionAnchor` is measured once, but pages with a footer come and go under the toast. */
 function keepAboveFooter(toast: HTMLElement, signal: AbortSignal): void {
-  const sizes = new ResizeObserver(([footer]) =>
-    toast.style.setProperty('--footer', `${footer?.target.clientHeight ?? 0}px`),
+  const footers = (): Element[] => Array.from(document.querySelectorAll('ion-footer'));
+  // A hidden page's footer has no height.
+  const sizes = new ResizeObserver(() =>
+    toast.style.setProperty(
+      '--footer',
+      `${Math.max(0, ...footers().map(({ clientHeight }) => clientHeight))}px`,
+    ),
   );
-  const watch = (): void =>
-    document.querySelectorAll('ion-footer').forEach((footer) => sizes.observe(footer));
+  const watch = (): void => footers().forEach((footer) => sizes.observe(footer));
   watch();
   document.addEventListener('ionViewWillEnter', watch, { capture: true, signal });
   signal.addEventListener('abort', () => sizes.disconnect());

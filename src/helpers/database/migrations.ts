@@ -75,7 +75,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'ALTER TABLE runs ADD kept_stars TEXT;',
     'ALTER TABLE runs ADD stars_unseen INTEGER NOT NULL DEFAULT 0;',
     'CREATE INDEX runs_unseen ON runs (stars_unseen) WHERE stars_unseen > 0;',
-    'CREATE TABLE first_then (child_id TEXT PRIMARY KEY NOT NULL REFERENCES children (id) ON DELETE CASCADE, day TEXT NOT NULL, first_picture TEXT NOT NULL, first_photo TEXT, then_picture TEXT NOT NULL, then_photo TEXT, first_done INTEGER NOT NULL) WITHOUT ROWID;',
+    'CREATE TABLE first_then (child_id TEXT PRIMARY KEY NOT NULL REFERENCES children (id) ON DELETE CASCADE, day TEXT NOT NULL, first_picture TEXT NOT NULL, first_photo TEXT, then_picture TEXT NOT NULL, then_photo TEXT, first_done_at INTEGER) WITHOUT ROWID;',
 
     'ALTER TABLE children ADD nudge INTEGER NOT NULL DEFAULT 0;',
     'ALTER TABLE children ADD is_older INTEGER NOT NULL DEFAULT 0;',

@@ -89,7 +89,7 @@ export function fullFamily({ names = ['Štěpán 🦄', 'Sam'], days = 10, photo
         day: '2027-01-11',
         first_picture: 'dentist',
         then_picture: 'park',
-        first_done: 0,
+        first_done_at: null,
       }),
       insert('chosen_places', { child_id, number: 0, place: 'farm' }),
       insert('chosen_things', { child_id, parcel: 0, thing: 'cow' }),

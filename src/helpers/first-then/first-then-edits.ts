@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { checkedLooks, type Chosen } from '../../models/first-then/first-then-form';
 import { pauseForBreak } from '../../models/runs/run';
+import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
 import { sql, type Statement, upsert } from '../database/sql';
 import { Routines } from '../routines/routines';
@@ -9,6 +10,7 @@ import { FirstThens } from './first-thens';
 
 @Injectable({ providedIn: 'root' })
 export class FirstThenEdits {
+  private readonly clock = inject(Clock);
   private readonly database = inject(Database);
   private readonly firstThens = inject(FirstThens);
   private readonly routines = inject(Routines);
@@ -28,7 +30,7 @@ export class FirstThenEdits {
             first_photo: first.photo,
             then_picture: second.picture,
             then_photo: second.photo,
-            first_done: 0,
+            first_done_at: null,
           },
         ),
       ),
@@ -38,14 +40,20 @@ export class FirstThenEdits {
 
   finishFirst(childId: string): Promise<void> {
     return this.database.commit(() => [
-      this.change(sql('UPDATE first_then SET first_done = 1 WHERE child_id = ?;', childId)),
+      this.change(
+        sql('UPDATE first_then SET first_done_at = ? WHERE child_id = ?;', this.clock.now(), childId),
+      ),
     ]);
   }
 
   end(childId: string): Promise<void> {
-    return this.database.commit(() => [
-      this.change(sql('DELETE FROM first_then WHERE child_id = ?;', childId)),
-    ]);
+    return this.database.commit(() => this.planEnd(childId));
+  }
+
+  planEnd(childId: string): Change[] {
+    return this.firstThens.of(childId)
+      ? [this.change(sql('DELETE FROM first_then WHERE child_id = ?;', childId))]
+      : [];
   }
 
   private change(statement: Statement): Change {

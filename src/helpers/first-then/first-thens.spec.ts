@@ -68,6 +68,22 @@ it('lasts through the night, and ends with the day, letting go of its photo', as
   expect(await stateAt('04:00')).toEqual(['home', []]);
 });
 
+it('gives way to Start now, and once its second picture has stood until a routine began', async () => {
+  const { app, childId } = await handedOver();
+  const isShowing = () => !!app.get(FirstThens).of(childId);
+  await app.today.startNow(app.today.of(childId)[0]);
+  expect(isShowing()).toBe(false);
+  await app.edits.addStarters(childId);
+  await app.get(FirstThenEdits).begin(childId, DENTIST, PHOTO);
+  const showings = [];
+  for (const time of ['18:45', '19:14', '19:15']) {
+    await app.setClock(at(`${MONDAY} ${time}`));
+    showings.push(isShowing());
+    if (time === '18:45') await app.get(FirstThenEdits).finishFirst(childId);
+  }
+  expect(showings).toEqual([true, true, false]);
+});
+
 it('needs both pictures, and is one child’s alone', async () => {
   const { app, childId } = await handedOver();
   const sam = (await app.addChild('Sam')).childId;

@@ -7,6 +7,7 @@ import { BLANK_ROUTINE, copyToName } from '../../models/routines/own-routines';
 import { readyRoutines } from '../../models/routines/ready-routines';
 import { pictureAfterRenaming } from '../../models/routines/routine-picture';
 import { wholeTask } from '../../models/routines/task.fixture';
+import { startTimer } from '../../models/runs/timer';
 import { nearestOf } from '../../models/today/today';
 import { DaysOffEdits } from '../days-off/days-off-edits';
 import { History } from '../insights/history';
@@ -114,10 +115,14 @@ it('one started by hand shows only while under way, pays once a day and is never
   await to('12:00');
   await app.today.startAgain(entry('Using the toilet'));
   await play(2);
+  expect(entry('Using the toilet')).toMatchObject({
+    summary: 'Finished, and under way again',
+    actions: ['startNow', 'startAgain'],
+  });
   await to('13:30');
   expect([others(), entry('Using the toilet').actions]).toEqual([
     expect.arrayContaining(['open Using the toilet']),
-    ['startAgain', 'startNow'],
+    ['another', 'carryOn'],
   ]);
   await to('15:00');
   expect([lead(), isShown()]).toEqual(['start After school', false]);
@@ -131,6 +136,20 @@ it('one started by hand shows only while under way, pays once a day and is never
   await play(1);
   await to('10:00', '2027-01-14');
   expect([earned().stars, await figures('Using the toilet')]).toEqual([7, [0, 0, 1]]);
+});
+
+it('Start now pauses the timer of the routine that the child is taken from', async () => {
+  const { app, to, lead, entry, play } = await kitWith(ready('Homework'), ready('Using the toilet'));
+  await to('16:35');
+  await play(1);
+  const { run } = entry('Homework');
+  await app.runs.changeTimer(run, run.queue[0].id, startTimer);
+  await to('16:36');
+  await app.today.startNow(entry('Using the toilet'));
+  expect([lead(), app.runs.find(run).queue[0].timer]).toEqual([
+    'start Using the toilet',
+    { state: 'paused', leftMs: 14 * 60_000 },
+  ]);
 });
 
 it('a rest day excuses a routine with times, and one started by hand still works', async () => {

@@ -108,7 +108,8 @@ async function perform(app, childId, { type, pick }) {
   if (type === 'edit' && task) await app.edits.saveTask(routine, details, task.id);
   if (type === 'delete' && task) await app.edits.deleteTask(routine, task.id);
   if (type === 'undelete' && task) await (await app.edits.deleteTask(routine, task.id))();
-  if (type === 'startNow' && entry?.actions.includes('startNow')) await app.today.startNow(entry);
+  if (type === 'startNow' && entry?.run.queue.length > 0 && entry.actions.length > 0)
+    await app.today.startNow(entry);
   if (type === 'correctRoutine' && entry?.actions[0])
     await app.today[entry.actions[0].replace('another', 'startAgain')](entry);
   if (type === 'correctTask' && row)

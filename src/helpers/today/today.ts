@@ -1,8 +1,20 @@
 import { inject, Injectable } from '@angular/core';
 import type { Task } from '../../models/routines/task';
-import { doAgain, letGo, putBack, startAgain, startNow, useChanges } from '../../models/runs/run-corrections';
+import type { Run } from '../../models/runs/run';
+import {
+  doAgain,
+  letGo,
+  pauseUnasked,
+  putBack,
+  startAgain,
+  startNow,
+  useChanges,
+} from '../../models/runs/run-corrections';
+import { sameRun } from '../../models/runs/run-record';
 import { routinesToday, type RoutineToday } from '../../models/today/today';
 import { Agendas } from '../agenda/agendas';
+import { Database } from '../database/database';
+import { FirstThenEdits } from '../first-then/first-then-edits';
 import { Routines } from '../routines/routines';
 import { type Rule, Runs } from '../runs/runs';
 import { UnseenMisses } from './unseen-misses';
@@ -11,6 +23,8 @@ import { UnseenMisses } from './unseen-misses';
 @Injectable({ providedIn: 'root' })
 export class Today {
   private readonly agendas = inject(Agendas);
+  private readonly database = inject(Database);
+  private readonly firstThens = inject(FirstThenEdits);
   private readonly misses = inject(UnseenMisses);
   private readonly routines = inject(Routines);
   private readonly runs = inject(Runs);
@@ -25,15 +39,15 @@ export class Today {
   }
 
   startNow(entry: RoutineToday): Promise<void> {
-    return this.correct(entry, startNow);
+    return this.handOver(entry, startNow);
   }
 
   doAgain(entry: RoutineToday, tasks: readonly Task[] = entry.routine.tasks): Promise<void> {
-    return this.correct(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
+    return this.handOver(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
   }
 
   startAgain(entry: RoutineToday): Promise<void> {
-    return this.correct(entry, (run, now) => startAgain(run, this.routines.get(run), now));
+    return this.handOver(entry, (run, now) => startAgain(run, this.routines.get(run), now));
   }
 
   letGo(entry: RoutineToday, taskId: string): Promise<void> {
@@ -46,6 +60,16 @@ export class Today {
 
   useChanges(entry: RoutineToday): Promise<void> {
     return this.correct(entry, (run) => useChanges(run, this.routines.get(run)));
+  }
+
+  /** Nothing stands between the child and the routine, and no other routine's timer runs out behind it. */
+  private handOver({ routine, run }: RoutineToday, rule: Rule): Promise<void> {
+    const isOther = (each: Run): boolean => each.childId === run.childId && !sameRun(each, run);
+    return this.database.commit(async (query) => [
+      ...this.firstThens.planEnd(run.childId),
+      ...(await this.runs.plan(query, isOther, pauseUnasked)),
+      ...(await this.runs.planChange(query, this.routines.get(routine), run.day, rule)),
+    ]);
   }
 
   private correct({ routine, run }: RoutineToday, rule: Rule): Promise<void> {

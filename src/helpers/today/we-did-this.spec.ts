@@ -4,6 +4,7 @@ import { at, inZone } from '../../models/examples.fixture';
 import { insightsOf } from '../../models/insights/insights';
 import { starsFor } from '../../models/runs/run';
 import { suppliedTitle } from '../../models/supplied-title';
+import { repeatWarning } from '../../models/today/today';
 import { History } from '../insights/history';
 import { RewardEdits } from '../rewards/reward-edits';
 import { Rewards } from '../rewards/rewards';
@@ -108,6 +109,15 @@ it('Do again, called off, leaves a mark that can still be undone', async () => {
   expect(entry().tasks.map(({ tick }) => tick)).toEqual(['unmark', 'mark']);
   await marks.unmark(key, [A]);
   expect(entry().run.queue.map(({ id }) => id)).toEqual([A, B]);
+});
+
+it('a marked task with a grown-up is not given the time of its mark', async () => {
+  const { app, key, marks } = await morning();
+  await marks.mark(key, [A]);
+  const task = { ...app.routines.get(key).tasks[0], withGrownUp: true };
+  expect(repeatWarning(app.runs.find(key), [task])).toMatch(
+    /^“A” was done away from the app, and marked at 0?7:00/,
+  );
 });
 
 it('yesterday is paid as it was planned, counts as finished with no time, and waits days to be shown', async () => {

@@ -306,7 +306,7 @@ export const ROWS = {
     first_photo: photo,
     then_picture: picture,
     then_photo: photo,
-    first_done: flag,
+    first_done_at: v.nullable(instant),
   }),
   chosen_places: v.strictObject({ child_id: id, number: count, place: id }),
   chosen_things: v.strictObject({ child_id: id, parcel: count, thing: id }),

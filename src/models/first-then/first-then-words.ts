@@ -9,9 +9,9 @@ export function captionOf({ picture, photo }: Look): string {
   return photo ? '' : suppliedTitle(picture).title;
 }
 
-export function phrasesOfFirstThen({ first, second, firstDone }: FirstThen): Phrase[] {
+export function phrasesOfFirstThen({ first, second, firstDoneAt }: FirstThen): Phrase[] {
   const [one, two] = [captionOf(first), captionOf(second)];
-  if (firstDone) return appPhrases(two ? t('Now: {title}', { title: two }) : t('Now this'));
+  if (firstDoneAt) return appPhrases(two ? t('Now: {title}', { title: two }) : t('Now this'));
   return appPhrases(
     one ? t('First: {title}', { title: one }) : t('First this'),
     two ? t('Then: {title}', { title: two }) : t('Then this'),

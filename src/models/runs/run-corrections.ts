@@ -67,6 +67,12 @@ export function startNow(run: Run, now: Instant): Run {
   return resumeRun(changed(run, { tasks }), now);
 }
 
+/** Pauses a running timer, without counting as the child being at it. */
+export function pauseUnasked(run: Run, now: Instant): Run {
+  const paused = pauseForBreak(run, now);
+  return paused === run ? run : { ...paused, touchedAt: run.touchedAt };
+}
+
 function isOwn(run: Run, taskId: string): boolean {
   return hasBegun(run) && run.tasks.some(({ id }) => id === taskId);
 }

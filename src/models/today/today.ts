@@ -1,12 +1,12 @@
 import type { Agenda } from '../agenda/agenda';
 import { waitingForGrownUp } from '../agenda/glance';
 import { distanceOf, type Offer } from '../agenda/offer';
-import { describeClockTime, describeTime } from '../day';
+import { describeClockTime, describeTime, type Instant } from '../day';
 import { inDayOrder } from '../routines/own-routines';
 import { isEmpty, type Routine, sameRoutine } from '../routines/routine';
 import { isOwn } from '../routines/standard-routines';
 import type { Task } from '../routines/task';
-import { isFinished, type Progress, progressOf, type Run } from '../runs/run';
+import { isAtIt, isFinished, type Progress, progressOf, type Run } from '../runs/run';
 import { canDoAgain, canPutBack, hasChanges, useChanges, wasEditedSince } from '../runs/run-corrections';
 import { doneIn, hasBegun } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
@@ -14,6 +14,8 @@ import { markableIn } from '../runs/we-did-this';
 import { t } from '../words';
 import { describeProgress, type RoutineEntry, type TaskAction, type TaskRow, taskRows } from './task-rows';
 import type { Miss } from './yesterday';
+
+const MOST_UNFOLDED = 4;
 
 /** A routine as a grown-up sees it in Today. */
 export interface RoutineToday extends RoutineEntry, Progress {
@@ -23,11 +25,17 @@ export interface RoutineToday extends RoutineEntry, Progress {
   readonly distance: number;
   /** Whether the routine's tasks have been edited since the run took its own copies. */
   readonly hasChanges: boolean;
+  /** The main one first. */
   readonly actions: readonly RoutineAction[];
+  /** When it starts, if the child cannot start it yet. */
+  readonly notBefore: number | null;
 }
 
-/** A routine that is started by hand can be had again from its start: `another` go once finished, or `startAgain` part-way. */
-export type RoutineAction = 'startNow' | 'doAgain' | 'another' | 'startAgain';
+/**
+ * "Start now" carries on, but begins `another` go at a routine that is started by hand once the child is no
+ * longer at it. `startAgain` and `carryOn` are then the less likely choice.
+ */
+export type RoutineAction = 'startNow' | 'doAgain' | 'another' | 'startAgain' | 'carryOn';
 
 /** Every routine of one child that has tasks, or had some done today. `misses` are yesterday's that nobody has seen. */
 export function routinesToday(
@@ -60,7 +68,8 @@ export function routinesToday(
         ...waiting.map(({ title }) => t('“{title}” needs you', { title })),
         ...missed.map(({ title }) => t('“{title}” was not done yesterday', { title })),
       ].join(' · '),
-      actions: actionsFor(routine, run),
+      actions: actionsFor(routine, run, now),
+      notBefore: offer?.state === 'early' ? offer.window.start : null,
       tasks: rows.map((row) => ({
         ...row,
         action: taskActionFor(row, routine, run),
@@ -79,6 +88,13 @@ export function nearestOf(entries: readonly RoutineToday[], room: number): Routi
   return entries.filter((entry) => nearest.includes(entry));
 }
 
+/** On a long day, Today opens with the tasks of only the nearest routines showing. */
+export function foldedAmong(entries: readonly RoutineToday[]): RoutineToday[] {
+  const listed = entries.filter(({ tasks }) => tasks.length > 0);
+  const nearest = nearestOf(listed, MOST_UNFOLDED);
+  return listed.length > MOST_UNFOLDED ? listed.filter((entry) => !nearest.includes(entry)) : [];
+}
+
 /** What to ask before tasks that a grown-up has already seen to are done again, or null if there are none. */
 export function repeatWarning(run: Run, tasks: readonly Task[]): string | null {
   const done = doneIn(run).filter(({ id }) =>
@@ -86,9 +102,12 @@ export function repeatWarning(run: Run, tasks: readonly Task[]): string | null {
   );
   return (
     done
-      .map(({ title, closedAt, repeatedAt }) =>
-        t('“{title}” was done at {time}.', { title, time: describeClockTime(repeatedAt ?? closedAt) }),
-      )
+      .map(({ title, closedAt, repeatedAt, away }) => {
+        const when = { title, time: describeClockTime(repeatedAt ?? closedAt) };
+        return away && !repeatedAt
+          ? t('“{title}” was done away from the app, and marked at {time}.', when)
+          : t('“{title}” was done at {time}.', when);
+      })
       .join(' ') || null
   );
 }
@@ -99,6 +118,8 @@ function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string
     return routine.deleted
       ? t('{done} of {total} done, then deleted', { done, total })
       : t('{done} of {total} done, then switched off', { done, total });
+  if (routine.schedule.byHand && run.complete && !isFinished(run))
+    return offer ? t('Finished, and under way again') : t('Finished');
   // It may only have been set up since, so it is not counted against the child here.
   if (!hasBegun(run) && offer?.state === 'over') return t('Its time has passed');
   if (hasBegun(run) || (offer && offer.minute >= offer.window.start)) return describeProgress(run);
@@ -108,11 +129,12 @@ function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string
   return run.closed.some(({ outcome }) => outcome === 'letGo') ? t('Let go for today') : t('Not on today');
 }
 
-function actionsFor({ schedule, tasks }: Routine, run: Run): RoutineAction[] {
+function actionsFor({ schedule, tasks }: Routine, run: Run, now: Instant): RoutineAction[] {
   if (!schedule.enabled) return [];
   const canRepeat = tasks.some((task) => canDoAgain(run, task));
-  if (run.queue.length > 0) return schedule.byHand && canRepeat ? ['startAgain', 'startNow'] : ['startNow'];
-  return canRepeat ? [schedule.byHand ? 'another' : 'doAgain'] : [];
+  if (run.queue.length === 0) return canRepeat ? [schedule.byHand ? 'another' : 'doAgain'] : [];
+  if (!schedule.byHand || !canRepeat) return ['startNow'];
+  return isAtIt(run, now) ? ['startNow', 'startAgain'] : ['another', 'carryOn'];
 }
 
 function taskActionFor({ id, state }: TaskRow, routine: Routine, run: Run): TaskAction | null {

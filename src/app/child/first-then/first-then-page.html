@@ -1,5 +1,6 @@
 @if (shown(); as shown) {
-  @let now = shown.firstDone ? shown.second : shown.first;
+  @let firstDone = shown.firstDoneAt !== null;
+  @let now = firstDone ? shown.second : shown.first;
   <main class="screen" [attr.data-tint]="tint()">
     <div class="bar">
       <app-turn-avatar [child]="child()" />
@@ -15,10 +16,10 @@
     </div>
     <div class="spread">
       <div class="stage">
-        <div class="pair" [class.later]="shown.firstDone">
-          <div class="first plate" role="img" [attr.aria-label]="shown.firstDone ? t('Done') : t('First')">
+        <div class="pair" [class.later]="firstDone">
+          <div class="first plate" role="img" [attr.aria-label]="firstDone ? t('Done') : t('First')">
             <app-picture [look]="shown.first" />
-            @if (shown.firstDone) {
+            @if (firstDone) {
               <app-icon name="done" />
             }
           </div>
@@ -31,21 +32,21 @@
       <div class="panel">
         <div>
           @let title = captionOf(now);
-          @let when = shown.firstDone ? t('Now') : t('First');
+          @let when = firstDone ? t('Now') : t('First');
           <h1>
             <span [class.when]="title">{{ when }}</span>&ngsp;<span>{{ title }}</span>
           </h1>
-          @if (!shown.firstDone && captionOf(shown.second); as title) {
+          @if (!firstDone && captionOf(shown.second); as title) {
             <p>{{ t('Then: {title}', { title }) }}</p>
           }
         </div>
         <button
           type="button"
           class="big"
-          [class.onward]="shown.firstDone"
-          (click)="shown.firstDone ? end() : finishFirst()"
+          [class.onward]="firstDone"
+          (click)="firstDone ? end() : finishFirst()"
         >
-          @if (!shown.firstDone) {
+          @if (!firstDone) {
             <app-icon name="done" />{{ t('Done') }}
           } @else if (returnsToRun()) {
             <app-icon name="next" />{{ t('Carry on') }}

@@ -65,7 +65,7 @@ export class FirstThenPage implements ChildPage {
 
   constructor() {
     const guard = inject(TapGuard);
-    const firstDone = computed(() => this.shown()?.firstDone);
+    const firstDone = computed(() => this.shown()?.firstDoneAt);
     inject(DestroyRef).onDestroy(inject(Announcements).enter({ name: 'firstThen' }));
     effect(() => {
       firstDone();

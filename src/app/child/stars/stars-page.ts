@@ -40,9 +40,19 @@ const MAX_PICTURES = 3;
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: '../complete/complete-page.css',
   styles: `
-    .stars app-picture {
-      flex: none;
-      width: 1.3em;
+    .for {
+      position: absolute;
+      bottom: -2px;
+      display: flex;
+      gap: 6px;
+    }
+
+    app-picture {
+      width: clamp(36px, 15cqmin, 96px);
+      padding: clamp(5px, 2.4cqmin, 16px);
+      border-radius: 50%;
+      background: var(--plate);
+      box-shadow: 0 2px 0 var(--shade);
     }
   `,
   template: `
@@ -57,6 +67,11 @@ const MAX_PICTURES = 3;
               [before]="news().before"
               [after]="news().after"
             />
+            <div class="for">
+              @for (routine of news().routines; track routine) {
+                <app-picture role="img" [attr.aria-label]="routine.name" [look]="routine" />
+              }
+            </div>
           </div>
           <div class="panel">
             <div class="praise">
@@ -71,12 +86,7 @@ const MAX_PICTURES = 3;
               <div>
                 <h1>{{ heading() }}</h1>
                 <p>{{ words() }}</p>
-                <p class="stars raised">
-                  @for (routine of news().routines; track routine) {
-                    <app-picture role="img" [attr.aria-label]="routine.name" [look]="routine" />
-                  }
-                  <app-icon name="star" />{{ describeStars(news().stars) }}
-                </p>
+                <p class="stars raised"><app-icon name="star" />{{ describeStars(news().stars) }}</p>
               </div>
             </div>
             <button type="button" class="big" (click)="goHome()">

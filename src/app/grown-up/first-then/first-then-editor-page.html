@@ -11,6 +11,9 @@
 </app-page-header>
 
 <ion-content>
+  @if (isShowing()) {
+    <p class="note">{{ t('One is showing now. A new one takes its place.') }}</p>
+  }
   <div class="choices" role="radiogroup" [attr.aria-label]="t('First, then')">
     @for (side of sides; track side.slot) {
       @let look = chosenLook(chosen[side.slot]);

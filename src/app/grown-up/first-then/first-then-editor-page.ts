@@ -62,7 +62,7 @@ export class FirstThenEditorPage {
   private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
 
   readonly edit = new Edit<Both, FormGroup<Record<Slot, FormOf<Chosen>>>>(
-    () => this.firstThens.of(this.childId) ?? { first: NOTHING, second: NOTHING },
+    () => ({ first: NOTHING, second: NOTHING }),
     ({ first, second }) =>
       this.forms.group(
         { first: this.forms.group({ ...first }), second: this.forms.group({ ...second }) },

@@ -64,12 +64,15 @@ button.heading {
   font-weight: 400;
 }
 
-.first-then {
+button.first-then {
   border-top: 1px solid var(--line);
+  color: inherit;
+  font-weight: 600;
 }
 
 .first-then small {
   margin-inline: auto 2px;
+  font-weight: 400;
 }
 
 .more {

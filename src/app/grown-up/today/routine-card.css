@@ -61,19 +61,20 @@ button.pill {
   background: var(--line);
 }
 
-.all {
+.more:has(button) {
   display: flex;
-  align-items: center;
-  gap: 23px;
-  width: 100%;
-  padding-inline: 23px;
+  flex-wrap: wrap;
+  justify-content: end;
+  gap: 0 12px;
+  padding-inline: 6px 12px;
   border-top: 1px solid var(--line);
-  text-align: start;
 }
 
-.all app-icon {
-  flex: none;
-  font-size: 18px;
+.fold {
+  display: flex;
+  align-items: center;
+  gap: 0.4em;
+  margin-inline-end: auto;
 }
 
 .mark {

@@ -1,4 +1,5 @@
-@let name = entry().routine.name;
+@let name = nameInHistory(entry().routine);
+@let isFolded = folded() && !isUnfolded() && entry().tasks.length > 0;
 <section class="card" [attr.aria-label]="name" [attr.tabindex]="isRecord() ? 0 : null">
   <div class="row">
     <app-picture class="thumb" [look]="entry().routine" />
@@ -8,11 +9,10 @@
       </h2>
       <p>{{ entry().summary }}</p>
     </div>
-    @for (action of actions(); track actions().length - $index) {
+    @if (actions()[0]; as action) {
       <button
         type="button"
-        class="text-button"
-        [class.pill]="$last"
+        class="text-button pill"
         [attr.aria-label]="nameOf(action, name)"
         (click)="chosen.emit(action)"
       >
@@ -20,7 +20,7 @@
       </button>
     }
   </div>
-  @if (entry().tasks.length > 0) {
+  @if (entry().tasks.length > 0 && !isFolded) {
     <ul>
       @for (row of entry().tasks; track row.id) {
         <li class="row" [class]="row.state">
@@ -53,14 +53,37 @@
       }
     </ul>
   }
-  @if (entry().markable.length > 0) {
-    <button
-      type="button"
-      class="text-button all"
-      [attr.aria-label]="nameOf('weDidThis', name)"
-      (click)="ticked.emit(undefined)"
-    >
-      <app-icon name="done" />{{ t('We did this') }}
-    </button>
-  }
+  <div class="more">
+    @if (folded() && entry().tasks.length > 0) {
+      <button
+        type="button"
+        class="text-button fold"
+        [attr.aria-label]="nameOf('tasks', name)"
+        [attr.aria-expanded]="!isFolded"
+        (click)="isUnfolded.set(isFolded)"
+      >
+        {{ t(labels.tasks) }}<app-icon [name]="isFolded ? 'down' : 'up'" />
+      </button>
+    }
+    @if (actions()[1]; as action) {
+      <button
+        type="button"
+        class="text-button"
+        [attr.aria-label]="nameOf(action, name)"
+        (click)="chosen.emit(action)"
+      >
+        {{ t(labels[action]) }}
+      </button>
+    }
+    @if (entry().markable.length > 0) {
+      <button
+        type="button"
+        class="text-button"
+        [attr.aria-label]="nameOf('weDidThis', name)"
+        (click)="ticked.emit(undefined)"
+      >
+        {{ t(labels.weDidThis) }}
+      </button>
+    }
+  </div>
 </section>

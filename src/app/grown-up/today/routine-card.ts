@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, output, signal } from '@angular/core';
+import { nameInHistory } from '../../../models/insights/insight-words';
 import type { RoutineEntry, TaskRow } from '../../../models/today/task-rows';
 import type { RoutineAction } from '../../../models/today/today';
 import { msg, t } from '../../../models/words';
@@ -9,10 +10,12 @@ const LABELS = {
   startNow: msg('Start now'),
   another: msg('Start now'),
   startAgain: msg('Start again'),
+  carryOn: msg('Carry on'),
   doAgain: msg('Do again'),
   letGo: msg('Not today'),
   putBack: msg('Put back'),
   weDidThis: msg('We did this'),
+  tasks: msg('Tasks'),
 };
 
 /** One routine's day, with its tasks and what a grown-up can do about them. */
@@ -25,10 +28,12 @@ const LABELS = {
 })
 export class RoutineCard {
   readonly entry = input.required<RoutineEntry>();
-  /** The last is the main one. */
+  /** The main one first. */
   readonly actions = input<readonly RoutineAction[]>([]);
   /** With perhaps no button on its page, the card takes the focus so that a keyboard can scroll. */
   readonly isRecord = input(false);
+  /** Its tasks wait to be asked for. */
+  readonly folded = input(false);
   readonly chosen = output<RoutineAction>();
   readonly taskChosen = output<TaskRow>();
   /** A task's circle, or "We did this" for the whole routine. */
@@ -36,6 +41,8 @@ export class RoutineCard {
 
   protected readonly t = t;
   protected readonly labels = LABELS;
+  protected readonly nameInHistory = nameInHistory;
+  protected readonly isUnfolded = signal(false);
 
   protected nameOf(action: keyof typeof LABELS, what: string): string {
     return t('{action}: {what}', { action: t(LABELS[action]), what });

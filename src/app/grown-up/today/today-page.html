@@ -1,4 +1,4 @@
-<app-page-header [heading]="t('Today')" [about]="child?.name" [backTo]="homeUrl" [problem]="saving.problem()">
+<app-page-header [heading]="t('Today')" [about]="about()" [backTo]="homeUrl" [problem]="saving.problem()">
   <ion-button color="primary" [appOpens]="yesterdayUrl">{{ t('Yesterday') }}</ion-button>
 </app-page-header>
 <ion-content>
@@ -6,8 +6,9 @@
     <app-routine-card
       [entry]="entry"
       [actions]="entry.actions"
+      [folded]="folded.includes(entry.routine.routineId)"
       (chosen)="correctRoutine(entry, $event)"
-      (ticked)="tick(entry, $event)"
+      (ticked)="$event ? tick(entry, $event) : tickAll(entry)"
       (taskChosen)="correctTask(entry, $event)"
     />
   } @empty {

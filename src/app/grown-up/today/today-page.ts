@@ -2,12 +2,17 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { Children } from '../../../helpers/children/children';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Today } from '../../../helpers/today/today';
+import { describeTime } from '../../../models/day';
 import type { Task } from '../../../models/routines/task';
 import type { TaskRow } from '../../../models/today/task-rows';
-import { repeatWarning, type RoutineAction, type RoutineToday } from '../../../models/today/today';
+import {
+  foldedAmong,
+  repeatWarning,
+  type RoutineAction,
+  type RoutineToday,
+} from '../../../models/today/today';
 import { t } from '../../../models/words';
 import { injectLeaveFor } from '../../leave-for';
 import { childUrl, GROWN_UP_HOME } from '../../links';
@@ -15,6 +20,7 @@ import { injectConfirmation } from '../confirmation';
 import { yesterdayUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
+import { injectAboutDay } from './about-day';
 import { RoutineCard } from './routine-card';
 import { injectWeDidThis } from './we-did-this';
 
@@ -31,8 +37,10 @@ export class TodayPage {
   private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
 
   protected readonly t = t;
-  protected readonly child = inject(Children).find(this.childId);
+  protected readonly about = injectAboutDay(this.childId, 0);
   protected readonly entries = computed(() => this.today.of(this.childId));
+  /** Settled as the page opens, so that no row moves as time passes. */
+  protected readonly folded = foldedAmong(this.entries()).map(({ routine }) => routine.routineId);
   protected readonly saving = new TapGuardedSave();
 
   protected readonly tick = injectWeDidThis(this.saving);
@@ -41,9 +49,26 @@ export class TodayPage {
 
   protected async correctRoutine(entry: RoutineToday, action: RoutineAction): Promise<void> {
     if (action === 'doAgain') return this.doAgain(entry, entry.routine.tasks);
-    if (action !== 'startNow' && !(await this.mayRepeat(entry, entry.routine.tasks))) return;
-    const starting = action === 'startNow' ? this.today.startNow(entry) : this.today.startAgain(entry);
+    const carriesOn = action === 'startNow' || action === 'carryOn';
+    if (!carriesOn && !(await this.mayRepeat(entry, entry.routine.tasks))) return;
+    const starting = carriesOn ? this.today.startNow(entry) : this.today.startAgain(entry);
     if (await this.saving.run(starting)) this.leaveFor(childUrl(this.childId));
+  }
+
+  /** The morning after a night away, tonight's Bedtime is the first that a parent comes to. */
+  protected async tickAll(entry: RoutineToday): Promise<void> {
+    const { routine, notBefore } = entry;
+    const isMeant =
+      notBefore === null ||
+      (await this.confirm({
+        header: t('Mark today’s {name}?', routine),
+        message: t('It does not start until {time}. For the day before, open Yesterday.', {
+          time: describeTime(notBefore),
+        }),
+        no: t('Cancel'),
+        yes: t('We did this'),
+      }));
+    if (isMeant) await this.tick(entry);
   }
 
   protected async correctTask(entry: RoutineToday, { id, action }: TaskRow): Promise<void> {

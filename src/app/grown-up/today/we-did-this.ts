@@ -1,4 +1,5 @@
 import { inject } from '@angular/core';
+import { Routines } from '../../../helpers/routines/routines';
 import type { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { WeDidThis } from '../../../helpers/today/we-did-this';
 import type { RoutineEntry, TaskRow } from '../../../models/today/task-rows';
@@ -9,6 +10,7 @@ import { UndoToast } from '../undo-toast';
 /** Returns what a tap on a task's circle does, or without a row, on "We did this" for a whole routine. */
 export function injectWeDidThis(saving: SaveAttempt): (entry: RoutineEntry, row?: TaskRow) => Promise<void> {
   const marks = inject(WeDidThis);
+  const routines = inject(Routines);
   const check = injectGrownUpCheck();
   const undoToast = inject(UndoToast);
   return async ({ routine, run, markable }, row) => {
@@ -17,8 +19,11 @@ export function injectWeDidThis(saving: SaveAttempt): (entry: RoutineEntry, row?
     const ids = tasks.map(({ id }) => id);
     if (tasks.some(({ withGrownUp }) => withGrownUp) && !(await check())) return;
     if ((await saving.run(marks.mark(run, ids))) && !row)
-      await undoToast.offer(t('{name} is marked as done.', { name: routine.name }), () =>
-        marks.unmark(run, ids),
+      await undoToast.offer(
+        run.day < routines.todayOf(run.childId)
+          ? t('Yesterday’s {name} is marked as done.', routine)
+          : t('Today’s {name} is marked as done.', routine),
+        () => marks.unmark(run, ids),
       );
   };
 }

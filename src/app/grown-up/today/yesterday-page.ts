@@ -1,16 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, resource } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
-import { Children } from '../../../helpers/children/children';
 import { noteError } from '../../../helpers/errors';
 import { Runs } from '../../../helpers/runs/runs';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Yesterdays } from '../../../helpers/today/yesterdays';
-import { describeRange } from '../../../models/days-off/days-off-form';
 import { t } from '../../../models/words';
 import { lastLoaded } from '../last-loaded';
 import { todayUrl } from '../links';
 import { PageHeader } from '../page-header';
+import { injectAboutDay } from './about-day';
 import { RoutineCard } from './routine-card';
 import { injectWeDidThis } from './we-did-this';
 
@@ -47,7 +46,7 @@ import { injectWeDidThis } from './we-did-this';
 export class YesterdayPage {
   private readonly yesterdays = inject(Yesterdays);
   private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
-  private readonly name = inject(Children).find(this.childId)?.name ?? '';
+
   private readonly day = computed(() => this.yesterdays.dayOf(this.childId));
 
   private readonly runs = inject(Runs);
@@ -56,12 +55,7 @@ export class YesterdayPage {
   protected readonly saving = new TapGuardedSave();
   protected readonly tick = injectWeDidThis(this.saving);
   protected readonly todayUrl = todayUrl(this.childId);
-  protected readonly about = computed(() =>
-    t('{name} · {day}', {
-      name: this.name,
-      day: describeRange({ firstDay: this.day(), lastDay: this.day() }, this.day()),
-    }),
-  );
+  protected readonly about = injectAboutDay(this.childId, 1);
   protected readonly reading = resource({
     params: () => [this.day(), this.runs.of(this.childId)],
     loader: async () => {
