@@ -79,7 +79,7 @@ const PICTURES: Partial<Record<Picture, string>> = {
   'hearing-aid': 'ear-with-hearing-aid',
   headphones: 'headphone',
   doctor: 'stethoscope',
-  dentist: 'tooth',
+
   'quiet-time': 'person-in-lotus-position',
   umbrella: 'umbrella',
   walk: 'person-walking',

@@ -63,6 +63,8 @@ export const ACTIONS: Partial<Record<Picture, string[]>> = {
     stroke('#1976d2', 6, 'm94 5 29 25'),
     at(71, 24, 26, icon('tooth')),
   ],
+  // A white tooth would vanish on the plate.
+  dentist: [fill('#5fb3d9', 'M64 0a64 64 0 1 0 .1 0'), at(20, 22, 88, icon('tooth'))],
   'wash-face': [
     at(0, 0, 116, icon('child-medium-dark-skin-tone')),
     at(62, 52, 60, turned(-30, icon('sponge'))),
