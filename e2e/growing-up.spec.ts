@@ -18,7 +18,13 @@ test('a known task is one silent Done, until a tap on its picture brings the ste
 }) => {
   const heard = await listenOnPhone(app, { tasks: [KNOWN] });
   await app.tap('Start', 'Start timer');
-  await expect(app.button('Pause timer')).toBeVisible();
+  // The ring works the timer as it does on any task.
+  const ring = page.locator('app-task-timer .ring');
+  for (const next of ['Resume timer', 'Pause timer']) {
+    await app.wake();
+    await ring.tap({ position: { x: 8, y: (await ring.boundingBox()).height / 2 } });
+    await expect(app.button(new RegExp(`^${next}`))).toBeVisible();
+  }
   await expect(app.button('Done')).toBeVisible();
   await expect(app.text('Socks')).toHaveCount(0);
   await app.tap('Read aloud');

@@ -97,6 +97,10 @@ test('a tap on a reminder opens child mode, from a cold start, the gate and an u
   await page.goto(`${app.origin}/#/grown-up/settings`);
   await tapReminder();
 
+  await app.tap('Garden');
+  await app.expectHeading(/garden/);
+  await tapReminder();
+
   await app.enterGrownUpMode();
   await phone.setActive(false);
   await app.expectHeading('Grown-ups only');

@@ -284,3 +284,7 @@ app-picker-page [data-tint='bedtime'] .older {
   --dot: #79aeaa;
   --dusk: #1b2332, #5a6b8a 60%;
 }
+
+.older img[src$='/sunflower.svg'] {
+  content: url(garden/sunflower-plain.svg);
+}

@@ -7,7 +7,7 @@ import { t } from '../models/words';
 import { AvatarView } from './avatar';
 import { PictureView } from './picture';
 
-/** More than this would push the words off a small phone. */
+/** More names or routines than this would push the words off a small phone. */
 const MOST_SHOWN = 3;
 
 /** Says above any child screen whose routine has just begun, with its picture for a child who cannot read. */
@@ -27,7 +27,9 @@ const MOST_SHOWN = 3;
       @if (children().length > 1) {
         <div class="names">
           @for (call of calls(); track $index) {
-            <app-avatar [child]="call.child" /><bdi>{{ call.child.name }}</bdi>
+            <app-avatar [child]="call.child" /><bdi [class.unseen]="calls().length > mostShown">{{
+              call.child.name
+            }}</bdi>
           }
         </div>
       }
@@ -48,16 +50,16 @@ const MOST_SHOWN = 3;
   `,
 })
 export class CallNotice {
-  private readonly shown = inject(Calls).shown;
+  protected readonly mostShown = MOST_SHOWN;
   protected readonly t = t;
   protected readonly timeToStart = TIME_TO_START;
   protected readonly children = inject(Children).all;
-  protected readonly calls = computed(() => this.shown().slice(0, MOST_SHOWN));
+  protected readonly calls = inject(Calls).shown;
   protected readonly isOlder = computed(() => this.calls().every(({ child }) => child.isOlder));
   protected readonly routines = computed(() =>
     uniqBy(
       this.calls().map(({ offer }) => offer.routine),
       ({ name }) => name,
-    ),
+    ).slice(0, MOST_SHOWN),
   );
 }

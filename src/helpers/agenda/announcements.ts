@@ -41,7 +41,9 @@ export class Announcements {
   private inChildMode = false;
   private inFront = true;
   private readonly since = signal<Instant | null>(null);
-  private readonly place = signal(ELSEWHERE);
+  private readonly entered = signal(ELSEWHERE);
+  /** The child screen that is, or was last, in front. */
+  readonly place = this.entered.asReadonly();
   private enteredAt = 0;
   /** Ahead of what is stored, so that neither a slow save nor a full disk has an end told twice. */
   private readonly told = signal<ReadonlyMap<string, { told: Told; at: Instant }>>(new Map());
@@ -86,11 +88,11 @@ export class Announcements {
 
   /** Says which place is showing, until the returned function is called. */
   enter(place: Place): () => void {
-    this.place.set(place);
+    this.entered.set(place);
     this.enteredAt = this.clock.now();
     this.check();
     // The next tick does the check, by when the screen that follows has had its say.
-    return () => this.place.update((current) => (current === place ? ELSEWHERE : current));
+    return () => this.entered.update((current) => (current === place ? ELSEWHERE : current));
   }
 
   /** Since when the screen has shown what it does now. */

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { type Instant, MINUTE } from '../../models/day';
-import { type Call, callOf, isBusy, phrasesOfCalls } from '../../models/reminders/call';
+import { type Call, callOf, isBusy, LATEST_CALL, phrasesOfCalls } from '../../models/reminders/call';
 import { Agendas } from '../agenda/agendas';
 import { Announcements } from '../agenda/announcements';
 import { Children } from '../children/children';
@@ -23,8 +23,8 @@ export class Calls {
   private readonly sound = inject(Sound);
   private readonly speech = inject(Speech);
 
-  /** The minutes that have had their call, or were let pass. A clock that is set back repeats none. */
-  private readonly dealtWith = new Set<Instant>();
+  /** By the minute that they are for. A clock that is set back repeats none. */
+  private readonly noticed = new Map<Instant, 'waiting' | 'given'>();
   private readonly given = signal<{ calls: readonly Call[]; at: Instant } | null>(null);
 
   /** It gives way to a timer's end, since a small screen has no room for both. */
@@ -37,10 +37,15 @@ export class Calls {
     this.clock.ticks.subscribe(() => this.check());
   }
 
+  /** Whether somebody is to be left in peace at the child screen that is, or was last, in front. */
+  isBusy(): boolean {
+    const place = this.announcements.place();
+    const runs = place.name === 'task' ? this.runs.of(place.key.childId) : [];
+    return isBusy(place, this.announcements.shownSince(), runs, this.clock.now());
+  }
+
   private isWelcome(): boolean {
-    const place = this.announcements.audience()?.place;
-    const runs = place?.name === 'task' ? this.runs.of(place.key.childId) : [];
-    return place !== undefined && !isBusy(place, runs, this.clock.now());
+    return this.announcements.audience() !== null && !this.isBusy();
   }
 
   private check(): void {
@@ -48,13 +53,17 @@ export class Calls {
     const isWelcome = this.isWelcome();
     this.given.update((given) => (given && isWelcome && Math.abs(now - given.at) < SHOWN_MS ? given : null));
     const audience = this.announcements.audience();
-    // It waits for a timer's end to be told.
-    if (!audience || (isWelcome && this.announcements.ended().length > 0)) return;
-    const calls = this.children()
-      .flatMap((child) => callOf(child, this.agendas.of(child.id), audience) ?? [])
-      .filter(({ at }) => !this.dealtWith.has(at));
-    for (const { at } of calls) this.dealtWith.add(at);
-    if (isWelcome) this.give(calls, now);
+    if (!audience) return;
+    const calls = this.children().flatMap(
+      (child) => callOf(child, this.agendas.of(child.id), audience) ?? [],
+    );
+    for (const { at } of calls)
+      if (now < at + LATEST_CALL && !this.noticed.has(at)) this.noticed.set(at, 'waiting');
+    // It also waits for a timer's end to be told.
+    if (!isWelcome || this.announcements.ended().length > 0) return;
+    const waiting = calls.filter(({ at }) => this.noticed.get(at) === 'waiting');
+    for (const { at } of waiting) this.noticed.set(at, 'given');
+    this.give(waiting, now);
   }
 
   private give(calls: readonly Call[], now: Instant): void {

@@ -96,6 +96,14 @@ it('leaves a child a minute after they come back, however nearly due it was', as
   expect(home.heard()).toEqual(['Get dressed']);
 });
 
+it('never comes while a timer is paused', async () => {
+  const home = await atTask({ timerSeconds: 600 });
+  await home.app.runs.changeTimer(home.key, 'dress', startTimer);
+  await home.app.runs.pauseTimersOf(home.key.childId);
+  await home.wait(900);
+  expect(home.heard()).toEqual([]);
+});
+
 it('never comes during a timer, or on the heels of its end', async () => {
   const home = await atTask({ timerSeconds: 600 });
   await home.app.runs.changeTimer(home.key, 'dress', startTimer);

@@ -10,7 +10,7 @@ import { dueOn } from '../../models/routines/due';
 import { BLANK_ROUTINE } from '../../models/routines/own-routines';
 import { isOwn, STANDARD_IDS } from '../../models/routines/standard-routines';
 import { wholeTask } from '../../models/routines/task.fixture';
-import { finishTask, isAtIt, resumeRun } from '../../models/runs/run';
+import { finishTask, resumeRun } from '../../models/runs/run';
 import { hasBegun } from '../../models/runs/run-record';
 import { DaysOffEdits } from '../days-off/days-off-edits';
 import { LocalNotifications } from '../device/phone-notifications.fixture';
@@ -336,7 +336,8 @@ function byTheAgenda({ children, routines, runs }, now) {
       for (const { routine, run } of offersOn(day, own, stored, day, now)) {
         const { expected, window } = dueOn(routine, day);
         const opens = firstReading([process.env.TZ, day, window.start]);
-        if (expected && opens > now && !hasBegun(run) && !isAtIt(run, opens)) found.add(opens);
+        if (expected && opens > now && !hasBegun(run) && run.touchedAt <= opens - 10 * MINUTE)
+          found.add(opens);
       }
   }
   return [...found].sort((a, b) => a - b).slice(0, 64);

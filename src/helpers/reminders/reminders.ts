@@ -1,6 +1,7 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { isEqual } from 'es-toolkit/predicate';
 import { type Observable, Subject } from 'rxjs';
+import { SECOND } from '../../models/day';
 import {
   calendarAt,
   comingReminders,
@@ -141,7 +142,9 @@ export class Reminders {
   }
 
   private listen(): void {
-    if (!this.isListening) this.notifications.onTap(() => this.taps.next());
+    // The plugin keeps a tap until something listens. One that is handed to a grown-up at a switch is an old one.
+    const from = this.access.state() === 'open' ? this.clock.now() + SECOND : 0;
+    if (!this.isListening) this.notifications.onTap(() => this.clock.now() >= from && this.taps.next());
     this.isListening = true;
   }
 }

@@ -1,6 +1,7 @@
 import { launch } from '../launch.fixture';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { at } from '../../models/examples.fixture';
 import { wholeTask } from '../../models/routines/task.fixture';
 import { Copies } from './copies';
 
@@ -143,4 +144,17 @@ it('any run of copies, undone from the last, leaves the sibling’s routine as i
     }),
     { seed: 45, numRuns: 30 },
   );
+});
+
+it('"Knows this" stays with the child who knows the task', async () => {
+  const app = await launch(undefined, at('2027-01-11 07:00'));
+  const ari = await app.addChild(
+    'Ari',
+    { title: 'A', known: true },
+    { title: 'B' },
+    { title: 'C', known: true },
+  );
+  const kit = await app.addChild('Kit', { title: 'A' }, { title: 'B', known: true });
+  await app.get(Copies).copyRoutine(ari, kit.childId, 'replace');
+  expect(app.routines.get(kit).tasks.map(({ known }) => known)).toEqual([false, true, false]);
 });

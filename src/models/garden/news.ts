@@ -1,8 +1,9 @@
 import { maxBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { type Message, msg, t } from '../words';
+import type { Choices } from './choices';
 import { FULL_GARDEN_RUNS, gardenAfter } from './garden';
-import { parcelAfter, PARCELS_PER_PLACE, RUNS_PER_PARCEL } from './parcel';
+import { isPlaceToChoose, parcelAfter, PARCELS_PER_PLACE, RUNS_PER_PARCEL } from './parcel';
 
 /** Smallest first. */
 const NEWS_TYPES = ['none', 'watered', 'opening', 'nearlyOpen', 'grew', 'opened', 'filled'] as const;
@@ -42,6 +43,11 @@ const WORDS: Record<NewsType, readonly [younger: Message, older: Message]> = {
 
 export function describeNews({ type }: News, isOlder: boolean): string {
   return t(WORDS[type][isOlder ? 1 : 0]);
+}
+
+/** A child who follows only the big button would otherwise never learn that there is a choice. */
+export function invitationAfter(runs: number, choices: Choices): string[] {
+  return isPlaceToChoose(runs, choices) ? [t('Tap Garden to choose a new place.')] : [];
 }
 
 /** For a run that was done again, which grows nothing. */

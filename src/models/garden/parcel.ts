@@ -1,7 +1,10 @@
+import type { Choices } from './choices';
 import { FULL_GARDEN_RUNS } from './garden';
 
 export const RUNS_PER_PARCEL = 6;
 export const PARCELS_PER_PLACE = 12;
+
+const PLACES_IN_ROUND = 6;
 
 export interface Parcel {
   /** From 0, counting on through every place. It is also how many things have come. */
@@ -14,4 +17,10 @@ export interface Parcel {
 export function parcelAfter(runs: number): Parcel {
   const since = runs - FULL_GARDEN_RUNS;
   return { number: Math.floor(since / RUNS_PER_PARCEL), opened: since % RUNS_PER_PARCEL };
+}
+
+/** A place can be chosen until its first thing comes, unless it is the last that its round has left. */
+export function isPlaceToChoose(runs: number, choices: Choices): boolean {
+  const place = parcelAfter(runs).number / PARCELS_PER_PLACE;
+  return place >= 0 && Number.isInteger(place) && (place + 1) % PLACES_IN_ROUND > 0 && !choices.places[place];
 }

@@ -1,6 +1,8 @@
+import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { type Choices, NO_CHOICES } from './choices';
+import { invitationAfter } from './news';
 import { PARCELS_PER_PLACE } from './parcel';
 import { PLACES, SPOTS, SPOTS_PER_PLACE } from './place-list';
 import { canChoosePlace, canChooseThing, type Journey, journeyAfter } from './places';
@@ -55,6 +57,17 @@ describe('a place', () => {
     const things = journeyAfter(30 + 2 * ROUND, choices).album.flatMap((visit) => visit.things);
     expect(things.toSorted()).toEqual(Object.values(SPOTS).flat(2).toSorted());
   });
+});
+
+it('invites a choice of place for as long as there is one', () => {
+  const invited = range(1000).filter((runs) => invitationAfter(runs, NO_CHOICES).length > 0);
+  expect(invited).toEqual(
+    range(30, 1000).filter((runs) => journeyAfter(runs, NO_CHOICES).onOffer.length > 1),
+  );
+  expect([invited.slice(0, 7), invitationAfter(30, { places: { 0: 'farm' }, things: {} })]).toEqual([
+    [30, 31, 32, 33, 34, 35, 102],
+    [],
+  ]);
 });
 
 it('lets a thing be chosen until its parcel opens', () => {

@@ -1,6 +1,6 @@
 import { minBy, sortBy } from 'es-toolkit/array';
-import type { Choices } from './choices';
-import { type Parcel, parcelAfter, PARCELS_PER_PLACE } from './parcel';
+import { type Choices, NO_CHOICES } from './choices';
+import { isPlaceToChoose, type Parcel, parcelAfter, PARCELS_PER_PLACE } from './parcel';
 import { type Place, PLACES, SPOTS, type Thing } from './place-list';
 
 // What is taken for a child is worked out and never stored. So these rules, and the order of the
@@ -43,8 +43,7 @@ export function journeyAfter(runs: number, choices: Choices): Journey {
 
   const spot = parcel.number % PARCELS_PER_PLACE;
   const onOffer = placesLeft(album);
-  const isSettled = spot > 0 || onOffer.length === 1;
-  const place = chosenPlace(album, choices) ?? (isSettled ? longestAgo(album) : null);
+  const place = chosenPlace(album, choices) ?? (isPlaceToChoose(runs, NO_CHOICES) ? null : longestAgo(album));
   if (!place) return { album, current: null, onOffer, parcel };
 
   const things = thingsOnOffer(place, album)[spot] ?? [];

@@ -83,6 +83,7 @@ it.each([
   ['known', { tasks: [{ ...DRESS, known: true }] }],
   ['without steps', { tasks: [{ ...DRESS, steps: [] }] }],
 
+  ['with a grown-up', { tasks: [{ ...DRESS, withGrownUp: true }] }],
   ['deleted', { tasks: [] }],
   ['in a routine that is switched off', { schedule: { ...MORNING.schedule, enabled: false } }],
 ])('never suggests a task that is now %s', (_, change) => {

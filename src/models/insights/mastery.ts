@@ -30,8 +30,9 @@ export function firstDayRemembered(today: Day): Day {
   return shiftDay(today, -DAYS_REMEMBERED);
 }
 
+/** The steps of a task with a grown-up may be a dose to check, and its Done says nothing of the child. */
 export function masterableTasks({ schedule, tasks }: Routine): Task[] {
-  return schedule.enabled ? tasks.filter(({ steps }) => steps.length > 0) : [];
+  return schedule.enabled ? tasks.filter(({ steps, withGrownUp }) => steps.length > 0 && !withGrownUp) : [];
 }
 
 /** The first of the child's tasks that was done ten times running. `runs` are theirs, in any order. */

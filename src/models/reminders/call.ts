@@ -1,40 +1,44 @@
 import type { Agenda } from '../agenda/agenda';
 import { type Audience, namesOf, type Place } from '../agenda/announcements';
-import type { Offer } from '../agenda/offer';
+import { isInWindow, type Offer } from '../agenda/offer';
 import type { Child } from '../children/child';
 import { type Instant, MINUTE } from '../day';
-import { isAtIt, type Run } from '../runs/run';
+import { ATTENTION_SPAN, isAtIt, type Run } from '../runs/run';
 import { sameRun } from '../runs/run-record';
 import { appPhrases, type Phrase } from '../speech/phrase';
 import { msg, t } from '../words';
-import { startOf } from './start';
+import { isUnderWay, startOf } from './start';
 
 export const TIME_TO_START = msg("It's time to start.");
 
 /** A computer that slept can wake with no word of having been away. */
-const LATEST_CALL = 5 * MINUTE;
+export const LATEST_CALL = 5 * MINUTE;
 
-/** A routine whose window has begun, and that its child has not. */
+/** A call waits this long for a child who is busy, so that it outlasts a task that they walk away from. */
+const LONGEST_WAIT = ATTENTION_SPAN + LATEST_CALL;
+
+/** A routine whose window has begun, and that its child is not in the middle of. */
 export interface Call {
   readonly child: Child;
   readonly offer: Offer;
   readonly at: Instant;
 }
 
-/** The child's call, if a window has just begun while a child screen was showing. Of two, the one that leads. */
+/** The child's call, if a window has lately begun while a child screen was showing. Of two, the one that leads. */
 export function callOf(child: Child, { offers, lead, now }: Agenda, { since }: Audience): Call | undefined {
   const calls = offers.flatMap((offer) => {
-    const at = offer.state === 'open' ? startOf(offer.routine, offer.day, [offer.run]) : null;
-    return at !== null && at > since && at <= now && now < at + LATEST_CALL ? { child, offer, at } : [];
+    const isWaiting = offer.state === 'open' && isInWindow(offer) && !isUnderWay(offer.run, now);
+    const at = isWaiting ? startOf(offer.routine, offer.day) : null;
+    return at !== null && at > since && at <= now && now < at + LONGEST_WAIT ? { child, offer, at } : [];
   });
   const latest = calls.filter(({ at }) => calls.every((other) => other.at <= at));
   return latest.find(({ offer }) => offer === lead.offer) ?? latest[0];
 }
 
-/** Whether whoever has the device is to be left in peace. A task that was left long ago has nobody at it. */
-export function isBusy(place: Place, runs: readonly Run[], now: Instant): boolean {
-  if (place.name !== 'task') return place.name !== 'other';
-  return runs.some((run) => sameRun(run, place.key) && isAtIt(run, now));
+/** Whether whoever has the device is to be left in peace. A task or question that was left long ago has nobody at it. */
+export function isBusy(place: Place, shownSince: Instant, runs: readonly Run[], now: Instant): boolean {
+  if (place.name === 'task') return runs.some((run) => sameRun(run, place.key) && isAtIt(run, now));
+  return place.name === 'calm' || (place.name !== 'other' && now < shownSince + ATTENTION_SPAN);
 }
 
 /** Like "Kit. Sam. Bedtime. It's time to start." */

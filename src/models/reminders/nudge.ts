@@ -43,7 +43,7 @@ export function isNudgeDue(
   { spent, usual, shownAt }: TimeAtTask,
   now: Instant,
 ): boolean {
-  if (!task || task.nudged) return false;
+  if (!task || task.nudged || task.timer.state === 'paused') return false;
   const timerEnd = task.timer.state === 'running' ? task.timer.endsAt : 0;
   // A tap "in the future" means that the clock was set back.
   const quietSince = Math.max(shownAt, timerEnd, touchedAt > now ? 0 : touchedAt);

@@ -77,8 +77,8 @@ inZone('America/New_York', () => {
     const comesToday = (run) => timesOf([bedtime], `${MONDAY} 18:50`, [run])[0].startsWith(MONDAY);
     expect(
       [
-        startRun(bedtime, MONDAY, early),
-        startRun(bedtime, MONDAY, at(`${MONDAY} 18:45`)),
+        startRun(bedtime, MONDAY, at(`${MONDAY} 18:35`)),
+        startRun(bedtime, MONDAY, at(`${MONDAY} 18:55`)),
         finishTask(startRun(bedtime, MONDAY, early), 'A', early),
         finishedRun(bedtime, MONDAY, early),
       ].map(comesToday),

@@ -3,7 +3,7 @@ import { isEmpty, type Routine } from '../routines/routine';
 import type { RunRecord } from '../runs/run-record';
 import { t } from '../words';
 import { TIME_TO_START } from './call';
-import { startOf } from './start';
+import { reminderTimeOf } from './start';
 
 /** iOS keeps no more than this many. */
 export const MAX_REMINDERS = 64;
@@ -58,7 +58,7 @@ export function recentReminders(
   const days = [-1, 0].map((back) => shiftDay(dayOf(now), back));
   return routines
     .filter(wantsReminders)
-    .flatMap((routine) => days.flatMap((day) => startOf(routine, day, runs) ?? []))
+    .flatMap((routine) => days.flatMap((day) => reminderTimeOf(routine, day, runs) ?? []))
     .filter((at) => at <= now && now < at + HOUR);
 }
 
@@ -78,7 +78,7 @@ function startsAfter(
     const wasFull = starts.size >= MAX_REMINDERS;
     const day = shiftDay(dayOf(now), ahead);
     for (const routine of routines) {
-      const at = startOf(routine, day, runs);
+      const at = reminderTimeOf(routine, day, runs);
       if (at !== null && at > now) starts.set(at, [...(starts.get(at) ?? []), routine]);
     }
     if (wasFull) break;

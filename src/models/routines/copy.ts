@@ -83,7 +83,9 @@ export function withoutCopy(current: Routine, before: Routine, after: Routine): 
   return { ...current, tasks, schedule: revertedSchedule(current.schedule, before.schedule, after.schedule) };
 }
 
-function copyOf(task: Task, replaced: Task | undefined, newId: () => string): Task {
+/** What one child knows says nothing of another. */
+function copyOf(source: Task, replaced: Task | undefined, newId: () => string): Task {
+  const task = { ...source, known: replaced?.known ?? false };
   if (!replaced) return { ...task, id: newId() };
   const unclaimed = [...replaced.steps];
   const idFor = (step: Step): string =>

@@ -48,3 +48,8 @@ it('keeps a phrase with a voice-over apart from its neighbours', () => {
   ];
   expect(utterancesOf(phrases, null, 'en').map((each) => each.voice)).toEqual([null, voice, null]);
 });
+
+it('puts no full stop after a phrase that has ended already', () => {
+  const phrases = ['Full!', 'Which?', 'cow', 'horse'].map((text) => ({ text }));
+  expect(utterancesOf(phrases, null, 'en-GB')[0].text).toBe('Full! Which? cow. horse');
+});

@@ -30,7 +30,10 @@ export function utterancesOf(
         : [first];
     const last = utterances.at(-1);
     if (last && !last.voice && !voice && last.languages.join() === languages.join()) {
-      utterances.splice(-1, 1, { ...last, text: `${last.text}. ${text}` });
+      utterances.splice(-1, 1, {
+        ...last,
+        text: `${last.text}${/[.!?]$/.test(last.text) ? '' : '.'} ${text}`,
+      });
     } else {
       utterances.push({ text, voice, languages });
     }

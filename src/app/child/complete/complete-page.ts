@@ -8,13 +8,14 @@ import {
   untracked,
 } from '@angular/core';
 import { onBackButton } from '../../../helpers/device/app-state';
+import { StoredChoices } from '../../../helpers/garden/stored-choices';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { Speech } from '../../../helpers/speech/speech';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
-import { describeNews, describeRepeat, newsBetween } from '../../../models/garden/news';
+import { describeNews, describeRepeat, invitationAfter, newsBetween } from '../../../models/garden/news';
 import { describeLevel, labelOfJar, levelOf } from '../../../models/rewards/jar';
 import { gardenRunsAt, starsOn } from '../../../models/runs/earnings';
 import { endedWithRepeat, type RunKey, starsOf } from '../../../models/runs/run-record';
@@ -76,6 +77,7 @@ import { GardenNews } from './garden-news';
 export class CompletePage implements ChildPage, OnInit {
   readonly child = input.required<Child>();
   readonly key = input.required<RunKey>();
+  private readonly choices = inject(StoredChoices);
   private readonly rewards = inject(Rewards);
   private readonly routines = inject(Routines);
   private readonly shell = inject(ChildShell);
@@ -106,7 +108,10 @@ export class CompletePage implements ChildPage, OnInit {
     const [run, { isOlder }] = [this.run(), this.child()];
     return run?.repeated && endedWithRepeat(run)
       ? describeRepeat(isOlder)
-      : describeNews(newsBetween(this.before(), this.after()), isOlder);
+      : [
+          describeNews(newsBetween(this.before(), this.after()), isOlder),
+          ...invitationAfter(this.after(), this.choices.of(this.child().id)),
+        ].join(' ');
   });
   protected readonly starsToday = computed(() =>
     t('{count, plural, one {# star} other {# stars}} today', {

@@ -2,7 +2,6 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
-  DestroyRef,
   effect,
   inject,
   input,
@@ -66,10 +65,11 @@ export class FirstThenPage implements ChildPage {
   constructor() {
     const guard = inject(TapGuard);
     const firstDone = computed(() => this.shown()?.firstDoneAt);
-    inject(DestroyRef).onDestroy(inject(Announcements).enter({ name: 'firstThen' }));
-    effect(() => {
+    const announcements = inject(Announcements);
+    effect((onCleanup) => {
       firstDone();
       untracked(() => {
+        onCleanup(announcements.enter({ name: 'firstThen' }));
         guard.sleep(LOOK_MS);
         this.speech.announce(this.child(), this.phrases());
       });

@@ -10,14 +10,12 @@ import {
 import { chunk } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
-
 import { nameOf } from '../../../models/garden/place-words';
 import { pagesOf } from '../../../models/garden/places';
 import { t } from '../../../models/words';
-
 import { BackArrow } from '../../back-arrow';
 import { Icon } from '../../icon';
-import { placePicture } from './place-art';
+import { placePicture, thingPicture } from './place-art';
 import { type Card, PlaceCards } from './place-cards';
 import { PlaceScreen } from './place-screen';
 
@@ -74,6 +72,7 @@ export class AlbumPage extends PlaceScreen implements OnInit {
       key,
       name: nameOf(visit),
       picture: visit ? placePicture(visit.place, this.tint()) : null,
+      things: visit?.things.slice(-2).map(thingPicture),
     }));
     return chunk(cards, CARDS_ON_SHEET);
   });

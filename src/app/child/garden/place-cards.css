@@ -67,6 +67,22 @@ img {
   object-fit: cover;
 }
 
+.own {
+  bottom: 4%;
+  left: 3%;
+  width: min(30cqw, 40cqh);
+  aspect-ratio: 1;
+  padding: 3%;
+  border-radius: 50%;
+  background: var(--plate);
+  object-fit: contain;
+}
+
+.own + .own {
+  right: 3%;
+  left: auto;
+}
+
 .plant {
   bottom: 14%;
   left: 50%;

@@ -8,6 +8,8 @@ export interface Card<Key> {
   readonly name: string;
   /** Null for the first garden. */
   readonly picture: string | null;
+  /** Some of the child's own, which tell two visits to one place apart. */
+  readonly things?: readonly string[];
 }
 
 /** Up to six places as pictures, filling a `.stage`. */
@@ -29,6 +31,9 @@ export interface Card<Key> {
             <span class="view" [class.lawn]="!card.picture">
               @if (card.picture) {
                 <img class="place" [src]="card.picture" alt="" />
+                @for (thing of card.things; track thing) {
+                  <img class="own" [src]="thing" alt="" />
+                }
               } @else {
                 @for (plant of plants; track plant) {
                   <img class="plant" [src]="art.garden(plant)" alt="" />

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, type OnInit } from '@angular/core';
+import { StoredChoices } from '../../../helpers/garden/stored-choices';
 import { describeWait, greetingsOf, nameOf } from '../../../models/garden/place-words';
 import { BackArrow } from '../../back-arrow';
 import { ChildNavigation } from '../child-navigation';
@@ -53,6 +54,7 @@ import { VisitScene } from './visit-scene';
   `,
 })
 export class PlacePage extends PlaceScreen implements OnInit {
+  private readonly choices = inject(StoredChoices);
   protected readonly navigation = inject(ChildNavigation);
   protected readonly visit = computed(() => this.journey()?.current ?? this.journey()?.album.at(-1));
   protected readonly tag = computed(() => {
@@ -64,6 +66,7 @@ export class PlacePage extends PlaceScreen implements OnInit {
 
   ngOnInit(): void {
     const journey = this.journey();
-    if (journey) this.announce(...greetingsOf(journey, this.child().isOlder));
+    if (journey)
+      this.announce(...greetingsOf(journey, this.choices.of(this.child().id), this.child().isOlder));
   }
 }

@@ -31,15 +31,15 @@
       <div class="spread" [attr.data-saving]="saves.busy() || null">
         <div class="scene">
           <app-cue [look]="lookOf(task, task.step)" [buddy]="buddy()" [pose]="burst() ? 'cheer' : 'wait'">
-            @if (hasHiddenSteps(run)) {
-              <app-steps-button (pressed)="showSteps(task)" />
-            }
             @if (task.timerSeconds > 0) {
               <app-task-timer
                 [class.cornered]="hasHiddenSteps(run)"
                 [task]="task"
                 (changed)="changeTimer(task, $event)"
               />
+            }
+            @if (hasHiddenSteps(run)) {
+              <app-steps-button [class.in-ring]="task.timerSeconds > 0" (pressed)="showSteps(task)" />
             }
             @if (navigation.handover() === 'swap') {
               <app-sibling-swap [child]="child()" />
@@ -61,8 +61,8 @@
         <div class="panel">
           <app-task-words [task]="task">
             @if (child().isOlder) {
-              @let next = run.queue[1];
-              <p class="coming">{{ next ? t('Next: {title}', { title: next.title }) : t('Last task') }}</p>
+              @let next = task.steps[task.step + 1]?.text ?? run.queue[1]?.title;
+              <p class="coming">{{ next ? t('Next: {title}', { title: next }) : t('Last task') }}</p>
             }
           </app-task-words>
           <app-task-buttons

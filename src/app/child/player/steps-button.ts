@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, output } from '@angular/core';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 
-/** Makes the plate a button that brings a known task's steps back. A tab on its rim shows that it is one. */
+/** Makes the picture a button that brings a known task's steps back. A tab above it shows that it is one. */
 @Component({
   selector: 'app-steps-button',
   imports: [Icon],
@@ -17,9 +17,14 @@ import { Icon } from '../../icon';
       position: absolute;
       inset: 0;
       width: var(--size);
-      height: var(--size);
+      aspect-ratio: 1;
       margin: auto;
       border-radius: 50%;
+    }
+
+    /* The ring round it still works the timer. */
+    :host(.in-ring) button {
+      width: calc(var(--size) * 0.7);
     }
 
     app-icon {
@@ -34,7 +39,7 @@ import { Icon } from '../../icon';
       background: var(--on);
       color: #fff;
       font-size: clamp(18px, var(--size) * 0.1, 44px);
-      translate: -50% -8%;
+      translate: -50% -20%;
     }
 
     button[data-pressed] {

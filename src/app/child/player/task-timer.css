@@ -55,12 +55,12 @@ button[data-pressed] .round {
   pointer-events: none;
 }
 
-/* The plate has another job, so only the corner works the timer. */
-:host(.cornered) > svg {
-  pointer-events: none;
+/* The picture has another job, so only the ring and the corner work the timer. */
+:host(:not(.cornered)) .ring {
+  display: none;
 }
 
-:host(.cornered) button {
+:host(.cornered) button:not(.ring) {
   inset-block-start: auto;
   inset-inline-start: auto;
   width: var(--control);

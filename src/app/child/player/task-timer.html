@@ -15,6 +15,14 @@
 </svg>
 <button
   type="button"
+  class="ring"
+  aria-hidden="true"
+  tabindex="-1"
+  (pointerdown)="aimedAt = now"
+  (click)="toggle($event)"
+></button>
+<button
+  type="button"
   [attr.aria-label]="t(control().label)"
   (pointerdown)="aimedAt = now"
   (click)="toggle($event)"

@@ -12,13 +12,14 @@ import { sumBy } from 'es-toolkit/math';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { onBackButton } from '../../../helpers/device/app-state';
 import { Sound } from '../../../helpers/device/sound';
+import { StoredChoices } from '../../../helpers/garden/stored-choices';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { Speech } from '../../../helpers/speech/speech';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
-import { describeNews, newsBetween } from '../../../models/garden/news';
+import { describeNews, invitationAfter, newsBetween } from '../../../models/garden/news';
 import { labelOfJar } from '../../../models/rewards/jar';
 import { unseenStarsOf } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
@@ -101,6 +102,7 @@ const MAX_PICTURES = 3;
 export class StarsPage implements ChildPage, OnInit {
   readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
+  private readonly choices = inject(StoredChoices);
   private readonly navigation = inject(ChildNavigation);
   private readonly rewards = inject(Rewards);
   private readonly routines = inject(Routines);
@@ -133,9 +135,13 @@ export class StarsPage implements ChildPage, OnInit {
   protected readonly heading = computed(() =>
     this.child().isOlder ? t('Stars added') : t('Stars for you!'),
   );
-  protected readonly words = computed(() =>
-    describeNews(newsBetween(this.news().before, this.news().after), this.child().isOlder),
-  );
+  protected readonly words = computed(() => {
+    const [{ before, after }, { id, isOlder }] = [this.news(), this.child()];
+    return [
+      describeNews(newsBetween(before, after), isOlder),
+      ...invitationAfter(after, this.choices.of(id)),
+    ].join(' ');
+  });
   protected readonly jar = computed(() => {
     const jar = this.rewards.jarOf(this.child().id, this.news().total);
     return jar?.goal ? jar : null;

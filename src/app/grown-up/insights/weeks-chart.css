@@ -37,6 +37,10 @@ h3 {
   row-gap: 4px;
 }
 
+.flat .week {
+  grid-template-rows: 0 auto 1fr;
+}
+
 .caption {
   color: var(--ink);
   letter-spacing: -0.03em;

@@ -23,7 +23,7 @@ import { t } from '../../../models/words';
           <li>{{ describeWeek(week) }}</li>
         }
       </ul>
-      <div class="chart" aria-hidden="true">
+      <div class="chart" [class.flat]="!hasBars()" aria-hidden="true">
         @for (half of halves(); track $index) {
           <div class="half" [style.flex-grow]="half.length">
             @for (week of half; track week.monday) {

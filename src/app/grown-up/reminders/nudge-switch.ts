@@ -18,7 +18,7 @@ import { t } from '../../../models/words';
     <p class="note">
       {{
         t(
-          'Says a task once more when it has taken twice as long as usual, and never during a timer. Where the task is not read aloud, there is one soft chime.'
+          'Says a task once more when it has taken twice as long as usual, and never during a timer. Where the task is not read aloud, there is one soft chime. It needs Sound on in Settings.'
         )
       }}
     </p>

@@ -14,7 +14,10 @@ export function injectWeDidThis(saving: SaveAttempt): (entry: RoutineEntry, row?
   const check = injectGrownUpCheck();
   const undoToast = inject(UndoToast);
   return async ({ routine, run, markable }, row) => {
-    if (row?.tick === 'unmark') return void (await saving.run(marks.unmark(run, [row.id])));
+    if (row?.tick === 'unmark') {
+      await saving.run(marks.unmark(run, [row.id]));
+      return;
+    }
     const tasks = markable.filter(({ id }) => !row || id === row.id);
     const ids = tasks.map(({ id }) => id);
     if (tasks.some(({ withGrownUp }) => withGrownUp) && !(await check())) return;
