@@ -171,7 +171,7 @@ for (const state of ['sound', 'damaged'])
           );
           setTimeout(() => document.querySelector('form').requestSubmit(), 30);
         },
-        Math.floor(random() * 30),
+        [0, -1][round] ?? Math.floor(random() * 36),
       );
       await app.page.waitForEvent('console', (message) => message.text() === 'stalled');
       await app.page.close();

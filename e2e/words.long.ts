@@ -62,14 +62,26 @@ test('with every word lengthened and the page mirrored, no screen has English le
     { title: 'Πίτσα', picture: 'pizza', cost: 5, redeemed: true },
     { title: 'Πάρκο', picture: 'park', cost: 500 },
   ];
-  await app.replaceData(familyLeavingAt0810({ name: 'Νίκη', days: 40, rewards }, { name: 'Άρης' }));
+  await app.replaceData(
+    familyLeavingAt0810({ name: 'Νίκη', days: 45, rewards }, { name: 'Άρης', isOlder: true }),
+  );
   await app.launch();
   await look('picker');
   await go(CHILD);
   await look('reward', 'app-reward-page main');
-  for (const screen of ['garden', 'jar', 'calm']) {
-    await go(`${CHILD}/${screen}`);
-    await look(screen, `app-${screen}-page main`);
+  for (const [screen, path] of [
+    ['garden', '/child/child-01/garden'],
+    ['calm', '/child/child-01/calm'],
+    ['home', '/child/child-01'],
+    ['place', `${CHILD}/garden`],
+    ['parcel', `${CHILD}/garden/parcel`],
+    ['album', `${CHILD}/garden/album`],
+    ['album-visit', `${CHILD}/garden/album/1`],
+    ['jar', `${CHILD}/jar`],
+    ['calm', `${CHILD}/calm`],
+  ]) {
+    await go(path);
+    await look(path.replaceAll('/', '-'), `app-${screen}-page main`);
   }
   await go(CHILD);
   await look('home', 'app-home-page main');
@@ -93,6 +105,8 @@ test('with every word lengthened and the page mirrored, no screen has English le
     today: 'today/child-00',
     yesterday: 'yesterday/child-00',
     routines: 'routines',
+    'add-routine': 'routines/child-00',
+    'first-then-editor': 'first-then/child-00',
     insights: 'insights',
     rewards: 'rewards',
     'reward-editor': 'rewards/reward',
@@ -126,5 +140,20 @@ test('with every word lengthened and the page mirrored, no screen has English le
   await press('app-task-editor-page ion-buttons ion-button');
   await press('app-task-editor-page ion-back-button');
   await look('discard-question', 'ion-alert button');
+  await press('ion-alert button:last-child');
+  await go('/grown-up/yesterday/child-01');
+  await press(`app-yesterday-page${PAGE} .more button`);
+  await look('marked', 'ion-toast');
+  await go('/grown-up/first-then/child-01');
+  for (const chosen of [0, 1]) {
+    await expect(page.locator('app-first-then-editor-page .plate app-picture')).toHaveCount(chosen);
+    await press('app-first-then-editor-page .tiles button');
+  }
+  await press('app-first-then-editor-page ion-footer ion-button');
+  await look('first-then', 'app-first-then-page main');
+  await press('.big');
+  await look('first-then-second', '.big.onward');
+  await press('.big');
+  await look('stars', 'app-stars-page main');
   server.close();
 });

@@ -38,7 +38,9 @@ function layoutFaults({ mayScroll, insets }) {
   screen.scrollTop = 0;
   const big = screen.querySelector('.big:not(.typed *)')?.getBoundingClientRect();
   if (big && big.bottom > innerHeight - insets.bottom + 1) faults.push('the big button is below the fold');
-  for (const part of screen.querySelectorAll('button, h1:not(.unseen), p, app-star-total')) {
+  for (const part of screen.querySelectorAll(
+    'button:not([aria-hidden]), h1:not(.unseen), p, app-star-total',
+  )) {
     if (mayScroll) part.scrollIntoView({ block: 'center' });
     const { left, top, right, bottom, width, height } = part.getBoundingClientRect();
     const name = part.ariaLabel ?? (part.textContent.trim() || part.querySelector('img')?.alt);

@@ -33,7 +33,7 @@
           <app-cue [look]="lookOf(task, task.step)" [buddy]="buddy()" [pose]="burst() ? 'cheer' : 'wait'">
             @if (task.timerSeconds > 0) {
               <app-task-timer
-                [class.cornered]="hasHiddenSteps(run)"
+                [cornered]="hasHiddenSteps(run)"
                 [task]="task"
                 (changed)="changeTimer(task, $event)"
               />

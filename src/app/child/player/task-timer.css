@@ -55,11 +55,6 @@ button[data-pressed] .round {
   pointer-events: none;
 }
 
-/* The picture has another job, so only the ring and the corner work the timer. */
-:host(:not(.cornered)) .ring {
-  display: none;
-}
-
 :host(.cornered) button:not(.ring) {
   inset-block-start: auto;
   inset-inline-start: auto;

@@ -13,14 +13,16 @@
     />
   }
 </svg>
-<button
-  type="button"
-  class="ring"
-  aria-hidden="true"
-  tabindex="-1"
-  (pointerdown)="aimedAt = now"
-  (click)="toggle($event)"
-></button>
+@if (cornered()) {
+  <button
+    type="button"
+    class="ring"
+    aria-hidden="true"
+    tabindex="-1"
+    (pointerdown)="aimedAt = now"
+    (click)="toggle($event)"
+  ></button>
+}
 <button
   type="button"
   [attr.aria-label]="t(control().label)"

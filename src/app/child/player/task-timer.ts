@@ -20,16 +20,19 @@ const CONTROLS = {
   up: { label: msg('Start timer again'), icon: 'again' },
 } as const;
 
-/** A ring around the plate that shrinks as time passes. The whole plate is its button, unless it has the class `cornered`. */
+/** A ring around the plate that shrinks as time passes. The whole plate is its button. */
 @Component({
   selector: 'app-task-timer',
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { '[class.cornered]': 'cornered()' },
   templateUrl: './task-timer.html',
   styleUrl: './task-timer.css',
 })
 export class TaskTimer {
   readonly task = input.required<QueuedTask>();
+  /** The picture has another job, so only the ring and the corner work the timer. */
+  readonly cornered = input(false);
   readonly changed = output<TimerChange>();
 
   private readonly clock = inject(Clock);
