@@ -1,6 +1,7 @@
 import type { ChildPlan } from '../../src/helpers/family/family-file.fixture';
-import { type App, at } from '../support/app';
+import { type App, at, expect } from '../support/app';
 import type { Look } from '../support/tours';
+import { familyLeavingAt0810 } from '../support/week-family';
 
 const SOCKS = [{ title: 'Socks', stars: 3 }];
 
@@ -27,6 +28,15 @@ async function firstPlace(app: App, look: Look, isOlder: boolean) {
 }
 
 export const childTours = {
+  async 'a place filled on a school run'(app: App, look: Look) {
+    const rewards = [{ title: 'Pizza night', picture: 'pizza', cost: 500 } as const];
+    await app.open(
+      familyLeavingAt0810({ name: 'Kit', tasks: [{ title: 'Dress' }], runs: 101, rewards }, { name: 'Sam' }),
+    );
+    await app.tap('Kit', 'Start', 'Done');
+    await expect(app.text('Tap Garden to choose a new place.')).toBeVisible();
+    await look('complete-filled');
+  },
   'a first place': (app: App, look: Look) => firstPlace(app, look, false),
   'a first place in the Older look': (app: App, look: Look) => firstPlace(app, look, true),
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { gardenAfter } from './garden';
-import { describeNews, newsBetween } from './news';
+import { describeGrowth, newsBetween } from './news';
 
 it.each([
   [0, 0, 1],
@@ -23,7 +23,7 @@ it.each([
   [36, 'Look what was in your parcel!'],
   [102, 'You filled this place! It’s in your album.'],
 ])('run %i says "%s"', (runs, words) => {
-  expect(describeNews(newsBetween(runs - 1, runs), false)).toBe(words);
+  expect(describeGrowth(runs - 1, runs, { places: { 0: 'farm', 1: 'reef' }, things: {} }, false)).toBe(words);
 });
 
 it.each([

@@ -41,13 +41,10 @@ const WORDS: Record<NewsType, readonly [younger: Message, older: Message]> = {
   ],
 };
 
-export function describeNews({ type }: News, isOlder: boolean): string {
-  return t(WORDS[type][isOlder ? 1 : 0]);
-}
-
-/** A child who follows only the big button would otherwise never learn that there is a choice. */
-export function invitationAfter(runs: number, choices: Choices): string[] {
-  return isPlaceToChoose(runs, choices) ? [t('Tap Garden to choose a new place.')] : [];
+/** The news, and any choice of place, of which a child who follows only the big button would never learn. */
+export function describeGrowth(before: number, after: number, choices: Choices, isOlder: boolean): string {
+  const news = t(WORDS[newsBetween(before, after).type][isOlder ? 1 : 0]);
+  return isPlaceToChoose(after, choices) ? `${news} ${t('Tap Garden to choose a new place.')}` : news;
 }
 
 /** For a run that was done again, which grows nothing. */

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { type Choices, NO_CHOICES } from './choices';
-import { invitationAfter } from './news';
+import { describeGrowth } from './news';
 import { PARCELS_PER_PLACE } from './parcel';
 import { PLACES, SPOTS, SPOTS_PER_PLACE } from './place-list';
 import { canChoosePlace, canChooseThing, type Journey, journeyAfter } from './places';
@@ -60,13 +60,15 @@ describe('a place', () => {
 });
 
 it('invites a choice of place for as long as there is one', () => {
-  const invited = range(1000).filter((runs) => invitationAfter(runs, NO_CHOICES).length > 0);
+  const invites = (runs, choices = NO_CHOICES) =>
+    describeGrowth(runs, runs, choices, false).includes('choose a new place');
+  const invited = range(1000).filter((runs) => invites(runs));
   expect(invited).toEqual(
     range(30, 1000).filter((runs) => journeyAfter(runs, NO_CHOICES).onOffer.length > 1),
   );
-  expect([invited.slice(0, 7), invitationAfter(30, { places: { 0: 'farm' }, things: {} })]).toEqual([
+  expect([invited.slice(0, 7), invites(30, { places: { 0: 'farm' }, things: {} })]).toEqual([
     [30, 31, 32, 33, 34, 35, 102],
-    [],
+    false,
   ]);
 });
 

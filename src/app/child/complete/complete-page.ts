@@ -7,7 +7,6 @@ import {
   type OnInit,
   untracked,
 } from '@angular/core';
-import { onBackButton } from '../../../helpers/device/app-state';
 import { StoredChoices } from '../../../helpers/garden/stored-choices';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import { Routines } from '../../../helpers/routines/routines';
@@ -15,62 +14,48 @@ import { Runs } from '../../../helpers/runs/runs';
 import { Speech } from '../../../helpers/speech/speech';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
-import { describeNews, describeRepeat, invitationAfter, newsBetween } from '../../../models/garden/news';
-import { describeLevel, labelOfJar, levelOf } from '../../../models/rewards/jar';
+import { describeGrowth, describeRepeat } from '../../../models/garden/news';
+import { describeLevel, levelOf } from '../../../models/rewards/jar';
 import { gardenRunsAt, starsOn } from '../../../models/runs/earnings';
 import { endedWithRepeat, type RunKey, starsOf } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
 import { t } from '../../../models/words';
-import { Icon } from '../../icon';
-import { ChildNavigation } from '../child-navigation';
 import { type ChildPage, ChildShell } from '../child-shell';
-import { JarFigure } from '../jar/jar-figure';
 import { SiblingSwap } from '../sibling-swap';
 import { TimePath } from '../time-path';
+import { Cheer } from './cheer';
 import { GardenNews } from './garden-news';
 
 @Component({
   selector: 'app-complete-page',
-  imports: [GardenNews, Icon, JarFigure, SiblingSwap, TimePath],
+  imports: [Cheer, GardenNews, SiblingSwap, TimePath],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  styleUrl: './complete-page.css',
+  styles: `
+    app-sibling-swap {
+      position: absolute;
+      top: 0;
+      inset-inline-end: 0;
+    }
+  `,
   template: `
     @if (stays()) {
-      <main class="screen" [attr.data-tint]="tint()">
-        <div class="spread">
-          <div class="stage">
-            <app-garden-news
-              [child]="child()"
-              [stars]="stars()"
-              [tint]="tint()"
-              [before]="before()"
-              [after]="after()"
-            />
-            <app-sibling-swap [child]="child()" />
-          </div>
-          <div class="panel">
-            <div class="praise">
-              @if (jar(); as jar) {
-                <app-jar
-                  role="img"
-                  [attr.aria-label]="labelOfJar(jar, child().isOlder)"
-                  [jar]="jar"
-                  [gained]="gained()"
-                />
-              }
-              <div>
-                <h1>{{ heading() }}</h1>
-                <p>{{ words() }}</p>
-                <p class="stars raised"><app-icon name="star" />{{ starsToday() }}</p>
-              </div>
-            </div>
-            <app-time-path [child]="child()" [key]="key()" />
-            <button type="button" class="big" (click)="goHome()">
-              <app-icon name="home" />{{ t('Back home') }}
-            </button>
-          </div>
-        </div>
-      </main>
+      <app-cheer
+        [child]="child()"
+        [tint]="tint()"
+        [heading]="heading()"
+        [words]="words()"
+        [stars]="starsToday()"
+        [jar]="jar()"
+        [gained]="gained()"
+      >
+        <app-garden-news
+          [child]="child()"
+          [stars]="stars()"
+          [tint]="tint()"
+          [before]="before()"
+          [after]="after()" />
+        <app-sibling-swap [child]="child()" /> <app-time-path [child]="child()" [key]="key()"
+      /></app-cheer>
     }
   `,
 })
@@ -83,11 +68,10 @@ export class CompletePage implements ChildPage, OnInit {
   private readonly shell = inject(ChildShell);
   private readonly runs = inject(Runs);
   private readonly speech = inject(Speech);
-  private readonly navigation = inject(ChildNavigation);
 
   private readonly run = computed(() => this.runs.find(this.key()));
   private readonly recentRuns = computed(() => this.runs.of(this.child().id));
-  protected readonly t = t;
+
   protected readonly stays = computed(() => this.shell.staysOnPage());
   protected readonly tint = computed(() => this.routines.tintOf(this.key()));
   /** Asked once for each run: marking it as cheered changes the answer, and the news must hold still. */
@@ -108,10 +92,7 @@ export class CompletePage implements ChildPage, OnInit {
     const [run, { isOlder }] = [this.run(), this.child()];
     return run?.repeated && endedWithRepeat(run)
       ? describeRepeat(isOlder)
-      : [
-          describeNews(newsBetween(this.before(), this.after()), isOlder),
-          ...invitationAfter(this.after(), this.choices.of(this.child().id)),
-        ].join(' ');
+      : describeGrowth(this.before(), this.after(), this.choices.of(this.child().id), isOlder);
   });
   protected readonly starsToday = computed(() =>
     t('{count, plural, one {# star} other {# stars}} today', {
@@ -123,16 +104,9 @@ export class CompletePage implements ChildPage, OnInit {
     return run ? starsOf(run) : 0;
   });
   protected readonly gained = computed(() => (this.run()?.repeated ? 0 : this.stars()));
-  /** Without a goal there is nothing to fill, and picking one is for Routine Home. */
-  protected readonly jar = computed(() => {
-    const jar = this.rewards.jarOf(this.child().id, this.runs.shownStarsOf(this.child().id));
-    return jar?.goal ? jar : null;
-  });
-  protected readonly labelOfJar = labelOfJar;
-
-  constructor() {
-    onBackButton(() => this.goHome());
-  }
+  protected readonly jar = computed(() =>
+    this.rewards.jarOf(this.child().id, this.runs.shownStarsOf(this.child().id)),
+  );
 
   screen(): ChildScreen {
     return { name: 'complete', run: this.run() };
@@ -141,13 +115,9 @@ export class CompletePage implements ChildPage, OnInit {
   ngOnInit(): void {
     if (!this.stays()) return;
     const jar = this.jar();
-    const ofJar = jar && levelOf(jar) === 1 ? [describeLevel(jar, this.child().isOlder)] : [];
+    const ofJar = jar?.goal && levelOf(jar) === 1 ? [describeLevel(jar, this.child().isOlder)] : [];
     const cheer = this.child().isOlder ? t('Finished.') : t('All done!');
     this.speech.announce(this.child(), appPhrases(`${cheer} ${this.words()}`, ...ofJar));
     void this.runs.markCheered(this.key());
-  }
-
-  protected goHome(): void {
-    this.navigation.toHome(this.child().id);
   }
 }

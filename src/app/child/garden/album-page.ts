@@ -72,7 +72,7 @@ export class AlbumPage extends PlaceScreen implements OnInit {
       key,
       name: nameOf(visit),
       picture: visit ? placePicture(visit.place, this.tint()) : null,
-      things: visit?.things.slice(-2).map(thingPicture),
+      thing: visit?.things.map(thingPicture)[0],
     }));
     return chunk(cards, CARDS_ON_SHEET);
   });

@@ -68,19 +68,14 @@ img {
 }
 
 .own {
-  bottom: 4%;
-  left: 3%;
+  top: 4%;
+  right: 3%;
   width: min(30cqw, 40cqh);
   aspect-ratio: 1;
   padding: 3%;
   border-radius: 50%;
   background: var(--plate);
   object-fit: contain;
-}
-
-.own + .own {
-  right: 3%;
-  left: auto;
 }
 
 .plant {

@@ -8,8 +8,8 @@ export interface Card<Key> {
   readonly name: string;
   /** Null for the first garden. */
   readonly picture: string | null;
-  /** Some of the child's own, which tell two visits to one place apart. */
-  readonly things?: readonly string[];
+  /** One of the child's own things, which tells two visits to a place apart. */
+  readonly thing?: string;
 }
 
 /** Up to six places as pictures, filling a `.stage`. */
@@ -31,7 +31,7 @@ export interface Card<Key> {
             <span class="view" [class.lawn]="!card.picture">
               @if (card.picture) {
                 <img class="place" [src]="card.picture" alt="" />
-                @for (thing of card.things; track thing) {
+                @if (card.thing; as thing) {
                   <img class="own" [src]="thing" alt="" />
                 }
               } @else {

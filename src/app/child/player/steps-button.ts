@@ -27,6 +27,10 @@ import { Icon } from '../../icon';
       width: calc(var(--size) * 0.7);
     }
 
+    :host(.in-ring) app-icon {
+      top: calc(var(--size) * -0.15);
+    }
+
     app-icon {
       position: absolute;
       top: 0;
@@ -39,7 +43,7 @@ import { Icon } from '../../icon';
       background: var(--on);
       color: #fff;
       font-size: clamp(18px, var(--size) * 0.1, 44px);
-      translate: -50% -20%;
+      translate: -50% -8%;
     }
 
     button[data-pressed] {

@@ -30,9 +30,3 @@ app-jar {
   color: var(--star);
   font-size: 1.5em;
 }
-
-app-sibling-swap {
-  position: absolute;
-  top: 0;
-  inset-inline-end: 0;
-}
