@@ -132,6 +132,7 @@ export const grownUpTours = {
     await app.tap(/^Ari/);
     await app.expectHeading('Edit child');
     await look('child-editor-younger');
+    await app.tap('More options');
     await app.page.getByRole('radio', { name: 'Older' }).check();
     await look('child-editor-older');
     await app.tap('Save');

@@ -66,6 +66,14 @@ export function minutesInto(day: Day, instant: Instant): number {
   return (Date.parse(dayOf(instant)) - Date.parse(day)) / MINUTE + minuteOfDay(instant);
 }
 
+/** The first moment at which the wall clock has reached a minute of `day`. */
+export function instantOf(day: Day, minute: number): Instant {
+  let instant = noonOf(day).setHours(0, minute);
+  // A `Date` moves a time that the clocks skip on by the whole gap, but it is reached as they jump.
+  while (minutesInto(day, instant - MINUTE) >= minute) instant -= MINUTE;
+  return instant;
+}
+
 /** Minutes since midnight for `HH:MM`. */
 export function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));

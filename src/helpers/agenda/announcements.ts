@@ -5,7 +5,7 @@ import {
   isCueDue,
   phrasesOfCue,
   phrasesOfEnd,
-  type Place,
+  type Showing,
   type StartedTimer,
   startedTimersOf,
   toTell,
@@ -26,7 +26,7 @@ import { Speech } from '../speech/speech';
 import { Agendas } from './agendas';
 
 const NOTICE_MS = 10 * SECOND;
-const ELSEWHERE: Place = { name: 'other' };
+const ELSEWHERE: Showing = { name: 'other' };
 
 /** Watches every child's timers and time left, and announces them on whichever child screen is showing. */
 @Injectable({ providedIn: 'root' })
@@ -87,7 +87,7 @@ export class Announcements {
   }
 
   /** Says which place is showing, until the returned function is called. */
-  enter(place: Place): () => void {
+  enter(place: Showing): () => void {
     this.entered.set(place);
     this.enteredAt = this.clock.now();
     this.check();

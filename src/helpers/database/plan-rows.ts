@@ -1,5 +1,6 @@
 import { type Day, shiftDay } from '../../models/day';
 import type { PastPlan, PlanHistory } from '../../models/routines/plan-history';
+import type { RoutineKey } from '../../models/routines/routine';
 import { withCurrentTitle } from '../../models/supplied-title';
 import { type Query, sql, type Statement } from './sql';
 
@@ -38,5 +39,15 @@ export function keepPlan(childId: string, { routineId, until, ...plan }: PastPla
       JSON.stringify(plan),
     ),
     sql(`DELETE ${later};`, childId, routineId, shiftDay(today, 1)),
+  ];
+}
+
+/** Lets the edits that were made today reach today after all. */
+export function releaseToday({ childId, routineId }: RoutineKey, today: Day): Statement[] {
+  const kept = [childId, routineId, shiftDay(today, 1)];
+  const where = 'WHERE child_id = ? AND kind = ? AND until_day = ?';
+  return [
+    sql(`UPDATE OR IGNORE past_plans SET until_day = ? ${where};`, today, ...kept),
+    sql(`DELETE FROM past_plans ${where};`, ...kept),
   ];
 }

@@ -26,10 +26,6 @@ type ClosedRow = Omit<ClosedTask, 'skipped' | 'away'> & {
 
 const RUN_ID = 'SELECT id FROM runs WHERE day = ? AND child_id = ? AND kind = ?';
 
-export function readRuns(query: Query, from: Day, to: Day): Promise<RunRecord[]> {
-  return readRunsWhere(query, 'day BETWEEN ? AND ?', from, to);
-}
-
 /** The runs of some days, and those of any other whose stars a child has yet to be shown. */
 export function readCurrentRuns(query: Query, from: Day, to: Day): Promise<RunRecord[]> {
   const ids =
@@ -98,6 +94,17 @@ export function writeRun(before: RunRecord | undefined, after: RunRecord): State
       cheer_due: Number(after.uncheered),
       repeated: Number(after.repeated),
     }),
+    // That a mark was seen is held in memory even when it cannot be saved, so it may be ahead of its row.
+    ...after.closed
+      .filter((task) => task.away?.seen && !closed.includes(task))
+      .map(({ id, away }) =>
+        sql(
+          `UPDATE closed_tasks SET away = ? WHERE task_id = ? AND run_id = (${RUN_ID});`,
+          JSON.stringify(away),
+          id,
+          ...Object.values(key),
+        ),
+      ),
     ...reopened.map(({ id }) =>
       sql(`DELETE FROM closed_tasks WHERE task_id = ? AND run_id = (${RUN_ID});`, id, ...Object.values(key)),
     ),

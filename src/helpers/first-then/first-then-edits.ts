@@ -51,7 +51,7 @@ export class FirstThenEdits {
   }
 
   planEnd(childId: string): Change[] {
-    return this.firstThens.of(childId)
+    return this.firstThens.all().some((each) => each.childId === childId)
       ? [this.change(sql('DELETE FROM first_then WHERE child_id = ?;', childId))]
       : [];
   }

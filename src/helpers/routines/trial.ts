@@ -22,7 +22,7 @@ export class Trial {
 
   async begin(key: RunKey): Promise<void> {
     const routine = forTrial(this.real.routines.get(key));
-    this.runs.countFrom(key.childId, this.real.runs.earningsOf(key.childId));
+    this.runs.countFrom(key.childId, this.real.runs.shownOf(key.childId));
     this.routines.show(routine);
     await this.runs.start(routine, key.day);
   }

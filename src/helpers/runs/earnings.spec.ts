@@ -67,7 +67,7 @@ const action = fc.record({
 
 const viewOf = (app, childId) => ({
   earnings: app.runs.earningsOf(childId),
-  shown: app.runs.shownStarsOf(childId),
+  shown: app.runs.shownOf(childId),
   seenGrowth: app.sqlite.rows(
     'SELECT COUNT(completed_at) AS seen FROM runs WHERE child_id = ? AND NOT growth_unseen;',
     [childId],
@@ -248,8 +248,9 @@ for (const zone of ['America/New_York', 'Pacific/Auckland']) {
             for (const child of [0, 1]) {
               const due = child === step.child ? owed : 0;
               expect(after[child].earnings.stars).toBe(before[child].earnings.stars + due);
-              // Growth that the child has not been shown can still be taken back.
-              expect(after[child].shown).toBeGreaterThanOrEqual(before[child].shown);
+              // Only what the child has not been shown can be taken back. A clock set back can hide a day's growth again.
+              for (const part of step.type === 'clock' ? ['stars'] : ['stars', 'gardenRuns'])
+                expect(after[child].shown[part]).toBeGreaterThanOrEqual(before[child].shown[part]);
               expect(after[child].seenGrowth).toBeGreaterThanOrEqual(before[child].seenGrowth);
               if (step.type !== 'see')
                 expect(after[child].seenGrowth - before[child].seenGrowth).toBeLessThan(2);

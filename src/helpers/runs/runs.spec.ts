@@ -161,3 +161,20 @@ describe('a stored run', () => {
     expect(app.runs.earningsOf(childId)).toEqual({ stars: 1, gardenRuns: 1 });
   });
 });
+
+it('a known task has its steps back for one run only', async () => {
+  const app = await launch(undefined, at('2027-01-11 07:00'));
+  const key = {
+    ...(await app.addChild('Kit', { title: 'A', steps: ['1', '2'], known: true })),
+    day: '2027-01-11',
+  };
+  const stepsShown = (of) => of.agendas.of(key.childId).lead.offer.run.queue[0].steps.length;
+  await app.runs.start(key, key.day);
+  const before = stepsShown(app);
+  await app.runs.showSteps(key, 'Kit-A');
+  const [restarted, nextDay] = [
+    stepsShown(await launch(app.sqlite)),
+    stepsShown(await launch(app.sqlite, at('2027-01-12 07:00'))),
+  ];
+  expect([before, restarted, nextDay]).toEqual([0, 2, 0]);
+});

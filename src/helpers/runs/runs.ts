@@ -97,6 +97,10 @@ export class Runs {
     this.earnings.update((all) => new Map(all).set(childId, earnings));
   }
 
+  shownOf(childId: string): Earnings {
+    return { stars: this.shownStarsOf(childId), gardenRuns: this.shownRunsOf(childId) };
+  }
+
   /** The total that the child sees. */
   shownStarsOf(childId: string): number {
     return this.earningsOf(childId).stars - sumBy(this.withUnseenStars(childId), unseenStarsOf);

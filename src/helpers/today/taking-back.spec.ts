@@ -290,7 +290,7 @@ it('no edit, copy or other day off changes Insights for a routine that has begun
           const run = app.runs.find(kit);
           const state = {
             begun: !!run && hasBegun(run),
-            passed: Date.now() >= at(`${DAY} 09:00`),
+            passed: kind !== 'byHand' && Date.now() >= at(`${DAY} 09:00`),
             finished: !!run?.complete,
           };
           // A task that is deleted from a run still under way leaves it, and counts neither way.

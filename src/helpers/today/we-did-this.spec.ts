@@ -2,6 +2,7 @@ import { launch } from '../launch.fixture';
 import { expect, it } from 'vitest';
 import { at, inZone } from '../../models/examples.fixture';
 import { insightsOf } from '../../models/insights/insights';
+import { starsOn } from '../../models/runs/earnings';
 import { starsFor } from '../../models/runs/run';
 import { suppliedTitle } from '../../models/supplied-title';
 import { repeatWarning } from '../../models/today/today';
@@ -98,6 +99,34 @@ it('a run that the child finishes after a mark has news of the garden, and one f
   await see();
   await app.today.letGo(app.today.of(childId)[0], B);
   expect(app.runs.find(key).cheerDue).toBe(true);
+});
+
+it('an edit between a mark and its undo reaches today, as it would have without the mark', async () => {
+  const { app, key, childId, marks } = await morning();
+  await marks.mark(key, [A]);
+  await app.edits.saveSchedule(key, { ...app.routines.get(key).schedule, enabled: false });
+  await marks.unmark(key, [A]);
+  await app.setClock(at('2027-01-12 07:00'));
+  expect(await app.get(Yesterdays).of(childId)).toEqual([]);
+});
+
+it('stars that were shown on a full disk are kept once anything of their run is saved', async () => {
+  const { app, key, marks, totals, see } = await morning();
+  await marks.mark(key, [A]);
+  app.sqlite.diskFull = true;
+  await see();
+  app.sqlite.diskFull = false;
+  await app.runs.start(key, MONDAY);
+  const later = await launch(app.sqlite);
+  await later.get(WeDidThis).unmark(key, [A]);
+  expect(totals(later)).toEqual([2, 0, 2, 0]);
+});
+
+it('another routine’s cheer does not count stars that the child has not been shown', async () => {
+  const { app, key, childId, marks } = await morning();
+  await marks.mark(key, [A]);
+  const runs = app.runs.of(childId);
+  expect([starsOn(key, runs), starsOn({ ...key, routineId: 'bedtime' }, runs)]).toEqual([2, 0]);
 });
 
 it('Do again, called off, leaves a mark that can still be undone', async () => {

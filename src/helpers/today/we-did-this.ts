@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
-import { routineThen } from '../../models/routines/plan-history';
-import type { RunKey } from '../../models/runs/run-record';
+import { isKeptForBeginning, routineThen } from '../../models/routines/plan-history';
+import { hasBegun, type RunKey } from '../../models/runs/run-record';
 import { withMarks, withoutMarks } from '../../models/runs/we-did-this';
 import { Children } from '../children/children';
-import { Database } from '../database/database';
-import { readPlanHistory } from '../database/plan-rows';
+import { type Change, Database } from '../database/database';
+import { readPlanHistory, releaseToday } from '../database/plan-rows';
 import { Rewards } from '../rewards/rewards';
 import { Routines } from '../routines/routines';
 import { type Rule, Runs } from '../runs/runs';
@@ -34,8 +34,21 @@ export class WeDidThis {
       if (!this.children.find(childId)) return [];
       const routine = this.routines.get(key);
       const isPast = day < this.routines.todayOf(childId);
-      const then = isPast ? routineThen(routine, await readPlanHistory(query, childId, day), day) : routine;
-      return this.runs.planChange(query, then, day, rule);
+      const history = await readPlanHistory(query, childId, day);
+      const release: Change[] = [];
+      const changes = await this.runs.planChange(
+        query,
+        isPast ? routineThen(routine, history, day) : routine,
+        day,
+        (run, now) => {
+          const after = rule(run, now);
+          // An edit since the mark kept today's plan, which without the mark it would not have.
+          if (!isPast && hasBegun(run) && !hasBegun(after) && isKeptForBeginning(routine, history, day, now))
+            release.push({ statements: releaseToday(key, day) });
+          return after;
+        },
+      );
+      return [...changes, ...release];
     });
   }
 }

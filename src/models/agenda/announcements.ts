@@ -9,13 +9,13 @@ import type { Agenda } from './agenda';
 import { type Walk, walkOf } from './time-left';
 
 /** A child screen, as far as announcements care. `question` is the gate's, over a task with a grown-up. */
-export type Place =
+export type Showing =
   | { readonly name: 'calm' | 'firstThen' | 'question' | 'other' }
   | { readonly name: 'task'; readonly key: RunKey };
 
 /** The child screen that is showing, and since when there has been one in front without a break. */
 export interface Audience {
-  readonly place: Place;
+  readonly place: Showing;
   readonly since: Instant;
 }
 
@@ -55,7 +55,7 @@ export function startedTimersOf(child: Child, { offers }: Agenda): StartedTimer[
   );
 }
 
-export function isAtTaskOf({ key }: StartedTimer, place: Place): boolean {
+export function isAtTaskOf({ key }: StartedTimer, place: Showing): boolean {
   return place.name === 'task' && sameRun(place.key, key);
 }
 

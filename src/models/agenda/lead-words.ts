@@ -1,4 +1,4 @@
-import { type Instant, MINUTE, MINUTES_IN_DAY, noonOf } from '../day';
+import { type Instant, instantOf, MINUTE, MINUTES_IN_DAY } from '../day';
 import { appPhrases, type Phrase, phrasesOf } from '../speech/phrase';
 import { t } from '../words';
 import { describeStart, type Lead } from './agenda';
@@ -45,7 +45,7 @@ export function kindWordFor(offer: Offer, isOlder: boolean): string {
 
 /** Counts the minutes that will really pass, which the wall clock does not on the night that it changes. */
 function describeWait({ day, window }: Offer, now: Instant): string {
-  const left = Math.max(1, Math.ceil((noonOf(day).setHours(0, window.start) - now) / MINUTE));
+  const left = Math.max(1, Math.ceil((instantOf(day, window.start) - now) / MINUTE));
   if (left >= MINUTES_IN_DAY) return t('Later');
   const [hours, minutes] = [Math.floor(left / 60), left % 60];
   return hours ? t('In {hours} h {minutes} min', { hours, minutes }) : t('In {minutes} min', { minutes });

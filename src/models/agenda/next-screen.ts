@@ -36,7 +36,7 @@ const HOME: Destination = { name: 'home' };
 
 /**
  * Where a child is taken unasked, or null if they stay. Midnight takes no task away, an old screen hides
- * * nothing that is due, "First, then" gives way only to Calm Corner, and what was earned comes before a reward.
+ * nothing that is due, "First, then" gives way only to Calm Corner, and what was earned comes before a reward.
  */
 export function nextScreen(
   screen: ChildScreen,

@@ -6,6 +6,9 @@ import { isAtIt, isFinished, type Run } from '../runs/run';
 import { hasBegun, type RunKey, type RunRecord } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
 
+/** A routine that is started by hand waits this long after the last tap: enough for a drive and a waiting room. */
+const BY_HAND_MINUTES = 120;
+
 /** Only an `open` routine can be started by the child. The others rest, or are `done`. */
 export type OfferState = 'early' | 'open' | 'over' | 'done';
 
@@ -29,7 +32,7 @@ function holds({ start, end }: TimeWindow, minute: number): boolean {
 }
 
 /**
- * * One child's routines for a day, in the order given: those that are due, and any other that was started.
+ * One child's routines for a day, in the order given: those that are due, and any other that was started.
  * One that is started by hand is there only while it is under way or owes its cheer.
  * `today` is the day that the child is in; nothing dated later is open.
  */
@@ -57,15 +60,22 @@ export function offersOn(
     if (isFinished(run)) return byHand && !run.cheerDue ? [] : { ...key, run, window, minute, state: 'done' };
     if (run.queue.length === 0) return [];
 
-    const isOpen = minute < window.end || minute < closingMinute(window, routines, day);
+    const isOpen = minute < window.end || minute < closesAt(routine, window, routines, day);
     const byClock = day > today || minute < window.start - EARLY_MINUTES ? 'early' : isOpen ? 'open' : 'over';
     const state = isAtIt(run, now) ? 'open' : byClock;
     return byHand && (state !== 'open' || run.touchedAt === 0) ? [] : { ...key, run, window, minute, state };
   });
 }
 
+function closesAt({ schedule }: Routine, window: TimeWindow, routines: readonly Routine[], day: Day): number {
+  return Math.min(
+    closingMinute(window, routines, day),
+    schedule.byHand ? window.end + BY_HAND_MINUTES : Infinity,
+  );
+}
+
 function windowFor({ schedule }: Routine, run: Run, planned: TimeWindow, minute: number): TimeWindow {
-  // One that is started by hand is where the child left it, and closes as any other does.
+  // One that is started by hand is at the minute when the child left it.
   const left = minutesInto(run.day, run.touchedAt);
   if (schedule.byHand) return { start: left, end: left };
   // New times do not take a run away from the child while its own window lasts.
@@ -85,5 +95,5 @@ export function isPast(run: Run, routines: readonly Routine[], now: Instant): bo
   if (!routine) return true;
   const minute = minutesInto(run.day, now);
   const window = windowFor(routine, run, dueOn(routine, run.day).window, minute);
-  return !isAtIt(run, now) && minute >= closingMinute(window, routines, run.day);
+  return !isAtIt(run, now) && minute >= closesAt(routine, window, routines, run.day);
 }

@@ -45,14 +45,6 @@ export interface Child extends ChildDetails {
   readonly id: string;
 }
 
-/**
- * The Older look has none. The one chosen is kept, for a change back. Child screens import only types from
- * this file, since its words would otherwise load with the first screen.
- */
-export function buddyOf({ buddy, isOlder }: ChildDetails): Buddy | null {
-  return isOlder ? null : buddy;
-}
-
 export function nameProblem(typed: string): string | null {
   return textProblem(typed, MAX_NAME_LENGTH, {
     blank: t('Enter a name.'),

@@ -31,7 +31,7 @@ export function firstDayRemembered(today: Day): Day {
 }
 
 /** The steps of a task with a grown-up may be a dose to check, and its Done says nothing of the child. */
-export function masterableTasks({ schedule, tasks }: Routine): Task[] {
+function masterableTasks({ schedule, tasks }: Routine): Task[] {
   return schedule.enabled ? tasks.filter(({ steps, withGrownUp }) => steps.length > 0 && !withGrownUp) : [];
 }
 

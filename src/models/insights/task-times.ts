@@ -10,7 +10,7 @@ const LONGEST_GAP = MAX_TIMER_MINUTES * MINUTE + ATTENTION_SPAN;
 
 /**
  * The milliseconds that each finished task was in front of the child, both goes at a skipped one together.
- * * Calm Corner's minutes belong to no task. One that was done away from the device has no time, nor has one
+ * Calm Corner's minutes belong to no task. One that was done away from the device has no time, nor has one
  * that spans a break, a visit of unknown length or a clock set back.
  */
 export function taskTimesOf(run: Run, calmVisits: readonly CalmVisit[]): Map<string, number> {

@@ -1,5 +1,5 @@
 import type { Agenda } from '../agenda/agenda';
-import { type Audience, namesOf, type Place } from '../agenda/announcements';
+import { type Audience, namesOf, type Showing } from '../agenda/announcements';
 import { isInWindow, type Offer } from '../agenda/offer';
 import type { Child } from '../children/child';
 import { type Instant, MINUTE } from '../day';
@@ -36,7 +36,7 @@ export function callOf(child: Child, { offers, lead, now }: Agenda, { since }: A
 }
 
 /** Whether whoever has the device is to be left in peace. A task or question that was left long ago has nobody at it. */
-export function isBusy(place: Place, shownSince: Instant, runs: readonly Run[], now: Instant): boolean {
+export function isBusy(place: Showing, shownSince: Instant, runs: readonly Run[], now: Instant): boolean {
   if (place.name === 'task') return runs.some((run) => sameRun(run, place.key) && isAtIt(run, now));
   return place.name === 'calm' || (place.name !== 'other' && now < shownSince + ATTENTION_SPAN);
 }

@@ -1,12 +1,13 @@
 import { dayOf, HOUR, type Instant, MINUTE, minutesInto, shiftDay } from '../day';
 import { isEmpty, type Routine } from '../routines/routine';
+import { isOwn } from '../routines/standard-routines';
 import type { RunRecord } from '../runs/run-record';
 import { t } from '../words';
 import { TIME_TO_START } from './call';
 import { reminderTimeOf } from './start';
 
 /** iOS keeps no more than this many. */
-export const MAX_REMINDERS = 64;
+const MAX_REMINDERS = 64;
 
 /** Far enough to see past the longest days off. */
 const DAYS_AHEAD = 400;
@@ -86,8 +87,8 @@ function startsAfter(
   return starts;
 }
 
-/** It shows on a locked screen. A name that a grown-up typed could hold a child's, or a task, so it stays out. */
+/** It shows on a locked screen. The name of a family's own routine could give away a child or a task, so it stays out. */
 function titleFor([first, ...others]: readonly Routine[]): string {
-  const isNamed = first?.nameKey && others.every(({ nameKey }) => nameKey === first.nameKey);
+  const isNamed = first && !isOwn(first) && others.every(({ nameKey }) => nameKey === first.nameKey);
   return isNamed ? first.name : t('Routine time');
 }

@@ -1,4 +1,4 @@
-import { type Day, type Instant, MINUTE, minutesInto, noonOf } from '../day';
+import { type Day, type Instant, instantOf, MINUTE } from '../day';
 import { dueOn } from '../routines/due';
 import type { Routine } from '../routines/routine';
 import { isAtIt, type Run } from '../runs/run';
@@ -27,12 +27,4 @@ export function reminderTimeOf(routine: Routine, day: Day, runs: readonly RunRec
 /** The child is at it, and has done more than look. */
 export function isUnderWay(run: Run, now: Instant): boolean {
   return isAtIt(run, now) && (hasBegun(run) || run.queue[0]?.timer.state === 'running');
-}
-
-/** The first moment at which the wall clock has reached a minute of `day`. */
-function instantOf(day: Day, minute: number): Instant {
-  let instant = noonOf(day).setHours(0, minute);
-  // A `Date` moves a time that the clocks skip on by the whole gap, but its window opens as they jump.
-  while (minutesInto(day, instant - MINUTE) >= minute) instant -= MINUTE;
-  return instant;
 }

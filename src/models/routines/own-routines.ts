@@ -12,7 +12,7 @@ import type { TaskDetails } from './task';
 
 // Adding, renaming and deleting a routine beyond the standard three. `routines` are the child's, less deleted ones.
 
-export const MAX_ROUTINE_NAME_LENGTH = 30;
+const MAX_ROUTINE_NAME_LENGTH = 30;
 
 export type NameAndLook = Pick<RoutineDetails, 'name' | 'nameKey'> & Look;
 

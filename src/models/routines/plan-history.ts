@@ -71,7 +71,7 @@ export function plansToKeep(
     }));
     const { window } = dueOn(routine, today);
     const hasEndedBy = (instant: Instant | undefined): boolean =>
-      instant !== undefined && minutesInto(today, instant) >= window.end;
+      instant !== undefined && !schedule.byHand && minutesInto(today, instant) >= window.end;
     // A time picker passes through windows that were over before they were set.
     if (hasBegun || (hasEndedBy(now) && !hasEndedBy(editedAt)))
       return [
@@ -85,4 +85,15 @@ export function plansToKeep(
       ];
     return routineId === editedId ? [{ routineId, schedule, tasks, until: today }] : [];
   });
+}
+
+/** Whether today's plan was kept only because the routine had begun. */
+export function isKeptForBeginning(
+  routine: Routine,
+  history: PlanHistory,
+  today: Day,
+  now: Instant,
+): boolean {
+  const kept = pastPlanOn(routine, history, today);
+  return !!kept && minutesInto(today, now) < dueOn({ ...routine, ...kept }, today).window.end;
 }

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { Picture } from '../pictures/picture';
 import { suppliedTitle, type TitleKey } from '../supplied-title';
+import { namesakeIn } from './copy';
 import { isEmpty, type Routine } from './routine';
 import { SCHOOL_DAYS } from './schedule';
 import { isStandardId, type StandardId } from './standard-routines';
@@ -83,17 +84,28 @@ export function withStarterTasks(routine: Routine, newId: () => string, isOlder 
 /** Whether its tasks are the Younger look's starters just as they were added, so that none is a grown-up's work. */
 export function hasYoungerStarters({ routineId, tasks }: Routine): boolean {
   return (
-    isStandardId(routineId) &&
-    isEqual(
-      tasks,
-      YOUNGER_STARTERS[routineId]().map((task, index) => ({ ...task, id: tasks[index]?.id })),
-    )
+    isStandardId(routineId) && isEqual(tasks.map(choicesIn), YOUNGER_STARTERS[routineId]().map(choicesIn))
   );
+}
+
+/** What a grown-up can have changed. Earlier releases gave the same starters other pictures and step ids. */
+function choicesIn({ steps, ...task }: TaskDetails): unknown {
+  return {
+    ...task,
+    id: null,
+    picture: null,
+    steps: steps.map((step) => ({ ...step, id: null, picture: null })),
+  };
 }
 
 /** Those of a child's routines that have the Younger look's starters, with the Older look's in their place. */
 export function withOlderStarters(routines: readonly Routine[], newId: () => string): Routine[] {
-  return routines
-    .filter(hasYoungerStarters)
-    .map((routine) => withStarterTasks({ ...routine, tasks: [] }, newId, true));
+  return routines.filter(hasYoungerStarters).map((routine) => {
+    const { tasks } = withStarterTasks({ ...routine, tasks: [] }, newId, true);
+    // A task that both looks have keeps its id, so that it is not asked for and paid twice in a day.
+    return {
+      ...routine,
+      tasks: tasks.map((task) => ({ ...task, id: namesakeIn(routine.tasks, task.title)?.id ?? task.id })),
+    };
+  });
 }

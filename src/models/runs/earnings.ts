@@ -1,6 +1,6 @@
-import type { Day } from '../day';
+import { sumBy } from 'es-toolkit/math';
 import type { Run } from './run';
-import { type RunRecord, starsOf } from './run-record';
+import { type RunKey, type RunRecord, sameRun, starsOf, unseenStarsOf } from './run-record';
 
 /** What a child's whole history adds up to. */
 export interface Earnings {
@@ -17,8 +17,20 @@ export function earningsAfter(earnings: Earnings, before: RunRecord, after: RunR
   };
 }
 
-export function starsOn(day: Day, runs: readonly Run[]): number {
-  return runs.filter((run) => run.day === day).reduce((sum, run) => sum + starsOf(run), 0);
+/** The stars of its day that the cheer for a run shows. Other runs' that the child has not seen wait for their own. */
+export function starsOn(key: RunKey, runs: readonly Run[]): number {
+  return sumBy(
+    runs.filter(({ day }) => day === key.day),
+    (run) => starsOf(run) - (sameRun(run, key) ? 0 : unseenStarsOf(run)),
+  );
+}
+
+/** What showing a child the `unseen` runs adds to what they have been `shown`. */
+export function earningsOnceShown(shown: Earnings, unseen: readonly Run[]): Earnings {
+  return {
+    stars: shown.stars + sumBy(unseen, unseenStarsOf),
+    gardenRuns: shown.gardenRuns + unseen.filter(({ growthUnseen }) => growthUnseen).length,
+  };
 }
 
 /**

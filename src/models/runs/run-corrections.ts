@@ -42,7 +42,7 @@ function withoutLetGo(run: Run, routine: Routine, taskId: string): Run {
  * as it was for history, unless it is started again.
  */
 export function withTaskDeleted(run: Run, taskId: string, isOver: boolean): Run {
-  return isOwn(run, taskId)
+  return holdsCopy(run, taskId)
     ? withTaskChanged(run, taskId, isOver ? { deletedLate: true } : { deleted: true })
     : run;
 }
@@ -53,7 +53,7 @@ export function hasDropped(run: Run, taskId: string): boolean {
 
 /** Undoes `withTaskDeleted`. */
 export function withTaskUndeleted(run: Run, taskId: string, now: Instant): Run {
-  if (!isOwn(run, taskId)) return run;
+  if (!holdsCopy(run, taskId)) return run;
   return withHiddenTimerPaused(
     run,
     withTaskChanged(run, taskId, { deleted: false, deletedLate: undefined }),
@@ -73,7 +73,7 @@ export function pauseUnasked(run: Run, now: Instant): Run {
   return paused === run ? run : { ...paused, touchedAt: run.touchedAt };
 }
 
-function isOwn(run: Run, taskId: string): boolean {
+function holdsCopy(run: Run, taskId: string): boolean {
   return hasBegun(run) && run.tasks.some(({ id }) => id === taskId);
 }
 

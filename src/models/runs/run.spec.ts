@@ -71,7 +71,7 @@ describe('earnings', () => {
   ];
 
   it("count only the day's own stars", () => {
-    expect(['2027-01-10', '2027-01-11'].map((day) => starsOn(day, [sunday, first, second]))).toEqual([2, 5]);
+    expect([sunday, first].map((run) => starsOn(run, [sunday, first, second]))).toEqual([2, 5]);
   });
 
   it('give each run the garden that it made, even if its cheer comes late', () => {

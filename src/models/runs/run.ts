@@ -139,6 +139,7 @@ export function afterCheer(run: Run, now: Instant): Run {
 
 /** The child has been shown the run's stars and growth, so no undo takes them back. */
 export function afterShowing(run: Run): Run {
+  // A closed task that changes goes last, as its row does.
   const unseen = run.closed.filter(({ away }) => away?.seen === false);
   const closed = [
     ...run.closed.filter((task) => !unseen.includes(task)),

@@ -1,4 +1,5 @@
 import type { Instant } from '../day';
+import type { PlannedTask } from '../routines/due';
 import { changed, excusedIn, type Run } from './run';
 import { withHiddenTimerPaused } from './run-corrections';
 import { closedAs, closing, keptFor, type QueuedTask, type RunRecord } from './run-record';
@@ -8,6 +9,11 @@ import { closedAs, closing, keptFor, type QueuedTask, type RunRecord } from './r
 /** The tasks that are still to be done for the first time. */
 export function markableIn(run: Run): QueuedTask[] {
   return run.queue.filter(({ id }) => !closedAs(run, id));
+}
+
+/** A task with a grown-up is marked only after the PIN or a typed answer. */
+export function needsCheck(tasks: readonly PlannedTask[]): boolean {
+  return tasks.some(({ withGrownUp }) => withGrownUp);
 }
 
 /** Pays as a Done would. A task that the child has finished meanwhile is left as it is. */

@@ -96,7 +96,7 @@ export class CompletePage implements ChildPage, OnInit {
   });
   protected readonly starsToday = computed(() =>
     t('{count, plural, one {# star} other {# stars}} today', {
-      count: starsOn(this.key().day, this.recentRuns()),
+      count: starsOn(this.key(), this.recentRuns()),
     }),
   );
   protected readonly stars = computed(() => {

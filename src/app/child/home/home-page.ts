@@ -25,6 +25,7 @@ import {
 } from '../../../models/agenda/lead-words';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Offer } from '../../../models/agenda/offer';
+import { buddyOf } from '../../../models/children/buddy';
 import type { Child } from '../../../models/children/child';
 import { lookOf } from '../../../models/routines/task';
 import { timerLength } from '../../../models/runs/run';
@@ -97,7 +98,7 @@ export class HomePage implements ChildPage {
 
   protected readonly isOlder = computed(() => this.child().isOlder);
 
-  protected readonly buddy = computed(() => (this.isOlder() ? null : this.child().buddy));
+  protected readonly buddy = computed(() => buddyOf(this.child()));
   protected readonly title = computed(() =>
     titleOfLead(this.agenda().lead, this.isOlder(), this.agenda().now),
   );

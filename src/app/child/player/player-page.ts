@@ -22,6 +22,7 @@ import { ChildSaves } from '../../../helpers/saves/child-saves';
 import { Speech } from '../../../helpers/speech/speech';
 import { sleepOnChange, TapGuard } from '../../../helpers/taps/tap-guard';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
+import { buddyOf } from '../../../models/children/buddy';
 import type { Child } from '../../../models/children/child';
 import type { Look } from '../../../models/media/media';
 import { lookOf } from '../../../models/routines/task';
@@ -113,9 +114,7 @@ export class PlayerPage implements ChildPage {
       .join(),
   );
   /** Null in the Older look, and while it walks the time path. */
-  protected readonly buddy = computed(() =>
-    this.child().isOlder || this.agendas.walkOf(this.key()) ? null : this.child().buddy,
-  );
+  protected readonly buddy = computed(() => (this.agendas.walkOf(this.key()) ? null : buddyOf(this.child())));
   /** The gate's question is up, for a task that is done with a grown-up. */
   protected readonly askingGrownUp = linkedSignal({ source: this.place, computation: () => false });
   /** The stars that the last Done paid and what they were for, while they burst. */

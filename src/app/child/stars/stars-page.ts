@@ -8,7 +8,6 @@ import {
   untracked,
 } from '@angular/core';
 import { uniq } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { Sound } from '../../../helpers/device/sound';
 import { StoredChoices } from '../../../helpers/garden/stored-choices';
@@ -19,7 +18,7 @@ import { Speech } from '../../../helpers/speech/speech';
 import type { ChildScreen } from '../../../models/agenda/next-screen';
 import type { Child } from '../../../models/children/child';
 import { describeGrowth } from '../../../models/garden/news';
-import { unseenStarsOf } from '../../../models/runs/run-record';
+import { earningsOnceShown } from '../../../models/runs/earnings';
 import { appPhrases } from '../../../models/speech/phrase';
 import { describeStars } from '../../../models/stars';
 import { t } from '../../../models/words';
@@ -98,14 +97,15 @@ export class StarsPage implements ChildPage, OnInit {
     const { id } = this.child();
     return untracked(() => {
       const runs = this.runs.withUnseenStars(id);
-      const [before, stars] = [this.runs.shownRunsOf(id), sumBy(runs, unseenStarsOf)];
+      const before = this.runs.shownOf(id);
+      const after = earningsOnceShown(before, runs);
       return {
         runs,
-        stars,
-        total: this.runs.shownStarsOf(id) + stars,
+        stars: after.stars - before.stars,
+        total: after.stars,
         routines: uniq(runs.map((run) => this.routines.get(run))).slice(-MAX_PICTURES),
-        before,
-        after: before + runs.filter(({ growthUnseen }) => growthUnseen).length,
+        before: before.gardenRuns,
+        after: after.gardenRuns,
       };
     });
   });

@@ -25,38 +25,6 @@
     </ion-list>
   </form>
 
-  <div class="choices looks" role="radiogroup" aria-labelledby="look">
-    <span id="look">{{ t('Look') }}</span>
-    <label
-      >{{ t('Younger') }}<input type="radio" name="isOlder" [value]="false" [formControl]="controls.isOlder"
-    /></label>
-    <label
-      >{{ t('Older') }}<input type="radio" name="isOlder" [value]="true" [formControl]="controls.isOlder"
-    /></label>
-  </div>
-  <div aria-live="polite">
-    @if (controls.isOlder.value) {
-      <p class="note">{{ t('For about eight and up: no buddy, quieter colours and minutes in digits.') }}</p>
-    }
-  </div>
-  @if (controls.isOlder.value && swappable.length > 0) {
-    <ion-list inset lines="none">
-      <ion-item>
-        <ion-toggle [formControl]="controls.swapsStarters"
-          ><span class="wrapping">{{ t('Use older starter routines') }}</span></ion-toggle
-        >
-      </ion-item>
-    </ion-list>
-    <p class="note">
-      {{
-        t(
-          '{count, plural, one {Replaces the tasks of the starter routine whose tasks you have not changed.} other {Replaces the tasks of the # starter routines whose tasks you have not changed.}} Times and stars stay.',
-          { count: swappable.length }
-        )
-      }}
-    </p>
-  }
-
   <h2 class="section">{{ t('Avatar') }}</h2>
   <div class="choices avatars" role="radiogroup" [attr.aria-label]="t('Avatar')">
     @for (avatar of avatars; track avatar) {
@@ -84,7 +52,8 @@
     <app-photo-buttons [instead]="t('Or choose an animal.')" [formControl]="controls.photo" />
   </div>
 
-  @if (!controls.isOlder.value) {
+  <!-- It stays until the look is saved, or the choice below would move from under the finger. -->
+  @if (!child?.isOlder || !controls.isOlder.value) {
     <h2 class="section">{{ t('Buddy') }}</h2>
     <div class="choices buddies" role="radiogroup" [attr.aria-label]="t('Buddy')">
       @for (buddy of buddies; track buddy) {
@@ -108,7 +77,42 @@
     (changed)="controls.voiceLanguage.setValue($event)"
   />
 
-  <app-fold [inUse]="controls.nudge.value" [hasProblem]="false">
+  <app-fold [inUse]="controls.isOlder.value || controls.nudge.value" [hasProblem]="false">
+    <div class="choices looks" role="radiogroup" aria-labelledby="look">
+      <span id="look">{{ t('Look') }}</span>
+      <label
+        >{{ t('Younger')
+        }}<input type="radio" name="isOlder" [value]="false" [formControl]="controls.isOlder"
+      /></label>
+      <label
+        >{{ t('Older') }}<input type="radio" name="isOlder" [value]="true" [formControl]="controls.isOlder"
+      /></label>
+    </div>
+    <div aria-live="polite">
+      @if (controls.isOlder.value) {
+        <p class="note">
+          {{ t('For about eight and up: no buddy, quieter colours and minutes in digits.') }}
+        </p>
+      }
+    </div>
+    @if (controls.isOlder.value && swappable.length > 0) {
+      <ion-list inset lines="none">
+        <ion-item>
+          <ion-toggle [formControl]="controls.swapsStarters"
+            ><span class="wrapping">{{ t('Use older starter routines') }}</span></ion-toggle
+          >
+        </ion-item>
+      </ion-list>
+      <p class="note">
+        {{
+          t(
+            '{count, plural, one {Replaces the tasks of the starter routine whose tasks you have not changed.} other {Replaces the tasks of the # starter routines whose tasks you have not changed.}} Times and stars stay.',
+            { count: swappable.length }
+          )
+        }}
+      </p>
+    }
+
     <app-nudge-switch [control]="controls.nudge" />
   </app-fold>
 

@@ -20,7 +20,7 @@ import { RecentHistory } from '../../../helpers/insights/recent-history';
 import { Routines } from '../../../helpers/routines/routines';
 import { Runs } from '../../../helpers/runs/runs';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
-import { buddyOf } from '../../../models/children/child';
+import { buddyOf } from '../../../models/children/buddy';
 import { isDay, MINUTE, shiftDay } from '../../../models/day';
 import {
   datesOfWeek,

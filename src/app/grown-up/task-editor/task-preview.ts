@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { buddyOf, type Child } from '../../../models/children/child';
+import { buddyOf } from '../../../models/children/buddy';
+import type { Child } from '../../../models/children/child';
 import type { Tint } from '../../../models/routines/routine';
 import { lookOf, type TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';

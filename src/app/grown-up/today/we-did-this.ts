@@ -2,6 +2,7 @@ import { inject } from '@angular/core';
 import { Routines } from '../../../helpers/routines/routines';
 import type { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { WeDidThis } from '../../../helpers/today/we-did-this';
+import { needsCheck } from '../../../models/runs/we-did-this';
 import type { RoutineEntry, TaskRow } from '../../../models/today/task-rows';
 import { t } from '../../../models/words';
 import { injectGrownUpCheck } from '../grown-up-check';
@@ -20,7 +21,7 @@ export function injectWeDidThis(saving: SaveAttempt): (entry: RoutineEntry, row?
     }
     const tasks = markable.filter(({ id }) => !row || id === row.id);
     const ids = tasks.map(({ id }) => id);
-    if (tasks.some(({ withGrownUp }) => withGrownUp) && !(await check())) return;
+    if (needsCheck(tasks) && !(await check())) return;
     if ((await saving.run(marks.mark(run, ids))) && !row)
       await undoToast.offer(
         run.day < routines.todayOf(run.childId)
