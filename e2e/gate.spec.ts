@@ -237,3 +237,17 @@ for (const [interruption, interrupt] of Object.entries(INTERRUPTIONS)) {
     await app.enterGrownUpMode();
   });
 }
+
+test('a grown-up page is not left open by an app that was suspended before it could show the gate', async ({
+  app,
+  page,
+}) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.tap('Settings');
+  await app.expectHeading('Settings');
+  await app.stopClock();
+  await app.leaveUntil(at('08:30'));
+  await page.clock.resume();
+  await app.expectHeading('Morning');
+});

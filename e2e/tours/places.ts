@@ -34,7 +34,7 @@ export const childTours = {
       familyLeavingAt0810({ name: 'Kit', tasks: [{ title: 'Dress' }], runs: 101, rewards }, { name: 'Sam' }),
     );
     await app.tap('Kit', 'Start', 'Done');
-    await expect(app.text('Tap Garden to choose a new place.')).toBeVisible();
+    await expect(app.text('You can choose a new place in Garden.')).toBeVisible();
     await look('complete-filled');
   },
   'a first place': (app: App, look: Look) => firstPlace(app, look, false),

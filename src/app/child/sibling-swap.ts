@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Agendas } from '../../helpers/agenda/agendas';
 import { Children } from '../../helpers/children/children';
-
+import { FirstThens } from '../../helpers/first-then/first-thens';
 import { ChildSaves } from '../../helpers/saves/child-saves';
 import { runForHandover } from '../../models/agenda/next-screen';
 import type { Child } from '../../models/children/child';
@@ -70,6 +70,7 @@ export class SiblingSwap {
   readonly child = input.required<Child>();
   private readonly agendas = inject(Agendas);
   private readonly children = inject(Children).all;
+  private readonly firstThens = inject(FirstThens);
   private readonly saves = inject(ChildSaves);
   protected readonly navigation = inject(ChildNavigation);
 
@@ -92,7 +93,7 @@ export class SiblingSwap {
 
   protected async handTo({ id }: Child): Promise<void> {
     const offer = runForHandover(this.agendas.exactlyNow(id));
-    if (!offer) this.navigation.toHome(id);
+    if (!offer || this.firstThens.of(id)) this.navigation.toHome(id);
     else if (await this.saves.run(this.agendas.start(offer))) this.navigation.toRun(offer);
   }
 }

@@ -50,7 +50,10 @@ export class GrownUpShell implements OnInit {
     const router = inject(Router);
     const leaveFor = injectLeaveFor();
     effect(() => {
-      if (this.access.state() === 'asking') leaveFor(gateUrl(untracked(() => router.url)));
+      const state = this.access.state();
+      if (state === 'asking') leaveFor(gateUrl(untracked(() => router.url)));
+      // An app that is suspended at once can wake with the gate's own time already over.
+      else if (state === 'closed') leaveFor('/');
     });
     keepFocusInPages();
     inject(Tips).resumePending();

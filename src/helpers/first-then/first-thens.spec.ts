@@ -39,7 +39,7 @@ it('survives a restart, pays nothing, and returns the child to their step and ti
   const words = (app) => phrasesOfFirstThen(app.get(FirstThens).of(childId)).map(({ text }) => text);
   expect(words(first)).toEqual(['First: Visit the dentist', 'Then this']);
   await first.get(FirstThenEdits).finishFirst(childId);
-  const app = await launch(first.sqlite, at(`${MONDAY} 07:45`));
+  const app = await launch(first.sqlite, at(`${MONDAY} 07:20`));
   expect(words(app)).toEqual(['Now this']);
   expect(['home', 'player', 'calm', 'firstThen'].map((name) => destinationFrom(app, childId, name))).toEqual([
     'firstThen',
@@ -68,7 +68,7 @@ it('lasts through the night, and ends with the day, letting go of its photo', as
   expect(await stateAt('04:00')).toEqual(['home', []]);
 });
 
-it('gives way to Start now, and once its second picture has stood until a routine began', async () => {
+it('gives way to Start now, and once its second picture has stood into a routine’s time', async () => {
   const { app, childId } = await handedOver();
   const isShowing = () => !!app.get(FirstThens).of(childId);
   await app.today.startNow(app.today.of(childId)[0]);
@@ -76,10 +76,10 @@ it('gives way to Start now, and once its second picture has stood until a routin
   await app.edits.addStarters(childId);
   await app.get(FirstThenEdits).begin(childId, DENTIST, PHOTO);
   const showings = [];
-  for (const time of ['18:45', '19:14', '19:15']) {
+  for (const time of ['19:02', '19:31', '19:32']) {
     await app.setClock(at(`${MONDAY} ${time}`));
     showings.push(isShowing());
-    if (time === '18:45') await app.get(FirstThenEdits).finishFirst(childId);
+    if (time === '19:02') await app.get(FirstThenEdits).finishFirst(childId);
   }
   expect(showings).toEqual([true, true, false]);
 });

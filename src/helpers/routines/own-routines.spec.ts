@@ -138,6 +138,27 @@ it('one started by hand shows only while under way, pays once a day and is never
   expect([earned().stars, await figures('Using the toilet')]).toEqual([7, [0, 0, 1]]);
 });
 
+it('a second go takes changes, and a skipped task with a grown-up keeps its mark overnight', async () => {
+  const tasks = [wholeTask({ title: 'Pill', withGrownUp: true }), wholeTask({ title: 'Water' })];
+  const { app, childId, keys, to, entry } = await kitWith({
+    ...ready('Using the toilet'),
+    name: 'Meds',
+    tasks,
+  });
+  const [pill, water] = app.routines.get(keys[0]).tasks;
+  await app.today.startNow(entry('Meds'));
+  await app.runs.skipTask(entry('Meds').run, pill.id);
+  await app.runs.finishTask(entry('Meds').run, water.id);
+  await app.today.doAgain(entry('Meds'), [water]);
+  await app.edits.saveTask(keys[0], { ...water, title: 'Juice' }, water.id);
+  await app.today.useChanges(entry('Meds'));
+  expect(entry('Meds').run.queue.map(({ title }) => title)).toEqual(['Juice', 'Pill']);
+  await to('07:00', '2027-01-12');
+  expect((await app.get(Yesterdays).of(childId)).flatMap(({ misses }) => misses)).toMatchObject([
+    { title: 'Pill' },
+  ]);
+});
+
 it('Start now pauses the timer of the routine that the child is taken from', async () => {
   const { app, to, lead, entry, play } = await kitWith(ready('Homework'), ready('Using the toilet'));
   await to('16:35');

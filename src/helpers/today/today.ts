@@ -43,7 +43,7 @@ export class Today {
   }
 
   doAgain(entry: RoutineToday, tasks: readonly Task[] = entry.routine.tasks): Promise<void> {
-    return this.handOver(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
+    return this.correct(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
   }
 
   startAgain(entry: RoutineToday): Promise<void> {

@@ -13,14 +13,14 @@ export interface FirstThen {
   readonly firstDoneAt: Instant | null;
 }
 
-/** It lasts the day, unless its second picture has been left standing until a routine began. `plans` are the child's. */
+/** It lasts the day, unless its second picture has been left standing through a routine's time. `plans` are the child's. */
 export function isShowing({ day, firstDoneAt }: FirstThen, plans: readonly Plan[], now: Instant): boolean {
   if (day !== todayOf(plans, now)) return false;
   if (firstDoneAt === null || now < firstDoneAt + ATTENTION_SPAN) return true;
   return !plans
     .map((plan) => dueOn(plan, day))
     .some(
-      ({ expected, window: { start } }) =>
-        expected && start > minutesInto(day, firstDoneAt) && start <= minutesInto(day, now),
+      ({ expected, window: { start, end } }) =>
+        expected && end > minutesInto(day, firstDoneAt + ATTENTION_SPAN) && start <= minutesInto(day, now),
     );
 }

@@ -44,7 +44,7 @@ const WORDS: Record<NewsType, readonly [younger: Message, older: Message]> = {
 /** The news, and any choice of place, of which a child who follows only the big button would never learn. */
 export function describeGrowth(before: number, after: number, choices: Choices, isOlder: boolean): string {
   const news = t(WORDS[newsBetween(before, after).type][isOlder ? 1 : 0]);
-  return isPlaceToChoose(after, choices) ? `${news} ${t('Tap Garden to choose a new place.')}` : news;
+  return isPlaceToChoose(after, choices) ? `${news} ${t('You can choose a new place in Garden.')}` : news;
 }
 
 /** For a run that was done again, which grows nothing. */

@@ -14,9 +14,6 @@ export const TIME_TO_START = msg("It's time to start.");
 /** A computer that slept can wake with no word of having been away. */
 export const LATEST_CALL = 5 * MINUTE;
 
-/** A call waits this long for a child who is busy, so that it outlasts a task that they walk away from. */
-const LONGEST_WAIT = ATTENTION_SPAN + LATEST_CALL;
-
 /** A routine whose window has begun, and that its child is not in the middle of. */
 export interface Call {
   readonly child: Child;
@@ -24,12 +21,12 @@ export interface Call {
   readonly at: Instant;
 }
 
-/** The child's call, if a window has lately begun while a child screen was showing. Of two, the one that leads. */
+/** The child's call, if the window that they are in began while a child screen was showing. Of two, the one that leads. */
 export function callOf(child: Child, { offers, lead, now }: Agenda, { since }: Audience): Call | undefined {
   const calls = offers.flatMap((offer) => {
     const isWaiting = offer.state === 'open' && isInWindow(offer) && !isUnderWay(offer.run, now);
     const at = isWaiting ? startOf(offer.routine, offer.day) : null;
-    return at !== null && at > since && at <= now && now < at + LONGEST_WAIT ? { child, offer, at } : [];
+    return at !== null && at > since && at <= now ? { child, offer, at } : [];
   });
   const latest = calls.filter(({ at }) => calls.every((other) => other.at <= at));
   return latest.find(({ offer }) => offer === lead.offer) ?? latest[0];

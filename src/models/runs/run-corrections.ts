@@ -5,7 +5,7 @@ import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import { changed, pauseForBreak, resumeRun, type Run, withTaskChanged } from './run';
 import { closedAs, closing, hasBegun, newRecord, queued, type QueuedTask } from './run-record';
-import { copiesOf } from './run-tasks';
+import { copiesOf, withPlace } from './run-tasks';
 
 // What a grown-up can do to a run. Each adds or removes one fact, and none pays a star or takes one back.
 
@@ -112,7 +112,12 @@ function isRepeat(run: Run, { id, setAside }: QueuedTask): boolean {
 
 /** "Use changes today": the routine's tasks as they are now replace those still to do. */
 export function useChanges(run: Run, routine: Routine): Run {
-  const repeats = run.tasks.filter((task) => isRepeat(run, task));
+  const repeats = run.tasks
+    .filter((task) => isRepeat(run, task))
+    .map((old) => {
+      const task = routine.tasks.find(({ id }) => id === old.id);
+      return task ? withPlace(task, old, run.touchedAt > 0 && old.id === run.queue[0]?.id) : old;
+    });
   const tasks = [...repeats, ...copiesOf(routine, run)];
   // A task that goes keeps its place behind the one before it, in case that is undone.
   run.tasks.forEach((task, index) => {

@@ -61,7 +61,7 @@ export function copiesOf(routine: Routine, record: RunRecord): QueuedTask[] {
   });
 }
 
-function withPlace(task: Task, old: QueuedTask | undefined, isShown: boolean): QueuedTask {
+export function withPlace(task: Task, old: QueuedTask | undefined, isShown: boolean): QueuedTask {
   if (!old) return queued(task);
   return {
     ...old,

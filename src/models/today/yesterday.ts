@@ -7,7 +7,7 @@ import { closedAs, hasBegun } from '../runs/run-record';
 import { t } from '../words';
 import { describeProgress, type RoutineEntry, taskRows } from './task-rows';
 
-/** A task "With a grown-up" that was due, and was neither done nor let go. */
+/** A task "With a grown-up" that was due, or skipped in a routine started by hand, and was neither done nor let go. */
 export interface Miss {
   readonly routineId: string;
   readonly title: string;
@@ -37,7 +37,10 @@ export function routinesOn(day: Day, routines: readonly Routine[], past: Stretch
         ? t('Let go')
         : t('{done} of {total} done', { done: 0, total: left.length });
     const misses = left
-      .filter(({ withGrownUp }) => withGrownUp && !byHand)
+      .filter(
+        ({ id, withGrownUp }) =>
+          withGrownUp && (!byHand || run.queue.some((task) => task.id === id && task.skipped)),
+      )
       .map(({ title }) => ({ routineId: routine.routineId, title }));
     return [
       {

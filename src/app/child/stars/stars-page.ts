@@ -38,8 +38,10 @@ const MAX_PICTURES = 3;
   styles: `
     .for {
       position: absolute;
-      bottom: -2px;
+      top: 0;
+      inset-inline-start: 0;
       display: flex;
+      flex-direction: column;
       gap: 6px;
     }
 

@@ -34,6 +34,7 @@ import { PhotoButtons } from '../look/photo-buttons';
 import { PageHeader } from '../page-header';
 import { NudgeSwitch } from '../reminders/nudge-switch';
 import { SrcWhenSeen } from '../src-when-seen';
+import { UndoToast } from '../undo-toast';
 import { VoiceLanguage } from './voice-language';
 
 interface ChildForm extends ChildDetails {
@@ -69,6 +70,7 @@ export class ChildEditorPage {
   private readonly children = inject(Children);
   private readonly edits = inject(ChildEdits);
   private readonly family = inject(Family);
+  private readonly undoToast = inject(UndoToast);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly nameField = viewChild.required(IonInput);
   protected readonly t = t;
@@ -113,6 +115,7 @@ export class ChildEditorPage {
   }
 
   protected delete(id: string): void {
+    this.undoToast.endAll();
     void this.edit.finish(() => this.family.deleteChild(id), GROWN_UP_HOME);
   }
 
