@@ -5,7 +5,16 @@ import { MEDIA_ENDINGS, mediaIn, TYPED_FIELDS } from '../../models/media/media';
 import type { Query } from './sql';
 
 /** Columns that are not worth a search of all history. Any other text is searched, a new column's too. */
-const NEVER_MEDIA = [...TYPED_FIELDS, 'title_key', 'outcome', 'child_id', 'day', 'kind'];
+const NEVER_MEDIA = [
+  ...TYPED_FIELDS,
+  'title_key',
+  'outcome',
+  'away',
+  'kept_stars',
+  'child_id',
+  'day',
+  'kind',
+];
 
 /** Rows that are not searched, by table. */
 const ONLY: Readonly<Record<string, string>> = {

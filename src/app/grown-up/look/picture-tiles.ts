@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output, signal } from '@angular/core';
+import { afterPaint } from '../../../helpers/after-paint';
 import { noteError } from '../../../helpers/errors';
 import { Media } from '../../../helpers/media/media';
 import type { Picture } from '../../../models/pictures/picture';
@@ -11,6 +12,7 @@ import { SrcWhenSeen } from '../src-when-seen';
 
 /** Each photo is a file to read and decode, so the rest wait to be asked for. */
 const PHOTOS_AT_A_TIME = 8;
+const FIRST_GROUPS = 2;
 
 /** The family's photos and the built-in pictures, or those that fit a search. */
 @Component({
@@ -32,8 +34,12 @@ export class PictureTiles {
   protected readonly art = ART;
   protected readonly labelOf = labelOf;
   protected readonly descriptionOf = descriptionOf;
+  /** Those below the fold follow the first frame. */
+  private readonly groupsShown = signal(FIRST_GROUPS);
   protected readonly groups = computed(() =>
-    this.search().trim() ? findPictures(this.search()) : withUsualFirst(this.usual()),
+    this.search().trim()
+      ? findPictures(this.search())
+      : withUsualFirst(this.usual()).slice(0, this.groupsShown()),
   );
   /** Null until they are known, so that their arrival moves no picture from under a finger. */
   protected readonly photos = signal<readonly string[] | null>(null);
@@ -43,7 +49,10 @@ export class PictureTiles {
     void inject(Media)
       .photos()
       .catch(noteError)
-      .then((photos) => this.photos.set(photos ?? []));
+      .then((photos) => {
+        this.photos.set(photos ?? []);
+        afterPaint(() => this.groupsShown.set(Infinity));
+      });
   }
 
   protected showMorePhotos(): void {
