@@ -7,10 +7,19 @@ const PLACE = { database: 'jeepSqliteStore', store: 'databases', key: 'children-
 export async function storedFile(page: Page, file?: Buffer): Promise<Buffer> {
   const base64 = await page.evaluate(
     async ({ database, store, key, file }) => {
-      const opening = indexedDB.open(database);
-      opening.onupgradeneeded = () => opening.result.createObjectStore(store);
-      await new Promise((resolve) => (opening.onsuccess = resolve));
-      const transaction = opening.result.transaction(store, 'readwrite');
+      const open = (version?: number) =>
+        new Promise<IDBDatabase>((resolve) => {
+          const opening = indexedDB.open(database, version);
+          opening.onupgradeneeded = () => opening.result.createObjectStore(store);
+          opening.onsuccess = () => resolve(opening.result);
+        });
+      let opened = await open();
+      // A first launch that was left at Welcome may have made the database, and not yet its store.
+      if (!opened.objectStoreNames.contains(store)) {
+        opened.close();
+        opened = await open(opened.version + 1);
+      }
+      const transaction = opened.transaction(store, 'readwrite');
       if (file)
         transaction.objectStore(store).put(
           Uint8Array.from(atob(file), (byte) => byte.charCodeAt(0)),
@@ -18,7 +27,7 @@ export async function storedFile(page: Page, file?: Buffer): Promise<Buffer> {
         );
       const reading = transaction.objectStore(store).get(key);
       await new Promise((resolve) => (transaction.oncomplete = resolve));
-      opening.result.close();
+      opened.close();
       return file ? '' : btoa(Array.from(reading.result ?? [], (byte) => String.fromCharCode(byte)).join(''));
     },
     { ...PLACE, file: file?.toString('base64') },
