@@ -1,3 +1,4 @@
+import { PICTURES } from '../src/models/pictures/picture';
 import { type App, expect, test, THREE_TASKS } from './support/app';
 
 async function openMorning(app: App, tasks = THREE_TASKS, plan = {}) {
@@ -65,6 +66,7 @@ test('a picture fills an empty title, and every picture loads @slow', async ({ a
   await app.tap('Choose picture');
   await expect(app.button('Hairbrush')).toHaveAttribute('aria-current', 'true');
   const pictures = page.locator('app-picture-picker img');
+  await expect(pictures).toHaveCount(PICTURES.length);
   for (const row of (await pictures.all()).filter((_, index) => index % 6 === 0)) {
     await row.scrollIntoViewIfNeeded();
     await expect(row).toHaveAttribute('src');
