@@ -51,6 +51,13 @@ export function titleTextProblem(typed: string, max: number): string | null {
   });
 }
 
+export function nameTextProblem(typed: string, max: number): string | null {
+  return textProblem(typed, max, {
+    blank: t('Enter a name.'),
+    tooLong: t('This name is too long. Use at most {max} characters.', { max }),
+  });
+}
+
 export function deleteWordProblem(typed: string): string | null {
   const word = t('DELETE');
   const plain = (text: string): string => cleanText(text).normalize('NFKC').toUpperCase();

@@ -1,5 +1,5 @@
 import { refuseAny } from '../refusal';
-import { cleanText, textProblem } from '../text';
+import { cleanText, nameTextProblem } from '../text';
 import { msg, t } from '../words';
 
 export const MAX_CHILDREN = 20;
@@ -46,10 +46,7 @@ export interface Child extends ChildDetails {
 }
 
 export function nameProblem(typed: string): string | null {
-  return textProblem(typed, MAX_NAME_LENGTH, {
-    blank: t('Enter a name.'),
-    tooLong: t('This name is too long. Use at most {max} characters.', { max: MAX_NAME_LENGTH }),
-  });
+  return nameTextProblem(typed, MAX_NAME_LENGTH);
 }
 
 export function roomForChildProblem(children: readonly Child[]): string | null {

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit/math';
 import type { Look } from '../media/media';
 import { refuseAny } from '../refusal';
 import { savedTitle } from '../saved-title';
-import { sameWords, textProblem } from '../text';
+import { nameTextProblem, sameWords } from '../text';
 import { t } from '../words';
 import { MAX_ROUTINES, type Routine, type RoutineDetails, type RoutineKey } from './routine';
 import { withSchedule } from './routine-edits';
@@ -51,12 +51,7 @@ export function roomForRoutineProblem(routines: readonly Routine[]): string | nu
 
 /** Why there cannot be a routine of this name beside the `others`. */
 export function routineNameProblem(typed: string, others: readonly Routine[]): string | null {
-  const problem =
-    roomForRoutineProblem(others) ??
-    textProblem(typed, MAX_ROUTINE_NAME_LENGTH, {
-      blank: t('Enter a name.'),
-      tooLong: t('This name is too long. Use at most {max} characters.', { max: MAX_ROUTINE_NAME_LENGTH }),
-    });
+  const problem = roomForRoutineProblem(others) ?? nameTextProblem(typed, MAX_ROUTINE_NAME_LENGTH);
   const namesake = problem ? undefined : routineNamed(others, typed);
   return namesake ? t('There is already a routine called “{name}”.', { name: namesake.name }) : problem;
 }
