@@ -1,6 +1,6 @@
 import type { Day, Instant } from '../day';
 import { type Due, type PlannedTask, shapeFor } from '../routines/due';
-import { dueThen, type PlanHistory, routineThen } from '../routines/plan-history';
+import { dueThen, type PlanHistory, planThen } from '../routines/plan-history';
 import type { Routine } from '../routines/routine';
 import { type Run, runFrom } from '../runs/run';
 import { closedAs, hasBegun, newRecord, type RunRecord, sameRun } from '../runs/run-record';
@@ -31,7 +31,7 @@ export function routineDayOf(routine: Routine, day: Day, { runs, plans }: Stretc
   const key = { ...routine, day };
   const run = runFrom(
     runs.find((each) => sameRun(each, key)) ?? newRecord(key, 0),
-    shapeFor(routineThen(routine, plans, day), day),
+    shapeFor(planThen(routine, plans, day), day),
   );
   const due = dueThen(routine, plans, day);
   // From its first Done a run has its own tasks, whatever the plan says.

@@ -29,10 +29,15 @@ export interface Standing {
 /** What was due on a day as the routine stood then, or null if that is not known. */
 export function dueThen(routine: Routine, history: PlanHistory, day: Day): Due | null {
   if (history.knownFrom !== null && day < history.knownFrom) return null;
-  return dueOn(routineThen(routine, history, day), day);
+  return dueOn(planThen(routine, history, day), day);
 }
 
-/** The routine as it stood on a day. A task that has since been deleted has only what the plan kept of it. */
+/** As much of a routine as decided what was due on a day. */
+export function planThen(routine: Routine, history: PlanHistory, day: Day): Plan {
+  return { ...routine, ...pastPlanOn(routine, history, day) };
+}
+
+/** The whole routine as it stood on a day, for paying its tasks. A task that has since been deleted has only what the plan kept of it. */
 export function routineThen(routine: Routine, history: PlanHistory, day: Day): Routine {
   const plan = pastPlanOn(routine, history, day);
   if (!plan) return routine;

@@ -1,8 +1,8 @@
 import type { Day } from '../day';
 import { routineDayOf, type Stretch } from '../insights/stretch';
 import { inDayOrder } from '../routines/own-routines';
-import { routineThen } from '../routines/plan-history';
-import { isEmpty, type Routine } from '../routines/routine';
+import { planThen } from '../routines/plan-history';
+import type { Routine } from '../routines/routine';
 import { closedAs, hasBegun } from '../runs/run-record';
 import { t } from '../words';
 import { describeProgress, type RoutineEntry, taskRows } from './task-rows';
@@ -21,7 +21,7 @@ export interface RoutineYesterday extends RoutineEntry {
 export function routinesOn(day: Day, routines: readonly Routine[], past: Stretch): RoutineYesterday[] {
   return inDayOrder(routines).flatMap((routine): RoutineYesterday[] => {
     const { run, due, left } = routineDayOf(routine, day, past);
-    const then = routineThen(routine, past.plans, day);
+    const then = planThen(routine, past.plans, day);
     const { byHand, enabled } = then.schedule;
     if (!due?.expected && !hasBegun(run)) {
       const quiet = { routine, run, tasks: [], misses: [], markable: [] };
@@ -29,7 +29,7 @@ export function routinesOn(day: Day, routines: readonly Routine[], past: Stretch
         return enabled && left.length > 0 && !routine.deleted
           ? [{ ...quiet, summary: t('Only when I start it'), markable: left }]
           : [];
-      return run.shape.isOff && !isEmpty(then) ? [{ ...quiet, summary: t('Day off') }] : [];
+      return run.shape.isOff && then.tasks.length > 0 ? [{ ...quiet, summary: t('Day off') }] : [];
     }
     const summary = hasBegun(run)
       ? describeProgress({ ...run, queue: run.queue.filter(({ id }) => !closedAs(run, id)) })
