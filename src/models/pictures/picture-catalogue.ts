@@ -1,8 +1,9 @@
 import { once } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
-import { type Message, msg, t } from '../words';
+import { type Message, t } from '../words';
 import { type Picture, PICTURE_TITLES } from './picture';
 import { PICTURE_LIST } from './picture-list';
+import { FILLERS } from './search-grammar';
 import { likeness, withForms, type Word, wordsOf } from './word-match';
 
 export interface PictureGroup {
@@ -22,10 +23,7 @@ interface Entry {
 /** How much a word counts, by where the picture has it. */
 const WEIGHTS = { label: 3, otherWords: 2.2, title: 2 };
 
-/** Words that find no picture beside a more telling one. They only settle a close call: "shoes off", "shoes on". */
-const FILLERS = msg(
-  'a an and or the my your his her their some to on off in into out up down of for with at before after put go get have do take say use see time turn wear bring find give keep',
-);
+/** Fillers only settle a close call: "shoes off", "shoes on". */
 const FILLER_SHARE = 0.1;
 
 function phraseOf(text: string): string {

@@ -8,7 +8,10 @@ export const DEFAULT_REWARD_PICTURE: Picture = 'present';
 /** A nappy is nobody's reward. Each of these rules out its whole group. */
 const NO_TREATS: readonly Picture[] = ['toilet', 'shirt', 'medicine'];
 
-/** Words of a reward's title that would find a picture by accident. */
+/**
+ * For translators: do not translate. List the little words of a reward's title that would find a picture by
+ * accident: articles, prepositions, and your words for "day", "time", "choose", "extra", "new" and "big".
+ */
 const FILLERS = msg('a an the to with up out day time choose pick extra more new big');
 
 /** The picture that fits a reward's title, or the default where none does. */

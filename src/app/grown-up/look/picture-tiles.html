@@ -34,6 +34,6 @@
 }
 <p class="note" role="status">
   @if (groups().length === 0) {
-    {{ t('No picture matches. Try another English word, or take a photo.') }}
+    {{ t('No picture matches. Try another word, or take a photo.') }}
   }
 </p>

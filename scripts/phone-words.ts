@@ -1,0 +1,17 @@
+import { msg } from '../src/models/words';
+
+/** What iOS shows when it asks for each permission. Android writes its own prompts. */
+export const PERMISSION_TEXTS = {
+  NSCameraUsageDescription: msg(
+    'Take a photo for a task, a reward or your child’s picture. It stays on this device.',
+  ),
+  NSMicrophoneUsageDescription: msg(
+    'Record your own voice for a task or a step. The recording stays on this device.',
+  ),
+  NSPhotoLibraryAddUsageDescription: msg(
+    'Photos that you take here are kept in the app, and are not added to your library.',
+  ),
+  NSPhotoLibraryUsageDescription: msg(
+    'Choose a photo for a task, a reward or your child’s picture. It stays on this device.',
+  ),
+};
