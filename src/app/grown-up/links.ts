@@ -35,6 +35,14 @@ export function routineNameUrl({ childId, routineId }: RoutineKey): string {
   return `${ROUTINES_URL}/${childId}/name/${routineId}`;
 }
 
+export function sendRoutineUrl({ childId, routineId }: RoutineKey): string {
+  return `${ROUTINES_URL}/${childId}/send/${routineId}`;
+}
+
+export function addFromFileUrl(childId: string): string {
+  return `${ROUTINES_URL}/${childId}/file`;
+}
+
 export function firstThenUrl(childId: string): string {
   return `${GROWN_UP_HOME}/first-then/${childId}`;
 }
