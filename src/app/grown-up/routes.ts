@@ -18,6 +18,7 @@ import { afterBannerIsGone } from './online/ad-slot';
 import { PinPage } from './pin/pin-page';
 import { rewardRoutes } from './rewards/routes';
 import { RoutineEditorPage } from './routine-editor/routine-editor-page';
+import type { AddFromFilePage } from './routine-file/add-from-file-page';
 import { AddRoutinePage } from './routines/add-routine-page';
 import { RoutineNamePage } from './routines/routine-name-page';
 import { RoutinesPage } from './routines/routines-page';
@@ -82,6 +83,21 @@ export const grownUpRoutes: Routes = [
         title: () => t('Name and picture'),
         ...editor,
         component: RoutineNamePage,
+      },
+      {
+        path: 'routines/:childId/send/:routineId',
+        title: () => t('Send this routine'),
+        canActivate: [namesWhatExists],
+        loadComponent: () =>
+          import('./routine-file/send-routine-page').then((module) => module.SendRoutinePage),
+      },
+      {
+        path: 'routines/:childId/file',
+        title: () => t('Add from file'),
+        canActivate: [namesWhatExists],
+        canDeactivate: [(page: AddFromFilePage) => page.mayLeave()],
+        loadComponent: () =>
+          import('./routine-file/add-from-file-page').then((module) => module.AddFromFilePage),
       },
       {
         path: 'first-then/:childId',

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { refusal } from '../../models/backup/backup';
+import { nothingReadable } from '../../models/backup/backup';
 import { TABLES } from '../../models/backup/backup-rows';
 import { BackupSieve } from '../../models/backup/backup-sieve';
 import type { Losses } from '../../models/backup/losses';
@@ -10,6 +10,7 @@ import type { Query } from '../database/sql';
 import { countRows, readPages } from '../database/table-pages';
 import { Files } from '../device/files';
 import { noteError } from '../errors';
+import { readWhole } from '../media/read-whole';
 import type { BackupWriter } from './backup-writer';
 import { counting, type OnProgress } from './progress';
 
@@ -31,11 +32,11 @@ export class BackupContents {
         return { ...(await writeRows(query, writer, count)), count };
       })
       .catch((error: unknown) => {
-        throw isDamage(error) ? refusal('nothingReadable') : error;
+        throw isDamage(error) ? nothingReadable() : error;
       });
     const missingMedia = [];
     for (const name of sieve.mediaNames) {
-      const content = await this.readWhole(name);
+      const content = await readWhole(this.files, name);
       if (content) await writer.addMedia(name, content);
       else missingMedia.push(name);
       count(ROWS_PER_FILE);
@@ -45,17 +46,6 @@ export class BackupContents {
     onProgress(1);
     return { unread, missingMedia, foundDamage: !sound || unread.length > 0 };
   }
-
-  /** A browser can still list a file whose bytes it has lost. */
-  private async readWhole(name: string): Promise<Uint8Array<ArrayBuffer> | null> {
-    try {
-      const bytes = new Uint8Array(await (await this.files.read(name)).arrayBuffer());
-      return bytes.length > 0 ? bytes : null;
-    } catch (error) {
-      noteError(error);
-      return null;
-    }
-  }
 }
 
 async function writeRows(
@@ -64,7 +54,7 @@ async function writeRows(
   count: (rows: number) => void,
 ): Promise<{ sieve: BackupSieve; sound: boolean }> {
   const [header] = await query<{ user_version: number }>('PRAGMA user_version;');
-  if (!header || header.user_version < 1) throw refusal('nothingReadable');
+  if (!header || header.user_version < 1) throw nothingReadable();
   const sieve = new BackupSieve(header.user_version, writer.createdAt);
   const sound = await isSound(query);
   for (const table of sieve.tables) {
@@ -76,7 +66,7 @@ async function writeRows(
       count(rows.length);
     }
     // The children are the first table.
-    if (!sieve.hasChildren) throw refusal('nothingReadable');
+    if (!sieve.hasChildren) throw nothingReadable();
   }
   return { sieve, sound };
 }

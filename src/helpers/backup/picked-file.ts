@@ -1,5 +1,4 @@
-import { refusal } from '../../models/backup/backup';
-import { MAX_ZIP_BYTES } from './zip-reader';
+import { refusal } from '../../models/backup/zip-kind';
 
 const PIECE_BYTES = 4 * 1024 ** 2;
 
@@ -11,7 +10,7 @@ export async function heldCopyOf(file: Blob): Promise<Blob> {
   // Apple's picker hands over a copy already, and WebKit would keep a second one wholly in memory.
   if ((globalThis.navigator as Navigator | undefined)?.userAgent.match(/^(?!.*Chrome).*AppleWebKit/))
     return file;
-  if (file.size > MAX_ZIP_BYTES) throw refusal('tooLarge');
+
   const pieces: Blob[] = [];
   let waiting: Uint8Array<ArrayBuffer>[] = [];
   let waitingBytes = 0;

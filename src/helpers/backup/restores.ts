@@ -1,7 +1,8 @@
 import { inject, Injectable } from '@angular/core';
-import { damaged, OLDEST_FORMAT } from '../../models/backup/backup';
+import { OLDEST_FORMAT } from '../../models/backup/backup';
 import { BackupAudit, type ChildSummary } from '../../models/backup/backup-audit';
 import type { Losses } from '../../models/backup/losses';
+import { damaged } from '../../models/backup/zip-kind';
 import type { Instant } from '../../models/day';
 import { t } from '../../models/words';
 import { Children } from '../children/children';
@@ -19,7 +20,6 @@ import { Runs } from '../runs/runs';
 import { Settings } from '../settings/settings';
 import { BackupReader } from './backup-reader';
 import { Backups } from './backups';
-import { heldCopyOf } from './picked-file';
 import { counting, type OnProgress } from './progress';
 import { sha256 } from './sha256';
 
@@ -60,7 +60,7 @@ export class Restores {
 
   /** Reads all of the file and changes nothing. */
   async check(file: Blob, onProgress: OnProgress): Promise<CheckedBackup> {
-    const reader = await BackupReader.open(await heldCopyOf(file));
+    const reader = await BackupReader.open(file);
     const { createdAt, format, unread = [] } = reader.manifest;
     const audit = new BackupAudit(createdAt, format === OLDEST_FORMAT);
     const count = counting(reader.fileCount, onProgress);

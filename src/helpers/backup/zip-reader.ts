@@ -1,5 +1,7 @@
 import { Inflate } from 'fflate';
-import { damaged, isOverLimit, MAX_BACKUP_BYTES, MAX_FILE_BYTES, refusal } from '../../models/backup/backup';
+import { BACKUP } from '../../models/backup/backup';
+import { damaged, refusal, refuseOverLimit, type ZipKind } from '../../models/backup/zip-kind';
+import { Refusal } from '../../models/refusal';
 import { t } from '../../models/words';
 
 // fflate reads a zip either whole in memory, or as a stream that it searches for signatures, which a photo
@@ -13,8 +15,6 @@ const STORED = 0;
 const DEFLATED = 8;
 /** Deflate unpacks to at most about a thousand times its size. */
 const PIECE_BYTES = 16 * 1024;
-/** Headers, and what macOS adds beside each file. */
-export const MAX_ZIP_BYTES = MAX_BACKUP_BYTES + 64 * 1024 ** 2;
 
 export interface ZipEntry {
   readonly path: string;
@@ -25,9 +25,10 @@ export interface ZipEntry {
   readonly encrypted: boolean;
 }
 
-export async function listZip(zip: Blob): Promise<ZipEntry[]> {
-  const [offset, size] = await findDirectory(zip);
-  if (zip.size > MAX_ZIP_BYTES || size > MAX_FILE_BYTES) throw refusal('tooLarge');
+export async function listZip(kind: ZipKind, zip: Blob): Promise<ZipEntry[]> {
+  const [offset, size] = await findDirectory(kind, zip);
+  // Even a backup is listed, so that one chosen in the wrong place is known for what it is.
+  if (size > BACKUP.maxFileBytes) throw new Refusal(kind.tooLarge());
   const directory = await viewOf(zip, offset, size);
   try {
     return [...entriesIn(directory)];
@@ -36,9 +37,9 @@ export async function listZip(zip: Blob): Promise<ZipEntry[]> {
   }
 }
 
-export async function unzip(zip: Blob, entry: ZipEntry): Promise<Uint8Array<ArrayBuffer>> {
+export async function unzip(kind: ZipKind, zip: Blob, entry: ZipEntry): Promise<Uint8Array<ArrayBuffer>> {
   if (entry.encrypted || ![STORED, DEFLATED].includes(entry.method)) throw refusal('locked');
-  if (isOverLimit([entry.size, entry.packedSize])) throw refusal('tooLarge');
+  refuseOverLimit(kind, [entry.size, entry.packedSize]);
   const header = await viewOf(zip, entry.offset, 30);
   if (header.getUint32(0, true) !== SIGNATURES.local) throw damaged(t('a file is not where the zip says'));
   const start = entry.offset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
@@ -63,7 +64,7 @@ function inflate(packed: Uint8Array, size: number): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-async function findDirectory(zip: Blob): Promise<[offset: number, size: number]> {
+async function findDirectory(kind: ZipKind, zip: Blob): Promise<[offset: number, size: number]> {
   const length = Math.min(zip.size, END_BYTES + MAX_COMMENT_BYTES);
   const tail = await viewOf(zip, zip.size - length, length);
   for (let at = length - END_BYTES; at >= 0; at--) {
@@ -74,7 +75,7 @@ async function findDirectory(zip: Blob): Promise<[offset: number, size: number]>
     return [uint64(end64, 48), uint64(end64, 40)];
   }
   const startsAsZip = zip.size >= 4 && (await viewOf(zip, 0, 4)).getUint32(0, true) === SIGNATURES.local;
-  throw refusal(startsAsZip || zip.size === 0 ? 'cutShort' : 'notABackup');
+  throw startsAsZip || zip.size === 0 ? refusal('cutShort') : new Refusal(kind.wrongFile());
 }
 
 function* entriesIn(directory: DataView<ArrayBuffer>): Generator<ZipEntry> {

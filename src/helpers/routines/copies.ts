@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import {
+  type Copy,
   type CopyMode,
   counterpartIn,
   withoutCopy,
@@ -31,32 +32,40 @@ export class Copies {
 
   /** Copies a task, as its editor shows it, into a sibling's routine. Settles with the undo. */
   copyTask(from: RoutineKey, task: TaskDetails, childId: string): Promise<Undo> {
-    return this.copy(from, childId, (target) => withTaskCopy(target, checkedTask('', task, newId), newId));
+    return this.toSibling(from, childId, (target) =>
+      withTaskCopy(target, checkedTask('', task, newId), newId),
+    );
   }
 
   /** The same for all of a routine's tasks. */
   copyRoutine(from: RoutineKey, childId: string, mode: CopyMode): Promise<Undo> {
-    return this.copy(from, childId, (target, source) => withRoutineCopy(target, source, mode, newId));
+    return this.toSibling(from, childId, (target, source) => withRoutineCopy(target, source, mode, newId));
   }
 
-  private async copy(
+  private toSibling(
     from: RoutineKey,
     childId: string,
     withCopy: (target: Routine, source: Routine) => Routine,
   ): Promise<Undo> {
+    return this.store(childId, (theirs) => {
+      const source = this.routines.get(from);
+      const before =
+        counterpartIn(theirs, source) ??
+        addedRoutine({ childId, routineId: newId() }, { ...source, tasks: [] }, theirs, newId);
+      return { before, after: withCopy(before, source) };
+    });
+  }
+
+  /** Stores the copy that `plan` makes of the child's routines when its turn comes. Settles with the undo. */
+  async store(childId: string, plan: (theirs: readonly Routine[]) => Copy): Promise<Undo> {
     const day = this.routines.todayOf(childId);
     let isNew = false;
     let before: Routine;
     let after: Routine;
     let runBefore: Run | undefined;
     await this.edits.editAll(() => {
-      const source = this.routines.get(from);
-      const theirs = this.routines.of(childId);
-      const target = counterpartIn(theirs, source);
-      isNew = !target;
-      before =
-        target ?? addedRoutine({ childId, routineId: newId() }, { ...source, tasks: [] }, theirs, newId);
-      after = withCopy(before, source);
+      ({ before, after } = plan(this.routines.of(childId)));
+      isNew = !this.routines.find(before);
       runBefore = this.runs.find({ ...before, day });
       return [after];
     });

@@ -9,7 +9,7 @@ import { MAX_REWARDS } from '../rewards/reward';
 import { MAX_ROUTINES, MAX_TASKS } from '../routines/routine';
 import { isStandardId, STANDARD_IDS } from '../routines/standard-routines';
 import { type Message, msg, t } from '../words';
-import { damaged } from './backup';
+import { damaged } from './zip-kind';
 import { type RowOf, ROWS, type Table } from './backup-rows';
 import { type Part, partOf } from './losses';
 

@@ -75,31 +75,38 @@ const validTimes = v.pipe(
 );
 const otherTimes = v.intersect([validTimes, v.object({ weekdays })]);
 
-const steps = v.pipe(
-  v.array(
-    v.object({
-      id,
-      text: text(stepProblem),
-      textKey: titleKey,
-      picture: v.nullable(picture),
-      photo,
-      voice: v.nullable(recording),
-    }),
-  ),
-  v.maxLength(MAX_STEPS),
-);
-const queuedTask = v.object({
-  id,
+// A routine file shares these three. They leave out ids, and what is one child's or one family's own.
+export const STEP_FIELDS = {
+  text: text(stepProblem),
+  textKey: titleKey,
+  picture: v.nullable(picture),
+  photo,
+  voice: v.nullable(recording),
+};
+export const TASK_FIELDS = {
   title,
   titleKey,
   picture,
   photo,
   voice: v.nullable(recording),
-  steps,
   timerSeconds,
   stars,
   weekdays,
   withGrownUp: v.boolean(),
+};
+export const SCHEDULE_FIELDS = {
+  ...times,
+  weekdays,
+  otherTimes: v.nullable(otherTimes),
+  showTimeLeft: v.boolean(),
+  byHand: v.boolean(),
+};
+
+const steps = v.pipe(v.array(v.object({ id, ...STEP_FIELDS })), v.maxLength(MAX_STEPS));
+const queuedTask = v.object({
+  id,
+  ...TASK_FIELDS,
+  steps,
   known: v.boolean(),
   step: v.pipe(count, v.maxValue(MAX_STEPS)),
   timer: v.variant('state', [
@@ -118,15 +125,7 @@ const queuedTask = v.object({
 const plan = v.object({
   closes: v.optional(count),
   schedule: v.pipe(
-    v.object({
-      ...times,
-      enabled: v.boolean(),
-      weekdays,
-      otherTimes: v.nullable(otherTimes),
-      showTimeLeft: v.boolean(),
-      byHand: v.boolean(),
-      remind: v.boolean(),
-    }),
+    v.object({ ...SCHEDULE_FIELDS, enabled: v.boolean(), remind: v.boolean() }),
     v.check(
       (value) => scheduleProblem(value) === null,
       () => t('This is not a schedule.'),

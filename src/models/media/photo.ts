@@ -75,6 +75,12 @@ export function wholePictureIn(name: string): Size | null {
   return width && height ? { width: Number(width), height: Number(height) } : null;
 }
 
+/** What a copy of the stored photo `name` keeps in its own name. */
+export function markIn(name: string): string {
+  const inner = wholePictureIn(name);
+  return inner ? markOf(storedSize(inner)) : '';
+}
+
 export function photoSizeProblem(bytes: number): string | null {
   if (bytes === 0) return t('This file is empty. Choose another photo.');
   return bytes <= MAX_PHOTO_MEGABYTES * 1024 * 1024

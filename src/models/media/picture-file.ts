@@ -34,6 +34,12 @@ export function pictureFileOf(bytes: Uint8Array): PictureFile {
   }
 }
 
+/** Whether the bytes are a whole JPEG of a size that the app stores. */
+export function isStoredPhoto(bytes: Uint8Array): boolean {
+  const { format, pixels } = pictureFileOf(bytes);
+  return format === 'jpg' && pixels > 0 && pixels <= MAX_PHOTO_SIDE ** 2 && !!IS_COMPLETE[format]?.(bytes);
+}
+
 /** A small file can hold a picture that takes gigabytes to decode. */
 export function pixelsProblem({ pixels }: PictureFile): string | null {
   return pixels > MAX_PHOTO_MEGAPIXELS * 1e6

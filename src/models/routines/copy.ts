@@ -3,19 +3,28 @@ import { refuseAny } from '../refusal';
 import { sameWords } from '../text';
 import { t } from '../words';
 import { routineNamed } from './own-routines';
-import { isEmpty, MAX_TASKS, type Routine } from './routine';
+import { MAX_TASKS, type Routine } from './routine';
 import { withTask } from './routine-edits';
 import type { Schedule, Times } from './schedule';
 import { isOwn } from './standard-routines';
 import type { Step, Task } from './task';
 
-// Copying to a sibling. Copies share media files, which never change. A copy that takes the place of a
+// Copying to a sibling, or from a file. Copies share media files, which never change. A copy that takes the place of a
 // task or step with the same words keeps its id, and with it the sibling's place and history.
 
 export type CopyMode = 'add' | 'replace';
 
+/** A routine without a copy, and with it. One that the copy brings into being is empty `before`. */
+export interface Copy {
+  readonly before: Routine;
+  readonly after: Routine;
+}
+
 /** The sibling's routine that a copy goes into. One of the family's own is known by its name, and may not be there yet. */
-export function counterpartIn(routines: readonly Routine[], source: Routine): Routine | undefined {
+export function counterpartIn(
+  routines: readonly Routine[],
+  source: Pick<Routine, 'routineId' | 'name'>,
+): Routine | undefined {
   return isOwn(source)
     ? routineNamed(routines, source.name)
     : routines.find(({ routineId }) => routineId === source.routineId);
@@ -36,13 +45,13 @@ export function withTaskCopy(target: Routine, task: Task, newId: () => string): 
 /** `target` with all of `source`'s tasks. They bring their days and times, unless they join other tasks. */
 export function withRoutineCopy(
   target: Routine,
-  source: Routine,
+  source: Pick<Routine, 'schedule' | 'tasks'>,
   mode: CopyMode,
   newId: () => string,
 ): Routine {
   const kept = mode === 'add' ? target.tasks : [];
   refuseAny(
-    isEmpty(source) ? t('There is nothing to copy.') : null,
+    source.tasks.length === 0 ? t('There is nothing to copy.') : null,
     roomForCopiesProblem(kept.length, source.tasks.length),
   );
   const unclaimed = mode === 'replace' ? [...target.tasks] : [];
@@ -81,6 +90,27 @@ export function withoutCopy(current: Routine, before: Routine, after: Routine): 
       : t('Not undone: a routine holds up to {max} tasks.', { max: MAX_TASKS }),
   );
   return { ...current, tasks, schedule: revertedSchedule(current.schedule, before.schedule, after.schedule) };
+}
+
+/** What a routine holds before a copy. */
+export function describeTarget(routine: string, count: number, canReplace: boolean): string {
+  return canReplace
+    ? t(
+        '{routine} has {count, plural, one {# task, which Replace removes} other {# tasks, which Replace removes}}',
+        { routine, count },
+      )
+    : t('{routine} has {count, plural, =0 {no tasks yet} one {# task} other {# tasks}}', { routine, count });
+}
+
+/** `going` is how many of the child's tasks made way. */
+export function describeCopy(name: string, routine: string, going: number): string {
+  return going === 0
+    ? t('Copied to {name}’s {routine}.', { name, routine })
+    : t('Copied to {name}’s {routine}. {going, plural, one {# task was} other {# tasks were}} replaced.', {
+        name,
+        routine,
+        going,
+      });
 }
 
 /** What one child knows says nothing of another. */

@@ -91,13 +91,19 @@ export function addedRoutine(
 
 /** A copy for the same child, with the first name like "Homework 2" that is free, or none if that is too long. */
 export function copyToName(
-  { name, picture, photo, schedule, tasks }: Routine,
+  { name, picture, photo, schedule, tasks }: NewRoutine,
   routines: readonly Routine[],
 ): NewRoutine {
   const free = range(2, MAX_ROUTINES + 2)
     .map((number) => `${name} ${number}`)
     .find((each) => routineNameProblem(each, routines) === null);
   return { name: free ?? '', nameKey: null, picture, photo, schedule, tasks };
+}
+
+export function describeAdded({ name, schedule }: NewRoutine): string {
+  return schedule.byHand
+    ? t('{name} was added. Start it from Today.', { name })
+    : t('{name} was added.', { name });
 }
 
 /** All that history needs of a routine. It is never offered, and holds no file. */

@@ -35,7 +35,7 @@ export function isStandardId(routineId: unknown): routineId is StandardId {
 }
 
 /** One that the family added. */
-export function isOwn({ routineId }: RoutineKey): boolean {
+export function isOwn({ routineId }: Pick<RoutineKey, 'routineId'>): boolean {
   return !isStandardId(routineId);
 }
 

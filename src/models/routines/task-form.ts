@@ -79,7 +79,7 @@ export function unusedDaysNote(weekdays: number, routineWeekdays: number): strin
 }
 
 export function describeTask(
-  { stars, steps, timerSeconds, weekdays, withGrownUp, known }: Task,
+  { stars, steps, timerSeconds, weekdays, withGrownUp, known }: TaskDetails,
   routineWeekdays: number = EVERY_DAY,
 ): string {
   return [

@@ -15,23 +15,8 @@
             <small [id]="idPrefix() + child.id">
               @if (target.namesake; as namesake) {
                 {{ t('{routine} already has “{title}”', { routine: name(), title: namesake.title }) }}
-              } @else if (hasChoice) {
-                {{
-                  t(
-                    '{routine} has {count, plural, one {# task, which Replace removes} other {# tasks, which Replace removes}}',
-                    {
-                      routine: name(),
-                      count: target.count,
-                    }
-                  )
-                }}
               } @else {
-                {{
-                  t('{routine} has {count, plural, =0 {no tasks yet} one {# task} other {# tasks}}', {
-                    routine: name(),
-                    count: target.count,
-                  })
-                }}
+                {{ describeTarget(name(), target.count, hasChoice) }}
               }
             </small>
           </p>

@@ -13,7 +13,13 @@ import { Copies } from '../../../helpers/routines/copies';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import type { Child } from '../../../models/children/child';
-import { type CopyMode, counterpartIn, namesakeIn } from '../../../models/routines/copy';
+import {
+  type CopyMode,
+  counterpartIn,
+  describeCopy,
+  describeTarget,
+  namesakeIn,
+} from '../../../models/routines/copy';
 import { isEmpty, type RoutineKey } from '../../../models/routines/routine';
 import type { TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';
@@ -47,6 +53,7 @@ export class CopyButton {
   private readonly undoToast = inject(UndoToast);
 
   protected readonly t = t;
+  protected readonly describeTarget = describeTarget;
   protected readonly open = signal(false);
   /** The Routine Editor stays in the page behind the Task Editor, and both have this list. */
   protected readonly idPrefix = computed(() => (this.task() ? 'copy-task-' : 'copy-routine-'));
@@ -84,14 +91,6 @@ export class CopyButton {
     if (!copied) return;
     this.open.set(false);
     this.opener()?.nativeElement.focus({ preventScroll: true });
-    const copy = { name: child.name, routine: this.name() };
-    const message =
-      going === 0
-        ? t('Copied to {name}’s {routine}.', copy)
-        : t(
-            'Copied to {name}’s {routine}. {going, plural, one {# task was} other {# tasks were}} replaced.',
-            { ...copy, going },
-          );
-    await this.undoToast.offer(message, await copying);
+    await this.undoToast.offer(describeCopy(child.name, this.name(), going), await copying);
   }
 }

@@ -28,6 +28,12 @@
         </button>
       }
     </div>
+    <div class="rows">
+      <button type="button" [appOpens]="fileUrl">
+        <span>{{ t('Add from file') }}</span
+        ><app-icon name="onward" />
+      </button>
+    </div>
     <h2 class="section">{{ t('Or make your own') }}</h2>
   }
   <app-name-and-picture [controls]="edit.form.controls">

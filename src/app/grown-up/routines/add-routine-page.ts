@@ -10,6 +10,7 @@ import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import {
   BLANK_ROUTINE,
   copyToName,
+  describeAdded,
   type NewRoutine,
   routineNamed,
 } from '../../../models/routines/own-routines';
@@ -21,7 +22,8 @@ import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
-import { ROUTINES_URL, routineUrl } from '../links';
+import { addFromFileUrl, ROUTINES_URL, routineUrl } from '../links';
+import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { UndoToast } from '../undo-toast';
 import { NameAndPicture, nameAndPictureControls } from './name-and-picture';
@@ -32,7 +34,7 @@ type Typed = Omit<NewRoutine, 'tasks'>;
 
 @Component({
   selector: 'app-add-routine-page',
-  imports: [IonButton, IonContent, Icon, NameAndPicture, PageHeader, RoutineRow, WhenFields],
+  imports: [IonButton, IonContent, Icon, NameAndPicture, Opens, PageHeader, RoutineRow, WhenFields],
   providers: [EDIT],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './add-routine-page.html',
@@ -53,6 +55,7 @@ export class AddRoutinePage {
   protected readonly ready = this.source ? [] : readyRoutines(this.child?.isOlder ?? false);
   protected readonly adding = new TapGuardedSave();
   protected readonly backUrl = this.source ? routineUrl(this.source) : ROUTINES_URL;
+  protected readonly fileUrl = addFromFileUrl(this.key.childId);
   private readonly blank = this.source ? copyToName(this.source, this.others()) : BLANK_ROUTINE;
 
   readonly edit: Edit<Typed, FormOf<Typed>> = new Edit<Typed, FormOf<Typed>>(
@@ -74,10 +77,7 @@ export class AddRoutinePage {
     const adding = this.own.add(this.key.childId, routine);
     if (!(await this.adding.run(adding))) return;
     const key = await adding;
-    const message = routine.schedule.byHand
-      ? t('{name} was added. Start it from Today.', routine)
-      : t('{name} was added.', routine);
-    void this.undoToast.offer(message, () => this.own.delete(key));
+    void this.undoToast.offer(describeAdded(routine), () => this.own.delete(key));
     if (!this.edit.hasUnsaved()) await this.edit.leaveFor(ROUTINES_URL);
   }
 

@@ -8,7 +8,7 @@ import { inDayOrder, roomForRoutineProblem } from '../../../models/routines/own-
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { GROWN_UP_HOME } from '../../links';
-import { newRoutineUrl, routineUrl } from '../links';
+import { addFromFileUrl, newRoutineUrl, routineUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { RoutineRow } from './routine-row';
@@ -38,6 +38,12 @@ import { RoutineRow } from './routine-row';
           <ion-button expand="block" fill="clear" (click)="addRoutine(child.id)"
             ><app-icon name="plus" />{{ t('Add routine') }}</ion-button
           >
+          @if (refused() === child.id) {
+            <!-- A file's tasks can still go into one of the twelve. -->
+            <ion-button expand="block" fill="clear" [appOpens]="addFromFileUrl(child.id)">{{
+              t('Add from file')
+            }}</ion-button>
+          }
         </section>
       }
     </ion-content>
@@ -53,6 +59,7 @@ export class RoutinesPage {
   protected readonly homeUrl = GROWN_UP_HOME;
 
   protected readonly routineUrl = routineUrl;
+  protected readonly addFromFileUrl = addFromFileUrl;
   protected readonly inDayOrder = inDayOrder;
   protected readonly roomForRoutineProblem = roomForRoutineProblem;
 

@@ -1,0 +1,70 @@
+@let busy = fromFile.checking.busy() || fromFile.adding.busy();
+<app-page-header
+  [heading]="t('Add from file')"
+  [about]="child()?.name"
+  [backTo]="routinesUrl"
+  [problem]="fromFile.checking.cause() ?? fromFile.adding.problem()"
+/>
+
+<ion-content>
+  @if (fromFile.file(); as file) {
+    @let into = target();
+    @let count = into?.tasks?.length ?? 0;
+    <app-file-preview [file]="file" />
+    <fieldset [disabled]="busy">
+      <legend>
+        <h2 class="section">{{ t('Where it goes') }}</h2>
+      </legend>
+      <app-child-tabs [(chosen)]="child" />
+      <select #choice [attr.aria-label]="t('Routine')" (change)="targetId.set(choice.value)">
+        <option value="" [selected]="!into" [disabled]="noRoom() !== null">
+          {{ noRoom() ? t('Choose a routine') : t('New routine: {name}', { name: asNew()?.name ?? '' }) }}
+        </option>
+        @for (routine of theirs(); track routine.routineId) {
+          <option [value]="routine.routineId" [selected]="routine === into">{{ routine.name }}</option>
+        }
+      </select>
+    </fieldset>
+    <div id="what-adding-does" aria-live="polite">
+      @if (into) {
+        <p class="note">{{ describeTarget(into.name, count, count > 0) }}</p>
+        @if (isCounterpart(into, file.routine)) {
+          <p class="note">{{ t('It takes the file’s days and times, unless you add to other tasks.') }}</p>
+        }
+      } @else if (noRoom(); as noRoom) {
+        <p class="note">{{ noRoom }}</p>
+      }
+    </div>
+    <ion-button expand="block" [disabled]="busy || (!into && noRoom() !== null)" (click)="add('add')">{{
+      t('Add')
+    }}</ion-button>
+    @if (count > 0) {
+      <ion-button expand="block" fill="outline" [disabled]="busy" (click)="add('replace')">{{
+        t('Replace')
+      }}</ion-button>
+    }
+    <app-job-progress [label]="t('Adding')" [job]="fromFile.adding" />
+    <ion-button expand="block" fill="clear" [disabled]="busy" (click)="choose()">{{
+      t('Choose another file')
+    }}</ion-button>
+  } @else {
+    @if (fromFile.outcome(); as outcome) {
+      <div class="card">
+        <p role="status">
+          <strong>{{ outcome }}</strong>
+        </p>
+      </div>
+    }
+    <div class="card">
+      <p>
+        {{
+          t(
+            'Choose the zip file that “Send this routine” made. You will see what it holds before anything is added.'
+          )
+        }}
+      </p>
+    </div>
+    <ion-button expand="block" [disabled]="busy" (click)="choose()">{{ t('Choose file') }}</ion-button>
+    <app-job-progress [label]="t('Checking the file')" [job]="fromFile.checking" />
+  }
+</ion-content>

@@ -1,0 +1,100 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  inject,
+  linkedSignal,
+} from '@angular/core';
+import { ActivatedRoute } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { NavController } from '@ionic/angular/nav-controller';
+import { Children } from '../../../helpers/children/children';
+import { pickFile } from '../../../helpers/device/file-picker';
+import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
+import { AddingFromFile } from '../../../helpers/routine-file/adding-from-file';
+import { Routines } from '../../../helpers/routines/routines';
+import { TapGuard } from '../../../helpers/taps/tap-guard';
+import { asNewRoutine, firstChoice, isCounterpart } from '../../../models/routine-file/arrival';
+import { type CopyMode, describeCopy, describeTarget } from '../../../models/routines/copy';
+import { describeAdded, inDayOrder, roomForRoutineProblem } from '../../../models/routines/own-routines';
+import { t } from '../../../models/words';
+import { JobProgress } from '../backup/job-progress';
+import { ChildTabs } from '../child-tabs';
+import { ROUTINES_URL } from '../links';
+import { PageHeader } from '../page-header';
+import { UndoToast } from '../undo-toast';
+import { FilePreview } from './file-preview';
+
+@Component({
+  selector: 'app-add-from-file-page',
+  imports: [IonButton, IonContent, ChildTabs, FilePreview, JobProgress, PageHeader],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './add-from-file-page.html',
+  styleUrl: './add-from-file-page.css',
+})
+export class AddFromFilePage {
+  private readonly access = inject(GrownUpAccess);
+  private readonly children = inject(Children);
+  private readonly guard = inject(TapGuard);
+  private readonly navigation = inject(NavController);
+  private readonly page = inject(DestroyRef);
+  private readonly routines = inject(Routines);
+  private readonly undoToast = inject(UndoToast);
+  private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId');
+
+  protected readonly t = t;
+  protected readonly routinesUrl = ROUTINES_URL;
+  protected readonly fromFile = inject(AddingFromFile);
+  protected readonly child = linkedSignal(() => this.children.find(this.childId));
+  protected readonly theirs = computed(() => inDayOrder(this.routines.of(this.child()?.id ?? '')));
+  protected readonly noRoom = computed(() => roomForRoutineProblem(this.theirs()));
+  private readonly sent = computed(() => this.fromFile.file()?.routine);
+  protected readonly asNew = computed(() => {
+    const sent = this.sent();
+    return sent && asNewRoutine(sent, this.theirs());
+  });
+  /** Empty for a new routine. */
+  protected readonly targetId = linkedSignal(() => {
+    const sent = this.sent();
+    return (sent && firstChoice(sent, this.theirs())?.routineId) ?? '';
+  });
+  protected readonly target = computed(() =>
+    this.theirs().find(({ routineId }) => routineId === this.targetId()),
+  );
+  protected readonly isCounterpart = isCounterpart;
+  protected readonly describeTarget = describeTarget;
+
+  /** The gate may always take the page away. Adding then carries on. */
+  mayLeave(): boolean {
+    if (this.access.state() !== 'open') return true;
+    this.fromFile.forget();
+    return !this.fromFile.adding.busy();
+  }
+
+  protected async choose(): Promise<void> {
+    // A double tap would open two pickers.
+    this.guard.sleep();
+    // Any file, since it may have been renamed.
+    const file = await this.access.during(pickFile);
+    if (file) await this.fromFile.check(file);
+  }
+
+  protected async add(mode: CopyMode): Promise<void> {
+    const [child, target, asNew] = [this.child(), this.target(), this.asNew()];
+    if (!child || !asNew) return;
+    const message = target
+      ? describeCopy(child.name, target.name, mode === 'replace' ? target.tasks.length : 0)
+      : describeAdded(asNew);
+    const placing = { childId: child.id, routineId: target?.routineId ?? null, mode };
+    const added = await this.fromFile.add(
+      placing,
+      message,
+      (undo) => void this.undoToast.offer(message, undo),
+    );
+    this.guard.sleep();
+    if (added && !this.page.destroyed && this.access.state() === 'open')
+      await this.navigation.navigateBack(ROUTINES_URL, { replaceUrl: true });
+  }
+}
