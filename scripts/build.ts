@@ -1,7 +1,4 @@
-/**
- * Builds `www/`. With `--no-keys` it ignores the keys file, so that tests reach no real service. With
- * `--pseudo` it builds `www-pseudo/` instead, right to left and with every word lengthened.
- */
+/** Builds `www/`. With `--no-keys` it ignores the keys file, so that tests reach no real service. */
 import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { addServiceWorker } from './add-service-worker';
@@ -17,18 +14,9 @@ function run(command: string): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-function changePage(folder: string, change: (page: string) => string): void {
-  writeFileSync(`${folder}/index.html`, change(readFileSync(`${folder}/index.html`, 'utf8')));
-}
-
+const keys = process.argv.includes('--no-keys') ? parseKeys('') : loadKeys();
 run('npm run --silent words');
-if (process.argv.includes('--pseudo')) {
-  run('npx ng build --configuration production,pseudo');
-  changePage('www-pseudo', (page) => page.replace('<html', '<html dir="rtl"'));
-} else {
-  const keys = process.argv.includes('--no-keys') ? parseKeys('') : loadKeys();
-  run('npx ng build');
-  changePage('www', (page) => withKeys(page, keys));
-  await import('./hint-compile');
-  addServiceWorker('www');
-}
+run('npx ng build');
+writeFileSync('www/index.html', withKeys(readFileSync('www/index.html', 'utf8'), keys));
+await import('./hint-compile');
+addServiceWorker('www');

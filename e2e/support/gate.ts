@@ -4,7 +4,9 @@ const NUMBERS = { six: 6, seven: 7, eight: 8, nine: 9, ten: 10, eleven: 11, twel
 
 /** Reads the question as a grown-up would. */
 export async function gateProduct(page: Page) {
-  const [, ...factors] = /What is (\w+) times (\w+)\?/.exec(await page.getByText(/^What is /).textContent());
+  const [, ...factors] = /What is (\w+) (?:times|×) (\w+)\?/.exec(
+    await page.getByText(/^What is /).textContent(),
+  );
   return factors.map((factor) => NUMBERS[factor] ?? Number(factor)).reduce((a, b) => a * b);
 }
 

@@ -24,7 +24,7 @@ const METHODS = {
   CapacitorSQLite: SQLITE_METHODS,
   KeepAwake: ['keepAwake', 'allowSleep'],
   SystemBars: ['show', 'hide'],
-  App: ['minimizeApp'],
+  App: ['minimizeApp', 'getAppLanguage'],
   ...Object.fromEntries(
     STAND_INS.map(({ name, prototype }) => [
       name,
@@ -44,6 +44,8 @@ export class Phone {
   /** Replaces a plugin's answer to every call. */
   readonly faults: Record<string, () => Promise<never>> = {};
 
+  /** What the phone's settings give the app, if not the device's language. */ appLanguage:
+    string | undefined;
   /** Holds up the database until it settles. */
   beforeSql = Promise.resolve();
 
@@ -135,6 +137,10 @@ export class Phone {
     this.calls.push({ plugin, method, options });
     if (this.faults[plugin]) return this.faults[plugin]();
     if (plugin === 'CapacitorSQLite') return this.beforeSql.then(() => this.sqlite.call(method, options));
+    if (method === 'getAppLanguage')
+      return {
+        value: this.appLanguage ?? (await this.page.evaluate(() => navigator.language)).split('-')[0],
+      };
     return this.plugins[plugin]?.[method](options);
   }
 }

@@ -1,4 +1,6 @@
 import type { Injector } from '@angular/core';
+import { fromEvent, merge } from 'rxjs';
+import { AppState } from '../helpers/device/app-state';
 import { OfflineCopy } from '../helpers/device/offline-copy';
 import { LossWatch } from '../helpers/family/loss-watch';
 import { Media } from '../helpers/media/media';
@@ -9,6 +11,7 @@ import { CrashReports } from '../helpers/online/crash-reports';
 import { LeftOverBanner } from '../helpers/online/left-over-banner';
 import { Nudges } from '../helpers/reminders/nudges';
 import { Yesterdays } from '../helpers/today/yesterdays';
+import { followDevice } from '../helpers/words';
 import { followReminderTaps } from './reminder-taps';
 
 /** The work that can wait until the first screen has been drawn. This file is loaded only then. */
@@ -23,5 +26,6 @@ export function afterStart(injector: Injector): void {
   injector.get(Yesterdays).watch();
   injector.get(CrashReports).start();
   injector.get(Nudges);
-  followReminderTaps(injector);
+  followReminderTaps(injector); // Android leaves the page running when its language is changed.
+  merge(injector.get(AppState).returned, fromEvent(window, 'languagechange')).subscribe(followDevice);
 }

@@ -17,6 +17,7 @@ import { Family } from '../helpers/family/family';
 import { GrownUpAccess } from '../helpers/gate/grown-up-access';
 import { ChildSaves } from '../helpers/saves/child-saves';
 import { TapGuard } from '../helpers/taps/tap-guard';
+import { withWords, wordsReady } from '../helpers/words';
 import { t } from '../models/words';
 import { GROWN_UP_HOME } from './links';
 import { NoticeBand } from './notice-band';
@@ -109,7 +110,7 @@ export class App {
   /** Welcome does not wait for the tables to be made, and gives way if they cannot be. */
   private async showFirstScreen(router: Router): Promise<void> {
     const isFirstLaunch = await this.family.isFirstLaunch;
-    if (!isFirstLaunch) await this.family.loaded;
+    await (isFirstLaunch ? wordsReady() : this.family.loaded);
     router.initialNavigation();
     if (!isFirstLaunch || !(await this.family.loaded)) return;
     this.access.close();
@@ -118,13 +119,15 @@ export class App {
 
   private catchUp(): void {
     this.injector.get(FIRST_SCREEN_DRAWN).set(true);
-    import('./timer-notice')
+    withWords(import('./timer-notice'))
       .then(({ TimerNotice }) => this.notices().createComponent(TimerNotice))
       .catch(noteError);
-    import('./call-notice')
+    withWords(import('./call-notice'))
       .then(({ CallNotice }) => this.notices().createComponent(CallNotice))
       .catch(noteError);
     preloadNextScreens(this.injector);
-    import('./after-start').then(({ afterStart }) => afterStart(this.injector)).catch(noteError);
+    withWords(import('./after-start'))
+      .then(({ afterStart }) => afterStart(this.injector))
+      .catch(noteError);
   }
 }

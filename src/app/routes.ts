@@ -4,7 +4,7 @@ import { Children } from '../helpers/children/children';
 import { noteError } from '../helpers/errors';
 import { Family } from '../helpers/family/family';
 import { type AccessState, GrownUpAccess } from '../helpers/gate/grown-up-access';
-import { loadGrownUpWords } from '../helpers/words';
+import { withWords } from '../helpers/words';
 import { describeTime } from '../models/day';
 import { t } from '../models/words';
 import { childRoutes, readyInnerScreens } from './child/routes';
@@ -16,9 +16,10 @@ function onlyWhile(state: AccessState): CanMatchFn {
 }
 
 const loadGrownUpRoutes = (): Promise<Routes> =>
-  Promise.all([import('./grown-up/routes'), loadGrownUpWords()]).then(([module]) => module.grownUpRoutes);
+  withWords(withWords(import('./grown-up/routes'), 'grown-up')).then((module) => module.grownUpRoutes);
 
-const loadGate = (): Promise<Type<unknown>> => import('./gate/gate-page').then((module) => module.GatePage);
+const loadGate = (): Promise<Type<unknown>> =>
+  withWords(import('./gate/gate-page')).then((module) => module.GatePage);
 
 /** Fetches what the first screen leads to, once it has been drawn. */
 export function preloadNextScreens(injector: Injector): void {
@@ -48,7 +49,7 @@ export const routes: Routes = [
     path: '**',
     title: () => t('Children Routine'),
     canMatch: [isBarredByProblem],
-    loadComponent: () => import('./open-problem-page').then((module) => module.OpenProblemPage),
+    loadComponent: () => withWords(import('./open-problem-page')).then((module) => module.OpenProblemPage),
   },
   {
     path: 'welcome',

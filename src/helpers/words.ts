@@ -1,12 +1,93 @@
+import { signal } from '@angular/core';
 import { i18n, type Messages } from '@lingui/core';
-import childWords from '../../words/en/child.json';
+import { isEqual } from 'es-toolkit/predicate';
+import { Subject } from 'rxjs';
+import firstEnglish from '../../words/compiled/english.json';
+import { type Speaking, speakingFor } from '../models/languages';
+import { speakAs } from '../models/words';
+import { languageOfApp } from './device/app-state';
+import { noteError } from './errors';
 
-/** Enough for everything outside grown-up mode. Call it before anything asks for a word. */
+/** A catalogue comes in three parts: the first screen's, the rest of child mode's, and grown-up mode's. */
+type Part = 'first' | 'child' | 'grown-up';
+
+/** Outside the database, since Welcome and the page for unreadable data show without that. */
+const CHOICE = 'language';
+
+const speaking = signal(speakingFor(null, 'en'));
+const choice = signal<string | null>(null);
+const partsInUse = new Set<Part>(['first']);
+/** One at a time, so that a screen never arrives between a language's words being fetched and being used. */
+let queue = Promise.resolve();
+
+export const chosenLanguage = choice.asReadonly();
+export const languageChanges = new Subject<void>();
+
+/** Call it before anything asks for a word. English stands in until `wordsReady`, or if the words cannot be had. */
 export function startWords(): void {
-  i18n.loadAndActivate({ locale: 'en', messages: childWords.messages as unknown as Messages });
+  i18n.load('en', firstEnglish as unknown as Messages);
+  speakAs(speaking);
+  try {
+    choice.set(localStorage.getItem(CHOICE));
+  } catch (error) {
+    noteError(error);
+  }
+  followDevice();
 }
 
-export async function loadGrownUpWords(): Promise<void> {
-  const { default: words } = await import('../../words/en/grown-up.json');
-  i18n.load('en', words.messages as unknown as Messages);
+export function wordsReady(): Promise<void> {
+  return queue;
+}
+
+/** Holds back code that loads after the first screen until its words have come too. */
+export async function withWords<T>(code: Promise<T>, part: Part = 'child'): Promise<T> {
+  const words = inTurn(async () => {
+    await load(speaking().tag, [part]);
+    partsInUse.add(part);
+  });
+  return (await Promise.all([code, words]))[0];
+}
+
+export function followDevice(): void {
+  inTurn(async () => speak(speakingFor(choice(), navigator.language, await languageOfApp()))).catch(
+    noteError,
+  );
+}
+
+/** Choosing the device's own language goes back to following the device. If it rejects, nothing has changed. */
+export function chooseLanguage(tag: string): Promise<void> {
+  return inTurn(async () => {
+    const unchosen = speakingFor(null, navigator.language, await languageOfApp());
+    const chosen = unchosen.tag === tag && !unchosen.isStandIn ? null : tag;
+    await load(tag, [...partsInUse]);
+    if (chosen) localStorage.setItem(CHOICE, chosen);
+    else localStorage.removeItem(CHOICE);
+    await speak(chosen ? speakingFor(chosen, navigator.language) : unchosen);
+    choice.set(chosen);
+  });
+}
+
+async function speak(next: Speaking): Promise<void> {
+  if (isEqual(next, speaking())) return;
+  await load(next.tag, [...partsInUse]);
+  const isOther = next.tag !== speaking().tag;
+  speaking.set(next);
+  speakAs(speaking);
+  Object.assign(document.documentElement, { lang: next.tag, dir: next.isRightToLeft ? 'rtl' : 'ltr' });
+  if (isOther) languageChanges.next();
+}
+
+async function load(tag: string, parts: readonly Part[]): Promise<void> {
+  const loading = parts
+    .filter((part) => tag !== 'en' || part !== 'first')
+    .map(
+      (part) => import(`../../words/compiled/parts/${tag}.${part}.json`) as Promise<{ default: Messages }>,
+    );
+  for (const words of await Promise.all(loading)) i18n.load(tag, words.default);
+}
+
+function inTurn(job: () => Promise<void>): Promise<void> {
+  const result = queue.then(job);
+  queue = result.catch(() => undefined);
+  return result;
 }

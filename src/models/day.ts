@@ -1,5 +1,6 @@
 import { addDays, formatISO, getISODay, isValid } from 'date-fns';
-import { msg, t } from './words';
+import { dateFormat } from './region';
+import { isolated, msg, t } from './words';
 
 /** A local calendar date, `YYYY-MM-DD`. Days compare correctly as strings. */
 export type Day = string;
@@ -20,7 +21,7 @@ const WEEKDAY_NAMES = [
   [msg('Thursday'), msg('Thu')],
   [msg('Friday'), msg('Fri')],
   [msg('Saturday'), msg('Sat')],
-  [msg('Sunday'), msg('Sun')],
+  [msg('Sunday'), msg('Sun|short for Sunday')],
 ] as const;
 
 /** 0 for Monday to 6 for Sunday. */
@@ -84,13 +85,9 @@ export function timeOf(minutes: number): string {
   return new Date(minutes * MINUTE).toISOString().slice(11, 16);
 }
 
-/** Slow to make, so it is made once, and not at start-up. */
-let timeFormat: Intl.DateTimeFormat | undefined;
-
 /** Minutes since a midnight, as the device writes times, to match its time pickers. */
 export function describeTime(minutes: number): string {
-  timeFormat ??= new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' });
-  return timeFormat.format(minutes * MINUTE);
+  return dateFormat({ timeStyle: 'short' }).format(minutes * MINUTE);
 }
 
 /** Like "07:31". */
@@ -98,6 +95,15 @@ export function describeClockTime(instant: Instant): string {
   return describeTime(minuteOfDay(instant));
 }
 
+/** Like "16 Nov 2026". */
+export function describeDate(
+  day: Day,
+  options: Intl.DateTimeFormatOptions = { dateStyle: 'medium' },
+): string {
+  return isolated(dateFormat(options).format(Date.parse(day)));
+}
+
 export function describeDateAndTime(instant: Instant): string {
-  return new Date(instant).toLocaleString(undefined, { dateStyle: 'long', timeStyle: 'short' });
+  const wallClock = Date.parse(dayOf(instant)) + minuteOfDay(instant) * MINUTE;
+  return dateFormat({ dateStyle: 'long', timeStyle: 'short' }).format(wallClock);
 }

@@ -60,7 +60,11 @@ export function nameTextProblem(typed: string, max: number): string | null {
 
 export function deleteWordProblem(typed: string): string | null {
   const word = t('DELETE');
-  const plain = (text: string): string => cleanText(text).normalize('NFKC').toUpperCase();
+  const plain = (text: string): string =>
+    cleanText(text)
+      .normalize('NFKD')
+      .replace(/[\p{M}\p{Cf}ـ]/gu, '')
+      .toUpperCase();
   return plain(typed) === plain(word) ? null : t('Type {word} to confirm.', { word });
 }
 

@@ -1,9 +1,9 @@
-import { i18n } from '@lingui/core';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { savedTitle } from './saved-title';
 import { describeStars } from './stars';
 import { suppliedTitle, withCurrentTitle } from './supplied-title';
 import { t } from './words';
+import { speak } from './words.fixture';
 
 it('chooses the plural', () => {
   expect([0, 1, 2].map(describeStars)).toEqual(['0 stars', '1 star', '2 stars']);
@@ -20,16 +20,15 @@ it('lets a name keep its own direction', () => {
   expect(t('Not for {name}', { name: 'נועה' })).toBe('Not for \u2068נועה\u2069');
 });
 
-it('puts a supplied title into the app’s language until a grown-up edits it', () => {
+it('puts a supplied title into the app’s language until a grown-up edits it', async () => {
   const supplied = suppliedTitle('shoes');
   const [kept, edited] = [' Put on shoes ', 'Put on shoes!'].map((title) =>
     savedTitle({ ...supplied, title }),
   );
   const typed = savedTitle({ title: 'Put on shoes', titleKey: null });
-  i18n.loadAndActivate({ locale: 'de', messages: { 'Put on shoes': 'Schuhe anziehen' } });
-  onTestFinished(() => i18n.activate('en'));
+  await speak('de');
   expect([kept, edited, typed].map((each) => withCurrentTitle(each).title)).toEqual([
-    'Schuhe anziehen',
+    t('Put on shoes'),
     'Put on shoes!',
     'Put on shoes',
   ]);

@@ -1,8 +1,24 @@
 import { i18n } from '@lingui/core';
 import { mapValues } from 'es-toolkit/object';
+import { type Speaking, speakingFor } from './languages';
 
 /** English that `msg` has marked, and that `t` has yet to put into the app's language. */
 export type Message = string & { readonly isMessage: true };
+
+/** Placeholders that always hold a number, so a language may give them plural forms where English has none. */
+export const NUMBER_NAMES = [
+  'count',
+  'done',
+  'finished',
+  'besides',
+  'hours',
+  'left',
+  'limit',
+  'max',
+  'megapixels',
+  'minutes',
+  'total',
+] as const;
 
 type Name<Text> = Text extends `${string}${' ' | '#' | '{'}${string}` ? never : Text;
 type NameOpening<Text> = Text extends `${infer Inside}}${string}`
@@ -11,29 +27,64 @@ type NameOpening<Text> = Text extends `${infer Inside}}${string}`
 type Placeholder<Text> = Text extends `${string}{${infer Rest}`
   ? NameOpening<Rest> | Placeholder<Rest>
   : never;
+type Value<Key> = Key extends (typeof NUMBER_NAMES)[number] ? number : string | number;
 type Values<Text> = [Placeholder<Text>] extends [never]
   ? []
-  : [{ readonly [Key in Placeholder<Text>]: string | number }];
+  : [{ readonly [Key in Placeholder<Text>]: Value<Key> }];
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+/** Devices that are known to write 0 to 9 without asking `Intl`, which is slow to start. */
+const LATIN_DIGITS = /^(en|es|pt|fr|de)(-\w+)?$/;
+
+let current = (): Speaking => speakingFor(null, 'en');
+let numbers: Intl.NumberFormat | undefined;
+
+/** Given a signal, everything that shows a word follows it. The words must have been loaded. */
+export function speakAs(speaking: () => Speaking): void {
+  const { tag, device } = speaking();
+  current = speaking;
+  numbers = LATIN_DIGITS.test(device) ? undefined : new Intl.NumberFormat();
+  i18n.activate(tag, [`${tag}-u-nu-${numberingSystem()}`]);
+}
+
+export function speaking(): Speaking {
+  return current();
+}
+
+export function appLanguage(): string {
+  return current().tag;
+}
+
+/** The digits of the device's region, whichever language the app is in. */
+export function numberingSystem(): string {
+  return numbers?.resolvedOptions().numberingSystem ?? 'latn';
+}
+
+/** A bare number or a time such as "2:05", in the device's digits. */
+export function digits(figure: number | string): string {
+  return String(figure).replace(/\d/g, (digit) => numbers?.format(Number(digit)) ?? digit);
+}
 
 /**
  * The app's words for a whole sentence of English, which is written out in the call so that it can be
  * extracted. No language is loaded yet when constants are made, so those hold a `msg` instead.
+ * Where one English word has two meanings, a note after a bar tells them apart: `Sun|the weekday`.
  */
 export function t<Text extends string>(
   english: string extends Text ? never : Text,
   ...[values]: Values<Text>
 ): string {
-  if (!values && !(english in i18n.messages)) return english;
+  const isEnglish = appLanguage() === 'en';
   const given: Readonly<Record<string, string | number>> = values ?? {};
   // Lingui reads `\x41` in a value as an escape, so text goes in only once Lingui has finished.
   const markers = mapValues(given, (value, name) =>
     typeof value === 'string' ? `\uE000${name}\uE000` : value,
   );
-  return i18n
-    ._(english, markers)
-    .replace(/\uE000(\w+)\uE000/g, (_, name: string) => isolated(String(given[name])));
+  const message = withoutNote(english);
+  return digits(isEnglish && !values ? message : i18n._(keyOf(english), markers, { message })).replace(
+    /\uE000(\w+)\uE000/g,
+    (_, name: string) => isolated(String(given[name])),
+  );
 }
 
 /** Marks English that has no placeholders, for `t` to be given later. */
@@ -41,11 +92,23 @@ export function msg(english: string): Message {
   return english as Message;
 }
 
-export function appLanguage(): string {
-  return i18n.locale;
+export function withoutNote(english: string): string {
+  return english.replace(/\|.*/, '');
+}
+
+/** What a compiled catalogue files a message under, in place of a second copy of its English. */
+export function keyOf(english: string): string {
+  let hash = 0;
+  for (let index = 0; index < english.length; index++)
+    hash = (hash * 131 + english.charCodeAt(index)) % 2_176_782_317;
+  return hash.toString(36);
 }
 
 /** Does what `<bdi>` does, so that a name keeps its own direction inside a sentence. */
-function isolated(text: string): string {
-  return RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+export function isolated(text: string): string {
+  return current().isRightToLeft || RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+}
+
+export function listOf(items: readonly string[], mark = t(',|between the items of a list')): string {
+  return items.map(isolated).join(`${mark} `);
 }

@@ -2,6 +2,7 @@ import { inject, type Injector } from '@angular/core';
 import { RedirectCommand, type ResolveFn, Router, type Routes } from '@angular/router';
 import { Children } from '../../helpers/children/children';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
+import { withWords } from '../../helpers/words';
 import type { Child } from '../../models/children/child';
 import { t } from '../../models/words';
 import { ChildShell } from './child-shell';
@@ -13,11 +14,15 @@ const child: ResolveFn<Child> = ({ paramMap }) =>
   new RedirectCommand(inject(Router).parseUrl('/'), { replaceUrl: true });
 
 /** Only a screen that can be the first is loaded with the app. */
-const loadInnerRoutes = (): Promise<Routes> => import('./inner-routes').then((module) => module.innerRoutes);
+const loadInnerRoutes = (): Promise<Routes> =>
+  withWords(import('./inner-routes')).then((module) => module.innerRoutes);
 
 /** Gets the code and pictures of the screens that follow ready, and starts what serves them all. */
 export async function readyInnerScreens(injector: Injector): Promise<void> {
-  const [{ startChildMode }] = await Promise.all([import('./start-child-mode'), loadInnerRoutes()]);
+  const [{ startChildMode }] = await Promise.all([
+    withWords(import('./start-child-mode')),
+    loadInnerRoutes(),
+  ]);
   startChildMode(injector);
 }
 
@@ -41,7 +46,7 @@ export const childRoutes: Routes = [
     path: 'try/:childId',
     canMatch: [() => inject(GrownUpAccess).state() === 'trying'],
     resolve: { child },
-    loadComponent: () => import('./trial-shell').then((module) => module.TrialShell),
+    loadComponent: () => withWords(import('./trial-shell')).then((module) => module.TrialShell),
     children: [{ path: '', component: ChildShell, loadChildren: loadInnerRoutes }],
   },
 ];

@@ -22,7 +22,7 @@
   } @else if (challenge() === 'choose') {
     <div class="answers">
       @for (choice of gate.question().choices; track $index) {
-        <button type="button" class="raised" (click)="answer('' + choice)">{{ choice }}</button>
+        <button type="button" class="raised" (click)="answer('' + choice)">{{ digits(choice) }}</button>
       }
     </div>
   } @else {

@@ -15,8 +15,8 @@ import {
 import { Gate } from '../../helpers/gate/gate';
 import { type AccessState, GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { sleepOnChange } from '../../helpers/taps/tap-guard';
-import { answerProblem } from '../../models/gate/gate';
-import { t } from '../../models/words';
+import { answerProblem, describeSum } from '../../models/gate/gate';
+import { digits, t } from '../../models/words';
 import { Icon } from '../icon';
 
 /** Asks for the sum or the PIN, wherever a grown-up is needed. It goes inside a `.screen`, under a heading. */
@@ -33,6 +33,7 @@ export class GateQuestion {
   readonly strict = input(false, { transform: booleanAttribute });
   readonly passed = output();
   protected readonly t = t;
+  protected readonly digits = digits;
   protected readonly gate = inject(Gate);
   private readonly field = viewChild<ElementRef<HTMLInputElement>>('field');
 
@@ -45,7 +46,7 @@ export class GateQuestion {
   protected readonly prompt = computed(() => {
     const question = this.gate.question();
     if (this.challenge() === 'pin') return t('Enter your PIN');
-    return (this.challenge() === 'harder' ? question.harder : question).text;
+    return describeSum(this.challenge() === 'harder' ? question.harder : question);
   });
   protected readonly hint = signal('');
   /** What comes next may be slow to load. If the app is locked again meanwhile, the question comes back. */

@@ -10,16 +10,17 @@ import {
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NavigationEnd, Router } from '@angular/router';
-
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Sweeps } from '../../helpers/media/sweeps';
 import { Tips } from '../../helpers/online/tips';
+import { chosenLanguage, languageChanges } from '../../helpers/words';
 import { injectLeaveFor } from '../leave-for';
 import { gateUrl } from '../links';
 import { injectWrapInIonApp } from './one-ion-app';
 import { AdSlot } from './online/ad-slot';
 import { keepFocusInPages } from './page-focus';
+import { UndoToast } from './undo-toast';
 
 /** Leaving grown-up mode destroys this shell, and with it Ionic's whole stack of pages. */
 @Component({
@@ -40,10 +41,15 @@ import { keepFocusInPages } from './page-focus';
     '(input)': 'access.noteActivity()',
     '(focusin)': 'access.noteActivity()',
   },
-  template: `<ion-router-outlet /><app-ad-slot />`,
+  // Ionic's parts read their direction and labels once, so choosing a language makes the pages anew.
+  template: `@for (language of [chosenLanguage()]; track language) {
+      <ion-router-outlet />
+    }
+    <app-ad-slot />`,
 })
 export class GrownUpShell implements OnInit {
   protected readonly access = inject(GrownUpAccess);
+  protected readonly chosenLanguage = chosenLanguage;
   private readonly wrapInIonApp = injectWrapInIonApp();
 
   constructor() {
@@ -55,7 +61,9 @@ export class GrownUpShell implements OnInit {
       // An app that is suspended at once can wake with the gate's own time already over.
       else if (state === 'closed') leaveFor('/');
     });
-    keepFocusInPages();
+    keepFocusInPages(); // An undo would put back titles in the language that was left.
+    const undoToast = inject(UndoToast);
+    languageChanges.pipe(takeUntilDestroyed()).subscribe(() => undoToast.endAll());
     inject(Tips).resumePending();
     // Any grown-up page may have taken away the last use of a photo or recording.
     const sweeps = inject(Sweeps);

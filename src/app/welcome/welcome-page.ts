@@ -1,20 +1,31 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { noteError } from '../../helpers/errors';
 import { t } from '../../models/words';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 import { injectGateOpener } from '../gate/gate-opener';
 import { Icon } from '../icon';
+import { LanguageSelect } from '../language-select';
 import { childEditorUrl, RESTORE_URL } from '../links';
 
 @Component({
   selector: 'app-welcome-page',
-  imports: [BuddyFigure, Icon],
+  imports: [BuddyFigure, Icon, LanguageSelect],
   changeDetection: ChangeDetectionStrategy.OnPush,
   styleUrl: '../cover.css',
+  styles: `
+    app-language-select {
+      position: absolute;
+      z-index: 1;
+      top: 0;
+      inset-inline-start: 0;
+    }
+  `,
   template: `
     <main class="screen">
       <div class="spread">
         <div class="stage">
+          <app-language-select (changing)="watch($event)" />
           <img class="sun" [src]="art.garden('sun')" alt="" />
           <app-buddy buddy="bear" />
           <app-buddy buddy="bunny" pose="cheer" />
@@ -41,4 +52,8 @@ export class WelcomePage {
   protected readonly setUpUrl = childEditorUrl();
   protected readonly restoreUrl = RESTORE_URL;
   protected readonly openGate = injectGateOpener();
+
+  protected watch(changing: Promise<void>): void {
+    changing.catch(noteError);
+  }
 }

@@ -82,6 +82,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'ALTER TABLE tasks ADD known INTEGER NOT NULL DEFAULT 0;',
     'CREATE TABLE chosen_places (child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, number INTEGER NOT NULL, place TEXT NOT NULL, PRIMARY KEY (child_id, number)) WITHOUT ROWID;',
     'CREATE TABLE chosen_things (child_id TEXT NOT NULL REFERENCES children (id) ON DELETE CASCADE, parcel INTEGER NOT NULL, thing TEXT NOT NULL, PRIMARY KEY (child_id, parcel)) WITHOUT ROWID;',
+
+    "INSERT INTO settings (name, value) SELECT 'hadOnlyEnglish', 'true' FROM children LIMIT 1;",
   ],
 ];
 

@@ -43,3 +43,8 @@ export class AppState {
 export function onBackButton(action: () => void): void {
   inject(DestroyRef).onDestroy(inject(AppState).takeBackButton(action));
 }
+
+/** What a phone's settings give this app. The plugin's web half would be one more file before the first screen. */
+export async function languageOfApp(): Promise<string> {
+  return Capacitor.isNativePlatform() ? (await App.getAppLanguage()).value : navigator.language;
+}

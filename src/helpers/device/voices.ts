@@ -27,7 +27,6 @@ export class Voices {
   readonly all = this.listed.asReadonly();
   /** False while an empty list may only mean that the engine is still starting. */
   readonly known = this.warm.asReadonly();
-  readonly deviceLanguage: string = navigator.language;
 
   constructor() {
     // The grown-up may have left to install a voice.
@@ -38,6 +37,10 @@ export class Voices {
     // Android's WebView has no speech of its own.
     if ('speechSynthesis' in globalThis)
       speechSynthesis.addEventListener('voiceschanged', () => void this.list());
+  }
+
+  get deviceLanguage(): string {
+    return navigator.language;
   }
 
   speaks(language: string): boolean {

@@ -16,6 +16,7 @@ import { Routines } from '../routines/routines';
 import { Runs } from '../runs/runs';
 import { Draft } from '../saves/draft';
 import { Settings } from '../settings/settings';
+import { languageChanges, wordsReady } from '../words';
 
 /** The family's data as a whole: loading it into memory, and the only two ways of erasing history. */
 @Injectable({ providedIn: 'root' })
@@ -96,7 +97,7 @@ export class Family {
 
   private async start(): Promise<OpenProblem | null> {
     try {
-      await this.database.load((query) => this.load(query));
+      await this.database.load((query) => wordsReady().then(() => this.load(query)));
       if (this.isLost()) {
         const { DatabaseFile } = await import('../database/database-file');
         await this.injector.get(DatabaseFile).finishReplacing().catch(noteError);
@@ -108,6 +109,8 @@ export class Family {
       return openProblemOf(error);
     }
     if (this.isLost()) return 'lost';
+    // Supplied titles are put into the app's language as they are read.
+    languageChanges.subscribe(() => void this.database.read((query) => this.load(query)).catch(noteError));
     // A read that fails is tried again on the next tick, and before any write.
     this.clock.ticks.subscribe(
       () => void this.database.read((query) => this.runs.followToday(query)).catch(noteError),

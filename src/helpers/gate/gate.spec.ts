@@ -1,6 +1,7 @@
 import { launch } from '../launch.fixture';
 import { describe, expect, it } from 'vitest';
 import { HOUR, MINUTE, SECOND } from '../../models/day';
+import { describeSum } from '../../models/gate/gate';
 
 async function type(app, typed) {
   const passed = app.gate.answer(String(typed));
@@ -74,7 +75,7 @@ describe('a PIN', () => {
     const app = await launch(first.sqlite);
     expect([app.gate.waitMinutes(), await type(app, app.gate.question().harder.answer)]).toEqual([1, false]);
     await app.setClock(Date.now() + MINUTE);
-    expect(app.gate.question().harder.text).toMatch(/^What is \d\d times \d\d\?$/);
+    expect(describeSum(app.gate.question().harder)).toMatch(/^What is \d\d × \d\d\?$/);
     expect(await type(app, app.gate.question().harder.answer)).toBe(true);
     await expect.poll(() => app.gate.offersPin()).toBe(true);
   });

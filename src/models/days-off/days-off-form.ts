@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import {
   type Day,
   dayOf,
+  describeDate,
   type Instant,
   isDay,
   minuteOfDay,
@@ -92,13 +93,13 @@ export function usualRanges(today: Day): (DayRange & { readonly name: string })[
 /** Like "Mon 15 Feb – Fri 19 Feb". Another year than today's is named, since it may be a slip. */
 export function describeRange({ firstDay, lastDay }: DayRange, today: Day): string {
   const isThisYear = [firstDay, lastDay].every((day) => isSameYear(noonOf(day), noonOf(today)));
-  const format = new Intl.DateTimeFormat(undefined, {
+  const options = {
     weekday: 'short',
     day: 'numeric',
     month: 'short',
     year: isThisYear ? undefined : 'numeric',
-  });
-  return [...new Set([firstDay, lastDay])].map((day) => format.format(noonOf(day))).join(' – ');
+  } as const;
+  return [...new Set([firstDay, lastDay])].map((day) => describeDate(day, options)).join(' – ');
 }
 
 export function describeKind({ runsLike }: DaysOffDetails): string {

@@ -1,6 +1,7 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { HOUR, type Instant, MINUTE, SECOND } from '../day';
 import { cleanText, parseWholeNumber } from '../text';
-import { msg, t } from '../words';
+import { msg, speaking, t } from '../words';
 import type { GateRecord } from './gate-record';
 const PAUSE = 30 * SECOND;
 const MISSES_BEFORE_PAUSE = 3;
@@ -21,7 +22,7 @@ const FORGOT_WAIT = HOUR;
 const PIN_LENGTH = 4;
 
 export interface Sum {
-  readonly text: string;
+  readonly factors: readonly [number, number];
   readonly answer: number;
 }
 
@@ -71,24 +72,32 @@ export function answerProblem(typed: string, challenge: Challenge): string | nul
 
 /** `random` returns a number from 0 up to 1. The question never repeats `previous`. */
 export function newQuestion(random: () => number, previous?: Question): Question {
-  const questions = FACTOR_WORDS.flatMap((first, a) =>
-    FACTOR_WORDS.map((second, b) => ({
-      text: t('What is {a} times {b}?', { a: t(first), b: t(second) }),
-      answer: (LOWEST_FACTOR + a) * (LOWEST_FACTOR + b),
-    })),
-  );
-  const { text, answer } = takeAny(
-    questions.filter((each) => each.text !== previous?.text),
+  const factors = FACTOR_WORDS.map((_, index) => LOWEST_FACTOR + index);
+  const questions = factors.flatMap((a) => factors.map((b) => sumOf(a, b)));
+  const sum = takeAny(
+    questions.filter((each) => !isEqual(each.factors, previous?.factors)),
     random,
   );
   // Four neighbouring products of the same tables, placed so that the right one may be any of them by size.
   const products = [...new Set(questions.map((each) => each.answer))].sort((a, b) => a - b);
-  const first = products.indexOf(answer) - Math.floor(random() * 4);
+  const first = products.indexOf(sum.answer) - Math.floor(random() * 4);
   const from = Math.min(products.length - 4, Math.max(0, first));
   const neighbours = products.slice(from, from + 4);
   const choices = Array.from({ length: 4 }, () => takeAny(neighbours, random));
   const [a = 0, b = 0] = [22, 12].map((lowest) => lowest + Math.floor(random() * 8));
-  return { text, answer, choices, harder: { text: t('What is {a} times {b}?', { a, b }), answer: a * b } };
+  return { ...sum, choices, harder: sumOf(a, b) };
+}
+
+function sumOf(a: number, b: number): Sum {
+  return { factors: [a, b], answer: a * b };
+}
+
+/** In words, which a young child cannot read, unless the grown-up may not read them either. */
+export function describeSum({ factors: [a, b] }: Sum): string {
+  const [first, second] = [a, b].map((factor) => FACTOR_WORDS[factor - LOWEST_FACTOR]);
+  return first && second && !speaking().isStandIn
+    ? t('What is {a} times {b}?', { a: t(first), b: t(second) })
+    : t('What is {a} × {b}?', { a, b });
 }
 
 export function afterMiss(record: GateRecord, now: Instant): GateRecord {

@@ -1,9 +1,10 @@
 import { differenceInCalendarISOWeeks } from 'date-fns';
 import { type Day, HOUR, MINUTE, nameOfWeekday, noonOf, SECOND, shiftDay, weekdayOf } from '../day';
+import { dateFormat } from '../region';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import type { TitleKey } from '../supplied-title';
-import { t } from '../words';
+import { isolated, listOf, t } from '../words';
 import type { DayFigures, RoutineFigures, Tally } from './insights';
 
 // Insights say what was done, and never what was missed.
@@ -101,7 +102,7 @@ export function describeDay(figures: DayFigures, today: Day): string {
   ];
   return t('{name}: {facts}', {
     name: nameOfWeekday(weekdayOf(day)),
-    facts: facts.join(', ') || (day >= today ? t('still to come') : t('a quiet day')),
+    facts: listOf(facts) || (day >= today ? t('still to come') : t('a quiet day')),
   });
 }
 
@@ -117,9 +118,8 @@ export function nameOfWeek(monday: Day, today: Day): string {
 }
 
 export function datesOfWeek(monday: Day): string {
-  return new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' }).formatRange(
-    noonOf(monday),
-    noonOf(shiftDay(monday, 6)),
+  return isolated(
+    dateFormat({ dateStyle: 'medium' }).formatRange(Date.parse(monday), Date.parse(shiftDay(monday, 6))),
   );
 }
 

@@ -1,8 +1,8 @@
 import { maxBy } from 'es-toolkit/array';
 import type { Agenda } from '../agenda/agenda';
-import { type Day, MINUTE, shiftDay } from '../day';
+import { type Day, describeDate, MINUTE, shiftDay } from '../day';
 import { type Routine, sameRoutine } from '../routines/routine';
-import { t } from '../words';
+import { listOf, t } from '../words';
 import { describeDuration, describeTaskTally, percentOf } from './insight-words';
 import { allFinished, type Insights, insightsOf } from './insights';
 import type { Stretch } from './stretch';
@@ -65,7 +65,7 @@ export function describeWeek({ monday, isOver, tasks, firstGo, days }: WeekFigur
   ];
   return t('{name}: {facts}', {
     name: isOver ? t('Week of {date}', { date: shortDateOf(monday) }) : t('This week so far'),
-    facts: facts.join('; ') || t('a quiet week'),
+    facts: listOf(facts, t(';|between the parts of a longer list')) || t('a quiet week'),
   });
 }
 
@@ -100,12 +100,7 @@ export function describeKnown(name: string, routines: readonly Routine[]): strin
     : null;
 }
 
-/** Slow to make, so it is made once. */
-let dateFormat: Intl.DateTimeFormat | undefined;
-
 /** Like "16 Nov". */
 export function shortDateOf(day: Day): string {
-  // A format keeps the time zone that it was made in, and the device's can change.
-  dateFormat ??= new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', timeZone: 'UTC' });
-  return dateFormat.format(Date.parse(day));
+  return describeDate(day, { day: 'numeric', month: 'short' });
 }

@@ -1,5 +1,5 @@
 import { describeTime, minutesOf, nameOfWeekday, timeOf, WEEKDAYS } from '../day';
-import { t } from '../words';
+import { listOf, t } from '../words';
 import {
   EVERY_DAY,
   hasWeekday,
@@ -49,9 +49,11 @@ export function weekdaysProblem(weekdays: number): string | null {
 export function describeWeekdays(weekdays: number): string {
   if (weekdays === EVERY_DAY) return t('Every day');
   if (weekdays === SCHOOL_DAYS) return t('Mon–Fri');
-  return WEEKDAYS.filter((weekday) => hasWeekday(weekdays, weekday))
-    .map((weekday) => nameOfWeekday(weekday, 'short'))
-    .join(', ');
+  return listOf(
+    WEEKDAYS.filter((weekday) => hasWeekday(weekdays, weekday)).map((weekday) =>
+      nameOfWeekday(weekday, 'short'),
+    ),
+  );
 }
 
 export function describeTimes(times: Times): string {

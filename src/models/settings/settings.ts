@@ -15,6 +15,7 @@ export interface SettingValues {
   readonly crashReports: boolean;
   readonly tipPendingSince: Instant | null;
   readonly installAdviceSeen: boolean;
+  /** The family used a release that had only English, and has not yet said whether to keep that. */ readonly hadOnlyEnglish: boolean;
   readonly lastBackup: Instant | null;
   /** How many photos and recordings a grown-up has been told are missing. */
   readonly missingMediaSeen: number;
@@ -50,6 +51,7 @@ export const SETTINGS = {
   crashReports: { owner: 'device', initial: false },
   tipPendingSince: { owner: 'device', initial: null },
   installAdviceSeen: { owner: 'device', initial: false },
+  hadOnlyEnglish: { owner: 'device', initial: false },
   lastBackup: { owner: 'data', initial: null },
   missingMediaSeen: { owner: 'data', initial: 0 },
   draft: { owner: 'data', initial: null },

@@ -1,6 +1,7 @@
 import type { Recording } from '../media/media';
+import { appLanguage } from '../words';
 import type { Phrase } from './phrase';
-import { ANY_LANGUAGE, englishFor } from './voice';
+import { ANY_LANGUAGE, appVoiceLanguage, localeOf } from './voice';
 
 /** What is played or spoken in one go. */
 export interface Utterance {
@@ -13,6 +14,15 @@ export interface Utterance {
 /** Any voice makes something of Latin letters, which is better than silence. Other scripts need their own. */
 const LATIN = /\p{Script=Latin}/u;
 
+const ISOLATES = /[\u2068\u2069]/g;
+
+const scriptOf = (tag: string): string | undefined => localeOf(tag).maximize().script;
+
+/** Arabic typed into an Arabic app would be silence from the voice of an English device. */
+function needsAppVoice(text: string, deviceLanguage: string): boolean {
+  return !LATIN.test(text) && ![scriptOf(deviceLanguage), 'Latn'].includes(scriptOf(appLanguage()));
+}
+
 /** Neighbouring phrases for the same voice are joined, because an engine pauses long between two requests. */
 export function utterancesOf(
   phrases: readonly Phrase[],
@@ -20,19 +30,20 @@ export function utterancesOf(
   deviceLanguage: string,
 ): Utterance[] {
   const language = voiceLanguage ?? deviceLanguage;
-  const english = englishFor(language, deviceLanguage);
+  const own = appVoiceLanguage(language, deviceLanguage);
   const utterances: Utterance[] = [];
-  for (const { text, voice = null, typed } of phrases) {
-    const first = typed ? language : english;
+  for (const { text: shown, voice = null, typed } of phrases) {
+    const text = shown.replace(ISOLATES, '');
+    const first = typed && (voiceLanguage || !needsAppVoice(text, deviceLanguage)) ? language : own;
     const languages =
-      LATIN.test(text) || !typed || first === english
-        ? [...new Set([first, english, deviceLanguage, ANY_LANGUAGE])]
+      LATIN.test(text) || !typed || first === own
+        ? [...new Set([first, own, deviceLanguage, ANY_LANGUAGE])]
         : [first];
     const last = utterances.at(-1);
     if (last && !last.voice && !voice && last.languages.join() === languages.join()) {
       utterances.splice(-1, 1, {
         ...last,
-        text: `${last.text}${/[.!?]$/.test(last.text) ? '' : '.'} ${text}`,
+        text: `${last.text}${/[.!?؟]$/.test(last.text) ? '' : '.'} ${text}`,
       });
     } else {
       utterances.push({ text, voice, languages });

@@ -1,3 +1,4 @@
+import { baseOf } from '../languages';
 import { appLanguage, t } from '../words';
 import { ANY_LANGUAGE, localeOf, type Voice } from './voice';
 
@@ -31,13 +32,13 @@ export function sampleOf(tag: string): string {
 
 /** What a grown-up needs to know about missing voices, given which languages can be spoken. */
 export function voiceProblem(language: string, speaks: (language: string) => boolean): string | null {
-  if (speaks(language) && speaks('en')) return null;
+  if (speaks(language) && speaks(appLanguage())) return null;
   const name = nameOfLanguage(localeOf(language).language);
   const remedy = t(
     'Add one in this device’s text-to-speech settings, or record your own voice on each task.',
   );
   if (speaks(language))
-    return `${t('No offline voice is installed for English, so another voice reads starter tasks and the app’s own words.')} ${remedy}`;
+    return `${t('No offline voice is installed for {name}, so another voice reads starter tasks and the app’s own words.', { name: nameOfLanguage(baseOf(appLanguage())) })} ${remedy}`;
   return speaks(ANY_LANGUAGE)
     ? `${t('No offline voice is installed for {name}, so another voice reads what it can.', { name })} ${remedy}`
     : `${t('No offline voice is installed for {name}, so nothing is read aloud.', { name })} ${remedy}`;

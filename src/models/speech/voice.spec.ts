@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { englishFor, voicesFor } from './voice';
+import { appVoiceLanguage, voicesFor } from './voice';
 import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from './voice-choice';
 
 const voice = (voiceURI, lang, more = {}) => ({
@@ -66,11 +66,11 @@ it('takes any text as a language tag', () => {
 });
 
 it("speaks the app's own words in the family's kind of English", () => {
-  expect([englishFor('en-IN', 'en-GB'), englishFor('hi-IN', 'en-GB'), englishFor('de', 'de')]).toEqual([
-    'en-IN',
-    'en-GB',
-    'en',
-  ]);
+  expect([
+    appVoiceLanguage('en-IN', 'en-GB'),
+    appVoiceLanguage('hi-IN', 'en-GB'),
+    appVoiceLanguage('de', 'de'),
+  ]).toEqual(['en-IN', 'en-GB', 'en']);
 });
 
 it('lists each offline language once, by name, with the chosen one', () => {

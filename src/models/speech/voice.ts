@@ -1,4 +1,6 @@
 import { SECOND } from '../day';
+import { baseOf } from '../languages';
+import { appLanguage } from '../words';
 
 export interface Voice {
   readonly voiceURI: string;
@@ -24,9 +26,9 @@ export function localeOf(tag: string): Intl.Locale {
   return new Intl.Locale(SAME_LANGUAGE[language] ?? language, { region: region?.[1] ?? region?.[2] });
 }
 
-/** The language of the app's own words: the first of these that is a kind of English, so that the accent is familiar. */
-export function englishFor(...languages: readonly string[]): string {
-  return languages.find((tag) => localeOf(tag).language === 'en') ?? 'en';
+/** For the app's own words: the first of these that is a kind of its language, so that the accent is familiar. */
+export function appVoiceLanguage(...languages: readonly string[]): string {
+  return languages.find((tag) => localeOf(tag).language === baseOf(appLanguage())) ?? appLanguage();
 }
 
 /** The voices that speak a language, best first. Never a network voice, which sends the text away. */

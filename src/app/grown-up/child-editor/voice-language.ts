@@ -36,7 +36,9 @@ import { Icon } from '../../icon';
         <ion-button fill="outline" (click)="hear()"><app-icon name="speaker" />{{ t('Hear it') }}</ion-button>
       }
     </div>
-    <p class="note">{{ t('For the words that you type. The app’s own words are spoken in English.') }}</p>
+    <p class="note">
+      {{ t('For the words that you type. The app’s own words are spoken in the app’s language.') }}
+    </p>
     <div aria-live="polite">
       @if (problem(); as problem) {
         <aside class="card">{{ problem }}</aside>

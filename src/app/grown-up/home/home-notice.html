@@ -1,4 +1,7 @@
 @switch (notice()) {
+  @case ('english') {
+    <app-keep-english />
+  }
   @case ('restore') {
     <app-job-progress [label]="t('Restoring')" [job]="restoring.replacing" />
     @if (!restoring.replacing.busy()) {
@@ -23,7 +26,7 @@
     <app-reminders-notice />
   }
   @case ('space') {
-    <aside class="card" [attr.aria-label]="t('Space')">
+    <aside class="card" [attr.aria-label]="t('Storage space')">
       <p role="status">
         <strong>{{ t('This device is short of space.') }}</strong>
         {{

@@ -18,6 +18,7 @@ import { StorageWatch } from '../../../helpers/family/storage-watch';
 import { Gate } from '../../../helpers/gate/gate';
 import { Reminders } from '../../../helpers/reminders/reminders';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import { EnglishOffer } from '../../../helpers/settings/english-offer';
 import { describeMissingMedia } from '../../../models/backup/losses';
 import { firstNotice } from '../../../models/settings/home-notice';
 import { t } from '../../../models/words';
@@ -29,16 +30,18 @@ import { JobProgress } from '../backup/job-progress';
 import { PIN_URL } from '../links';
 import { Opens } from '../opens';
 import { RemindersNotice } from '../reminders/reminders-notice';
+import { KeepEnglish } from './keep-english';
 
 /** The one quiet card on Grown-up Home. It blocks nothing. News goes above the content, and advice below it. */
 @Component({
   selector: 'app-home-notice',
-  imports: [IonButton, BackupOutcome, InstallSteps, JobProgress, Opens, RemindersNotice],
+  imports: [IonButton, BackupOutcome, InstallSteps, JobProgress, KeepEnglish, Opens, RemindersNotice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './home-notice.html',
 })
 export class HomeNotice {
   private readonly backingUp = inject(BackingUp);
+  private readonly englishOffer = inject(EnglishOffer);
   private readonly reminders = inject(Reminders);
   private readonly storage = inject(StorageWatch);
   private readonly isBackupDue = signal(false);
@@ -55,6 +58,7 @@ export class HomeNotice {
   protected readonly restoreUrl = RESTORE_URL;
   protected readonly notice = computed(() =>
     firstNotice({
+      english: this.englishOffer.isDue(),
       restore: this.restoring.hasNews(),
       backup: this.backingUp.hasNews(),
       space: this.storage.isFull(),

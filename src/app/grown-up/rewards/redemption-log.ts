@@ -10,6 +10,7 @@ import {
 import { IonButton } from '@ionic/angular/ion-button';
 import { RewardEdits } from '../../../helpers/rewards/reward-edits';
 import { Rewards } from '../../../helpers/rewards/rewards';
+import { dayOf, describeDate } from '../../../models/day';
 import type { Redemption } from '../../../models/rewards/reward';
 import { describeStars } from '../../../models/stars';
 import { t } from '../../../models/words';
@@ -39,7 +40,7 @@ const PAGE = 10;
               <app-picture class="thumb" [look]="entry" />
               <span>
                 <bdi>{{ entry.title }}</bdi>&ngsp;
-                <small>{{ describeStars(entry.cost) }} · {{ dates.format(entry.redeemedAt) }}</small>
+                <small>{{ describeStars(entry.cost) }} · {{ describeDate(dayOf(entry.redeemedAt)) }}</small>
               </span>
             </div>
             <button
@@ -77,7 +78,8 @@ export class RedemptionLog {
     loader: ({ params }) => this.edits.logOf(params.childId, params.count + 1),
   });
   protected readonly log = lastLoaded(this.reading);
-  protected readonly dates = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
+  protected readonly describeDate = describeDate;
+  protected readonly dayOf = dayOf;
   protected readonly describeStars = describeStars;
 
   protected showEarlier(): void {

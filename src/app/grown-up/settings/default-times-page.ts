@@ -8,7 +8,7 @@ import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import type { Times } from '../../../models/routines/schedule';
 import { describeTimes, timesProblem } from '../../../models/routines/schedule-form';
 import { STANDARD_IDS, standardDetails, type StandardId } from '../../../models/routines/standard-routines';
-import { t } from '../../../models/words';
+import { listOf, t } from '../../../models/words';
 import { injectConfirmation } from '../confirmation';
 import { SETTINGS_URL } from '../links';
 import { PageHeader } from '../page-header';
@@ -79,12 +79,14 @@ export class DefaultTimesPage {
   }
 
   protected async apply(id: StandardId): Promise<void> {
-    const names = this.defaults.differing(id).map(({ childId }) => this.children.find(childId)?.name);
+    const names = this.defaults
+      .differing(id)
+      .flatMap(({ childId }) => this.children.find(childId)?.name ?? []);
     const question = {
       header: t('Change {name}?', { name: standardDetails(id).name }),
       message: t('It becomes {times} for {names}. Days and second times stay as they are.', {
         times: describeTimes(this.defaults.all()[id]),
-        names: names.join(', '),
+        names: listOf(names),
       }),
       no: t('Cancel'),
       yes: t('Change'),

@@ -15,6 +15,11 @@
   </p>
 
   <div class="rows">
+    <div>
+      <span aria-hidden="true">{{ t('Language') }}</span><app-language-select
+        (changing)="saving.run($event)"
+      />
+    </div>
     <button type="button" [appOpens]="pinUrl">
       <span>
         {{ gate.hasPin() ? t('Change PIN') : t('Set a PIN') }}
@@ -50,7 +55,9 @@
       <span
         >{{ t('Lettering') }}
         <small>{{ t('Andika by SIL International. SIL Open Font License 1.1.') }}</small>
-        <small>{{ t('Barlow by the Barlow Project Authors. SIL Open Font License 1.1.') }}</small></span
+        <small>{{ t('Barlow by the Barlow Project Authors. SIL Open Font License 1.1.') }}</small><small>{{
+          t('Baloo Bhaijaan by the Baloo 2 Project Authors. SIL Open Font License 1.1.')
+        }}</small></span
       >
     </div>
   </div>
@@ -59,7 +66,7 @@
   <p class="note">
     {{
       t(
-        "Your family's names, routines, photos and recordings stay on this device, and leave it only in a backup that you ask for. Cloud backup is off, so without one, removing the app removes the stars and gardens too."
+        "Your family's names, routines, photos and recordings stay on this device, and leave it only in a backup, a routine file or a chart that you ask for. Cloud backup is off, so without a backup of your own, removing the app removes the stars and gardens too."
       )
     }}
   </p>

@@ -14,6 +14,7 @@ import { Settings } from '../../../helpers/settings/settings';
 import { describeDateAndTime } from '../../../models/day';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
+import { LanguageSelect } from '../../language-select';
 import { injectLeaveFor } from '../../leave-for';
 import { GROWN_UP_HOME } from '../../links';
 import { BackupSection } from '../backup/backup-section';
@@ -34,6 +35,7 @@ import { UndoToast } from '../undo-toast';
     BackupSection,
     DeleteSection,
     Icon,
+    LanguageSelect,
     OnlineSection,
     Opens,
     PageHeader,

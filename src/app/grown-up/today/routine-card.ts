@@ -9,7 +9,7 @@ import { PictureView } from '../../picture';
 const LABELS = {
   startNow: msg('Start now'),
   another: msg('Start now'),
-  startAgain: msg('Start again'),
+  startAgain: msg('Start again|a routine'),
   carryOn: msg('Carry on'),
   doAgain: msg('Do again'),
   letGo: msg('Not today'),

@@ -1,0 +1,32 @@
+import { memoize } from 'es-toolkit/function';
+import { baseOf, type Speaking } from './languages';
+import { numberingSystem, speaking } from './words';
+
+/** Months are named in the app's language, unless that only stands in for the device's. The rest is the region's. */
+export function dateLocaleOf({ tag, isStandIn }: Speaking, deviceLocale: string): string {
+  if (isStandIn || baseOf(deviceLocale) === baseOf(tag)) return deviceLocale;
+  return new Intl.Locale(tag, { region: new Intl.Locale(deviceLocale).maximize().region }).toString();
+}
+
+/** Formats are slow to make. */
+const formatsOf = memoize((language: Speaking) => {
+  const device = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).resolvedOptions();
+  return memoize(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(dateLocaleOf(language, device.locale), {
+        ...options,
+        // The date pickers know no other calendar.
+        calendar: 'gregory',
+        numberingSystem: numberingSystem(),
+        hourCycle: device.hourCycle,
+        // A format keeps the time zone that it was made in, and the device's can change.
+        timeZone: 'UTC',
+      }),
+    { getCacheKey: JSON.stringify },
+  );
+});
+
+/** It takes the wall clock as if it were UTC, which is how a bare date parses. */
+export function dateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return formatsOf(speaking())(options);
+}
