@@ -3,6 +3,7 @@ import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import type { Avatar } from '../src/models/children/child';
 import type { Picture } from '../src/models/pictures/picture';
 import { ACTIONS } from './art/actions';
+import { compacted } from './art/compact';
 import { icon } from './art/parts';
 import { SCENES } from './art/scenes';
 import { exportPlaces } from './export-places';
@@ -143,13 +144,16 @@ const AVATARS: Record<Avatar, string> = {
   dinosaur: 'sauropod',
 };
 
+/** A picture can be some 500 px wide, so no point moves by more than 0.4 px. */
+const STEPS = 5;
+
 const FONT_SUBSETS = ['latin', 'latin-ext', 'cyrillic', 'vietnamese'];
 
 function write(file: string, body: string, changes: string): void {
   const credit = `<!-- Noto Emoji, Apache-2.0; ${changes} -->`;
   writeFileSync(
     file,
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 128 128">${credit}${body}</svg>\n`,
+    compacted(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 128 128">${credit}${body}</svg>`, STEPS),
   );
 }
 
@@ -181,3 +185,8 @@ for (const subset of ['latin', 'latin-ext', 'vietnamese']) {
   );
 }
 copyFileSync('node_modules/@fontsource/barlow/LICENSE', 'public/fonts/barlow-LICENSE.txt');
+copyFileSync(
+  'node_modules/@fontsource/baloo-bhaijaan-2/files/baloo-bhaijaan-2-arabic-600-normal.woff2',
+  'public/fonts/baloo-arabic.woff2',
+);
+copyFileSync('node_modules/@fontsource/baloo-bhaijaan-2/LICENSE', 'public/fonts/baloo-LICENSE.txt');

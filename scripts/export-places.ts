@@ -5,6 +5,7 @@ import { colord } from 'colord';
 import { backdropPicture, placePicture, restPicture, thingPicture } from '../src/app/child/garden/place-art';
 import { BLEED, LAYOUTS, type Rest, STAGES, type Way } from '../src/app/child/garden/place-layout';
 import { type Place, PLACES, SPOTS, type Thing } from '../src/models/garden/place-list';
+import { compacted, tidied } from './art/compact';
 import { at, fill } from './art/parts';
 import { farm } from './places/backdrops/farm';
 import { forest } from './places/backdrops/forest';
@@ -26,11 +27,14 @@ import { SPACE } from './places/things/space';
 const THINGS: Record<Thing, string> = { ...SEASIDE, ...FOREST, ...FARM, ...REEF, ...SPACE, ...SAVANNAH };
 const BACKDROPS: Record<Place, (view: View) => Backdrop> = { seaside, forest, farm, reef, space, savannah };
 
+/** A thing can be some 400 px wide, so no point moves by more than 0.4 px. */
+const STEPS = 4;
+
 function svgOf(viewBox: string, body: string): string {
   const credit = body.includes(FROM_NOTO)
     ? '<!-- Noto Emoji, Apache-2.0; recoloured, combined and drawn over -->'
     : '';
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${credit}${body.replaceAll(FROM_NOTO, '')}</svg>\n`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${credit}${body.replaceAll(FROM_NOTO, '')}</svg>`;
 }
 
 /** Moonlight takes most from red and least from blue. That would leave sand and wood grey, so those turn mauve. */
@@ -91,7 +95,7 @@ function smallPictureOf(place: Place, isNight: boolean): string {
 export function exportPlaces(): void {
   const files = new Map<string, string>();
   const draw = (address: string, viewBox: string, body: string): unknown =>
-    files.set(`public/${address}`, svgOf(viewBox, body));
+    files.set(`public/${address}`, compacted(svgOf(viewBox, body), STEPS));
   for (const [name, body] of Object.entries(RESTS)) draw(restPicture(name as Rest), '0 0 128 128', body);
   for (const place of PLACES) {
     for (const thing of SPOTS[place].flat()) draw(thingPicture(thing), '0 0 128 128', THINGS[thing]);
@@ -100,7 +104,8 @@ export function exportPlaces(): void {
       for (const way of ['tall', 'wide'] as const) {
         const view = viewOf(place, way, tint === 'bedtime');
         const viewBox = [-BLEED, -BLEED, view.width + 2 * BLEED, view.height + 2 * BLEED].join(' ');
-        draw(backdropPicture(place, way, tint), viewBox, backdropOf(place, view));
+        const backdrop = tidied(svgOf(viewBox, backdropOf(place, view)));
+        files.set(`public/${backdropPicture(place, way, tint)}`, backdrop);
       }
     }
   }
