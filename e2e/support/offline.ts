@@ -11,7 +11,8 @@ export async function deploy(page: Page) {
   return { server, folder: `${site}/routine`, app: new App(page, `${server.origin}/routine/`) };
 }
 
-export const filesOf = (folder: string) => JSON.parse(readFileSync(`${folder}/ngsw.json`, 'utf8')).hashTable;
+export const filesOf = (folder: string): string[] =>
+  JSON.parse(readFileSync(`${folder}/ngsw.json`, 'utf8')).assetGroups[0].urls;
 
 /** Settles once a cache holds every file of the build in `folder`, and its worker has the page. */
 export function waitForCopy(page: Page, folder: string, cachePrefix = 'children-routine:') {
@@ -30,7 +31,7 @@ export function waitForCopy(page: Page, folder: string, cachePrefix = 'children-
           navigator.serviceWorker.controller?.state === 'activated'
         );
       },
-      { paths: Object.keys(filesOf(folder)), cachePrefix },
+      { paths: filesOf(folder), cachePrefix },
     );
   return expect.poll(isHeld, { timeout: 60_000, intervals: [100] }).toBe(true);
 }

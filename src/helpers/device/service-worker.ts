@@ -5,7 +5,7 @@
 
 export interface Build {
   readonly id: string;
-  /** The SHA-1 of each file, by its path. */
+  /** How each file's SHA-1 starts, by its path. */
   readonly hashes: Readonly<Record<string, string>>;
 }
 
@@ -102,8 +102,11 @@ async function verified(file: string, response: Response | undefined): Promise<R
   if (!body) return undefined;
   const digest = new Uint8Array(await crypto.subtle.digest('SHA-1', body));
   const hash = Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const expected = hashes.get(file);
   // A new response, since some hosts redirect index.html and a page cannot be opened from a redirected one.
-  return hash === hashes.get(file) ? new Response(body, { headers: response?.headers }) : undefined;
+  return expected && hash.startsWith(expected)
+    ? new Response(body, { headers: response?.headers })
+    : undefined;
 }
 
 /** Only once the one open page is of this build, and no newer build is on its way. */
