@@ -18,6 +18,7 @@ const PLUGIN_OWNERS = {
   '@capacitor/filesystem': 'device/{files,scratch-files}',
   '@capacitor/local-notifications': 'device/notifications',
   '@capacitor/share': 'device/share-sheet',
+  jspdf: 'chart/chart-pdf',
   '@independo/capacitor-voice-recorder': 'device/recorder',
   '@capacitor-community/admob': 'online/ads',
   '@revenuecat/purchases-capacitor': 'online/tips',
@@ -86,7 +87,7 @@ const NOT_GROWN_UP = { '(^|/)grown-up/': 'Grown-up screens load only through the
 const NOT_CHILD = { '(^|/)child/': 'A part that both modes use sits directly under app/.' };
 
 export default defineConfig(
-  { ignores: ['www', 'www-pseudo', 'android', 'ios', '.angular', 'out-tsc', 'test-results'] },
+  { ignores: ['www', 'android', 'ios', '.angular', 'out-tsc', 'test-results'] },
   { files: ['**/*.{js,ts}'], extends: [js.configs.recommended] },
   {
     files: ['**/*.ts'],

@@ -74,11 +74,21 @@
         )
       }}
     </p>
+  }
+  @if (!schedule.byHand || routine().tasks.length > 0) {
     <app-schedule-options
       [schedule]="schedule"
       [startsDay]="routine().startsDay"
       (changed)="edit.form.patchValue($event)"
-    />
+    >
+      @if (routine().tasks.length > 0) {
+        <app-print-button [routineKey]="routineKey">
+          <button type="button" [appOpens]="sendUrl">
+            <span>{{ t('Send this routine') }}</span><app-icon name="onward" />
+          </button>
+        </app-print-button>
+      }
+    </app-schedule-options>
   }
   @if (isOwn) {
     <h2 class="section">{{ t('This routine') }}</h2>

@@ -35,15 +35,16 @@ import { isOwn } from '../../../models/routines/standard-routines';
 import { isFinished } from '../../../models/runs/run';
 import { hasBegun } from '../../../models/runs/run-record';
 import type { RoutineToday } from '../../../models/today/today';
-import { t } from '../../../models/words';
+import { listOf, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { trialUrl } from '../../links';
 import { PictureView } from '../../picture';
+import { PrintButton } from '../chart/print-button';
 import { CopyButton } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
-import { newRoutineUrl, routineNameUrl, ROUTINES_URL, routineUrl, taskUrl } from '../links';
+import { newRoutineUrl, routineNameUrl, ROUTINES_URL, routineUrl, sendRoutineUrl, taskUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { injectRoutineInUrl } from '../routine-in-url';
@@ -66,6 +67,7 @@ import { type Move, TaskList } from './task-list';
     Opens,
     PageHeader,
     PictureView,
+    PrintButton,
     ScheduleOptions,
     TaskList,
     WhenFields,
@@ -102,6 +104,7 @@ export class RoutineEditorPage {
   protected readonly isOwn = isOwn(this.routineKey);
   protected readonly nameUrl = routineNameUrl(this.routineKey);
   protected readonly copyUrl = newRoutineUrl(this.routineKey.childId, this.routineKey.routineId);
+  protected readonly sendUrl = sendRoutineUrl(this.routineKey);
   protected readonly possibleWeekdays = possibleWeekdays;
   /** What discarding goes back to. */
   private original = this.routine().schedule;
@@ -113,7 +116,7 @@ export class RoutineEditorPage {
     {
       message: () =>
         t('The days and times go back to what they were: {schedule}.', {
-          schedule: describeSchedule({ ...this.original, enabled: true }).join(', '),
+          schedule: listOf(describeSchedule({ ...this.original, enabled: true })),
         }),
       revert: async () => {
         const { schedule } = this.routine();

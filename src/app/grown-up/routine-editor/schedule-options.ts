@@ -11,57 +11,62 @@ import { RemindSwitch } from '../reminders/remind-switch';
 import { TimesFields } from '../times-fields';
 import { WeekdayBoxes } from '../weekday-boxes';
 
+/** The Routine Editor's "More options". What it is given goes under those of the schedule. */
 @Component({
   selector: 'app-schedule-options',
   imports: [IonItem, IonList, IonToggle, Fold, RemindSwitch, TimesFields, WeekdayBoxes],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let other = schedule().otherTimes;
+    @let hasTimes = !schedule().byHand;
     <app-fold
-      [inUse]="other !== null || schedule().showTimeLeft || (schedule().remind && canRemind)"
-      [hasProblem]="other !== null && scheduleProblem(schedule()) !== null"
+      [inUse]="hasTimes && (other !== null || schedule().showTimeLeft || (schedule().remind && canRemind))"
+      [hasProblem]="hasTimes && other !== null && scheduleProblem(schedule()) !== null"
     >
-      <ion-list inset lines="none">
-        <ion-item>
-          <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)">{{
-            t('Second times on some days')
-          }}</ion-toggle>
-        </ion-item>
-      </ion-list>
-      @if (other) {
-        <app-weekday-boxes
-          [label]="t('Days with second times')"
-          [weekdays]="other.weekdays"
-          (changed)="change(other, { weekdays: $event })"
-        />
-        <app-times-fields
-          [startLabel]="t('Second start')"
-          [endLabel]="t('Second end')"
-          [times]="other"
-          [startsDay]="startsDay()"
-          (changed)="change(other, $event)"
-        />
-        @if (unusedTimesNote(schedule()); as note) {
-          <p class="note" role="status">{{ note }}</p>
+      @if (hasTimes) {
+        <ion-list inset lines="none">
+          <ion-item>
+            <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)">{{
+              t('Second times on some days')
+            }}</ion-toggle>
+          </ion-item>
+        </ion-list>
+        @if (other) {
+          <app-weekday-boxes
+            [label]="t('Days with second times')"
+            [weekdays]="other.weekdays"
+            (changed)="change(other, { weekdays: $event })"
+          />
+          <app-times-fields
+            [startLabel]="t('Second start')"
+            [endLabel]="t('Second end')"
+            [times]="other"
+            [startsDay]="startsDay()"
+            (changed)="change(other, $event)"
+          />
+          @if (unusedTimesNote(schedule()); as note) {
+            <p class="note" role="status">{{ note }}</p>
+          }
         }
+        <ion-list inset lines="none" class="apart">
+          <ion-item>
+            <ion-toggle
+              [checked]="schedule().showTimeLeft"
+              (ionChange)="changed.emit({ showTimeLeft: $event.detail.checked })"
+              >{{ t('Show the time left') }}</ion-toggle
+            >
+          </ion-item>
+        </ion-list>
+        <p class="note">
+          {{
+            t(
+              'A path shows the end time coming nearer, so set that to when you leave. With read-aloud on, one soft word comes five minutes before. Being late costs nothing.'
+            )
+          }}
+        </p>
+        <app-remind-switch [on]="schedule().remind" (switched)="changed.emit({ remind: $event })" />
       }
-      <ion-list inset lines="none" class="apart">
-        <ion-item>
-          <ion-toggle
-            [checked]="schedule().showTimeLeft"
-            (ionChange)="changed.emit({ showTimeLeft: $event.detail.checked })"
-            >{{ t('Show the time left') }}</ion-toggle
-          >
-        </ion-item>
-      </ion-list>
-      <p class="note">
-        {{
-          t(
-            'A path shows the end time coming nearer, so set that to when you leave. With read-aloud on, one soft word comes five minutes before. Being late costs nothing.'
-          )
-        }}
-      </p>
-      <app-remind-switch [on]="schedule().remind" (switched)="changed.emit({ remind: $event })" />
+      <ng-content />
     </app-fold>
   `,
 })

@@ -154,7 +154,9 @@
     [options]="typed"
     [routineWeekdays]="routineWeekdays"
     (changed)="edit.form.patchValue($event)"
-  />
+  >
+    <app-print-button [routineKey]="routineKey" [task]="onScreen" />
+  </app-task-options>
 
   @if (task) {
     <app-copy-button [routineKey]="routineKey" [task]="onScreen" />

@@ -51,6 +51,7 @@ import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { Autofocus } from '../autofocus';
+import { PrintButton } from '../chart/print-button';
 import { CopyButton, type TaskOnScreen } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
 import { type ControlsOf, type FormOf, obeys, problemOf } from '../editing/form-rules';
@@ -87,6 +88,7 @@ type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormAr
     LookField,
     MoveButtons,
     PictureView,
+    PrintButton,
     TaskOptions,
     TaskPreview,
     VoiceField,

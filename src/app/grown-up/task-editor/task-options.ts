@@ -62,6 +62,7 @@ type Options = Pick<TaskDetails, 'weekdays' | 'known'> & GrownUpSwitch;
           )
         }}
       </p>
+      <ng-content />
     </app-fold>
   `,
 })

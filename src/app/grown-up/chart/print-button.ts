@@ -1,0 +1,77 @@
+import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { Job } from '../../../helpers/backup/job';
+import { Printing } from '../../../helpers/chart/printing';
+import { Children } from '../../../helpers/children/children';
+import { Routines } from '../../../helpers/routines/routines';
+import { PAPERS } from '../../../models/chart/paper';
+import type { RoutineKey } from '../../../models/routines/routine';
+import { t } from '../../../models/words';
+import { ART } from '../../art';
+import { Icon } from '../../icon';
+import { JobProgress } from '../backup/job-progress';
+import type { TaskOnScreen } from '../copy/copy-button';
+import { injectGrownUpCheck } from '../grown-up-check';
+
+/** A list's last row, which unfolds under the list. Rows that it is given go above it. */
+@Component({
+  selector: 'app-print-button',
+  imports: [IonButton, Icon, JobProgress],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './print-button.html',
+  styles: `
+    :host {
+      display: block;
+      margin-top: 16px;
+    }
+
+    .choices {
+      grid-template-columns: 1fr 1fr;
+    }
+
+    .note {
+      overflow-wrap: anywhere;
+    }
+
+    .note:empty {
+      margin: 0;
+    }
+  `,
+})
+export class PrintButton {
+  readonly routineKey = input.required<RoutineKey>();
+  /** Without it, the whole routine is printed. */
+  readonly task = input<TaskOnScreen>();
+  private readonly children = inject(Children);
+  private readonly routines = inject(Routines);
+  private readonly check = injectGrownUpCheck();
+
+  protected readonly t = t;
+  protected readonly papers = PAPERS;
+  protected readonly printing = inject(Printing);
+  protected readonly job = new Job();
+  protected readonly open = signal(false);
+  protected readonly downloaded = signal<string | null>(null);
+
+  protected toggle(): void {
+    this.forgetOutcome();
+    this.open.update((open) => !open);
+    this.printing.prepare();
+  }
+
+  protected async print(): Promise<void> {
+    if (this.job.busy()) return;
+    this.forgetOutcome();
+    const task = await this.task()?.details();
+    if (task === null || !(await this.check())) return;
+    const child = this.children.find(this.routineKey().childId);
+    if (!child) return;
+    const order = { child, routine: this.routines.get(this.routineKey()), task, art: ART };
+    this.downloaded.set(await this.job.start((onProgress) => this.printing.print(order, onProgress)));
+  }
+
+  private forgetOutcome(): void {
+    this.job.dismiss();
+    this.downloaded.set(null);
+  }
+}

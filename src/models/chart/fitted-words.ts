@@ -1,0 +1,79 @@
+import type { Size } from '../media/photo';
+import { graphemeCount } from '../text';
+
+/** How wide a line of text is in type of size 1. */
+export type Measure = (text: string) => number;
+
+export type Direction = 'ltr' | 'rtl';
+
+export interface FittedWords extends Size {
+  readonly lines: readonly string[];
+  readonly size: number;
+}
+
+/** In sizes of type. It leaves room for Arabic's and Hindi's marks. */
+export const LINE_HEIGHT = 1.3;
+
+/** Type shrinks this far to keep a word whole. Below that the word is split. */
+const SMALLEST_FOR_WHOLE_WORDS = 11;
+const SHRINK = 0.94;
+
+/** A line can end after a space, a hyphen or a slash. A space that must not break is not among them. */
+const AFTER_WORD = /(?<=[ \u3000\u200b/-])(?![ \u3000])/;
+/** Scripts that are written without spaces, and emoji. */
+const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{ExtPict}\p{RI}、。，！？]/u;
+const NEVER_STARTS_LINE = /^[\s\p{Pe}\p{Pf}\p{Po}ー]/u;
+const NEVER_ENDS_LINE = /[\p{Ps}\p{Pi}]$/u;
+const RIGHT_TO_LEFT_SCRIPT = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}\p{sc=Adlam}]/u;
+
+/** All of `text`, in the largest type up to `largest` that fits `room`. Nothing is ever cut off. */
+export function fitWords(text: string, room: Size, largest: number, measure: Measure): FittedWords {
+  const words = text.split(AFTER_WORD).flatMap(unspacedParts);
+  for (let size = largest; ; size *= SHRINK) {
+    const fits = (line: string): boolean => measure(line.trim()) * size <= room.width;
+    const parts =
+      size * SHRINK >= SMALLEST_FOR_WHOLE_WORDS
+        ? words
+        : words.flatMap((word) => (fits(word) ? [word] : graphemesOf(word)));
+    const lines = linesOf(parts, fits);
+    const height = lines.length * size * LINE_HEIGHT;
+    if (height <= room.height && lines.every(fits))
+      return { lines, size, height, width: Math.max(0, ...lines.map(measure)) * size };
+  }
+}
+
+/** Typed words run the way that their first letter does. Those with no letter follow the page. */
+export function directionOf(text: string, page: Direction): Direction {
+  const letter = /\p{L}/u.exec(text)?.[0];
+  if (!letter) return page;
+  return RIGHT_TO_LEFT_SCRIPT.test(letter) ? 'rtl' : 'ltr';
+}
+
+function graphemesOf(text: string): string[] {
+  return joined(Array.from(text), (before, next) => graphemeCount(before + next) === 1);
+}
+
+function unspacedParts(word: string): string[] {
+  if (!UNSPACED.test(word)) return [word];
+  return joined(graphemesOf(word), (before, next) => {
+    const isBreak = UNSPACED.test(before) || UNSPACED.test(next);
+    return !isBreak || NEVER_STARTS_LINE.test(next) || NEVER_ENDS_LINE.test(before);
+  });
+}
+
+function linesOf(parts: readonly string[], fits: (line: string) => boolean): string[] {
+  return joined(parts, (line, next) => fits(line + next))
+    .map((line) => line.trim())
+    .filter((line) => line !== '');
+}
+
+/** Adds each part to the one before, for as long as they `belong` together. */
+function joined(parts: readonly string[], belong: (before: string, next: string) => boolean): string[] {
+  const groups: string[] = [];
+  for (const part of parts) {
+    const before = groups.at(-1);
+    if (before !== undefined && belong(before, part)) groups[groups.length - 1] = before + part;
+    else groups.push(part);
+  }
+  return groups;
+}
