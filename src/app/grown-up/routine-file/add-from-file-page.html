@@ -11,21 +11,16 @@
     @let into = target();
     @let count = into?.tasks?.length ?? 0;
     <app-file-preview [file]="file" />
-    <fieldset [disabled]="busy">
-      <legend>
-        <h2 class="section">{{ t('Where it goes') }}</h2>
-      </legend>
-      <app-child-tabs [(chosen)]="child" />
-      <select #choice [attr.aria-label]="t('Routine')" (change)="targetId.set(choice.value)">
-        <option value="" [selected]="!into" [disabled]="noRoom() !== null">
-          {{ noRoom() ? t('Choose a routine') : t('New routine: {name}', { name: asNew()?.name ?? '' }) }}
-        </option>
-        @for (routine of theirs(); track routine.routineId) {
-          <option [value]="routine.routineId" [selected]="routine === into">{{ routine.name }}</option>
-        }
-      </select>
-    </fieldset>
-    <div id="what-adding-does" aria-live="polite">
+    <h2 class="section">{{ t('Where it goes') }}</h2>
+    <app-child-tabs [(chosen)]="child" [attr.inert]="busy ? '' : null" />
+    <app-select-field
+      class="card"
+      [label]="t('Routine')"
+      [options]="targets()"
+      [disabled]="busy"
+      [(value)]="targetId"
+    />
+    <div aria-live="polite">
       @if (into) {
         <p class="note">{{ describeTarget(into.name, count, count > 0) }}</p>
         @if (isCounterpart(into, file.routine)) {

@@ -24,12 +24,13 @@ import { JobProgress } from '../backup/job-progress';
 import { ChildTabs } from '../child-tabs';
 import { ROUTINES_URL } from '../links';
 import { PageHeader } from '../page-header';
+import { SelectField } from '../select-field';
 import { UndoToast } from '../undo-toast';
 import { FilePreview } from './file-preview';
 
 @Component({
   selector: 'app-add-from-file-page',
-  imports: [IonButton, IonContent, ChildTabs, FilePreview, JobProgress, PageHeader],
+  imports: [IonButton, IonContent, ChildTabs, FilePreview, JobProgress, PageHeader, SelectField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './add-from-file-page.html',
   styleUrl: './add-from-file-page.css',
@@ -51,10 +52,19 @@ export class AddFromFilePage {
   protected readonly theirs = computed(() => inDayOrder(this.routines.of(this.child()?.id ?? '')));
   protected readonly noRoom = computed(() => roomForRoutineProblem(this.theirs()));
   private readonly sent = computed(() => this.fromFile.file()?.routine);
-  protected readonly asNew = computed(() => {
+  private readonly asNew = computed(() => {
     const sent = this.sent();
     return sent && asNewRoutine(sent, this.theirs());
   });
+  protected readonly targets = computed(() => [
+    {
+      value: '',
+      name: this.noRoom()
+        ? t('Choose a routine')
+        : t('New routine: {name}', { name: this.asNew()?.name ?? '' }),
+    },
+    ...this.theirs().map(({ routineId, name }) => ({ value: routineId, name })),
+  ]);
   /** Empty for a new routine. */
   protected readonly targetId = linkedSignal(() => {
     const sent = this.sent();
