@@ -15,3 +15,11 @@ export const PERMISSION_TEXTS = {
     'Choose a photo for a task, a reward or your child’s picture. It stays on this device.',
   ),
 };
+
+/** What Android shows in place of the app, where its WebView is too old to run it. */
+export const UPDATE_TEXTS = {
+  heading: msg('Please update this device'),
+  advice: msg(
+    'Update Android System WebView and Chrome in the Play Store, or install the latest system update in Settings. Then open the app again. Any routines and stars on this device are safe.',
+  ),
+};
