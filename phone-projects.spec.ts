@@ -3,8 +3,12 @@ import { describe, expect, it } from 'vitest';
 import config, { pluginsFor } from './capacitor.config';
 import { dependencies, version } from './package.json';
 import { loadKeys } from './scripts/keys';
+import { phoneLanguageFiles } from './scripts/phone-languages';
+import { LANGUAGES } from './src/models/languages';
 
 const read = (path) => readFileSync(path, 'utf8');
+const allOf = (text, pattern) => Array.from(text.matchAll(pattern), ([, found]) => found);
+const TAGS = LANGUAGES.map(({ tag }) => tag);
 const ADMOB = '@capacitor-community/admob';
 const REVENUECAT = '@revenuecat/purchases-capacitor';
 
@@ -80,9 +84,19 @@ describe('the Android project', () => {
     expect(config.plugins.SystemBars.insetsHandling).toBe('native');
   });
 
-  it('shows an old WebView a page that needs no script', () => {
+  it('offers each language, and keeps the page when the language or its direction changes', () => {
+    expect(manifest).toContain('android:localeConfig="@xml/locales_config"');
+    expect(allOf(resource('xml/locales_config'), /<locale android:name="(.+)"/g)).toEqual(TAGS);
+    expect(manifest).toContain('android:supportsRtl="true"');
+    expect(/configChanges="(.+)"/.exec(manifest)[1].split('|')).toEqual(
+      expect.arrayContaining(['locale', 'layoutDirection']),
+    );
+  });
+
+  it('shows an old WebView a page that needs no script, in each language', () => {
     const page = read(`public/${config.server.errorPath}`);
     expect(page).toContain('<h1>Please update this device</h1>');
+    expect(allOf(page, /<section lang="(.+?)"/g)).toEqual(TAGS);
     expect(page).not.toContain('<script');
   });
 
@@ -110,6 +124,23 @@ describe('the iOS project', () => {
       [...info.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>[^<]+</g)].map(([, name]) => name),
     ).toEqual(['Camera', 'Microphone', 'PhotoLibraryAdd', 'PhotoLibrary']);
     expect(info).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/);
+  });
+
+  it('declares each language, and bundles its permission texts', () => {
+    expect(allOf(/CFBundleLocalizations[^]*?<\/array>/.exec(info)[0], /<string>(.+)</g)).toEqual(TAGS);
+    expect(/knownRegions = \(([^)]*)/.exec(project)[1].match(/[\w-]+/g)).toEqual([...TAGS, 'Base']);
+    const resources = project.split('PBXResourcesBuildPhase section')[1];
+    const [, built] = /(\w+) \/\* InfoPlist.strings in Resources/.exec(resources);
+    const [, group] = new RegExp(`${built} .*fileRef = (\\w+)`).exec(project);
+    const [, variants] = new RegExp(`${group} .* = {\\s*isa = PBXVariantGroup;([^)]*)`).exec(project);
+    const paths = allOf(variants, /(\w{24})/g).map(
+      (id) => new RegExp(`${id} .*path = "?([^";]+)`).exec(project)[1],
+    );
+    expect(paths).toEqual(TAGS.map((tag) => `${tag}.lproj/InfoPlist.strings`));
+    for (const path of paths)
+      expect(allOf(read(`ios/App/App/${path}`), /^"(\w+)" = ".+";$/gm)).toEqual(
+        allOf(info, /(NS\w+UsageDescription)/g),
+      );
   });
 
   it("bundles a privacy manifest with the file plugin's reason", () => {
@@ -140,6 +171,11 @@ describe('the iOS project', () => {
     expect(info).toContain(`<string>${config.appName}</string>`);
     expect(project).toContain(`MARKETING_VERSION = ${version};`);
   });
+});
+
+it('has what `npm run words` writes from the languages and their catalogues', async () => {
+  for (const [path, content] of Object.entries(await phoneLanguageFiles()))
+    expect(read(path), path).toBe(content);
 });
 
 it("names every installed plugin but Sentry's, since a sync drops a missing name without a word", () => {
