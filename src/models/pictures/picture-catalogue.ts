@@ -1,10 +1,17 @@
-import { once } from 'es-toolkit/function';
 import { sumBy } from 'es-toolkit/math';
-import { type Message, t } from '../words';
+import { appLanguage, type Message, t } from '../words';
 import { type Picture, PICTURE_TITLES } from './picture';
 import { PICTURE_LIST } from './picture-list';
-import { FILLERS } from './search-grammar';
-import { likeness, withForms, type Word, wordsOf } from './word-match';
+import { AFFIXES, FILLERS, SPELLINGS, WHOLE_WORDS } from './search-grammar';
+import {
+  type Grammar,
+  grammarOf,
+  likeness,
+  looseLikeness,
+  withForms,
+  type Word,
+  wordsOf,
+} from './word-match';
 
 export interface PictureGroup {
   readonly name: string;
@@ -13,11 +20,20 @@ export interface PictureGroup {
 
 interface Entry {
   readonly picture: Picture;
-  readonly label: string;
-  readonly description: string;
+  readonly labelWords: number;
   /** Its label and its title, as `phraseOf` gives them. */
   readonly names: readonly string[];
   readonly words: readonly (Word & { readonly weight: number })[];
+}
+
+/** The pictures' words in one language. */
+interface Index {
+  readonly language: string;
+  readonly grammar: Grammar;
+  readonly fillers: readonly string[];
+  readonly entries: readonly Entry[];
+  /** Every form of every word. */
+  readonly known: ReadonlySet<string>;
 }
 
 /** How much a word counts, by where the picture has it. */
@@ -26,24 +42,19 @@ const WEIGHTS = { label: 3, otherWords: 2.2, title: 2 };
 /** Fillers only settle a close call: "shoes off", "shoes on". */
 const FILLER_SHARE = 0.1;
 
-function phraseOf(text: string): string {
-  return wordsOf(text).join(' ');
-}
-
-function weighted(text: Message | undefined, weight: number): Entry['words'] {
-  return text ? wordsOf(t(text)).map((word) => ({ ...withForms(word), weight })) : [];
-}
-
-const entries = once((): Entry[] =>
-  PICTURE_LIST.flatMap(({ pictures }) =>
-    Object.entries(pictures).map(([key, [label, otherWords, description]]) => {
+function indexOf(language: string): Index {
+  const grammar = grammarOf({ affixes: t(AFFIXES), spellings: t(SPELLINGS), wholeWords: t(WHOLE_WORDS) });
+  const wordsIn = (text?: Message): string[] => (text ? wordsOf(t(text), grammar) : []);
+  const weighted = (text: Message | undefined, weight: number): Entry['words'] =>
+    wordsIn(text).map((word) => ({ ...withForms(word, grammar), weight }));
+  const entries = PICTURE_LIST.flatMap(({ pictures }) =>
+    Object.entries(pictures).map(([key, [label, otherWords]]) => {
       const picture = key as Picture;
       const title = PICTURE_TITLES[picture];
       return {
         picture,
-        label: t(label),
-        description: description ? t(description) : '',
-        names: [phraseOf(t(label)), phraseOf(t(title))],
+        labelWords: wordsIn(label).length,
+        names: [wordsIn(label).join(' '), wordsIn(title).join(' ')],
         words: [
           ...weighted(label, WEIGHTS.label),
           ...weighted(title, WEIGHTS.title),
@@ -51,46 +62,74 @@ const entries = once((): Entry[] =>
         ],
       };
     }),
-  ),
-);
+  );
+  const known = new Set(entries.flatMap(({ words }) => words.flatMap(({ forms }) => forms)));
+  return { language, grammar, fillers: wordsIn(FILLERS), entries, known };
+}
+
+let lastIndex: Index | undefined;
+
+function index(): Index {
+  if (lastIndex?.language !== appLanguage()) lastIndex = indexOf(appLanguage());
+  return lastIndex;
+}
+
+/** As the search reads them in the app's language. */
+export function searchWordsOf(text: string): string[] {
+  return wordsOf(text, index().grammar);
+}
+
+function phraseOf(text: string): string {
+  return searchWordsOf(text).join(' ');
+}
+
+function listed(picture: Picture): readonly (Message | undefined)[] {
+  return PICTURE_LIST.find(({ pictures }) => picture in pictures)?.pictures[picture] ?? [];
+}
 
 /** A word or two under the picture in the picker. */
 export function labelOf(picture: Picture): string {
-  return entries().find((entry) => entry.picture === picture)?.label ?? '';
+  const [label] = listed(picture);
+  return label ? t(label) : '';
 }
 
 /** What tells a picture from others with the same label, for someone who cannot see it. Most need nothing. */
 export function descriptionOf(picture: Picture): string {
-  return entries().find((entry) => entry.picture === picture)?.description ?? '';
+  const [, , description] = listed(picture);
+  return description ? t(description) : '';
 }
 
 /** What one typed word gives each entry. The fewer pictures it fits, the more it says. */
 function pointsFor(typed: string): number[] {
-  const sought = withForms(typed);
-  const fits = entries().map(({ words }) =>
-    Math.max(...words.map((word) => likeness(sought, word) * word.weight)),
-  );
+  const { grammar, entries, known } = index();
+  const sought = withForms(typed, grammar);
+  const fitsBy = (measure: (word: Word) => number): number[] =>
+    entries.map(({ words }) => Math.max(...words.map((word) => measure(word) * word.weight)));
+  const close = fitsBy((word) => likeness(sought, word));
+  const fits = close.some(Boolean)
+    ? close
+    : fitsBy((word) => looseLikeness(sought, word, (text) => known.has(text)));
   const rarity = Math.log(1 + fits.length / (fits.filter(Boolean).length || 1));
   return fits.map((fit) => fit * rarity);
 }
 
 /** The best match, then the others that fit as many of the telling words. */
 function ranked(phrase: string): Picture[] {
-  const all = [...new Set(wordsOf(phrase))];
-  const fillers = wordsOf(t(FILLERS));
+  const all = [...new Set(phrase.split(' ').filter(Boolean))];
+  const { entries, fillers } = index();
   const isFiller = (word: string): boolean =>
     fillers.includes(word) && !all.every((each) => fillers.includes(each));
   const telling = all.filter((word) => !isFiller(word)).map(pointsFor);
   const slight = all.filter(isFiller).map(pointsFor);
-  const matches = entries()
-    .map(({ picture, label, names }, index) => {
-      const pointsIn = (points: readonly number[]): number => points[index] ?? 0;
+  const matches = entries
+    .map(({ picture, labelWords, names }, place) => {
+      const pointsIn = (points: readonly number[]): number => points[place] ?? 0;
       return {
         picture,
         named: Number(names.includes(phrase)),
         fitted: telling.filter(pointsIn).length,
         score: sumBy(telling, pointsIn) + FILLER_SHARE * sumBy(slight, pointsIn),
-        labelWords: wordsOf(label).length,
+        labelWords,
       };
     })
     .filter(({ fitted }) => fitted > 0)

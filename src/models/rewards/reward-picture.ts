@@ -1,5 +1,5 @@
 import type { Picture } from '../pictures/picture';
-import { findPictures } from '../pictures/picture-catalogue';
+import { findPictures, searchWordsOf } from '../pictures/picture-catalogue';
 import { PICTURE_LIST } from '../pictures/picture-list';
 import { msg, t } from '../words';
 
@@ -16,11 +16,8 @@ const FILLERS = msg('a an the to with up out day time choose pick extra more new
 
 /** The picture that fits a reward's title, or the default where none does. */
 export function pictureForReward(title: string): Picture {
-  const fillers = t(FILLERS).split(' ');
-  const words = title
-    .toLowerCase()
-    .split(/\s+/)
-    .filter((word) => word.length > 1 && !fillers.includes(word));
+  const fillers = searchWordsOf(t(FILLERS));
+  const words = searchWordsOf(title).filter((word) => word.length > 1 && !fillers.includes(word));
   const best = words.length > 0 ? findPictures(words.join(' '))[0]?.pictures[0] : undefined;
   return best && mayBeTreat(best) ? best : DEFAULT_REWARD_PICTURE;
 }
