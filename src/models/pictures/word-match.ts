@@ -98,12 +98,12 @@ export function looseLikeness(typed: Word, word: Word, isKnown: (text: string) =
     const { text } = typed;
     if (part.length < SHORTEST_PART || !(text.startsWith(part) || text.endsWith(part))) return false;
     const rest = text.startsWith(part) ? text.slice(part.length) : text.slice(0, -part.length);
-    return part.length >= TELLING_LENGTH || (rest.length >= SHORTEST_PART && isKnown(rest));
+    return part.length > TELLING_LENGTH || (rest.length >= SHORTEST_PART && isKnown(rest));
   };
   const stem = typed.text.slice(0, Math.max(TELLING_LENGTH, typed.text.length - LONGEST_ENDING));
   const isKin =
     stem.length >= TELLING_LENGTH &&
     (word.text.endsWith(typed.text) ||
-      (word.text.startsWith(stem) && word.text.length <= typed.text.length + LONGEST_ENDING));
+      (word.text.startsWith(stem) && word.text.length <= stem.length + LONGEST_ENDING));
   return isKin || word.forms.some(isPart) ? 0.35 : 0;
 }
