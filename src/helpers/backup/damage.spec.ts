@@ -1,4 +1,4 @@
-import { phoneWith } from './phone.fixture';
+import { closedAt, phoneWith } from './phone.fixture';
 import { readFileSync } from 'node:fs';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { describeLosses } from '../../models/backup/losses';
@@ -160,21 +160,7 @@ describe('a restore', () => {
     for (let moment = 0, finished = false; !finished; moment++) {
       const app = await phoneWith({ ...OLD, file });
 
-      let calls = 0;
-      finished = await new Promise((resolve) => {
-        const methods = ['writeFile', 'stat', 'deleteFile', 'rename'].map((name) => [app.disk, name]);
-        for (const [plugin, method] of [[app.sqlite, 'call'], ...methods]) {
-          const real = plugin[method].bind(plugin);
-          plugin[method] = (...values) => {
-            if (calls++ < moment) return real(...values);
-            if (method === 'writeFile') void real({ ...values[0], data: values[0].data.slice(0, 400) });
-            resolve(false);
-            return new Promise(() => undefined);
-          };
-        }
-        void restore(app, CHECKED).then(() => resolve(true));
-      });
-      delete app.sqlite.call;
+      finished = await closedAt(app, moment, () => restore(app, CHECKED));
       const after = await phoneWith(app);
       const isNew = after.children.all()[0]?.name === 'New';
       if (isNew) expect([after.problem, after.stored()]).toEqual([null, WANTED]);

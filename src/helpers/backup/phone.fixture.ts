@@ -74,3 +74,23 @@ export async function phoneWith(
     }),
   };
 }
+
+/** Closes the app at its nth call to a plugin, with a file half written. True if `work` got through them all first. */
+export async function closedAt(app, moment: number, work: () => Promise<unknown>) {
+  let calls = 0;
+  const finished = await new Promise((resolve) => {
+    const methods = ['writeFile', 'stat', 'deleteFile', 'rename'].map((name) => [app.disk, name]);
+    for (const [plugin, method] of [[app.sqlite, 'call'], ...methods]) {
+      const real = plugin[method].bind(plugin);
+      plugin[method] = (...values) => {
+        if (calls++ < moment) return real(...values);
+        if (method === 'writeFile') void real({ ...values[0], data: values[0].data.slice(0, 400) });
+        resolve(false);
+        return new Promise(() => undefined);
+      };
+    }
+    void work().then(() => resolve(true));
+  });
+  delete app.sqlite.call;
+  return finished;
+}
