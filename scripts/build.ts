@@ -18,5 +18,5 @@ const keys = process.argv.includes('--no-keys') ? parseKeys('') : loadKeys();
 run('npm run --silent words');
 run('npx ng build');
 writeFileSync('www/index.html', withKeys(readFileSync('www/index.html', 'utf8'), keys));
-await import('./hint-compile');
+await import('./finish-scripts');
 addServiceWorker('www');

@@ -1,6 +1,5 @@
 import { signal } from '@angular/core';
 import { i18n, type Messages } from '@lingui/core';
-import { isEqual } from 'es-toolkit/predicate';
 import { Subject } from 'rxjs';
 import firstEnglish from '../../words/compiled/english.json';
 import { type Speaking, speakingFor } from '../models/languages';
@@ -68,7 +67,7 @@ export function chooseLanguage(tag: string): Promise<void> {
 }
 
 async function speak(next: Speaking): Promise<void> {
-  if (isEqual(next, speaking())) return;
+  if (JSON.stringify(next) === JSON.stringify(speaking())) return;
   await load(next.tag, [...partsInUse]);
   const isOther = next.tag !== speaking().tag;
   speaking.set(next);

@@ -26,10 +26,14 @@ export function sameWords(a: string, b: string): boolean {
   return fold(a) === fold(b);
 }
 
-export function graphemeCount(text: string): number {
-  if (!(Intl as Partial<typeof Intl>).Segmenter) return text.match(ROUGH_GRAPHEME)?.length ?? 0;
+export function graphemesOf(text: string): string[] {
+  if (!(Intl as Partial<typeof Intl>).Segmenter) return text.match(ROUGH_GRAPHEME) ?? [];
   graphemes ??= new Intl.Segmenter(undefined, { granularity: 'grapheme' });
-  return [...graphemes.segment(text)].length;
+  return Array.from(graphemes.segment(text), ({ segment }) => segment);
+}
+
+export function graphemeCount(text: string): number {
+  return graphemesOf(text).length;
 }
 
 /** Which of the two problems keeps `typed` from being stored, or null if it can be. */

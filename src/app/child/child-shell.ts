@@ -15,7 +15,7 @@ import { Clock } from '../../helpers/clock';
 import { FirstThens } from '../../helpers/first-then/first-thens';
 import { Rewards } from '../../helpers/rewards/rewards';
 import { Runs } from '../../helpers/runs/runs';
-import { Speech } from '../../helpers/speech/speech';
+import { LOADED_SPEECH } from '../../helpers/speech/loaded-speech';
 import type { Agenda } from '../../models/agenda/agenda';
 import {
   type ChildScreen,
@@ -47,7 +47,7 @@ export class ChildShell {
   private readonly firstThens = inject(FirstThens);
   private readonly runs = inject(Runs);
   private readonly rewards = inject(Rewards);
-  private readonly speech = inject(Speech);
+  private readonly speech = inject(LOADED_SPEECH);
 
   protected readonly page = signal<ChildPage | null>(null);
   private readonly lastTap = linkedSignal({
@@ -77,7 +77,7 @@ export class ChildShell {
 
   protected leavePage(): void {
     this.page.set(null);
-    this.speech.stop();
+    this.speech()?.stop();
   }
 
   private tapNow(): LastTap {

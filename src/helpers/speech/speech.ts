@@ -10,6 +10,7 @@ import { Voices } from '../device/voices';
 import { noteError } from '../errors';
 import { Media } from '../media/media';
 import { Settings } from '../settings/settings';
+import { LOADED_SPEECH } from './loaded-speech';
 
 const START_WAIT_MS = 3 * SECOND;
 
@@ -32,6 +33,7 @@ export class Speech {
   private waiting: Parameters<Speech['say']> | null = null;
 
   constructor() {
+    inject(LOADED_SPEECH).set(this);
     const { left, returned } = inject(AppState);
     left.subscribe(() => {
       this.away = true;

@@ -1,5 +1,5 @@
 import { type Instant, SECOND } from '../day';
-import { msg } from '../words';
+import { digits, msg } from '../words';
 
 /** How far the news of a timer's end has got. In Calm Corner it is only shown. */
 export type Told = 'shown' | 'chimed' | 'spoken';
@@ -49,7 +49,7 @@ export function isStalled(timer: Timer, lengthMs: number, now: Instant): boolean
 /** Like `1:05`. It rounds up, so it reads `0:00` only once time is up. */
 export function describeTimeLeft(leftMs: number): string {
   const seconds = Math.ceil(leftMs / SECOND);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return digits(`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`);
 }
 
 export const TIMES_UP = msg("Time's up — finish when ready");

@@ -10,10 +10,9 @@ import {
   untracked,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
-import { Speech } from '../../../helpers/speech/speech';
+import { LOADED_SPEECH } from '../../../helpers/speech/loaded-speech';
 import { sleepOnChange } from '../../../helpers/taps/tap-guard';
 import { describeStart, othersOf, waitFor } from '../../../models/agenda/agenda';
 import {
@@ -81,7 +80,7 @@ export class HomePage implements ChildPage {
 
   private readonly saves = inject(ChildSaves);
   private readonly shell = inject(ChildShell);
-  private readonly speech = inject(Speech);
+  private readonly speech = inject(LOADED_SPEECH);
   private readonly navigation = inject(ChildNavigation);
 
   protected readonly t = t;
@@ -121,12 +120,12 @@ export class HomePage implements ChildPage {
         .map(({ text }) => text)
         .join(),
     );
-    const isDrawn = inject(FIRST_SCREEN_DRAWN);
     effect(() => {
-      if (!isDrawn()) return;
+      const speech = this.speech();
+      if (!speech) return;
       words();
       untracked(() => {
-        if (this.shell.staysOnPage()) this.speech.announce(this.child(), phrases());
+        if (this.shell.staysOnPage()) speech.announce(this.child(), phrases());
       });
     });
     inject(DestroyRef).onDestroy(() => clearTimeout(this.kindWordTimeout));
@@ -150,7 +149,7 @@ export class HomePage implements ChildPage {
   protected explain(offer: Offer): void {
     const words = kindWordFor(offer, this.isOlder());
     this.kindWord.set(words);
-    this.speech.announce(this.child(), appPhrases(words));
+    this.speech()?.announce(this.child(), appPhrases(words));
     clearTimeout(this.kindWordTimeout);
     this.kindWordTimeout = setTimeout(() => this.kindWord.set(null), KIND_WORD_MS);
   }

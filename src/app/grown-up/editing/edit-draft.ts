@@ -7,6 +7,7 @@ import { auditTime, merge } from 'rxjs';
 import { AppState } from '../../../helpers/device/app-state';
 import { Draft } from '../../../helpers/saves/draft';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { asDraft, fromDraft } from '../../../models/saved-title';
 
 /** The system can close an app without a word. With the write itself, at most a second of typing is lost. */
 const KEEP_EVERY_MS = 700;
@@ -29,7 +30,7 @@ export class EditDraft {
   /** The edit that the gate interrupted on this page, if there is one. */
   interrupted(): unknown {
     const { kept } = this.draft;
-    return kept?.url === this.url ? kept.edit : undefined;
+    return kept?.url === this.url ? fromDraft(kept.edit) : undefined;
   }
 
   follow(form: AbstractControl, saved: () => object): void {
@@ -51,7 +52,7 @@ export class EditDraft {
     // A save that is under way is no draft.
     await this.saving.settled();
     if (this.hasUnsaved() || (this.photoField && !this.finished()))
-      await this.draft.keep(this.url, this.open?.form.getRawValue(), this.photoField);
+      await this.draft.keep(this.url, asDraft(this.open?.form.getRawValue()), this.photoField);
     else if (this.draft.kept?.url === this.url) await this.draft.discard();
   }
 }

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import { type Day, nameOfWeekday } from '../../../models/day';
 import { describeDay } from '../../../models/insights/insight-words';
 import { allFinished, type DayFigures } from '../../../models/insights/insights';
-import { t } from '../../../models/words';
+import { digits, t } from '../../../models/words';
 
 /** The routines in a bar of full height, unless a day has more. */
 const FULL_DAY = 3;
@@ -19,7 +19,7 @@ const FULL_DAY = 3;
           <span class="unseen">{{ describeDay(figures, today()) }}</span>
           <span class="plot" aria-hidden="true">
             <span class="bar due" [style.--count]="figures.due + figures.besides"></span>
-            <span class="bar" [style.--count]="finished">{{ finished || '' }}</span>
+            <span class="bar" [style.--count]="finished">{{ finished ? digits(finished) : '' }}</span>
           </span>
           <span aria-hidden="true">{{ nameOfWeekday($index, 'short') }}</span>
           @if (figures.off) {
@@ -84,6 +84,7 @@ export class WeekChart {
   readonly days = input.required<readonly DayFigures[]>();
   readonly today = input.required<Day>();
   protected readonly t = t;
+  protected readonly digits = digits;
   protected readonly most = computed(() =>
     Math.max(FULL_DAY, ...this.days().map(({ due, besides }) => due + besides)),
   );
