@@ -1,11 +1,14 @@
+import { difference, intersection, partition } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { appLanguage, type Message, t } from '../words';
 import { type Picture, PICTURE_TITLES } from './picture';
 import { PICTURE_LIST } from './picture-list';
 import { AFFIXES, FILLERS, SPELLINGS, WHOLE_WORDS } from './search-grammar';
 import {
+  accentedWordsOf,
   type Grammar,
   grammarOf,
+  isSameWord,
   likeness,
   looseLikeness,
   withForms,
@@ -23,6 +26,9 @@ interface Entry {
   readonly labelWords: number;
   /** Its label and its title, as `phraseOf` gives them. */
   readonly names: readonly string[];
+  /** The same two without their fillers. */
+  readonly gists: readonly (readonly Word[])[];
+  readonly accented: readonly string[];
   readonly words: readonly (Word & { readonly weight: number })[];
 }
 
@@ -45,6 +51,9 @@ const FILLER_SHARE = 0.1;
 function indexOf(language: string): Index {
   const grammar = grammarOf({ affixes: t(AFFIXES), spellings: t(SPELLINGS), wholeWords: t(WHOLE_WORDS) });
   const wordsIn = (text?: Message): string[] => (text ? wordsOf(t(text), grammar) : []);
+  const fillers = wordsIn(FILLERS);
+  const gistOf = (text: Message): Word[] =>
+    difference(wordsIn(text), fillers).map((word) => withForms(word, grammar));
   const weighted = (text: Message | undefined, weight: number): Entry['words'] =>
     wordsIn(text).map((word) => ({ ...withForms(word, grammar), weight }));
   const entries = PICTURE_LIST.flatMap(({ pictures }) =>
@@ -55,6 +64,8 @@ function indexOf(language: string): Index {
         picture,
         labelWords: wordsIn(label).length,
         names: [wordsIn(label).join(' '), wordsIn(title).join(' ')],
+        gists: [gistOf(label), gistOf(title)],
+        accented: [label, title, otherWords].flatMap((text) => (text ? accentedWordsOf(t(text)) : [])),
         words: [
           ...weighted(label, WEIGHTS.label),
           ...weighted(title, WEIGHTS.title),
@@ -64,7 +75,7 @@ function indexOf(language: string): Index {
     }),
   );
   const known = new Set(entries.flatMap(({ words }) => words.flatMap(({ forms }) => forms)));
-  return { language, grammar, fillers: wordsIn(FILLERS), entries, known };
+  return { language, grammar, fillers, entries, known };
 }
 
 let lastIndex: Index | undefined;
@@ -100,9 +111,8 @@ export function descriptionOf(picture: Picture): string {
 }
 
 /** What one typed word gives each entry. The fewer pictures it fits, the more it says. */
-function pointsFor(typed: string): number[] {
-  const { grammar, entries, known } = index();
-  const sought = withForms(typed, grammar);
+function pointsFor(sought: Word): number[] {
+  const { entries, known } = index();
   const fitsBy = (measure: (word: Word) => number): number[] =>
     entries.map(({ words }) => Math.max(...words.map((word) => measure(word) * word.weight)));
   const close = fitsBy((word) => likeness(sought, word));
@@ -113,27 +123,41 @@ function pointsFor(typed: string): number[] {
   return fits.map((fit) => fit * rarity);
 }
 
+/** Whether two phrases say the same, their endings aside. */
+function areAlike(some: readonly Word[], others: readonly Word[]): boolean {
+  return (
+    some.length === others.length && some.every((word) => others.some((other) => isSameWord(word, other)))
+  );
+}
+
 /** The best match, then the others that fit as many of the telling words. */
-function ranked(phrase: string): Picture[] {
-  const all = [...new Set(phrase.split(' ').filter(Boolean))];
-  const { entries, fillers } = index();
-  const isFiller = (word: string): boolean =>
-    fillers.includes(word) && !all.every((each) => fillers.includes(each));
-  const telling = all.filter((word) => !isFiller(word)).map(pointsFor);
-  const slight = all.filter(isFiller).map(pointsFor);
+function ranked(typed: string): Picture[] {
+  const { grammar, entries, fillers } = index();
+  const phrase = phraseOf(typed);
+  const all = [...new Set(wordsOf(typed, grammar))].map((word) => withForms(word, grammar));
+  const [little, others] = partition(all, ({ text }) => fillers.includes(text));
+  const sought = others.length > 0 ? others : little;
+  const telling = sought.map(pointsFor);
+  const slight = difference(all, sought).map(pointsFor);
+  const accented = accentedWordsOf(typed);
   const matches = entries
-    .map(({ picture, labelWords, names }, place) => {
+    .map((entry, place) => {
       const pointsIn = (points: readonly number[]): number => points[place] ?? 0;
+      const isReworded = slight.length > 0 && entry.gists.some((gist) => areAlike(sought, gist));
       return {
-        picture,
-        named: Number(names.includes(phrase)),
+        ...entry,
+        named: entry.names.includes(phrase) ? 2 : Number(isReworded),
         fitted: telling.filter(pointsIn).length,
         score: sumBy(telling, pointsIn) + FILLER_SHARE * sumBy(slight, pointsIn),
-        labelWords,
+        // Accents only settle a tie: "vovó" is Grandma, and "vovô" Grandpa.
+        accents: intersection(accented, entry.accented).length,
       };
     })
     .filter(({ fitted }) => fitted > 0)
-    .sort((a, b) => b.named - a.named || b.score - a.score || a.labelWords - b.labelWords);
+    .sort(
+      (a, b) =>
+        b.named - a.named || b.score - a.score || b.accents - a.accents || a.labelWords - b.labelWords,
+    );
   return matches.filter(({ fitted }) => fitted >= (matches[0]?.fitted ?? 0)).map(({ picture }) => picture);
 }
 
@@ -147,6 +171,6 @@ export function findPictures(typed: string): PictureGroup[] {
   const phrase = phraseOf(typed);
   const group = groups.find(({ name }) => phraseOf(name) === phrase);
   if (group) return [group];
-  const pictures = ranked(phrase);
+  const pictures = ranked(typed);
   return pictures.length > 0 ? [{ name: t('Best matches'), pictures }] : [];
 }

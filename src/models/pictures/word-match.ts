@@ -63,6 +63,16 @@ export function wordsOf(text: string, { spellings }: Pick<Grammar, 'spellings'>)
   return respelt(text, spellings).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Those that have an accent or a mark, with it. */
+export function accentedWordsOf(text: string): string[] {
+  return (
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .match(/\p{L}+\p{M}[\p{L}\p{M}]*/gu) ?? []
+  );
+}
+
 function withoutEnding(text: string, { endings, wholeWords }: Grammar): string[] {
   if (wholeWords.includes(text)) return [];
   return endings.flatMap(([ending, instead]) => {
@@ -85,10 +95,14 @@ function overlap(some: readonly string[], others: readonly string[]): boolean {
   return some.some((each) => others.includes(each));
 }
 
+export function isSameWord(one: Word, other: Word): boolean {
+  return overlap(one.forms, other.forms);
+}
+
 /** From 1 for the same word to 0 for another. A word's start counts a little, since it may be half typed. */
 export function likeness(typed: Word, word: Word): number {
   if (overlap(typed.bare, word.bare)) return 1;
-  if (overlap(typed.forms, word.forms)) return 0.9;
+  if (isSameWord(typed, word)) return 0.9;
   return typed.bare.some((start) => word.bare.some((each) => each.startsWith(start))) ? 0.4 : 0;
 }
 

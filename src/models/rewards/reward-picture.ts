@@ -17,7 +17,9 @@ const FILLERS = msg('a an the to with up out day time choose pick extra more new
 /** The picture that fits a reward's title, or the default where none does. */
 export function pictureForReward(title: string): Picture {
   const fillers = searchWordsOf(t(FILLERS));
-  const words = searchWordsOf(title).filter((word) => word.length > 1 && !fillers.includes(word));
+  const words = title
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .filter((word) => searchWordsOf(word).some((plain) => plain.length > 1 && !fillers.includes(plain)));
   const best = words.length > 0 ? findPictures(words.join(' '))[0]?.pictures[0] : undefined;
   return best && mayBeTreat(best) ? best : DEFAULT_REWARD_PICTURE;
 }
