@@ -26,7 +26,7 @@ export interface Word {
 const LONG_ENOUGH = /^(.{3,}|[^a-z]{2})$/;
 /** A shorter run of letters turns up inside other words by chance. */
 const TELLING_LENGTH = 5;
-const SHORTEST_PART = 4;
+const SHORTEST_PART = 3;
 const LONGEST_ENDING = 3;
 
 /** Without case, accents, vowel marks or tatweel. By way of upper case, "ß" becomes "ss". */
@@ -112,7 +112,7 @@ export function looseLikeness(typed: Word, word: Word, isKnown: (text: string) =
     const { text } = typed;
     if (part.length < SHORTEST_PART || !(text.startsWith(part) || text.endsWith(part))) return false;
     const rest = text.startsWith(part) ? text.slice(part.length) : text.slice(0, -part.length);
-    return part.length > TELLING_LENGTH || (rest.length >= SHORTEST_PART && isKnown(rest));
+    return part.length > TELLING_LENGTH || (rest.length > SHORTEST_PART && isKnown(rest));
   };
   const stem = typed.text.slice(0, Math.max(TELLING_LENGTH, typed.text.length - LONGEST_ENDING));
   const isKin =
