@@ -35,7 +35,7 @@ const STARS = '{name} has {count, plural, one {# star} other {# stars}}';
 it.each([
   ['de', undefined, 'it is not translated'],
   ['de', '{count, plural, one {# Stern} other {# Sterne}}', '{name} is left out'],
-  ['fr', "l'{name} {count, plural, one {#} other {#}}", '{name} is left out'],
+  ['fr', "l'{name} qu'on {count, plural, one {#} other {#}}", '{name} is left out'],
   ['de', '{name} {nom} {count, plural, one {#} other {#}}', '{nom} is not in the English'],
   ['de', '{name} {count, plural, other {#}}', '{count} lacks the form "one"'],
   ['fr', '{name} {count, plural, =1 {#} other {#}}', '{count} lacks the form "one"'],

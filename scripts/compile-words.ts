@@ -29,6 +29,7 @@ for (const { tag } of LANGUAGES) {
         compileMessageOrThrow(translations[english] ?? withoutNote(english)),
       ]);
     const path = tag === 'en' && part === 'first' ? 'english' : `parts/${tag}.${part}`;
-    writeFileSync(`words/compiled/${path}.json`, JSON.stringify(Object.fromEntries(compiled)));
+    // The bundler would export each key at the top by name.
+    writeFileSync(`words/compiled/${path}.json`, JSON.stringify({ messages: Object.fromEntries(compiled) }));
   }
 }

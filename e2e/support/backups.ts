@@ -17,11 +17,13 @@ export async function openRestore(app: App, button = 'Restore from backup') {
   await app.expectHeading('Restore');
 }
 
-export async function chooseFile(app: App, buffer: Buffer, name = 'backup.zip') {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tap(/^Choose (another )?file/),
-  ]);
+export async function chooseFile(
+  app: App,
+  buffer: Buffer,
+  name = 'backup.zip',
+  button: string | RegExp = /^Choose (another )?file/,
+) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(button)]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 

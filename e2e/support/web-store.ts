@@ -7,12 +7,16 @@ const PLACE = { database: 'jeepSqliteStore', store: 'databases', key: 'children-
 export async function storedFile(page: Page, file?: Buffer): Promise<Buffer> {
   const base64 = await page.evaluate(
     async ({ database, store, key, file }) => {
-      const open = (version?: number) =>
-        new Promise<IDBDatabase>((resolve) => {
-          const opening = indexedDB.open(database, version);
-          opening.onupgradeneeded = () => opening.result.createObjectStore(store);
-          opening.onsuccess = () => resolve(opening.result);
-        });
+      // A method, since tsx, which runs the benchmark, wraps a named function in a helper that the page lacks.
+      const { open } = {
+        open(version?: number) {
+          return new Promise<IDBDatabase>((resolve) => {
+            const opening = indexedDB.open(database, version);
+            opening.onupgradeneeded = () => opening.result.createObjectStore(store);
+            opening.onsuccess = () => resolve(opening.result);
+          });
+        },
+      };
       let opened = await open();
       // A first launch that was left at Welcome may have made the database, and not yet its store.
       if (!opened.objectStoreNames.contains(store)) {

@@ -24,7 +24,7 @@ export const languageChanges = new Subject<void>();
 
 /** Call it before anything asks for a word. English stands in until `wordsReady`, or if the words cannot be had. */
 export function startWords(): void {
-  i18n.load('en', firstEnglish as unknown as Messages);
+  i18n.load('en', firstEnglish.messages as unknown as Messages);
   speakAs(speaking);
   try {
     choice.set(localStorage.getItem(CHOICE));
@@ -80,9 +80,9 @@ async function load(tag: string, parts: readonly Part[]): Promise<void> {
   const loading = parts
     .filter((part) => tag !== 'en' || part !== 'first')
     .map(
-      (part) => import(`../../words/compiled/parts/${tag}.${part}.json`) as Promise<{ default: Messages }>,
+      (part) => import(`../../words/compiled/parts/${tag}.${part}.json`) as Promise<{ messages: Messages }>,
     );
-  for (const words of await Promise.all(loading)) i18n.load(tag, words.default);
+  for (const words of await Promise.all(loading)) i18n.load(tag, words.messages);
 }
 
 function inTurn(job: () => Promise<void>): Promise<void> {

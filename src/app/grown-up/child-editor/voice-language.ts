@@ -12,26 +12,21 @@ import { Voices } from '../../../helpers/device/voices';
 import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from '../../../models/speech/voice-choice';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
+import { SelectField } from '../select-field';
 
 /** Chooses the language that a child's typed tasks are spoken in. */
 @Component({
   selector: 'app-voice-language',
-  imports: [Icon, IonButton],
+  imports: [Icon, IonButton, SelectField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <div class="card chooser">
-      <label>
-        <span>{{ t('Voice language') }}</span>
-        <select #list (change)="choose(list.value)">
-          <option value="" [selected]="!language()">
-            {{ t('This device’s: {language}', { language: deviceName }) }}
-          </option>
-          @for (choice of choices(); track choice.tag) {
-            <option [value]="choice.tag" [selected]="choice.tag === language()">{{ choice.name }}</option>
-          }
-        </select>
-        <app-icon name="down" />
-      </label>
+      <app-select-field
+        [label]="t('Voice language')"
+        [options]="choices()"
+        [value]="language() ?? ''"
+        (valueChange)="choose($event)"
+      />
       @if (voices.speaks(spoken())) {
         <ion-button fill="outline" (click)="hear()"><app-icon name="speaker" />{{ t('Hear it') }}</ion-button>
       }
@@ -54,36 +49,9 @@ import { Icon } from '../../icon';
       padding: 10px 16px 6px;
     }
 
-    label {
-      position: relative;
+    app-select-field {
       flex: 1 1 15rem;
       min-width: 0;
-    }
-
-    span {
-      display: block;
-      font-size: 0.75rem;
-    }
-
-    select {
-      width: 100%;
-      min-height: 44px;
-      padding-block: 0;
-      padding-inline: 0 24px;
-      border: 0;
-      background: var(--row);
-      color: inherit;
-      font: inherit;
-      text-overflow: ellipsis;
-      appearance: none;
-    }
-
-    label app-icon {
-      position: absolute;
-      inset-block: auto calc(22px - 0.5em);
-      inset-inline: auto 0;
-      color: var(--soft);
-      pointer-events: none;
     }
 
     ion-button {
@@ -99,9 +67,14 @@ export class VoiceLanguage {
   protected readonly voices = inject(Voices);
   private sample = new AbortController();
 
-  protected readonly deviceName = nameOfLanguage(this.voices.deviceLanguage);
   protected readonly spoken = computed(() => this.language() ?? this.voices.deviceLanguage);
-  protected readonly choices = computed(() => languageChoices(this.voices.all(), this.language()));
+  protected readonly choices = computed(() => [
+    {
+      value: '',
+      name: t('This device’s: {language}', { language: nameOfLanguage(this.voices.deviceLanguage) }),
+    },
+    ...languageChoices(this.voices.all(), this.language()).map(({ tag, name }) => ({ value: tag, name })),
+  ]);
   protected readonly problem = computed(() =>
     this.voices.known() ? voiceProblem(this.spoken(), (language) => this.voices.speaks(language)) : null,
   );
