@@ -244,6 +244,8 @@ for (const [locale, week, today] of [
       await app.tap('Back', 'Days off');
       await page.getByRole('radio', { name: 'Today' }).check();
       await app.tap('Save');
+      await app.expectHeading('Grown-ups');
+      await app.tap('Days off');
       await expect(page.locator('app-days-off-list')).toContainText(today);
     });
   });

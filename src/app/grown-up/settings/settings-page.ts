@@ -12,7 +12,7 @@ import { Gate } from '../../../helpers/gate/gate';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { Settings } from '../../../helpers/settings/settings';
 import { describeDateAndTime } from '../../../models/day';
-import { t } from '../../../models/words';
+import { digits, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { LanguageSelect } from '../../language-select';
 import { injectLeaveFor } from '../../leave-for';
@@ -59,7 +59,7 @@ export class SettingsPage {
   protected readonly pinUrl = PIN_URL;
   protected readonly defaultTimesUrl = DEFAULT_TIMES_URL;
 
-  protected readonly version = version;
+  protected readonly version = digits(version);
   /** A backup or restore that is under way would outlive the deletion. */
   protected readonly isDataInUse = computed(() => this.backingUp.busy() || this.restoring.replacing.busy());
   protected readonly lastBackup = computed(() => {
