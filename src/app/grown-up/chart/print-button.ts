@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  input,
+  signal,
+} from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Job } from '../../../helpers/backup/job';
 import { Printing } from '../../../helpers/chart/printing';
@@ -22,7 +30,11 @@ import { injectGrownUpCheck } from '../grown-up-check';
   styles: `
     :host {
       display: block;
-      margin-top: 16px;
+      scroll-margin-block: 16px;
+    }
+
+    ion-button {
+      margin-inline: 16px;
     }
 
     .choices {
@@ -52,6 +64,16 @@ export class PrintButton {
   protected readonly job = new Job();
   protected readonly open = signal(false);
   protected readonly downloaded = signal<string | null>(null);
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    // On a small screen, what unfolds and how it went would be below the edge.
+    afterRenderEffect(() => {
+      this.downloaded();
+      this.job.cause();
+      if (this.open()) host.scrollIntoView({ block: 'nearest' });
+    });
+  }
 
   protected toggle(): void {
     this.forgetOutcome();

@@ -11,7 +11,7 @@ import { RemindSwitch } from '../reminders/remind-switch';
 import { TimesFields } from '../times-fields';
 import { WeekdayBoxes } from '../weekday-boxes';
 
-/** The Routine Editor's "More options". What it is given goes under those of the schedule. */
+/** The Routine Editor's "More options". What it is given goes above those of the schedule. */
 @Component({
   selector: 'app-schedule-options',
   imports: [IonItem, IonList, IonToggle, Fold, RemindSwitch, TimesFields, WeekdayBoxes],
@@ -23,8 +23,9 @@ import { WeekdayBoxes } from '../weekday-boxes';
       [inUse]="hasTimes && (other !== null || schedule().showTimeLeft || (schedule().remind && canRemind))"
       [hasProblem]="hasTimes && other !== null && scheduleProblem(schedule()) !== null"
     >
+      <ng-content />
       @if (hasTimes) {
-        <ion-list inset lines="none">
+        <ion-list inset lines="none" class="apart">
           <ion-item>
             <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)">{{
               t('Second times on some days')
@@ -66,7 +67,6 @@ import { WeekdayBoxes } from '../weekday-boxes';
         </p>
         <app-remind-switch [on]="schedule().remind" (switched)="changed.emit({ remind: $event })" />
       }
-      <ng-content />
     </app-fold>
   `,
 })

@@ -22,6 +22,7 @@ type Options = Pick<TaskDetails, 'weekdays' | 'known'> & GrownUpSwitch;
       [inUse]="options().known || options().withGrownUp || options().weekdays !== everyDay"
       [hasProblem]="weekdaysProblem(options().weekdays) !== null"
     >
+      <ng-content />
       <h2 class="section">{{ t('Days') }}</h2>
       <app-weekday-boxes
         [label]="t('Days')"
@@ -62,7 +63,6 @@ type Options = Pick<TaskDetails, 'weekdays' | 'known'> & GrownUpSwitch;
           )
         }}
       </p>
-      <ng-content />
     </app-fold>
   `,
 })
