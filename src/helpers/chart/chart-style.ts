@@ -23,6 +23,7 @@ const YOUNGER: Readonly<Record<Tint, Pick<ChartStyle, 'accent' | 'line' | 'plate
 const OLDER = { text: '#1f2d37', soft: '#435360', accent: '#24605e', line: '#a3bab6', plate: '#eff4f2' };
 
 export function styleOf({ child, tint }: Chart): ChartStyle {
+  // eslint-disable-next-line words/translated -- the names of fonts
   const type = `${child.isOlder ? 'Barlow' : 'Andika'}, system-ui, sans-serif`;
   return child.isOlder
     ? { ...OLDER, type, roundness: 0.08 }
