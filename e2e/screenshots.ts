@@ -1,21 +1,37 @@
-/** `npm run screenshots` retakes every screen and garden stage into `screenshots/`, and the README's four. */
+/**
+ * `npm run screenshots` retakes every screen and garden stage into `screenshots/`, and the README's four.
+ * With `LOCALES=de-DE,ar-EG` it takes them in those languages, into a folder each.
+ */
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { PLACE_NAMES, PLACES } from '../src/models/garden/place-list';
+import { languageOf } from '../src/models/languages';
 import { type App, at, test } from './support/app';
+import { CHOSEN_LOCALES, inEachLocale, keepMirrored } from './support/locales';
 import { CHILD_TOURS, GROWN_UP_TOURS, SCREEN_SIZES } from './support/tours';
 
 const IN_README = ['home', 'player-timer', 'garden-stage-10', 'today'];
 
-const shooter = (app: App, folder: string) => async (name: string) => {
-  const path = `screenshots/${folder}/${name}.png`;
-  await app.page.waitForTimeout(200);
+async function shoot(app: App, path: string) {
   await app.wake();
   await app.page.waitForTimeout(200);
   await app.page.screenshot({ path, animations: 'disabled' });
+}
+
+const shooter = (app: App, folder: string) => async (name: string) => {
+  await app.page.waitForTimeout(200);
+  if (CHOSEN_LOCALES)
+    return inEachLocale(app, CHOSEN_LOCALES, (locale) =>
+      shoot(app, `screenshots/${locale}/${folder}/${name}.png`),
+    );
+  const path = `screenshots/${folder}/${name}.png`;
+  await shoot(app, path);
   if (folder !== 'phone' || !IN_README.includes(name)) return;
   mkdirSync('docs/screenshots', { recursive: true });
   copyFileSync(path, `docs/screenshots/${name}.png`);
 };
+
+if (CHOSEN_LOCALES?.every((locale) => languageOf(locale).isRightToLeft))
+  test.beforeEach(({ page }) => keepMirrored(page));
 
 for (const [size, viewport] of Object.entries(SCREEN_SIZES)) {
   test.describe(size, () => {

@@ -185,12 +185,12 @@
   flex: 1 0 20%;
   height: 4px;
   border-radius: 2px;
-  background: linear-gradient(90deg, var(--faint) calc(var(--share) * 100%), var(--ink-soft) 0);
+  background: linear-gradient(
+    calc(90deg * var(--forward)),
+    var(--faint) calc(var(--share) * 100%),
+    var(--ink-soft) 0
+  );
   content: '';
-}
-
-.older .screen app-time-path p:dir(rtl)::before {
-  scale: -1 1;
 }
 
 /* The jar is squarer, and does not glow or hop. */

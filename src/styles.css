@@ -16,6 +16,40 @@ app-root {
   --safe-left: env(safe-area-inset-left);
 }
 
+/* Multiplies whatever has no logical form, such as a shift or an angle. Android's oldest WebView has no `:dir()`. */
+html {
+  --forward: 1;
+}
+
+html[dir='rtl'] {
+  --forward: -1;
+}
+
+[dir='rtl'] app-icon:is([name='back'], [name='next'], [name='onward'], [name='skip'], [name='list']) svg {
+  transform: scaleX(-1);
+}
+
+/* Pictures do not flip. */
+app-garden-scene,
+app-garden-thumbnail,
+app-place-scene,
+app-place-glimpse,
+app-parcel,
+app-jar {
+  direction: ltr;
+}
+
+/* A name keeps its own direction, but lines up with what is around it. */
+:where(bdi, [dir='auto']) {
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
+}
+
+/* Arabic's dots and tails need more room between lines than Latin letters do. */
+html:lang(ar) {
+  --leading: 1.3;
+}
+
 /* A screen with room for a notice above it. */
 .banded {
   position: absolute;
@@ -90,7 +124,7 @@ app-root {
     linear-gradient(var(--sky-top), var(--sky-low) 80%);
   color: var(--ink);
   font:
-    700 1rem/1.15 Andika,
+    700 1rem / var(--leading, 1.15) Andika,
     system-ui,
     sans-serif;
   text-align: center;

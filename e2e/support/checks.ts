@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './app';
+import { inEachLocale } from './locales';
 import { SCREEN_SIZES } from './tours';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -52,7 +53,7 @@ function layoutFaults({ mayScroll, insets }) {
     if (part.tagName !== 'BUTTON') continue;
     const words = document.createTreeWalker(part, NodeFilter.SHOW_TEXT);
     while (words.nextNode())
-      for (const { 0: word, index } of words.currentNode.data.matchAll(/[\w']+/g)) {
+      for (const { 0: word, index } of words.currentNode.data.matchAll(/[\p{L}\p{M}\p{N}'’]+/gu)) {
         const range = new Range();
         range.setStart(words.currentNode, index);
         range.setEnd(words.currentNode, index + word.length);
@@ -155,6 +156,87 @@ export function checkGrownUpTour(name: string, tour) {
         }));
     });
   }
+}
+
+/** Where room is shortest. Each other size has more of it for words, both ways. */
+const TIGHTEST = [
+  ['small-phone', 'iOS at its default'],
+  ['small-phone', 'Android at 200%'],
+  ['small-phone-sideways', 'Android at 200%'],
+  ['small-phone-sideways', 'iOS at its default'],
+  ['phone-sideways', 'iOS at its default'],
+  ['phone', 'iOS at its default'],
+] as const;
+
+/** Lists the words that are split over two lines or cut short, so that translations can be told from typed names. */
+function brokenWords() {
+  const broken = [];
+  const shown = document.querySelector('main, ion-router-outlet > .ion-page:not(.ion-page-hidden)');
+  const texts = document.createTreeWalker(shown, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const { data, parentElement: parent } = texts.currentNode;
+    if (parent.closest('.unseen')) continue;
+    let box = parent.closest('ion-title')?.shadowRoot.querySelector('.toolbar-title') ?? parent;
+    while (getComputedStyle(box).display === 'inline') box = box.parentElement;
+    const isCut = getComputedStyle(box).overflowX !== 'visible' && box.scrollWidth > box.clientWidth + 1;
+    if (isCut && data.trim()) broken.push(data.trim());
+    for (const { 0: word, index } of data.matchAll(/[\p{L}\p{M}]{2,}/gu)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      if (new Set([...range.getClientRects()].map((line) => line.top)).size > 1) broken.push(word);
+    }
+  }
+  return broken;
+}
+
+/** What the tours type in order to overflow. */
+const TOO_LONG = /WWW|Wilhelmina|Wendy|wobbly|Whoosh|windmill/;
+
+const brokenTranslations = async (page: Page) =>
+  (await page.evaluate(brokenWords)).filter((words) => !TOO_LONG.test(words));
+
+export function checkChildTourIn(locales: string[], name: string, tour) {
+  test(`every screen in ${name} fits in ${locales.join(' and ')}`, async ({ app, page }) => {
+    test.slow();
+    const own = page.viewportSize();
+    await tour(app, async (screen) => {
+      await app.wake();
+      await inEachLocale(app, locales, async (locale) => {
+        await app.wake();
+        if (locale === 'ar-EG') {
+          const words = await page.locator('main').innerText();
+          expect.soft(words.replace(/(Sam|Task|Reward) \d+/g, ''), `${screen}, digits`).not.toMatch(/\d/);
+        }
+        for (const [size, textSize] of TIGHTEST) {
+          const text = TEXT_SIZES[textSize];
+          await page.setViewportSize(SCREEN_SIZES[size]);
+          await page.evaluate(setTextSize, text);
+          const faults = await page.evaluate(layoutFaults, {
+            mayScroll: text.mayScroll,
+            insets: NOTCHES[size] ?? NO_NOTCH,
+          });
+          if (!text.mayScroll) faults.push(...(await brokenTranslations(page)));
+          expect.soft(faults, `${screen}, ${locale}, ${size}, ${textSize}`).toEqual([]);
+        }
+      });
+      await page.setViewportSize(own);
+    });
+  });
+}
+
+/** On a small iPhone, whose toolbar leaves a title the least room. */
+export function checkGrownUpTourIn(locales: string[], name: string, tour) {
+  test.describe('a small iPhone', () => {
+    test.use({ viewport: SCREEN_SIZES['small-phone'], userAgent: 'iPhone' });
+    test(`nothing in ${name} overflows or is cut short in ${locales.join(' and ')}`, ({ app, page }) =>
+      tour(app, (screen) =>
+        inEachLocale(app, locales, async (locale) => {
+          const faults = [...(await page.evaluate(overflowing)), ...(await brokenTranslations(page))];
+          expect.soft(faults, `${screen}, ${locale}`).toEqual([]);
+        }),
+      ));
+  });
 }
 
 /** Lists what sticks out of a grown-up page sideways. */

@@ -52,6 +52,8 @@ export type IconName = keyof typeof ICONS;
 @Component({
   selector: 'app-icon',
   changeDetection: ChangeDetectionStrategy.OnPush,
+  // By which styles.css turns the arrows round.
+  host: { '[attr.name]': 'name()' },
   template: `
     <svg viewBox="0 0 24 24" aria-hidden="true">
       <path [attr.d]="icons[name()].line" fill="none" />

@@ -59,7 +59,8 @@ bdi:not(:last-child) {
 }
 
 bdi {
-  overflow: hidden;
+  min-width: 0;
+  overflow-x: clip;
   font-size: 1.2em;
   line-height: 1.4;
   text-overflow: ellipsis;

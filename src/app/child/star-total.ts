@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { FIRST_SCREEN_DRAWN } from '../../helpers/after-paint';
 import { Runs } from '../../helpers/runs/runs';
 import { describeStars } from '../../models/stars';
+import { digits } from '../../models/words';
 import { Icon } from '../icon';
 
 @Component({
@@ -9,7 +10,7 @@ import { Icon } from '../icon';
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'status', '[attr.aria-label]': 'label()', '[class.many]': 'stars() > 999' },
-  template: `<app-icon name="star" /><span aria-hidden="true">{{ stars() }}</span
+  template: `<app-icon name="star" /><span aria-hidden="true">{{ digits(stars()) }}</span
     ><span class="unseen">{{ label() }}</span>`,
   styles: `
     :host {
@@ -36,6 +37,7 @@ export class StarTotal {
   readonly childId = input.required<string>();
   private readonly runs = inject(Runs);
   private readonly isDrawn = inject(FIRST_SCREEN_DRAWN);
+  protected readonly digits = digits;
   protected readonly stars = computed(() => this.runs.shownStarsOf(this.childId()));
   protected readonly label = computed(() => (this.isDrawn() ? describeStars(this.stars()) : null));
 }

@@ -29,7 +29,7 @@
   position: absolute;
   inset: 0;
   background: linear-gradient(
-    90deg,
+    calc(90deg * var(--forward)),
     var(--faint) calc(var(--at) + var(--walker) / 2),
     var(--stone, #d9b47c) 0
   );

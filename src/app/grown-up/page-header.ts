@@ -20,14 +20,19 @@ import { injectGoBack } from './go-back';
       <ion-toolbar>
         @if (backTo(); as url) {
           <ion-buttons slot="start"
-            ><ion-back-button [attr.aria-label]="t('Back')" [text]="backText" [defaultHref]="url"
+            ><ion-back-button
+              [attr.aria-label]="t('Back')"
+              [text]="isIos ? t('Back') : undefined"
+              [defaultHref]="url"
           /></ion-buttons>
         }
-        <ion-title role="heading" aria-level="1" tabindex="-1">{{ heading() }}</ion-title>
+        <ion-title role="heading" aria-level="1" tabindex="-1"
+          ><bdi>{{ heading() }}</bdi></ion-title
+        >
         <ion-buttons slot="end"><ng-content /></ion-buttons>
       </ion-toolbar>
       @if (about(); as about) {
-        <p class="about" dir="auto">{{ about }}</p>
+        <p class="about">{{ about }}</p>
       }
       <p class="problem" role="alert">{{ problem() }}</p>
     </ion-header>
@@ -80,7 +85,7 @@ export class PageHeader {
   readonly problem = input<string | null>(null);
 
   /** Ionic's own word is English, and only iOS shows one. */
-  protected readonly backText = inject(Config).get('mode') === 'ios' ? t('Back') : undefined;
+  protected readonly isIos = inject(Config).get('mode') === 'ios';
 
   constructor() {
     const navigation = inject(NavController);

@@ -47,7 +47,7 @@ app-buddy {
 
 .again {
   z-index: 1;
-  translate: calc(var(--size) * 0.33) calc(var(--size) * 0.3);
+  translate: calc(var(--size) * 0.33 * var(--forward)) calc(var(--size) * 0.3);
 }
 
 p {
@@ -90,7 +90,7 @@ app-dots {
 }
 
 :host-context(.older) .stage .again {
-  translate: calc(var(--size) * 0.4) calc(var(--size) / 2 - var(--control) / 2);
+  translate: calc(var(--size) * 0.4 * var(--forward)) calc(var(--size) / 2 - var(--control) / 2);
 }
 
 .count {

@@ -32,7 +32,7 @@
       @if (!child().isOlder) {
         <app-buddy [buddy]="child().buddy" [pose]="phase() === 'finished' ? 'wait' : 'rest'" />
       } @else if (breath().count; as count) {
-        <span class="count" aria-hidden="true">{{ count }}</span>
+        <span class="count" aria-hidden="true">{{ digits(count) }}</span>
       } @else {
         <app-icon class="count" name="done" />
       }

@@ -32,7 +32,7 @@ import {
 import type { Child } from '../../../models/children/child';
 import type { RunKey } from '../../../models/runs/run-record';
 import { appPhrases } from '../../../models/speech/phrase';
-import { type Message, msg, t } from '../../../models/words';
+import { digits, type Message, msg, t } from '../../../models/words';
 import { BackArrow } from '../../back-arrow';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -66,6 +66,7 @@ export class CalmPage implements ChildPage {
   private readonly stopwatch = stopwatch();
 
   protected readonly t = t;
+  protected readonly digits = digits;
   protected readonly soundOn = inject(Settings).get('soundOn');
   protected readonly cycles = signal(DEFAULT_CYCLES);
   protected readonly withSound = signal(false);

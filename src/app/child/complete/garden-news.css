@@ -124,6 +124,11 @@ app-buddy {
   animation-name: appear;
 }
 
+.behind,
+.changed {
+  direction: ltr;
+}
+
 .count {
   top: 8%;
   left: 50%;

@@ -5,6 +5,7 @@ import { FULL_GARDEN_RUNS, gardenAfter, plantsOf } from '../../../models/garden/
 import { newsBetween } from '../../../models/garden/news';
 import { parcelAfter } from '../../../models/garden/parcel';
 import type { Tint } from '../../../models/routines/routine';
+import { digits } from '../../../models/words';
 import { ART } from '../../art';
 import { BuddyFigure } from '../../buddy-figure';
 import { Icon } from '../../icon';
@@ -37,7 +38,7 @@ const PLANTS_BEHIND = 5;
       @if (!child().isOlder) {
         <app-star-arch [count]="stars()" />
       } @else if (stars() > 0) {
-        <div class="count" aria-hidden="true"><app-icon name="star" />+{{ stars() }}</div>
+        <div class="count" aria-hidden="true"><app-icon name="star" />+{{ digits(stars()) }}</div>
       }
       <div class="changed">
         @if (plant(); as plant) {
@@ -74,6 +75,7 @@ export class GardenNews {
   private readonly choices = inject(StoredChoices);
 
   protected readonly art = ART;
+  protected readonly digits = digits;
   protected readonly news = computed(() => newsBetween(this.before(), this.after()));
   private readonly garden = computed(() => gardenAfter(this.news().runs));
   protected readonly hasOpened = computed(() => ['opened', 'filled'].includes(this.news().type));

@@ -34,7 +34,7 @@
           @let title = captionOf(now);
           @let when = firstDone ? t('Now') : t('First');
           <h1>
-            <span [class.when]="title">{{ when }}</span>&ngsp;<span>{{ title }}</span>
+            <span [class.when]="title">{{ when }}</span>&ngsp;<span dir="auto">{{ title }}</span>
           </h1>
           @if (!firstDone && captionOf(shown.second); as title) {
             <p>{{ t('Then: {title}', { title }) }}</p>

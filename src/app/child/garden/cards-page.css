@@ -36,10 +36,6 @@ h1 {
   rotate: 180deg;
 }
 
-.arrows:dir(rtl) app-icon {
-  scale: -1 1;
-}
-
 button:disabled {
   opacity: 0.35;
   cursor: default;

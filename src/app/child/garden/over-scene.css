@@ -21,7 +21,3 @@
 .onward[data-pressed] {
   translate: 0 3px;
 }
-
-.onward:dir(rtl) app-icon {
-  scale: -1 1;
-}

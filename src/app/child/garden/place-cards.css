@@ -99,7 +99,7 @@ img {
   flex: none;
   width: 100%;
   padding-block: 0.15em 0.2em;
-  overflow: hidden;
+  overflow-x: clip;
   font-size: clamp(0.8rem, var(--width) * 0.1, 1.5rem);
   text-overflow: ellipsis;
   white-space: nowrap;

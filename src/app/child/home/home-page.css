@@ -1,9 +1,14 @@
 .name {
   flex: 1;
-  overflow: hidden;
+  min-width: 0;
   font-size: clamp(1.1rem, 5.4vmin, 2rem);
   line-height: 1.5;
   text-align: start;
+}
+
+.name bdi {
+  display: block;
+  overflow-x: clip;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
@@ -124,8 +129,8 @@ li .tile {
   -webkit-line-clamp: 2;
   width: 5em;
   min-width: 100%;
-  margin-bottom: -0.15em;
-  padding-bottom: 0.15em;
+  margin-bottom: -0.22em;
+  padding-bottom: 0.22em;
   overflow: hidden;
   text-overflow: ellipsis;
 }
@@ -229,7 +234,7 @@ div[role='status'] {
     padding-inline: 0;
     border-radius: 14px;
     font-size: clamp(max(12px, 0.7rem), 3.4vmin, 0.9rem);
-    line-height: 0.95;
+    line-height: calc(var(--leading, 1.15) - 0.2);
   }
 
   .starting .tile > :first-child {
@@ -284,7 +289,8 @@ div[role='status'] {
   }
 
   .starting .routine bdi {
-    overflow: hidden;
+    min-width: 0;
+    overflow-x: clip;
     line-height: 1.3;
     text-overflow: ellipsis;
     white-space: nowrap;

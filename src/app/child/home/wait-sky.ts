@@ -20,8 +20,10 @@ import { PictureView } from '../../picture';
       --size: min(76cqw, 140cqh, 30rem);
       position: absolute;
       width: var(--size);
+      direction: ltr;
       height: calc(var(--size) / 2);
       translate: 0 -4%;
+      scale: var(--forward) 1;
     }
 
     .arc {
@@ -45,6 +47,7 @@ import { PictureView } from '../../picture';
       width: calc(var(--size) * 0.24);
       translate: -50% -50%;
       rotate: calc(var(--angle) * -1);
+      scale: var(--forward) 1;
     }
 
     .goal {

@@ -63,10 +63,12 @@ bdi {
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
   max-width: calc(100% - 10px);
+  margin-bottom: -0.15em;
+  padding-bottom: 0.15em;
   overflow: hidden;
   color: #3d3450;
   font-size: max(12px, var(--tile) * 0.14);
-  line-height: 1.1;
+  line-height: var(--leading, 1.1);
   overflow-wrap: normal;
   text-overflow: ellipsis;
 }

@@ -76,18 +76,18 @@ img {
 }
 
 app-buddy {
-  inset-inline-start: 4%;
+  left: 4%;
   width: 22%;
 }
 
 img {
-  inset-inline-end: 1%;
+  right: 1%;
   width: 28%;
 }
 
 .name {
   max-width: 100%;
-  overflow: hidden;
+  overflow-x: clip;
   line-height: 1.3;
   text-overflow: ellipsis;
   white-space: nowrap;

@@ -60,7 +60,7 @@ app-sibling-swap {
 .coming {
   width: 0;
   min-width: 100%;
-  overflow: hidden;
+  overflow-x: clip;
   color: var(--ink-soft);
   font-size: clamp(0.875rem, 4.4vmin, 1.6rem);
   line-height: 1.25;

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, DestroyRef, inject, input, output } from '@angular/core';
 import type { Look } from '../../../models/media/media';
 import { LOOK_MS } from '../../../models/taps/press';
+import { digits } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 
@@ -19,7 +20,7 @@ import { PictureView } from '../../picture';
       <span class="plate"><app-picture [look]="look()" /></span>
       <app-icon [name]="stars() > 0 ? 'star' : 'done'" />
       @if (stars() > 0) {
-        <b>+{{ stars() }}</b>
+        <b>+{{ digits(stars()) }}</b>
       }
     </span>
   `,
@@ -28,6 +29,7 @@ export class StarBurst {
   readonly stars = input.required<number>();
   readonly look = input.required<Look>();
   readonly faded = output();
+  protected readonly digits = digits;
   protected readonly angles = [-35, -10, 15, 38, 142, 165, 190, 215];
   /** Over just as the next task starts taking taps. */
   protected readonly lengthMs = LOOK_MS;

@@ -28,7 +28,8 @@ button app-avatar {
 }
 
 bdi {
-  overflow: hidden;
+  min-width: 0;
+  overflow-x: clip;
   line-height: 1.3;
   text-overflow: ellipsis;
   white-space: nowrap;

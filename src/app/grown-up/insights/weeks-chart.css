@@ -46,6 +46,10 @@ h3 {
   letter-spacing: -0.03em;
 }
 
+.caption:lang(ar) {
+  letter-spacing: 0;
+}
+
 .bare,
 .date {
   width: min-content;

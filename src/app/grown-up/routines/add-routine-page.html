@@ -30,8 +30,7 @@
     </div>
     <div class="rows">
       <button type="button" [appOpens]="fileUrl">
-        <span>{{ t('Add from file') }}</span
-        ><app-icon name="onward" />
+        <span>{{ t('Add from file') }}</span><app-icon name="onward" />
       </button>
     </div>
     <h2 class="section">{{ t('Or make your own') }}</h2>

@@ -63,9 +63,17 @@ ion-toast::part(button) {
   font-weight: 700;
 }
 
-/* Right-to-left names and titles are typed in their own direction. */
+/* Names and titles are typed in their own direction, and start under their label. */
 ion-input input[type='text'] {
   unicode-bidi: plaintext;
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
+}
+
+/* Ionic spaces its letters, which would pull joined ones apart. */
+ion-app:lang(ar) :is(ion-title, ion-back-button, ion-toast, ion-alert *),
+ion-app:lang(ar) ion-toast::part(button) {
+  letter-spacing: 0;
 }
 
 ion-app ion-item ion-input[class] {

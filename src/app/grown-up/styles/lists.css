@@ -107,7 +107,8 @@ aside.card {
   display: block;
   height: 5px;
   border-radius: 3px;
-  background: linear-gradient(var(--accent) 0 0) 0 0 / calc(var(--share) * 100%) no-repeat var(--line);
+  background: linear-gradient(var(--accent) 0 0) calc(50% - var(--forward) * 50%) 0 /
+    calc(var(--share) * 100%) no-repeat var(--line);
 }
 
 .thumb {
