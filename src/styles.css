@@ -45,9 +45,11 @@ app-jar {
   text-align: match-parent;
 }
 
-/* Arabic's dots and tails need more room between lines than Latin letters do. */
-html:lang(ar) {
-  --leading: 1.3;
+/* Arabic's dots and tails like more room between lines than Latin letters do, where there is any. */
+@media (min-height: 601px) {
+  html:lang(ar) {
+    --leading: 1.3;
+  }
 }
 
 /* A screen with room for a notice above it. */

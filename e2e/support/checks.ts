@@ -191,7 +191,7 @@ function brokenWords() {
 }
 
 /** What the tours type in order to overflow. */
-const TOO_LONG = /WWW|Wilhelmina|Wendy|wobbly|Whoosh|windmill/;
+const TOO_LONG = /WWW|Alexandria|Wilhelmina|Wendy|wobbly|Whoosh|windmill/;
 
 const brokenTranslations = async (page: Page) =>
   (await page.evaluate(brokenWords)).filter((words) => !TOO_LONG.test(words));

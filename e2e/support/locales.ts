@@ -16,6 +16,11 @@ function becomeDevice(locale: string) {
 }
 
 async function changeLocale(app: App, locale: string) {
+  // The page for data that did not open reads the language only at launch.
+  if (await app.page.locator('app-open-problem-page').count()) {
+    await app.page.addInitScript(becomeDevice, locale);
+    return app.launch();
+  }
   // The app starts to listen only after its first frame.
   await expect(async () => {
     await app.page.evaluate(becomeDevice, locale);

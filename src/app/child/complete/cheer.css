@@ -30,3 +30,10 @@ app-jar {
   color: var(--star);
   font-size: 1.5em;
 }
+
+/* On the smallest phones, sideways, the news takes room from the picture. */
+@media (orientation: landscape) and (max-height: 340px) {
+  .screen .spread .panel:has(app-jar) {
+    flex: 1.9;
+  }
+}

@@ -16,6 +16,13 @@ h1 {
   min-height: 270px;
 }
 
+/* An enlarged heading pushes the cards under the big button, which stays in view. */
+.screen .panel:not(.arrows) {
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+}
+
 .screen .arrows {
   flex: none;
   flex-direction: row;

@@ -234,7 +234,15 @@ div[role='status'] {
     padding-inline: 0;
     border-radius: 14px;
     font-size: clamp(max(12px, 0.7rem), 3.4vmin, 0.9rem);
-    line-height: calc(var(--leading, 1.15) - 0.2);
+    line-height: 0.95; }
+
+  .starting .tile:lang(ar) {
+    line-height: 1.1;
+  }
+
+  /* Long words in one tile must not squeeze the next. */
+  .starting li:not(.typed-name) bdi {
+    min-width: 64px;
   }
 
   .starting .tile > :first-child {
@@ -278,6 +286,10 @@ div[role='status'] {
 
 /* On the smallest phones, sideways, the picture and the jar stand side by side. */
 @media (orientation: landscape) and (max-height: 340px) {
+  .screen .spread .panel {
+    flex: 1.35;
+  }
+
   .screen .spread .panel:is(.crowded, :has(.long)) {
     flex: 1.6;
   }
@@ -294,5 +306,9 @@ div[role='status'] {
     line-height: 1.3;
     text-overflow: ellipsis;
     white-space: nowrap;
+  }
+
+  .panel:not(.starting) .title {
+    font-size: max(0.93rem, 1.35rem * var(--fit));
   }
 }

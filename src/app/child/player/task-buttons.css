@@ -1,7 +1,7 @@
 /* Skip's place stays empty without it, so that Done never moves under a finger that was skipping. */
 :host {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) min(4.75rem, 30vmin);
+  grid-template-columns: minmax(0, 1fr) minmax(min(4.75rem, 30vmin), min-content);
   gap: var(--gap);
   width: 100%;
   max-width: 34rem;
@@ -32,10 +32,13 @@ small {
   flex-direction: column;
   align-items: center;
   justify-content: center;
-  min-height: var(--control);
-  border-radius: 24px;
+  min-height: var(--control); padding-inline: 3px; border-radius: 24px;
   background: var(--surface-quiet);
   font-size: 0.875rem;
+}
+
+span.skip {
+  visibility: hidden;
 }
 
 .skip app-icon {

@@ -30,6 +30,8 @@ const FORWARD_BUTTONS = {
       <button type="button" class="skip" (click)="skip.emit()">
         <app-icon name="skip" />{{ t('Skip for now') }}
       </button>
+    } @else {
+      <span class="skip">{{ t('Skip for now') }}</span>
     }
   `,
 })
