@@ -184,6 +184,8 @@ function brokenWords() {
       const range = new Range();
       range.setStart(texts.currentNode, index);
       range.setEnd(texts.currentNode, index + word.length);
+      // Phones have the dictionary to hyphenate it with, and this browser has none.
+      if (word.length >= 13 && getComputedStyle(parent).hyphens === 'auto') continue;
       if (new Set([...range.getClientRects()].map((line) => line.top)).size > 1) broken.push(word);
     }
   }
@@ -202,7 +204,7 @@ export function checkChildTourIn(locales: string[], name: string, tour) {
     const own = page.viewportSize();
     await tour(app, async (screen) => {
       await app.wake();
-      await inEachLocale(app, locales, async (locale) => {
+      await inEachLocale(app, screen, locales, async (locale) => {
         await app.wake();
         if (locale === 'ar-EG') {
           const words = await page.locator('main').innerText();
@@ -231,7 +233,7 @@ export function checkGrownUpTourIn(locales: string[], name: string, tour) {
     test.use({ viewport: SCREEN_SIZES['small-phone'], userAgent: 'iPhone' });
     test(`nothing in ${name} overflows or is cut short in ${locales.join(' and ')}`, ({ app, page }) =>
       tour(app, (screen) =>
-        inEachLocale(app, locales, async (locale) => {
+        inEachLocale(app, screen, locales, async (locale) => {
           const faults = [...(await page.evaluate(overflowing)), ...(await brokenTranslations(page))];
           expect.soft(faults, `${screen}, ${locale}`).toEqual([]);
         }),

@@ -35,17 +35,23 @@ async function changeLocale(app: App, locale: string) {
  * Tours find their controls by English names, so they change language only while they stop. Words that a page
  * worked out once, such as an open alert's, stay English.
  */
-export async function inEachLocale(app: App, locales: string[], look: (locale: string) => Promise<void>) {
+export async function inEachLocale(
+  app: App,
+  screen: string,
+  locales: string[],
+  look: (locale: string) => Promise<void>,
+) {
   const { page } = app;
   const own = await page.evaluate(() => navigator.language);
-  // Another language would take away an Undo that the tour goes on to use, so that screen is only mirrored.
-  const hasToast = await page.locator('ion-toast').first().isVisible();
+  // Another language would take away an Undo that the tour goes on to use, and none is followed without the data.
+  const onlyMirrored =
+    screen === 'restore-after-damage' || (await page.locator('ion-toast').first().isVisible());
   for (const locale of locales) {
-    if (hasToast) await setDirection(page, languageOf(locale).isRightToLeft ? 'rtl' : 'ltr');
+    if (onlyMirrored) await setDirection(page, languageOf(locale).isRightToLeft ? 'rtl' : 'ltr');
     else await changeLocale(app, locale);
     await look(locale);
   }
-  if (hasToast) await setDirection(page, 'ltr');
+  if (onlyMirrored) await setDirection(page, 'ltr');
   else await changeLocale(app, own);
 }
 

@@ -5,15 +5,15 @@ p > span {
 
 .routines {
   display: flex;
+  gap: 0.5em;
 }
 
 .routines bdi {
   line-height: 1.25;
 }
 
-.routines bdi:not(:last-child) {
-  margin-inline-end: 0.5em;
-  padding-inline-end: 0.5em;
+/* The line is not a name's border, since a name may run the other way. */
+.routines > i {
   border-inline-end: 1px solid #fffdf780;
 }
 

@@ -40,6 +40,9 @@ const MOST_SHOWN = 3;
         <span>
           <span class="routines">
             @for (routine of routines(); track $index) {
+              @if (!$first) {
+                <i></i>
+              }
               <bdi>{{ routine.name }}</bdi>
             }
           </span>

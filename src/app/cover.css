@@ -5,6 +5,11 @@
   justify-content: center;
 }
 
+/* The buddies keep their places. */
+:host-context([dir='rtl']) .stage {
+  flex-direction: row-reverse;
+}
+
 .sun {
   position: absolute;
   top: 4cqh;

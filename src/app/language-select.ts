@@ -45,6 +45,21 @@ import { appLanguage, t } from '../models/words';
       color: inherit;
       font: inherit;
       appearance: none;
+      field-sizing: content;
+      cursor: pointer;
+    }
+
+    select:active {
+      opacity: 0.7;
+    }
+
+    :host-context(.screen) select {
+      box-shadow: 0 3px 0 var(--shade);
+    }
+
+    :host-context(.rows) {
+      margin-inline-end: -0.8em;
+      color: var(--accent);
     }
   `,
 })

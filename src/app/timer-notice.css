@@ -36,7 +36,7 @@ app-picture {
 .names {
   display: grid;
   flex: none;
-  grid-auto-columns: var(--picture) minmax(0, max-content);
+  grid-auto-columns: max-content minmax(0, max-content);
   grid-auto-flow: column;
   align-items: center;
   gap: 0.25em;
@@ -54,8 +54,8 @@ app-picture {
   font-size: 0.85em;
 }
 
-bdi:not(:last-child) {
-  margin-inline-end: 0.3em;
+bdi + app-avatar {
+  margin-inline-start: 0.3em;
 }
 
 bdi {

@@ -234,7 +234,8 @@ div[role='status'] {
     padding-inline: 0;
     border-radius: 14px;
     font-size: clamp(max(12px, 0.7rem), 3.4vmin, 0.9rem);
-    line-height: 0.95; }
+    line-height: 0.95;
+  }
 
   .starting .tile:lang(ar) {
     line-height: 1.1;

@@ -32,7 +32,9 @@ small {
   flex-direction: column;
   align-items: center;
   justify-content: center;
-  min-height: var(--control); padding-inline: 3px; border-radius: 24px;
+  min-height: var(--control);
+  padding-inline: 3px;
+  border-radius: 24px;
   background: var(--surface-quiet);
   font-size: 0.875rem;
 }

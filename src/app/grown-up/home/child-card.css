@@ -37,14 +37,14 @@ small {
 }
 
 .who bdi {
-  margin-inline-end: auto;
   font-size: 1.25rem;
   font-weight: 600;
 }
 
 .who small {
   flex: none;
-  margin-inline: 8px 2px;
+  margin-inline: auto 2px;
+  padding-inline-start: 8px;
 }
 
 .today {

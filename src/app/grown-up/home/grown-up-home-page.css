@@ -1,15 +1,22 @@
 nav {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(4rem, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 6px;
   margin: 16px 16px 0;
 }
 
+/* They share the row equally, unless one's word needs more. */
 nav button {
   display: grid;
+  flex: 1;
+  align-content: start;
   justify-items: center;
   gap: 4px;
-  padding: 10px 0;
+  min-width: min-content;
+  padding: 10px 3px;
+  overflow-wrap: normal;
+  -webkit-hyphens: manual;
+  hyphens: manual;
   border-radius: 14px;
   background: var(--row);
   color: inherit;

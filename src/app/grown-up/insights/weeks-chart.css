@@ -60,6 +60,11 @@ h3 {
   color: var(--ink);
 }
 
+/* Months with no short form would run together. */
+.date {
+  padding-inline: 2px;
+}
+
 .now .date {
   color: var(--ink);
   font-weight: 700;

@@ -64,10 +64,15 @@ ion-toast::part(button) {
 }
 
 /* Names and titles are typed in their own direction, and start under their label. */
-ion-input input[type='text'] {
+ion-input .native-input[type='text'] {
   unicode-bidi: plaintext;
   text-align: -webkit-match-parent;
   text-align: match-parent;
+}
+
+/* A title hides what overflows its line, and a hamza stands above it. */
+ion-title:lang(ar) {
+  line-height: 1.7;
 }
 
 /* Ionic spaces its letters, which would pull joined ones apart. */
