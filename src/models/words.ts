@@ -62,6 +62,8 @@ export function numberingSystem(): string {
 
 /** A bare number or a time such as "2:05", in the device's digits. */
 export function digits(figure: number | string): string {
+  // A screen that shows only a number follows a change of region too.
+  current();
   return String(figure).replace(/\d/g, (digit) => numbers?.format(Number(digit)) ?? digit);
 }
 
