@@ -32,7 +32,7 @@ type Values<Text> = [Placeholder<Text>] extends [never]
   ? []
   : [{ readonly [Key in Placeholder<Text>]: Value<Key> }];
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+export const RIGHT_TO_LEFT = /[\p{sc=Arab}\p{sc=Hebr}\p{sc=Syrc}\p{sc=Thaa}\p{sc=Nkoo}\p{sc=Adlm}]/u;
 /** Devices that are known to write 0 to 9 without asking `Intl`, which is slow to start. */
 const LATIN_DIGITS = /^(en|es|pt|fr|de)(-\w+)?$/;
 

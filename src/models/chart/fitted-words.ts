@@ -1,5 +1,6 @@
 import type { Size } from '../media/photo';
-import { graphemeCount } from '../text';
+import { graphemesOf } from '../text';
+import { RIGHT_TO_LEFT } from '../words';
 
 /** How wide a line of text is in type of size 1. */
 export type Measure = (text: string) => number;
@@ -24,7 +25,6 @@ const AFTER_WORD = /(?<=[ \u3000\u200b/-])(?![ \u3000])/;
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{ExtPict}\p{RI}、。，！？]/u;
 const NEVER_STARTS_LINE = /^[\s\p{Pe}\p{Pf}\p{Po}ー]/u;
 const NEVER_ENDS_LINE = /[\p{Ps}\p{Pi}]$/u;
-const RIGHT_TO_LEFT_SCRIPT = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}\p{sc=Nko}\p{sc=Adlam}]/u;
 
 /** All of `text`, in the largest type up to `largest` that fits `room`. Nothing is ever cut off. */
 export function fitWords(text: string, room: Size, largest: number, measure: Measure): FittedWords {
@@ -46,11 +46,7 @@ export function fitWords(text: string, room: Size, largest: number, measure: Mea
 export function directionOf(text: string, page: Direction): Direction {
   const letter = /\p{L}/u.exec(text)?.[0];
   if (!letter) return page;
-  return RIGHT_TO_LEFT_SCRIPT.test(letter) ? 'rtl' : 'ltr';
-}
-
-function graphemesOf(text: string): string[] {
-  return joined(Array.from(text), (before, next) => graphemeCount(before + next) === 1);
+  return RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
 }
 
 function unspacedParts(word: string): string[] {
