@@ -21,7 +21,8 @@ export const grownUpTours = {
     await look('add-from-file-where');
     await app.tap('Add');
     await app.expectHeading('Routines');
-    await app.page.clock.fastForward(11_000);
+    await app.keepToast();
+    await app.page.locator('ion-toast').evaluate((toast: HTMLIonToastElement) => toast.dismiss());
     await app.tap(/^Morning 5 tasks/);
     await app.tap('More options', 'Send this routine');
     await app.expectHeading('Send this routine');

@@ -15,6 +15,7 @@ const STORED = 0;
 const DEFLATED = 8;
 /** Deflate unpacks to at most about a thousand times its size. */
 const PIECE_BYTES = 16 * 1024;
+const AHEAD_BYTES = 1024 ** 2;
 
 export interface ZipEntry {
   readonly path: string;
@@ -37,13 +38,28 @@ export async function listZip(kind: ZipKind, zip: Blob): Promise<ZipEntry[]> {
   }
 }
 
-export async function unzip(kind: ZipKind, zip: Blob, entry: ZipEntry): Promise<Uint8Array<ArrayBuffer>> {
+/** Fetches a part of a zip. */
+export type Parts = (start: number, length: number) => Promise<DataView<ArrayBuffer>>;
+
+/** Each read of a Blob is a call to another process, and a zip's files are mostly wanted in their order. */
+export function readingAhead(zip: Blob): Parts {
+  let ahead = { start: 0, bytes: new ArrayBuffer(0) };
+  return async (start, length) => {
+    if (start < ahead.start || start + length > ahead.start + ahead.bytes.byteLength) {
+      const { buffer } = await viewOf(zip, start, Math.max(length, Math.min(AHEAD_BYTES, zip.size - start)));
+      ahead = { start, bytes: buffer };
+    }
+    return new DataView(ahead.bytes.slice(start - ahead.start, start - ahead.start + length));
+  };
+}
+
+export async function unzip(kind: ZipKind, partOf: Parts, entry: ZipEntry): Promise<Uint8Array<ArrayBuffer>> {
   if (entry.encrypted || ![STORED, DEFLATED].includes(entry.method)) throw refusal('locked');
   refuseOverLimit(kind, [entry.size, entry.packedSize]);
-  const header = await viewOf(zip, entry.offset, 30);
+  const header = await partOf(entry.offset, 30);
   if (header.getUint32(0, true) !== SIGNATURES.local) throw damaged(t('a file is not where the zip says'));
   const start = entry.offset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
-  const packed = new Uint8Array((await viewOf(zip, start, entry.packedSize)).buffer);
+  const packed = new Uint8Array((await partOf(start, entry.packedSize)).buffer);
   return entry.method === STORED ? packed : inflate(packed, entry.size);
 }
 

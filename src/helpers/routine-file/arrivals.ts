@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { chunk } from 'es-toolkit/array';
 import { mediaIn } from '../../models/media/media';
 import { type Placing, plannedArrival } from '../../models/routine-file/arrival';
 import { renamedMedia, withMedia } from '../../models/routine-file/sent-routine';
@@ -11,8 +12,11 @@ import { Media } from '../media/media';
 import { Copies } from '../routines/copies';
 import { Routines } from '../routines/routines';
 import type { Undo } from '../saves/undo';
-import { inBatches } from './in-batches';
+
 import type { CheckedFile } from './routine-file-reader';
+
+/** A file's time goes mostly on waiting, so a few go at once. */
+const FILES_AT_ONCE = 6;
 
 /** Adds a checked file's routine to a child. */
 @Injectable({ providedIn: 'root' })
@@ -45,7 +49,13 @@ export class Arrivals {
     const count = counting(needed.length + 1, onProgress);
     try {
       await this.media.withoutSweeping(async () => {
-        await inBatches(needed, ({ name, content }) => this.files.write(name, content).then(() => count()));
+        for (const batch of chunk(needed, FILES_AT_ONCE)) {
+          const writing = batch.map(({ name, content }) => this.files.write(name, content));
+          // After a failure, the sweep must find none of them still under way.
+          await Promise.allSettled(writing);
+          await Promise.all(writing);
+          count(batch.length);
+        }
         offerUndo(await this.copies.store(placing.childId, plan));
       });
     } catch (error) {

@@ -13,7 +13,6 @@ import { t } from '../../models/words';
 import { openZip } from '../backup/picked-zip';
 import { counting, type OnProgress } from '../backup/progress';
 import { sha256 } from '../backup/sha256';
-import { inBatches } from './in-batches';
 
 /** A file whose every value and byte has passed its checks. */
 export interface CheckedFile {
@@ -31,11 +30,11 @@ export async function readRoutineFile(file: Blob, onProgress: OnProgress): Promi
   const routine = routineIn(manifest);
   const count = counting(manifest.media.length, onProgress);
   const media = new Map<string, Blob>();
-  await inBatches(manifest.media, async ({ name, ...listed }) => {
+  for (const { name, ...listed } of manifest.media) {
     const bytes = await zip.read(mediaPath(name), listed);
     checkMedia(name, bytes);
     media.set(name, new Blob([bytes], { type: mediaTypeOf(name) }));
     count();
-  });
+  }
   return { routine, media };
 }

@@ -4,7 +4,7 @@ import type { Look } from '../media/media';
 import { refuseAny } from '../refusal';
 import { savedTitle } from '../saved-title';
 import { nameTextProblem, sameWords } from '../text';
-import { t } from '../words';
+import { digits, t } from '../words';
 import { MAX_ROUTINES, type Routine, type RoutineDetails, type RoutineKey } from './routine';
 import { withSchedule } from './routine-edits';
 import { type Schedule, SCHOOL_DAYS, windowOf } from './schedule';
@@ -95,7 +95,7 @@ export function copyToName(
   routines: readonly Routine[],
 ): NewRoutine {
   const free = range(2, MAX_ROUTINES + 2)
-    .map((number) => `${name} ${number}`)
+    .map((number) => `${name} ${digits(number)}`)
     .find((each) => routineNameProblem(each, routines) === null);
   return { name: free ?? '', nameKey: null, picture, photo, schedule, tasks };
 }

@@ -8,7 +8,7 @@
 <ion-content>
   <div role="status">
     @if (sent(); as sent) {
-      <div class="card">
+      <aside class="card" [attr.aria-label]="sent.fileName">
         <p>
           @switch (sent.delivery) {
             @case ('notSent') {
@@ -32,7 +32,7 @@
             <strong>{{ loss }}</strong>
           </p>
         }
-      </div>
+      </aside>
     }
   </div>
   <div class="card">
@@ -45,9 +45,9 @@
     </p>
   </div>
   @if (named().length > 0) {
-    <aside class="card" aria-labelledby="words-with-a-name">
-      <p id="words-with-a-name">
-        {{ t('A child’s name is in these words, which are sent as you typed them:') }}
+    <div class="card">
+      <p>
+        <strong>{{ t('A child’s name is in these words, which are sent as you typed them:') }}</strong>
       </p>
       <ul>
         @for (words of named(); track words) {
@@ -56,7 +56,7 @@
           </li>
         }
       </ul>
-    </aside>
+    </div>
   }
   @if (media(); as media) {
     <ion-list inset lines="none">

@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  inject,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
@@ -30,6 +38,10 @@ import { injectRoutineInUrl } from '../routine-in-url';
       overflow-wrap: anywhere;
     }
 
+    ion-toggle::part(label) {
+      white-space: normal;
+    }
+
     ul {
       margin: 4px 0 0;
       padding-inline-start: 20px;
@@ -40,6 +52,7 @@ import { injectRoutineInUrl } from '../routine-in-url';
 export class SendRoutinePage {
   private readonly check = injectGrownUpCheck();
   private readonly children = inject(Children).all;
+  private readonly content = viewChild.required(IonContent);
   private readonly page = inject(DestroyRef);
   private readonly routines = inject(Routines);
   private readonly sending = inject(RoutineSending);
@@ -67,5 +80,6 @@ export class SendRoutinePage {
     this.sent.set(
       await this.job.start((onProgress) => this.sending.send(this.routine(), options, onProgress)),
     );
+    if (!this.page.destroyed) void this.content().scrollToTop();
   }
 }
