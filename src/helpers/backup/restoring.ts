@@ -1,46 +1,27 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
+import { FileChoice } from './file-choice';
+import type { OnProgress } from './progress';
 import { type CheckedBackup, Restores } from './restores';
 
-import { Job } from './job';
-
-/** The restore that is under way. It outlives its page, so that the gate can close without losing the outcome. */
+/** The restore that is under way. */
 @Injectable({ providedIn: 'root' })
-export class Restoring {
+export class Restoring extends FileChoice<CheckedBackup, 'restored'> {
   private readonly restores = inject(Restores);
-  private chosen: Blob | null = null;
-  private readonly checked = signal<CheckedBackup | null>(null);
-  private readonly restored = signal(false);
 
-  readonly checking = new Job();
-  readonly replacing = new Job();
-  readonly backup = this.checked.asReadonly();
-  readonly isRestored = this.restored.asReadonly();
+  readonly replacing = this.applying;
+  readonly isRestored = computed(() => this.outcome() !== null);
   readonly hasNews = computed(
     () => this.replacing.busy() || this.replacing.problem() !== null || this.isRestored(),
   );
 
-  async check(file: Blob): Promise<void> {
-    if (this.checking.busy() || this.replacing.busy()) return;
-    this.forget();
-    this.chosen = file;
-    const backup = await this.checking.start((onProgress) => this.restores.check(file, onProgress));
-    if (this.chosen === file) this.checked.set(backup);
-    else this.checking.dismiss();
+  protected read(file: Blob, onProgress: OnProgress): Promise<CheckedBackup> {
+    return this.restores.check(file, onProgress);
   }
 
   async restore(backup: CheckedBackup): Promise<void> {
     await this.replacing.start(async (onProgress) => {
       await this.restores.restore(backup, onProgress);
-      this.restored.set(true);
+      this.applied.set('restored');
     });
-  }
-
-  forget(): void {
-    if (this.replacing.busy()) return;
-    this.chosen = null;
-    this.checking.dismiss();
-    this.replacing.dismiss();
-    this.checked.set(null);
-    this.restored.set(false);
   }
 }

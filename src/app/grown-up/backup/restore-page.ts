@@ -6,10 +6,8 @@ import { BackingUp } from '../../../helpers/backup/backing-up';
 import type { CheckedBackup } from '../../../helpers/backup/restores';
 import { Restoring } from '../../../helpers/backup/restoring';
 import { Children } from '../../../helpers/children/children';
-import { pickFile } from '../../../helpers/device/file-picker';
 import { Family } from '../../../helpers/family/family';
 import { FreshStart } from '../../../helpers/family/fresh-start';
-import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
 import { describeMedia } from '../../../models/backup/backup';
@@ -34,7 +32,6 @@ import { RestoreComparison } from './restore-comparison';
   templateUrl: './restore-page.html',
 })
 export class RestorePage {
-  private readonly access = inject(GrownUpAccess);
   private readonly children = inject(Children).all;
   private readonly guard = inject(TapGuard);
   private readonly navigation = inject(NavController);
@@ -48,7 +45,7 @@ export class RestorePage {
   protected readonly holdsOldData = this.openProblem !== null && this.openProblem !== 'lost';
   protected readonly checking = this.restoring.checking;
   protected readonly replacing = this.restoring.replacing;
-  protected readonly backup = this.restoring.backup;
+  protected readonly backup = this.restoring.file;
   protected readonly isRestored = this.restoring.isRestored;
   protected readonly erasing = new SaveAttempt();
   protected readonly backingUp = inject(BackingUp);
@@ -59,19 +56,12 @@ export class RestorePage {
   protected readonly describeDateAndTime = describeDateAndTime;
   protected readonly settingsUrl = SETTINGS_URL;
 
-  /** The gate may always take the page away. The restore then carries on. */
   mayLeave(): boolean {
-    if (this.access.state() !== 'open') return true;
-    this.restoring.forget();
-    return !this.replacing.busy();
+    return this.restoring.leave();
   }
 
-  protected async choose(): Promise<void> {
-    // A double tap would open two pickers.
-    this.guard.sleep();
-    // Any file, since a backup may have been renamed.
-    const file = await this.access.during(pickFile);
-    if (file) await this.restoring.check(file);
+  protected choose(): Promise<void> {
+    return this.restoring.choose();
   }
 
   protected async restore(backup: CheckedBackup): Promise<void> {

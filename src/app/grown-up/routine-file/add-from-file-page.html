@@ -1,9 +1,9 @@
-@let busy = fromFile.checking.busy() || fromFile.adding.busy();
+@let busy = fromFile.checking.busy() || fromFile.applying.busy();
 <app-page-header
   [heading]="t('Add from file')"
   [about]="child()?.name"
   [backTo]="routinesUrl"
-  [problem]="fromFile.checking.cause() ?? fromFile.adding.problem()"
+  [problem]="fromFile.checking.cause() ?? fromFile.applying.problem()"
 />
 
 <ion-content>
@@ -38,8 +38,8 @@
         t('Replace')
       }}</ion-button>
     }
-    <app-job-progress [label]="t('Adding')" [job]="fromFile.adding" />
-    <ion-button expand="block" fill="clear" [disabled]="busy" (click)="choose()">{{
+    <app-job-progress [label]="t('Adding')" [job]="fromFile.applying" />
+    <ion-button expand="block" fill="clear" [disabled]="busy" (click)="fromFile.choose()">{{
       t('Choose another file')
     }}</ion-button>
   } @else {
@@ -59,7 +59,9 @@
         }}
       </p>
     </div>
-    <ion-button expand="block" [disabled]="busy" (click)="choose()">{{ t('Choose file') }}</ion-button>
+    <ion-button expand="block" [disabled]="busy" (click)="fromFile.choose()">{{
+      t('Choose file')
+    }}</ion-button>
     <app-job-progress [label]="t('Checking the file')" [job]="fromFile.checking" />
   }
 </ion-content>

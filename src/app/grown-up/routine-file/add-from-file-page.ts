@@ -11,7 +11,6 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children/children';
-import { pickFile } from '../../../helpers/device/file-picker';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { AddingFromFile } from '../../../helpers/routine-file/adding-from-file';
 import { Routines } from '../../../helpers/routines/routines';
@@ -76,19 +75,8 @@ export class AddFromFilePage {
   protected readonly isCounterpart = isCounterpart;
   protected readonly describeTarget = describeTarget;
 
-  /** The gate may always take the page away. Adding then carries on. */
   mayLeave(): boolean {
-    if (this.access.state() !== 'open') return true;
-    this.fromFile.forget();
-    return !this.fromFile.adding.busy();
-  }
-
-  protected async choose(): Promise<void> {
-    // A double tap would open two pickers.
-    this.guard.sleep();
-    // Any file, since it may have been renamed.
-    const file = await this.access.during(pickFile);
-    if (file) await this.fromFile.check(file);
+    return this.fromFile.leave();
   }
 
   protected async add(mode: CopyMode): Promise<void> {
