@@ -111,6 +111,8 @@ export class Edit<Value extends object, Form extends AbstractControl> {
 
   private async showProblem(): Promise<void> {
     const input = this.page.querySelector<HTMLIonInputElement>('ion-input.ng-invalid');
+    // Its problem shows under it, and may be below the edge.
+    input?.scrollIntoView({ block: 'center' });
     if (input) return input.setFocus();
     // Some show only once the form has been touched.
     this.view.detectChanges();
