@@ -176,16 +176,19 @@ function brokenWords() {
   while (texts.nextNode()) {
     const { data, parentElement: parent } = texts.currentNode;
     if (parent.closest('.unseen')) continue;
-    let box = parent.closest('ion-title')?.shadowRoot.querySelector('.toolbar-title') ?? parent;
+    let box = parent;
     while (getComputedStyle(box).display === 'inline') box = box.parentElement;
-    const isCut = getComputedStyle(box).overflowX !== 'visible' && box.scrollWidth > box.clientWidth + 1;
+    const isCut =
+      getComputedStyle(box).overflowX !== 'visible' &&
+      (box.scrollWidth > box.clientWidth + 1 ||
+        (box.matches('ion-title bdi') && box.scrollHeight > box.clientHeight * 1.3));
     if (isCut && data.trim()) broken.push(data.trim());
     for (const { 0: word, index } of data.matchAll(/[\p{L}\p{M}]{2,}/gu)) {
       const range = new Range();
       range.setStart(texts.currentNode, index);
       range.setEnd(texts.currentNode, index + word.length);
       // Phones have the dictionary to hyphenate it with, and this browser has none.
-      if (word.length >= 13 && getComputedStyle(parent).hyphens === 'auto') continue;
+      if (word.length >= 12 && getComputedStyle(parent).hyphens === 'auto') continue;
       if (new Set([...range.getClientRects()].map((line) => line.top)).size > 1) broken.push(word);
     }
   }

@@ -73,6 +73,19 @@ p {
   opacity: 0.6;
 }
 
+@media (max-height: 600px) {
+  p {
+    font-size: 0.875rem;
+  }
+}
+
+/* On the smallest phones, sideways, the words take room from the buddies. */
+@media (orientation: landscape) and (max-height: 340px) {
+  .screen .spread .panel {
+    flex: 1.9;
+  }
+}
+
 @media (max-height: 400px) {
   .screen .panel {
     gap: 5px;
@@ -80,7 +93,6 @@ p {
   }
 
   p {
-    font-size: 0.875rem;
     line-height: 1.2;
   }
 }

@@ -309,6 +309,10 @@ div[role='status'] {
     white-space: nowrap;
   }
 
+  .panel:not(.starting) .routine {
+    font-size: 0.75rem;
+  }
+
   .panel:not(.starting) .title {
     font-size: max(0.93rem, 1.35rem * var(--fit));
   }

@@ -1,7 +1,8 @@
 /* Skip's place stays empty without it, so that Done never moves under a finger that was skipping. */
 :host {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(min(4.75rem, 30vmin), min-content);
+  display: flex;
+  /* Where enlarged words do not fit side by side, Skip goes above. */
+  flex-wrap: wrap-reverse;
   gap: var(--gap);
   width: 100%;
   max-width: 34rem;
@@ -10,6 +11,7 @@
 
 .forward {
   position: relative;
+  flex: 9999 1 0;
 }
 
 .next {
@@ -29,6 +31,7 @@ small {
 
 .skip {
   display: flex;
+  flex: 1 0 min(4.75rem, 30vmin);
   flex-direction: column;
   align-items: center;
   justify-content: center;
@@ -54,6 +57,7 @@ span.skip {
 /* With height to spare, Skip goes under Done, whose place is the same with or without it. */
 @media (min-height: 740px) {
   :host {
+    display: grid;
     grid-template: auto minmax(var(--control), auto) / minmax(0, 1fr);
     gap: calc(var(--gap) + 12px);
     --overhang: -2vh;

@@ -61,6 +61,14 @@ import { t } from '../../../models/words';
       font-weight: 600;
     }
 
+    thead th {
+      font-size: 0.8125rem;
+    }
+
+    thead th:last-child {
+      padding-inline-end: 0;
+    }
+
     tbody tr {
       border-top: 1px solid var(--line);
     }

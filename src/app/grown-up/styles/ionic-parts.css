@@ -70,6 +70,23 @@ ion-input .native-input[type='text'] {
   text-align: match-parent;
 }
 
+/* A small iPhone leaves a title 140 px between its buttons, so it may take a second line. */
+@media (max-width: 360px) {
+  ion-title.ios bdi {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+    overflow: hidden;
+    font-size: min(0.9375rem, 18px);
+    line-height: 1.15;
+    white-space: normal;
+  }
+
+  ion-title.ios bdi:lang(ar) {
+    line-height: 1.45;
+  }
+}
+
 /* A title hides what overflows its line, and a hamza stands above it. */
 ion-title:lang(ar) {
   line-height: 1.7;

@@ -43,13 +43,13 @@ ion-app {
   color: var(--ink);
   overflow-wrap: anywhere;
 
-  /* A compound that is too long for its line breaks between syllables, where the device has a dictionary. */
-  &:lang(de) {
+  /* A long word that is too much for its line breaks between syllables, where the device has a dictionary. */
+  &:not(:lang(en)) {
     -webkit-hyphens: auto;
     hyphens: auto;
     -webkit-hyphenate-limit-before: 5;
     -webkit-hyphenate-limit-after: 5;
-    hyphenate-limit-chars: 13 5 5;
+    hyphenate-limit-chars: 12 5 5;
   }
 
   @media (prefers-color-scheme: dark) {
