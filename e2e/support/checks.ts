@@ -176,7 +176,7 @@ function brokenWords() {
   while (texts.nextNode()) {
     const { data, parentElement: parent } = texts.currentNode;
     if (parent.closest('.unseen')) continue;
-    let box = parent;
+    let box = parent.closest('ion-toggle')?.shadowRoot.querySelector('[part=label]') ?? parent;
     while (getComputedStyle(box).display === 'inline') box = box.parentElement;
     const isCut =
       getComputedStyle(box).overflowX !== 'visible' &&
@@ -210,8 +210,9 @@ export function checkChildTourIn(locales: string[], name: string, tour) {
       await inEachLocale(app, screen, locales, async (locale) => {
         await app.wake();
         if (locale === 'ar-EG') {
-          const words = await page.locator('main').innerText();
-          expect.soft(words.replace(/(Sam|Task|Reward) \d+/g, ''), `${screen}, digits`).not.toMatch(/\d/);
+          // A bubble keeps the words that it opened with, and the tours' many siblings are numbered.
+          const words = await page.locator('main > :not([role=status])').allInnerTexts();
+          expect.soft(words.join(' ').replace(/Sam \d+/g, ''), `${screen}, digits`).not.toMatch(/\d/);
         }
         for (const [size, textSize] of TIGHTEST) {
           const text = TEXT_SIZES[textSize];

@@ -56,6 +56,7 @@ p {
 
 .big {
   margin-top: var(--gap);
+  padding-inline: 8px;
 }
 
 /* A way for grown-ups, too plain to draw a child from the big button. */

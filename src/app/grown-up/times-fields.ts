@@ -10,7 +10,7 @@ import { t } from '../../models/words';
   template: `
     <div class="rows">
       <label>
-        <span>{{ startLabel() }}</span>
+        <span>{{ startLabel() ?? t('Start time') }}</span>
         <input
           #start
           type="time"
@@ -20,7 +20,8 @@ import { t } from '../../models/words';
         />
       </label>
       <label>
-        <span>{{ endsNextDay(times()) ? t('{label} (next day)', { label: endLabel() }) : endLabel() }}</span>
+        @let label = endLabel() ?? t('End time');
+        <span>{{ endsNextDay(times()) ? t('{label} (next day)', { label }) : label }}</span>
         <input #end type="time" [value]="times().endTime" (input)="setEnd(end.value)" />
       </label>
     </div>
@@ -30,8 +31,8 @@ import { t } from '../../models/words';
 export class TimesFields {
   readonly times = input.required<Times>();
   readonly startsDay = input.required<boolean>();
-  readonly startLabel = input(t('Start time'));
-  readonly endLabel = input(t('End time'));
+  readonly startLabel = input<string>();
+  readonly endLabel = input<string>();
   readonly changed = output<Times>();
   protected readonly t = t;
   protected readonly endsNextDay = endsNextDay;

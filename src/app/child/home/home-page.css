@@ -242,8 +242,13 @@ div[role='status'] {
   }
 
   /* Long words in one tile must not squeeze the next. */
-  .starting li:not(.typed-name) bdi {
+  .starting li bdi {
     min-width: 64px;
+  }
+
+  .starting .typed-name bdi {
+    width: max(5em, 64px);
+    min-width: 100%;
   }
 
   .starting .tile > :first-child {

@@ -70,21 +70,25 @@ ion-input .native-input[type='text'] {
   text-align: match-parent;
 }
 
-/* A small iPhone leaves a title 140 px between its buttons, so it may take a second line. */
-@media (max-width: 360px) {
-  ion-title.ios bdi {
+/* A small phone leaves a title as little as 140 px between its buttons, so it may take a second line. */
+@media (max-width: 375px) {
+  ion-title bdi {
     display: -webkit-box;
     -webkit-box-orient: vertical;
     -webkit-line-clamp: 2;
     overflow: hidden;
-    font-size: min(0.9375rem, 18px);
-    line-height: 1.15;
+    font-size: 0.9em;
+    line-height: 1.2;
     white-space: normal;
   }
 
-  ion-title.ios bdi:lang(ar) {
+  ion-title bdi:lang(ar) {
     line-height: 1.45;
   }
+}
+
+ion-app :is(ion-toggle, ion-checkbox)::part(label) {
+  white-space: normal;
 }
 
 /* A title hides what overflows its line, and a hamza stands above it. */
