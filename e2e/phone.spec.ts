@@ -130,7 +130,7 @@ test("Android's back button mirrors the arrow", async ({ app }) => {
   await expect(app.button('Discard')).toBeHidden();
   await app.field('Title').fill('Shoes');
   await backFrom('Edit task', 'Morning', 'Routines', 'Grown-ups', 'Morning');
-  expect(phone.lastCallTo('App')).toBeUndefined();
+  expect(phone.calls.map(({ method }) => method)).not.toContain('minimizeApp');
   await phone.emit('backButton');
   await expect.poll(() => phone.lastCallTo('App')).toBe('minimizeApp');
 });

@@ -34,8 +34,9 @@ async function openChildEditor(app: App) {
   await app.expectHeading('Edit child');
 }
 
-test.describe('on a German device', () => {
+test.describe('on a German device with English chosen', () => {
   test.use({ locale: 'de-DE' });
+  test.beforeEach(({ page }) => page.addInitScript(() => localStorage.setItem('language', 'en')));
 
   for (const platform of ['android', 'ios']) {
     test(`${platform} reads starter words in English and typed words in German`, async ({ app }) => {
