@@ -1,5 +1,6 @@
 @import '@ionic/angular/css/structure.css';
 @import './fonts.css';
+@import './journeys.css';
 @import './older.css';
 
 /* Follows the text size chosen on iOS. Other browsers ignore it. */

@@ -7,12 +7,11 @@ import type { RunKey } from '../../models/runs/run-record';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
 
-/** "Show the time left": the buddy strolls along a path to a door, or a bar shortens. It takes no room while that is off. */
+/** "Show the time left": the buddy strolls along a path to a door, or a bar shortens. It takes no room while that is off. See journeys.css. */
 @Component({
   selector: 'app-time-path',
   imports: [BuddyFigure],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  styleUrl: './time-path.css',
   template: `
     @let walk = this.walk();
     @if (walk && child().isOlder) {
