@@ -104,6 +104,10 @@ test('@long adding carries on when the gate closes, and says so afterwards', asy
   await previewRoutine(app);
   await app.wake();
   await page.getByRole('radio', { name: 'Sam' }).tap();
+  await phone.setActive(false);
+  await phone.setActive(true);
+  await app.answerGate();
+  await expect(page.getByRole('radio', { name: 'Sam' })).toBeChecked();
   const write = disk.writeFile.bind(disk);
   let release;
   const released = new Promise((resolve) => (release = resolve));

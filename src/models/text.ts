@@ -26,6 +26,11 @@ export function sameWords(a: string, b: string): boolean {
   return fold(a) === fold(b);
 }
 
+/** Without accents, vowel marks or Arabic's stretching stroke, and in plain letters of one width. */
+export function withoutAccents(text: string): string {
+  return text.normalize('NFKD').replace(/[\p{M}\u0640]/gu, '');
+}
+
 export function graphemesOf(text: string): string[] {
   if (!(Intl as Partial<typeof Intl>).Segmenter) return text.match(ROUGH_GRAPHEME) ?? [];
   graphemes ??= new Intl.Segmenter(undefined, { granularity: 'grapheme' });
@@ -65,9 +70,8 @@ export function nameTextProblem(typed: string, max: number): string | null {
 export function deleteWordProblem(typed: string): string | null {
   const word = t('DELETE');
   const plain = (text: string): string =>
-    cleanText(text)
-      .normalize('NFKD')
-      .replace(/[\p{M}\p{Cf}ـ]/gu, '')
+    withoutAccents(cleanText(text))
+      .replace(/\p{Cf}/gu, '')
       .toUpperCase();
   return plain(typed) === plain(word) ? null : t('Type {word} to confirm.', { word });
 }

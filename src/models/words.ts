@@ -60,11 +60,11 @@ export function numberingSystem(): string {
   return numbers?.resolvedOptions().numberingSystem ?? 'latn';
 }
 
-/** A bare number or a time such as "2:05", in the device's digits. */
+/** A bare number or a time such as "2:05", in the device's digits. A name such as "A4" stays. */
 export function digits(figure: number | string): string {
   // A screen that shows only a number follows a change of region too.
   current();
-  return String(figure).replace(/\d/g, (digit) => numbers?.format(Number(digit)) ?? digit);
+  return String(figure).replace(/(?<![A-Z])\d/g, (digit) => numbers?.format(Number(digit)) ?? digit);
 }
 
 /**

@@ -21,15 +21,19 @@ export class Printing {
     import('./chart-pdf').catch(() => undefined);
   }
 
-  /** Gives the name of a file that went to the browser's downloads, and otherwise null. */
-  async print(order: Omit<ChartOrder, 'paper'>, onProgress: OnProgress): Promise<string | null> {
+  /** Gives the name of a file that went to the browser's downloads, and otherwise null. No share sheet opens once it is not wanted. */
+  async print(
+    order: Omit<ChartOrder, 'paper'>,
+    isWanted: () => boolean,
+    onProgress: OnProgress,
+  ): Promise<string | null> {
     const { makeChartPdf } = await import('./chart-pdf');
     const pdf = await makeChartPdf({ ...order, paper: this.paper() }, this.media, onProgress);
     const file = await this.shareSheet.start(pdf.name, pdf.type);
     try {
       await file.append(pdf);
       // Once the gate has closed, a child may have the device.
-      if (this.access.state() !== 'open') return null;
+      if (!isWanted() || this.access.state() !== 'open') return null;
       await this.access.during(() => file.send());
       return this.shareSheet.keepsSentFiles ? null : pdf.name;
     } finally {

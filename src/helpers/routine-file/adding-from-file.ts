@@ -1,4 +1,4 @@
-import { effect, inject, Injectable, untracked } from '@angular/core';
+import { effect, inject, Injectable, linkedSignal, untracked } from '@angular/core';
 import type { Placing } from '../../models/routine-file/arrival';
 import { FileChoice } from '../backup/file-choice';
 import type { Undo } from '../saves/undo';
@@ -10,6 +10,12 @@ import { type CheckedFile, readRoutineFile } from './routine-file-reader';
 export class AddingFromFile extends FileChoice<CheckedFile, string> {
   private readonly arrivals = inject(Arrivals);
   protected readonly read = readRoutineFile;
+
+  /** As much as the grown-up has chosen of where this file goes. */
+  readonly chosenPlace = linkedSignal({
+    source: this.file,
+    computation: (): { childId?: string; routineId?: string } => ({}),
+  });
 
   constructor() {
     super();

@@ -1,13 +1,13 @@
-import { check, edited, home, manifestOf, MORNING, ownFile, RELEASED } from './home.fixture';
+import { closedAt } from '../backup/phone.fixture';
 import { intersection } from 'es-toolkit/array';
 import { describe, expect, it } from 'vitest';
 import { mediaIn } from '../../models/media/media';
-import { firstChoice } from '../../models/routine-file/arrival';
+import { firstChoice, notesOnArrival } from '../../models/routine-file/arrival';
 import { BLANK_ROUTINE } from '../../models/routines/own-routines';
-import { closedAt } from '../backup/phone.fixture';
 import { Media } from '../media/media';
 import { OwnRoutines } from '../routines/own-routines';
 import { Arrivals } from './arrivals';
+import { check, edited, home, manifestOf, MORNING, ownFile, RELEASED } from './home.fixture';
 
 const TITLES = manifestOf().routine.tasks.map(({ title }) => title);
 const NEW = { routineId: null };
@@ -40,6 +40,40 @@ describe('a standard routine', () => {
     const app = await kit('Mine');
     await app.add(LATER, { mode });
     expect([app.titles(), app.routines.get(MORNING).schedule.endTime]).toEqual([titles, endTime]);
+  });
+
+  it('leaves the family’s switches as they are when it replaces', async () => {
+    const app = await kit('Mine');
+    const switches = { enabled: false, showTimeLeft: true };
+    await app.edits.saveSchedule(MORNING, { ...app.routines.get(MORNING).schedule, ...switches });
+    await app.add(
+      edited(({ schedule }) => (schedule.showTimeLeft = false)),
+      { mode: 'replace' },
+    );
+    expect([app.titles(), app.routines.get(MORNING).schedule]).toMatchObject([TITLES, switches]);
+  });
+
+  it('says first what would come twice, never, or not today', async () => {
+    const app = await kit(TITLES[0].toUpperCase());
+    const { routine } = await check(edited(({ tasks }) => (tasks[1].weekdays = 0b100000)));
+    const [morning, afterSchool] = theirs(app);
+    expect(notesOnArrival(routine, morning, true).slice(2)).toEqual([
+      `With Add, these would come twice: ${TITLES[0]}`,
+      expect.stringContaining('from next time'),
+    ]);
+    expect(notesOnArrival(routine, afterSchool, false).slice(1)).toEqual([
+      'It keeps its own days and times.',
+      expect.stringContaining(TITLES[1]),
+    ]);
+  });
+
+  it('brings its photo to one that has none, until that is undone', async () => {
+    const app = await kit();
+    const file = edited((routine) => (routine.photo = routine.tasks.find(({ photo }) => photo).photo));
+    const undo = await app.add(file);
+    expect(app.routines.get(MORNING).photo).toMatch(/\.jpg$/);
+    await undo();
+    expect(app.routines.get(MORNING).photo).toBeNull();
   });
 
   it('can stand beside its slot instead', async () => {

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { type RoutineKey, sameRoutine } from '../../models/routines/routine';
 import type { Task } from '../../models/routines/task';
 import type { Run } from '../../models/runs/run';
 import {
@@ -10,7 +11,7 @@ import {
   startNow,
   useChanges,
 } from '../../models/runs/run-corrections';
-import { sameRun } from '../../models/runs/run-record';
+import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { routinesToday, type RoutineToday } from '../../models/today/today';
 import { Agendas } from '../agenda/agendas';
 import { Database } from '../database/database';
@@ -36,6 +37,11 @@ export class Today {
       this.agendas.of(childId),
       this.misses.of(childId),
     );
+  }
+
+  /** Today's go at a routine, if the child has begun it. */
+  begun(key: RoutineKey): RoutineToday | undefined {
+    return this.of(key.childId).find(({ run }) => sameRoutine(run, key) && hasBegun(run));
   }
 
   startNow(entry: RoutineToday): Promise<void> {

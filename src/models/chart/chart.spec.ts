@@ -71,7 +71,7 @@ it.each([
   ['After school', 'chart-after-school.pdf'],
   ['Après l’école', 'chart-apres-l-ecole.pdf'],
   ['../../x: "y"?', 'chart-x-y.pdf'],
-  ['الصباح 🦄', 'chart.pdf'],
+  ['الصباح 🦄', 'chart-star.pdf'],
   ['㎯'.repeat(60), `chart-${'rad-s2'.repeat(6)}rad.pdf`],
 ])('the file for %s is %s', (title, name) => {
   expect(chartFileName(chartOf(KIT, routine('morning'), task(title)))).toBe(name);

@@ -6,7 +6,7 @@ import type { Routine, Tint } from '../routines/routine';
 import { hasWeekday } from '../routines/schedule';
 import { describeSchedule, describeWeekdays, possibleWeekdays } from '../routines/schedule-form';
 import { lookOf, type TaskDetails } from '../routines/task';
-import { cleanText } from '../text';
+import { cleanText, withoutAccents } from '../text';
 import { isolated, t } from '../words';
 
 const MAX_NAME_IN_FILE = 40;
@@ -58,9 +58,9 @@ export function chartWeekdays({ rows }: Chart): number[] {
 }
 
 /** Only plain letters and digits, which every file system and every app that is sent it can take. */
-export function chartFileName({ heading }: Chart): string {
-  const plain = heading.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().slice(0, MAX_NAME_IN_FILE);
-  return `${['chart', ...(plain.match(/[a-z\d]+/g) ?? [])].join('-')}.pdf`;
+export function chartFileName({ heading, look }: Chart): string {
+  const plain = withoutAccents(heading).toLowerCase().slice(0, MAX_NAME_IN_FILE);
+  return `${['chart', ...(plain.match(/[a-z\d]+/g) ?? [look.picture])].join('-')}.pdf`;
 }
 
 function taskRow(task: TaskDetails): ChartRow {

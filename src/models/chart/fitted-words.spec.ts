@@ -30,6 +30,7 @@ it('a long word shrinks, and is split only where it would get too small to read'
   const split = fitted('W'.repeat(60));
   expect(split.lines).toHaveLength(4);
   expect(split.size).toBeGreaterThanOrEqual(11);
+  expect(fitted('Zahnspangenreinigungstablette').size).toBe(20);
 });
 
 it('Chinese breaks between any two characters, but not before a full stop or after an opening bracket', () => {

@@ -15,7 +15,7 @@ export interface FittedWords extends Size {
 /** In sizes of type. It leaves room for Arabic's and Hindi's marks. */
 export const LINE_HEIGHT = 1.3;
 
-/** Type shrinks this far to keep a word whole. Below that the word is split. */
+/** Type shrinks this far to keep a word whole. One that would not fit even then is split, in larger type. */
 const SMALLEST_FOR_WHOLE_WORDS = 11;
 const SHRINK = 0.94;
 
@@ -28,14 +28,15 @@ const NEVER_ENDS_LINE = /[\p{Ps}\p{Pi}]$/u;
 
 /** All of `text`, in the largest type up to `largest` that fits `room`. Nothing is ever cut off. */
 export function fitWords(text: string, room: Size, largest: number, measure: Measure): FittedWords {
-  const words = text.split(AFTER_WORD).flatMap(unspacedParts);
+  const words = text
+    .split(AFTER_WORD)
+    .flatMap(unspacedParts)
+    .flatMap((word) =>
+      measure(word.trim()) * SMALLEST_FOR_WHOLE_WORDS > room.width ? graphemesOf(word) : [word],
+    );
   for (let size = largest; ; size *= SHRINK) {
     const fits = (line: string): boolean => measure(line.trim()) * size <= room.width;
-    const parts =
-      size * SHRINK >= SMALLEST_FOR_WHOLE_WORDS
-        ? words
-        : words.flatMap((word) => (fits(word) ? [word] : graphemesOf(word)));
-    const lines = linesOf(parts, fits);
+    const lines = linesOf(words, fits);
     const height = lines.length * size * LINE_HEIGHT;
     if (height <= room.height && lines.every(fits))
       return { lines, size, height, width: Math.max(0, ...lines.map(measure)) * size };

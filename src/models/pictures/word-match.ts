@@ -1,3 +1,5 @@
+import { withoutAccents } from '../text';
+
 /** A language's lists from `search-grammar.ts`, as its catalogue has them. */
 export interface GrammarLists {
   readonly affixes: string;
@@ -31,12 +33,7 @@ const LONGEST_ENDING = 3;
 
 /** Without case, accents, vowel marks or tatweel. By way of upper case, "ß" becomes "ss". */
 function plain(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\p{M}\u0640]/gu, '')
-    .toLowerCase()
-    .toUpperCase()
-    .toLowerCase();
+  return withoutAccents(text).toLowerCase().toUpperCase().toLowerCase();
 }
 
 function respelt(text: string, spellings: readonly Swap[]): string {

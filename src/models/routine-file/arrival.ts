@@ -1,19 +1,27 @@
 import { refuseAny } from '../refusal';
-import { type Copy, type CopyMode, counterpartIn, withRoutineCopy } from '../routines/copy';
+import {
+  type Copy,
+  type CopyMode,
+  counterpartIn,
+  describeTarget,
+  namesakeIn,
+  withRoutineCopy,
+} from '../routines/copy';
 import {
   addedRoutine,
   copyToName,
   type NewRoutine,
-  routineNamed,
   roomForRoutineProblem,
+  routineNamed,
 } from '../routines/own-routines';
 import { isEmpty, type Routine } from '../routines/routine';
+import { possibleWeekdays } from '../routines/schedule-form';
 import { isOwn } from '../routines/standard-routines';
 import { withCurrentWords } from '../routines/task';
 import { checkedTask } from '../routines/task-form';
 import { currentWords } from '../supplied-title';
 import { cleanText } from '../text';
-import { t } from '../words';
+import { listOf, t } from '../words';
 import type { SentRoutine } from './sent-routine';
 
 // Where a routine from a file goes. `theirs` are the child's routines, less deleted ones.
@@ -75,9 +83,43 @@ export function plannedArrival(
   const { tasks, ...details } = asNewRoutine(sent, theirs);
   const before =
     found ?? addedRoutine({ childId, routineId: newId() }, { ...details, tasks: [] }, theirs, newId);
+  const isSame = isCounterpart(before, sent);
+  // A file does not say whether it is in use, so a routine that the family switched off stays so.
+  const enabled = isEmpty(before) || before.schedule.enabled;
   const source = {
-    schedule: isCounterpart(before, sent) ? details.schedule : before.schedule,
+    schedule: isSame ? { ...details.schedule, enabled } : before.schedule,
     tasks: tasks.map((task) => checkedTask('', task, newId)),
   };
-  return { before, after: withRoutineCopy(before, source, mode, newId) };
+  const photo = before.photo ?? (isSame ? details.photo : null);
+  return { before, after: { ...withRoutineCopy(before, source, mode, newId), photo } };
+}
+
+/** What a grown-up should know before a file goes into a routine that is already there. */
+export function notesOnArrival(sent: SentRoutine, target: Routine, hasBegun: boolean): string[] {
+  const { tasks } = asArrived(sent);
+  const { name: routine, schedule } = target;
+  const isSame = isCounterpart(target, sent);
+  const titlesOf = (some: typeof tasks): string => listOf(some.map(({ title }) => title));
+  const twice = tasks.filter(({ title }) => namesakeIn(target.tasks, title));
+  const keepsItsDays = !isSame || !isEmpty(target);
+  const neverDue = tasks.filter(({ weekdays }) => keepsItsDays && !(weekdays & possibleWeekdays(schedule)));
+  return [
+    describeTarget(routine, target.tasks.length, !isEmpty(target)),
+    isSame
+      ? t('It takes the file’s days and times, unless you add to other tasks.')
+      : t('It keeps its own days and times.'),
+    ...(twice.length > 0
+      ? [t('With Add, these would come twice: {titles}', { titles: titlesOf(twice) })]
+      : []),
+    ...(neverDue.length > 0
+      ? [t('On its own days, these would never come: {titles}', { titles: titlesOf(neverDue) })]
+      : []),
+    ...(hasBegun
+      ? [
+          t(
+            'It has begun today, so the change applies from next time. Its editor offers “Use changes today”.',
+          ),
+        ]
+      : []),
+  ];
 }

@@ -6,6 +6,8 @@ import { asSent, renamedMedia, wordsNaming } from './sent-routine';
 it.each([
   ['Kit', 'Pack kit’s bag', true],
   ['Kit', 'Kits Ranzen', true],
+  ['Zoë', 'Zoe’s bag', true],
+  ['राम', 'राम का बस्ता', true],
   ['Kit', 'Tidy the kitchen', false],
   ['Mary Jane 🦄', 'Well done, Jane!', true],
   ['Štěpán', 'Štěpán'.normalize('NFD'), true],

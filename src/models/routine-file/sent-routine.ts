@@ -6,6 +6,7 @@ import type { Routine } from '../routines/routine';
 import type { Schedule } from '../routines/schedule';
 import { isStandardId, type StandardId } from '../routines/standard-routines';
 import type { Step, TaskDetails } from '../routines/task';
+import { withoutAccents } from '../text';
 
 // A routine as it travels: with no id, and nothing that is one child's or one family's own.
 
@@ -70,8 +71,8 @@ export function wordsNaming(names: readonly string[], routine: SentRoutine): str
   ].flatMap(({ text, textKey }) => (textKey ? [] : text));
   const patterns = names
     .flatMap((name) => name.normalize('NFKC').match(/[\p{L}\p{M}]{2,}/gu) ?? [])
-    .map(asWord);
-  return [...new Set(typed)].filter((text) => patterns.some((word) => word.test(text.normalize('NFKC'))));
+    .map((part) => asWord(withoutAccents(part)));
+  return [...new Set(typed)].filter((text) => patterns.some((word) => word.test(withoutAccents(text))));
 }
 
 /** Scripts without capitals join other words to a name, and German adds an "s" for whose it is. */

@@ -62,9 +62,14 @@ export function withRoutineCopy(
       newId,
     ),
   );
-  const enabled = target.schedule.enabled || source.schedule.enabled;
-  const remind = target.schedule.remind || source.schedule.remind;
-  const schedule = kept.length === 0 ? { ...source.schedule, enabled, remind } : target.schedule;
+  const either = (name: 'enabled' | 'remind' | 'showTimeLeft'): boolean =>
+    target.schedule[name] || source.schedule[name];
+  const switches = {
+    enabled: either('enabled'),
+    remind: either('remind'),
+    showTimeLeft: either('showTimeLeft'),
+  };
+  const schedule = kept.length === 0 ? { ...source.schedule, ...switches } : target.schedule;
   return { ...target, schedule, tasks: [...kept, ...copies] };
 }
 
@@ -89,7 +94,12 @@ export function withoutCopy(current: Routine, before: Routine, after: Routine): 
       ? null
       : t('Not undone: a routine holds up to {max} tasks.', { max: MAX_TASKS }),
   );
-  return { ...current, tasks, schedule: revertedSchedule(current.schedule, before.schedule, after.schedule) };
+  return {
+    ...current,
+    tasks,
+    photo: reverted(current.photo, before.photo, after.photo),
+    schedule: revertedSchedule(current.schedule, before.schedule, after.schedule),
+  };
 }
 
 /** What a routine holds before a copy. */

@@ -1,3 +1,4 @@
+import { ENGLISH } from '../languages';
 import type { Recording } from '../media/media';
 import { appLanguage } from '../words';
 import type { Phrase } from './phrase';
@@ -20,7 +21,7 @@ const scriptOf = (tag: string): string | undefined => localeOf(tag).maximize().s
 
 /** Arabic typed into an Arabic app would be silence from the voice of an English device. */
 function needsAppVoice(text: string, deviceLanguage: string): boolean {
-  return !LATIN.test(text) && ![scriptOf(deviceLanguage), 'Latn'].includes(scriptOf(appLanguage()));
+  return !LATIN.test(text) && ![deviceLanguage, ENGLISH.tag].map(scriptOf).includes(scriptOf(appLanguage()));
 }
 
 /** Neighbouring phrases for the same voice are joined, because an engine pauses long between two requests. */

@@ -2,11 +2,13 @@ import {
   afterRenderEffect,
   ChangeDetectionStrategy,
   Component,
+  DestroyRef,
   ElementRef,
   inject,
   input,
   signal,
 } from '@angular/core';
+import { Router } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Job } from '../../../helpers/backup/job';
 import { Printing } from '../../../helpers/chart/printing';
@@ -56,6 +58,8 @@ export class PrintButton {
   readonly task = input<TaskOnScreen>();
   private readonly children = inject(Children);
   private readonly routines = inject(Routines);
+  private readonly page = inject(DestroyRef);
+  private readonly router = inject(Router);
   private readonly check = injectGrownUpCheck();
 
   protected readonly t = t;
@@ -89,7 +93,12 @@ export class PrintButton {
     const child = this.children.find(this.routineKey().childId);
     if (!child) return;
     const order = { child, routine: this.routines.get(this.routineKey()), task, art: ART };
-    this.downloaded.set(await this.job.start((onProgress) => this.printing.print(order, onProgress)));
+    // Ionic keeps this page alive behind one that it leads to.
+    const { url } = this.router;
+    const isWanted = (): boolean => !this.page.destroyed && this.router.url === url;
+    this.downloaded.set(
+      await this.job.start((onProgress) => this.printing.print(order, isWanted, onProgress)),
+    );
   }
 
   private forgetOutcome(): void {

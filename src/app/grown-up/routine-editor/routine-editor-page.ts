@@ -21,7 +21,6 @@ import { OwnRoutines } from '../../../helpers/routines/own-routines';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { Today } from '../../../helpers/today/today';
-import { sameRoutine } from '../../../models/routines/routine';
 import { roomForTaskProblem, withTaskMoved } from '../../../models/routines/routine-edits';
 import type { Schedule } from '../../../models/routines/schedule';
 import {
@@ -33,7 +32,6 @@ import {
 } from '../../../models/routines/schedule-form';
 import { isOwn } from '../../../models/routines/standard-routines';
 import { isFinished } from '../../../models/runs/run';
-import { hasBegun } from '../../../models/runs/run-record';
 import type { RoutineToday } from '../../../models/today/today';
 import { listOf, t } from '../../../models/words';
 import { Icon } from '../../icon';
@@ -93,11 +91,7 @@ export class RoutineEditorPage {
   protected readonly routine = computed(() => this.routines.get(this.routineKey));
   /** Moves at once, so that a dropped row does not jump back while it is being saved. */
   protected readonly shown = linkedSignal(this.routine);
-  protected readonly begun = computed(() =>
-    this.today
-      .of(this.routineKey.childId)
-      .find(({ run }) => sameRoutine(run, this.routineKey) && hasBegun(run)),
-  );
+  protected readonly begun = computed(() => this.today.begun(this.routineKey));
   protected readonly isFinished = isFinished;
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly routinesUrl = ROUTINES_URL;

@@ -12,19 +12,23 @@
     @let count = into?.tasks?.length ?? 0;
     <app-file-preview [file]="file" />
     <h2 class="section">{{ t('Where it goes') }}</h2>
-    <app-child-tabs [(chosen)]="child" [attr.inert]="busy ? '' : null" />
+    <app-child-tabs
+      [chosen]="child()"
+      (chosenChange)="fromFile.chosenPlace.set({ childId: $event?.id })"
+      [attr.inert]="busy ? '' : null"
+    />
     <app-select-field
       class="card"
       [label]="t('Routine')"
       [options]="targets()"
       [disabled]="busy"
-      [(value)]="targetId"
+      [value]="targetId()"
+      (valueChange)="fromFile.chosenPlace.set({ childId: child()?.id, routineId: $event })"
     />
     <div aria-live="polite">
       @if (into) {
-        <p class="note">{{ describeTarget(into.name, count, count > 0) }}</p>
-        @if (isCounterpart(into, file.routine)) {
-          <p class="note">{{ t('It takes the file’s days and times, unless you add to other tasks.') }}</p>
+        @for (note of notes(); track note) {
+          <p class="note">{{ note }}</p>
         }
       } @else if (noRoom(); as noRoom) {
         <p class="note">{{ noRoom }}</p>

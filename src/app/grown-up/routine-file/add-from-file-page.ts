@@ -1,11 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  DestroyRef,
-  inject,
-  linkedSignal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
@@ -15,8 +8,9 @@ import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { AddingFromFile } from '../../../helpers/routine-file/adding-from-file';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
-import { asNewRoutine, firstChoice, isCounterpart } from '../../../models/routine-file/arrival';
-import { type CopyMode, describeCopy, describeTarget } from '../../../models/routines/copy';
+import { Today } from '../../../helpers/today/today';
+import { asNewRoutine, firstChoice, notesOnArrival } from '../../../models/routine-file/arrival';
+import { type CopyMode, describeCopy } from '../../../models/routines/copy';
 import { describeAdded, inDayOrder, roomForRoutineProblem } from '../../../models/routines/own-routines';
 import { t } from '../../../models/words';
 import { JobProgress } from '../backup/job-progress';
@@ -41,13 +35,16 @@ export class AddFromFilePage {
   private readonly navigation = inject(NavController);
   private readonly page = inject(DestroyRef);
   private readonly routines = inject(Routines);
+  private readonly today = inject(Today);
   private readonly undoToast = inject(UndoToast);
   private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId');
 
   protected readonly t = t;
   protected readonly routinesUrl = ROUTINES_URL;
   protected readonly fromFile = inject(AddingFromFile);
-  protected readonly child = linkedSignal(() => this.children.find(this.childId));
+  protected readonly child = computed(() =>
+    this.children.find(this.fromFile.chosenPlace().childId ?? this.childId),
+  );
   protected readonly theirs = computed(() => inDayOrder(this.routines.of(this.child()?.id ?? '')));
   protected readonly noRoom = computed(() => roomForRoutineProblem(this.theirs()));
   private readonly sent = computed(() => this.fromFile.file()?.routine);
@@ -65,15 +62,19 @@ export class AddFromFilePage {
     ...this.theirs().map(({ routineId, name }) => ({ value: routineId, name })),
   ]);
   /** Empty for a new routine. */
-  protected readonly targetId = linkedSignal(() => {
+  protected readonly targetId = computed(() => {
     const sent = this.sent();
-    return (sent && firstChoice(sent, this.theirs())?.routineId) ?? '';
+    return (
+      this.fromFile.chosenPlace().routineId ?? (sent && firstChoice(sent, this.theirs())?.routineId) ?? ''
+    );
   });
   protected readonly target = computed(() =>
     this.theirs().find(({ routineId }) => routineId === this.targetId()),
   );
-  protected readonly isCounterpart = isCounterpart;
-  protected readonly describeTarget = describeTarget;
+  protected readonly notes = computed(() => {
+    const [sent, target] = [this.sent(), this.target()];
+    return sent && target ? notesOnArrival(sent, target, this.today.begun(target) !== undefined) : [];
+  });
 
   mayLeave(): boolean {
     return this.fromFile.leave();

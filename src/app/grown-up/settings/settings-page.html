@@ -77,7 +77,7 @@
       @if (backups.keepsSentFiles) {
         {{
           t(
-            'If you have just shared a backup, the app keeps its copy until it is next started, an hour or more from now.'
+            'If you have just shared a backup, a routine or a chart, the app keeps its copy until it is next started, an hour or more from now.'
           )
         }}
       }

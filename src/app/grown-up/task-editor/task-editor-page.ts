@@ -37,6 +37,7 @@ import {
   type Step,
   type Task,
   type TaskDetails,
+  withCurrentWords,
 } from '../../../models/routines/task';
 import {
   isHiddenBySteps,
@@ -184,7 +185,11 @@ export class TaskEditorPage {
       this.routines.find(this.routineKey)?.tasks.find(({ id }) => id === this.taskId),
     );
     this.edit.leaveOnceStale(
-      computed(() => !isEqual(stored(), this.task)),
+      // Another language rewords a supplied title, which is no change to the task.
+      computed(() => {
+        const [now, opened] = [stored(), this.task].map((task) => task && withCurrentWords(task));
+        return !isEqual(now, opened);
+      }),
       this.backUrl,
     );
   }
