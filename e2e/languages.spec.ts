@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { languageOf, LANGUAGES } from '../src/models/languages';
 import { parseWholeNumber } from '../src/models/text';
-import { at, expect, test } from './support/app';
+import { App, at, expect, test } from './support/app';
 import { chooseFile, downloadBackup } from './support/backups';
 import { browserSpeech } from './support/browser-speech';
 import { answerGateIn, DEVICES, enterGrownUpModeIn, setDeviceLanguage, wordsFor } from './support/languages';
@@ -249,6 +249,42 @@ for (const [locale, week, today] of [
       await expect(page.locator('app-days-off-list')).toContainText(today);
     });
   });
+
+test('Arabic digits stay in order in English dates and times @slow', async ({ browser, origin }) => {
+  const context = await browser.newContext({ locale: 'ar-SA' });
+  await context.addInitScript(() => localStorage.setItem('language', 'en'));
+  const app = new App(await context.newPage(), origin);
+  await app.open([{ name: 'Kit', days: 9 }]);
+  await enterGrownUpModeIn(app, 'en');
+  await app.tap('Insights');
+  expect(await app.text('٢٠٢٧').evaluate(drawnOrder)).toEqual(['٤', '١٠', 'Jan', '٢٠٢٧']);
+  await app.tap('Back', 'Routines');
+  expect(await app.text(/^\W*٦/).evaluate(drawnOrder)).toEqual(['٦', '٠٠', 'am', '٩', '٠٠', 'am']);
+  await context.close();
+});
+
+test('an editor that is open when the system changes the language keeps its supplied title supplied @slow', async ({
+  app,
+}) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning');
+  await app.tap(/^Get dressed/);
+  await app.page.getByRole('textbox', { name: 'Step 2' }).fill('Blue top');
+  await setDeviceLanguage(app, 'de-DE');
+  await expect(app.field(de('Title'))).toHaveValue(de('Get dressed'));
+  await app.tap(de('Save'));
+  await app.expectHeading(de('Morning'));
+  const [{ title_key, steps }] = await app.rows(
+    "SELECT title_key, steps FROM tasks WHERE steps LIKE '%Blue top%';",
+  );
+  expect([title_key, ...JSON.parse(steps).map(({ textKey }) => textKey !== null)]).toEqual([
+    'shirt',
+    true,
+    false,
+    true,
+  ]);
+});
 
 test.describe('@slow', () => {
   test.use({ serviceWorkers: 'allow' });

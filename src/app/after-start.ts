@@ -11,7 +11,8 @@ import { CrashReports } from '../helpers/online/crash-reports';
 import { LeftOverBanner } from '../helpers/online/left-over-banner';
 import { Nudges } from '../helpers/reminders/nudges';
 import { Yesterdays } from '../helpers/today/yesterdays';
-import { followDevice } from '../helpers/words';
+import { followDevice, languageChanges } from '../helpers/words';
+import { t } from '../models/words';
 import { followReminderTaps } from './reminder-taps';
 
 /** The work that can wait until the first screen has been drawn. This file is loaded only then. */
@@ -27,5 +28,6 @@ export function afterStart(injector: Injector): void {
   injector.get(CrashReports).start();
   injector.get(Nudges);
   followReminderTaps(injector); // Android leaves the page running when its language is changed.
-  merge(injector.get(AppState).returned, fromEvent(window, 'languagechange')).subscribe(followDevice);
+  merge(injector.get(AppState).returned, fromEvent(window, 'languagechange')).subscribe(followDevice); // The router names the page again only when it next moves.
+  languageChanges.subscribe(() => (document.title = t('Children Routine')));
 }

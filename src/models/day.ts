@@ -1,5 +1,5 @@
 import { addDays, formatISO, getISODay, isValid } from 'date-fns';
-import { dateFormat } from './region';
+import { describeWallClock } from './region';
 import { isolated, msg, t } from './words';
 
 /** A local calendar date, `YYYY-MM-DD`. Days compare correctly as strings. */
@@ -87,7 +87,7 @@ export function timeOf(minutes: number): string {
 
 /** Minutes since a midnight, as the device writes times, to match its time pickers. */
 export function describeTime(minutes: number): string {
-  return dateFormat({ timeStyle: 'short' }).format(minutes * MINUTE);
+  return describeWallClock({ timeStyle: 'short' }, minutes * MINUTE);
 }
 
 /** Like "07:31". */
@@ -100,10 +100,10 @@ export function describeDate(
   day: Day,
   options: Intl.DateTimeFormatOptions = { dateStyle: 'medium' },
 ): string {
-  return isolated(dateFormat(options).format(Date.parse(day)));
+  return isolated(describeWallClock(options, Date.parse(day)));
 }
 
 export function describeDateAndTime(instant: Instant): string {
   const wallClock = Date.parse(dayOf(instant)) + minuteOfDay(instant) * MINUTE;
-  return dateFormat({ dateStyle: 'long', timeStyle: 'short' }).format(wallClock);
+  return describeWallClock({ dateStyle: 'long', timeStyle: 'short' }, wallClock);
 }

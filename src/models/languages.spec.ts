@@ -34,6 +34,8 @@ it.each([
   [null, 'he-IL', 'he-IL'],
   ['en', 'he', 'en-IL'],
   ['de', 'en-US', 'de-US'],
+  ['en', 'ar-SA', 'en-001'],
+  ['en', 'es-US', 'en-US'],
   ['pt-BR', 'pt-PT', 'pt-PT'],
   ['pt-BR', 'ar-EG', 'pt-EG'],
 ])('with %s chosen on a device in %s, dates are those of %s', (chosen, device, locale) => {
@@ -86,6 +88,14 @@ it('gives Arabic typed into an Arabic app a voice that can read it, unless one w
     'ar',
     'fa-IR',
     'ur',
+  ]);
+});
+
+it('falls back to the Arabic voice on a Persian device', async () => {
+  await speak('ar', 'fa-IR');
+  expect(utterancesOf([{ text: 'الحقيبة', typed: true }], null, 'fa-IR')[0].languages).toEqual([
+    'fa-IR',
+    'ar',
   ]);
 });
 

@@ -83,10 +83,9 @@ export function t<Text extends string>(
     typeof value === 'string' ? `\uE000${name}\uE000` : value,
   );
   const message = withoutNote(english);
-  return digits(isEnglish && !values ? message : i18n._(keyOf(english), markers, { message })).replace(
-    /\uE000(\w+)\uE000/g,
-    (_, name: string) => isolated(String(given[name])),
-  );
+  return keptInOrder(
+    digits(isEnglish && !values ? message : i18n._(keyOf(english), markers, { message })),
+  ).replace(/\uE000(\w+)\uE000/g, (_, name: string) => isolated(String(given[name])));
 }
 
 /** Marks English that has no placeholders, for `t` to be given later. */
@@ -104,6 +103,11 @@ export function keyOf(english: string): string {
   for (let index = 0; index < english.length; index++)
     hash = (hash * 131 + english.charCodeAt(index)) % 2_176_782_317;
   return hash.toString(36);
+}
+
+/** Arabic's digits run right to left across the punctuation between two numbers, unless a mark stops them. */
+export function keptInOrder(text: string): string {
+  return current().isRightToLeft ? text : text.replace(/[\u0660-\u0669](?![\u0660-\u066c])/g, '$&\u200e');
 }
 
 /** Does what `<bdi>` does, so that a name keeps its own direction inside a sentence. */

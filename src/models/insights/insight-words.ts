@@ -1,6 +1,6 @@
 import { differenceInCalendarISOWeeks } from 'date-fns';
 import { type Day, HOUR, MINUTE, nameOfWeekday, noonOf, SECOND, shiftDay, weekdayOf } from '../day';
-import { dateFormat } from '../region';
+import { describeWallClock } from '../region';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import type { TitleKey } from '../supplied-title';
@@ -119,7 +119,7 @@ export function nameOfWeek(monday: Day, today: Day): string {
 
 export function datesOfWeek(monday: Day): string {
   return isolated(
-    dateFormat({ dateStyle: 'medium' }).formatRange(Date.parse(monday), Date.parse(shiftDay(monday, 6))),
+    describeWallClock({ dateStyle: 'medium' }, Date.parse(monday), Date.parse(shiftDay(monday, 6))),
   );
 }
 

@@ -56,6 +56,11 @@ export function routineNameProblem(typed: string, others: readonly Routine[]): s
   return namesake ? t('There is already a routine called “{name}”.', { name: namesake.name }) : problem;
 }
 
+/** Those whose names a routine may not take. A change of language can give it a namesake, and it may keep that name. */
+export function rivalsOf(routine: Routine, routines: readonly Routine[]): Routine[] {
+  return othersThan(routine, routines).filter(({ name }) => !sameWords(name, routine.name));
+}
+
 export function othersThan({ routineId }: RoutineKey, routines: readonly Routine[]): Routine[] {
   return routines.filter((routine) => routine.routineId !== routineId);
 }
@@ -65,7 +70,7 @@ export function withNameAndLook(
   { name, nameKey, picture, photo }: NameAndLook,
   routines: readonly Routine[],
 ): Routine {
-  refuseAny(routineNameProblem(name, othersThan(routine, routines)));
+  refuseAny(routineNameProblem(name, rivalsOf(routine, routines)));
   const { title, titleKey } = savedTitle({ title: name, titleKey: nameKey });
   return { ...routine, name: title, nameKey: titleKey, picture, photo };
 }

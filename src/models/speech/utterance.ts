@@ -15,13 +15,13 @@ export interface Utterance {
 /** Any voice makes something of Latin letters, which is better than silence. Other scripts need their own. */
 const LATIN = /\p{Script=Latin}/u;
 
-const ISOLATES = /[\u2068\u2069]/g;
+const DIRECTION_MARKS = /[\u200e\u2068\u2069]/g;
 
 const scriptOf = (tag: string): string | undefined => localeOf(tag).maximize().script;
 
-/** Arabic typed into an Arabic app would be silence from the voice of an English device. */
-function needsAppVoice(text: string, deviceLanguage: string): boolean {
-  return !LATIN.test(text) && ![deviceLanguage, ENGLISH.tag].map(scriptOf).includes(scriptOf(appLanguage()));
+/** Such as Arabic typed into the Arabic app, which would be silence from the voice of an English device. */
+function needsAppScript(text: string): boolean {
+  return !LATIN.test(text) && scriptOf(appLanguage()) !== scriptOf(ENGLISH.tag);
 }
 
 /** Neighbouring phrases for the same voice are joined, because an engine pauses long between two requests. */
@@ -34,12 +34,14 @@ export function utterancesOf(
   const own = appVoiceLanguage(language, deviceLanguage);
   const utterances: Utterance[] = [];
   for (const { text: shown, voice = null, typed } of phrases) {
-    const text = shown.replace(ISOLATES, '');
-    const first = typed && (voiceLanguage || !needsAppVoice(text, deviceLanguage)) ? language : own;
+    const text = shown.replace(DIRECTION_MARKS, '');
+    const isForApp = needsAppScript(text);
+    const goesToOwn = isForApp && !voiceLanguage && scriptOf(deviceLanguage) !== scriptOf(own);
+    const first = typed && !goesToOwn ? language : own;
     const languages =
-      LATIN.test(text) || !typed || first === own
+      LATIN.test(text) || first === own
         ? [...new Set([first, own, deviceLanguage, ANY_LANGUAGE])]
-        : [first];
+        : [first, ...(isForApp ? [own] : [])];
     const last = utterances.at(-1);
     if (last && !last.voice && !voice && last.languages.join() === languages.join()) {
       utterances.splice(-1, 1, {

@@ -7,6 +7,7 @@ import { auditTime, merge } from 'rxjs';
 import { AppState } from '../../../helpers/device/app-state';
 import { Draft } from '../../../helpers/saves/draft';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { languageChanges } from '../../../helpers/words';
 import { asDraft, fromDraft } from '../../../models/saved-title';
 
 /** The system can close an app without a word. With the write itself, at most a second of typing is lost. */
@@ -34,7 +35,15 @@ export class EditDraft {
   }
 
   follow(form: AbstractControl, saved: () => object): void {
-    this.open = { form, saved };
+    this.open = { form, saved: () => fromDraft(saved()) as object };
+    // The system can change the language under an open editor, whose supplied titles must then follow.
+    let draft = asDraft(form.getRawValue());
+    form.valueChanges
+      .pipe(takeUntilDestroyed(this.page))
+      .subscribe(() => (draft = asDraft(form.getRawValue())));
+    languageChanges
+      .pipe(takeUntilDestroyed(this.page))
+      .subscribe(() => form.patchValue(fromDraft(draft), { emitEvent: false }));
     merge(form.valueChanges.pipe(auditTime(KEEP_EVERY_MS)), this.left)
       .pipe(takeUntilDestroyed(this.page))
       .subscribe(() => void this.keep());

@@ -21,7 +21,7 @@ import {
   toggleChild,
 } from '../../../models/rewards/reward-edits';
 import { DEFAULT_REWARD_PICTURE, pictureAfterRetitling } from '../../../models/rewards/reward-picture';
-import { t } from '../../../models/words';
+import { digits, t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys, problemOf } from '../editing/form-rules';
@@ -72,7 +72,7 @@ export class RewardEditorPage {
   protected readonly problemOf = problemOf;
 
   readonly edit: Edit<TypedReward, FormOf<TypedReward>> = new Edit(
-    () => (this.reward ? { ...this.reward, cost: String(this.reward.cost) } : NEW_REWARD),
+    () => (this.reward ? { ...this.reward, cost: digits(this.reward.cost) } : NEW_REWARD),
     ({ title, titleKey, picture, photo, cost, childIds }) =>
       this.forms.group({
         title: this.forms.control(title, obeys(rewardTitleProblem)),

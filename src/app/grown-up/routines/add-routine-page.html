@@ -15,7 +15,7 @@
   } @else {
     <h2 class="section">{{ t('Ready in one tap') }}</h2>
     <div class="rows">
-      @for (routine of ready; track routine.nameKey) {
+      @for (routine of ready(); track routine.nameKey) {
         <button
           type="button"
           appRoutineRow

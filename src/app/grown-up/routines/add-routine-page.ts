@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -52,7 +52,7 @@ export class AddRoutinePage {
   protected readonly source = this.key.routineId
     ? this.routines.get({ ...this.key, routineId: this.key.routineId })
     : undefined;
-  protected readonly ready = this.source ? [] : readyRoutines(this.child?.isOlder ?? false);
+  protected readonly ready = computed(() => (this.source ? [] : readyRoutines(this.child?.isOlder ?? false)));
   protected readonly adding = new TapGuardedSave();
   protected readonly backUrl = this.source ? routineUrl(this.source) : ROUTINES_URL;
   protected readonly fileUrl = addFromFileUrl(this.key.childId);

@@ -5,7 +5,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { OwnRoutines } from '../../../helpers/routines/own-routines';
 import { Routines } from '../../../helpers/routines/routines';
-import { type NameAndLook, othersThan } from '../../../models/routines/own-routines';
+import { type NameAndLook, rivalsOf } from '../../../models/routines/own-routines';
 import { t } from '../../../models/words';
 import { Edit, EDIT } from '../editing/edit';
 import type { FormOf } from '../editing/form-rules';
@@ -49,7 +49,7 @@ export class RoutineNamePage {
     (typed) =>
       this.forms.group(
         nameAndPictureControls(this.forms, typed, () =>
-          othersThan(this.routine, this.routines.of(this.routine.childId)),
+          rivalsOf(this.routine, this.routines.of(this.routine.childId)),
         ),
       ),
   );

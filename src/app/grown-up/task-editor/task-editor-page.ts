@@ -48,7 +48,7 @@ import {
   titleProblem,
 } from '../../../models/routines/task-form';
 import { describeStars } from '../../../models/stars';
-import { t } from '../../../models/words';
+import { digits, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { Autofocus } from '../autofocus';
@@ -278,5 +278,5 @@ export class TaskEditorPage {
 }
 
 function asTyped({ timerSeconds, ...task }: TaskDetails): TypedTask {
-  return { ...task, switchedByPicture: false, minutes: timerSeconds === 0 ? '' : String(timerSeconds / 60) };
+  return { ...task, switchedByPicture: false, minutes: timerSeconds === 0 ? '' : digits(timerSeconds / 60) };
 }
