@@ -39,6 +39,13 @@ test.describe('in Arabic', () => {
     await expect(page.locator('app-star-total [aria-hidden]').last()).toHaveText('٢');
     expect(await leftOf(app, 'app-dots .past')).toBeGreaterThan(await leftOf(app, 'app-dots .ahead'));
     expect([await isMirrored(app, 'back'), await isMirrored(app, 'done')]).toEqual([true, false]);
+    await app.tap(say('Done'));
+    await app.expectHeading('C');
+    await app.tap(say('Done'));
+    await app.expectHeading(say('All done!'));
+    expect(await leftOf(app, 'app-star-arch span:first-child img')).toBeGreaterThan(
+      await leftOf(app, 'app-star-arch span:last-child img'),
+    );
   });
 
   test('a Latin name sits by its avatar, and a swipe from the right goes back @long', async ({

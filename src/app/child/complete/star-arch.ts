@@ -25,7 +25,7 @@ const MOST = 7;
       width: 12.5%;
       height: 116%;
       transform-origin: 50% 100%;
-      rotate: calc(var(--offset) * * var(--forward) * 17.5deg);
+      rotate: calc(var(--offset) * var(--forward) * 17.5deg);
     }
 
     img {
