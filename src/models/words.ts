@@ -118,3 +118,8 @@ export function isolated(text: string): string {
 export function listOf(items: readonly string[], mark = t(',|between the items of a list')): string {
   return items.map(isolated).join(`${mark} `);
 }
+
+/** What stands between short facts. Beside Arabic's digits, a middle dot would read as a zero. */
+export function dot(): string {
+  return t('·|between short facts');
+}

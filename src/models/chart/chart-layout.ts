@@ -2,7 +2,7 @@ import { nameOfWeekday } from '../day';
 import type { Look } from '../media/media';
 import type { Size } from '../media/photo';
 import { hasWeekday } from '../routines/schedule';
-import { digits, t } from '../words';
+import { digits, dot, t } from '../words';
 import { type Chart, type ChartRow, chartWeekdays } from './chart';
 import { type Direction, directionOf, fitWords, type Measure } from './fitted-words';
 import { type Paper, PAPER_SIZES } from './paper';
@@ -126,7 +126,7 @@ class Layout {
     const left = MARGIN + HEADER + GAP;
     const width = this.right - HEADER - GAP - left;
     const name = this.typed(child.name, { width, height: 21 }, 16, 'accent');
-    const when = this.words(notes.join(' · '), { width, height: 15 }, 11, 'soft');
+    const when = this.words(notes.join(` ${dot()} `), { width, height: 15 }, 11, 'soft');
     const title = this.typed(heading, { width, height: HEADER - name.height - when.height }, 32, 'text');
     return [
       { kind: 'avatar', ...square(MARGIN, middle, HEADER) },

@@ -7,7 +7,7 @@ import { hasWeekday } from '../routines/schedule';
 import { describeSchedule, describeWeekdays, possibleWeekdays } from '../routines/schedule-form';
 import { lookOf, type TaskDetails } from '../routines/task';
 import { cleanText, withoutAccents } from '../text';
-import { isolated, t } from '../words';
+import { dot, isolated, t } from '../words';
 
 const MAX_NAME_IN_FILE = 40;
 
@@ -65,7 +65,7 @@ export function chartFileName({ heading, look }: Chart): string {
 
 function taskRow(task: TaskDetails): ChartRow {
   const { picture, photo, title, weekdays } = task;
-  return { look: { picture, photo }, title, note: notesOn(task).join(' · '), weekdays };
+  return { look: { picture, photo }, title, note: notesOn(task).join(` ${dot()} `), weekdays };
 }
 
 /** A task without steps is its own one step. */

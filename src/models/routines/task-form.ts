@@ -2,7 +2,7 @@ import { refuseAny } from '../refusal';
 import { savedTitle } from '../saved-title';
 import { describeStars } from '../stars';
 import { cleanText, parseWholeNumber, textProblem, titleTextProblem } from '../text';
-import { t } from '../words';
+import { dot, t } from '../words';
 import { EVERY_DAY } from './schedule';
 import { describeWeekdays, weekdaysProblem } from './schedule-form';
 import {
@@ -92,5 +92,5 @@ export function describeTask(
     ...(weekdays === EVERY_DAY ? [] : [describeWeekdays(weekdays)]),
     ...(weekdays & routineWeekdays ? [] : [t('Never on the routine’s days')]),
     ...(withGrownUp ? [t('With a grown-up')] : []),
-  ].join(' · ');
+  ].join(` ${dot()} `);
 }

@@ -4,7 +4,7 @@ import type { Routine } from '../routines/routine';
 import { isFinished, progressOf, type Run } from '../runs/run';
 import { closedAs, hasBegun, keptFor, lastDoneAt, type RunRecord } from '../runs/run-record';
 import { canUnmark } from '../runs/we-did-this';
-import { t } from '../words';
+import { dot, t } from '../words';
 
 export type TaskAction = 'doAgain' | 'letGo' | 'putBack';
 
@@ -66,7 +66,7 @@ export function taskRows(
       ];
       const state = waiting ? 'toDo' : closed?.outcome === 'done' ? 'done' : 'letGo';
       const tick = !closed ? 'mark' : state === 'done' && canUnmark(run, id) ? 'unmark' : null;
-      return { id, title, state, story: events.filter(Boolean).join(' · '), action: null, tick };
+      return { id, title, state, story: events.filter(Boolean).join(` ${dot()} `), action: null, tick };
     });
 }
 

@@ -11,7 +11,7 @@ import { canDoAgain, canPutBack, hasChanges, useChanges, wasEditedSince } from '
 import { doneIn, hasBegun } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
 import { markableIn } from '../runs/we-did-this';
-import { t } from '../words';
+import { dot, t } from '../words';
 import { describeProgress, type RoutineEntry, type TaskAction, type TaskRow, taskRows } from './task-rows';
 import type { Miss } from './yesterday';
 
@@ -67,7 +67,7 @@ export function routinesToday(
         summaryOf(routine, run, offer),
         ...waiting.map(({ title }) => t('“{title}” needs you', { title })),
         ...missed.map(({ title }) => t('“{title}” was not done yesterday', { title })),
-      ].join(' · '),
+      ].join(` ${dot()} `),
       actions: actionsFor(routine, run, now),
       notBefore: offer?.state === 'early' ? offer.window.start : null,
       tasks: rows.map((row) => ({

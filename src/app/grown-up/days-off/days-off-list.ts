@@ -3,7 +3,7 @@ import { Children } from '../../../helpers/children/children';
 import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
 import type { DaysOff } from '../../../models/days-off/days-off';
 import { describeKind, describeRange } from '../../../models/days-off/days-off-form';
-import { t } from '../../../models/words';
+import { dot, t } from '../../../models/words';
 
 const PAST_AT_FIRST = 2;
 
@@ -21,10 +21,10 @@ const PAST_AT_FIRST = 2;
             <span>
               {{ range }}
               <small
-                ><bdi>{{ children.find(daysOff.childId)?.name ?? t('Everyone') }}</bdi> ·
+                ><bdi>{{ children.find(daysOff.childId)?.name ?? t('Everyone') }}</bdi> {{ dot() }}
                 {{ describeKind(daysOff) }}
                 @if (daysOff.lastDayOnly) {
-                  · {{ t('Ended during its last day') }}
+                  {{ dot() }} {{ t('Ended during its last day') }}
                 }
               </small>
             </span>
@@ -82,6 +82,7 @@ export class DaysOffList {
   readonly removed = output<DaysOff>();
 
   protected readonly t = t;
+  protected readonly dot = dot;
   protected readonly children = inject(Children);
   protected readonly edits = inject(DaysOffEdits);
   protected readonly describeKind = describeKind;

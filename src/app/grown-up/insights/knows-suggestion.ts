@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import type { Suggestion } from '../../../models/insights/mastery';
-import { t } from '../../../models/words';
+import { dot, t } from '../../../models/words';
 import { PictureView } from '../../picture';
 
 /** Suggests "Knows this" for one task. It never says how many times that was done. */
@@ -18,7 +18,7 @@ import { PictureView } from '../../picture';
         <p>
           <bdi>{{ task.title }}</bdi>&ngsp;
           <small
-            ><bdi>{{ suggestion().routine.name }}</bdi> · {{ t('Done time after time') }}</small
+            ><bdi>{{ suggestion().routine.name }}</bdi> {{ dot() }} {{ t('Done time after time') }}</small
           >
         </p>
       </div>
@@ -38,4 +38,5 @@ export class KnowsSuggestion {
   readonly accepted = output();
   readonly putOff = output();
   protected readonly t = t;
+  protected readonly dot = dot;
 }

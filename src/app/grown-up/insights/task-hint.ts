@@ -3,7 +3,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { Routines } from '../../../helpers/routines/routines';
 import { nameInHistory, suggestionFor } from '../../../models/insights/insight-words';
 import type { TaskFigure } from '../../../models/insights/insights';
-import { t } from '../../../models/words';
+import { dot, t } from '../../../models/words';
 import { PictureView } from '../../picture';
 import { taskFromInsightsUrl } from '../links';
 import { Opens } from '../opens';
@@ -23,7 +23,7 @@ import { Opens } from '../opens';
         <p>
           <bdi>{{ figure().title }}</bdi>&ngsp;
           <small
-            ><bdi>{{ nameInHistory(routine()) }}</bdi> · <ng-content
+            ><bdi>{{ nameInHistory(routine()) }}</bdi> {{ dot() }} <ng-content
           /></small>
         </p>
       </div>
@@ -47,6 +47,7 @@ export class TaskHint {
   private readonly routines = inject(Routines);
 
   protected readonly t = t;
+  protected readonly dot = dot;
   protected readonly routine = computed(() =>
     this.routines.get({ childId: this.childId(), routineId: this.figure().routineId }),
   );

@@ -13,7 +13,7 @@ import { Rewards } from '../../../helpers/rewards/rewards';
 import { dayOf, describeDate } from '../../../models/day';
 import type { Redemption } from '../../../models/rewards/reward';
 import { describeStars } from '../../../models/stars';
-import { t } from '../../../models/words';
+import { dot, t } from '../../../models/words';
 import { PictureView } from '../../picture';
 import { lastLoaded } from '../last-loaded';
 
@@ -40,7 +40,10 @@ const PAGE = 10;
               <app-picture class="thumb" [look]="entry" />
               <span>
                 <bdi>{{ entry.title }}</bdi>&ngsp;
-                <small>{{ describeStars(entry.cost) }} · {{ describeDate(dayOf(entry.redeemedAt)) }}</small>
+                <small
+                  >{{ describeStars(entry.cost) }} {{ dot() }}
+                  {{ describeDate(dayOf(entry.redeemedAt)) }}</small
+                >
               </span>
             </div>
             <button
@@ -67,6 +70,7 @@ export class RedemptionLog {
   private readonly rewards = inject(Rewards);
 
   protected readonly t = t;
+  protected readonly dot = dot;
   protected readonly count = linkedSignal({ source: this.childId, computation: () => PAGE });
   protected readonly reading = resource({
     // Every change to the log changes the balance.

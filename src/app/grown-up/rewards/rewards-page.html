@@ -32,7 +32,7 @@
                 <bdi>{{ reward.title }}</bdi>&ngsp;
                 <small
                   >{{ describeStars(reward.cost)
-                  }}{{ reward === jar.goal ? ' · ' + t('In the jar') : '' }}</small
+                  }}{{ reward === jar.goal ? ' ' + dot() + ' ' + t('In the jar') : '' }}</small
                 >
                 @if (needed > 0) {
                   &ngsp;<small [id]="'need-' + reward.id">{{ describeNeed(needed) }}</small>
@@ -98,7 +98,9 @@
                 <bdi>{{ reward.title }}</bdi>&ngsp;
                 <small
                   >{{ describeStars(reward.cost)
-                  }}{{ reward.childIds?.length ? '' : ' · ' + t('For nobody at the moment') }}</small
+                  }}{{
+                    reward.childIds?.length ? '' : ' ' + dot() + ' ' + t('For nobody at the moment')
+                  }}</small
                 >
               </span>
             </button>

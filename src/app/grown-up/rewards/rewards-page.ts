@@ -16,7 +16,7 @@ import {
 } from '../../../models/rewards/reward-edits';
 import { ideasBeside } from '../../../models/rewards/reward-ideas';
 import { describeStars } from '../../../models/stars';
-import { t } from '../../../models/words';
+import { dot, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { GROWN_UP_HOME } from '../../links';
 import { PictureView } from '../../picture';
@@ -43,6 +43,7 @@ export class RewardsPage {
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
   protected readonly t = t;
+  protected readonly dot = dot;
   protected readonly rewards = inject(Rewards);
   protected readonly runs = inject(Runs);
 

@@ -6,7 +6,7 @@
     </h2>
     <p class="facts">
       @for (fact of facts(); track fact) {
-        <span>{{ $last ? fact : fact + ' ·' }}</span>
+        <span>{{ $last ? fact : fact + ' ' + dot() }}</span>
       }
     </p>
     @if (media(); as media) {

@@ -6,7 +6,7 @@ import { asArrived } from '../../../models/routine-file/arrival';
 import { describeRoutine } from '../../../models/routines/routine-edits';
 import { lookOf } from '../../../models/routines/task';
 import { describeTask } from '../../../models/routines/task-form';
-import { t } from '../../../models/words';
+import { dot, t } from '../../../models/words';
 import { ART } from '../../art';
 
 /** All that a file holds. Its photos are shown from memory, since nothing has been stored yet. */
@@ -28,6 +28,7 @@ export class FilePreview {
   );
 
   protected readonly t = t;
+  protected readonly dot = dot;
   protected readonly routine = computed(() => asArrived(this.file().routine));
   protected readonly facts = computed(() => describeRoutine(this.routine()));
   protected readonly media = computed(() => describeMedia([...this.file().media.keys()]));

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { NewRoutine } from '../../../models/routines/own-routines';
 import { describeRoutine } from '../../../models/routines/routine-edits';
+import { dot } from '../../../models/words';
 import { PictureView } from '../../picture';
 
 /** A routine's picture, name and times, as a button in a list. */
@@ -14,7 +15,7 @@ import { PictureView } from '../../picture';
       <bdi>{{ routine().name }}</bdi>&ngsp;
       <small>
         @for (fact of facts(); track fact) {
-          <span>{{ $last ? fact : fact + ' ·' }}</span>
+          <span>{{ $last ? fact : fact + ' ' + dot() }}</span>
         }
       </small>
     </span>
@@ -30,6 +31,7 @@ import { PictureView } from '../../picture';
   `,
 })
 export class RoutineRow {
+  protected readonly dot = dot;
   readonly routine = input.required<NewRoutine>();
   /** Shown in place of its times. */
   readonly note = input<string | null>(null);
