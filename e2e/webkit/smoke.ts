@@ -1,9 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { expect, test as base } from '@playwright/test';
+import { wordsFor } from '../support/languages';
 import { serve } from '../support/server';
 import { WebKit } from './webkit';
-
-const NUMBERS = ['six', 'seven', 'eight', 'nine', 'ten', 'eleven', 'twelve'];
 
 const test = base.extend<{ webkit: WebKit }>({
   webkit: async ({ browserName: _ }, use, info) => {
@@ -32,8 +31,9 @@ function watchForFaults() {
 
 async function answerGate(webkit: WebKit) {
   await webkit.expectHeading('Grown-ups only');
-  const [, a, b] = /(\w+) times (\w+)\?/.exec(await webkit.run(() => document.body.innerText));
-  await webkit.tap(`${(NUMBERS.indexOf(a) + 6) * (NUMBERS.indexOf(b) + 6)}`);
+  // The browser's language is "C", for which English only stands in.
+  const [, a, b] = /(\d+) × (\d+)\?/.exec(await webkit.run(() => document.body.innerText));
+  await webkit.tap(`${a * b}`);
 }
 
 test('in WebKit, a family sets up, finishes a routine, reloads and opens each grown-up screen', async ({
@@ -89,9 +89,18 @@ test('in WebKit, a family sets up, finishes a routine, reloads and opens each gr
     ['Default times', 'Default times'],
     ['Back', 'Settings'],
     ['Restore from backup', 'Restore'],
+    ['Back', 'Settings'],
   ]) {
     await webkit.tap(tap);
     await webkit.expectHeading(heading);
   }
+
+  const say = wordsFor('ar');
+  await webkit.run(() =>
+    Object.assign(document.querySelector('select'), { value: 'ar' }).dispatchEvent(new Event('change')),
+  );
+  await webkit.expectHeading(say('Settings'));
+  await webkit.tap(say('Back'), say('Insights'), say('Back'), say('Back to child mode'), say('Garden'));
+  expect(await webkit.run(() => getComputedStyle(document.body).direction)).toBe('rtl');
   expect(await webkit.run(() => window.faults)).toEqual([]);
 });

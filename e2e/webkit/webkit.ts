@@ -31,7 +31,7 @@ export class WebKit {
     const spare = await serve('public');
     spare.close();
     const driver = spawn('WebKitWebDriver', [`--port=${new URL(spare.origin).port}`, '--host=127.0.0.1'], {
-      env: { ...process.env, TZ: timeZone },
+      env: { ...process.env, TZ: timeZone, LC_ALL: 'C.UTF-8' },
       stdio: 'ignore',
     });
     const webkit = new WebKit(driver, spare.origin);

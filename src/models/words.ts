@@ -76,16 +76,18 @@ export function t<Text extends string>(
   english: string extends Text ? never : Text,
   ...[values]: Values<Text>
 ): string {
-  const isEnglish = appLanguage() === 'en';
+  const message = withoutNote(english);
+  const isPlainEnglish = appLanguage() === 'en' && !values;
+  if (isPlainEnglish && !numbers) return message;
   const given: Readonly<Record<string, string | number>> = values ?? {};
   // Lingui reads `\x41` in a value as an escape, so text goes in only once Lingui has finished.
   const markers = mapValues(given, (value, name) =>
     typeof value === 'string' ? `\uE000${name}\uE000` : value,
   );
-  const message = withoutNote(english);
-  return keptInOrder(
-    digits(isEnglish && !values ? message : i18n._(keyOf(english), markers, { message })),
-  ).replace(/\uE000(\w+)\uE000/g, (_, name: string) => isolated(String(given[name])));
+  return keptInOrder(digits(isPlainEnglish ? message : i18n._(keyOf(english), markers, { message }))).replace(
+    /\uE000(\w+)\uE000/g,
+    (_, name: string) => isolated(String(given[name])),
+  );
 }
 
 /** Marks English that has no placeholders, for `t` to be given later. */

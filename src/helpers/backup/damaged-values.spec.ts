@@ -23,7 +23,10 @@ it.each(['format-1', 'format-2', 'format-2-runs'])(
     // Format 1 told a deleted task, and a run of nothing else, only by their having no stars.
     if (name === 'format-1')
       old.rows('UPDATE runs SET stars = 0 WHERE id = 1; UPDATE closed_tasks SET stars = 0 WHERE run_id = 1;');
-    const wanted = allRows((await phoneWith({ file: old.file() })).sqlite);
+    const migrated = (await phoneWith({ file: old.file() })).sqlite;
+    // It is the device's, and no backup holds it.
+    migrated.rows("DELETE FROM settings WHERE name = 'hadOnlyEnglish';");
+    const wanted = allRows(migrated);
 
     old.diskFull = true;
     const app = await phoneWith({ sqlite: old });

@@ -84,6 +84,8 @@ export function addedRoutine(
   const routine: Routine = {
     ...details,
     ...key,
+    // It has no name to keep yet.
+    name: '',
     tint: null,
     position: Math.max(...routines.map(({ position }) => position)) + 1,
     startsDay: false,
