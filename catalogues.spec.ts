@@ -23,6 +23,11 @@ describe.each(LANGUAGES.slice(1))('the catalogue for $tag', ({ tag }) => {
     await speak(tag);
     const titles = TITLE_KEYS.map((key) => suppliedTitle(key).title);
     expect(titles.filter((title) => graphemeCount(title) > MAX_TITLE_LENGTH)).toEqual([]);
+    const names = TITLE_KEYS.filter((key) => key.startsWith('routine-')).map(
+      (key) => suppliedTitle(key).title,
+    );
+    expect(names.filter((name) => routineNameProblem(name, []))).toEqual([]);
+    expect(uniq(names)).toEqual(names);
     const ofTasks = Object.keys(PICTURE_TITLES).map((key) => suppliedTitle(key).title);
     expect(ofTasks.filter((title, index) => ofTasks.indexOf(title) < index).length).toBeLessThanOrEqual(
       ofTasks.length - uniq(Object.values(PICTURE_TITLES)).length,
@@ -37,6 +42,7 @@ it.each([
   ['de', '{count, plural, one {# Stern} other {# Sterne}}', '{name} is left out'],
   ['fr', "l'{name} qu'on {count, plural, one {#} other {#}}", '{name} is left out'],
   ['de', '{name} {nom} {count, plural, one {#} other {#}}', '{nom} is not in the English'],
+  ['ar', '{name} {count}', '{count} has no plural forms'],
   ['de', '{name} {count, plural, other {#}}', '{count} lacks the form "one"'],
   ['fr', '{name} {count, plural, =1 {#} other {#}}', '{count} lacks the form "one"'],
   ['ar', '{name} {count, plural, =0 {#} one {#} few {#} many {#} other {#}}', '{count} lacks the form "two"'],

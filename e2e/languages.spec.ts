@@ -134,6 +134,19 @@ test('a phone that gives the app another language meanwhile keeps the draft, and
     .toContain(de("It's time to start."));
 });
 
+test('the keyboard can go down the list of languages in Settings @slow', async ({ app, page }) => {
+  await app.open([{ name: 'Kit' }]);
+  await app.enterGrownUpMode();
+  await app.tap('Settings');
+  await app.expectHeading('Settings');
+  await page.getByRole('combobox').focus();
+  for (const { tag } of LANGUAGES.slice(1, 3)) {
+    await page.keyboard.press('ArrowDown');
+    await app.expectHeading(wordsFor(tag)('Settings'));
+    await expect(page.getByRole('combobox', { name: wordsFor(tag)('Language') })).toBeFocused();
+  }
+});
+
 test('a language whose words cannot be fetched changes nothing, and Settings says why', async ({
   app,
   page,

@@ -39,6 +39,9 @@ function messageProblems(english: string, translation: string, rules: Intl.Plura
     ...difference(namesOf(wanted), namesOf(used)).map((name) => `{${name}} is left out`),
     ...difference(namesOf(used), namesOf(wanted)).map((name) => `{${name}} is not in the English`),
     ...difference(namesOf(plurals), counts).map((name) => `{${name}} may not be a number`),
+    ...difference(namesOf(wanted.filter(([, type]) => type)), namesOf(plurals)).map(
+      (name) => `{${name}} has no plural forms`,
+    ),
     ...plurals.flatMap((plural) => formProblems(plural, rules)),
   ];
 }

@@ -44,8 +44,8 @@ export class Phone {
   /** Replaces a plugin's answer to every call. */
   readonly faults: Record<string, () => Promise<never>> = {};
 
-  /** What the phone's settings give the app, if not the device's language. */ appLanguage:
-    string | undefined;
+  /** What the phone's settings give the app, if not the device's language. */
+  appLanguage: string | undefined;
   /** Holds up the database until it settles. */
   beforeSql = Promise.resolve();
 

@@ -27,7 +27,9 @@ export function afterStart(injector: Injector): void {
   injector.get(Yesterdays).watch();
   injector.get(CrashReports).start();
   injector.get(Nudges);
-  followReminderTaps(injector); // Android leaves the page running when its language is changed.
-  merge(injector.get(AppState).returned, fromEvent(window, 'languagechange')).subscribe(followDevice); // The router names the page again only when it next moves.
+  followReminderTaps(injector);
+  // Android leaves the page running when its language is changed.
+  merge(injector.get(AppState).returned, fromEvent(window, 'languagechange')).subscribe(followDevice);
+  // The router names the page again only when it next moves.
   languageChanges.subscribe(() => (document.title = t('Children Routine')));
 }

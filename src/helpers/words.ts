@@ -2,7 +2,7 @@ import { signal } from '@angular/core';
 import { i18n, type Messages } from '@lingui/core';
 import { Subject } from 'rxjs';
 import firstEnglish from '../../words/compiled/english.json';
-import { type Speaking, speakingFor } from '../models/languages';
+import { choiceToKeep, type Speaking, speakingFor } from '../models/languages';
 import { speakAs } from '../models/words';
 import { languageOfApp } from './device/app-state';
 import { noteError } from './errors';
@@ -48,20 +48,19 @@ export async function withWords<T>(code: Promise<T>, part: Part = 'child'): Prom
 }
 
 export function followDevice(): void {
-  inTurn(async () => speak(speakingFor(choice(), navigator.language, await languageOfApp()))).catch(
-    noteError,
-  );
+  inTurn(async () =>
+    speak(speakingFor(choice(), navigator.language, choice() ?? (await languageOfApp()))),
+  ).catch(noteError);
 }
 
-/** Choosing the device's own language goes back to following the device. If it rejects, nothing has changed. */
+/** It rejects with nothing changed if the words cannot be had, and after changing if the choice cannot be stored. */
 export function chooseLanguage(tag: string): Promise<void> {
   return inTurn(async () => {
-    const unchosen = speakingFor(null, navigator.language, await languageOfApp());
-    const chosen = unchosen.tag === tag && !unchosen.isStandIn ? null : tag;
-    await load(tag, [...partsInUse]);
+    const ofApp = await languageOfApp();
+    const chosen = choiceToKeep(tag, navigator.language, ofApp);
+    await speak(speakingFor(chosen, navigator.language, ofApp));
     if (chosen) localStorage.setItem(CHOICE, chosen);
     else localStorage.removeItem(CHOICE);
-    await speak(chosen ? speakingFor(chosen, navigator.language) : unchosen);
     choice.set(chosen);
   });
 }

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { describeSum } from './gate/gate';
-import { LANGUAGES, speakingFor } from './languages';
+import { choiceToKeep, LANGUAGES, speakingFor } from './languages';
 import { dateLocaleOf } from './region';
 import { asDraft, fromDraft, savedTitle } from './saved-title';
 import { utterancesOf } from './speech/utterance';
 import { suppliedTitle } from './supplied-title';
 import { deleteWordProblem } from './text';
-import { t } from './words';
+import { listOf, t } from './words';
 import { speak } from './words.fixture';
 
 it.each([
@@ -40,6 +40,20 @@ it.each([
   ['pt-BR', 'ar-EG', 'pt-EG'],
 ])('with %s chosen on a device in %s, dates are those of %s', (chosen, device, locale) => {
   expect(dateLocaleOf(speakingFor(chosen, device), device)).toBe(locale);
+});
+
+it('going back to English on a Polish device follows the device again, with its sum in digits', () => {
+  expect(['en', 'de'].map((tag) => choiceToKeep(tag, 'pl-PL', 'pl'))).toEqual([null, 'de']);
+});
+
+it('a list of names runs the app’s way inside a sentence', async () => {
+  expect(t('Not for {name}', { name: listOf(['נועה', 'דן']) })).toBe(
+    'Not for \u2066\u2068נועה\u2069, \u2068דן\u2069\u2069',
+  );
+  await speak('ar');
+  expect(t('Not for {name}', { name: listOf(['Kit', 'Sam']) })).toContain(
+    '\u2067\u2068Kit\u2069، \u2068Sam\u2069\u2069',
+  );
 });
 
 it('asks the sum in digits only where English stands in for another language', async () => {

@@ -46,3 +46,8 @@ export function speakingFor(chosen: string | null, device: string, ofApp = devic
     device,
   };
 }
+
+/** What to keep of a choice. The language that the app would be in anyway goes back to following the device. */
+export function choiceToKeep(tag: string, device: string, ofApp: string): string | null {
+  return speakingFor(null, device, ofApp).tag === tag ? null : tag;
+}

@@ -1,11 +1,12 @@
 import { i18n } from '@lingui/core';
 import { mapKeys } from 'es-toolkit/object';
 import { speakingFor } from './languages';
-import { keyOf, speakAs } from './words';
+import { keyOf, speakAs, speaking } from './words';
 
 // Outside a production build, Lingui compiles each message as it is asked for.
 i18n.load('en', {});
-speakAs(() => speakingFor(null, 'en'));
+const english = speaking();
+speakAs(() => english);
 
 /** Puts the app into a language until the test ends. `null` leaves it to the device. */
 export async function speak(tag: string | null, device = 'en'): Promise<void> {
@@ -13,11 +14,11 @@ export async function speak(tag: string | null, device = 'en'): Promise<void> {
     import('vitest'),
     import('../../scripts/catalogues'),
   ]);
-  const speaking = speakingFor(tag, device);
+  const other = speakingFor(tag, device);
   i18n.load(
-    speaking.tag,
-    mapKeys(await translationsOf(speaking.tag), (_, english) => keyOf(english)),
+    other.tag,
+    mapKeys(await translationsOf(other.tag), (_, message) => keyOf(message)),
   );
-  speakAs(() => speaking);
-  onTestFinished(() => speakAs(() => speakingFor(null, 'en')));
+  speakAs(() => other);
+  onTestFinished(() => speakAs(() => english));
 }

@@ -36,7 +36,8 @@ export const RIGHT_TO_LEFT = /[\p{sc=Arab}\p{sc=Hebr}\p{sc=Syrc}\p{sc=Thaa}\p{sc
 /** Devices that are known to write 0 to 9 without asking `Intl`, which is slow to start. */
 const LATIN_DIGITS = /^(en|es|pt|fr|de)(-\w+)?$/;
 
-let current = (): Speaking => speakingFor(null, 'en');
+const AT_FIRST = speakingFor(null, 'en');
+let current = (): Speaking => AT_FIRST;
 let numbers: Intl.NumberFormat | undefined;
 
 /** Given a signal, everything that shows a word follows it. The words must have been loaded. */
@@ -114,7 +115,11 @@ export function keptInOrder(text: string): string {
 
 /** Does what `<bdi>` does, so that a name keeps its own direction inside a sentence. */
 export function isolated(text: string): string {
-  return current().isRightToLeft || RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+  const { isRightToLeft } = current();
+  if (!isRightToLeft && !RIGHT_TO_LEFT.test(text)) return text;
+  // A list of names may have no letter outside them to go by, and runs the app's way.
+  const ofApp = isRightToLeft ? '\u2067' : '\u2066';
+  return `${text.startsWith('\u2068') ? ofApp : '\u2068'}${text}\u2069`;
 }
 
 export function listOf(items: readonly string[], mark = t(',|between the items of a list')): string {

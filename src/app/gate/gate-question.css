@@ -57,6 +57,7 @@ h1 {
 
 .pause {
   place-items: center;
+  padding-inline: 12px;
   font-size: 1.25rem;
 }
 

@@ -61,7 +61,8 @@ export class GrownUpShell implements OnInit {
       // An app that is suspended at once can wake with the gate's own time already over.
       else if (state === 'closed') leaveFor('/');
     });
-    keepFocusInPages(); // An undo would put back titles in the language that was left.
+    keepFocusInPages();
+    // An undo would put back titles in the language that was left.
     const undoToast = inject(UndoToast);
     languageChanges.pipe(takeUntilDestroyed()).subscribe(() => undoToast.endAll());
     inject(Tips).resumePending();

@@ -17,6 +17,11 @@ export function keepFocusInPages(): void {
     // Never a field, which would bring up the on-screen keyboard.
     if (page && control instanceof Element && control.matches('button, a')) lastUsed.set(page, control);
   });
+  // Choosing a language makes its page anew. A tap does not count, since the focus would open a phone's list again.
+  let keyedListOn: string | undefined;
+  shell.addEventListener('keydown', ({ target }) => {
+    keyedListOn = target instanceof HTMLSelectElement ? pageOf(target)?.tagName : undefined;
+  });
   // Ionic's page events do not bubble.
   shell.addEventListener(
     'ionViewDidEnter',
@@ -24,6 +29,7 @@ export function keepFocusInPages(): void {
       const page = target as Element;
       const isLost = (): boolean =>
         document.activeElement === document.body || (pageOf(document.activeElement) ?? page) !== page;
+      if (isLost() && page.tagName === keyedListOn) focusOn(page.querySelector('select'));
       if (isLost()) focusOn(lastUsed.get(page));
       if (isLost()) focusOn(page.querySelector('ion-title'));
     },

@@ -7,7 +7,7 @@ import { IonTitle } from '@ionic/angular/ion-title';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { NavController } from '@ionic/angular/nav-controller';
 import { onBackButton } from '../../helpers/device/app-state';
-import { t } from '../../models/words';
+import { isolated, t } from '../../models/words';
 import { injectGoBack } from './go-back';
 
 /** The toolbar of a grown-up page. A failed save shows under it, where scrolling cannot hide it. */
@@ -32,7 +32,7 @@ import { injectGoBack } from './go-back';
         <ion-buttons slot="end"><ng-content /></ion-buttons>
       </ion-toolbar>
       @if (about(); as about) {
-        <p class="about">{{ about }}</p>
+        <p class="about">{{ isolated(about) }}</p>
       }
       <p class="problem" role="alert">{{ problem() }}</p>
     </ion-header>
@@ -97,4 +97,5 @@ export class PageHeader {
   }
 
   protected readonly t = t;
+  protected readonly isolated = isolated;
 }

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
-import { noteError } from '../../helpers/errors';
+import { SaveAttempt } from '../../helpers/saves/save-attempt';
 import { t } from '../../models/words';
 import { ART } from '../art';
 import { BuddyFigure } from '../buddy-figure';
@@ -25,7 +25,7 @@ import { childEditorUrl, RESTORE_URL } from '../links';
     <main class="screen">
       <div class="spread">
         <div class="stage">
-          <app-language-select (changing)="watch($event)" />
+          <app-language-select (changing)="choosing.run($event)" />
           <img class="sun" [src]="art.garden('sun')" alt="" />
           <app-buddy buddy="bear" />
           <app-buddy buddy="bunny" pose="cheer" />
@@ -33,6 +33,9 @@ import { childEditorUrl, RESTORE_URL } from '../links';
         </div>
         <div class="panel">
           <h1>{{ t('Welcome') }}</h1>
+          @if (choosing.cause(); as cause) {
+            <p role="alert">{{ cause }}</p>
+          }
           <p>{{ t('Mornings, after school and bedtime, one picture at a time.') }}</p>
           <p>{{ t("No account. Your family's names, photos and routines stay on this device.") }}</p>
           <button type="button" class="big" (click)="openGate(setUpUrl)">
@@ -53,7 +56,5 @@ export class WelcomePage {
   protected readonly restoreUrl = RESTORE_URL;
   protected readonly openGate = injectGateOpener();
 
-  protected watch(changing: Promise<void>): void {
-    changing.catch(noteError);
-  }
+  protected readonly choosing = new SaveAttempt();
 }

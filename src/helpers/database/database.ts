@@ -49,6 +49,14 @@ export class Database {
     return this.read(job);
   }
 
+  /** Reads all of memory again. If that fails, it is tried again before the next change. */
+  loadAgain(): Promise<void> {
+    return this.enqueue(() => {
+      this.isBehind = true;
+      return this.catchUpIfBehind();
+    });
+  }
+
   read<T>(job: (query: Query) => Promise<T>): Promise<T> {
     return this.enqueue(async () => job((await this.opening).query));
   }

@@ -2,6 +2,7 @@ import { DestroyRef, inject, Injectable } from '@angular/core';
 import { App, type RestoredListenerEvent } from '@capacitor/app';
 import { Capacitor } from '@capacitor/core';
 import { filter, type Observable, Subject } from 'rxjs';
+import { noteError } from '../errors';
 
 /** What the system does to the app: sending it to the background and back, and Android's back button. */
 @Injectable({ providedIn: 'root' })
@@ -46,5 +47,6 @@ export function onBackButton(action: () => void): void {
 
 /** What a phone's settings give this app. The plugin's web half would be one more file before the first screen. */
 export async function languageOfApp(): Promise<string> {
-  return Capacitor.isNativePlatform() ? (await App.getAppLanguage()).value : navigator.language;
+  const answer = Capacitor.isNativePlatform() ? await App.getAppLanguage().catch(noteError) : null;
+  return answer?.value ?? navigator.language;
 }

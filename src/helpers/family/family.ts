@@ -110,7 +110,7 @@ export class Family {
     }
     if (this.isLost()) return 'lost';
     // Supplied titles are put into the app's language as they are read.
-    languageChanges.subscribe(() => void this.database.read((query) => this.load(query)).catch(noteError));
+    languageChanges.subscribe(() => void this.database.loadAgain().catch(noteError));
     // A read that fails is tried again on the next tick, and before any write.
     this.clock.ticks.subscribe(
       () => void this.database.read((query) => this.runs.followToday(query)).catch(noteError),

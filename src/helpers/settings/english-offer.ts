@@ -13,9 +13,14 @@ export class EnglishOffer {
     () => this.settings.get('hadOnlyEnglish') && chosenLanguage() === null && appLanguage() !== ENGLISH.tag,
   );
 
-  async accept(): Promise<void> {
-    await chooseLanguage(ENGLISH.tag);
-    await this.end();
+  accept(): Promise<void> {
+    return this.endAfter(chooseLanguage(ENGLISH.tag));
+  }
+
+  /** Any choice of a language answers it. */
+  async endAfter(choosing: Promise<void>): Promise<void> {
+    await choosing;
+    if (this.settings.get('hadOnlyEnglish')) await this.end();
   }
 
   end(): Promise<void> {

@@ -15,7 +15,8 @@ export interface SettingValues {
   readonly crashReports: boolean;
   readonly tipPendingSince: Instant | null;
   readonly installAdviceSeen: boolean;
-  /** The family used a release that had only English, and has not yet said whether to keep that. */ readonly hadOnlyEnglish: boolean;
+  /** The family used a release that had only English, and has not yet said whether to keep that. */
+  readonly hadOnlyEnglish: boolean;
   readonly lastBackup: Instant | null;
   /** How many photos and recordings a grown-up has been told are missing. */
   readonly missingMediaSeen: number;

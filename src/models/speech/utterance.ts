@@ -15,7 +15,7 @@ export interface Utterance {
 /** Any voice makes something of Latin letters, which is better than silence. Other scripts need their own. */
 const LATIN = /\p{Script=Latin}/u;
 
-const DIRECTION_MARKS = /[\u200e\u2068\u2069]/g;
+const DIRECTION_MARKS = /[\u200e\u2066-\u2069]/g;
 
 const scriptOf = (tag: string): string | undefined => localeOf(tag).maximize().script;
 

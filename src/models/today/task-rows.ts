@@ -77,7 +77,7 @@ export function describeProgress(run: Run): string {
     const at = lastDoneAt(run);
     // A mark's time is not when the task was done.
     const isMark = run.closed.some(({ away, closedAt }) => away && closedAt === at);
-    return isMark ? t('Finished') : t('Finished at {time}', { time: describeClockTime(at) });
+    return isMark ? t('Finished|a routine') : t('Finished at {time}', { time: describeClockTime(at) });
   }
   if (run.cutShort && done === total) return t('{done} done before the day off', { done });
   return t('{done} of {total} done', { done, total });

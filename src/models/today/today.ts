@@ -119,7 +119,7 @@ function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string
       ? t('{done} of {total} done, then deleted', { done, total })
       : t('{done} of {total} done, then switched off', { done, total });
   if (routine.schedule.byHand && run.complete && !isFinished(run))
-    return offer ? t('Finished, and under way again') : t('Finished');
+    return offer ? t('Finished, and under way again') : t('Finished|a routine');
   // It may only have been set up since, so it is not counted against the child here.
   if (!hasBegun(run) && offer?.state === 'over') return t('Its time has passed');
   if (hasBegun(run) || (offer && offer.minute >= offer.window.start)) return describeProgress(run);

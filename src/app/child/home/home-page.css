@@ -129,10 +129,15 @@ li .tile {
   -webkit-line-clamp: 2;
   width: 5em;
   min-width: 100%;
-  margin-bottom: -0.22em;
-  padding-bottom: 0.22em;
+  margin-bottom: -0.15em;
+  padding-bottom: 0.15em;
   overflow: hidden;
   text-overflow: ellipsis;
+}
+
+.typed-name bdi:lang(ar) {
+  margin-bottom: -0.22em;
+  padding-bottom: 0.22em;
 }
 
 .panel:not(.starting) .places .tile {

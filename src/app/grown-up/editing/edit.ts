@@ -6,6 +6,7 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
+import { fromDraft } from '../../../models/saved-title';
 import { t } from '../../../models/words';
 import { injectConfirmation } from '../confirmation';
 import { ArrivingMedia } from './arriving-media';
@@ -38,7 +39,7 @@ export class Edit<Value extends object, Form extends AbstractControl> {
     buildForm: (value: Value) => Form,
     private readonly discarding?: Discarding,
   ) {
-    this.form = buildForm((this.draft.interrupted() as Value | undefined) ?? saved());
+    this.form = buildForm((this.draft.interrupted() ?? fromDraft(saved())) as Value);
     this.draft.follow(this.form, saved);
     // A photo or recording changes the form with no event from the page.
     this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => this.view.markForCheck());

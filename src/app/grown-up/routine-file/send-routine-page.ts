@@ -38,10 +38,6 @@ import { injectRoutineInUrl } from '../routine-in-url';
       overflow-wrap: anywhere;
     }
 
-    ion-toggle::part(label) {
-      white-space: normal;
-    }
-
     ul {
       margin: 4px 0 0;
       padding-inline-start: 20px;

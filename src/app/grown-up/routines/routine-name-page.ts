@@ -6,6 +6,7 @@ import { Children } from '../../../helpers/children/children';
 import { OwnRoutines } from '../../../helpers/routines/own-routines';
 import { Routines } from '../../../helpers/routines/routines';
 import { type NameAndLook, rivalsOf } from '../../../models/routines/own-routines';
+import { currentWords } from '../../../models/supplied-title';
 import { t } from '../../../models/words';
 import { Edit, EDIT } from '../editing/edit';
 import type { FormOf } from '../editing/form-rules';
@@ -22,7 +23,7 @@ import { NameAndPicture, nameAndPictureControls } from './name-and-picture';
   template: `
     <app-page-header
       [heading]="t('Name and picture')"
-      [about]="about"
+      [about]="about()"
       [backTo]="editorUrl"
       [problem]="edit.saving.problem()"
     >
@@ -39,10 +40,13 @@ export class RoutineNamePage {
 
   protected readonly t = t;
   protected readonly editorUrl = routineUrl(this.routine);
-  protected readonly about = t('{name} · {routine}', {
-    name: inject(Children).find(this.routine.childId)?.name ?? '',
-    routine: this.routine.name,
-  });
+  private readonly child = inject(Children).find(this.routine.childId);
+  protected readonly about = computed(() =>
+    t('{name} · {routine}', {
+      name: this.child?.name ?? '',
+      routine: currentWords(this.routine.name, this.routine.nameKey),
+    }),
+  );
 
   readonly edit: Edit<NameAndLook, FormOf<NameAndLook>> = new Edit<NameAndLook, FormOf<NameAndLook>>(
     () => this.routine,

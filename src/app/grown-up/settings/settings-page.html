@@ -17,7 +17,7 @@
   <div class="rows">
     <div>
       <span aria-hidden="true">{{ t('Language') }}</span><app-language-select
-        (changing)="saving.run($event)"
+        (changing)="saving.run(englishOffer.endAfter($event))"
       />
     </div>
     <button type="button" [appOpens]="pinUrl">

@@ -10,6 +10,7 @@ import { Restoring } from '../../../helpers/backup/restoring';
 import { FreshStart } from '../../../helpers/family/fresh-start';
 import { Gate } from '../../../helpers/gate/gate';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
+import { EnglishOffer } from '../../../helpers/settings/english-offer';
 import { Settings } from '../../../helpers/settings/settings';
 import { describeDateAndTime } from '../../../models/day';
 import { digits, t } from '../../../models/words';
@@ -51,6 +52,7 @@ export class SettingsPage {
   private readonly leaveFor = injectLeaveFor();
   protected readonly t = t;
   protected readonly backups = inject(Backups);
+  protected readonly englishOffer = inject(EnglishOffer);
   protected readonly gate = inject(Gate);
   protected readonly settings = inject(Settings);
 

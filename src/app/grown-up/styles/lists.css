@@ -88,6 +88,8 @@ ion-app h2.section {
   background: none;
   color: inherit;
   font: inherit;
+  /* WebKit would put the minutes before the hour. */
+  direction: ltr;
 }
 
 aside.card {

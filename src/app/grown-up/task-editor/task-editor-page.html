@@ -2,7 +2,7 @@
 @let typed = edit.form.getRawValue();
 <app-page-header
   [heading]="task ? t('Edit task') : t('New task')"
-  [about]="about"
+  [about]="about()"
   [backTo]="backUrl"
   [problem]="edit.saving.problem()"
 >

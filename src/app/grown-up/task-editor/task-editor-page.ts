@@ -48,6 +48,7 @@ import {
   titleProblem,
 } from '../../../models/routines/task-form';
 import { describeStars } from '../../../models/stars';
+import { currentWords } from '../../../models/supplied-title';
 import { digits, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
@@ -119,10 +120,12 @@ export class TaskEditorPage {
   protected readonly tint = this.routines.tintOf(this.routineKey);
   protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
   protected readonly child = inject(Children).find(this.routineKey.childId);
-  protected readonly about = t('{name} · {routine}', {
-    name: this.child?.name ?? '',
-    routine: this.routine.name,
-  });
+  protected readonly about = computed(() =>
+    t('{name} · {routine}', {
+      name: this.child?.name ?? '',
+      routine: currentWords(this.routine.name, this.routine.nameKey),
+    }),
+  );
   protected readonly backUrl = inject(ActivatedRoute).snapshot.queryParamMap.has(FROM_INSIGHTS)
     ? INSIGHTS_URL
     : routineUrl(this.routineKey);

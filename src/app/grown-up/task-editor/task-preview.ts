@@ -14,7 +14,7 @@ import { PictureView } from '../../picture';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     role: 'img',
-    '[attr.aria-label]': 'label',
+    '[attr.aria-label]': 'label()',
     '[attr.data-tint]': 'tint()',
     '[class.older]': 'child()?.isOlder',
   },
@@ -40,6 +40,6 @@ export class TaskPreview {
     const child = this.child();
     return child && buddyOf(child);
   });
-  protected readonly label = t('What your child will see');
+  protected readonly label = computed(() => t('What your child will see'));
   protected readonly look = computed(() => lookOf(this.task(), this.step()));
 }
