@@ -6,6 +6,7 @@ import { messagesOf, SOURCES, translationsOf } from './scripts/catalogues';
 import { filesReachedFrom, importsOf } from './scripts/import-graph';
 import { LANGUAGES } from './src/models/languages';
 import { PICTURE_TITLES } from './src/models/pictures/picture';
+import { routineNameProblem } from './src/models/routines/own-routines';
 import { MAX_TITLE_LENGTH } from './src/models/routines/task';
 import { suppliedTitle, TITLE_KEYS } from './src/models/supplied-title';
 import { graphemeCount } from './src/models/text';

@@ -1,21 +1,21 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { Children } from '../../helpers/children/children';
 import type { Child } from '../../models/children/child';
 import { t } from '../../models/words';
 import { AvatarView } from '../avatar';
+import { LeadsTo } from './leads-to';
 
 /** Whose turn it is. With siblings, a tap hands the device over. */
 @Component({
   selector: 'app-turn-avatar',
-  imports: [RouterLink, AvatarView],
+  imports: [LeadsTo, AvatarView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (children.all().length > 1) {
       <button
         type="button"
         class="round raised"
-        routerLink="/children"
+        appLeadsTo="/children"
         [attr.aria-label]="t('{name}’s turn. Change child', { name: child().name })"
       >
         <app-avatar [child]="child()" />

@@ -9,7 +9,7 @@
           <app-icon name="speaker" />
         </button>
       }
-      <button type="button" class="round raised" [attr.aria-label]="t('Calm Corner')" routerLink="../calm">
+      <button type="button" class="round raised" [attr.aria-label]="t('Calm Corner')" appLeadsTo="../calm">
         <app-calm-icon />
       </button>
       <app-grown-up-lock [marked]="glance().waitsForGrownUp" />

@@ -8,7 +8,6 @@ import {
   linkedSignal,
   untracked,
 } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { Announcements } from '../../../helpers/agenda/announcements';
 import { Sound } from '../../../helpers/device/sound';
@@ -29,11 +28,12 @@ import { CalmIcon } from '../calm-icon';
 import type { ChildPage } from '../child-shell';
 import { GrownUpLock } from '../grown-up-lock';
 import { TurnAvatar } from '../turn-avatar';
+import { LeadsTo } from '../leads-to';
 
 /** Two pictures side by side. The one whose turn it is is the larger. */
 @Component({
   selector: 'app-first-then-page',
-  imports: [RouterLink, CalmIcon, GrownUpLock, Icon, PictureView, TurnAvatar],
+  imports: [LeadsTo, CalmIcon, GrownUpLock, Icon, PictureView, TurnAvatar],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './first-then-page.html',
   styleUrl: './first-then-page.css',

@@ -73,10 +73,10 @@
 
       <div class="tiles">
         <div class="places">
-          <button type="button" class="tile raised" routerLink="garden">
+          <button type="button" class="tile raised" appLeadsTo="garden">
             <app-garden-thumbnail [childId]="child().id" />{{ t('Garden') }}
           </button>
-          <button type="button" class="tile raised" routerLink="calm">
+          <button type="button" class="tile raised" appLeadsTo="calm">
             <app-calm-icon />{{ t('Calm Corner') }}
           </button>
         </div>

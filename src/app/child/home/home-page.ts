@@ -9,7 +9,6 @@ import {
   signal,
   untracked,
 } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { ChildSaves } from '../../../helpers/saves/child-saves';
 import { LOADED_SPEECH } from '../../../helpers/speech/loaded-speech';
@@ -48,13 +47,14 @@ import { TimePath } from '../time-path';
 import { TimerRing } from '../timer-ring';
 import { TurnAvatar } from '../turn-avatar';
 import { WaitSky } from './wait-sky';
+import { LeadsTo } from '../leads-to';
 
 const KIND_WORD_MS = 4000;
 
 @Component({
   selector: 'app-home-page',
   imports: [
-    RouterLink,
+    LeadsTo,
     BuddyFigure,
     CalmIcon,
     Cue,

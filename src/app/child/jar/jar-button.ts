@@ -1,23 +1,23 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { Rewards } from '../../../helpers/rewards/rewards';
 import type { Child } from '../../../models/children/child';
 import { labelOfJar } from '../../../models/rewards/jar';
 import { childUrl } from '../../links';
 import { JarFigure } from './jar-figure';
+import { LeadsTo } from '../leads-to';
 
 /** The jar on Routine Home. */
 @Component({
   selector: 'app-jar-button',
-  imports: [RouterLink, JarFigure],
+  imports: [LeadsTo, JarFigure],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (jar(); as jar) {
       <button
         type="button"
         [attr.aria-label]="isDrawn() ? labelOfJar(jar, child().isOlder) : null"
-        [routerLink]="url() + '/jar'"
+        [appLeadsTo]="url() + '/jar'"
       >
         <app-jar [jar]="jar" />
       </button>

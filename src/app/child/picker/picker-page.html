@@ -12,7 +12,7 @@
             class="raised"
             [attr.aria-label]="tile.child.name"
             [attr.aria-describedby]="tile.progress && 'progress-' + $index"
-            [routerLink]="childUrl(tile.child.id)"
+            [appLeadsTo]="childUrl(tile.child.id)"
           >
             <span class="picture">
               @if (hasScenery() && !tile.child.isOlder) {

@@ -1,5 +1,4 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { FIRST_SCREEN_DRAWN } from '../../../helpers/after-paint';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { Children } from '../../../helpers/children/children';
@@ -14,13 +13,14 @@ import { childUrl } from '../../links';
 import { Dots } from '../dots';
 import { GrownUpLock } from '../grown-up-lock';
 import { RingedAvatar } from '../ringed-avatar';
+import { LeadsTo } from '../leads-to';
 
 /** With more children than this, a tile has room only for the avatar. */
 const MOST_WITH_SCENERY = 6;
 
 @Component({
   selector: 'app-picker-page',
-  imports: [RouterLink, BuddyFigure, Dots, GrownUpLock, RingedAvatar],
+  imports: [LeadsTo, BuddyFigure, Dots, GrownUpLock, RingedAvatar],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[class.older]': 'allAreOlder()' },
   templateUrl: './picker-page.html',

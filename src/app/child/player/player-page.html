@@ -23,7 +23,7 @@
           <app-dots counts="tasks" [done]="progress.done" [total]="progress.total" />
           <app-star-total [childId]="child().id" />
         </div>
-        <button type="button" class="round raised" [attr.aria-label]="t('Calm Corner')" routerLink="calm">
+        <button type="button" class="round raised" [attr.aria-label]="t('Calm Corner')" appLeadsTo="calm">
           <app-calm-icon />
         </button>
       </div>

@@ -9,7 +9,6 @@ import {
   signal,
   untracked,
 } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { Agendas } from '../../../helpers/agenda/agendas';
 import { Announcements } from '../../../helpers/agenda/announcements';
 import { Children } from '../../../helpers/children/children';
@@ -58,11 +57,12 @@ import { TaskButtons } from './task-buttons';
 import { TaskTimer } from './task-timer';
 import { TaskWords } from './task-words';
 import { WhoseTurn } from './whose-turn';
+import { LeadsTo } from '../leads-to';
 
 @Component({
   selector: 'app-player-page',
   imports: [
-    RouterLink,
+    LeadsTo,
     BackArrow,
     CalmIcon,
     Cue,

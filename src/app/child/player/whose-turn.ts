@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import type { Child } from '../../../models/children/child';
 import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
+import { LeadsTo } from '../leads-to';
 
 /** The avatar and name of the child whose task this is. */
 @Component({
   selector: 'app-whose-turn',
-  imports: [RouterLink, AvatarView],
+  imports: [LeadsTo, AvatarView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[style.--letters]': 'child().name.length' },
   styleUrl: './whose-turn.css',
@@ -17,7 +17,7 @@ import { AvatarView } from '../../avatar';
       <button
         type="button"
         class="tag raised"
-        routerLink="/children"
+        appLeadsTo="/children"
         [attr.aria-label]="t('{name}’s turn. Change child', { name })"
       >
         <app-avatar [child]="child()" /><bdi>{{ name }}</bdi>
