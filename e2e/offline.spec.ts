@@ -171,6 +171,8 @@ test.describe('with the service worker', () => {
     expect(await isNewBuild(page)).toBe(false);
 
     await quota.free();
+    // The first look may join one that began with the last start, and found no room.
+    await tryUpdate(page);
     await tryUpdate(page);
     await waitForCopy(page, folder);
     server.close();
