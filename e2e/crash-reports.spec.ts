@@ -81,10 +81,11 @@ test('a report holds a stack trace and the version, and no name, task or id', as
 
   // The error is made under the app's own calls, and its message quotes the family and the URL.
   await page.evaluate((quote) => {
-    window.Capacitor.nativePromise = (plugin) =>
+    const { nativePromise } = window.Capacitor;
+    window.Capacitor.nativePromise = (plugin, ...call) =>
       plugin === 'CapacitorSQLite'
         ? Promise.reject(new RangeError(`${quote}\n    at ${location.href}:1:1`))
-        : Promise.resolve({});
+        : nativePromise(plugin, ...call);
   }, QUOTE);
   await app.tap('Done');
   await expect.poll(() => sentry.posts.length).toBeGreaterThan(0);
