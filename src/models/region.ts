@@ -13,9 +13,10 @@ export function dateLocaleOf({ tag, isStandIn }: Speaking, deviceLocale: string)
 /** Formats are slow to make. */
 const formatsOf = memoize((language: Speaking) => {
   const device = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).resolvedOptions();
+  const locale = dateLocaleOf(language, device.locale);
   return memoize(
     (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(dateLocaleOf(language, device.locale), {
+      new Intl.DateTimeFormat(locale, {
         ...options,
         // The date pickers know no other calendar.
         calendar: 'gregory',

@@ -9,6 +9,7 @@ import { type OutgoingFile, ShareSheet } from '../device/share-sheet';
 import { noteError } from '../errors';
 import { StorageWatch } from '../family/storage-watch';
 import { GrownUpAccess } from '../gate/grown-up-access';
+import { sendWhileOpen } from '../gate/send-while-open';
 import { Media } from '../media/media';
 import { Settings } from '../settings/settings';
 import { BackupContents } from './backup-contents';
@@ -88,7 +89,8 @@ export class Backups {
   /** Once the gate has closed, a child may have the device. The file then waits for `sendAgain`. */
   private async send(): Promise<void> {
     const { file } = this;
-    if (file && this.access.state() === 'open') await this.note(await this.access.during(() => file.send()));
+    const delivery = file && (await sendWhileOpen(this.access, file));
+    if (delivery) await this.note(delivery);
   }
 
   /** What the share sheet said, or what a grown-up found on looking for the file. */

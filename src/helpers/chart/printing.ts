@@ -3,6 +3,7 @@ import { paperFor } from '../../models/chart/paper';
 import type { OnProgress } from '../backup/progress';
 import { ShareSheet } from '../device/share-sheet';
 import { GrownUpAccess } from '../gate/grown-up-access';
+import { sendWhileOpen } from '../gate/send-while-open';
 import { Media } from '../media/media';
 import type { ChartOrder } from './chart-pdf';
 
@@ -32,10 +33,8 @@ export class Printing {
     const file = await this.shareSheet.start(pdf.name, pdf.type);
     try {
       await file.append(pdf);
-      // Once the gate has closed, a child may have the device.
-      if (!isWanted() || this.access.state() !== 'open') return null;
-      await this.access.during(() => file.send());
-      return this.shareSheet.keepsSentFiles ? null : pdf.name;
+      const delivery = isWanted() ? await sendWhileOpen(this.access, file) : null;
+      return delivery && !this.shareSheet.keepsSentFiles ? pdf.name : null;
     } finally {
       await file.discard();
     }

@@ -17,6 +17,7 @@ import { ZipWriter } from '../backup/zip-writer';
 import { Files } from '../device/files';
 import { ShareSheet } from '../device/share-sheet';
 import { GrownUpAccess } from '../gate/grown-up-access';
+import { sendWhileOpen } from '../gate/send-while-open';
 import { Media } from '../media/media';
 import { readWhole } from '../media/read-whole';
 
@@ -53,10 +54,8 @@ export class RoutineSending {
       const missingMedia = await this.media.withoutSweeping(() =>
         this.write(new ZipWriter(ROUTINE_FILE, file.append), routine, names, onProgress),
       );
-      // Once the gate has closed, a child may have the device.
-      const maySend = isWanted() && this.access.state() === 'open';
-      const delivery = maySend ? await this.access.during(() => file.send()) : 'notSent';
-      return { fileName, delivery, missingMedia };
+      const delivery = isWanted() ? await sendWhileOpen(this.access, file) : null;
+      return { fileName, delivery: delivery ?? 'notSent', missingMedia };
     } finally {
       await file.discard();
     }

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit/math';
 import type { Look } from '../media/media';
 import { refuseAny } from '../refusal';
 import { savedTitle } from '../saved-title';
+import { currentWords } from '../supplied-title';
 import { nameTextProblem, sameWords } from '../text';
 import { digits, t } from '../words';
 import { MAX_ROUTINES, type Routine, type RoutineDetails, type RoutineKey } from './routine';
@@ -129,4 +130,9 @@ export function inDayOrder(routines: readonly Routine[], byHand: 'first' | 'last
   const [untimed, timed] = partition(routines, ({ schedule }) => schedule.byHand);
   timed.sort((a, b) => windowOf(a.schedule, a.startsDay).start - windowOf(b.schedule, b.startsDay).start);
   return byHand === 'first' ? [...untimed, ...timed] : [...timed, ...untimed];
+}
+
+/** Like "Kit · Morning", for a page that opened on `routine` and may outlast a change of language. */
+export function describeWhose(name: string | undefined, routine: Routine): string {
+  return t('{name} · {routine}', { name: name ?? '', routine: currentWords(routine.name, routine.nameKey) });
 }

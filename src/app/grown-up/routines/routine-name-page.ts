@@ -5,8 +5,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { Children } from '../../../helpers/children/children';
 import { OwnRoutines } from '../../../helpers/routines/own-routines';
 import { Routines } from '../../../helpers/routines/routines';
-import { type NameAndLook, rivalsOf } from '../../../models/routines/own-routines';
-import { currentWords } from '../../../models/supplied-title';
+import { describeWhose, type NameAndLook, rivalsOf } from '../../../models/routines/own-routines';
 import { t } from '../../../models/words';
 import { Edit, EDIT } from '../editing/edit';
 import type { FormOf } from '../editing/form-rules';
@@ -41,12 +40,7 @@ export class RoutineNamePage {
   protected readonly t = t;
   protected readonly editorUrl = routineUrl(this.routine);
   private readonly child = inject(Children).find(this.routine.childId);
-  protected readonly about = computed(() =>
-    t('{name} · {routine}', {
-      name: this.child?.name ?? '',
-      routine: currentWords(this.routine.name, this.routine.nameKey),
-    }),
-  );
+  protected readonly about = computed(() => describeWhose(this.child?.name, this.routine));
 
   readonly edit: Edit<NameAndLook, FormOf<NameAndLook>> = new Edit<NameAndLook, FormOf<NameAndLook>>(
     () => this.routine,

@@ -23,6 +23,7 @@ import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
 import type { Picture } from '../../../models/pictures/picture';
+import { describeWhose } from '../../../models/routines/own-routines';
 import {
   stepAfterChoosing,
   switchAfterChoosing,
@@ -48,7 +49,6 @@ import {
   titleProblem,
 } from '../../../models/routines/task-form';
 import { describeStars } from '../../../models/stars';
-import { currentWords } from '../../../models/supplied-title';
 import { digits, t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
@@ -120,12 +120,7 @@ export class TaskEditorPage {
   protected readonly tint = this.routines.tintOf(this.routineKey);
   protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
   protected readonly child = inject(Children).find(this.routineKey.childId);
-  protected readonly about = computed(() =>
-    t('{name} · {routine}', {
-      name: this.child?.name ?? '',
-      routine: currentWords(this.routine.name, this.routine.nameKey),
-    }),
-  );
+  protected readonly about = computed(() => describeWhose(this.child?.name, this.routine));
   protected readonly backUrl = inject(ActivatedRoute).snapshot.queryParamMap.has(FROM_INSIGHTS)
     ? INSIGHTS_URL
     : routineUrl(this.routineKey);
