@@ -8,7 +8,9 @@ import { readyRoutines } from '../../models/routines/ready-routines';
 import { pictureAfterRenaming } from '../../models/routines/routine-picture';
 import { wholeTask } from '../../models/routines/task.fixture';
 import { startTimer } from '../../models/runs/timer';
+import { suppliedTitle } from '../../models/supplied-title';
 import { nearestOf } from '../../models/today/today';
+import { speak } from '../../models/words.fixture';
 import { DaysOffEdits } from '../days-off/days-off-edits';
 import { History } from '../insights/history';
 import { Yesterdays } from '../today/yesterdays';
@@ -283,4 +285,18 @@ it('a picture follows the name until one is chosen', () => {
   expect(pictureAfterRenaming('star', 'Pi', 'Piano')).toBe('keyboard');
   expect(pictureAfterRenaming('keyboard', 'Piano', 'Swimming')).toBe('swimming');
   expect(pictureAfterRenaming('dog', 'Piano', 'Swimming')).toBe('dog');
+});
+
+it('a copy never goes into a standard routine that another language has given the same name', async () => {
+  await speak('es');
+  const name = suppliedTitle('routine-morning').title;
+  await speak('en');
+  const { app, keys } = await kitWith(timed(name, '10:00', '11:00'));
+  const sam = await app.addChild('Sam', { title: 'Socks' });
+  await speak('es');
+  const spanish = await launch(app.sqlite);
+  const before = spanish.routines.of(sam.childId);
+  expect(spanish.routines.get(sam).name).toBe(name);
+  await expect(spanish.get(Copies).copyRoutine(keys[0], sam.childId, 'replace')).rejects.toThrow(name);
+  expect(spanish.routines.of(sam.childId)).toEqual(before);
 });

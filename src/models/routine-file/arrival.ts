@@ -51,7 +51,7 @@ export function asArrived({ name, nameKey, picture, photo, schedule, tasks }: Se
 /** Whether `target` is the file's routine in this family, and so takes its days and times as a sibling's would. */
 export function isCounterpart(target: Routine, sent: SentRoutine): boolean {
   const source = { routineId: sent.standard ?? '', name: asArrived(sent).name };
-  return isOwn(target) === isOwn(source) && counterpartIn([target], source) !== undefined;
+  return counterpartIn([target], source) !== undefined;
 }
 
 /** The routine that is offered first, or null for a new one. A family's own is joined only if it is empty, or there is no room beside it. */

@@ -26,7 +26,7 @@ export function counterpartIn(
   source: Pick<Routine, 'routineId' | 'name'>,
 ): Routine | undefined {
   return isOwn(source)
-    ? routineNamed(routines, source.name)
+    ? routineNamed(routines.filter(isOwn), source.name)
     : routines.find(({ routineId }) => routineId === source.routineId);
 }
 
