@@ -105,6 +105,14 @@ it('gives Arabic typed into an Arabic app a voice that can read it, unless one w
   ]);
 });
 
+it.each([
+  ['he-IL', 'לצחצח שיניים'],
+  ['ru-RU', 'Почистить зубы'],
+])('keeps what is typed in the script of %s for that voice, in the Arabic app too', async (device, text) => {
+  await speak('ar', device);
+  expect(utterancesOf([{ text, typed: true }], null, device)[0].languages).toEqual([device]);
+});
+
 it('falls back to the Arabic voice on a Persian device', async () => {
   await speak('ar', 'fa-IR');
   expect(utterancesOf([{ text: 'الحقيبة', typed: true }], null, 'fa-IR')[0].languages).toEqual([

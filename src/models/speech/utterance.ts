@@ -1,4 +1,3 @@
-import { ENGLISH } from '../languages';
 import type { Recording } from '../media/media';
 import { appLanguage } from '../words';
 import type { Phrase } from './phrase';
@@ -14,14 +13,15 @@ export interface Utterance {
 
 /** Any voice makes something of Latin letters, which is better than silence. Other scripts need their own. */
 const LATIN = /\p{Script=Latin}/u;
+const ARABIC = /\p{Script=Arabic}/u;
 
 const DIRECTION_MARKS = /[\u200e\u2066-\u2069]/g;
 
 const scriptOf = (tag: string): string | undefined => localeOf(tag).maximize().script;
 
-/** Such as Arabic typed into the Arabic app, which would be silence from the voice of an English device. */
+/** Arabic typed into the Arabic app would be silence from the voice of an English device. */
 function needsAppScript(text: string): boolean {
-  return !LATIN.test(text) && scriptOf(appLanguage()) !== scriptOf(ENGLISH.tag);
+  return ARABIC.test(text) && !LATIN.test(text) && scriptOf(appLanguage()) === 'Arab';
 }
 
 /** Neighbouring phrases for the same voice are joined, because an engine pauses long between two requests. */
