@@ -13,6 +13,10 @@ it.each([
   ['Štěpán', 'Štěpán'.normalize('NFD'), true],
   ['ليلى', 'حقيبة لليلى', true],
   ['小明', '小明刷牙', true],
+  ['蓮', '蓮のかばん', true],
+  ['민', '민의 가방', true],
+  ['小明', '小便', false],
+  ['Sam J', 'Write a J', false],
   ['(*', 'Shoes (*', false],
 ])('the sender is told of the name %s in “%s”: %s', (name, words, isNamed) => {
   const sent = (details) => asSent(routine('morning', {}, [task('A', details)]));

@@ -63,6 +63,9 @@ export function withMedia(routine: SentRoutine, names: ReadonlyMap<string, strin
   };
 }
 
+/** An initial is no name, but one Chinese character or Korean syllable can be. */
+const NAME_PART = /[\p{L}\p{M}]{2,}|[\p{sc=Han}\p{sc=Hangul}]/gu;
+
 /** The typed words that have one of the children's `names` in them. They are sent unchanged, so the sender is told. */
 export function wordsNaming(names: readonly string[], routine: SentRoutine): string[] {
   const typed = [
@@ -70,7 +73,7 @@ export function wordsNaming(names: readonly string[], routine: SentRoutine): str
     ...routine.tasks.flatMap(({ title, titleKey, steps }) => [{ text: title, textKey: titleKey }, ...steps]),
   ].flatMap(({ text, textKey }) => (textKey ? [] : text));
   const patterns = names
-    .flatMap((name) => name.normalize('NFKC').match(/[\p{L}\p{M}]{2,}/gu) ?? [])
+    .flatMap((name) => name.normalize('NFKC').match(NAME_PART) ?? [])
     .map((part) => asWord(withoutAccents(part)));
   return [...new Set(typed)].filter((text) => patterns.some((word) => word.test(withoutAccents(text))));
 }
