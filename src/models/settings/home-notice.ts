@@ -1,9 +1,9 @@
 /** What Grown-up Home may have to say, the most pressing first. It shows one at a time. */
 const NOTICES = [
-  'english',
   'restore',
   'backup',
   'space',
+  'english',
   'reminders',
   'missingMedia',
   'backupDue',
