@@ -5,7 +5,7 @@ import { type Paper, PAPER_SIZES } from '../../models/chart/paper';
 import { WEEKDAYS, nameOfWeekday } from '../../models/day';
 import type { Routine } from '../../models/routines/routine';
 import type { TaskDetails } from '../../models/routines/task';
-import { digits } from '../../models/words';
+import { digits, speaking } from '../../models/words';
 import { counting, type OnProgress } from '../backup/progress';
 import type { Media } from '../media/media';
 import { ChartCanvas, OVERHANG } from './chart-canvas';
@@ -76,7 +76,7 @@ class ChartPdf {
         ...WEEKDAYS.map((weekday) => nameOfWeekday(weekday, 'short')),
       ].join(' '),
     );
-    const direction = document.dir === 'rtl' ? 'rtl' : 'ltr';
+    const direction = speaking().isRightToLeft ? 'rtl' : 'ltr';
     return layOutChart(this.chart, { paper: this.order.paper, direction, measure: this.canvas.measure });
   }
 
