@@ -99,13 +99,14 @@ export async function webMedia(page: Page, remove?: string): Promise<Record<stri
   return Object.fromEntries(files.map(([name, base64]) => [name, Buffer.from(base64, 'base64')]));
 }
 
-/** Notes every sound that the page starts to play. Gives their addresses so far. */
+/** Notes every sound that the page starts to play. Gives the heading that each was asked for under. */
 export async function listenForRecordings(page: Page) {
   await page.addInitScript(() => {
     const play = HTMLMediaElement.prototype.play;
     window.played = [];
     HTMLMediaElement.prototype.play = function () {
-      return play.call(this).then(() => void window.played.push(this.src));
+      const heading = document.querySelector('h1')?.textContent.trim();
+      return play.call(this).then(() => void window.played.push(heading));
     };
   });
   return (): Promise<string[]> => page.evaluate(() => window.played);
