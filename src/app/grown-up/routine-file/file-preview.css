@@ -19,13 +19,6 @@
   font-size: 0.8125rem;
 }
 
-/* Lines break between facts, never inside a time range. */
-.facts {
-  display: flex;
-  flex-wrap: wrap;
-  column-gap: 0.3em;
-}
-
 .photo {
   border-radius: 50%;
   object-fit: cover;

@@ -4,11 +4,7 @@
     <h2>
       <bdi>{{ routine().name }}</bdi>
     </h2>
-    <p class="facts">
-      @for (fact of facts(); track fact) {
-        <span>{{ $last ? fact : fact + ' ' + dot() }}</span>
-      }
-    </p>
+    <p><app-routine-facts [facts]="facts()" /></p>
     @if (media(); as media) {
       <p>{{ media }}</p>
     }

@@ -6,12 +6,14 @@ import { asArrived } from '../../../models/routine-file/arrival';
 import { describeRoutine } from '../../../models/routines/routine-edits';
 import { lookOf } from '../../../models/routines/task';
 import { describeTask } from '../../../models/routines/task-form';
-import { dot, t } from '../../../models/words';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
+import { RoutineFacts } from '../routines/routine-facts';
 
 /** All that a file holds. Its photos are shown from memory, since nothing has been stored yet. */
 @Component({
   selector: 'app-file-preview',
+  imports: [RoutineFacts],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './file-preview.html',
   styleUrl: './file-preview.css',
@@ -28,7 +30,6 @@ export class FilePreview {
   );
 
   protected readonly t = t;
-  protected readonly dot = dot;
   protected readonly routine = computed(() => asArrived(this.file().routine));
   protected readonly facts = computed(() => describeRoutine(this.routine()));
   protected readonly media = computed(() => describeMedia([...this.file().media.keys()]));
