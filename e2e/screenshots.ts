@@ -20,7 +20,7 @@ async function shoot(app: App, path: string) {
 const shooter = (app: App, folder: string) => async (name: string) => {
   await app.page.waitForTimeout(200);
   if (CHOSEN_LOCALES)
-    return inEachLocale(app, name, CHOSEN_LOCALES, (locale) =>
+    return inEachLocale(app, CHOSEN_LOCALES, (locale) =>
       shoot(app, `screenshots/${locale}/${folder}/${name}.png`),
     );
   const path = `screenshots/${folder}/${name}.png`;

@@ -207,7 +207,7 @@ export function checkChildTourIn(locales: string[], name: string, tour) {
     const own = page.viewportSize();
     await tour(app, async (screen) => {
       await app.wake();
-      await inEachLocale(app, screen, locales, async (locale) => {
+      await inEachLocale(app, locales, async (locale) => {
         await app.wake();
         if (locale === 'ar-EG') {
           // A bubble keeps the words that it opened with, and the tours' many siblings are numbered.
@@ -237,7 +237,7 @@ export function checkGrownUpTourIn(locales: string[], name: string, tour) {
     test.use({ viewport: SCREEN_SIZES['small-phone'], userAgent: 'iPhone' });
     test(`nothing in ${name} overflows or is cut short in ${locales.join(' and ')}`, ({ app, page }) =>
       tour(app, (screen) =>
-        inEachLocale(app, screen, locales, async (locale) => {
+        inEachLocale(app, locales, async (locale) => {
           const faults = [...(await page.evaluate(overflowing)), ...(await brokenTranslations(page))];
           expect.soft(faults, `${screen}, ${locale}`).toEqual([]);
         }),

@@ -16,11 +16,6 @@ function becomeDevice(locale: string) {
 }
 
 async function changeLocale(app: App, locale: string) {
-  // The page for data that did not open reads the language only at launch.
-  if (await app.page.locator('app-open-problem-page').count()) {
-    await app.page.addInitScript(becomeDevice, locale);
-    return app.launch();
-  }
   // The app starts to listen only after its first frame.
   await expect(async () => {
     await app.page.evaluate(becomeDevice, locale);
@@ -35,17 +30,11 @@ async function changeLocale(app: App, locale: string) {
  * Tours find their controls by English names, so they change language only while they stop. Words that a page
  * worked out once, such as an open alert's, stay English.
  */
-export async function inEachLocale(
-  app: App,
-  screen: string,
-  locales: string[],
-  look: (locale: string) => Promise<void>,
-) {
+export async function inEachLocale(app: App, locales: string[], look: (locale: string) => Promise<void>) {
   const { page } = app;
   const own = await page.evaluate(() => navigator.language);
-  // Another language would take away an Undo that the tour goes on to use, and none is followed without the data.
-  const onlyMirrored =
-    screen === 'restore-after-damage' || (await page.locator('ion-toast').first().isVisible());
+  // Another language would take away an Undo that the tour goes on to use.
+  const onlyMirrored = await page.locator('ion-toast').first().isVisible();
   for (const locale of locales) {
     if (onlyMirrored) await setDirection(page, languageOf(locale).isRightToLeft ? 'rtl' : 'ltr');
     else await changeLocale(app, locale);

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import type { OpenProblem } from '../helpers/database/open-failure';
 import { Family } from '../helpers/family/family';
+import { DeviceLanguage } from '../helpers/settings/device-language';
 import { type Message, msg, t } from '../models/words';
 import { BuddyFigure } from './buddy-figure';
 import { injectGateOpener } from './gate/gate-opener';
@@ -104,6 +105,7 @@ export class OpenProblemPage {
   protected readonly words = computed(() => WORDS[this.problem()]);
 
   constructor() {
+    inject(DeviceLanguage);
     if (this.family.isRepaired) location.reload();
     // With no tables yet, as after "Delete all data", there was no data to make ready.
     void this.family.isFirstLaunch.then((isFirst) => {
