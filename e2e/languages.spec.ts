@@ -4,7 +4,14 @@ import { parseWholeNumber } from '../src/models/text';
 import { App, at, expect, test } from './support/app';
 import { chooseFile, downloadBackup } from './support/backups';
 import { browserSpeech } from './support/browser-speech';
-import { answerGateIn, DEVICES, enterGrownUpModeIn, setDeviceLanguage, wordsFor } from './support/languages';
+import {
+  answerGateIn,
+  DEVICES,
+  enterGrownUpModeIn,
+  setDeviceLanguage,
+  withholdWords,
+  wordsFor,
+} from './support/languages';
 import { deploy, waitForCopy } from './support/offline';
 import { voice } from './support/plugins/text-to-speech';
 import { phoneWithReminders } from './support/reminders';
@@ -154,18 +161,21 @@ test('a language whose words cannot be fetched changes nothing, and Settings say
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();
   await app.tap('Settings');
-  await page.route('**/chunk-*', (route) =>
-    route.fulfill({
-      contentType: 'text/javascript',
-      body: 'throw new TypeError("Failed to fetch dynamically imported module")',
-    }),
-  );
+  await withholdWords(app, 'de-DE');
   await choose(page, String, 'Deutsch');
   await expect(app.text('A file of the app is missing')).toBeVisible();
   await expect(page.getByRole('combobox', { name: 'Language' })).toHaveValue('en');
   await page.unrouteAll();
   await app.launch();
   await expect(app.button('Start')).toBeVisible();
+});
+
+test('the page for unreadable data follows the system into another language @slow', async ({ app, page }) => {
+  await app.open(Buffer.from('This is not a database.'));
+  await app.expectHeading('Your data could not be read');
+  await setDeviceLanguage(app, 'de-DE');
+  await app.expectHeading(de('Your data could not be read'));
+  await expect(page).toHaveTitle(de('Children Routine'));
 });
 
 test.describe('on a German device', () => {

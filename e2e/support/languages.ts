@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { setupI18n } from '@lingui/core';
 import { translationsOf } from '../../scripts/catalogues';
 import { LANGUAGES, languageOf } from '../../src/models/languages';
@@ -53,4 +54,18 @@ export function setDeviceLanguage(app: App, device: string) {
     Object.defineProperty(navigator, 'language', { value, configurable: true });
     dispatchEvent(new Event('languagechange'));
   }, device);
+}
+
+/** Keeps one language's first words from loading. A request that really failed would write to the console. */
+export function withholdWords(app: App, device: string) {
+  return app.page.route(
+    ({ pathname }) =>
+      pathname.startsWith('/chunk-') &&
+      readFileSync(`www${pathname}`, 'utf8').includes(wordsFor(device)('Welcome')),
+    (route) =>
+      route.fulfill({
+        contentType: 'text/javascript',
+        body: 'throw new TypeError("Failed to fetch dynamically imported module")',
+      }),
+  );
 }

@@ -20,6 +20,13 @@ import { childEditorUrl, RESTORE_URL } from '../links';
       top: 0;
       inset-inline-start: 0;
     }
+
+    [role='alert'] {
+      padding: 0.3em 0.7em;
+      border-radius: 12px;
+      background: #3d3450;
+      color: #fffdf7;
+    }
   `,
   template: `
     <main class="screen">
@@ -35,9 +42,10 @@ import { childEditorUrl, RESTORE_URL } from '../links';
           <h1>{{ t('Welcome') }}</h1>
           @if (choosing.cause(); as cause) {
             <p role="alert">{{ cause }}</p>
+          } @else {
+            <p>{{ t('Mornings, after school and bedtime, one picture at a time.') }}</p>
+            <p>{{ t("No account. Your family's names, photos and routines stay on this device.") }}</p>
           }
-          <p>{{ t('Mornings, after school and bedtime, one picture at a time.') }}</p>
-          <p>{{ t("No account. Your family's names, photos and routines stay on this device.") }}</p>
           <button type="button" class="big" (click)="openGate(setUpUrl)">
             {{ t('Set up') }}<app-icon name="next" />
           </button>

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { type Jar, levelOf } from '../../../models/rewards/jar';
 import { lookAlikeColour } from '../../../models/rewards/look-alikes';
+import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { PictureView } from '../../picture';
 
@@ -18,7 +19,7 @@ import { PictureView } from '../../picture';
       @if (jar().goal; as goal) {
         <app-picture [look]="goal" />
       } @else {
-        <span aria-hidden="true">?</span>
+        <span aria-hidden="true">{{ t('?|on a jar whose reward is still to be chosen') }}</span>
       }
     </span>
   `,
@@ -28,6 +29,7 @@ export class JarFigure {
   /** Stars that have just been earned, which are seen to go in. */
   readonly gained = input(0);
 
+  protected readonly t = t;
   protected readonly level = computed(() => levelOf(this.jar()));
   protected readonly before = computed(() =>
     levelOf({ ...this.jar(), stars: this.jar().stars - this.gained() }),
