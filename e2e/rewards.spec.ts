@@ -53,7 +53,7 @@ test('a routine is copied to a sibling, and a skipped task leads from Insights t
   await app.openRoutine('Morning', 'Kit');
   await app.tap('Copy to another child');
   await expect(app.button('Replace Sam’s tasks')).toHaveAccessibleDescription(
-    'Morning has 2 tasks, which Replace removes',
+    'Morning has 2 tasks, which Replace removes.',
   );
   await app.tap('Replace Sam’s tasks');
   await expect(app.text('Copied to Sam’s Morning.')).toBeVisible();

@@ -66,6 +66,10 @@ import { injectGoBack } from './go-back';
       text-align: start;
     }
 
+    .problem {
+      padding-inline: var(--side);
+    }
+
     /* It takes the focus only as a place to start from. */
     ion-title:focus {
       outline: none;

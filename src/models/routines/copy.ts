@@ -106,10 +106,10 @@ export function withoutCopy(current: Routine, before: Routine, after: Routine): 
 export function describeTarget(routine: string, count: number, canReplace: boolean): string {
   return canReplace
     ? t(
-        '{routine} has {count, plural, one {# task, which Replace removes} other {# tasks, which Replace removes}}',
+        '{routine} has {count, plural, one {# task, which Replace removes} other {# tasks, which Replace removes}}.',
         { routine, count },
       )
-    : t('{routine} has {count, plural, =0 {no tasks yet} one {# task} other {# tasks}}', { routine, count });
+    : t('{routine} has {count, plural, =0 {no tasks yet} one {# task} other {# tasks}}.', { routine, count });
 }
 
 /** `going` is how many of the child's tasks made way. */
