@@ -17,7 +17,7 @@ it('asks a new product in words, with four different, plausible answers', () => 
     expect(new Set(choices).size).toBe(4);
     expect(choices).toContain(answer);
     expect(Math.max(...choices) / Math.min(...choices)).toBeLessThan(1.4);
-    expect(text).not.toBe(index && describeSum(questions[index - 1]));
+    expect(answer).not.toBe(questions[index - 1]?.answer);
   });
 });
 

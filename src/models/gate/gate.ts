@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit/predicate';
 import { HOUR, type Instant, MINUTE, SECOND } from '../day';
 import { cleanText, parseWholeNumber } from '../text';
 import { msg, speaking, t } from '../words';
@@ -70,12 +69,12 @@ export function answerProblem(typed: string, challenge: Challenge): string | nul
   return parseWholeNumber(typed) === null ? t('Enter the answer in digits.') : null;
 }
 
-/** `random` returns a number from 0 up to 1. The question never repeats `previous`. */
+/** `random` returns a number from 0 up to 1. The answer is never that of `previous`, which has just been on show. */
 export function newQuestion(random: () => number, previous?: Question): Question {
   const factors = FACTOR_WORDS.map((_, index) => LOWEST_FACTOR + index);
   const questions = factors.flatMap((a) => factors.map((b) => sumOf(a, b)));
   const sum = takeAny(
-    questions.filter((each) => !isEqual(each.factors, previous?.factors)),
+    questions.filter((each) => each.answer !== previous?.answer),
     random,
   );
   // Four neighbouring products of the same tables, placed so that the right one may be any of them by size.
