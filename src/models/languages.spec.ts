@@ -66,6 +66,11 @@ it('asks the sum in digits only where English stands in for another language', a
   expect(describeSum(sum)).toMatch(/doce por nueve/);
 });
 
+it('the German word to delete can be spelt without its umlaut', async () => {
+  await speak('de');
+  expect(deleteWordProblem('loeschen')).toBeNull();
+});
+
 describe.each(LANGUAGES)('in $tag', ({ tag }) => {
   it('the word to delete is taken in any case, with or without its accents', async () => {
     await speak(tag);

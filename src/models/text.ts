@@ -1,7 +1,7 @@
 import { t } from './words';
 
-/** Slow to make, so it is made once, and not at start-up. */
-let graphemes: Intl.Segmenter | undefined;
+/** Slow to make, so each is made once, and not at start-up. */
+const segmenters: { grapheme?: Intl.Segmenter; word?: Intl.Segmenter } = {};
 
 /** The longest emoji take 15 UTF-16 units. Piles of combining marks past this count as too long. */
 const MAX_UNITS_PER_GRAPHEME = 32;
@@ -31,10 +31,14 @@ export function withoutAccents(text: string): string {
   return text.normalize('NFKD').replace(/[\p{M}\u0640]/gu, '');
 }
 
-export function graphemesOf(text: string): string[] {
+export function segmentsOf(text: string, granularity: 'grapheme' | 'word'): string[] {
   if (!(Intl as Partial<typeof Intl>).Segmenter) return text.match(ROUGH_GRAPHEME) ?? [];
-  graphemes ??= new Intl.Segmenter(undefined, { granularity: 'grapheme' });
-  return Array.from(graphemes.segment(text), ({ segment }) => segment);
+  const segmenter = (segmenters[granularity] ??= new Intl.Segmenter(undefined, { granularity }));
+  return Array.from(segmenter.segment(text), ({ segment }) => segment);
+}
+
+export function graphemesOf(text: string): string[] {
+  return segmentsOf(text, 'grapheme');
 }
 
 export function graphemeCount(text: string): number {
@@ -73,7 +77,9 @@ export function deleteWordProblem(typed: string): string | null {
     withoutAccents(cleanText(text))
       .replace(/\p{Cf}/gu, '')
       .toUpperCase();
-  return plain(typed) === plain(word) ? null : t('Type {word} to confirm.', { word });
+  // A keyboard with no umlauts writes “Ö” as “OE”.
+  const spellings = [word, word.normalize('NFD').replaceAll('\u0308', 'E')];
+  return spellings.map(plain).includes(plain(typed)) ? null : t('Type {word} to confirm.', { word });
 }
 
 /** Reads digits of any script, since number keypads follow the device's language. */

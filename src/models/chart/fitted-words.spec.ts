@@ -39,6 +39,16 @@ it('Chinese breaks between any two characters, but not before a full stop or aft
   expect(fitted('把书包好（伞）').lines).toEqual(['把书包好', '（伞）']);
 });
 
+it('Thai breaks between its words, which no space marks', () => {
+  const words = ['แปรง', 'ฟัน', 'ให้', 'สะอาด', 'แล้ว', 'ล้าง', 'หน้า', 'ก่อน', 'ไป', 'โรงเรียน'];
+  const wholeWords = new RegExp(`^(${words.join('|')})+$`);
+  for (let width = 100; width <= 200; width += 10) {
+    const { lines } = fitted(words.join(''), width, 200);
+    expect(lines.length).toBeGreaterThan(1);
+    for (const line of lines) expect(line).toMatch(wholeWords);
+  }
+});
+
 it('typed words run the way of their first letter', () => {
   expect(directionOf('2 × اغسل teeth', 'ltr')).toBe('rtl');
   expect(directionOf('🦄 Teeth اغسل', 'rtl')).toBe('ltr');

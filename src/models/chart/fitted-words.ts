@@ -1,5 +1,5 @@
 import type { Size } from '../media/photo';
-import { graphemesOf } from '../text';
+import { graphemesOf, segmentsOf } from '../text';
 import { RIGHT_TO_LEFT } from '../words';
 
 /** How wide a line of text is in type of size 1. */
@@ -23,6 +23,8 @@ const SHRINK = 0.94;
 const AFTER_WORD = /(?<=[ \u3000\u200b/-])(?![ \u3000])/;
 /** Scripts that are written without spaces, and emoji. */
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{ExtPict}\p{RI}、。，！？]/u;
+/** Also written without spaces, but a line ends only between words. */
+const KNOWN_BY_DICTIONARY = /[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 const NEVER_STARTS_LINE = /^[\s\p{Pe}\p{Pf}\p{Po}ー]/u;
 const NEVER_ENDS_LINE = /[\p{Ps}\p{Pi}]$/u;
 
@@ -51,9 +53,10 @@ export function directionOf(text: string, page: Direction): Direction {
 }
 
 function unspacedParts(word: string): string[] {
-  if (!UNSPACED.test(word)) return [word];
-  return joined(graphemesOf(word), (before, next) => {
-    const isBreak = UNSPACED.test(before) || UNSPACED.test(next);
+  const byDictionary = KNOWN_BY_DICTIONARY.test(word);
+  if (!byDictionary && !UNSPACED.test(word)) return [word];
+  return joined(segmentsOf(word, byDictionary ? 'word' : 'grapheme'), (before, next) => {
+    const isBreak = byDictionary || UNSPACED.test(before) || UNSPACED.test(next);
     return !isBreak || NEVER_STARTS_LINE.test(next) || NEVER_ENDS_LINE.test(before);
   });
 }
