@@ -4,6 +4,7 @@ import { MARGIN } from '../src/models/chart/chart-layout';
 import { PICTURE_TITLES, PICTURES } from '../src/models/pictures/picture';
 import { type App, expect, test, THREE_TASKS } from './support/app';
 import { downloadChart, type DrawnPage, openPrint, pageSizes, readPdf } from './support/charts';
+import { productIn, setDeviceLanguage, wordsFor } from './support/languages';
 import { chooseFile, pictureFile } from './support/media';
 import { Phone } from './support/phone';
 
@@ -156,8 +157,32 @@ test('a task is printed as it is on screen, photo included, and mirrored right t
   expect([typed.name, sideOfPhotos(typed.path)]).toEqual(['chart-boots.pdf', ['left', 'left']]);
   expect(await app.rows('SELECT title FROM tasks;')).toEqual([{ title: 'Socks' }]);
 
-  await page.evaluate(() => (document.dir = 'rtl'));
-  expect(sideOfPhotos((await downloadChart(app)).path)).toEqual(['right', 'right']);
+  const ar = wordsFor('ar');
+  await setDeviceLanguage(app, 'ar');
+  await app.tap(ar('Make PDF'));
+  await expect(app.field(ar('Answer'))).toBeFocused();
+  await app.field(ar('Answer')).fill(String(await productIn(app, 'ar')));
+  const [mirrored] = await Promise.all([page.waitForEvent('download'), app.tap(ar('Enter'))]);
+  expect(sideOfPhotos(await mirrored.path())).toEqual(['right', 'right']);
+});
+
+test('a routine that shows no days is neither printed nor copied with its stored ones @slow', async ({
+  app,
+  page,
+}) => {
+  await app.open([{ name: 'Kit' }, { name: 'Sam', starters: false }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning', 'Kit');
+  await app.tap('Untick all');
+  await openPrint(app);
+  await app.tap('Make PDF');
+  await expect(app.text('Choose at least one day.')).toBeInViewport();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await app.tap('Copy to another child', /Sam/);
+  await app.saved();
+  expect(await app.rows("SELECT id FROM tasks WHERE child_id = 'child-01';")).toEqual([]);
+  await app.tap('Tick all', /Sam/);
+  await expect(app.text('Copied to Sam’s Morning.')).toBeVisible();
 });
 
 test('a photo that is missing or damaged is printed as its picture @slow', async ({ app, page }, info) => {

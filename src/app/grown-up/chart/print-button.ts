@@ -21,6 +21,7 @@ import { ART } from '../../art';
 import { Icon } from '../../icon';
 import { JobProgress } from '../backup/job-progress';
 import type { TaskOnScreen } from '../copy/copy-button';
+import type { ShownForm } from '../editing/edit';
 import { injectGrownUpCheck } from '../grown-up-check';
 
 /** A list's last row, which unfolds under the list. Rows that it is given go above it. */
@@ -54,6 +55,7 @@ import { injectGrownUpCheck } from '../grown-up-check';
 })
 export class PrintButton {
   readonly routineKey = input.required<RoutineKey>();
+  readonly form = input.required<ShownForm>();
   /** Without it, the whole routine is printed. */
   readonly task = input<TaskOnScreen>();
   private readonly children = inject(Children);
@@ -88,8 +90,9 @@ export class PrintButton {
   protected async print(): Promise<void> {
     if (this.job.busy()) return;
     this.forgetOutcome();
-    const task = await this.task()?.details();
-    if (task === null || !(await this.check())) return;
+    if (!(await this.form().isReady())) return;
+    const task = this.task()?.details();
+    if (!(await this.check())) return;
     const child = this.children.find(this.routineKey().childId);
     if (!child) return;
     const order = { child, routine: this.routines.get(this.routineKey()), task, art: ART };

@@ -24,13 +24,13 @@ import { isEmpty, type RoutineKey } from '../../../models/routines/routine';
 import type { TaskDetails } from '../../../models/routines/task';
 import { t } from '../../../models/words';
 import { AvatarView } from '../../avatar';
+import type { ShownForm } from '../editing/edit';
 import { UndoToast } from '../undo-toast';
 
 /** The task of an open editor, saved or not. */
 export interface TaskOnScreen {
   readonly title: () => string;
-  /** Waits for photos and recordings on their way. Null if the form shows a problem. */
-  readonly details: () => Promise<TaskDetails | null>;
+  readonly details: () => TaskDetails;
 }
 
 /** Copies to a sibling's routine. An only child has no such button. */
@@ -43,6 +43,7 @@ export interface TaskOnScreen {
 })
 export class CopyButton {
   readonly routineKey = input.required<RoutineKey>();
+  readonly form = input.required<ShownForm>();
   /** Without it, the whole routine is copied. */
   readonly task = input<TaskOnScreen>();
   private readonly opener = viewChild<ElementRef<HTMLElement>>('opener');
@@ -82,10 +83,12 @@ export class CopyButton {
   protected async copy(child: Child, mode: CopyMode, going = 0): Promise<void> {
     if (this.copying) return;
     this.copying = true;
-    const task = await this.task()?.details();
-    const copying = this.task()
-      ? task && this.copies.copyTask(this.routineKey(), task, child.id)
-      : this.copies.copyRoutine(this.routineKey(), child.id, mode);
+    const task = this.task();
+    const copying =
+      (await this.form().isReady()) &&
+      (task
+        ? this.copies.copyTask(this.routineKey(), task.details(), child.id)
+        : this.copies.copyRoutine(this.routineKey(), child.id, mode));
     const copied = copying && (await this.saving.run(copying));
     this.copying = false;
     if (!copied) return;

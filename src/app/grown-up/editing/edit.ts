@@ -146,6 +146,9 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   }
 }
 
+/** For what acts on the page as it is shown, and so has to stop at the form's problem. */
+export type ShownForm = Pick<Edit<object, AbstractControl>, 'isReady'>;
+
 /** What a page with an `Edit` provides, to it and to the fields inside. */
 export const EDIT = [EditDraft, ArrivingMedia];
 

@@ -53,7 +53,7 @@
   }
   <p class="problem" role="alert">{{ limitProblem() }}</p>
   <ion-button expand="block" (click)="addTask()"><app-icon name="plus" />{{ t('Add task') }}</ion-button>
-  <app-copy-button [routineKey]="routineKey" />
+  <app-copy-button [routineKey]="routineKey" [form]="edit" />
 
   <app-when-fields
     [schedule]="schedule"
@@ -82,7 +82,7 @@
       (changed)="edit.form.patchValue($event)"
     >
       @if (routine().tasks.length > 0) {
-        <app-print-button [routineKey]="routineKey">
+        <app-print-button [routineKey]="routineKey" [form]="edit">
           <button type="button" [appOpens]="sendUrl">
             <span>{{ t('Send this routine') }}</span><app-icon name="onward" />
           </button>

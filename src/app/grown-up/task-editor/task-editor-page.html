@@ -155,11 +155,11 @@
     [routineWeekdays]="routineWeekdays"
     (changed)="edit.form.patchValue($event)"
   >
-    <app-print-button [routineKey]="routineKey" [task]="onScreen" />
+    <app-print-button [routineKey]="routineKey" [form]="edit" [task]="onScreen" />
   </app-task-options>
 
   @if (task) {
-    <app-copy-button [routineKey]="routineKey" [task]="onScreen" />
+    <app-copy-button [routineKey]="routineKey" [form]="edit" [task]="onScreen" />
     <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">{{
       t('Delete task')
     }}</ion-button>

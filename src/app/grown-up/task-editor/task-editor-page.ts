@@ -175,7 +175,7 @@ export class TaskEditorPage {
     title: toSignal(this.edit.form.controls.title.valueChanges, {
       initialValue: this.edit.form.controls.title.value,
     }),
-    details: async () => ((await this.edit.isReady()) ? this.details() : null),
+    details: () => this.details(),
   };
 
   constructor() {
