@@ -58,6 +58,30 @@ test('a routine is previewed, added, undone, sent on, and played with its photo 
   await expect.poll(played).not.toHaveLength(0);
 });
 
+test('a refusal goes with its routine, and an undo leaves no page of the file’s routine open @slow', async ({
+  app,
+  page,
+}) => {
+  await openRoutines(app, [
+    { name: 'Kit', tasks: Array.from({ length: 50 }, (_, at) => ({ title: `Task ${at}` })) },
+  ]);
+  await openAddFromFile(app);
+  await previewRoutine(app);
+  await app.tap('Add');
+  await expect(app.text('would make 54')).toBeVisible();
+  await page.getByRole('combobox', { name: 'Routine' }).selectOption({ index: 0 });
+  await expect(app.text('would make 54')).toHaveCount(0);
+
+  await app.tap('Add');
+  await app.keepToast();
+  await app.tap(/ 4 tasks/, 'More options', 'Send this routine');
+  await app.expectHeading('Send this routine');
+  await app.tap('Undo');
+  await app.expectHeading('Routines');
+  await app.tap('Back');
+  await app.expectHeading('Grown-ups');
+});
+
 test('@long titles from a file stay text, for a child with twelve routines and through the gate', async ({
   app,
   page,

@@ -14,7 +14,7 @@
     <h2 class="section">{{ t('Where it goes') }}</h2>
     <app-child-tabs
       [chosen]="child()"
-      (chosenChange)="fromFile.chosenPlace.set({ childId: $event?.id })"
+      (chosenChange)="fromFile.choosePlace({ childId: $event?.id })"
       [attr.inert]="busy ? '' : null"
     />
     <app-select-field
@@ -23,7 +23,7 @@
       [options]="targets()"
       [disabled]="busy"
       [value]="targetId()"
-      (valueChange)="fromFile.chosenPlace.set({ childId: child()?.id, routineId: $event })"
+      (valueChange)="fromFile.choosePlace({ childId: child()?.id, routineId: $event })"
     />
     <div aria-live="polite">
       @if (into) {

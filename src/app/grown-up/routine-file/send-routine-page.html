@@ -74,8 +74,6 @@
       }
     </p>
   }
-  <ion-button expand="block" [disabled]="job.busy() || routine().tasks.length === 0" (click)="send()">{{
-    t('Send')
-  }}</ion-button>
+  <ion-button expand="block" [disabled]="job.busy()" (click)="send()">{{ t('Send') }}</ion-button>
   <app-job-progress [label]="t('Making the file')" [job]="job" />
 </ion-content>

@@ -3,8 +3,10 @@ import {
   Component,
   computed,
   DestroyRef,
+  effect,
   inject,
   signal,
+  untracked,
   viewChild,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -12,6 +14,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
+import { NavController } from '@ionic/angular/nav-controller';
 import { uniq } from 'es-toolkit/array';
 import { Job } from '../../../helpers/backup/job';
 import { Children } from '../../../helpers/children/children';
@@ -21,10 +24,11 @@ import { describeMedia } from '../../../models/backup/backup';
 import { describeMissingMedia } from '../../../models/backup/losses';
 import { mediaIn } from '../../../models/media/media';
 import { asSent, wordsNaming } from '../../../models/routine-file/sent-routine';
+import { isEmpty } from '../../../models/routines/routine';
 import { t } from '../../../models/words';
 import { JobProgress } from '../backup/job-progress';
 import { injectGrownUpCheck } from '../grown-up-check';
-import { routineUrl } from '../links';
+import { ROUTINES_URL, routineUrl } from '../links';
 import { PageHeader } from '../page-header';
 import { injectRoutineInUrl } from '../routine-in-url';
 
@@ -68,6 +72,17 @@ export class SendRoutinePage {
   protected readonly job = new Job();
   protected readonly sent = signal<SentFile | null>(null);
   protected readonly describeMissingMedia = describeMissingMedia;
+
+  constructor() {
+    const navigation = inject(NavController);
+    // An undo can take away what was to be sent.
+    effect(() => {
+      const routine = this.routines.get(this.key);
+      const url = routine.deleted ? ROUTINES_URL : this.backUrl;
+      if (routine.deleted || isEmpty(routine))
+        untracked(() => void navigation.navigateBack(url, { replaceUrl: true }));
+    });
+  }
 
   protected async send(): Promise<void> {
     if (this.job.busy() || !(await this.check())) return;
