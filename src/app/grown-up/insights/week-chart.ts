@@ -47,6 +47,11 @@ const FULL_DAY = 3;
       white-space: nowrap;
     }
 
+    /* Arabic has no short names for the days. */
+    :host-context([dir='rtl']) li {
+      font-size: min(0.8125rem, 3.75vw);
+    }
+
     .today {
       color: var(--ink);
       font-weight: 700;

@@ -65,6 +65,11 @@
   white-space: nowrap;
 }
 
+/* Arabic has no short names for the days. */
+[dir='rtl'] .choices.week label {
+  font-size: 0.75rem;
+}
+
 .text-button {
   flex: none;
   min-height: 44px;
