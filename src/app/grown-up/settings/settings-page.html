@@ -56,7 +56,9 @@
         >{{ t('Lettering') }}
         <small>{{ t('Andika by SIL International. SIL Open Font License 1.1.') }}</small>
         <small>{{ t('Barlow by the Barlow Project Authors. SIL Open Font License 1.1.') }}</small><small>{{
-          t('Baloo Bhaijaan by the Baloo 2 Project Authors. SIL Open Font License 1.1.')
+          t('Baloo Bhaijaan by the {authors}. SIL Open Font License 1.1.', {
+            authors: 'Baloo 2 Project Authors',
+          })
         }}</small></span
       >
     </div>
