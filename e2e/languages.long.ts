@@ -34,9 +34,9 @@ function englishIn(words: string[], tag: string) {
       .join(' ')
       .match(/[a-z]+/gi),
   );
-  return words.filter(
-    (each) => /(?<![A-Z])\d/.test(each) || each.match(/[a-z]+/gi)?.some((word) => !names.has(word)),
-  );
+  return words
+    .map((each) => each.replace('Baloo 2 Project Authors', ''))
+    .filter((each) => /(?<![A-Z])\d/.test(each) || each.match(/[a-z]+/gi)?.some((word) => !names.has(word)));
 }
 
 for (const device of DEVICES)

@@ -208,6 +208,11 @@ export class App {
           ),
       )
       .toEqual([true]);
+    await this.page.locator('ion-toast').evaluate((toast) => (toast.dataset.kept = ''));
+  }
+
+  async dismissToast() {
+    await this.page.locator('ion-toast').evaluate((toast: HTMLIonToastElement) => toast.dismiss());
   }
 
   /** Goes to the background, and comes back at the given time. */

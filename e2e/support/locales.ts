@@ -33,8 +33,8 @@ async function changeLocale(app: App, locale: string) {
 export async function inEachLocale(app: App, locales: string[], look: (locale: string) => Promise<void>) {
   const { page } = app;
   const own = await page.evaluate(() => navigator.language);
-  // Another language would take away an Undo that the tour goes on to use.
-  const onlyMirrored = await page.locator('ion-toast').first().isVisible();
+  // Another language would take away a toast that the tour has stopped to look at.
+  const onlyMirrored = await page.locator('ion-toast[data-kept]').isVisible();
   for (const locale of locales) {
     if (onlyMirrored) await setDirection(page, languageOf(locale).isRightToLeft ? 'rtl' : 'ltr');
     else await changeLocale(app, locale);

@@ -18,6 +18,7 @@ export const grownUpTours = {
     await app.tap('Knows this');
     await app.keepToast();
     await look('insights-accepted');
+    await app.dismissToast();
     await app.backToGrownUpHome();
     await app.openRoutine('Morning', 'Kit');
     await app.tap(/^Get dressed/);

@@ -22,7 +22,7 @@ export const grownUpTours = {
     await app.tap('Add');
     await app.expectHeading('Routines');
     await app.keepToast();
-    await app.page.locator('ion-toast').evaluate((toast: HTMLIonToastElement) => toast.dismiss());
+    await app.dismissToast();
     await app.tap(/^Morning 5 tasks/);
     await app.tap('More options', 'Send this routine');
     await app.expectHeading('Send this routine');
