@@ -141,6 +141,19 @@ test('a phone that gives the app another language meanwhile keeps the draft, and
     .toContain(de("It's time to start."));
 });
 
+test('a task that is open when the language changes still knows its namesake in a sibling’s routine @slow', async ({
+  app,
+}) => {
+  await app.open([{ name: 'Kit' }, { name: 'Sam' }]);
+  await app.enterGrownUpMode();
+  await app.openRoutine('Morning', 'Kit');
+  await app.tap(/^Get dressed/);
+  await app.expectHeading('Edit task');
+  await app.tap('Copy to another child');
+  await setDeviceLanguage(app, 'de-DE');
+  await expect(app.button(de('Replace {name}’s task', { name: 'Sam' }))).toBeVisible();
+});
+
 test('the keyboard can go down the list of languages in Settings @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();

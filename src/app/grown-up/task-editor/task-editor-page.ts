@@ -17,11 +17,13 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
+import { map, merge } from 'rxjs';
 import { Children } from '../../../helpers/children/children';
 import { Mastery } from '../../../helpers/insights/mastery';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
+import { languageChanges } from '../../../helpers/words';
 import type { Picture } from '../../../models/pictures/picture';
 import { describeWhose } from '../../../models/routines/own-routines';
 import {
@@ -172,9 +174,13 @@ export class TaskEditorPage {
   );
 
   protected readonly onScreen: TaskOnScreen = {
-    title: toSignal(this.edit.form.controls.title.valueChanges, {
-      initialValue: this.edit.form.controls.title.value,
-    }),
+    // Another language rewords a supplied title without an event from the form.
+    title: toSignal(
+      merge(this.edit.form.controls.title.valueChanges, languageChanges).pipe(
+        map(() => this.edit.form.controls.title.value),
+      ),
+      { initialValue: this.edit.form.controls.title.value },
+    ),
     details: () => this.details(),
   };
 
