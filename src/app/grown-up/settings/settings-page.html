@@ -56,9 +56,7 @@
         >{{ t('Lettering') }}
         <small>{{ t('Andika by SIL International. SIL Open Font License 1.1.') }}</small>
         <small>{{ t('Barlow by the Barlow Project Authors. SIL Open Font License 1.1.') }}</small><small>{{
-          t('Baloo Bhaijaan by the {authors}. SIL Open Font License 1.1.', {
-            authors: 'Baloo 2 Project Authors',
-          })
+          t('Baloo Bhaijaan by the {authors}. SIL Open Font License 1.1.', { authors: balooAuthors })
         }}</small></span
       >
     </div>

@@ -51,6 +51,8 @@ export class SettingsPage {
   private readonly undoToast = inject(UndoToast);
   private readonly leaveFor = injectLeaveFor();
   protected readonly t = t;
+  // eslint-disable-next-line words/translated -- a name, whose digit must not follow the region
+  protected readonly balooAuthors = 'Baloo 2 Project Authors';
   protected readonly backups = inject(Backups);
   protected readonly englishOffer = inject(EnglishOffer);
   protected readonly gate = inject(Gate);
