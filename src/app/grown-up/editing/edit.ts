@@ -3,12 +3,12 @@ import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
 import type { CanDeactivateFn } from '@angular/router';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { NavController } from '@ionic/angular/nav-controller';
 import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
 import { fromDraft } from '../../../models/saved-title';
 import { t } from '../../../models/words';
 import { injectConfirmation } from '../confirmation';
+import { injectLeaveBackTo } from '../go-back';
 import { ArrivingMedia } from './arriving-media';
 import { EditDraft } from './edit-draft';
 
@@ -23,7 +23,7 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   private readonly draft = inject(EditDraft);
   private readonly media = inject(ArrivingMedia);
   private readonly access = inject(GrownUpAccess);
-  private readonly navigation = inject(NavController);
+  private readonly leaveBackTo = injectLeaveBackTo();
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly view = inject(ChangeDetectorRef);
   private readonly guard = inject(TapGuard);
@@ -107,7 +107,7 @@ export class Edit<Value extends object, Form extends AbstractControl> {
   async leaveFor(backTo: string): Promise<void> {
     // The next page has a button of its own where Save was.
     this.guard.sleep();
-    if (this.access.state() === 'open') await this.navigation.navigateBack(backTo, { replaceUrl: true });
+    await this.leaveBackTo(backTo);
   }
 
   private async showProblem(): Promise<void> {

@@ -2,9 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject } from
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
-import { NavController } from '@ionic/angular/nav-controller';
 import { Children } from '../../../helpers/children/children';
-import { GrownUpAccess } from '../../../helpers/gate/grown-up-access';
 import { AddingFromFile } from '../../../helpers/routine-file/adding-from-file';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
@@ -15,6 +13,7 @@ import { describeAdded, inDayOrder, roomForRoutineProblem } from '../../../model
 import { t } from '../../../models/words';
 import { JobProgress } from '../backup/job-progress';
 import { ChildTabs } from '../child-tabs';
+import { injectLeaveBackTo } from '../go-back';
 import { ROUTINES_URL } from '../links';
 import { PageHeader } from '../page-header';
 import { SelectField } from '../select-field';
@@ -29,10 +28,9 @@ import { FilePreview } from './file-preview';
   styleUrl: './add-from-file-page.css',
 })
 export class AddFromFilePage {
-  private readonly access = inject(GrownUpAccess);
   private readonly children = inject(Children);
   private readonly guard = inject(TapGuard);
-  private readonly navigation = inject(NavController);
+  private readonly leaveBackTo = injectLeaveBackTo();
   private readonly page = inject(DestroyRef);
   private readonly routines = inject(Routines);
   private readonly today = inject(Today);
@@ -93,7 +91,6 @@ export class AddFromFilePage {
       (undo) => void this.undoToast.offer(message, undo),
     );
     this.guard.sleep();
-    if (added && !this.page.destroyed && this.access.state() === 'open')
-      await this.navigation.navigateBack(ROUTINES_URL, { replaceUrl: true });
+    if (added && !this.page.destroyed) await this.leaveBackTo(ROUTINES_URL);
   }
 }

@@ -6,7 +6,6 @@ import {
   effect,
   inject,
   signal,
-  untracked,
   viewChild,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -14,7 +13,6 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
-import { NavController } from '@ionic/angular/nav-controller';
 import { uniq } from 'es-toolkit/array';
 import { Job } from '../../../helpers/backup/job';
 import { Children } from '../../../helpers/children/children';
@@ -27,6 +25,7 @@ import { asSent, wordsNaming } from '../../../models/routine-file/sent-routine';
 import { isEmpty } from '../../../models/routines/routine';
 import { t } from '../../../models/words';
 import { JobProgress } from '../backup/job-progress';
+import { injectLeaveBackTo } from '../go-back';
 import { injectGrownUpCheck } from '../grown-up-check';
 import { ROUTINES_URL, routineUrl } from '../links';
 import { PageHeader } from '../page-header';
@@ -74,13 +73,12 @@ export class SendRoutinePage {
   protected readonly describeMissingMedia = describeMissingMedia;
 
   constructor() {
-    const navigation = inject(NavController);
+    const leaveBackTo = injectLeaveBackTo();
     // An undo can take away what was to be sent.
     effect(() => {
       const routine = this.routines.get(this.key);
-      const url = routine.deleted ? ROUTINES_URL : this.backUrl;
-      if (routine.deleted || isEmpty(routine))
-        untracked(() => void navigation.navigateBack(url, { replaceUrl: true }));
+      if (routine.deleted) void leaveBackTo(ROUTINES_URL);
+      else if (isEmpty(routine)) void leaveBackTo(this.backUrl);
     });
   }
 
