@@ -82,6 +82,41 @@ test('a refusal goes with its routine, and an undo leaves no page of the file’
   await app.expectHeading('Grown-ups');
 });
 
+test('undoing a file mid-routine keeps the child’s place, and Send gives way to the emptied routine @slow', async ({
+  app,
+  page,
+}) => {
+  await app.open([{ name: 'Kit', tasks: [{ title: 'One' }, { title: 'Two' }] }]);
+  await app.tap('Start', 'Done');
+  await app.expectHeading('Two');
+  await app.tap('Back');
+  await app.enterGrownUpMode();
+  await app.tap('Routines');
+  await app.saved();
+  const runs = await app.rows('SELECT * FROM runs;');
+  for (const [routine, mode, after] of [
+    ['Morning', 'Replace', 'Send this routine'],
+    ['Bedtime', 'Add', 'Bedtime'],
+  ]) {
+    await openAddFromFile(app);
+    await previewRoutine(app);
+    await page.getByRole('combobox', { name: 'Routine' }).selectOption(routine);
+    await app.tap(mode);
+    await app.keepToast();
+    await app.tap(new RegExp(`^${routine} 4 tasks`), 'More options', 'Send this routine');
+    await app.expectHeading('Send this routine');
+    await app.tap('Undo');
+    await app.saved();
+    await app.expectHeading(after);
+    await app.backToGrownUpHome();
+    await app.tap('Routines');
+  }
+  expect(await app.rows('SELECT * FROM runs;')).toEqual(runs);
+  await app.backToChildMode();
+  await app.tap('Start');
+  await app.expectHeading('Two');
+});
+
 test('@long titles from a file stay text, for a child with twelve routines and through the gate', async ({
   app,
   page,
