@@ -110,9 +110,9 @@ it('a child who does what a rest day leaves has finished', async () => {
   expect(app.runs.find({ ...kit, day: MON }).cheerDue).toBe(true);
 });
 
-it('at 02:00, today is the day that is coming', async () => {
+it.each(['00:00', '02:00'])('at %s, today is the day that is coming', async (time) => {
   const { app } = await family();
-  await app.setClock(at(`${TUE} 02:00`));
+  await app.setClock(at(`${TUE} ${time}`));
   expect(app.get(DaysOffEdits).today()).toBe(TUE);
 });
 

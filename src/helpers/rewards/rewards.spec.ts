@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { at } from '../../models/examples.fixture';
 import { levelOf } from '../../models/rewards/jar';
 import { MAX_REWARDS } from '../../models/rewards/reward';
+import { describeBalance } from '../../models/rewards/reward-edits';
 import { RewardEdits } from './reward-edits';
 import { Rewards } from './rewards';
 
@@ -37,6 +38,7 @@ it('10 stars, cost 6, redeemed twice at once: one redemption, 4 to spend, 10 sta
     'Not redeemed: 2 more stars needed for “Treat”.',
   ]);
   expect([rewards.balanceOf(kit), app.runs.earningsOf(kit).stars]).toEqual([4, 10]);
+  expect(describeBalance(rewards.balanceOf(kit))).toBe('4 stars to spend');
   expect(await edits.logOf(kit, 9)).toHaveLength(1);
 });
 

@@ -63,6 +63,7 @@ async function kitWith(...routines) {
 
 it('Homework leads at 16:35, and After school again once it is finished', async () => {
   const { app, childId, to, lead, play, earned, figures } = await kitWith(ready('Homework'));
+  expect(ready('Homework').schedule).toMatchObject({ startTime: '16:30', endTime: '17:00' });
   await to('16:29');
   expect(lead()).toBe('start After school');
   await to('16:35');

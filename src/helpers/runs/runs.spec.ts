@@ -1,11 +1,12 @@
 import { launch } from '../launch.fixture';
 import { describe, expect, it } from 'vitest';
 import { SECOND } from '../../models/day';
-import { at } from '../../models/examples.fixture';
+import { at, inZone } from '../../models/examples.fixture';
 import { gardenAfter } from '../../models/garden/garden';
 import { NEW_TASK } from '../../models/routines/task';
 import { canSkip } from '../../models/runs/run';
 import { startTimer, timeLeft } from '../../models/runs/timer';
+import { Rewards } from '../rewards/rewards';
 
 const MONDAY = '2027-01-11';
 const MORNING = at(`${MONDAY} 07:30`);
@@ -42,6 +43,18 @@ describe('a stored run', () => {
     await app.runs.start(app.routines.get(routineKey), '2027-01-12');
     await app.runs.finishTask({ ...routineKey, day: '2027-01-12' }, 'Kit-A');
     expect(app.runs.earningsOf(childId).stars).toBe(5);
+  });
+
+  it('check 3: Done on a 2-star task adds 2 to the total and 2 to spend, and brings the next task', async () => {
+    const { app, key, childId } = await started({ title: 'A', stars: 2 }, { title: 'B' });
+    const state = () => [
+      app.runs.earningsOf(childId).stars,
+      app.get(Rewards).balanceOf(childId),
+      app.runs.find(key).queue[0].title,
+    ];
+    expect(state()).toEqual([0, 0, 'A']);
+    await app.runs.finishTask(key, 'Kit-A');
+    expect(state()).toEqual([2, 2, 'B']);
   });
 
   it('pays once for five taps at once', async () => {
@@ -177,4 +190,23 @@ it('a known task has its steps back for one run only', async () => {
     stepsShown(await launch(app.sqlite, at('2027-01-12 07:00'))),
   ];
   expect([before, restarted, nextDay]).toEqual([0, 2, 0]);
+});
+
+inZone('America/New_York', () => {
+  it('01:30 comes twice on 7 November 2027, and is stored as one run that pays once', async () => {
+    const app = await launch(undefined, at('2027-11-06 12:00'));
+    const key = await app.addChild('Kit', { title: 'A' });
+    await app.edits.saveSchedule(key, {
+      ...app.routines.get(key).schedule,
+      startTime: '01:00',
+      endTime: '02:00',
+    });
+    for (const offset of ['-04:00', '-05:00']) {
+      await app.setClock(at(`2027-11-07 01:30${offset}`));
+      const { offer } = app.agendas.of(key.childId).lead;
+      await app.agendas.start(offer);
+      await app.runs.finishTask(offer, 'Kit-A');
+    }
+    expect(app.sqlite.rows('SELECT day, stars FROM runs;')).toEqual([{ day: '2027-11-07', stars: 1 }]);
+  });
 });

@@ -319,6 +319,21 @@ it('no edit, copy or other day off changes Insights for a routine that has begun
   expect(Math.min(...Object.values(reached))).toBeGreaterThanOrEqual(5);
 });
 
+it('with the toilet done, Get dressed is next again once it is let go and put back', async () => {
+  const { app, kit } = await familyAfter([{ type: 'done', pick: 0 }]);
+  const entry = () => app.today.of(kit.childId)[0];
+  const next = () => app.agendas.of(kit.childId).lead.offer.run.queue[0];
+  const { id, title } = next();
+  expect([entry().run.closed.map(({ title }) => title), title]).toEqual([
+    ['Go to the toilet'],
+    'Get dressed',
+  ]);
+  await app.today.letGo(entry(), id);
+  expect(next().title).toBe('Eat breakfast');
+  await app.today.putBack(entry(), id);
+  expect(next().title).toBe('Get dressed');
+});
+
 it("replacing a sibling's routine leaves their run, and its task with a grown-up, as they were", async () => {
   const family = await familyAfter([{ type: 'done', pick: 0 }]);
   const before = family.app.runs.find(family.kit);

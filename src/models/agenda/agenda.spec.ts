@@ -213,6 +213,15 @@ inEveryZone(() => {
       expect(way({ screen: 'garden', day: MON, touchedAt: at(`${MON} 13:00`) }, `${MON} 15:00`)).toBe('home');
     });
 
+    it.each(['garden', 'calm', 'jar', 'reward', 'stars'])(
+      "named %s, left on Monday at 20:00, gives way to Tuesday's morning at 07:10",
+      (screen) => {
+        const place = { screen, day: MON, touchedAt: at(`${MON} 20:00`) };
+        expect([`${MON} 20:01`, `${TUE} 07:10`].map((time) => way(place, time))).toEqual(['stay', 'home']);
+        expect(lead(all, [], `${TUE} 07:10`)).toBe(`start morning ${TUE}`);
+      },
+    );
+
     it('celebrates a reward from Routine Home, after any missed Routine Complete', () => {
       const run = finishedRun(morning, MON, at(`${MON} 08:00`));
       const screens = [

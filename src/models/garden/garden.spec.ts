@@ -38,6 +38,12 @@ it.each([
   expect(newsBetween(before, after)).toEqual({ type, runs });
 });
 
+it('brings a visitor with every third run after stage 10, and with no other', () => {
+  const newest = (runs) => gardenAfter(runs).visitors.at(-1)?.number;
+  const runs = Array.from({ length: 50 }, (_, before) => before + 1);
+  expect(runs.filter((run) => newest(run) !== newest(run - 1))).toEqual([33, 36, 39, 42, 45, 48]);
+});
+
 it('changes with every run for years, without shrinking or crowding', () => {
   for (let runs = 1; runs < 3300; runs++) {
     const [before, after] = [gardenAfter(runs - 1), gardenAfter(runs)];

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { agendaOf, describeStart, waitFor } from '../agenda/agenda';
 import { glanceAt } from '../agenda/glance';
 import { describeWalk, walkOf } from '../agenda/time-left';
-import { shiftDay } from '../day';
+import { shiftDay, timeOf } from '../day';
 import { endedNow, lastDayProblem, usualRanges } from '../days-off/days-off-form';
 import { at, finishedRun, inEveryZone, routine, startRun, task } from '../examples.fixture';
 import { finishTask, isFinished, skipTask } from '../runs/run';
@@ -49,6 +49,11 @@ inEveryZone(() => {
       'start',
     ]);
     expect(due(morning, SAT)).toBe('8 Dress,Medicine');
+    const week = Array.from({ length: 7 }, (_, days) => dueOn(morning, shiftDay(MON, days)).window);
+    expect(week.map(({ start, end }) => `${timeOf(start)}–${timeOf(end)}`)).toEqual([
+      ...Array(5).fill('06:30–08:10'),
+      ...Array(2).fill('08:00–10:00'),
+    ]);
   });
 
   it('runs a holiday like its weekday, and ends it by itself', () => {

@@ -57,6 +57,16 @@ describe('a run', () => {
     expect(isAtIt(resumeRun(run, now + 60 * MINUTE), now + 89 * MINUTE)).toBe(true);
   });
 
+  it.each([
+    ['Done', (run, time) => finishTask(nextStep(run, 'A', 0, now), 'A', time)],
+    ['Next', (run, time) => nextStep(run, 'A', 0, time)],
+    ['Skip', (run, time) => skipTask(run, 'A', time)],
+  ])('counts those 30 minutes afresh from a %s', (_, tap) => {
+    const later = now + 20 * MINUTE;
+    const run = tap(start(task('A', { steps: ['1', '2'] }), task('B')), later);
+    expect([29, 30].map((minutes) => isAtIt(run, later + minutes * MINUTE))).toEqual([true, false]);
+  });
+
   it('has the child at it while a timer runs, and when it chimes', () => {
     const run = changeTimer(start(task('A', { timerSeconds: 3600 })), 'A', startTimer, now);
     expect([59, 61, 90].map((minutes) => isAtIt(run, now + minutes * MINUTE))).toEqual([true, true, false]);
