@@ -11,17 +11,17 @@ async function showAd(app: App, ads) {
   await expect(slot(app)).toBeVisible();
 }
 
+async function twoMinutesWithNoAd(app: App) {
+  for (let step = 0; step < 12; step++) await app.page.clock.fastForward(10_000);
+  await expect(slot(app)).toHaveCount(0);
+}
+
 test('check 6: two minutes on each child screen and at the gate bring no ad and no request', async ({
   app,
-  page,
 }) => {
   const family = [{ name: 'Kit', tasks: [{ title: 'Socks' }] }, { name: 'Sam' }];
   const { ads, callsTo } = await keyedPhone(app, { family });
   const methods = () => callsTo('AdMob').map(({ method }) => method);
-  const wait = async () => {
-    for (let step = 0; step < 12; step++) await page.clock.fastForward(10_000);
-    await expect(slot(app)).toHaveCount(0);
-  };
   for (const [taps, heading] of [
     [[], 'Whose turn is it?'],
     [[/^Kit/], 'Morning'],
@@ -32,11 +32,11 @@ test('check 6: two minutes on each child screen and at the gate bring no ad and 
   ]) {
     await app.tap(...taps);
     await app.expectHeading(heading);
-    await wait();
+    await twoMinutesWithNoAd(app);
   }
   await app.tap('Back home');
   await app.holdLock();
-  await wait();
+  await twoMinutesWithNoAd(app);
   expect([methods(), callsTo('Purchases')]).toEqual([['removeBanner'], []]);
 
   // The build does have ads, and they stop again with the grown-up's visit.
@@ -44,8 +44,49 @@ test('check 6: two minutes on each child screen and at the gate bring no ad and 
   await showAd(app, ads);
   await app.backToChildMode();
   await app.expectHeading('Whose turn is it?');
-  await wait();
+  await twoMinutesWithNoAd(app);
   expect(methods()).toEqual(['removeBanner', 'initialize', 'showBanner', 'removeBanner']);
+});
+
+test('check 6: nor do two minutes on "First, then", or on the screens of stars, rewards and places', async ({
+  app,
+}) => {
+  const rewards = [{ title: 'Pizza', picture: 'pizza', cost: 1, redeemed: true }];
+  const { ads, callsTo } = await keyedPhone(app, { family: [{ name: 'Kit', runs: 31, rewards }] });
+  const visit = async (...stops) => {
+    for (const [taps, heading] of stops) {
+      await app.tap(...taps);
+      await app.expectHeading(heading);
+      await twoMinutesWithNoAd(app);
+    }
+  };
+  await visit(
+    [[], 'You earned it!'],
+    [['Back home', /^Reward jar/], 'Pizza'],
+    [['Back home', 'Garden', 'New place'], 'Choose a new place'],
+    [['Farm', 'Go there'], /Farm/],
+    [['Parcel'], /^Which/],
+    [['Back', 'Album'], 'Album'],
+    [['First garden'], 'First garden'],
+  );
+  expect(callsTo('AdMob').map(({ method }) => method)).toEqual(['removeBanner']);
+
+  await app.launch();
+  await app.enterGrownUpMode();
+  await showAd(app, ads);
+  await app.tap(
+    /^Today/,
+    'We did this: Morning',
+    'Back',
+    'First, then',
+    'Dentist',
+    'Playground',
+    'Hand over',
+  );
+  await app.expectHeading('First Visit the dentist');
+  const calls = callsTo('AdMob').length;
+  await visit([[], 'First Visit the dentist'], [['Done', 'Back home'], 'Stars for you!']);
+  expect([ads.banner, callsTo('AdMob').length]).toEqual(['none', calls]);
 });
 
 for (const platform of ['android', 'ios']) {

@@ -1,4 +1,4 @@
-import { at, expect, test } from './support/app';
+import { type App, at, expect, test } from './support/app';
 
 const TUESDAY = '2027-01-12';
 
@@ -86,4 +86,62 @@ for (const [screen, [taps, heading]] of Object.entries(SCREENS)) {
       await expect(page).toHaveURL(/morning\/2027-01-12$/);
     });
   }
+}
+
+test("the Profile Picker left on Monday at 20:00 shows Tuesday's morning at 07:10", async ({ app }) => {
+  await app.open(
+    [{ name: 'Kit', tasks: [{ title: 'A' }, { title: 'B' }], starters: true }, { name: 'Sam' }],
+    at('20:00'),
+  );
+  await expect(app.button('Kit')).toHaveAccessibleDescription('Task 1 of 5');
+  await app.leaveUntil(at('07:10', TUESDAY));
+  await expect(app.button('Kit')).toHaveAccessibleDescription('Task 1 of 2');
+});
+
+const PIZZA = { title: 'Pizza', picture: 'pizza', cost: 1 } as const;
+const tapping =
+  (...names) =>
+  (app: App) =>
+    app.tap(...names);
+const afterGrownUp =
+  (...names) =>
+  (app: App) =>
+    app.enterGrownUpMode().then(() => app.tap(...names));
+
+for (const [screen, reach, heading] of [
+  ['the reward jar', tapping(/^Reward jar/), 'Pizza'],
+  [
+    'a celebrated reward',
+    afterGrownUp('Rewards', 'Redeem Pizza', 'Redeem', 'Back', 'Back to child mode'),
+    'You earned it!',
+  ],
+  [
+    'the stars from "We did this"',
+    afterGrownUp(/^Today/, 'We did this: Bedtime', 'Back', 'Back to child mode'),
+    'Stars for you!',
+  ],
+  [
+    '"First, then"',
+    afterGrownUp('First, then', 'Dentist', 'Playground', 'Hand over'),
+    'First Visit the dentist',
+  ],
+  ['the choice of a place', tapping('Garden', 'New place'), 'Choose a new place'],
+  ['a place', tapping('Garden', 'New place', 'Farm', 'Go there'), /Farm/],
+  ['the parcel', tapping('Garden', 'New place', 'Farm', 'Go there', 'Parcel'), /^Which/],
+  ['the album', tapping('Garden', 'New place', 'Farm', 'Go there', 'Album'), 'Album'],
+  [
+    'a page of the album',
+    tapping('Garden', 'New place', 'Farm', 'Go there', 'Album', 'First garden'),
+    'First garden',
+  ],
+]) {
+  test(`${screen} left on Monday at 20:00 shows Tuesday's morning at 07:10 @slow`, async ({ app, page }) => {
+    await app.open([{ name: 'Kit', runs: 31, rewards: [PIZZA] }], at('20:00'));
+    await reach(app);
+    await app.expectHeading(heading);
+    await app.leaveUntil(at('07:10', TUESDAY));
+    await app.expectHeading('Morning');
+    await app.tap('Start');
+    await expect(page).toHaveURL(/morning\/2027-01-12$/);
+  });
 }
