@@ -127,6 +127,8 @@ test('a schedule saves as it changes, but not with equal times or no days', asyn
   await expect(app.text('The start and end times must be different.')).toBeVisible();
   await app.tap('Back', 'Keep editing');
   expect(await stored()).toMatchObject([{ end_time: '09:00' }]);
+  for (const name of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'])
+    await expect(page.getByRole('checkbox', { name, exact: true })).toBeChecked();
   await page.getByLabel('End time').fill('00:30');
   for (const day of await page.getByRole('checkbox').all()) await day.uncheck();
   await expect(app.text('Choose at least one day.')).toBeVisible();
@@ -137,6 +139,17 @@ test('a schedule saves as it changes, but not with equal times or no days', asyn
   await expect(app.button('Morning 3 tasks · Switched off')).toBeVisible();
   await app.tap('Back');
   await expect(app.button('Every routine is switched off')).toBeVisible();
+});
+
+test.describe('where the week starts on Sunday', () => {
+  test.use({ locale: 'en-US' });
+
+  test('Monday is still stored as the lowest bit', async ({ app, page }) => {
+    await openMorning(app);
+    await app.tap('Untick all');
+    await page.getByRole('checkbox', { name: 'Monday' }).check();
+    await expect.poll(() => app.rows('SELECT weekdays FROM routines;')).toEqual([{ weekdays: 1 }]);
+  });
 });
 
 test('a start moved past the end takes the end along, and an end after midnight says so', async ({

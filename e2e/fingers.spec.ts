@@ -3,6 +3,7 @@ import { type App, expect, test, THREE_TASKS } from './support/app';
 import { centreOf, fingersOn } from './support/fingers';
 import { gateAnswer } from './support/gate';
 import { Phone } from './support/phone';
+import { listenForTones } from './support/tones';
 
 test.use({ viewport: { width: 375, height: 667 } });
 
@@ -67,6 +68,29 @@ test('a double tap has the effect of one, on every screen', async ({ app, page }
   await expect(app.button('Pause timer')).toBeEnabled();
   await drumOn(app, 'Calm Corner', 2, 180);
   await expect(page.getByRole('button', { name: 'Soft sound', pressed: false })).toBeEnabled();
+});
+
+test('plants and the breath count take every tap, even while other controls sleep', async ({ app, page }) => {
+  const tones = await listenForTones(page);
+  const fingers = await fingersOn(page);
+  const openAndDrum = async (screen, name) => {
+    await app.stopClock();
+    await app.tap(screen);
+    await expect(async () => {
+      await page.clock.runFor(16);
+      await expect(app.button(name)).toBeVisible({ timeout: 50 });
+    }).toPass({ intervals: [10] });
+    await fingers.drum(await centreOf(app.button(name)), 3, 100);
+    await expect(app.button('Back')).toBeDisabled();
+    await page.clock.resume();
+  };
+  await app.open([{ name: 'Kit' }]);
+  await openAndDrum('Garden', 'daisies');
+  await expect.poll(tones).toHaveLength(3);
+  await app.tap('Back');
+  await app.expectHeading('Morning');
+  await openAndDrum('Calm Corner', 'More breaths');
+  await expect(page.getByRole('img', { name: 'Breath 1 of 8' })).toBeVisible();
 });
 
 test('a double tap on "Add starter routines" opens nothing', async ({ app }) => {

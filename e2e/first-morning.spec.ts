@@ -95,7 +95,10 @@ test('check 10: siblings see only their own routine, place, stars and garden', a
     { name: 'Kit', tasks: THREE_TASKS, runs: 6 },
     { name: 'Sam', tasks: [{ title: 'Feed the cat' }, { title: 'Socks' }] },
   ]);
-  await app.tap('Kit', 'Garden');
+  await app.tap('Kit');
+  await expect(app.text('Get dressed')).toBeVisible();
+  await expect(page.getByText(/Sam|Feed the cat/)).toHaveCount(0);
+  await app.tap('Garden');
   await app.expectHeading('Kit’s garden: 3 plants');
   await app.tap('Back', 'Start', 'Done');
   await app.expectStars('26 stars');

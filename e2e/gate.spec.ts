@@ -46,6 +46,7 @@ test('check 7: three wrong answers pause for 30 s, even across a restart, and th
 }) => {
   await app.open(KIT);
   await app.holdLock();
+  await expect(app.button(/^\d+$/)).toHaveCount(4);
   await app.answerGate(false);
   await app.answerGate(false);
   await expect

@@ -37,6 +37,8 @@ test("the whole family's holiday takes three taps, and ends by itself", async ({
   await app.tap('Save');
   await app.expectHeading('Grown-ups');
   expect(await taps()).toBe(3);
+  // Saturday, since Monday is 0.
+  expect(await app.rows('SELECT runs_like FROM days_off;')).toEqual([{ runs_like: 5 }]);
 
   await app.tap('Back to child mode', 'Sam');
   await app.leaveUntil(at('15:30', '2027-01-22'));
@@ -97,6 +99,21 @@ test('the buddy says one soft word five minutes before the end, and then waits a
   await app.tap('Done', 'Done');
   await expect(app.text('2 stars today')).toBeVisible();
   expect(cues()).toEqual(["It's nearly time."]);
+});
+
+test("with two children one tap opens the sibling's task, and an avatar wears their running timer", async ({
+  app,
+}) => {
+  await app.open([
+    { name: 'Kit', tasks: [{ title: 'Brush', timerSeconds: 120 }] },
+    { name: 'Sam', tasks: [{ title: 'Socks' }] },
+  ]);
+  await app.tap('Kit', 'Start', 'Start timer', /^Sam/);
+  await app.expectHeading('Socks');
+  await expect(app.button('Kit: take a turn. Timer running').locator('app-timer-ring')).toBeVisible();
+  await app.tap(/^Kit/);
+  await app.expectHeading('Brush');
+  await expect(app.button('Pause timer')).toBeVisible();
 });
 
 test('two children who swap after every task get through the morning in at most 30 taps @long', async ({

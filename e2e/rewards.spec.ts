@@ -11,6 +11,14 @@ test('check 4: redeeming 8 of 10 stars leaves 2 to spend, and the total and gard
   await app.open([{ name: 'Kit', tasks: FIVE_STARS, runs: 2 }]);
   await app.expectStars('10 stars');
   await expect(app.button(/^Reward jar/)).toHaveCount(0);
+  const expectGardenOfTwoRuns = async () => {
+    await app.tap('Garden');
+    await app.expectHeading('Kit’s garden: 1 plant');
+    await expect(app.button('sprout').locator('img')).toHaveAttribute('src', 'garden/sprout-2.svg');
+    await app.tap('Back');
+    await app.expectHeading('Morning');
+  };
+  await expectGardenOfTwoRuns();
   await app.enterGrownUpMode();
   await app.tap('Rewards', 'Add reward');
   await app.field('Title').fill('Swimming');
@@ -32,6 +40,7 @@ test('check 4: redeeming 8 of 10 stars leaves 2 to spend, and the total and gard
   await app.expectStars('10 stars');
   await expect(app.button(/^Reward jar: Swimming/)).toBeVisible();
   expect(await app.rows('SELECT COUNT(completed_at) AS fed FROM runs;')).toEqual([{ fed: 2 }]);
+  await expectGardenOfTwoRuns();
 
   await app.enterGrownUpMode();
   await app.tap('Rewards', 'Undo Swimming', 'Undo');

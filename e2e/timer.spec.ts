@@ -20,8 +20,7 @@ test('check 11: a minute in the background for two shows the gentle message, chi
 }) => {
   const tones = await listenForTones(page);
   await app.play(timed(60), { runs: 1 });
-  await app.tap('Start timer');
-  await expect(app.button('Pause timer')).toBeVisible();
+  await startTimer(app);
   await app.leaveUntil(at('07:33'));
   await expect(app.text(TIMES_UP)).toBeVisible();
   await expect.poll(tones).toHaveLength(1);
