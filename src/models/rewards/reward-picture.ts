@@ -1,6 +1,7 @@
 import type { Picture } from '../pictures/picture';
 import { findPictures, searchWordsOf } from '../pictures/picture-catalogue';
 import { PICTURE_LIST } from '../pictures/picture-list';
+import { pictureAfterTyping } from '../pictures/suggested-picture';
 import { msg, t } from '../words';
 
 export const DEFAULT_REWARD_PICTURE: Picture = 'present';
@@ -24,10 +25,8 @@ export function pictureForReward(title: string): Picture {
   return best && mayBeTreat(best) ? best : DEFAULT_REWARD_PICTURE;
 }
 
-/** A picture that nobody chose follows the title as it is typed. */
 export function pictureAfterRetitling(picture: Picture, before: string, title: string): Picture {
-  const isFilledIn = picture === DEFAULT_REWARD_PICTURE || picture === pictureForReward(before);
-  return isFilledIn ? pictureForReward(title) : picture;
+  return pictureAfterTyping(picture, before, title, pictureForReward);
 }
 
 function mayBeTreat(picture: Picture): boolean {
