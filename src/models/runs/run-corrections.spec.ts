@@ -6,8 +6,8 @@ import { NEW_STEP } from '../routines/task';
 import { afterCheer, changeTimer, finishTask, isFinished, nextStep, progressOf, skipTask } from './run';
 import {
   doAgain,
-  hasChanges,
   letGo,
+  pendingChanges,
   putBack,
   startNow,
   useChanges,
@@ -75,14 +75,17 @@ describe('an edit', () => {
   it('waits after the first Done, unless the changes are used today', () => {
     const edited = morning(A, { ...B, title: 'b' }, C);
     const run = afterEdit(finishTask(start(A, B), 'A', now), edited);
-    expect([titles(run), hasChanges(run, edited)]).toEqual(['B', true]);
+    expect([titles(run), pendingChanges(run, edited).hasChanges]).toEqual(['B', true]);
     const used = useChanges(run, edited);
-    expect([titles(used), hasChanges(used, edited), starsOf(used)]).toEqual(['bC', false, 3]);
+    expect([titles(used), pendingChanges(used, edited).hasChanges, starsOf(used)]).toEqual(['bC', false, 3]);
   });
 
   it('can bring a new task to a run that is finished', () => {
     const run = afterCheer(finishAll(start(A)), now);
-    expect([hasChanges(run, morning(A)), hasChanges(run, morning(A, B))]).toEqual([false, true]);
+    expect([
+      pendingChanges(run, morning(A)).hasChanges,
+      pendingChanges(run, morning(A, B)).hasChanges,
+    ]).toEqual([false, true]);
     expect(useChanges(run, morning(A, B))).toMatchObject({ queue: [{ id: 'B' }], grownAt: now });
   });
 });

@@ -131,9 +131,18 @@ export function useChanges(run: Run, routine: Routine): Run {
   return changed(run, { tasks });
 }
 
-export function hasChanges(run: Run, routine: Routine): boolean {
+/** What "Use changes today" would do to a run. */
+export interface PendingChanges {
+  /** Its own copies differ from the routine's tasks, if only in those that are not asked for today. */
+  readonly isBehind: boolean;
+  /** The child would see a difference. */
+  readonly hasChanges: boolean;
+}
+
+export function pendingChanges(run: Run, routine: Routine): PendingChanges {
+  const updated = useChanges(run, routine);
   const shown = ({ queue }: Run): object[] => queue.map(({ weekdays: _, ...task }) => task);
-  return !isEqual(shown(useChanges(run, routine)), shown(run));
+  return { isBehind: wasEditedSince(updated, run), hasChanges: !isEqual(shown(updated), shown(run)) };
 }
 
 /** Whether an edit has reached the run since it was as `earlier`. */

@@ -7,7 +7,7 @@ import { isEmpty, type Routine, sameRoutine } from '../routines/routine';
 import { isOwn } from '../routines/standard-routines';
 import type { Task } from '../routines/task';
 import { isAtIt, isFinished, type Progress, progressOf, type Run } from '../runs/run';
-import { canDoAgain, canPutBack, hasChanges, useChanges, wasEditedSince } from '../runs/run-corrections';
+import { canDoAgain, canPutBack, pendingChanges } from '../runs/run-corrections';
 import { doneIn, hasBegun } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
 import { markableIn } from '../runs/we-did-this';
@@ -50,7 +50,7 @@ export function routinesToday(
     const missed = misses.filter(({ routineId }) => routineId === routine.routineId);
     if (missed.length === 0 && !hasBegun(run) && (isEmpty(routine) || !routine.schedule.enabled)) return [];
     const waiting = offer ? waitingForGrownUp(offer) : [];
-    const isBehind = wasEditedSince(useChanges(run, routine), run);
+    const { isBehind, hasChanges } = pendingChanges(run, routine);
     // Until the changes are used, the child gets the tasks in the run's own order.
     const order = isBehind ? [...doneIn(run).filter(({ away }) => !away), ...run.tasks] : routine.tasks;
     const rows = offer || run.closed.length > 0 ? taskRows(run, run.queue, order, 'today') : [];
@@ -62,7 +62,7 @@ export function routinesToday(
       distance: waiting.length + missed.length > 0 ? -1 : offer ? distanceOf(offer, now) : Infinity,
       markable:
         routine.schedule.enabled && (rows.length > 0 || routine.schedule.byHand) ? markableIn(run) : [],
-      hasChanges: hasChanges(run, routine),
+      hasChanges,
       summary: [
         summaryOf(routine, run, offer),
         ...waiting.map(({ title }) => t('“{title}” needs you', { title })),
