@@ -1,9 +1,8 @@
 import { inject, Injectable } from '@angular/core';
-import { isPast } from '../../models/agenda/offer';
 import type { Instant } from '../../models/day';
 import { othersThan } from '../../models/routines/own-routines';
 import { plansToKeep } from '../../models/routines/plan-history';
-import { type Routine, type RoutineKey, sameRoutine } from '../../models/routines/routine';
+import type { Routine, RoutineKey } from '../../models/routines/routine';
 import {
   withoutTask,
   withSchedule,
@@ -15,9 +14,9 @@ import type { Schedule } from '../../models/routines/schedule';
 import { canTakeStarters, withStarterTasks } from '../../models/routines/starter-routine';
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
-import type { Run } from '../../models/runs/run';
-import { hasDropped, withTaskDeleted, withTaskUndeleted } from '../../models/runs/run-corrections';
-import { hasBegun, sameRun } from '../../models/runs/run-record';
+import { withTaskUndeleted } from '../../models/runs/run-corrections';
+import { hasBegun } from '../../models/runs/run-record';
+import { type TaskDeletion, taskDeletion } from '../../models/runs/task-deletion';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
 import { type Change, Database } from '../database/database';
@@ -25,6 +24,7 @@ import { newId } from '../database/new-id';
 import { keepPlan } from '../database/plan-rows';
 import { writeRoutine } from '../database/routine-writes';
 import { type Rule, Runs } from '../runs/runs';
+import type { Undo } from '../saves/undo';
 import { Routines } from './routines';
 
 /** A grown-up's changes to routines. Each also keeps the old plan for history. */
@@ -49,28 +49,17 @@ export class RoutineEdits {
     return this.edit(routineKey, (routine) => withTaskMoved(routine, taskId, position));
   }
 
-  /** Settles with a function that undoes it. */
-  async deleteTask(routineKey: RoutineKey, taskId: string): Promise<() => Promise<void>> {
+  async deleteTask(routineKey: RoutineKey, taskId: string): Promise<Undo> {
     const { tasks } = this.routines.get(routineKey);
     const position = tasks.findIndex(({ id }) => id === taskId);
     const task = tasks[position];
-    const underWay = this.runsUnderWay(routineKey);
-    const today = this.routines.todayOf(routineKey.childId);
-    const isUnderWay = (run: Run): boolean => underWay.some((each) => sameRun(each, run));
-    // A run that had dropped the task already must not get it back from the undo.
-    const without = this.runs.of(routineKey.childId).filter((run) => hasDropped(run, taskId));
-    const isReached = (run: Run): boolean =>
-      (isUnderWay(run) || sameRun(run, { ...routineKey, day: today })) &&
-      !without.some((each) => sameRun(each, run));
+    const { reaches, applyTo } = this.deletionOf(routineKey, taskId);
     const commit = (change: (routine: Routine) => Routine, rule: Rule): Promise<void> =>
       this.database.commit(async (query) => [
         ...this.planEdit(change(this.routines.get(routineKey))),
-        ...(await this.runs.plan(query, isReached, rule)),
+        ...(await this.runs.plan(query, reaches, rule)),
       ]);
-    await commit(
-      (routine) => withoutTask(routine, taskId),
-      (run) => withTaskDeleted(run, taskId, !isUnderWay(run)),
-    );
+    await commit((routine) => withoutTask(routine, taskId), applyTo);
     return async () => {
       const isBack = this.routines.get(routineKey).tasks.some(({ id }) => id === taskId);
       if (task && !isBack && this.children.find(routineKey.childId))
@@ -81,11 +70,8 @@ export class RoutineEdits {
     };
   }
 
-  /** Whether the task is the last that a run under way has left. */
   deletingFinishes(routineKey: RoutineKey, taskId: string): boolean {
-    return this.runsUnderWay(routineKey).some(
-      (run) => !run.complete && withTaskDeleted(run, taskId, false).complete,
-    );
+    return this.deletionOf(routineKey, taskId).finishesRun;
   }
 
   addStarters(childId: string): Promise<void> {
@@ -104,13 +90,6 @@ export class RoutineEdits {
   /** Stores the routines that `edited` gives when its turn comes, all or none. */
   editAll(edited: () => readonly Routine[]): Promise<void> {
     return this.database.commit(() => edited().flatMap((routine) => this.planEdit(routine)));
-  }
-
-  private runsUnderWay(routineKey: RoutineKey): Run[] {
-    const routines = this.routines.of(routineKey.childId);
-    return this.runs
-      .of(routineKey.childId)
-      .filter((run) => sameRoutine(run, routineKey) && !isPast(run, routines, this.clock.now()));
   }
 
   planEdit(after: Routine): Change[] {
@@ -135,5 +114,16 @@ export class RoutineEdits {
         show: () => void this.editedAt.set(childId + routineId, now),
       },
     ];
+  }
+
+  private deletionOf(routineKey: RoutineKey, taskId: string): TaskDeletion {
+    const { childId } = routineKey;
+    return taskDeletion(
+      routineKey,
+      taskId,
+      this.routines.of(childId),
+      this.runs.of(childId),
+      this.clock.now(),
+    );
   }
 }

@@ -47,10 +47,6 @@ export function withTaskDeleted(run: Run, taskId: string, isOver: boolean): Run 
     : run;
 }
 
-export function hasDropped(run: Run, taskId: string): boolean {
-  return run.tasks.some(({ id, deleted }) => id === taskId && deleted);
-}
-
 /** Undoes `withTaskDeleted`. */
 export function withTaskUndeleted(run: Run, taskId: string, now: Instant): Run {
   if (!holdsCopy(run, taskId)) return run;
