@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { Instant } from '../../models/day';
+import { withoutReminders } from '../../models/reminders/reminders';
 import { othersThan } from '../../models/routines/own-routines';
 import { plansToKeep } from '../../models/routines/plan-history';
 import type { Routine, RoutineKey } from '../../models/routines/routine';
@@ -80,6 +81,13 @@ export class RoutineEdits {
         .of(childId)
         .filter(canTakeStarters)
         .map((routine) => withStarterTasks(routine, newId, this.children.find(childId)?.isOlder)),
+    );
+  }
+
+  /** For every routine of the family. */
+  switchRemindersOff(): Promise<void> {
+    return this.editAll(() =>
+      withoutReminders(this.children.all().flatMap(({ id }) => this.routines.of(id))),
     );
   }
 

@@ -24,8 +24,11 @@ export function wantsReminders(routine: Routine): boolean {
   return remind && enabled && !byHand && !isEmpty(routine);
 }
 
-export function withoutReminders(routine: Routine): Routine {
-  return { ...routine, schedule: { ...routine.schedule, remind: false } };
+/** Those of `routines` that have "Remind us" on, with it off. */
+export function withoutReminders(routines: readonly Routine[]): Routine[] {
+  return routines
+    .filter(({ schedule }) => schedule.remind)
+    .map((routine) => ({ ...routine, schedule: { ...routine.schedule, remind: false } }));
 }
 
 /** The reminders that are still to come, soonest first. `routines` and `runs` are the whole family's. */

@@ -3,7 +3,6 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { Reminders } from '../../../helpers/reminders/reminders';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
-import { withoutReminders } from '../../../models/reminders/reminders';
 import { t } from '../../../models/words';
 import { mendingOf } from './reminder-mending';
 
@@ -38,6 +37,6 @@ export class RemindersNotice {
   protected readonly saving = new TapGuardedSave();
 
   protected switchOff(): void {
-    void this.saving.run(this.edits.editAll(() => this.reminders.switchedOn().map(withoutReminders)));
+    void this.saving.run(this.edits.switchRemindersOff());
   }
 }
