@@ -1,10 +1,15 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { compact } from 'es-toolkit/array';
 import { dayOf } from '../../models/day';
-import { type DaysOff, daysOffOf } from '../../models/days-off/days-off';
-import { checkedDaysOff, type DaysOffDetails, endedNow, isOver } from '../../models/days-off/days-off-form';
-import { shapeFor } from '../../models/routines/due';
-import { runFrom } from '../../models/runs/run';
+import type { DaysOff } from '../../models/days-off/days-off';
+import {
+  checkedDaysOff,
+  type DaysOffDetails,
+  endedNow,
+  isOver,
+  pastDaysToExcuse,
+} from '../../models/days-off/days-off-form';
+import { underDaysOff } from '../../models/runs/run-corrections';
 import { hasBegun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
@@ -41,6 +46,10 @@ export class DaysOffEdits {
     const id = newId();
     await this.change(id, () => checkedDaysOff(id, details, this.routines.daysOff()));
     return id;
+  }
+
+  pastDaysToExcuse(details: DaysOffDetails): number {
+    return pastDaysToExcuse(details, this.routines.daysOff(), this.today());
   }
 
   canEnd(daysOff: DaysOff): boolean {
@@ -82,13 +91,7 @@ export class DaysOffEdits {
           show: () => this.routines.showDaysOff(all),
         },
         // The garden is summed from what runs have stored.
-        ...(await this.runs.plan(query, hasBegun, (run) => {
-          const reshaped = runFrom(
-            run,
-            shapeFor({ ...this.routines.get(run), daysOff: daysOffOf(run, all) }, run.day),
-          );
-          return reshaped.grownAt === run.grownAt ? run : reshaped;
-        })),
+        ...(await this.runs.plan(query, hasBegun, (run) => underDaysOff(run, this.routines.get(run), all))),
       ];
     });
   }

@@ -37,14 +37,18 @@ export function lastDayProblem({ firstDay, lastDay }: DayRange): string | null {
 }
 
 /** Removing one of two alike would seem to do nothing. */
-export function repeatProblem(details: DaysOffDetails, others: readonly DaysOff[]): string | null {
+function repeatProblem(details: DaysOffDetails, others: readonly DaysOff[]): string | null {
   return others.some((other) => isEqual(other, { ...details, id: other.id, lastDayOnly: null }))
     ? t('These days off are already in the list.')
     : null;
 }
 
+function daysOffProblem(details: DaysOffDetails, others: readonly DaysOff[]): string | null {
+  return firstDayProblem(details) ?? lastDayProblem(details) ?? repeatProblem(details, others);
+}
+
 export function checkedDaysOff(id: string, details: DaysOffDetails, others: readonly DaysOff[]): DaysOff {
-  refuseAny(firstDayProblem(details), lastDayProblem(details), repeatProblem(details, others));
+  refuseAny(daysOffProblem(details, others));
   return { ...details, id, lastDayOnly: null };
 }
 
@@ -52,6 +56,11 @@ export function checkedDaysOff(id: string, details: DaysOffDetails, others: read
 export function pastDaysIn({ firstDay, lastDay }: DayRange, today: Day): number {
   const end = lastDay < today ? shiftDay(lastDay, 1) : today;
   return Math.max(0, differenceInCalendarDays(noonOf(end), noonOf(firstDay)));
+}
+
+/** How many days gone by adding these would excuse: none, if they will be refused. */
+export function pastDaysToExcuse(details: DaysOffDetails, others: readonly DaysOff[], today: Day): number {
+  return daysOffProblem(details, others) ? 0 : pastDaysIn(details, today);
 }
 
 /**

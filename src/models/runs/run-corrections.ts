@@ -1,9 +1,11 @@
 import { partition } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Instant } from '../day';
+import { type DaysOff, daysOffOf } from '../days-off/days-off';
+import { shapeFor } from '../routines/due';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
-import { changed, pauseForBreak, resumeRun, type Run, withTaskChanged } from './run';
+import { changed, pauseForBreak, resumeRun, type Run, runFrom, withTaskChanged } from './run';
 import { closedAs, closing, hasBegun, newRecord, queued, type QueuedTask } from './run-record';
 import { copiesOf, withPlace } from './run-tasks';
 
@@ -146,6 +148,12 @@ export function wasEditedSince(run: Run, earlier: Run): boolean {
   const toDo = ({ tasks }: Run): Task[] =>
     tasks.filter(({ id, deleted }) => !deleted && closedAs(run, id)?.outcome !== 'done').map(queued);
   return !isEqual(toDo(run), toDo(earlier));
+}
+
+/** The run under the family's new days off. They change nothing that it stores, unless its growth comes or goes. */
+export function underDaysOff(run: Run, routine: Routine, all: readonly DaysOff[]): Run {
+  const reshaped = runFrom(run, shapeFor({ ...routine, daysOff: daysOffOf(run, all) }, run.day));
+  return reshaped.grownAt === run.grownAt ? run : reshaped;
 }
 
 function inOrderOf({ tasks: order }: Routine, tasks: readonly QueuedTask[]): QueuedTask[] {

@@ -6,7 +6,6 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { pairwise, startWith } from 'rxjs';
 import { Children } from '../../../helpers/children/children';
 import { DaysOffEdits } from '../../../helpers/days-off/days-off-edits';
-import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { nameOfWeekday, WEEKDAYS } from '../../../models/day';
 import { type DaysOff, SATURDAY } from '../../../models/days-off/days-off';
@@ -16,7 +15,6 @@ import {
   firstDayProblem,
   lastDayProblem,
   pastDaysIn,
-  repeatProblem,
   usualRanges,
 } from '../../../models/days-off/days-off-form';
 import { t } from '../../../models/words';
@@ -36,16 +34,13 @@ import { DaysOffList } from './days-off-list';
   styleUrl: './days-off-page.css',
 })
 export class DaysOffPage {
-  private hasChangedList = false;
+  private readonly confirm = injectConfirmation();
+  private readonly edits = inject(DaysOffEdits);
   private readonly forms = inject(NonNullableFormBuilder);
+  private hasChangedList = false;
 
   protected readonly t = t;
   protected readonly children = inject(Children);
-  private readonly confirm = injectConfirmation();
-
-  private readonly routines = inject(Routines);
-  private readonly edits = inject(DaysOffEdits);
-
   protected readonly homeUrl = GROWN_UP_HOME;
   protected readonly ranges = computed(() => usualRanges(this.edits.today()));
   protected readonly saturday = SATURDAY;
@@ -82,8 +77,7 @@ export class DaysOffPage {
     const { form } = this.edit;
     // Ending and removing have been saved already.
     if (!this.edit.hasUnsaved() && this.hasChangedList) return this.edit.leaveFor(GROWN_UP_HOME);
-    const canBeSaved = form.valid && !repeatProblem(form.getRawValue(), this.routines.daysOff());
-    const count = canBeSaved ? pastDaysIn(form.getRawValue(), this.edits.today()) : 0;
+    const count = this.edits.pastDaysToExcuse(form.getRawValue());
     const question = {
       header: t(
         '{count, plural, one {Excuse # day that has gone by?} other {Excuse # days that have gone by?}}',
