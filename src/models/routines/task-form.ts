@@ -2,7 +2,8 @@ import { refuseAny } from '../refusal';
 import { savedTitle } from '../saved-title';
 import { describeStars } from '../stars';
 import { cleanText, parseWholeNumber, textProblem, titleTextProblem } from '../text';
-import { dot, t } from '../words';
+import { digits, dot, t } from '../words';
+import type { GrownUpSwitch } from './picture-choice';
 import { EVERY_DAY } from './schedule';
 import { describeWeekdays, weekdaysProblem } from './schedule-form';
 import {
@@ -16,6 +17,19 @@ import {
 } from './task';
 
 // Checking and describing a task that a grown-up edits.
+
+/** A task as its editor holds it. */
+export interface TypedTask extends Omit<TaskDetails, 'timerSeconds'>, Required<GrownUpSwitch> {
+  readonly minutes: string;
+}
+
+export function asTyped({ timerSeconds, ...task }: TaskDetails): TypedTask {
+  return { ...task, switchedByPicture: false, minutes: timerSeconds === 0 ? '' : digits(timerSeconds / 60) };
+}
+
+export function fromTyped({ minutes, switchedByPicture: _, ...task }: TypedTask): TaskDetails {
+  return { ...task, timerSeconds: timerSecondsOf(minutes) };
+}
 
 /** True if no step is left to show the task's own picture. */
 export function isHiddenBySteps({ steps, known }: Pick<TaskDetails, 'steps' | 'known'>): boolean {

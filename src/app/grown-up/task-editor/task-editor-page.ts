@@ -8,14 +8,13 @@ import {
   viewChild,
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { type FormArray, type FormGroup, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
-import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { map, merge } from 'rxjs';
 import { Children } from '../../../helpers/children/children';
@@ -31,7 +30,7 @@ import {
   switchAfterChoosing,
   taskAfterChoosing,
 } from '../../../models/routines/picture-choice';
-import { possibleWeekdays, weekdaysProblem } from '../../../models/routines/schedule-form';
+import { possibleWeekdays } from '../../../models/routines/schedule-form';
 import {
   lookOf,
   NEW_STEP,
@@ -39,26 +38,24 @@ import {
   STAR_CHOICES,
   type Step,
   type Task,
-  type TaskDetails,
   withCurrentWords,
 } from '../../../models/routines/task';
 import {
+  asTyped,
+  fromTyped,
   isHiddenBySteps,
   stepCountProblem,
-  stepProblem,
-  timerProblem,
-  timerSecondsOf,
-  titleProblem,
+  type TypedTask,
 } from '../../../models/routines/task-form';
 import { describeStars } from '../../../models/stars';
-import { digits, t } from '../../../models/words';
+import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { PictureView } from '../../picture';
 import { Autofocus } from '../autofocus';
 import { PrintButton } from '../chart/print-button';
 import { CopyButton, type TaskOnScreen } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
-import { type ControlsOf, type FormOf, obeys, problemOf } from '../editing/form-rules';
+import { type FormOf, problemOf } from '../editing/form-rules';
 import { injectFocusMover } from '../focus-mover';
 import { FROM_INSIGHTS, INSIGHTS_URL, routineUrl } from '../links';
 import { LookField } from '../look/look-field';
@@ -66,15 +63,10 @@ import { MoveButtons } from '../move-buttons';
 import { PageHeader } from '../page-header';
 import { injectRoutineInUrl } from '../routine-in-url';
 import { UndoToast } from '../undo-toast';
+import { stepForm, type TaskForm, taskForm } from './task-controls';
 import { TaskOptions } from './task-options';
 import { TaskPreview } from './task-preview';
 import { VoiceField } from './voice-field';
-
-type TypedTask = Omit<TaskDetails, 'timerSeconds'> & {
-  readonly minutes: string;
-  readonly switchedByPicture: boolean;
-};
-type TaskForm = FormGroup<ControlsOf<Omit<TypedTask, 'steps'>> & { steps: FormArray<FormOf<Step>> }>;
 
 @Component({
   selector: 'app-task-editor-page',
@@ -108,16 +100,16 @@ export class TaskEditorPage {
   private readonly edits = inject(RoutineEdits);
   private readonly mastery = inject(Mastery);
   private readonly undoToast = inject(UndoToast);
-  protected readonly t = t;
-  protected readonly routineKey = injectRoutineInUrl();
-  private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
   private readonly guard = inject(TapGuard);
   private readonly moveFocus = injectFocusMover();
   private readonly addButton = viewChild.required<IonButton, ElementRef<HTMLElement>>('add', {
     read: ElementRef,
   });
-  protected readonly routine = this.routines.get(this.routineKey);
+  private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
 
+  protected readonly t = t;
+  protected readonly routineKey = injectRoutineInUrl();
+  protected readonly routine = this.routines.get(this.routineKey);
   protected readonly routineWeekdays = possibleWeekdays(this.routine.schedule);
   protected readonly tint = this.routines.tintOf(this.routineKey);
   protected readonly task = this.routine.tasks.find(({ id }) => id === this.taskId);
@@ -139,38 +131,7 @@ export class TaskEditorPage {
 
   readonly edit: Edit<TypedTask, TaskForm> = new Edit(
     () => asTyped(this.task ?? NEW_TASK),
-    ({
-      title,
-      titleKey,
-      picture,
-      photo,
-      voice,
-      steps,
-      minutes,
-      stars,
-      weekdays,
-      withGrownUp,
-      known,
-      switchedByPicture,
-    }): TaskForm =>
-      this.forms.group({
-        title: this.forms.control(title, obeys(titleProblem)),
-        titleKey: this.forms.control(titleKey),
-        picture: this.forms.control(picture),
-
-        steps: this.forms.array(steps.map((step) => this.stepForm(step))),
-        minutes: this.forms.control(
-          minutes,
-          obeys((typed: string) => timerProblem(timerSecondsOf(typed))),
-        ),
-        stars: this.forms.control(stars),
-        photo: this.forms.control(photo),
-        voice: this.forms.control(voice),
-        weekdays: this.forms.control(weekdays, obeys(weekdaysProblem)),
-        withGrownUp: this.forms.control(withGrownUp),
-        known: this.forms.control(known),
-        switchedByPicture: this.forms.control(switchedByPicture),
-      }),
+    (typed) => taskForm(this.forms, typed),
   );
 
   protected readonly onScreen: TaskOnScreen = {
@@ -181,7 +142,7 @@ export class TaskEditorPage {
       ),
       { initialValue: this.edit.form.controls.title.value },
     ),
-    details: () => this.details(),
+    details: () => fromTyped(this.edit.form.getRawValue()),
   };
 
   constructor() {
@@ -200,7 +161,6 @@ export class TaskEditorPage {
 
   protected choosePicture(picture: Picture): void {
     const typed = this.edit.form.getRawValue();
-
     this.edit.form.patchValue(taskAfterChoosing(picture, typed, typed.picture));
   }
 
@@ -214,7 +174,7 @@ export class TaskEditorPage {
     const { steps } = this.edit.form.controls;
     this.limitProblem.set(stepCountProblem(steps.length + 1));
     if (this.limitProblem()) return;
-    const step = this.stepForm(NEW_STEP);
+    const step = stepForm(this.forms, NEW_STEP);
     steps.push(step);
     this.addedStep.set(step);
   }
@@ -222,7 +182,6 @@ export class TaskEditorPage {
   protected moveStep(from: number, to: number): void {
     const { steps } = this.edit.form.controls;
     const step = steps.at(from);
-
     steps.removeAt(from, { emitEvent: false });
     steps.insert(to, step);
     this.announcement.set(t('Step {from} is now step {to}', { from: from + 1, to: to + 1 }));
@@ -244,7 +203,7 @@ export class TaskEditorPage {
 
   protected save(): void {
     void this.edit.submit(async () => {
-      const details = this.details();
+      const details = fromTyped(this.edit.form.getRawValue());
       await this.edits.saveTask(this.routineKey, details, this.task?.id);
       if (this.task) await this.mastery.noteEdit(this.task, details);
     }, this.backUrl);
@@ -263,24 +222,4 @@ export class TaskEditorPage {
     const { form } = this.edit;
     form.patchValue(switchAfterChoosing(chosen, form.getRawValue()));
   }
-
-  private details(): TaskDetails {
-    const typed = this.edit.form.getRawValue();
-    return { ...omit(typed, ['minutes', 'switchedByPicture']), timerSeconds: timerSecondsOf(typed.minutes) };
-  }
-
-  private stepForm({ id, text, textKey, picture, photo, voice }: Step): FormOf<Step> {
-    return this.forms.group({
-      id: this.forms.control(id),
-      text: this.forms.control(text, obeys(stepProblem)),
-      textKey: this.forms.control(textKey),
-      picture: this.forms.control(picture),
-      photo: this.forms.control(photo),
-      voice: this.forms.control(voice),
-    });
-  }
-}
-
-function asTyped({ timerSeconds, ...task }: TaskDetails): TypedTask {
-  return { ...task, switchedByPicture: false, minutes: timerSeconds === 0 ? '' : digits(timerSeconds / 60) };
 }
