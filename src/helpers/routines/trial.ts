@@ -1,5 +1,5 @@
 import { inject, Injectable, type Provider } from '@angular/core';
-import { forTrial } from '../../models/routines/routine-edits';
+import { forTrial } from '../../models/routines/trial';
 import type { RunKey } from '../../models/runs/run-record';
 import { Agendas } from '../agenda/agendas';
 import { CalmSessions } from '../calm-corner/calm-sessions';

@@ -1,22 +1,11 @@
 import { refuseAny } from '../refusal';
 import { t } from '../words';
 import { MAX_TASKS, type Routine } from './routine';
-import { EVERY_DAY, type Schedule } from './schedule';
+import type { Schedule } from './schedule';
 import { describeSchedule, scheduleProblem } from './schedule-form';
 import type { Task, TaskDetails } from './task';
 
 // What a grown-up does to a routine.
-
-/** The routine as "Try it" plays it: with every task, on any day, switched on or not. */
-export function forTrial(routine: Routine): Routine {
-  const tasks = routine.tasks.map((task) => ({ ...task, weekdays: EVERY_DAY }));
-  return {
-    ...routine,
-    schedule: { ...routine.schedule, enabled: true, weekdays: EVERY_DAY },
-    tasks,
-    daysOff: [],
-  };
-}
 
 export function withSchedule(routine: Routine, schedule: Schedule): Routine {
   refuseAny(scheduleProblem(schedule));
