@@ -2,6 +2,7 @@ import { computed, inject, Injectable, linkedSignal, signal } from '@angular/cor
 import {
   afterForgetting,
   afterMiss,
+  afterRightAnswer,
   challengeOf,
   judge,
   newQuestion,
@@ -11,7 +12,7 @@ import {
   settle,
   waitMinutesLeft,
 } from '../../models/gate/gate';
-import { CLEAN_RECORD, type GateRecord } from '../../models/gate/gate-record';
+import type { GateRecord } from '../../models/gate/gate-record';
 import { refuseAny } from '../../models/refusal';
 import { Clock } from '../clock';
 import { noteError } from '../errors';
@@ -49,8 +50,7 @@ export class Gate {
     if (this.pauseSeconds() > 0) return false;
     const verdict = judge(typed, this.challenge(), this.asked(), this.pin());
     const record = this.record();
-    if (verdict === 'wrong') this.keep(afterMiss(record, this.clock.now()));
-    else if (record.mustType || record.sumFrom !== null) this.keep(CLEAN_RECORD);
+    this.keep(verdict === 'wrong' ? afterMiss(record, this.clock.now()) : afterRightAnswer(record));
     if (verdict === 'recovered') this.forgetPin().catch(noteError);
     this.nextQuestion();
     return verdict !== 'wrong';

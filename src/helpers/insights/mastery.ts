@@ -5,8 +5,9 @@ import {
   type CountedFrom,
   type Suggestion,
 } from '../../models/insights/mastery';
+import { withTask } from '../../models/routines/routine-edits';
 import type { Task, TaskDetails } from '../../models/routines/task';
-import { hasBegun } from '../../models/runs/run-record';
+import { keepsOwnCopy } from '../../models/runs/run-corrections';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
@@ -37,10 +38,9 @@ export class Mastery {
     return onlyOnce(() => this.setKnown(suggestion, false));
   }
 
-  /** Whether today's run has its own copy of the task still to do, which an edit does not reach. */
   waitsForNextRun({ routine, task }: Suggestion): boolean {
     const run = this.runs.find({ ...routine, day: this.routines.todayOf(routine.childId) });
-    return run !== undefined && hasBegun(run) && run.queue.some(({ id }) => id === task.id);
+    return run !== undefined && keepsOwnCopy(run, task.id);
   }
 
   /** "Not yet": the task is suggested again after ten more times. */
@@ -62,9 +62,9 @@ export class Mastery {
   private setKnown({ routine: key, task: { id } }: Suggestion, known: boolean): Promise<void> {
     return this.edits.editAll(() => {
       const routine = this.children.find(key.childId) && this.routines.find(key);
-      return routine?.tasks.some((task) => task.id === id && task.known !== known)
-        ? [{ ...routine, tasks: routine.tasks.map((task) => (task.id === id ? { ...task, known } : task)) }]
-        : [];
+      if (!routine) return [];
+      const task = routine.tasks.find((each) => each.id === id);
+      return task && task.known !== known ? [withTask(routine, { ...task, known })] : [];
     });
   }
 }

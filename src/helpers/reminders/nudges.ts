@@ -3,6 +3,7 @@ import type { Child } from '../../models/children/child';
 import { type Instant, shiftDay } from '../../models/day';
 import {
   afterNudge,
+  goAt,
   isNudgeDue,
   isNudgeSpoken,
   SOONEST_NUDGE,
@@ -10,7 +11,7 @@ import {
   usualTimesOf,
 } from '../../models/reminders/nudge';
 import type { Run } from '../../models/runs/run';
-import { closedAs, type QueuedTask, type RunKey, sameRun } from '../../models/runs/run-record';
+import { type QueuedTask, type RunKey, sameRun } from '../../models/runs/run-record';
 import { phrasesOf } from '../../models/speech/phrase';
 import { Announcements } from '../agenda/announcements';
 import { Children } from '../children/children';
@@ -102,10 +103,4 @@ export class Nudges {
     else this.sound.play('chime', this.routines.tintOf(run));
     this.runs.change(this.routines.get(run), run.day, (each) => afterNudge(each, task.id)).catch(noteError);
   }
-}
-
-/** A task that is to be done again is another go at it. */
-function goAt({ id }: QueuedTask, run: Run): string {
-  const done = closedAs(run, id);
-  return `${id} ${done?.repeatedAt ?? done?.closedAt}`;
 }

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { refuseAny } from '../../models/refusal';
-import { isEmpty, type Routine } from '../../models/routines/routine';
-import { withSchedule } from '../../models/routines/routine-edits';
+import { followingDefault, hasTimes, withTimes } from '../../models/routines/default-times';
+import type { Routine } from '../../models/routines/routine';
 import type { Times } from '../../models/routines/schedule';
 import { timesProblem } from '../../models/routines/schedule-form';
 import type { StandardId, TimesByRoutine } from '../../models/routines/standard-routines';
@@ -27,10 +27,7 @@ export class DefaultTimes {
   save(routineId: StandardId, times: Times): Promise<void> {
     return this.database.commit(() => {
       refuseAny(timesProblem(times));
-      // An emptied routine is as good as new, unless it has times of its own.
-      const following = this.routinesWith(routineId)
-        .filter((routine) => isEmpty(routine) && this.hasDefaultTimes(routine.schedule, routineId))
-        .map((routine) => withSchedule(routine, { ...routine.schedule, ...times }));
+      const following = followingDefault(this.routinesWith(routineId), this.all()[routineId], times);
       return [
         this.settings.planSave('defaultTimes', { ...this.all(), [routineId]: times }),
         ...following.flatMap((routine) => this.edits.planEdit(routine)),
@@ -40,24 +37,16 @@ export class DefaultTimes {
 
   /** The routines that `apply` would change. */
   differing(routineId: StandardId): Routine[] {
-    return this.routinesWith(routineId).filter(({ schedule }) => !this.hasDefaultTimes(schedule, routineId));
+    return this.routinesWith(routineId).filter((routine) => !hasTimes(routine, this.all()[routineId]));
   }
 
-  /** Weekdays and second times stay as they are. */
   apply(routineId: StandardId): Promise<void> {
     return this.edits.editAll(() =>
-      this.differing(routineId).map((routine) =>
-        withSchedule(routine, { ...routine.schedule, ...this.all()[routineId] }),
-      ),
+      this.differing(routineId).map((routine) => withTimes(routine, this.all()[routineId])),
     );
   }
 
   private routinesWith(routineId: StandardId): Routine[] {
     return this.children.all().map(({ id }) => this.routines.get({ childId: id, routineId }));
-  }
-
-  private hasDefaultTimes(times: Times, routineId: StandardId): boolean {
-    const { startTime, endTime } = this.all()[routineId];
-    return times.startTime === startTime && times.endTime === endTime;
   }
 }

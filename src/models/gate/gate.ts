@@ -1,7 +1,8 @@
 import { HOUR, type Instant, MINUTE, SECOND } from '../day';
 import { cleanText, parseWholeNumber } from '../text';
 import { msg, speaking, t } from '../words';
-import type { GateRecord } from './gate-record';
+import { CLEAN_RECORD, type GateRecord } from './gate-record';
+
 const PAUSE = 30 * SECOND;
 const MISSES_BEFORE_PAUSE = 3;
 
@@ -102,6 +103,10 @@ export function describeSum({ factors: [a, b] }: Sum): string {
 export function afterMiss(record: GateRecord, now: Instant): GateRecord {
   const misses = (record.misses + 1) % MISSES_BEFORE_PAUSE;
   return { ...record, misses, mustType: true, pausedUntil: misses === 0 ? now + PAUSE : null };
+}
+
+export function afterRightAnswer(record: GateRecord): GateRecord {
+  return record.mustType || record.sumFrom !== null ? CLEAN_RECORD : record;
 }
 
 export function afterForgetting(record: GateRecord, now: Instant): GateRecord {

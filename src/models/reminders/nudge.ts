@@ -4,7 +4,7 @@ import { routineDayOf, type Stretch } from '../insights/stretch';
 import { taskTimesOf } from '../insights/task-times';
 import { type Routine, sameRoutine } from '../routines/routine';
 import { type Run, withTaskChanged } from '../runs/run';
-import type { QueuedTask } from '../runs/run-record';
+import { closedAs, type QueuedTask } from '../runs/run-record';
 
 export const SOONEST_NUDGE = 2 * MINUTE;
 const WITHOUT_USUAL_TIME = 5 * MINUTE;
@@ -59,4 +59,10 @@ export function isNudgeSpoken({ known }: QueuedTask, readAloud: boolean): boolea
 /** No tap asked for this, so it does not count as the child being at it. */
 export function afterNudge(run: Run, taskId: string): Run {
   return run.tasks.some(({ id }) => id === taskId) ? withTaskChanged(run, taskId, { nudged: true }) : run;
+}
+
+/** Names a go at a task. One that is to be done again is another go. */
+export function goAt({ id }: QueuedTask, run: Run): string {
+  const done = closedAs(run, id);
+  return `${id} ${done?.repeatedAt ?? done?.closedAt}`;
 }

@@ -143,6 +143,11 @@ export function pendingChanges(run: Run, routine: Routine): PendingChanges {
   return { isBehind: wasEditedSince(updated, run), hasChanges: !isEqual(shown(updated), shown(run)) };
 }
 
+/** Whether the run has its own copy of the task still to do, which an edit does not reach. */
+export function keepsOwnCopy(run: Run, taskId: string): boolean {
+  return hasBegun(run) && run.queue.some(({ id }) => id === taskId);
+}
+
 /** Whether an edit has reached the run since it was as `earlier`. */
 export function wasEditedSince(run: Run, earlier: Run): boolean {
   const toDo = ({ tasks }: Run): Task[] =>
