@@ -109,7 +109,7 @@ export function clouds({ isNight }: View, places: readonly Stamp[]): string {
   return stamps('cloud', cloud, places);
 }
 
-export function crescent(x: number, y: number, radius: number): string {
+function crescent(x: number, y: number, radius: number): string {
   return (
     glow('#b9b4ea', x, y, radius * 2.6) +
     moved(

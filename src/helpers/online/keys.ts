@@ -7,7 +7,7 @@ export interface Keys {
   readonly sentryDsn?: string;
 }
 
-/** This platform's keys, which scripts/add-keys.ts wrote into the page at build time. */
+/** This platform's keys, which scripts/keys.ts wrote into the page at build time. */
 export function readKeys(): Keys {
   const written = document.querySelector<HTMLMetaElement>('meta[name=keys]')?.content ?? '{}';
   return (JSON.parse(written) as Partial<Record<string, Keys>>)[Capacitor.getPlatform()] ?? {};

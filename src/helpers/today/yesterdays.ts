@@ -60,12 +60,7 @@ export class Yesterdays {
 
   async findMisses(childId: string): Promise<void> {
     const misses = (await this.of(childId)).flatMap((each) => each.misses);
-    const seen =
-      misses.length > 0 &&
-      (await this.database.read((query) =>
-        query('SELECT 1 FROM children WHERE id = ? AND misses_seen = ?;', childId, this.dayOf(childId)),
-      ));
-    this.unseen.show(childId, seen && seen.length === 0 ? misses : []);
+    this.unseen.show(childId, misses.length > 0 && !(await this.hasSeen(childId)) ? misses : []);
   }
 
   markSeen(childId: string): Promise<void> {
@@ -75,5 +70,12 @@ export class Yesterdays {
         ? [{ statements: [seen], show: () => this.unseen.show(childId, []) }]
         : [],
     );
+  }
+
+  private async hasSeen(childId: string): Promise<boolean> {
+    const rows = await this.database.read((query) =>
+      query('SELECT 1 FROM children WHERE id = ? AND misses_seen = ?;', childId, this.dayOf(childId)),
+    );
+    return rows.length > 0;
   }
 }

@@ -59,7 +59,7 @@ export function mondayOf(day: Day): Day {
   return shiftDay(day, -weekdayOf(day));
 }
 
-export function daysOfWeek(monday: Day): Day[] {
+function daysOfWeek(monday: Day): Day[] {
   return WEEKDAYS.map((weekday) => shiftDay(monday, weekday));
 }
 

@@ -49,7 +49,7 @@ export function asArrived({ name, nameKey, picture, photo, schedule, tasks }: Se
 }
 
 /** Whether `target` is the file's routine in this family, and so takes its days and times as a sibling's would. */
-export function isCounterpart(target: Routine, sent: SentRoutine): boolean {
+function isCounterpart(target: Routine, sent: SentRoutine): boolean {
   const source = { routineId: sent.standard ?? '', name: asArrived(sent).name };
   return counterpartIn([target], source) !== undefined;
 }

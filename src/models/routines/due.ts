@@ -61,7 +61,7 @@ export function closingMinute(window: TimeWindow, plans: readonly Plan[], day: D
 }
 
 /** The minute after midnight at which a child's day begins: when the night ends, or Morning opens. */
-export function startOfDay(plans: readonly Plan[], day: Day): number {
+function startOfDay(plans: readonly Plan[], day: Day): number {
   const opens = plans
     .filter(({ startsDay }) => startsDay)
     .map((plan) => dueOn(plan, day))
