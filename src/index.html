@@ -35,5 +35,7 @@
         stroke-linejoin="round"
       />
     </svg>
+    <!-- Laying out a first word starts the font, which is slow, while the script is still on its way. -->
+    <p id="first-word" aria-hidden="true">A a</p>
   </body>
 </html>

@@ -84,7 +84,15 @@ app-jar {
   }
 }
 
-.started ~ #splash {
+#first-word {
+  visibility: hidden;
+  font:
+    700 1rem Andika,
+    system-ui,
+    sans-serif;
+}
+
+.started ~ :is(#splash, #first-word) {
   display: none;
 }
 

@@ -8,13 +8,10 @@ import { hasEngineRunBefore, letFramePass, startWebEngine } from './web-engine';
 export const DATABASE_NAME = 'children-routine';
 
 export async function connect(): Promise<Connection> {
-  if (Capacitor.isNativePlatform()) {
-    // A reload of the page leaves its connection open.
-    await disconnect();
-  } else {
-    await startWebEngine(DATABASE_NAME);
-    await sqlite.initWebStore();
-  }
+  // A reload of the page leaves a phone's connection open.
+  if (Capacitor.isNativePlatform()) return (await Promise.all([disconnect(), connectTo(DATABASE_NAME)]))[1];
+  await startWebEngine(DATABASE_NAME);
+  await sqlite.initWebStore();
   return connectTo(DATABASE_NAME);
 }
 
@@ -39,8 +36,15 @@ export async function connectTo(name: string): Promise<Connection> {
   const onWeb = !Capacitor.isNativePlatform();
   const target = { database: name, readonly: false };
   // The plugin is given no upgrade statements, so it ignores this version: see migrations.ts.
-  await sqlite.createConnection({ ...target, encrypted: false, mode: 'no-encryption', version: 1 });
-  await sqlite.open(target);
+  const creating = sqlite.createConnection({
+    ...target,
+    encrypted: false,
+    mode: 'no-encryption',
+    version: 1,
+  });
+  // A phone's bridge finishes each call before it begins the next, so none need wait for an answer.
+  if (onWeb) await creating;
+  await Promise.all([creating, sqlite.open(target)]);
 
   async function select<Row>(statement: string, values: SqlValue[]): Promise<Row[]> {
     const rows = ((await sqlite.query({ ...target, statement, values })).values ?? []) as object[];

@@ -15,7 +15,7 @@ function withDoubles(statement: string, values): string {
 
 /**
  * Stands in for the native half of the SQLite plugin, on real SQLite with foreign keys on. It refuses what
- * the plugin's Android or iOS source refuses, and fails when two calls overlap, unless both are queries.
+ * the plugin's Android or iOS source refuses, takes calls in order, and fails when one overlaps a write.
  */
 export class PhoneSqlite {
   /** Every file in the plugin's folder, by its address. */
@@ -44,7 +44,10 @@ export class PhoneSqlite {
 
   /** A call over the bridge. Tests that plant or inspect data use the methods directly. */
   async call(method, options) {
-    if (this.underWay.some((other) => other !== 'query' || method !== 'query'))
+    if (
+      this.underWay.length > 0 &&
+      [...this.underWay, method].some((each) => /execute|Transaction/.test(each))
+    )
       throw new Error(`${method} overlapped another call`);
     this.underWay.push(method);
     try {

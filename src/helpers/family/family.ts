@@ -18,6 +18,12 @@ import { Draft } from '../saves/draft';
 import { Settings } from '../settings/settings';
 import { languageChanges, wordsReady } from '../words';
 
+/** Supplied titles are translated as their rows are read, so rows wait for the words. The query itself does not. */
+function withWordsReady(query: Query): Query {
+  return async <Row>(...asked: Parameters<Query>) =>
+    (await Promise.all([query<Row>(...asked), wordsReady()]))[0];
+}
+
 /** The family's data as a whole: loading it into memory, and the only two ways of erasing history. */
 @Injectable({ providedIn: 'root' })
 export class Family {
@@ -97,7 +103,7 @@ export class Family {
 
   private async start(): Promise<OpenProblem | null> {
     try {
-      await this.database.load((query) => wordsReady().then(() => this.load(query)));
+      await this.database.load((query) => this.load(withWordsReady(query)));
       if (this.isLost()) {
         const { DatabaseFile } = await import('../database/database-file');
         await this.injector.get(DatabaseFile).finishReplacing().catch(noteError);
