@@ -24,8 +24,8 @@ export class ChildNavigation {
   readonly handover = computed(() => handoverAmong(this.children().length));
 
   /** Unlike the ways below, it adds to the browser's history, so that the back button leads home. */
-  async start(key: RunKey): Promise<void> {
-    await this.router.navigateByUrl(this.baseUrl(key.childId) + runPath(key));
+  start(key: RunKey): void {
+    void this.router.navigateByUrl(this.baseUrl(key.childId) + runPath(key));
   }
 
   toHome(childId: string): void {

@@ -91,9 +91,9 @@ export class SiblingSwap {
       : t('{name}: take a turn. Time’s up', { name });
   }
 
-  protected async handTo({ id }: Child): Promise<void> {
+  protected handTo({ id }: Child): void {
     const offer = runForHandover(this.agendas.exactlyNow(id));
     if (!offer || this.firstThens.of(id)) this.navigation.toHome(id);
-    else if (await this.saves.run(this.agendas.start(offer))) this.navigation.toRun(offer);
+    else void this.saves.run(this.agendas.start(offer, () => this.navigation.toRun(offer)));
   }
 }

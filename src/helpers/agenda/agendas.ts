@@ -45,7 +45,7 @@ export class Agendas {
     return offer?.routine.schedule.showTimeLeft ? walkOf(offer) : null;
   }
 
-  start(offer: Offer): Promise<void> {
-    return this.runs.start(offer.routine, offer.day);
+  start(offer: Offer, open?: () => void): Promise<void> {
+    return this.runs.start(offer.routine, offer.day, open);
   }
 }

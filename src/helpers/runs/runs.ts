@@ -121,9 +121,17 @@ export class Runs {
     return this.earningsOf(childId).gardenRuns - unseen.length;
   }
 
-  /** Puts the day's run in front of the child, new or where they left it. */
-  start(routine: Routine, day: Day): Promise<void> {
-    return this.change(routine, day, resumeRun);
+  /**
+   * Puts the day's run in front of the child, new or where they left it. That earns nothing, so `open` is
+   * called before it is saved. Should the save fail, the run's next one writes its whole row.
+   */
+  start(routine: Routine, day: Day, open?: () => void): Promise<void> {
+    return this.database.commit(async (query) => {
+      const changes = await this.planChange(query, this.routines.get(routine), day, resumeRun);
+      for (const { show } of changes) await show?.(query);
+      open?.();
+      return changes.map(({ statements }) => ({ statements }));
+    });
   }
 
   /** Applies a rule to the routine's run for the day, which need not have been started. */

@@ -135,11 +135,11 @@ export class HomePage implements ChildPage {
     return { name: 'home' };
   }
 
-  protected async start(tapped: Offer): Promise<void> {
+  protected start(tapped: Offer): void {
     // The screen can be up to a second behind the clock.
     const offer = this.agendas.exactlyNow(tapped.childId).offers.find((each) => sameRun(each, tapped));
-    if (offer?.state !== 'open') return;
-    if (await this.saves.run(this.agendas.start(offer))) await this.navigation.start(offer);
+    if (offer?.state === 'open')
+      void this.saves.run(this.agendas.start(offer, () => this.navigation.start(offer)));
   }
 
   protected digitsOf(task: QueuedTask): string {
