@@ -9,20 +9,16 @@ import { nextTasks } from '../../models/agenda/agenda';
 import { FULL_GARDEN_RUNS, type Garden, plantsOf } from '../../models/garden/garden';
 import { lookOf } from '../../models/routines/task';
 import { ART } from '../art';
+import { HeldPictures } from '../held-pictures';
 import { SCENERY, thirstyIn } from './garden/garden-layout';
 import type { partsOfPlace } from './garden/place-parts';
 import { loadPlaceRoutes } from './garden/routes';
 
-/**
- * A browser parses each SVG as a document of its own, and a full garden has some 25. This has them
- * parsed one by one while nothing else is happening, and holds on to them, so that a tap need not wait.
- */
+/** Gets ready the pictures that a child's next tap may show. A full garden has some 25. */
 @Injectable({ providedIn: 'root' })
 export class ReadyPictures {
-  private readonly held = new Map<string, HTMLImageElement>();
-  private last: Promise<unknown> = Promise.resolve();
-
   constructor() {
+    const held = inject(HeldPictures);
     const agendas = inject(Agendas);
     const children = inject(Children);
     const routines = inject(Routines);
@@ -53,15 +49,7 @@ export class ReadyPictures {
           .flatMap(({ id, isOlder }) => partsOf(runs.gardenOf(id), isOlder).map((name) => ART.garden(name))),
       ];
     });
-    effect(() => wanted().forEach((url) => this.hold(url)));
-  }
-
-  private hold(url: string): void {
-    if (this.held.has(url)) return;
-    const image = new Image();
-    this.held.set(url, image);
-    // One that does not load is asked for again where it is shown.
-    this.last = this.last.then(() => Object.assign(image, { src: url }).decode()).catch(() => undefined);
+    effect(() => wanted().forEach((url) => held.hold(url)));
   }
 }
 

@@ -1,12 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  DestroyRef,
-  effect,
-  inject,
-  input,
-  untracked,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, DestroyRef, effect, inject, input } from '@angular/core';
 import { GrownUpAccess } from '../../helpers/gate/grown-up-access';
 import { Draft } from '../../helpers/saves/draft';
 import { t } from '../../models/words';
@@ -23,7 +15,7 @@ import { GateQuestion } from './gate-question';
   template: `
     <main class="screen" data-tint="afterSchool">
       <div class="bar"><app-back-arrow (back)="access.close()" /></div>
-      <app-gate-question (passed)="access.unlock()">{{ t('Grown-ups only') }}</app-gate-question>
+      <app-gate-question (passed)="unlock()">{{ t('Grown-ups only') }}</app-gate-question>
     </main>
   `,
 })
@@ -31,15 +23,19 @@ export class GatePage {
   readonly next = input.required<string>();
   protected readonly t = t;
   protected readonly access = inject(GrownUpAccess);
+  private readonly draft = inject(Draft);
+  private readonly leaveFor = injectLeaveFor();
 
   constructor() {
-    const leaveFor = injectLeaveFor();
-    const draft = inject(Draft);
     effect(() => {
-      const state = this.access.state();
-      const unsaved = untracked(() => (this.next() === RESTORE_URL ? null : draft.kept?.url));
-      if (state !== 'asking') leaveFor(state === 'open' ? (unsaved ?? this.next()) : '/');
+      if (this.access.state() === 'closed') this.leaveFor('/');
     });
     inject(DestroyRef).onDestroy(() => this.access.leave('asking'));
+  }
+
+  protected unlock(): void {
+    this.access.unlock();
+    const unsaved = this.next() === RESTORE_URL ? null : this.draft.kept?.url;
+    this.leaveFor(unsaved ?? this.next());
   }
 }

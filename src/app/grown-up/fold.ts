@@ -2,7 +2,10 @@ import { ChangeDetectionStrategy, Component, input, linkedSignal } from '@angula
 import { t } from '../../models/words';
 import { Icon } from '../icon';
 
-/** Options that most families never need. They stay folded away unless one is in use. */
+/**
+ * Options that most families never need. They stay folded away unless one is in use. Angular makes content
+ * that is not shown too, so put it under `@if (fold.open())`.
+ */
 @Component({
   selector: 'app-fold',
   imports: [Icon],
@@ -11,9 +14,7 @@ import { Icon } from '../icon';
     <button type="button" [attr.aria-expanded]="open()" (click)="open.set(hasProblem() || !open())">
       {{ t('More options') }}<app-icon [name]="open() ? 'up' : 'down'" />
     </button>
-    @if (open()) {
-      <ng-content />
-    }
+    <ng-content />
   `,
   styles: `
     button {
@@ -35,7 +36,7 @@ export class Fold {
   /** It then stays open, or the message would be folded away too. */
   readonly hasProblem = input.required<boolean>();
   protected readonly t = t;
-  protected readonly open = linkedSignal<boolean, boolean>({
+  readonly open = linkedSignal<boolean, boolean>({
     source: this.inUse,
     computation: (inUse, previous) => inUse || (previous?.value ?? false),
   });

@@ -1,7 +1,13 @@
 import { inject, provideEnvironmentInitializer } from '@angular/core';
 import { type CanActivateFn, Router, type Routes } from '@angular/router';
 import { provideIonicAngular } from '@ionic/angular/provide';
-import { initialize } from '@ionic/core/components';
+import {
+  type AnimationBuilder,
+  initialize,
+  iosTransitionAnimation,
+  mdTransitionAnimation,
+  type TransitionOptions,
+} from '@ionic/core/components';
 import { Children } from '../../helpers/children/children';
 import { Routines } from '../../helpers/routines/routines';
 import { t } from '../../models/words';
@@ -43,6 +49,10 @@ const namesWhatExists: CanActivateFn = ({ paramMap }) => {
   return exists ? true : inject(Router).parseUrl(GROWN_UP_HOME);
 };
 
+/** Ionic's own slides. Left to itself it imports one at each tap, which costs a frame or two. */
+const navAnimation: AnimationBuilder = (outlet: HTMLElement, options: TransitionOptions) =>
+  (options.mode === 'ios' ? iosTransitionAnimation : mdTransitionAnimation)(outlet, options);
+
 const editor = { canActivate: [namesWhatExists], canDeactivate: [mayLeaveEditor] };
 
 export const grownUpRoutes: Routes = [
@@ -54,7 +64,7 @@ export const grownUpRoutes: Routes = [
       // Only grown-up screens use Ionic's components, so it starts here and not with the app.
       // A route does not run the app initializer in `provideIonicAngular`, hence the call to it.
       provideIonicAngular(),
-      provideEnvironmentInitializer(() => initialize({ hardwareBackButton: false })),
+      provideEnvironmentInitializer(() => initialize({ hardwareBackButton: false, navAnimation })),
     ],
     children: [
       { path: '', title: () => t('Grown-ups'), canActivate: [hasAChild], component: GrownUpHomePage },

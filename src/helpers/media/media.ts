@@ -95,12 +95,9 @@ export class Media {
 
   /** The photos that can be used again, those of the unsaved edit first. */
   async photos(): Promise<string[]> {
-    const [named, stored] = await Promise.all([this.named(), this.files.list()]);
-    const names = uniq([...mediaIn(this.draft.kept), ...named]).filter(isPhoto);
-    return intersection(
-      names,
-      stored.map(({ name }) => name),
-    );
+    const stored = (await this.files.list()).map(({ name }) => name).filter(isPhoto);
+    if (stored.length === 0) return [];
+    return intersection(uniq([...mediaIn(this.draft.kept), ...(await this.named())]), stored);
   }
 
   /** No file is removed while `job` runs. A sweep that falls due meanwhile follows it. */

@@ -66,59 +66,64 @@
     </div>
   }
 
-  <ion-list inset lines="none" class="apart">
-    <ion-item
-      ><ion-toggle [formControl]="controls.readAloud">{{ t('Read aloud') }}</ion-toggle></ion-item
-    >
-  </ion-list>
-  <p class="note">{{ t('Speaks each task as it appears.') }}</p>
-  <app-voice-language
-    [language]="controls.voiceLanguage.value"
-    (changed)="controls.voiceLanguage.setValue($event)"
-  />
+  @if (hasEntered()) {
+    <ion-list inset lines="none" class="apart">
+      <ion-item
+        ><ion-toggle [formControl]="controls.readAloud">{{ t('Read aloud') }}</ion-toggle></ion-item
+      >
+    </ion-list>
+    <p class="note">{{ t('Speaks each task as it appears.') }}</p>
+    <app-voice-language
+      [language]="controls.voiceLanguage.value"
+      (changed)="controls.voiceLanguage.setValue($event)"
+    />
 
-  <app-fold [inUse]="controls.isOlder.value || controls.nudge.value" [hasProblem]="false">
-    <div class="choices looks" role="radiogroup" aria-labelledby="look">
-      <span id="look">{{ t('Look') }}</span>
-      <label
-        >{{ t('Younger')
-        }}<input type="radio" name="isOlder" [value]="false" [formControl]="controls.isOlder"
-      /></label>
-      <label
-        >{{ t('Older') }}<input type="radio" name="isOlder" [value]="true" [formControl]="controls.isOlder"
-      /></label>
-    </div>
-    <div aria-live="polite">
-      @if (controls.isOlder.value) {
-        <p class="note">
-          {{ t('For about eight and up: no buddy, quieter colours and minutes in digits.') }}
-        </p>
+    <app-fold #fold [inUse]="controls.isOlder.value || controls.nudge.value" [hasProblem]="false">
+      @if (fold.open()) {
+        <div class="choices looks" role="radiogroup" aria-labelledby="look">
+          <span id="look">{{ t('Look') }}</span>
+          <label
+            >{{ t('Younger')
+            }}<input type="radio" name="isOlder" [value]="false" [formControl]="controls.isOlder"
+          /></label>
+          <label
+            >{{ t('Older')
+            }}<input type="radio" name="isOlder" [value]="true" [formControl]="controls.isOlder"
+          /></label>
+        </div>
+        <div aria-live="polite">
+          @if (controls.isOlder.value) {
+            <p class="note">
+              {{ t('For about eight and up: no buddy, quieter colours and minutes in digits.') }}
+            </p>
+          }
+        </div>
+        @if (controls.isOlder.value && swappable.length > 0) {
+          <ion-list inset lines="none">
+            <ion-item>
+              <ion-toggle [formControl]="controls.swapsStarters"
+                ><span class="wrapping">{{ t('Use older starter routines') }}</span></ion-toggle
+              >
+            </ion-item>
+          </ion-list>
+          <p class="note">
+            {{
+              t(
+                '{count, plural, one {Replaces the tasks of the starter routine whose tasks you have not changed.} other {Replaces the tasks of the # starter routines whose tasks you have not changed.}} Times and stars stay.',
+                { count: swappable.length }
+              )
+            }}
+          </p>
+        }
+
+        <app-nudge-switch [control]="controls.nudge" />
       }
-    </div>
-    @if (controls.isOlder.value && swappable.length > 0) {
-      <ion-list inset lines="none">
-        <ion-item>
-          <ion-toggle [formControl]="controls.swapsStarters"
-            ><span class="wrapping">{{ t('Use older starter routines') }}</span></ion-toggle
-          >
-        </ion-item>
-      </ion-list>
-      <p class="note">
-        {{
-          t(
-            '{count, plural, one {Replaces the tasks of the starter routine whose tasks you have not changed.} other {Replaces the tasks of the # starter routines whose tasks you have not changed.}} Times and stars stay.',
-            { count: swappable.length }
-          )
-        }}
-      </p>
+    </app-fold>
+
+    @if (child) {
+      <app-delete-section [action]="t('Delete child')" (confirmed)="delete(child.id)">
+        {{ t('This erases {name}’s routines, stars, garden, photos and recordings.', { name: child.name }) }}
+      </app-delete-section>
     }
-
-    <app-nudge-switch [control]="controls.nudge" />
-  </app-fold>
-
-  @if (child) {
-    <app-delete-section [action]="t('Delete child')" (confirmed)="delete(child.id)">
-      {{ t('This erases {name}’s routines, stars, garden, photos and recordings.', { name: child.name }) }}
-    </app-delete-section>
   }
 </ion-content>

@@ -30,6 +30,7 @@ import { DeleteSection } from '../delete-section';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys, problemOf } from '../editing/form-rules';
 import { Fold } from '../fold';
+import { injectHasEntered } from '../has-entered';
 import { PhotoButtons } from '../look/photo-buttons';
 import { PageHeader } from '../page-header';
 import { NudgeSwitch } from '../reminders/nudge-switch';
@@ -74,6 +75,7 @@ export class ChildEditorPage {
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly nameField = viewChild.required(IonInput);
   protected readonly t = t;
+  protected readonly hasEntered = injectHasEntered();
   protected readonly child = this.children.find(inject(ActivatedRoute).snapshot.paramMap.get('childId'));
   private readonly starters = inject(StarterSwap);
   private readonly original = {

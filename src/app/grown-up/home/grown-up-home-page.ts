@@ -3,7 +3,9 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonFooter } from '@ionic/angular/ion-footer';
 import { NavController } from '@ionic/angular/nav-controller';
+import { afterPaint } from '../../../helpers/after-paint';
 import { Children } from '../../../helpers/children/children';
+import { PhotoList } from '../../../helpers/media/photo-list';
 import { RoutineEdits } from '../../../helpers/routines/routine-edits';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
@@ -11,6 +13,7 @@ import { Today } from '../../../helpers/today/today';
 import { roomForChildProblem } from '../../../models/children/child';
 import { canTakeStarters } from '../../../models/routines/starter-routine';
 import { msg, t } from '../../../models/words';
+import { HeldPictures } from '../../held-pictures';
 import { Icon } from '../../icon';
 import { injectLeaveFor } from '../../leave-for';
 import { childEditorUrl } from '../../links';
@@ -19,6 +22,7 @@ import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
 import { ChildCard } from './child-card';
 import { HomeNotice } from './home-notice';
+import { readyChoices } from './ready-choices';
 
 const PLACES = [
   { name: msg('Routines'), icon: 'list', url: ROUTINES_URL },
@@ -36,6 +40,8 @@ const PLACES = [
 })
 export class GrownUpHomePage {
   private readonly edits = inject(RoutineEdits);
+  private readonly held = inject(HeldPictures);
+  private readonly photos = inject(PhotoList);
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
   protected readonly t = t;
@@ -52,6 +58,13 @@ export class GrownUpHomePage {
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);
+  }
+
+  ionViewDidEnter(): void {
+    afterPaint(() => {
+      readyChoices(this.held);
+      void this.photos.find();
+    });
   }
 
   protected addStarters(childId: string): void {

@@ -1,5 +1,7 @@
-import { ChangeDetectionStrategy, Component, input, output, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, output, signal } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
+import { afterPaint } from '../../../helpers/after-paint';
+import { PhotoList } from '../../../helpers/media/photo-list';
 import type { Look } from '../../../models/media/media';
 import type { Picture } from '../../../models/pictures/picture';
 import { t } from '../../../models/words';
@@ -53,6 +55,11 @@ export class LookField {
   protected readonly t = t;
   protected readonly picking = signal(false);
   protected readonly nameFor = nameFor;
+
+  constructor() {
+    const photos = inject(PhotoList);
+    afterPaint(() => void photos.find());
+  }
 
   protected choosePicture(picture: Picture): void {
     this.photo().setValue(null);

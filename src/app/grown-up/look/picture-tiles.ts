@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output, signal } from '@angular/core';
 import { afterPaint } from '../../../helpers/after-paint';
-import { noteError } from '../../../helpers/errors';
-import { Media } from '../../../helpers/media/media';
+import { PhotoList } from '../../../helpers/media/photo-list';
 import type { Picture } from '../../../models/pictures/picture';
 import { descriptionOf, findPictures, labelOf } from '../../../models/pictures/picture-catalogue';
 import { withUsualFirst } from '../../../models/pictures/usual-pictures';
@@ -12,7 +11,7 @@ import { SrcWhenSeen } from '../src-when-seen';
 
 /** Each photo is a file to read and decode, so the rest wait to be asked for. */
 const PHOTOS_AT_A_TIME = 8;
-const FIRST_GROUPS = 2;
+const FIRST_GROUPS = 1;
 
 /** The family's photos and the built-in pictures, or those that fit a search. */
 @Component({
@@ -41,18 +40,13 @@ export class PictureTiles {
       ? findPictures(this.search())
       : withUsualFirst(this.usual()).slice(0, this.groupsShown()),
   );
-  /** Null until they are known, so that their arrival moves no picture from under a finger. */
-  protected readonly photos = signal<readonly string[] | null>(null);
+  /** Nothing shows until they are known, so that their arrival moves no picture from under a finger. */
+  protected readonly photos = inject(PhotoList).all;
   protected readonly photosShown = signal(PHOTOS_AT_A_TIME);
 
   constructor() {
-    void inject(Media)
-      .photos()
-      .catch(noteError)
-      .then((photos) => {
-        this.photos.set(photos ?? []);
-        afterPaint(() => this.groupsShown.set(Infinity));
-      });
+    const list = inject(PhotoList);
+    afterPaint(() => void list.find().then(() => this.groupsShown.set(Infinity)));
   }
 
   protected showMorePhotos(): void {

@@ -55,54 +55,56 @@
   <ion-button expand="block" (click)="addTask()"><app-icon name="plus" />{{ t('Add task') }}</ion-button>
   <app-copy-button [routineKey]="routineKey" [form]="edit" />
 
-  <app-when-fields
-    [schedule]="schedule"
-    [startsDay]="routine().startsDay"
-    [isOwn]="isOwn"
-    (changed)="edit.form.patchValue($event)"
-    (byHand)="setByHand($event)"
-  >
-    <ion-item
-      ><ion-toggle [formControl]="edit.form.controls.enabled">{{ t('Enabled') }}</ion-toggle></ion-item
-    >
-  </app-when-fields>
-  @if (!schedule.byHand) {
-    <p class="note">
-      {{
-        t(
-          'Your child can start this from an hour before its start time until the next routine begins. Changes save as you make them.'
-        )
-      }}
-    </p>
-  }
-  @if (!schedule.byHand || routine().tasks.length > 0) {
-    <app-schedule-options
+  @if (hasEntered()) {
+    <app-when-fields
       [schedule]="schedule"
       [startsDay]="routine().startsDay"
+      [isOwn]="isOwn"
       (changed)="edit.form.patchValue($event)"
+      (byHand)="setByHand($event)"
     >
-      @if (routine().tasks.length > 0) {
-        <app-print-button [routineKey]="routineKey" [form]="edit">
-          <button type="button" [appOpens]="sendUrl">
-            <span>{{ t('Send this routine') }}</span><app-icon name="onward" />
-          </button>
-        </app-print-button>
-      }
-    </app-schedule-options>
-  }
-  @if (isOwn) {
-    <h2 class="section">{{ t('This routine') }}</h2>
-    <div class="rows">
-      <button type="button" [appOpens]="nameUrl">
-        <app-picture class="thumb" [look]="routine()" /><span>{{ t('Name and picture') }}</span
-        ><app-icon name="onward" />
-      </button>
-      <button type="button" [appOpens]="copyUrl">
-        <span>{{ t('Make a copy') }}</span><app-icon name="onward" />
-      </button>
-    </div>
-    <ion-button expand="block" fill="clear" color="danger" (click)="delete()">{{
-      t('Delete routine')
-    }}</ion-button>
+      <ion-item
+        ><ion-toggle [formControl]="edit.form.controls.enabled">{{ t('Enabled') }}</ion-toggle></ion-item
+      >
+    </app-when-fields>
+    @if (!schedule.byHand) {
+      <p class="note">
+        {{
+          t(
+            'Your child can start this from an hour before its start time until the next routine begins. Changes save as you make them.'
+          )
+        }}
+      </p>
+    }
+    @if (!schedule.byHand || routine().tasks.length > 0) {
+      <app-schedule-options
+        [schedule]="schedule"
+        [startsDay]="routine().startsDay"
+        (changed)="edit.form.patchValue($event)"
+      >
+        @if (routine().tasks.length > 0) {
+          <app-print-button [routineKey]="routineKey" [form]="edit">
+            <button type="button" [appOpens]="sendUrl">
+              <span>{{ t('Send this routine') }}</span><app-icon name="onward" />
+            </button>
+          </app-print-button>
+        }
+      </app-schedule-options>
+    }
+    @if (isOwn) {
+      <h2 class="section">{{ t('This routine') }}</h2>
+      <div class="rows">
+        <button type="button" [appOpens]="nameUrl">
+          <app-picture class="thumb" [look]="routine()" /><span>{{ t('Name and picture') }}</span
+          ><app-icon name="onward" />
+        </button>
+        <button type="button" [appOpens]="copyUrl">
+          <span>{{ t('Make a copy') }}</span><app-icon name="onward" />
+        </button>
+      </div>
+      <ion-button expand="block" fill="clear" color="danger" (click)="delete()">{{
+        t('Delete routine')
+      }}</ion-button>
+    }
   }
 </ion-content>

@@ -42,6 +42,7 @@ import { PrintButton } from '../chart/print-button';
 import { CopyButton } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
+import { injectHasEntered } from '../has-entered';
 import { newRoutineUrl, routineNameUrl, ROUTINES_URL, routineUrl, sendRoutineUrl, taskUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
@@ -85,6 +86,7 @@ export class RoutineEditorPage {
   private readonly leaveFor = injectLeaveFor();
   private readonly forms = inject(NonNullableFormBuilder);
   protected readonly t = t;
+  protected readonly hasEntered = injectHasEntered();
   protected readonly routineKey = injectRoutineInUrl();
 
   protected readonly child = inject(Children).find(this.routineKey.childId);

@@ -20,52 +20,55 @@ import { WeekdayBoxes } from '../weekday-boxes';
     @let other = schedule().otherTimes;
     @let hasTimes = !schedule().byHand;
     <app-fold
+      #fold
       [inUse]="hasTimes && (other !== null || schedule().showTimeLeft || (schedule().remind && canRemind))"
       [hasProblem]="hasTimes && other !== null && scheduleProblem(schedule()) !== null"
     >
-      <ng-content />
-      @if (hasTimes) {
-        <ion-list inset lines="none" class="apart">
-          <ion-item>
-            <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)">{{
-              t('Second times on some days')
-            }}</ion-toggle>
-          </ion-item>
-        </ion-list>
-        @if (other) {
-          <app-weekday-boxes
-            [label]="t('Days with second times')"
-            [weekdays]="other.weekdays"
-            (changed)="change(other, { weekdays: $event })"
-          />
-          <app-times-fields
-            [startLabel]="t('Second start')"
-            [endLabel]="t('Second end')"
-            [times]="other"
-            [startsDay]="startsDay()"
-            (changed)="change(other, $event)"
-          />
-          @if (unusedTimesNote(schedule()); as note) {
-            <p class="note" role="status">{{ note }}</p>
+      @if (fold.open()) {
+        <ng-content />
+        @if (hasTimes) {
+          <ion-list inset lines="none" class="apart">
+            <ion-item>
+              <ion-toggle [checked]="other !== null" (ionChange)="useOtherTimes($event.detail.checked)">{{
+                t('Second times on some days')
+              }}</ion-toggle>
+            </ion-item>
+          </ion-list>
+          @if (other) {
+            <app-weekday-boxes
+              [label]="t('Days with second times')"
+              [weekdays]="other.weekdays"
+              (changed)="change(other, { weekdays: $event })"
+            />
+            <app-times-fields
+              [startLabel]="t('Second start')"
+              [endLabel]="t('Second end')"
+              [times]="other"
+              [startsDay]="startsDay()"
+              (changed)="change(other, $event)"
+            />
+            @if (unusedTimesNote(schedule()); as note) {
+              <p class="note" role="status">{{ note }}</p>
+            }
           }
+          <ion-list inset lines="none" class="apart">
+            <ion-item>
+              <ion-toggle
+                [checked]="schedule().showTimeLeft"
+                (ionChange)="changed.emit({ showTimeLeft: $event.detail.checked })"
+                >{{ t('Show the time left') }}</ion-toggle
+              >
+            </ion-item>
+          </ion-list>
+          <p class="note">
+            {{
+              t(
+                'A path shows the end time coming nearer, so set that to when you leave. With read-aloud on, one soft word comes five minutes before. Being late costs nothing.'
+              )
+            }}
+          </p>
+          <app-remind-switch [on]="schedule().remind" (switched)="changed.emit({ remind: $event })" />
         }
-        <ion-list inset lines="none" class="apart">
-          <ion-item>
-            <ion-toggle
-              [checked]="schedule().showTimeLeft"
-              (ionChange)="changed.emit({ showTimeLeft: $event.detail.checked })"
-              >{{ t('Show the time left') }}</ion-toggle
-            >
-          </ion-item>
-        </ion-list>
-        <p class="note">
-          {{
-            t(
-              'A path shows the end time coming nearer, so set that to when you leave. With read-aloud on, one soft word comes five minutes before. Being late costs nothing.'
-            )
-          }}
-        </p>
-        <app-remind-switch [on]="schedule().remind" (switched)="changed.emit({ remind: $event })" />
       }
     </app-fold>
   `,

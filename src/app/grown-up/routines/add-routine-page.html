@@ -35,14 +35,16 @@
     </div>
     <h2 class="section">{{ t('Or make your own') }}</h2>
   }
-  <app-name-and-picture [controls]="edit.form.controls">
-    <app-when-fields
-      [schedule]="edit.form.controls.schedule.value"
-      (changed)="change($event)"
-      (byHand)="setByHand($event)"
-    />
-  </app-name-and-picture>
-  @if (!source) {
-    <p class="note">{{ t('You add its tasks after saving.') }}</p>
+  @if (source || hasEntered()) {
+    <app-name-and-picture [controls]="edit.form.controls">
+      <app-when-fields
+        [schedule]="edit.form.controls.schedule.value"
+        (changed)="change($event)"
+        (byHand)="setByHand($event)"
+      />
+    </app-name-and-picture>
+    @if (!source) {
+      <p class="note">{{ t('You add its tasks after saving.') }}</p>
+    }
   }
 </ion-content>

@@ -22,6 +22,7 @@ import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
+import { injectHasEntered } from '../has-entered';
 import { addFromFileUrl, ROUTINES_URL, routineUrl } from '../links';
 import { Opens } from '../opens';
 import { PageHeader } from '../page-header';
@@ -47,6 +48,7 @@ export class AddRoutinePage {
   private readonly key = inject(ActivatedRoute).snapshot.params as { childId: string; routineId?: string };
 
   protected readonly t = t;
+  protected readonly hasEntered = injectHasEntered();
   protected readonly child = inject(Children).find(this.key.childId);
   /** The routine that is being copied, if one is. */
   protected readonly source = this.key.routineId

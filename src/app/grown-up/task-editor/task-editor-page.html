@@ -118,50 +118,52 @@
     ><app-icon name="plus" />{{ t('Add step') }}</ion-button
   >
 
-  <ion-list inset lines="none" class="apart">
-    <ion-item>
-      <ion-input
-        [label]="t('Timer minutes')"
-        labelPlacement="stacked"
-        [placeholder]="t('No timer')"
-        inputmode="numeric"
-        autocomplete="off"
-        [formControl]="controls.minutes"
-        [errorText]="problemOf(controls.minutes)"
-      />
-    </ion-item>
-  </ion-list>
-
-  <h2 class="section">{{ t('Stars') }}</h2>
-  <div class="choices stars" role="radiogroup" [attr.aria-label]="t('Stars')">
-    @for (stars of starChoices; track stars) {
-      <label>
-        @for (star of starChoices.slice(0, stars); track star) {
-          <app-icon name="star" />
-        }
-        <input
-          type="radio"
-          name="stars"
-          [attr.aria-label]="describeStars(stars)"
-          [value]="stars"
-          [formControl]="controls.stars"
+  @if (hasEntered()) {
+    <ion-list inset lines="none" class="apart">
+      <ion-item>
+        <ion-input
+          [label]="t('Timer minutes')"
+          labelPlacement="stacked"
+          [placeholder]="t('No timer')"
+          inputmode="numeric"
+          autocomplete="off"
+          [formControl]="controls.minutes"
+          [errorText]="problemOf(controls.minutes)"
         />
-      </label>
+      </ion-item>
+    </ion-list>
+
+    <h2 class="section">{{ t('Stars') }}</h2>
+    <div class="choices stars" role="radiogroup" [attr.aria-label]="t('Stars')">
+      @for (stars of starChoices; track stars) {
+        <label>
+          @for (star of starChoices.slice(0, stars); track star) {
+            <app-icon name="star" />
+          }
+          <input
+            type="radio"
+            name="stars"
+            [attr.aria-label]="describeStars(stars)"
+            [value]="stars"
+            [formControl]="controls.stars"
+          />
+        </label>
+      }
+    </div>
+
+    <app-task-options
+      [options]="typed"
+      [routineWeekdays]="routineWeekdays"
+      (changed)="edit.form.patchValue($event)"
+    >
+      <app-print-button [routineKey]="routineKey" [form]="edit" [task]="onScreen" />
+    </app-task-options>
+
+    @if (task) {
+      <app-copy-button [routineKey]="routineKey" [form]="edit" [task]="onScreen" />
+      <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">{{
+        t('Delete task')
+      }}</ion-button>
     }
-  </div>
-
-  <app-task-options
-    [options]="typed"
-    [routineWeekdays]="routineWeekdays"
-    (changed)="edit.form.patchValue($event)"
-  >
-    <app-print-button [routineKey]="routineKey" [form]="edit" [task]="onScreen" />
-  </app-task-options>
-
-  @if (task) {
-    <app-copy-button [routineKey]="routineKey" [form]="edit" [task]="onScreen" />
-    <ion-button expand="block" fill="clear" color="danger" (click)="delete(task)">{{
-      t('Delete task')
-    }}</ion-button>
   }
 </ion-content>

@@ -57,6 +57,7 @@ import { CopyButton, type TaskOnScreen } from '../copy/copy-button';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, problemOf } from '../editing/form-rules';
 import { injectFocusMover } from '../focus-mover';
+import { injectHasEntered } from '../has-entered';
 import { FROM_INSIGHTS, INSIGHTS_URL, routineUrl } from '../links';
 import { LookField } from '../look/look-field';
 import { MoveButtons } from '../move-buttons';
@@ -108,6 +109,7 @@ export class TaskEditorPage {
   private readonly taskId = inject(ActivatedRoute).snapshot.paramMap.get('taskId');
 
   protected readonly t = t;
+  protected readonly hasEntered = injectHasEntered();
   protected readonly routineKey = injectRoutineInUrl();
   protected readonly routine = this.routines.get(this.routineKey);
   protected readonly routineWeekdays = possibleWeekdays(this.routine.schedule);
