@@ -1,12 +1,15 @@
 import { phoneWith } from './phone.fixture';
 import { readdirSync, readFileSync } from 'node:fs';
+import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
+import { travellingRows } from '../../models/backup/backup';
+import { TABLES } from '../../models/backup/backup-rows';
 import { Files } from '../device/files';
 
 const FOLDER = `${import.meta.dirname}/released`;
 
 it('has a backup of every released format that had them', () => {
-  expect(readdirSync(FOLDER)).toEqual(['format-2.zip']);
+  expect(readdirSync(FOLDER)).toEqual(['format-2.zip', 'format-3.zip']);
 });
 
 // The web app made this file from the database of release 0.1.0, after two photos and a voice-over were
@@ -42,4 +45,43 @@ it('restores the backup of format 2 whole', async () => {
     ['image/jpeg', 1637],
     ['audio/webm', 18_511],
   ]);
+});
+
+// Release 0.3.0 made this file from the family in its pinned database, whose test spells out the rows. It must
+// never be regenerated.
+it('restores the backup of format 3 whole', async () => {
+  const now = Date.parse('2027-01-12T09:20-05:00');
+  const rowsOf = ({ sqlite }) =>
+    TABLES.map((table) => [table, travellingRows(table, sqlite.rows(`SELECT * FROM ${table};`))]);
+  const wanted = rowsOf(
+    await phoneWith({ file: readFileSync(`${FOLDER}/../../database/released/format-3.db`) }, now),
+  );
+
+  const app = await phoneWith({}, now);
+  const zip = readFileSync(`${FOLDER}/format-3.zip`);
+  expect((await app.check(zip)).children).toMatchObject([
+    { name: 'Kit', stars: 186 },
+    { name: 'Sam', stars: 2 },
+  ]);
+  await app.restore(zip);
+  expect(rowsOf(app)).toEqual(wanted);
+
+  const [kit, sam] = app.children.all();
+  expect([kit, sam]).toMatchObject([{ nudge: true }, { isOlder: true }]);
+  expect(app.routines.of(kit.id).map(({ name, tasks }) => `${name} ${tasks.length}`)).toEqual([
+    'Morning 3',
+    'After school 3',
+    'Bedtime 5',
+    'Piano 1',
+    'Getting ready to go out 3',
+  ]);
+  expect(app.runs.earningsOf(kit.id)).toEqual({ stars: 186, gardenRuns: 37 });
+  expect(app.sqlite.rows('SELECT place, thing FROM chosen_places, chosen_things;')).toEqual([
+    { place: 'farm', thing: 'horse' },
+  ]);
+
+  const media = Object.entries(unzipSync(zip)).filter(([path]) => path.startsWith('media/'));
+  expect(media).toHaveLength(6);
+  for (const [path, bytes] of media)
+    expect(app.disk.media.get(path.replace('media/', ''))).toEqual(Buffer.from(bytes));
 });

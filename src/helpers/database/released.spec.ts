@@ -1,22 +1,47 @@
 import { launch } from '../launch.fixture';
 import { readdirSync, readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { travellingRows } from '../../models/backup/backup';
 import { BackupAudit } from '../../models/backup/backup-audit';
 import { TABLES } from '../../models/backup/backup-rows';
-import { dueThen } from '../../models/routines/plan-history';
+import { FORMAT } from '../../models/formats/format';
+import { wholePictureIn } from '../../models/media/photo';
+import { dueThen, pastPlanOn } from '../../models/routines/plan-history';
 import { putBack } from '../../models/runs/run-corrections';
 import { timeLeft } from '../../models/runs/timer';
+import { FirstThens } from '../first-then/first-thens';
+import { Places } from '../garden/places';
 import { History } from '../insights/history';
 import { Media } from '../media/media';
 import { Rewards } from '../rewards/rewards';
+import { MIGRATIONS } from './migrations';
 import { PhoneSqlite } from './phone-sqlite.fixture';
+import { sql } from './sql';
 
 const FOLDER = `${import.meta.dirname}/released`;
 
 it('has a database from every released format', () => {
-  expect(readdirSync(FOLDER)).toEqual(expect.arrayContaining(['format-1.db', 'format-2.db']));
+  expect(readdirSync(FOLDER)).toEqual(expect.arrayContaining(['format-1.db', 'format-2.db', 'format-3.db']));
+});
+
+// A device that already has a format never runs its migration again, so a change there would not reach it.
+it.each([1, 2, 3])('still migrates to the very schema that was released as format %i', (format) => {
+  const migrated = new PhoneSqlite();
+  migrated.open();
+  migrated.executeSet({
+    set: MIGRATIONS.slice(0, format)
+      .flat()
+      .map((statement) => (statement.includes('?') ? sql(statement, '2027-01-11') : sql(statement))),
+  });
+  const released = new PhoneSqlite(readFileSync(`${FOLDER}/format-${format}.db`));
+  const schema = 'SELECT name, sql FROM sqlite_master ORDER BY name;';
+  expect(released.rows('PRAGMA user_version;')).toEqual([{ user_version: format }]);
+  expect(migrated.rows(schema)).toEqual(released.rows(schema));
+});
+
+it('has one migration for each format', () => {
+  expect(MIGRATIONS).toHaveLength(FORMAT);
 });
 
 // Release 0.1.0 wrote this file through its screens, in New York time. It must never be regenerated.
@@ -154,4 +179,187 @@ it('carries on the runs of release 0.2.0 with the same tasks, stars and garden',
   expect(
     runs.filter(({ closed }) => closed.some(({ outcome }) => outcome === 'letGo')).length,
   ).toBeGreaterThan(5);
+});
+
+// Release 0.3.0 wrote this file through its screens, in New York time, on top of 35 generated mornings in
+// format 2. The pinned backup holds its photos and voice-over. It must never be regenerated.
+describe('the database of release 0.3.0', () => {
+  const [MONDAY, TUESDAY] = ['2027-01-11', '2027-01-12'];
+  const PHOTO = expect.stringMatching(/\.jpg$/);
+
+  async function open() {
+    vi.stubEnv('TZ', 'America/New_York');
+    const sqlite = new PhoneSqlite(readFileSync(`${FOLDER}/format-3.db`));
+    const app = await launch(sqlite, Date.parse(`${TUESDAY}T09:20-05:00`));
+    expect([app.problem, sqlite.rows('PRAGMA foreign_key_check;')]).toEqual([null, []]);
+    const [kit, sam] = app.children.all().map(({ id }) => id);
+    const run = (childId, routineId, day) => app.runs.find({ childId, routineId, day });
+    return { ...app, kit, sam, run };
+  }
+
+  it('has its children, settings, draft and media', async () => {
+    const app = await open();
+    expect(app.children.all()).toMatchObject([
+      { name: 'Kit', photo: PHOTO, nudge: true, isOlder: false },
+      { name: 'Sam', photo: null, nudge: false, isOlder: true },
+    ]);
+    expect(app.sqlite.rows('SELECT misses_seen AS day FROM children ORDER BY position;')).toEqual([
+      { day: MONDAY },
+      { day: null },
+    ]);
+    expect(Object.keys(app.settings.get('knowsCountedFrom'))).toEqual([
+      app.routines.of(app.kit)[0].tasks[1].id,
+    ]);
+    expect(app.settings.get('draft').edit).toMatchObject({ title: 'Half typed' });
+
+    const files = Object.keys(unzipSync(readFileSync(`${FOLDER}/../../backup/released/format-3.zip`)));
+    const named = (await app.get(Media).named()).map((name) => `media/${name}`);
+    expect(named).toHaveLength(6);
+    expect(files).toEqual(expect.arrayContaining(named));
+  });
+
+  it('has its routines, with supplied titles in the language of the app', async () => {
+    const app = await open();
+    expect(app.routines.of(app.kit)).toMatchObject([
+      { name: 'Morning', tint: 'morning', startsDay: true, schedule: { endTime: '10:00', remind: true } },
+      { name: 'After school', tint: 'afterSchool', startsDay: false, schedule: { remind: false } },
+      { name: 'Bedtime', picture: 'moon' },
+      {
+        name: 'Piano',
+        nameKey: null,
+        picture: 'keyboard',
+        photo: PHOTO,
+        tint: null,
+        schedule: { startTime: '18:15', endTime: '18:45', weekdays: 0b0011111, byHand: false },
+        tasks: [{ title: 'Scales' }],
+      },
+      {
+        name: 'Getting ready to go out',
+        schedule: { byHand: true },
+        tasks: [{ title: 'Go to the toilet' }, { title: 'Put on shoes' }, { titleKey: 'coat' }],
+      },
+    ]);
+    expect(app.sqlite.rows('SELECT name FROM routines WHERE by_hand;')).toEqual([
+      { name: 'Prepararse para salir' },
+    ]);
+    expect(app.routines.withDeletedOf(app.kit).map(({ name }) => name)).toContain('Weekend chores');
+
+    const { tasks } = app.routines.of(app.kit)[0];
+    expect(tasks).toMatchObject([
+      { title: 'Go to the toilet', titleKey: 'toilet', known: false },
+      {
+        title: 'Get dressed',
+        known: true,
+        voice: { file: expect.stringMatching(/\.webm$/) },
+        steps: [
+          { text: 'Socks', textKey: null },
+          { text: 'Your top', textKey: 'step-top' },
+        ],
+      },
+      { title: 'Red boots', titleKey: null, picture: 'shoes' },
+    ]);
+    expect(wholePictureIn(tasks[1].photo)).toEqual({ width: 60, height: 80 });
+    expect(app.routines.of(app.sam)[0].tasks.map(({ title }) => title)).toEqual([
+      'Make your bed',
+      'Get dressed',
+      'Eat breakfast',
+      'Brush your teeth',
+      'Pack your bag',
+      'Vitamin',
+    ]);
+  });
+
+  it('has its stars, place, rewards and "First, then"', async () => {
+    const app = await open();
+    expect([app.runs.earningsOf(app.kit), app.runs.shownOf(app.kit), app.runs.earningsOf(app.sam)]).toEqual([
+      { stars: 186, gardenRuns: 37 },
+      { stars: 184, gardenRuns: 36 },
+      { stars: 2, gardenRuns: 2 },
+    ]);
+    expect(app.get(Places).journeyOf(app.kit)).toMatchObject({
+      album: [],
+      current: { place: 'farm', things: ['horse'] },
+    });
+
+    const rewards = app.get(Rewards);
+    expect(rewards.of(app.kit)).toMatchObject([
+      { title: 'Ice cream', titleKey: 'ice-cream', cost: 25 },
+      { title: 'Kite', titleKey: null, cost: 300 },
+    ]);
+    expect([rewards.balanceOf(app.kit), rewards.of(app.sam).length]).toEqual([161, 1]);
+    expect(app.sqlite.rows('SELECT title_key, cost, ends_goal FROM redemptions;')).toEqual([
+      { title_key: 'ice-cream', cost: 25, ends_goal: 1 },
+    ]);
+
+    expect(app.get(FirstThens).of(app.sam)).toMatchObject({
+      day: TUESDAY,
+      first: { photo: PHOTO },
+      second: { photo: PHOTO },
+      firstDoneAt: expect.any(Number),
+    });
+  });
+
+  it('has its history, and the rest days that were ended early', async () => {
+    const app = await open();
+    const [morning, afterSchool] = app.routines.of(app.kit);
+    const { plans } = await app.get(History).between(app.kit, '2027-01-10', TUESDAY);
+    expect(['2027-01-10', MONDAY].map((day) => dueThen(morning, plans, day).tasks[3])).toMatchObject([
+      { title: 'Put on shoes', titleKey: 'shoes', stars: 1 },
+      { title: 'Red boots', titleKey: null, stars: 1 },
+    ]);
+    expect(pastPlanOn(afterSchool, plans, MONDAY).closes).toBe(18 * 60 + 15);
+    expect(app.run(app.kit, 'morning', MONDAY).closed.filter(({ repeatedAt }) => repeatedAt)).toMatchObject([
+      { title: 'Eat breakfast', titleKey: 'breakfast' },
+    ]);
+    expect(app.run(app.kit, 'afterSchool', MONDAY).queue).toMatchObject([
+      { title: 'Have a snack', deletedLate: true },
+      { title: 'Practise reading' },
+      { title: 'Wash your hands', skipped: true },
+    ]);
+    expect(app.run(app.kit, 'bedtime', MONDAY)).toMatchObject({ closed: [], keptStars: [{ stars: 2 }] });
+    expect(app.sqlite.rows('SELECT day FROM calm_sessions WHERE ended_at > started_at;')).toEqual([
+      { day: MONDAY },
+    ]);
+
+    const [samsMorning] = app.routines.of(app.sam);
+    const excused = samsMorning.tasks.slice(0, 5).map(({ id }) => id);
+    expect(samsMorning.daysOff).toMatchObject([
+      {
+        firstDay: MONDAY,
+        lastDay: TUESDAY,
+        runsLike: null,
+        lastDayOnly: [{ childId: app.sam, routineId: 'morning' }],
+      },
+    ]);
+    expect([MONDAY, TUESDAY].map((day) => app.run(app.sam, 'morning', day))).toMatchObject([
+      { queue: [], closed: [{ title: 'Vitamin', away: { seen: true, excused } }] },
+      { queue: [], closed: [{ title: 'Vitamin', away: null }], excused },
+    ]);
+  });
+
+  it('carries on the morning that was under way', async () => {
+    const app = await open();
+    const run = app.run(app.kit, 'morning', TUESDAY);
+    expect(run).toMatchObject({
+      window: { start: 6 * 60, end: 10 * 60 },
+      closed: [
+        { title: 'Go to the toilet', away: null },
+        { title: 'Red boots', away: { seen: false } },
+      ],
+      tasks: [
+        { title: 'Get dressed', step: 1, stepsShown: true, nudged: true, timer: { told: 'spoken' } },
+        { title: 'Eat breakfast', deleted: true },
+        { title: 'Red boots', setAside: true },
+      ],
+      queue: [{ title: 'Get dressed' }],
+    });
+    expect(
+      app.runs
+        .withUnseenStars(app.kit)
+        .map(({ growthUnseen }) => growthUnseen)
+        .sort(),
+    ).toEqual([false, true]);
+    await app.runs.finishTask(run, run.queue[0].id);
+    expect(app.runs.earningsOf(app.kit)).toEqual({ stars: 188, gardenRuns: 38 });
+  });
 });

@@ -1,12 +1,15 @@
 import { FILES, home, MORNING, RELEASED } from './home.fixture';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { wholePictureIn } from '../../models/media/photo';
 import { ROUTINE_FILE } from '../../models/routine-file/routine-file';
 
+const FOLDER = `${import.meta.dirname}/released`;
+
 it('has a file of every format', () => {
-  expect(readdirSync(`${import.meta.dirname}/released`)).toEqual(
-    Array.from({ length: ROUTINE_FILE.format }, (_, at) => `format-${at + 1}.zip`),
+  expect(readdirSync(FOLDER)).toEqual(
+    expect.arrayContaining(Array.from({ length: ROUTINE_FILE.format }, (_, at) => `format-${at + 1}.zip`)),
   );
 });
 
@@ -31,4 +34,30 @@ it('adds the file of format 1 whole, and still has it after a restart', async ()
   ).toEqual(
     ['1-whole-745x993.jpg', '2.webm', '3.jpg', '4.webm'].map((name) => Buffer.from(FILES[`media/${name}`])),
   );
+});
+
+// The web app made this file, with the fields that a standard routine leaves empty. It must never be regenerated.
+it('adds a family’s own routine of format 1 whole', async () => {
+  const zip = readFileSync(`${FOLDER}/format-1-own.zip`);
+  const first = await home([{ name: 'Sam', starters: false }]);
+  await first.add(zip, { routineId: null });
+  const app = await home(first);
+  const routine = app.routines.of(MORNING.childId).at(-1);
+  expect(routine).toMatchObject({
+    name: 'Swimming',
+    nameKey: null,
+    picture: 'swimming',
+    schedule: {
+      startTime: '16:30',
+      endTime: '17:00',
+      weekdays: 0b0011111,
+      otherTimes: { startTime: '16:30', endTime: '17:00', weekdays: 0b0010000 },
+      showTimeLeft: true,
+      byHand: true,
+    },
+    tasks: [
+      { title: 'Pack the bag', titleKey: null, steps: [{ text: 'Goggles', textKey: null, picture: null }] },
+    ],
+  });
+  expect(app.disk.media.get(routine.photo)).toEqual(Buffer.from(unzipSync(zip)['media/1.jpg']));
 });
