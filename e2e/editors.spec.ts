@@ -217,6 +217,7 @@ test('steps move with their ids, and a double tap on ✕ removes one', async ({ 
   await app.expectHeading('Edit task');
   await app.button('Remove step 1').dblclick();
   await expect(app.button('Picture and voice for step 1')).toBeFocused();
+  await app.page.keyboard.press('Enter');
   await app.button('Move step 1 down').press('Enter');
   await expect(app.button('Move step 2 down')).toBeFocused();
   await app.page.keyboard.press('Enter');

@@ -31,8 +31,11 @@ export function injectConfirmation(): (question: Question) => Promise<boolean> {
     ];
     const alert = await alerts.create({ header, message, buttons });
     const releaseBackButton = appState.takeBackButton(() => void alert.dismiss());
-    // The gate can take the page away, alert and all, before there is an answer.
-    const stopWatching = page.onDestroy(releaseBackButton);
+    // The gate or the browser's back button can take the page away before there is an answer.
+    const stopWatching = page.onDestroy(() => {
+      releaseBackButton();
+      void alert.dismiss();
+    });
     const [{ role }] = await Promise.all([alert.onWillDismiss(), alert.present()]);
     isAsking = false;
     stopWatching();

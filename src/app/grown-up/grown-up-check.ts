@@ -14,12 +14,14 @@ import { GateQuestion } from '../gate/gate-question';
     <div class="screen" data-tint="afterSchool">
       <div class="bar"><app-back-arrow (back)="modals.dismiss()" /></div>
       <app-gate-question strict (passed)="modals.dismiss(null, 'passed')">{{
-        t('One more check')
+        heading ?? t('One more check')
       }}</app-gate-question>
     </div>
   `,
 })
 class GrownUpCheck {
+  /** Ionic sets it. */
+  heading?: string;
   protected readonly t = t;
   protected readonly modals = inject(ModalController);
 }
@@ -28,7 +30,7 @@ class GrownUpCheck {
  * Returns a function that asks for the PIN or a typed answer, as paying, sending data away and setting the
  * PIN need. A lucky guess among the gate's four buttons gets no further than this.
  */
-export function injectGrownUpCheck(): () => Promise<boolean> {
+export function injectGrownUpCheck(): (heading?: string) => Promise<boolean> {
   const modals = inject(ModalController);
   const access = inject(GrownUpAccess);
   const guard = inject(TapGuard);
@@ -38,12 +40,13 @@ export function injectGrownUpCheck(): () => Promise<boolean> {
     access.checking.set(false);
     void shown?.dismiss();
   });
-  return async () => {
+  return async (heading) => {
     if (access.checking()) return false;
     access.checking.set(true);
     guard.sleep();
     const modal = await modals.create({
       component: GrownUpCheck,
+      componentProps: { heading },
       htmlAttributes: { 'aria-label': t('Grown-ups only') },
     });
     shown = modal;

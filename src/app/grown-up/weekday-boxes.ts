@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, output, signal } from '@angular/core';
 import { nameOfWeekday, WEEKDAYS } from '../../models/day';
 import { EVERY_DAY, hasWeekday } from '../../models/routines/schedule';
 import { toggleWeekday, weekdaysProblem } from '../../models/routines/schedule-form';
@@ -17,16 +17,18 @@ import { t } from '../../models/words';
               type="checkbox"
               [attr.aria-label]="nameOfWeekday(weekday)"
               [checked]="hasWeekday(weekdays(), weekday)"
-              (change)="changed.emit(toggleWeekday(weekdays(), weekday))"
+              (change)="toggle(weekday)"
             />
           </label>
         }
       </div>
       <div class="under">
         <p class="problem" role="alert">{{ weekdaysProblem(weekdays()) }}</p>
-        <button type="button" class="text-button" (click)="changed.emit(weekdays() ? 0 : everyDay)">
-          {{ weekdays() ? t('Untick all') : t('Tick all') }}
-        </button>
+        @if (isFoldedAway() || hasToggled() || !weekdays()) {
+          <button type="button" class="text-button" (click)="changed.emit(weekdays() ? 0 : everyDay)">
+            {{ weekdays() ? t('Untick all') : t('Tick all') }}
+          </button>
+        }
       </div>
     </div>
   `,
@@ -36,8 +38,11 @@ import { t } from '../../models/words';
       flex-wrap: wrap;
       align-items: center;
       justify-content: end;
-      margin-block: -8px;
       margin-inline-end: 16px;
+    }
+
+    .under:has(button) {
+      margin-block: -8px;
     }
 
     .problem {
@@ -48,12 +53,19 @@ import { t } from '../../models/words';
 export class WeekdayBoxes {
   readonly label = input.required<string>();
   readonly weekdays = input.required<number>();
+  /** Boxes that every family sees offer "Untick all" only once one has been tapped. */
+  readonly isFoldedAway = input(true);
   readonly changed = output<number>();
   protected readonly t = t;
   protected readonly week = WEEKDAYS;
   protected readonly everyDay = EVERY_DAY;
   protected readonly nameOfWeekday = nameOfWeekday;
   protected readonly hasWeekday = hasWeekday;
-  protected readonly toggleWeekday = toggleWeekday;
+  protected readonly hasToggled = signal(false);
   protected readonly weekdaysProblem = weekdaysProblem;
+
+  protected toggle(weekday: number): void {
+    this.hasToggled.set(true);
+    this.changed.emit(toggleWeekday(this.weekdays(), weekday));
+  }
 }

@@ -13,12 +13,13 @@ import { underDaysOff } from '../../models/runs/run-corrections';
 import { hasBegun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
 import { Clock } from '../clock';
-import { Database } from '../database/database';
+import { type Change, Database } from '../database/database';
 import { newId } from '../database/new-id';
 import { writeDaysOff } from '../database/routine-writes';
-import { sql } from '../database/sql';
+import { type Query, sql, type Statement } from '../database/sql';
 import { Routines } from '../routines/routines';
 import { Runs } from '../runs/runs';
+import { onlyOnce, type Undo } from '../saves/undo';
 
 /** Adds holidays and rest days, ends them and takes them back. Runs follow by themselves. */
 @Injectable({ providedIn: 'root' })
@@ -65,6 +66,13 @@ export class DaysOffEdits {
     return this.change(id, () => undefined);
   }
 
+  /** Returns what puts all days off back as they are now. */
+  noteForUndo(): Undo {
+    const all = this.routines.daysOff();
+    const statements = [sql('DELETE FROM days_off;'), ...all.map(writeDaysOff)];
+    return onlyOnce(() => this.database.commit((query) => this.plan(query, all, statements)));
+  }
+
   private byFirstDay(): DaysOff[] {
     return this.routines.daysOff().toSorted((a, b) => a.firstDay.localeCompare(b.firstDay));
   }
@@ -78,21 +86,24 @@ export class DaysOffEdits {
   }
 
   private change(id: string, change: (before: DaysOff | undefined) => DaysOff | undefined): Promise<void> {
-    return this.database.commit(async (query) => {
+    return this.database.commit((query) => {
       const stored = this.routines.daysOff();
       const before = stored.find((each) => each.id === id);
       const after = change(before);
       const all = compact(
         before ? stored.map((each) => (each === before ? after : each)) : [...stored, after],
       );
-      return [
-        {
-          statements: [after ? writeDaysOff(after) : sql('DELETE FROM days_off WHERE id = ?;', id)],
-          show: () => this.routines.showDaysOff(all),
-        },
-        // The garden is summed from what runs have stored.
-        ...(await this.runs.plan(query, hasBegun, (run) => underDaysOff(run, this.routines.get(run), all))),
-      ];
+      return this.plan(query, all, [
+        after ? writeDaysOff(after) : sql('DELETE FROM days_off WHERE id = ?;', id),
+      ]);
     });
+  }
+
+  private async plan(query: Query, all: readonly DaysOff[], statements: Statement[]): Promise<Change[]> {
+    return [
+      { statements, show: () => this.routines.showDaysOff(all) },
+      // The garden is summed from what runs have stored.
+      ...(await this.runs.plan(query, hasBegun, (run) => underDaysOff(run, this.routines.get(run), all))),
+    ];
   }
 }

@@ -55,7 +55,10 @@ it.each(['calm', 'firstThen', 'question', 'task'])(
     expect([home.heard(), shown(home)]).toEqual([[], []]);
     home.show('other');
     await home.wait(10);
-    expect(home.heard()).toEqual(['chime', "Kit | Sam | Bedtime | It's time to start."]);
+    expect(home.heard()).toEqual(['chime', "Sam | Bedtime | It's time to start."]);
+    // Until then Kit's Start would open After school.
+    await home.wait(20 * 60);
+    expect(home.heard()).toEqual(['chime', "Kit | Bedtime | It's time to start."]);
   },
 );
 

@@ -1,6 +1,13 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { type Instant, MINUTE } from '../../models/day';
-import { type Call, callOf, isBusy, LATEST_CALL, phrasesOfCalls } from '../../models/reminders/call';
+import {
+  type Call,
+  callOf,
+  isAtAnother,
+  isBusy,
+  LATEST_CALL,
+  phrasesOfCalls,
+} from '../../models/reminders/call';
 import { Agendas } from '../agenda/agendas';
 import { Announcements } from '../agenda/announcements';
 import { Children } from '../children/children';
@@ -11,6 +18,8 @@ import { Speech } from '../speech/speech';
 
 /** Long enough to come from another room and see what the chime was for. */
 const SHOWN_MS = MINUTE;
+
+const keyOf = ({ child, at }: Call): string => `${child.id} ${at}`;
 
 /** Calls the children as a routine's window begins, on whichever child screen is showing. */
 @Injectable({ providedIn: 'root' })
@@ -23,8 +32,8 @@ export class Calls {
   private readonly sound = inject(Sound);
   private readonly speech = inject(Speech);
 
-  /** By the minute that they are for. A clock that is set back repeats none. */
-  private readonly noticed = new Map<Instant, 'waiting' | 'given'>();
+  /** By their child and minute. A clock that is set back repeats none. */
+  private readonly noticed = new Map<string, 'waiting' | 'given'>();
   private readonly given = signal<{ calls: readonly Call[]; at: Instant } | null>(null);
 
   /** It gives way to a timer's end, since a small screen has no room for both. */
@@ -57,12 +66,16 @@ export class Calls {
     const calls = this.children().flatMap(
       (child) => callOf(child, this.agendas.of(child.id), audience) ?? [],
     );
-    for (const { at } of calls)
-      if (now < at + LATEST_CALL && !this.noticed.has(at)) this.noticed.set(at, 'waiting');
+    for (const call of calls)
+      if (now < call.at + LATEST_CALL && !this.noticed.has(keyOf(call)))
+        this.noticed.set(keyOf(call), 'waiting');
     // It also waits for a timer's end to be told.
     if (!isWelcome || this.announcements.ended().length > 0) return;
-    const waiting = calls.filter(({ at }) => this.noticed.get(at) === 'waiting');
-    for (const { at } of waiting) this.noticed.set(at, 'given');
+    const waiting = calls.filter(
+      (call) =>
+        this.noticed.get(keyOf(call)) === 'waiting' && !isAtAnother(call, this.agendas.of(call.child.id)),
+    );
+    for (const call of waiting) this.noticed.set(keyOf(call), 'given');
     this.give(waiting, now);
   }
 

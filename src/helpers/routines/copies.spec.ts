@@ -2,6 +2,7 @@ import { launch } from '../launch.fixture';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { at } from '../../models/examples.fixture';
+import { warningsOnCopy } from '../../models/routines/copy';
 import { wholeTask } from '../../models/routines/task.fixture';
 import { Copies } from './copies';
 
@@ -38,6 +39,17 @@ it('a task replaces only the one with its title, which keeps its place, id and s
   const { id, stars, steps } = app.routines.get(sam).tasks[1];
   expect([id, stars, steps[0].id]).toEqual(['Sam-get DRESSED', 3, 's1']);
   expect(steps[1].id).not.toMatch(/^s[01]$/);
+});
+
+it('a routine that the sibling has switched off stays off, and the grown-up is told beforehand', async () => {
+  const { app, sam, copy, reschedule } = await siblings(named('A', 'B'), named('a'));
+  await reschedule(sam, { enabled: false });
+  expect(warningsOnCopy(app.routines.get(sam), ['A', 'B'], false)).toEqual([
+    'With Add, these would come twice: A',
+    'It is switched off, and stays so.',
+  ]);
+  await copy(undefined, 'replace');
+  expect([titles(app, sam), app.routines.get(sam).schedule.enabled]).toEqual([['A', 'B'], false]);
 });
 
 it('replacing a routine hands each id on once', async () => {

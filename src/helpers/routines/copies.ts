@@ -12,7 +12,7 @@ import { isEmpty, type Routine, type RoutineKey } from '../../models/routines/ro
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
 import type { Run } from '../../models/runs/run';
-import { useChanges, wasEditedSince } from '../../models/runs/run-corrections';
+import { useChangesNow, wasEditedSince } from '../../models/runs/run-corrections';
 import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { Children } from '../children/children';
 import { Database } from '../database/database';
@@ -80,7 +80,7 @@ export class Copies {
           !!runBefore && sameRun(run, runBefore) && hasBegun(run) && wasEditedSince(run, runBefore);
         return [
           ...this.edits.planEdit(undone),
-          ...(await this.runs.plan(query, hasCopy, (run) => useChanges(run, undone))),
+          ...(await this.runs.plan(query, hasCopy, (run, now) => useChangesNow(run, undone, now))),
         ];
       }),
     );

@@ -15,6 +15,7 @@ import type { Schedule } from '../../models/routines/schedule';
 import { canTakeStarters, withStarterTasks } from '../../models/routines/starter-routine';
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
+import { withLateTasksNoted } from '../../models/runs/late-tasks';
 import { withTaskUndeleted } from '../../models/runs/run-corrections';
 import { hasBegun } from '../../models/runs/run-record';
 import { type TaskDeletion, taskDeletion } from '../../models/runs/task-deletion';
@@ -24,6 +25,7 @@ import { type Change, Database } from '../database/database';
 import { newId } from '../database/new-id';
 import { keepPlan } from '../database/plan-rows';
 import { writeRoutine } from '../database/routine-writes';
+import type { Query } from '../database/sql';
 import { type Rule, Runs } from '../runs/runs';
 import type { Undo } from '../saves/undo';
 import { Routines } from './routines';
@@ -97,14 +99,19 @@ export class RoutineEdits {
 
   /** Stores the routines that `edited` gives when its turn comes, all or none. */
   editAll(edited: () => readonly Routine[]): Promise<void> {
-    return this.database.commit(() => edited().flatMap((routine) => this.planEdit(routine)));
+    return this.database.commit(async (query) => {
+      const changes: Change[] = [];
+      for (const routine of edited())
+        changes.push(...this.planEdit(routine), ...(await this.planLateTasks(query, routine)));
+      return changes;
+    });
   }
 
   planEdit(after: Routine): Change[] {
     const { childId, routineId } = after;
     const day = this.routines.todayOf(childId);
     const now = this.clock.now();
-    const before = this.routines.find(after) ?? { ...after, tasks: [] };
+    const before = this.withoutEdit(after);
     const standings = [...othersThan(after, this.routines.of(childId)), before].map((routine) => {
       const run = this.runs.find({ ...routine, day });
       return {
@@ -122,6 +129,17 @@ export class RoutineEdits {
         show: () => void this.editedAt.set(childId + routineId, now),
       },
     ];
+  }
+
+  private planLateTasks(query: Query, after: Routine): Promise<Change[]> {
+    const routines = [...othersThan(after, this.routines.of(after.childId)), after];
+    return this.runs.planChange(query, after, this.routines.todayOf(after.childId), (run, now) =>
+      withLateTasksNoted(run, this.withoutEdit(after), routines, now),
+    );
+  }
+
+  private withoutEdit(after: Routine): Routine {
+    return this.routines.find(after) ?? { ...after, tasks: [] };
   }
 
   private deletionOf(routineKey: RoutineKey, taskId: string): TaskDeletion {

@@ -9,7 +9,7 @@ import {
   putBack,
   startAgain,
   startNow,
-  useChanges,
+  useChangesNow,
 } from '../../models/runs/run-corrections';
 import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { routinesToday, type RoutineToday } from '../../models/today/today';
@@ -44,12 +44,17 @@ export class Today {
     return this.of(key.childId).find(({ run }) => sameRoutine(run, key) && hasBegun(run));
   }
 
+  /** Whether an edit would have to wait for next time, or for "Use changes today". */
+  isUnderWay(key: RoutineKey): boolean {
+    return this.begun(key)?.isOver === false;
+  }
+
   startNow(entry: RoutineToday): Promise<void> {
     return this.handOver(entry, startNow);
   }
 
   doAgain(entry: RoutineToday, tasks: readonly Task[] = entry.routine.tasks): Promise<void> {
-    return this.correct(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
+    return this.handOver(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
   }
 
   startAgain(entry: RoutineToday): Promise<void> {
@@ -65,7 +70,7 @@ export class Today {
   }
 
   useChanges(entry: RoutineToday): Promise<void> {
-    return this.correct(entry, (run) => useChanges(run, this.routines.get(run)));
+    return this.correct(entry, (run, now) => useChangesNow(run, this.routines.get(run), now));
   }
 
   /** Nothing stands between the child and the routine, and no other routine's timer runs out behind it. */

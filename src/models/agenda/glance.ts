@@ -31,6 +31,7 @@ export function glanceAt({ lead, offers }: Agenda, now: Instant): Glance {
 export function waitingForGrownUp({ routine, run, window, minute }: Offer): QueuedTask[] {
   const isOverdue = !routine.schedule.byHand && minute >= window.end;
   return run.queue.filter(
-    ({ id, withGrownUp, skipped }) => withGrownUp && !closedAs(run, id) && (skipped || isOverdue),
+    ({ id, withGrownUp, skipped, addedLate, deletedLate }) =>
+      withGrownUp && !deletedLate && !closedAs(run, id) && (skipped || (isOverdue && !addedLate)),
   );
 }

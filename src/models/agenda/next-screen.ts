@@ -57,10 +57,10 @@ export function nextScreen(
       return rewardDue ? { name: 'reward' } : null;
     }
     case 'player':
+      if (screen.cheering && screen.run?.queue.length === 0) return null;
       if (!screen.run || !isFinished(screen.run))
         return screen.run && staysInPlayer(screen.run, agenda, now) ? null : HOME;
-      if (!screen.run.cheerDue) return HOME;
-      return screen.cheering ? null : completeOf(screen.run);
+      return screen.run.cheerDue ? completeOf(screen.run) : HOME;
     case 'complete': {
       const { run } = screen;
       if (!run || !isFinished(run)) return HOME;

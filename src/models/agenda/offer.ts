@@ -63,7 +63,9 @@ export function offersOn(
     const isOpen = minute < window.end || minute < closesAt(routine, window, routines, day);
     const byClock = day > today || minute < window.start - EARLY_MINUTES ? 'early' : isOpen ? 'open' : 'over';
     const state = isAtIt(run, now) ? 'open' : byClock;
-    return byHand && (state !== 'open' || run.touchedAt === 0) ? [] : { ...key, run, window, minute, state };
+    if (byHand && (state !== 'open' || run.touchedAt === 0)) return [];
+    // A "Do again" that nobody took up leaves a finished routine finished.
+    return { ...key, run, window, minute, state: run.complete && state !== 'open' ? 'done' : state };
   });
 }
 

@@ -117,6 +117,7 @@ const queuedTask = v.object({
   skipped: v.boolean(),
   skippedAt: v.nullable(instant),
   deleted: v.boolean(),
+  addedLate: v.optional(v.boolean()),
   deletedLate: v.optional(v.boolean()),
   stepsShown: v.optional(v.boolean()),
   nudged: v.optional(v.boolean()),

@@ -32,6 +32,11 @@ export function callOf(child: Child, { offers, lead, now }: Agenda, { since }: A
   return latest.find(({ offer }) => offer === lead.offer) ?? latest[0];
 }
 
+/** Start would open the other routine that the child is at, so the call waits until they are through with that. */
+export function isAtAnother({ offer }: Call, { lead, now }: Agenda): boolean {
+  return lead.state === 'start' && !sameRun(lead.offer, offer) && isAtIt(lead.offer.run, now);
+}
+
 /** Whether whoever has the device is to be left in peace. A task or question that was left long ago has nobody at it. */
 export function isBusy(place: Showing, shownSince: Instant, runs: readonly Run[], now: Instant): boolean {
   if (place.name === 'task') return runs.some((run) => sameRun(run, place.key) && isAtIt(run, now));

@@ -2,6 +2,7 @@ import { refuseAny } from '../refusal';
 import { savedTitle } from '../saved-title';
 import { parseWholeNumber, titleTextProblem } from '../text';
 import { t } from '../words';
+import type { Jar } from './jar';
 import {
   isFor,
   MAX_COST,
@@ -75,6 +76,26 @@ export function starsNeeded({ cost }: RewardDetails, balance: number): number {
 
 export function describeBalance(balance: number): string {
   return t('{balance, plural, one {# star} other {# stars}} to spend', { balance });
+}
+
+/** What to say before stars are spent on something other than what the child is saving for, if they would see it. */
+export function jarWarning(jar: Jar | null, { id, cost }: Pick<Reward, 'id' | 'cost'>): string | null {
+  const { goal, stars = 0 } = jar ?? {};
+  return goal && goal.id !== id && stars - cost < goal.cost
+    ? t('Their jar for “{title}” will be less full.', goal)
+    : null;
+}
+
+/** The same for a reward's new cost. `jars` are the children's. */
+export function costWarning(
+  jars: readonly (Jar | null)[],
+  { id, cost }: Pick<Reward, 'id' | 'cost'>,
+): string | null {
+  return jars.some(
+    (jar) => jar?.goal?.id === id && jar.stars > 0 && cost > Math.max(jar.goal.cost, jar.stars),
+  )
+    ? t('A child is saving for this, and will find their jar less full.')
+    : null;
 }
 
 export function describeNeed(needed: number): string {

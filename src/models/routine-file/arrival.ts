@@ -4,7 +4,7 @@ import {
   type CopyMode,
   counterpartIn,
   describeTarget,
-  namesakeIn,
+  warningsOnCopy,
   withRoutineCopy,
 } from '../routines/copy';
 import {
@@ -84,10 +84,8 @@ export function plannedArrival(
   const before =
     found ?? addedRoutine({ childId, routineId: newId() }, { ...details, tasks: [] }, theirs, newId);
   const isSame = isCounterpart(before, sent);
-  // A file does not say whether it is in use, so a routine that the family switched off stays so.
-  const enabled = isEmpty(before) || before.schedule.enabled;
   const source = {
-    schedule: isSame ? { ...details.schedule, enabled } : before.schedule,
+    schedule: isSame ? details.schedule : before.schedule,
     tasks: tasks.map((task) => checkedTask('', task, newId)),
   };
   const photo = before.photo ?? (isSame ? details.photo : null);
@@ -99,8 +97,6 @@ export function notesOnArrival(sent: SentRoutine, target: Routine, hasBegun: boo
   const { tasks } = asArrived(sent);
   const { name: routine, schedule } = target;
   const isSame = isCounterpart(target, sent);
-  const titlesOf = (some: typeof tasks): string => listOf(some.map(({ title }) => title));
-  const twice = tasks.filter(({ title }) => namesakeIn(target.tasks, title));
   const keepsItsDays = !isSame || !isEmpty(target);
   const neverDue = tasks.filter(({ weekdays }) => keepsItsDays && !(weekdays & possibleWeekdays(schedule)));
   return [
@@ -108,18 +104,17 @@ export function notesOnArrival(sent: SentRoutine, target: Routine, hasBegun: boo
     isSame
       ? t('It takes the file’s days and times, unless you add to other tasks.')
       : t('It keeps its own days and times.'),
-    ...(twice.length > 0
-      ? [t('With Add, these would come twice: {titles}', { titles: titlesOf(twice) })]
-      : []),
     ...(neverDue.length > 0
-      ? [t('On its own days, these would never come: {titles}', { titles: titlesOf(neverDue) })]
-      : []),
-    ...(hasBegun
       ? [
-          t(
-            'It has begun today, so the change applies from next time. Its editor offers “Use changes today”.',
-          ),
+          t('On its own days, these would never come: {titles}', {
+            titles: listOf(neverDue.map(({ title }) => title)),
+          }),
         ]
       : []),
+    ...warningsOnCopy(
+      target,
+      tasks.map(({ title }) => title),
+      hasBegun,
+    ),
   ];
 }

@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { refuseAny } from '../refusal';
 import { sameWords } from '../text';
-import { t } from '../words';
+import { listOf, t } from '../words';
 import { routineNamed } from './own-routines';
-import { MAX_TASKS, type Routine } from './routine';
+import { isEmpty, MAX_TASKS, type Routine } from './routine';
 import { withTask } from './routine-edits';
 import type { Schedule, Times } from './schedule';
 import { isOwn } from './standard-routines';
@@ -65,7 +66,8 @@ export function withRoutineCopy(
   const either = (name: 'enabled' | 'remind' | 'showTimeLeft'): boolean =>
     target.schedule[name] || source.schedule[name];
   const switches = {
-    enabled: either('enabled'),
+    // A routine that a family has switched off stays so.
+    enabled: isEmpty(target) ? either('enabled') : target.schedule.enabled,
     remind: either('remind'),
     showTimeLeft: either('showTimeLeft'),
   };
@@ -110,6 +112,17 @@ export function describeTarget(routine: string, count: number, canReplace: boole
         { routine, count },
       )
     : t('{routine} has {count, plural, =0 {no tasks yet} one {# task} other {# tasks}}.', { routine, count });
+}
+
+/** What a grown-up should know before tasks with these titles go into a routine that is there already. */
+export function warningsOnCopy(target: Routine, titles: readonly string[], hasBegun: boolean): string[] {
+  const twice = titles.filter((title) => namesakeIn(target.tasks, title));
+  return compact([
+    twice.length > 0 && t('With Add, these would come twice: {titles}', { titles: listOf(twice) }),
+    !target.schedule.enabled && !isEmpty(target) && t('It is switched off, and stays so.'),
+    hasBegun &&
+      t('It has begun today, so the change applies from next time. Its editor offers “Use changes today”.'),
+  ]);
 }
 
 /** `going` is how many of the child's tasks made way. */

@@ -105,7 +105,7 @@ export function copyToName(
   const free = range(2, MAX_ROUTINES + 2)
     .map((number) => `${name} ${digits(number)}`)
     .find((each) => routineNameProblem(each, routines) === null);
-  return { name: free ?? '', nameKey: null, picture, photo, schedule, tasks };
+  return { name: free ?? '', nameKey: null, picture, photo, schedule: { ...schedule, enabled: true }, tasks };
 }
 
 export function describeAdded({ name, schedule }: NewRoutine): string {

@@ -29,6 +29,17 @@ describe('a routine', () => {
     expect(withStartTime(routine('bedtime').schedule, startTime, false)).toEqual({ startTime, endTime });
   });
 
+  it.each([
+    ['15:00', '18:00', '03:30', '15:30', '18:30', false],
+    ['06:00', '09:00', '18:30', '06:30', '09:30', true],
+  ])(
+    '%s–%s keeps its length when a slip to %s is put right',
+    (start, end, slip, startTime, endTime, startsDay) => {
+      const slipped = withStartTime({ startTime: start, endTime: end }, slip, startsDay);
+      expect(withStartTime(slipped, startTime, startsDay)).toEqual({ startTime, endTime });
+    },
+  );
+
   it('says when its end is on the next day', () => {
     const said = ['23:00', '00:30'].map((endTime) => describeTimes({ startTime: '19:00', endTime }));
     expect(said.map((words) => words.endsWith('next day'))).toEqual([false, true]);

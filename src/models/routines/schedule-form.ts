@@ -1,4 +1,4 @@
-import { describeTime, minutesOf, nameOfWeekday, timeOf, WEEKDAYS } from '../day';
+import { describeTime, MINUTES_IN_DAY, minutesOf, nameOfWeekday, timeOf, WEEKDAYS } from '../day';
 import { listOf, t } from '../words';
 import {
   EVERY_DAY,
@@ -13,17 +13,24 @@ import {
 
 // Checking and describing the days and times that a grown-up chooses.
 
+const HALF_DAY = MINUTES_IN_DAY / 2;
+
 export function endsNextDay(times: Times): boolean {
   return timesProblem(times) === null && times.endTime < times.startTime;
 }
 
-/** A start moved to or past the end takes the end along, so that the window keeps its length. */
+/**
+ * A start moved to or past the end takes the end along, so that the window keeps its length. So does one that
+ * would stretch it past half a day, as when a slip between AM and PM is put right.
+ */
 export function withStartTime(times: Times, startTime: string, startsDay: boolean): Times {
   const moved = { startTime, endTime: times.endTime };
   if (timesProblem(times) !== null || !isTime(startTime)) return moved;
   const before = windowOf(times, startsDay);
   const { start } = windowOf(moved, startsDay);
-  return start < before.end ? moved : { startTime, endTime: timeOf(start + before.end - before.start) };
+  const length = before.end - before.start;
+  const isStretched = before.end - start > HALF_DAY && length <= HALF_DAY;
+  return start < before.end && !isStretched ? moved : { startTime, endTime: timeOf(start + length) };
 }
 
 export function toggleWeekday(weekdays: number, weekday: number): number {

@@ -6,7 +6,7 @@ import { shapeFor } from '../routines/due';
 import type { Routine } from '../routines/routine';
 import type { Task } from '../routines/task';
 import { changed, pauseForBreak, resumeRun, type Run, runFrom, withTaskChanged } from './run';
-import { closedAs, closing, hasBegun, newRecord, queued, type QueuedTask } from './run-record';
+import { closedAs, closing, doneIn, hasBegun, newRecord, queued, type QueuedTask } from './run-record';
 import { copiesOf, withPlace } from './run-tasks';
 
 // What a grown-up can do to a run. Each adds or removes one fact, and none pays a star or takes one back.
@@ -15,10 +15,23 @@ import { copiesOf, withPlace } from './run-tasks';
 export function letGo(run: Run, taskId: string, now: Instant): Run {
   const task = run.queue.find(({ id }) => id === taskId);
   if (!task) return run;
-  if (closedAs(run, taskId)?.away) return withTaskChanged(run, taskId, { setAside: true });
-  return closedAs(run, taskId)
-    ? changed(run, { tasks: run.tasks.filter(({ id }) => id !== taskId) })
-    : changed(run, { closed: [...run.closed, closing(task, 'letGo', now)] });
+  const done = closedAs(run, taskId);
+  if (!done) return changed(run, { closed: [...run.closed, closing(task, 'letGo', now)] });
+  const after = done.away
+    ? withTaskChanged(run, taskId, { setAside: true })
+    : changed(run, { tasks: run.tasks.filter(({ id }) => id !== taskId) });
+  // "Do again" counted as a tap, which would go on keeping an old routine ahead of the one that is due.
+  const hasRepeats = after.queue.some(({ id }) => closedAs(after, id));
+  return hasRepeats ? after : { ...after, touchedAt: Math.min(after.touchedAt, lastKnownTap(after)) };
+}
+
+/** The child's latest Done or Skip, or 0. */
+function lastKnownTap(run: Run): Instant {
+  return Math.max(
+    0,
+    ...doneIn(run).map(({ away, closedAt, repeatedAt }) => repeatedAt ?? (away ? 0 : closedAt)),
+    ...run.tasks.map(({ skippedAt }) => skippedAt ?? 0),
+  );
 }
 
 export function canPutBack(run: Run, routine: Routine, taskId: string): boolean {
@@ -101,14 +114,20 @@ export function startAgain(run: Run, routine: Routine, now: Instant): Run {
     ...task,
     skippedAt: run.tasks.find(({ id }) => id === task.id)?.skippedAt ?? null,
   }));
-  return resumeRun(changed(run, { tasks }), now);
+  // A go that was called off with "Not today" before anything was done leaves nothing behind.
+  return resumeRun(changed(run, { tasks, closed: hasBegun(run) ? run.closed : [] }), now);
 }
 
 function isRepeat(run: Run, { id, setAside }: QueuedTask): boolean {
   return closedAs(run, id)?.outcome === 'done' && !setAside;
 }
 
-/** "Use changes today": the routine's tasks as they are now replace those still to do. */
+/** "Use changes today". */
+export function useChangesNow(run: Run, routine: Routine, now: Instant): Run {
+  return withHiddenTimerPaused(run, useChanges(run, routine), now);
+}
+
+/** The routine's tasks as they are now replace those still to do. */
 export function useChanges(run: Run, routine: Routine): Run {
   const repeats = run.tasks
     .filter((task) => isRepeat(run, task))

@@ -24,6 +24,8 @@ export interface QueuedTask extends Task {
   readonly deleted: boolean;
   /** It was deleted once the run's time was over, so it leaves the run only if that is started again. */
   readonly deletedLate?: boolean;
+  /** It came to need a grown-up once the run's time was over, so it is not overdue. */
+  readonly addedLate?: boolean;
   /** The child has asked for the steps of a task that they know. */
   readonly stepsShown?: boolean;
   readonly nudged?: boolean;
@@ -102,6 +104,7 @@ export function newRecord({ childId, routineId, day }: RunKey, now: Instant): Ru
 /** A copy that nothing has been done with yet. */
 export function queued(task: Task): QueuedTask {
   const {
+    addedLate: _added,
     deletedLate: _late,
     stepsShown: _shown,
     nudged: _nudged,

@@ -24,7 +24,10 @@ export function runOf(routine: Routine, day: Day, stored: readonly RunRecord[], 
   const record = stored.find((each) => sameRun(each, key)) ?? newRecord(key, now);
   const shape = shapeFor(routine, day);
   if (hasBegun(record)) return runFrom(record, shape);
-  const tasks = copiesOf(routine, record);
+  // An edit does not take away the task whose timer the child has started.
+  const [inHand] = runFrom(record, shape).queue;
+  const isTimed = ({ id, timer }: QueuedTask): number => Number(id === inHand?.id && timer.state !== 'ready');
+  const tasks = copiesOf(routine, record).sort((a, b) => isTimed(b) - isTimed(a));
   // The child's place in a task that has gone is kept, in case it comes back.
   const gone = record.tasks.filter(({ id }) => !tasks.some((task) => task.id === id));
   const { window } = dueOn(routine, day);

@@ -145,7 +145,8 @@ export function afterShowing(run: Run): Run {
     ...run.closed.filter((task) => !unseen.includes(task)),
     ...unseen.map((task) => ({ ...task, away: task.away && { ...task.away, seen: true } })),
   ];
-  return changed(run, { closed, growthUnseen: false });
+  // Growth that is shown with stars from "We did this" has had its cheer.
+  return changed(run, { closed, growthUnseen: false, uncheered: run.uncheered && !run.growthUnseen });
 }
 
 // Each tap names the task, and step, that was on screen. A tap that no longer matches changes

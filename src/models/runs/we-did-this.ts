@@ -1,5 +1,6 @@
 import type { Instant } from '../day';
 import type { PlannedTask } from '../routines/due';
+import { listOf, t } from '../words';
 import { changed, excusedIn, type Run } from './run';
 import { withHiddenTimerPaused } from './run-corrections';
 import { closedAs, closing, keptFor, type QueuedTask, type RunRecord } from './run-record';
@@ -11,12 +12,13 @@ export function markableIn(run: Run): QueuedTask[] {
   return run.queue.filter(({ id }) => !closedAs(run, id));
 }
 
-/** A task with a grown-up is marked only after the PIN or a typed answer. */
-export function needsCheck(tasks: readonly PlannedTask[]): boolean {
-  return tasks.some(({ withGrownUp }) => withGrownUp);
+/** A task with a grown-up is marked only after the PIN or a typed answer. This names them, or is null for none. */
+export function aboutCheck(tasks: readonly PlannedTask[]): string | null {
+  const titles = tasks.filter(({ withGrownUp }) => withGrownUp).map(({ title }) => title);
+  return titles.length > 0 ? t('{action}: {what}', { action: t('We did this'), what: listOf(titles) }) : null;
 }
 
-/** Pays as a Done would. A task that the child has finished meanwhile is left as it is. */
+/** Pays as a Done would, and nothing for a task that has been deleted since. A task that the child has finished meanwhile is left as it is. */
 export function withMarks(run: Run, taskIds: readonly string[], now: Instant): Run {
   const tasks = markableIn(run).filter(({ id }) => taskIds.includes(id));
   if (tasks.length === 0) return run;
@@ -28,7 +30,7 @@ export function withMarks(run: Run, taskIds: readonly string[], now: Instant): R
     closed: [
       ...run.closed,
       ...tasks.map((task) => ({
-        ...closing(task, 'done', now),
+        ...closing(task.deletedLate ? { ...task, stars: 0 } : task, 'done', now),
         away: { seen: keptFor(run, task.id) !== undefined, excused },
       })),
     ],

@@ -1,7 +1,7 @@
 import { describeClockTime } from '../day';
 import type { PlannedTask } from '../routines/due';
 import type { Routine } from '../routines/routine';
-import { isFinished, progressOf, type Run } from '../runs/run';
+import { type Progress, progressOf, type Run } from '../runs/run';
 import { closedAs, hasBegun, keptFor, lastDoneAt, type RunRecord } from '../runs/run-record';
 import { canUnmark } from '../runs/we-did-this';
 import { dot, t } from '../words';
@@ -51,16 +51,27 @@ export function taskRows(
     .map(([id, title]) => {
       const closed = closedAs(run, id);
       const waiting = left.find((task) => task.id === id);
-      const { skipped, skippedAt } = closed ?? run.tasks.find((task) => task.id === id) ?? {};
+      const copy = run.tasks.find((task) => task.id === id);
+      const { skipped, skippedAt } = closed ?? copy ?? {};
       const events = [
         skippedAt ? t('Skipped at {time}', { time: describeClockTime(skippedAt) }) : skipped && t('Skipped'),
         closed?.outcome === 'done' &&
           (closed.away
             ? t('Done away from the app')
             : t('Done at {time}', { time: describeClockTime(closed.closedAt) })),
+        closed?.away &&
+          copy?.withGrownUp &&
+          when === 'today' &&
+          t('Marked at {time}', { time: describeClockTime(closed.closedAt) }),
         closed?.repeatedAt && t('Done again at {time}', { time: describeClockTime(closed.repeatedAt) }),
         closed?.outcome === 'letGo' && (when === 'today' ? t('Let go for today') : t('Let go')),
-        waiting && (when === 'yesterday' ? t('Not done') : closed ? t('To do again') : t('To do')),
+        waiting &&
+          (when === 'yesterday' || copy?.deletedLate
+            ? t('Not done')
+            : closed
+              ? t('To do again')
+              : t('To do')),
+        waiting && copy?.deletedLate && t('Deleted since'),
         !closed && keptFor(run, id) && t('Its stars are kept'),
         waiting?.withGrownUp && t('With a grown-up'),
       ];
@@ -70,10 +81,14 @@ export function taskRows(
     });
 }
 
-/** How far a run that has begun has got. */
+/** How far a run that has begun has got. What is to be done again stays done. */
+export function firstProgressOf(run: Run): Progress {
+  return progressOf({ ...run, queue: run.queue.filter(({ id }) => !closedAs(run, id)) });
+}
+
 export function describeProgress(run: Run): string {
-  const { done, total } = progressOf(run);
-  if (isFinished(run)) {
+  const { done, total } = firstProgressOf(run);
+  if (run.complete) {
     const at = lastDoneAt(run);
     // A mark's time is not when the task was done.
     const isMark = run.closed.some(({ away, closedAt }) => away && closedAt === at);

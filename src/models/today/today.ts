@@ -1,18 +1,25 @@
 import type { Agenda } from '../agenda/agenda';
 import { waitingForGrownUp } from '../agenda/glance';
-import { distanceOf, type Offer } from '../agenda/offer';
+import { distanceOf, isPast, type Offer } from '../agenda/offer';
 import { describeClockTime, describeTime, type Instant } from '../day';
 import { inDayOrder } from '../routines/own-routines';
 import { isEmpty, type Routine, sameRoutine } from '../routines/routine';
 import { isOwn } from '../routines/standard-routines';
 import type { Task } from '../routines/task';
-import { isAtIt, isFinished, type Progress, progressOf, type Run } from '../runs/run';
+import { isAtIt, isFinished, type Progress, type Run } from '../runs/run';
 import { canDoAgain, canPutBack, pendingChanges } from '../runs/run-corrections';
 import { doneIn, hasBegun } from '../runs/run-record';
 import { runOf } from '../runs/run-tasks';
 import { markableIn } from '../runs/we-did-this';
 import { dot, t } from '../words';
-import { describeProgress, type RoutineEntry, type TaskAction, type TaskRow, taskRows } from './task-rows';
+import {
+  describeProgress,
+  firstProgressOf,
+  type RoutineEntry,
+  type TaskAction,
+  type TaskRow,
+  taskRows,
+} from './task-rows';
 import type { Miss } from './yesterday';
 
 const MOST_UNFOLDED = 4;
@@ -25,6 +32,8 @@ export interface RoutineToday extends RoutineEntry, Progress {
   readonly distance: number;
   /** Whether the routine's tasks have been edited since the run took its own copies. */
   readonly hasChanges: boolean;
+  /** The child will not come back to it unless a grown-up starts it, so no edit is offered for today. */
+  readonly isOver: boolean;
   /** The main one first. */
   readonly actions: readonly RoutineAction[];
   /** When it starts, if the child cannot start it yet. */
@@ -57,13 +66,15 @@ export function routinesToday(
     return {
       routine,
       run,
-      ...progressOf(run),
+      ...firstProgressOf(run),
       offered: offer !== undefined,
       distance: waiting.length + missed.length > 0 ? -1 : offer ? distanceOf(offer, now) : Infinity,
       markable:
         routine.schedule.enabled && (rows.length > 0 || routine.schedule.byHand) ? markableIn(run) : [],
       hasChanges,
+      isOver: isPast(run, routines, now) || (routine.schedule.byHand && isFinished(run)),
       summary: [
+        ...(run.day < today ? [t('Yesterday')] : []),
         summaryOf(routine, run, offer),
         ...waiting.map(({ title }) => t('“{title}” needs you', { title })),
         ...missed.map(({ title }) => t('“{title}” was not done yesterday', { title })),
@@ -88,11 +99,21 @@ export function nearestOf(entries: readonly RoutineToday[], room: number): Routi
   return entries.filter((entry) => nearest.includes(entry));
 }
 
-/** On a long day, Today opens with the tasks of only the nearest routines showing. */
+/**
+ * Today opens without the tasks of a routine that the child cannot start and has not begun, and on a long day
+ * with only the nearest routines'. The nearest of all shows its tasks, and so does one that needs a grown-up.
+ */
 export function foldedAmong(entries: readonly RoutineToday[]): RoutineToday[] {
   const listed = entries.filter(({ tasks }) => tasks.length > 0);
   const nearest = nearestOf(listed, MOST_UNFOLDED);
-  return listed.length > MOST_UNFOLDED ? listed.filter((entry) => !nearest.includes(entry)) : [];
+  const wanted = nearestOf(listed, 1);
+  const isResting = ({ isOver, notBefore, run }: RoutineToday): boolean =>
+    (isOver || notBefore !== null) && run.closed.length === 0;
+  return listed.filter(
+    (entry) =>
+      (listed.length > MOST_UNFOLDED && !nearest.includes(entry)) ||
+      (isResting(entry) && !wanted.includes(entry)),
+  );
 }
 
 /** What to ask before tasks that a grown-up has already seen to are done again, or null if there are none. */
@@ -113,13 +134,12 @@ export function repeatWarning(run: Run, tasks: readonly Task[]): string | null {
 }
 
 function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string {
-  const { done, total } = progressOf(run);
-  if (hasBegun(run) && !isFinished(run) && !routine.schedule.enabled)
+  const { done, total } = firstProgressOf(run);
+  if (hasBegun(run) && !run.complete && !routine.schedule.enabled)
     return routine.deleted
       ? t('{done} of {total} done, then deleted', { done, total })
       : t('{done} of {total} done, then switched off', { done, total });
-  if (routine.schedule.byHand && run.complete && !isFinished(run))
-    return offer ? t('Finished, and under way again') : t('Finished|a routine');
+  if (run.complete && offer?.state === 'open') return t('Finished, and under way again');
   // It may only have been set up since, so it is not counted against the child here.
   if (!hasBegun(run) && offer?.state === 'over') return t('Its time has passed');
   if (hasBegun(run) || (offer && offer.minute >= offer.window.start)) return describeProgress(run);
@@ -132,7 +152,9 @@ function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string
 function actionsFor({ schedule, tasks }: Routine, run: Run, now: Instant): RoutineAction[] {
   if (!schedule.enabled) return [];
   const canRepeat = tasks.some((task) => canDoAgain(run, task));
-  if (run.queue.length === 0) return canRepeat ? [schedule.byHand ? 'another' : 'doAgain'] : [];
+  const wasCalledOff = schedule.byHand && run.closed.length > 0 && !hasBegun(run);
+  if (run.queue.length === 0)
+    return canRepeat || wasCalledOff ? [schedule.byHand ? 'another' : 'doAgain'] : [];
   if (!schedule.byHand || !canRepeat) return ['startNow'];
   return isAtIt(run, now) ? ['startNow', 'startAgain'] : ['another', 'carryOn'];
 }

@@ -3,7 +3,7 @@ import { routineDayOf, type Stretch } from '../insights/stretch';
 import { inDayOrder } from '../routines/own-routines';
 import { planThen } from '../routines/plan-history';
 import type { Routine } from '../routines/routine';
-import { closedAs, hasBegun } from '../runs/run-record';
+import { hasBegun } from '../runs/run-record';
 import { t } from '../words';
 import { describeProgress, type RoutineEntry, taskRows } from './task-rows';
 
@@ -32,7 +32,7 @@ export function routinesOn(day: Day, routines: readonly Routine[], past: Stretch
       return run.shape.isOff && then.tasks.length > 0 ? [{ ...quiet, summary: t('Day off') }] : [];
     }
     const summary = hasBegun(run)
-      ? describeProgress({ ...run, queue: run.queue.filter(({ id }) => !closedAs(run, id)) })
+      ? describeProgress(run)
       : left.length === 0
         ? t('Let go')
         : t('{done} of {total} done', { done: 0, total: left.length });

@@ -73,13 +73,22 @@
       >
     </ion-list>
     <p class="note">{{ t('Speaks each task as it appears.') }}</p>
-    <app-voice-language
-      [language]="controls.voiceLanguage.value"
-      (changed)="controls.voiceLanguage.setValue($event)"
-    />
+    <div aria-live="polite">
+      @if (voiceProblem(); as problem) {
+        <aside class="card">{{ problem }}</aside>
+      }
+    </div>
 
-    <app-fold #fold [inUse]="controls.isOlder.value || controls.nudge.value" [hasProblem]="false">
+    <app-fold
+      #fold
+      [inUse]="controls.isOlder.value || controls.nudge.value || controls.voiceLanguage.value !== null"
+      [hasProblem]="false"
+    >
       @if (fold.open()) {
+        <app-voice-language
+          [language]="controls.voiceLanguage.value"
+          (changed)="controls.voiceLanguage.setValue($event)"
+        />
         <div class="choices looks" role="radiogroup" aria-labelledby="look">
           <span id="look">{{ t('Look') }}</span>
           <label

@@ -9,6 +9,7 @@ import { IonList } from '@ionic/angular/ion-list';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { ChildEdits } from '../../../helpers/children/child-edits';
 import { Children } from '../../../helpers/children/children';
+import { Voices } from '../../../helpers/device/voices';
 import { Family } from '../../../helpers/family/family';
 import { StarterSwap } from '../../../helpers/routines/starter-swap';
 import {
@@ -21,6 +22,7 @@ import {
   nameProblem,
   newChildDetails,
 } from '../../../models/children/child';
+import { voiceProblem } from '../../../models/speech/voice-choice';
 import { t } from '../../../models/words';
 import { ART } from '../../art';
 import { AvatarView } from '../../avatar';
@@ -72,6 +74,7 @@ export class ChildEditorPage {
   private readonly edits = inject(ChildEdits);
   private readonly family = inject(Family);
   private readonly undoToast = inject(UndoToast);
+  private readonly voices = inject(Voices);
   private readonly forms = inject(NonNullableFormBuilder);
   private readonly nameField = viewChild.required(IonInput);
   protected readonly t = t;
@@ -110,6 +113,13 @@ export class ChildEditorPage {
 
   ionViewDidEnter(): void {
     if (!this.child) void this.nameField().setFocus();
+  }
+
+  /** It is not folded away with the choice of language, since read-aloud is on from the start. */
+  protected voiceProblem(): string | null {
+    const { voices } = this;
+    const spoken = this.edit.form.controls.voiceLanguage.value ?? voices.deviceLanguage;
+    return voices.known() ? voiceProblem(spoken, (language) => voices.speaks(language)) : null;
   }
 
   protected save(): void {

@@ -9,7 +9,7 @@ import {
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { Voices } from '../../../helpers/device/voices';
-import { languageChoices, nameOfLanguage, sampleOf, voiceProblem } from '../../../models/speech/voice-choice';
+import { languageChoices, nameOfLanguage, sampleOf } from '../../../models/speech/voice-choice';
 import { t } from '../../../models/words';
 import { Icon } from '../../icon';
 import { SelectField } from '../select-field';
@@ -34,11 +34,6 @@ import { SelectField } from '../select-field';
     <p class="note">
       {{ t('For the words that you type. The app’s own words are spoken in the app’s language.') }}
     </p>
-    <div aria-live="polite">
-      @if (problem(); as problem) {
-        <aside class="card">{{ problem }}</aside>
-      }
-    </div>
   `,
   styles: `
     .chooser {
@@ -75,9 +70,6 @@ export class VoiceLanguage {
     },
     ...languageChoices(this.voices.all(), this.language()).map(({ tag, name }) => ({ value: tag, name })),
   ]);
-  protected readonly problem = computed(() =>
-    this.voices.known() ? voiceProblem(this.spoken(), (language) => this.voices.speaks(language)) : null,
-  );
 
   constructor() {
     inject(DestroyRef).onDestroy(() => this.sample.abort());

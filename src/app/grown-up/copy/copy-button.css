@@ -50,3 +50,8 @@ small {
   color: var(--soft);
   font-size: 0.8125rem;
 }
+
+small span {
+  display: block;
+  margin-top: 4px;
+}

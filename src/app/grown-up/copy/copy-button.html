@@ -15,8 +15,13 @@
             <small [id]="idPrefix() + child.id">
               @if (target.namesake; as namesake) {
                 {{ t('{routine} already has “{title}”', { routine: name(), title: namesake.title }) }}
+              } @else if (target.isNew) {
+                {{ t('Gets {routine} as a new routine, with the same days and times.', { routine: name() }) }}
               } @else {
                 {{ describeTarget(name(), target.count, hasChoice) }}
+              }
+              @for (warning of target.warnings; track warning) {
+                <span>{{ warning }}</span>
               }
             </small>
           </p>

@@ -12,6 +12,7 @@ import { Children } from '../../../helpers/children/children';
 import { Copies } from '../../../helpers/routines/copies';
 import { Routines } from '../../../helpers/routines/routines';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
+import { Today } from '../../../helpers/today/today';
 import type { Child } from '../../../models/children/child';
 import {
   type CopyMode,
@@ -19,6 +20,7 @@ import {
   describeCopy,
   describeTarget,
   namesakeIn,
+  warningsOnCopy,
 } from '../../../models/routines/copy';
 import { isEmpty, type RoutineKey } from '../../../models/routines/routine';
 import type { TaskDetails } from '../../../models/routines/task';
@@ -51,6 +53,7 @@ export class CopyButton {
   private readonly children = inject(Children);
   private readonly copies = inject(Copies);
   private readonly routines = inject(Routines);
+  private readonly today = inject(Today);
   private readonly undoToast = inject(UndoToast);
 
   protected readonly t = t;
@@ -67,10 +70,18 @@ export class CopyButton {
           .all()
           .filter(({ id }) => id !== this.routineKey().childId)
           .map((child) => {
-            const tasks =
-              counterpartIn(this.routines.of(child.id), this.routines.get(this.routineKey()))?.tasks ?? [];
+            const source = this.routines.get(this.routineKey());
+            const target = counterpartIn(this.routines.of(child.id), source);
             const task = this.task();
-            return { child, count: tasks.length, namesake: task && namesakeIn(tasks, task.title()) };
+            // One task takes its namesake's place, and so never comes twice.
+            const titles = task ? [] : source.tasks.map(({ title }) => title);
+            return {
+              child,
+              isNew: !target,
+              count: target?.tasks.length ?? 0,
+              namesake: task && namesakeIn(target?.tasks ?? [], task.title()),
+              warnings: target ? warningsOnCopy(target, titles, this.today.isUnderWay(target)) : [],
+            };
           }),
   );
 

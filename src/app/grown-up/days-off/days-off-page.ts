@@ -23,6 +23,7 @@ import { injectConfirmation } from '../confirmation';
 import { Edit, EDIT } from '../editing/edit';
 import { type FormOf, obeys } from '../editing/form-rules';
 import { PageHeader } from '../page-header';
+import { UndoToast } from '../undo-toast';
 import { DaysOffList } from './days-off-list';
 
 @Component({
@@ -37,6 +38,7 @@ export class DaysOffPage {
   private readonly confirm = injectConfirmation();
   private readonly edits = inject(DaysOffEdits);
   private readonly forms = inject(NonNullableFormBuilder);
+  private readonly undoToast = inject(UndoToast);
   private hasChangedList = false;
 
   protected readonly t = t;
@@ -91,17 +93,20 @@ export class DaysOffPage {
     };
     if (count > 0 && !(await this.confirm(question))) return;
     this.ending.dismiss();
-    await this.edit.submit(() => this.edits.add(form.getRawValue()), GROWN_UP_HOME);
+    await this.edit.submit(() => {
+      const details = form.getRawValue();
+      return this.withUndo(t('Days off added: {days}.', this.daysOf(details)), () => this.edits.add(details));
+    }, GROWN_UP_HOME);
   }
 
-  protected end({ id }: DaysOff): void {
-    this.changeList(this.edits.end(id));
+  protected end(daysOff: DaysOff): void {
+    this.changeList(t('Days off ended: {days}.', this.daysOf(daysOff)), () => this.edits.end(daysOff.id));
   }
 
   protected async remove(daysOff: DaysOff): Promise<void> {
     const count = pastDaysIn(daysOff, this.edits.today());
     const question = {
-      header: t('Remove {days}?', { days: describeRange(daysOff, this.edits.today()) }),
+      header: t('Remove {days}?', this.daysOf(daysOff)),
       message: t(
         '{count, plural, one {Insights will count the # day that has gone by as a usual day.} other {Insights will count the # days that have gone by as usual days.}}',
         { count },
@@ -109,12 +114,25 @@ export class DaysOffPage {
       no: t('Cancel'),
       yes: t('Remove'),
     };
-    if (count === 0 || (await this.confirm(question))) this.changeList(this.edits.remove(daysOff.id));
+    if (count === 0 || (await this.confirm(question)))
+      this.changeList(t('Days off removed: {days}.', this.daysOf(daysOff)), () =>
+        this.edits.remove(daysOff.id),
+      );
   }
 
-  private changeList(saving: Promise<void>): void {
+  private changeList(message: string, change: () => Promise<unknown>): void {
     this.hasChangedList = true;
     this.edit.saving.dismiss();
-    void this.ending.run(saving);
+    void this.ending.run(this.withUndo(message, change));
+  }
+
+  private async withUndo(message: string, change: () => Promise<unknown>): Promise<void> {
+    const undo = this.edits.noteForUndo();
+    await change();
+    void this.undoToast.offer(message, undo);
+  }
+
+  private daysOf(daysOff: DaysOffDetails): { days: string } {
+    return { days: describeRange(daysOff, this.edits.today()) };
   }
 }

@@ -50,13 +50,15 @@ import { Opens } from '../opens';
     } @else {
       <p>{{ t('No routines yet.') }}</p>
     }
-    <button type="button" class="heading first-then" [appOpens]="firstThenUrl(child().id)">
-      {{ t('First, then') }}&ngsp;
-      @if (firstThens.of(child().id)) {
-        <small>{{ t('Showing now') }}</small>
-      }
-      <app-icon name="onward" />
-    </button>
+    @if (hasRoutines() || firstThens.of(child().id)) {
+      <button type="button" class="heading first-then" [appOpens]="firstThenUrl(child().id)">
+        {{ t('First, then') }}&ngsp;
+        @if (firstThens.of(child().id)) {
+          <small>{{ t('Showing now') }}</small>
+        }
+        <app-icon name="onward" />
+      </button>
+    }
   `,
 })
 export class ChildCard {

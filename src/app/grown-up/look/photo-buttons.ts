@@ -95,7 +95,7 @@ import { MediaField } from '../editing/media-field';
 })
 export class PhotoButtons extends MediaField<string> {
   /** What to suggest when there is no way to a photo. */
-  readonly instead = input(t('Or choose a built-in picture.'));
+  readonly instead = input<string>();
 
   protected readonly storing = signal(false);
   protected readonly t = t;
@@ -140,7 +140,9 @@ export class PhotoButtons extends MediaField<string> {
     const picture = await this.arriving
       .leaveForPhoto(control, (draftStored) => this.photos.get(source, draftStored))
       .catch((error: unknown) => {
-        throw error instanceof NoPhotos ? new Refusal(`${error.message} ${this.instead()}`) : error;
+        throw error instanceof NoPhotos
+          ? new Refusal(`${error.message} ${this.instead() ?? t('Or choose a built-in picture.')}`)
+          : error;
       });
     if (!picture) return;
     this.storing.set(true);

@@ -32,7 +32,9 @@
       />
     </ion-item>
   </ion-list>
-  <p class="note">{{ t('A young child does best with something a day or two away.') }}</p>
+  <p class="note" aria-live="polite">
+    {{ costWarning() ?? t('A young child does best with something a day or two away.') }}
+  </p>
 
   @if (children.length > 1 || reward?.childIds?.length === 0) {
     <h2 class="section">{{ t('For') }}</h2>

@@ -16,6 +16,7 @@ import { isFor, type RewardDetails } from '../../../models/rewards/reward';
 import {
   costOf,
   costProblem,
+  costWarning,
   rewardChildrenProblem,
   rewardTitleProblem,
   toggleChild,
@@ -62,11 +63,12 @@ const NEW_REWARD: TypedReward = {
 export class RewardEditorPage {
   private readonly edits = inject(RewardEdits);
   private readonly forms = inject(NonNullableFormBuilder);
+  private readonly rewards = inject(Rewards);
   private readonly undoToast = inject(UndoToast);
   private hasChosenPicture = false;
   protected readonly t = t;
   protected readonly children = inject(Children).all();
-  protected readonly reward = inject(Rewards).find(inject(ActivatedRoute).snapshot.paramMap.get('rewardId'));
+  protected readonly reward = this.rewards.find(inject(ActivatedRoute).snapshot.paramMap.get('rewardId'));
   protected readonly rewardsUrl = REWARDS_URL;
   protected readonly isFor = isFor;
   protected readonly problemOf = problemOf;
@@ -95,6 +97,11 @@ export class RewardEditorPage {
         if (!this.hasChosenPicture && before !== typed)
           picture.setValue(pictureAfterRetitling(picture.value, before, typed));
       });
+  }
+
+  protected costWarning(): string | null {
+    const jars = this.children.map(({ id }) => this.rewards.jarOf(id));
+    return costWarning(jars, { id: this.reward?.id ?? '', cost: costOf(this.edit.form.controls.cost.value) });
   }
 
   protected choosePicture(picture: Picture): void {

@@ -11,6 +11,7 @@ import { isFor, type Redemption, type Reward, type RewardDetails } from '../../.
 import {
   describeBalance,
   describeNeed,
+  jarWarning,
   roomForRewardProblem,
   starsNeeded,
 } from '../../../models/rewards/reward-edits';
@@ -82,8 +83,14 @@ export class RewardsPage {
       'This uses {cost, plural, one {# star} other {# stars}}, and leaves {name} {left, plural, one {# star} other {# stars}} to spend.',
       { cost, name: child.name, left },
     );
+    const warning = jarWarning(this.rewards.jarOf(child.id), { id, cost });
     void this.askThen(
-      { header: t('Redeem “{title}”?', { title }), message, no: t('Cancel'), yes: t('Redeem') },
+      {
+        header: t('Redeem “{title}”?', { title }),
+        message: warning ? `${message} ${warning}` : message,
+        no: t('Cancel'),
+        yes: t('Redeem'),
+      },
       () => this.edits.redeem(child.id, id),
       () => this.controlOf(id),
     );

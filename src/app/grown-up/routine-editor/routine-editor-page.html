@@ -19,12 +19,14 @@
         {{
           isFinished(entry.run)
             ? t("Today's routine is finished, so changes to its tasks apply from next time.")
-            : t(
-                "Today's routine has begun, so changes to its tasks apply from next time. A deleted task goes at once."
-              )
+            : entry.isOver
+              ? t('Its time has passed today, so changes to its tasks apply from next time.')
+              : t(
+                  "Today's routine has begun, so changes to its tasks apply from next time. A deleted task goes at once."
+                )
         }}
       </p>
-      @if (entry.hasChanges || !isFinished(entry.run)) {
+      @if (!entry.isOver && (entry.hasChanges || !isFinished(entry.run))) {
         <div class="actions">
           <ion-button fill="clear" [disabled]="!entry.hasChanges" (click)="useChanges(entry)">{{
             t('Use changes today')

@@ -6,6 +6,7 @@ import {
   inject,
   linkedSignal,
   signal,
+  viewChild,
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
@@ -85,6 +86,7 @@ export class RoutineEditorPage {
   private readonly navigation = inject(NavController);
   private readonly leaveFor = injectLeaveFor();
   private readonly forms = inject(NonNullableFormBuilder);
+  private readonly content = viewChild.required(IonContent);
   protected readonly t = t;
   protected readonly hasEntered = injectHasEntered();
   protected readonly routineKey = injectRoutineInUrl();
@@ -94,6 +96,8 @@ export class RoutineEditorPage {
   /** Moves at once, so that a dropped row does not jump back while it is being saved. */
   protected readonly shown = linkedSignal(this.routine);
   protected readonly begun = computed(() => this.today.begun(this.routineKey));
+  private readonly hasChangesToUse = computed(() => !!this.begun()?.hasChanges && !this.begun()?.isOver);
+  private hadChangesToUse = false;
   protected readonly isFinished = isFinished;
   protected readonly limitProblem = signal<string | null>(null);
   protected readonly routinesUrl = ROUTINES_URL;
@@ -140,6 +144,12 @@ export class RoutineEditorPage {
 
   ionViewWillEnter(): void {
     this.limitProblem.set(null);
+    // The notice that a task just saved waits until next time would be above the edge.
+    if (this.hasChangesToUse() && !this.hadChangesToUse) void this.content().scrollToTop();
+  }
+
+  ionViewWillLeave(): void {
+    this.hadChangesToUse = this.hasChangesToUse();
   }
 
   protected saveSchedule(): void {

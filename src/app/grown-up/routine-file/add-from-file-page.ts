@@ -71,7 +71,7 @@ export class AddFromFilePage {
   );
   protected readonly notes = computed(() => {
     const [sent, target] = [this.sent(), this.target()];
-    return sent && target ? notesOnArrival(sent, target, this.today.begun(target) !== undefined) : [];
+    return sent && target ? notesOnArrival(sent, target, this.today.isUnderWay(target)) : [];
   });
 
   mayLeave(): boolean {

@@ -11,6 +11,9 @@
   @if (source) {
     <p class="note">
       {{ t('The copy gets the tasks of {name}, with their photos and voice-overs.', source) }}
+      @if (source.schedule.enabled && !source.schedule.byHand) {
+        {{ t('Choose other days or times, or your child gets both.') }}
+      }
     </p>
   } @else {
     <h2 class="section">{{ t('Ready in one tap') }}</h2>

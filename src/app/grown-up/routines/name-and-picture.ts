@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, type OnInit } from '@angular/core';
 import { type NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonItem } from '@ionic/angular/ion-item';
@@ -58,12 +58,16 @@ export function nameAndPictureControls(
     />
   `,
 })
-export class NameAndPicture {
+export class NameAndPicture implements OnInit {
   readonly controls = input.required<ControlsOf<NameAndLook>>();
   protected readonly t = t;
   protected readonly problemOf = problemOf;
   private typedBefore = '';
   private hasChosen = false;
+
+  ngOnInit(): void {
+    this.typedBefore = this.controls().name.value;
+  }
 
   protected followName(typed: string): void {
     const { picture } = this.controls();

@@ -34,6 +34,7 @@ import { WeekdayBoxes } from '../weekday-boxes';
       <app-times-fields [times]="schedule()" [startsDay]="startsDay()" (changed)="changed.emit($event)" />
       <app-weekday-boxes
         [label]="t('Days')"
+        [isFoldedAway]="false"
         [weekdays]="schedule().weekdays"
         (changed)="changed.emit({ weekdays: $event })"
       />

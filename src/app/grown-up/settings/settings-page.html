@@ -40,26 +40,31 @@
 
   <h2 class="section">{{ t('About') }}</h2>
   <div class="rows">
-    <div>
+    <button type="button" [attr.aria-expanded]="showsCredits()" (click)="showsCredits.set(!showsCredits())">
       <span
         >{{ t('Children Routine') }} <small>{{ t('Version {version}', { version }) }}</small></span
       >
-    </div>
-    <div>
-      <span
-        >{{ t('Pictures and avatars') }}
-        <small>{{ t('Mostly Noto Emoji by Google, with reds recoloured. Apache License 2.0.') }}</small></span
-      >
-    </div>
-    <div>
-      <span
-        >{{ t('Lettering') }}
-        <small>{{ t('Andika by SIL International. SIL Open Font License 1.1.') }}</small>
-        <small>{{ t('Barlow by the Barlow Project Authors. SIL Open Font License 1.1.') }}</small><small>{{
-          t('Baloo Bhaijaan by the {authors}. SIL Open Font License 1.1.', { authors: balooAuthors })
-        }}</small></span
-      >
-    </div>
+      <app-icon [name]="showsCredits() ? 'up' : 'down'" />
+    </button>
+    @if (showsCredits()) {
+      <div>
+        <span
+          >{{ t('Pictures and avatars') }}
+          <small>{{
+            t('Mostly Noto Emoji by Google, with reds recoloured. Apache License 2.0.')
+          }}</small></span
+        >
+      </div>
+      <div>
+        <span
+          >{{ t('Lettering') }}
+          <small>{{ t('Andika by SIL International. SIL Open Font License 1.1.') }}</small>
+          <small>{{ t('Barlow by the Barlow Project Authors. SIL Open Font License 1.1.') }}</small><small>{{
+            t('Baloo Bhaijaan by the {authors}. SIL Open Font License 1.1.', { authors: balooAuthors })
+          }}</small></span
+        >
+      </div>
+    }
   </div>
 
   <h2 class="section">{{ t('Your data') }}</h2>

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonList } from '@ionic/angular/ion-list';
@@ -53,6 +53,7 @@ export class SettingsPage {
   protected readonly t = t;
   // eslint-disable-next-line words/translated -- a name, whose digit must not follow the region
   protected readonly balooAuthors = 'Baloo 2 Project Authors';
+  protected readonly showsCredits = signal(false);
   protected readonly backups = inject(Backups);
   protected readonly englishOffer = inject(EnglishOffer);
   protected readonly gate = inject(Gate);

@@ -3,19 +3,23 @@
   padding: 0;
 }
 
-/* The buttons share the name's line, which leaves the words the row's whole width. */
 .step {
   display: grid;
-  grid-template: 'picture name actions' auto 'picture words words' auto / auto minmax(0, 1fr) auto;
+  grid-template: 'picture name actions' auto 'picture words actions' auto / auto minmax(0, 1fr) auto;
   align-items: center;
   column-gap: 10px;
   padding-inline: 10px 2px;
 }
 
+/* Its three buttons share the name's line, which leaves the words the row's whole width. */
+.step.open {
+  grid-template-areas: 'picture name actions' 'picture words words';
+}
+
 .step-name {
   grid-area: name;
   align-self: end;
-  margin-bottom: -4px;
+  margin-block: 8px -8px;
   color: var(--soft);
   font-size: 0.8125rem;
 }

@@ -41,7 +41,7 @@
         @let open = step === openStep();
         @let look = lookOf(typed, $index);
         @let own = step.getRawValue();
-        <div class="step">
+        <div class="step" [class.open]="open">
           <button
             type="button"
             class="step-picture"
@@ -64,7 +64,7 @@
             [errorText]="problemOf(step.controls.text)"
           />
           <div class="step-actions">
-            @if ($count > 1) {
+            @if (open && $count > 1) {
               <app-move-buttons
                 [position]="$index"
                 [count]="$count"
@@ -103,7 +103,9 @@
         }
       }
     </div>
-    <p class="note">{{ t('Tap a step’s picture to give it its own picture, photo or voice.') }}</p>
+    <p class="note">
+      {{ t('Tap a step’s picture to move it, or to give it its own picture, photo or voice.') }}
+    </p>
     @if (typed.known) {
       <p class="note">
         {{ t('“Knows this” is on, so your child sees these steps only after tapping the picture.') }}

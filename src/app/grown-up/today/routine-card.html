@@ -75,7 +75,7 @@
         {{ t(labels[action]) }}
       </button>
     }
-    @if (entry().markable.length > 0) {
+    @if (entry().markable.length > 0 && !(isFolded && isEarly())) {
       <button
         type="button"
         class="text-button"

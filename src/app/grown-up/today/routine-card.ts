@@ -34,6 +34,8 @@ export class RoutineCard {
   readonly isRecord = input(false);
   /** Its tasks wait to be asked for. */
   readonly folded = input(false);
+  /** It is still to come, so "We did this" is folded away with its tasks. */
+  readonly isEarly = input(false);
   readonly chosen = output<RoutineAction>();
   readonly taskChosen = output<TaskRow>();
   /** A task's circle, or "We did this" for the whole routine. */

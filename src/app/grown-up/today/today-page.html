@@ -7,8 +7,9 @@
       [entry]="entry"
       [actions]="entry.actions"
       [folded]="folded.includes(entry.routine.routineId)"
+      [isEarly]="entry.notBefore !== null"
       (chosen)="correctRoutine(entry, $event)"
-      (ticked)="$event ? tick(entry, $event) : tickAll(entry)"
+      (ticked)="tickIfMeant(entry, $event)"
       (taskChosen)="correctTask(entry, $event)"
     />
   } @empty {

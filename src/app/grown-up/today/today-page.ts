@@ -6,6 +6,7 @@ import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Today } from '../../../helpers/today/today';
 import { describeTime } from '../../../models/day';
 import type { Task } from '../../../models/routines/task';
+import { hasBegun } from '../../../models/runs/run-record';
 import type { TaskRow } from '../../../models/today/task-rows';
 import {
   foldedAmong,
@@ -43,7 +44,7 @@ export class TodayPage {
   protected readonly folded = foldedAmong(this.entries()).map(({ routine }) => routine.routineId);
   protected readonly saving = new TapGuardedSave();
 
-  protected readonly tick = injectWeDidThis(this.saving);
+  private readonly tick = injectWeDidThis(this.saving);
   protected readonly yesterdayUrl = yesterdayUrl(this.childId);
   protected readonly homeUrl = GROWN_UP_HOME;
 
@@ -56,10 +57,11 @@ export class TodayPage {
   }
 
   /** The morning after a night away, tonight's Bedtime is the first that a parent comes to. */
-  protected async tickAll(entry: RoutineToday): Promise<void> {
-    const { routine, notBefore } = entry;
+  protected async tickIfMeant(entry: RoutineToday, row?: TaskRow): Promise<void> {
+    const { routine, run, notBefore } = entry;
     const isMeant =
       notBefore === null ||
+      (row && hasBegun(run)) ||
       (await this.confirm({
         header: t('Mark today’s {name}?', routine),
         message: t('It does not start until {time}. For the day before, open Yesterday.', {
@@ -68,7 +70,7 @@ export class TodayPage {
         no: t('Cancel'),
         yes: t('We did this'),
       }));
-    if (isMeant) await this.tick(entry);
+    if (isMeant) await this.tick(entry, row);
   }
 
   protected async correctTask(entry: RoutineToday, { id, action }: TaskRow): Promise<void> {
