@@ -10,7 +10,7 @@ import { FULL_GARDEN_RUNS, type Garden, plantsOf } from '../../models/garden/gar
 import { lookOf } from '../../models/routines/task';
 import { ART } from '../art';
 import { HeldPictures } from '../held-pictures';
-import { SCENERY, thirstyIn } from './garden/garden-layout';
+import { sceneryOf, thirstyIn } from './garden/garden-layout';
 import type { partsOfPlace } from './garden/place-parts';
 import { loadPlaceRoutes } from './garden/routes';
 
@@ -56,7 +56,7 @@ export class ReadyPictures {
 function partsOf(garden: Garden, isOlder: boolean): string[] {
   return [
     ...plantsOf(garden).reverse(),
-    ...SCENERY.filter(({ stage }) => stage <= garden.stage).map(({ name }) => name),
+    ...sceneryOf(garden).map(({ name }) => name),
     ...garden.visitors.map(({ kind }) => kind),
     ...[thirstyIn(garden).name, isOlder ? 'sun-plain' : 'sun', 'hills', 'grass', 'fence', 'watering-can'],
   ];

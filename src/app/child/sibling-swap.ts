@@ -92,8 +92,8 @@ export class SiblingSwap {
   }
 
   protected handTo({ id }: Child): void {
-    const offer = runForHandover(this.agendas.exactlyNow(id));
-    if (!offer || this.firstThens.of(id)) this.navigation.toHome(id);
+    const offer = runForHandover(this.agendas.exactlyNow(id), this.firstThens.of(id) !== undefined);
+    if (!offer) this.navigation.toHome(id);
     else void this.saves.run(this.agendas.start(offer, () => this.navigation.toRun(offer)));
   }
 }

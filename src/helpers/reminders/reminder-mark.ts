@@ -1,4 +1,4 @@
-import { noteError } from '../errors';
+import { hasMark, setMark } from '../device/marks';
 
 // A mark outside the database that reminders may be pending or shown. It outlives "Delete all data" and a
 // restore, so that they are cleared even if the app is closed first. Without it, the plugin is left alone.
@@ -6,18 +6,9 @@ import { noteError } from '../errors';
 const MARK = 'hasReminders';
 
 export function hadReminders(): boolean {
-  try {
-    return localStorage.getItem(MARK) !== null;
-  } catch {
-    return true;
-  }
+  return hasMark(MARK, true);
 }
 
 export function markReminders(exist: boolean): void {
-  try {
-    if (exist) localStorage.setItem(MARK, '');
-    else localStorage.removeItem(MARK);
-  } catch (error) {
-    noteError(error);
-  }
+  setMark(MARK, exist);
 }

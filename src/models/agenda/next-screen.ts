@@ -79,8 +79,8 @@ export function handoverAmong(children: number): 'none' | 'swap' | 'picker' {
 }
 
 /** The run that a sibling who is handed the device goes straight into, or null for their Routine Home. */
-export function runForHandover(agenda: Agenda): Offer | null {
-  return agenda.lead.state === 'start' && !missedCheer(agenda) ? agenda.lead.offer : null;
+export function runForHandover(agenda: Agenda, hasFirstThen = false): Offer | null {
+  return agenda.lead.state === 'start' && !hasFirstThen && !missedCheer(agenda) ? agenda.lead.offer : null;
 }
 
 /** The run that a child was taken away from, while it still leads. */

@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { type Day, dayOf, type Instant, shiftDay } from '../day';
 import type { StoredRow } from '../formats/stored-row';
 import { FORMAT } from '../formats/format';
-import { isPhoto } from '../media/media';
 import { Refusal } from '../refusal';
 import { ownerOf } from '../settings/settings';
 import { t } from '../words';
@@ -109,18 +108,6 @@ export function checkedManifest(text: string, release: string): Manifest {
 /** `oldestUnsaved` is the day of the first run that no backup holds. */
 export function isBackupDue(oldestUnsaved: Day | null, today: Day): boolean {
   return oldestUnsaved !== null && oldestUnsaved <= shiftDay(today, -REMINDER_DAYS);
-}
-
-export function describeMedia(names: readonly string[]): string | null {
-  const photos = names.filter(isPhoto).length;
-  const voices = names.length - photos;
-  if (names.length === 0) return null;
-  if (voices === 0) return t('With {photos, plural, one {# photo} other {# photos}}.', { photos });
-  if (photos === 0) return t('With {voices, plural, one {# voice-over} other {# voice-overs}}.', { voices });
-  return t(
-    'With {photos, plural, one {# photo} other {# photos}} and {voices, plural, one {# voice-over} other {# voice-overs}}.',
-    { photos, voices },
-  );
 }
 
 /** Of the settings, only the family's leave the device or are taken from a file. */

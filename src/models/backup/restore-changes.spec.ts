@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { describeMedia } from './backup';
+import { describeMedia } from '../media/media-words';
 import { compareChildren } from './restore-changes';
 
 const child = (id, name, stars) => ({ id, name, stars });

@@ -4,8 +4,6 @@ import { type Message, msg } from '../words';
 export const PLACES = ['seaside', 'forest', 'farm', 'reef', 'space', 'savannah'] as const;
 export type Place = (typeof PLACES)[number];
 
-export const SPOTS_PER_PLACE = 12;
-
 export const PLACE_NAMES: Readonly<Record<Place, Message>> = {
   seaside: msg('Seaside'),
   forest: msg('Forest'),

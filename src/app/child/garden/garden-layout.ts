@@ -32,7 +32,7 @@ interface Scenery extends Spot {
   readonly behindHills?: boolean;
 }
 
-export const SCENERY: readonly Scenery[] = [
+const SCENERY: readonly Scenery[] = [
   { name: 'rainbow', stage: 10, tall: [50, 35], wide: [50, 42], size: 2.9, behindHills: true },
   { name: 'hedge', stage: 0, tall: [14, 34], wide: [7, 40], size: 1, behindHills: true },
   { name: 'hedge', stage: 0, tall: [82, 35], wide: [85, 40], size: 1.2, behindHills: true },
@@ -44,6 +44,10 @@ export const SCENERY: readonly Scenery[] = [
   { name: 'mushrooms', stage: 4, tall: [68, 85], wide: [22, 76], size: 0.36 },
   { name: 'mushrooms', stage: 7, tall: [34, 51], wide: [79, 74], size: 0.3 },
 ];
+
+export function sceneryOf(garden: Garden): Scenery[] {
+  return SCENERY.filter(({ stage }) => stage <= garden.stage);
+}
 
 export const FENCE_STAGE = 3;
 

@@ -25,9 +25,13 @@
       class="placed"
       data-wakeful
       [style]="styleOf(plant.spot)"
-      (click)="sway(plant.name)"
+      (click)="stir.start(plant.name)"
     >
-      <img [class.swaying]="swaying() === plant.name" [src]="art.garden(plant.name)" [alt]="plant.label" />
+      <img
+        [class.swaying]="stir.current() === plant.name"
+        [src]="art.garden(plant.name)"
+        [alt]="plant.label"
+      />
     </button>
   }
   @if (!thirsty().isSprout) {

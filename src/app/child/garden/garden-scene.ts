@@ -1,5 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
-import { Sound } from '../../../helpers/device/sound';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import {
   type Garden,
   type Plant,
@@ -15,14 +14,14 @@ import {
   FENCE_STAGE,
   PERCHES,
   PLANT_SPOTS,
-  SCENERY,
+  sceneryOf,
   type Spot,
   styleOf,
   thirstyIn,
 } from './garden-layout';
+import { Stir } from './stir';
 
 /** As long as the animation. With reduced motion there is none to end, and the plant glows this long. */
-const SWAY_MS = 1200;
 
 const NAMES: Record<Plant | VisitorKind, Message> = {
   daisies: msg('daisies'),
@@ -52,8 +51,6 @@ export class GardenScene {
   readonly garden = input.required<Garden>();
   readonly tint = input.required<Tint>();
   readonly isOlder = input.required<boolean>();
-  private readonly sound = inject(Sound);
-  private swayTimeout?: number;
 
   protected readonly t = t;
   protected readonly thirsty = computed(() => thirstyIn(this.garden()));
@@ -66,21 +63,14 @@ export class GardenScene {
     })),
     ...(this.thirsty().isSprout ? [{ ...this.thirsty(), label: t('sprout') }] : []),
   ]);
-  protected readonly scenery = computed(() => SCENERY.filter(({ stage }) => stage <= this.garden().stage));
+  protected readonly scenery = computed(() => sceneryOf(this.garden()));
   protected readonly fenced = computed(() => this.garden().stage >= FENCE_STAGE);
-  protected readonly swaying = signal<string | null>(null);
+  protected readonly stir = new Stir<string>(this.tint);
   protected readonly names = NAMES;
   protected readonly art = ART;
   protected readonly styleOf = styleOf;
 
   protected perchOf({ number }: Visitor): Spot {
     return PERCHES[number % PERCHES.length] ?? BIRD_BATH_SPOT;
-  }
-
-  protected sway(name: string): void {
-    this.swaying.set(name);
-    clearTimeout(this.swayTimeout);
-    this.swayTimeout = setTimeout(() => this.swaying.set(null), SWAY_MS);
-    this.sound.play('plant', this.tint());
   }
 }

@@ -1,13 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
-import { Sound } from '../../../helpers/device/sound';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { type Place, type Thing, THING_NAMES } from '../../../models/garden/place-list';
 import type { Tint } from '../../../models/routines/routine';
 import { t } from '../../../models/words';
 import { backdropPicture, restPicture, thingPicture } from './place-art';
 import { LAYOUTS, LIT, restAt, styleOf, type Way } from './place-layout';
+import { Stir } from './stir';
 
 /** As long as the animation. With reduced motion there is none to end, and the thing glows this long. */
-const STIR_MS = 1200;
 
 /** Fills its positioned parent. Whatever is put inside it stands at the next free spot, while there is one. */
 @Component({
@@ -24,11 +23,11 @@ const STIR_MS = 1200;
           data-wakeful
           [attr.data-on]="each.on"
           [style]="each.style"
-          (click)="stir(each.thing)"
+          (click)="stir.start(each.thing)"
         >
           <img
             [class.lit]="each.isLit"
-            [class.stirring]="stirring() === each.thing"
+            [class.stirring]="stir.current() === each.thing"
             [src]="each.picture"
             [alt]="each.name"
           />
@@ -49,8 +48,6 @@ export class PlaceScene {
   /** By spot, from the first. */
   readonly things = input.required<readonly Thing[]>();
   readonly tint = input.required<Tint>();
-  private readonly sound = inject(Sound);
-  private stirTimeout?: number;
 
   /** The styles use one of the two, so only that one is fetched. */
   protected readonly backdrops = computed(() => ({
@@ -72,17 +69,10 @@ export class PlaceScene {
     }),
   );
   protected readonly nextSpot = computed(() => LAYOUTS[this.place()][this.things().length]);
-  protected readonly stirring = signal<Thing | null>(null);
+  protected readonly stir = new Stir<Thing>(this.tint);
   protected readonly styleOf = styleOf;
   protected readonly restAt = restAt;
   protected readonly restPicture = restPicture;
-
-  protected stir(thing: Thing): void {
-    this.stirring.set(thing);
-    clearTimeout(this.stirTimeout);
-    this.stirTimeout = setTimeout(() => this.stirring.set(null), STIR_MS);
-    this.sound.play('plant', this.tint());
-  }
 
   /** Whole, because browsers disagree on what a relative address in a custom property is relative to. */
   private addressOf(way: Way): string {

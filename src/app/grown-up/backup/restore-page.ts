@@ -10,7 +10,7 @@ import { Family } from '../../../helpers/family/family';
 import { FreshStart } from '../../../helpers/family/fresh-start';
 import { SaveAttempt } from '../../../helpers/saves/save-attempt';
 import { TapGuard } from '../../../helpers/taps/tap-guard';
-import { describeMedia } from '../../../models/backup/backup';
+import { describeMedia } from '../../../models/media/media-words';
 import { describeLosses } from '../../../models/backup/losses';
 import { describeDateAndTime } from '../../../models/day';
 import { describeStars } from '../../../models/stars';

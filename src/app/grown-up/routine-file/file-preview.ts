@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, input } from '@angular/core';
 import type { CheckedFile } from '../../../helpers/routine-file/routine-file-reader';
-import { describeMedia } from '../../../models/backup/backup';
+import { describeMedia } from '../../../models/media/media-words';
 import { isPhoto, type Look } from '../../../models/media/media';
 import { asArrived } from '../../../models/routine-file/arrival';
 import { describeRoutine } from '../../../models/routines/routine-edits';

@@ -18,7 +18,7 @@ import { Job } from '../../../helpers/backup/job';
 import { Children } from '../../../helpers/children/children';
 import { RoutineSending, type SentFile } from '../../../helpers/routine-file/routine-sending';
 import { Routines } from '../../../helpers/routines/routines';
-import { describeMedia } from '../../../models/backup/backup';
+import { describeMedia } from '../../../models/media/media-words';
 import { describeMissingMedia } from '../../../models/backup/losses';
 import { mediaIn } from '../../../models/media/media';
 import { asSent, wordsNaming } from '../../../models/routine-file/sent-routine';
