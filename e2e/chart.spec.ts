@@ -173,6 +173,7 @@ test('a routine that shows no days is neither printed nor copied with its stored
   await app.open([{ name: 'Kit' }, { name: 'Sam', starters: false }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning', 'Kit');
+  await page.getByRole('checkbox', { name: 'Sunday' }).uncheck();
   await app.tap('Untick all');
   await openPrint(app);
   await app.tap('Make PDF');

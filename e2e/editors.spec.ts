@@ -146,6 +146,7 @@ test.describe('where the week starts on Sunday', () => {
 
   test('Monday is still stored as the lowest bit', async ({ app, page }) => {
     await openMorning(app);
+    await page.getByRole('checkbox', { name: 'Sunday' }).uncheck();
     await app.tap('Untick all');
     await page.getByRole('checkbox', { name: 'Monday' }).check();
     await expect.poll(() => app.rows('SELECT weekdays FROM routines;')).toEqual([{ weekdays: 1 }]);

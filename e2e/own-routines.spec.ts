@@ -154,7 +154,7 @@ test('tonight’s bedtime is marked only after a question, and its toast stays c
 }) => {
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();
-  await app.tap(/^Today/, 'We did this: Bedtime');
+  await app.tap(/^Today/, 'Tasks: Bedtime', 'We did this: Bedtime');
   await expect(app.text('It does not start until 19:00.')).toBeVisible();
   await app.tap('We did this');
   await app.keepToast();

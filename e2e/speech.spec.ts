@@ -63,6 +63,7 @@ test.describe('on a German device with English chosen', () => {
     ];
     const { expectLast } = await onPhone(app, { voices, tasks: [{ title: 'Vyčisti si zuby' }] });
     await openChildEditor(app);
+    await app.tap('More options');
     const language = page.getByRole('combobox', { name: 'Voice language' });
     await expect(language.getByRole('option')).toHaveText([
       'This device’s: German (Germany)',
@@ -86,12 +87,13 @@ test.describe('on a German device with English chosen', () => {
     });
     await openChildEditor(app);
     await expect(app.text(/^No offline voice is installed for German, so another voice/)).toBeVisible();
+    await app.tap('More options');
     await expect(app.button('Hear it')).toBeHidden();
     await phone.setActive(false);
     engine.voices = [GERMAN, ENGLISH];
     await phone.setActive(true);
     await app.answerGate();
-    await app.tap('Hear it');
+    await app.tap('More options', 'Hear it');
     await expectLast('german: Deutsch. 1, 2, 3.');
   });
 
@@ -184,6 +186,7 @@ test('with no offline voice there is no speaker button, nothing is sent away, an
   await expect(
     app.text(/^No offline voice is installed for English, so nothing is read aloud/),
   ).toBeVisible();
+  await app.tap('More options');
   await expect(app.button('Hear it')).toBeHidden();
   expect(phone.spoken).toEqual([]);
 });

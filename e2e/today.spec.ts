@@ -68,7 +68,7 @@ test('"Not today" lets the routine finish, and the child gets its cheer', async 
     'Not today: Eat breakfast',
     'Not today: Put on shoes',
   );
-  await app.tap('Not today: Story time');
+  await app.tap('Tasks: Bedtime', 'Not today: Story time');
   await app.backToChildMode();
   await expect(app.text('2 stars today')).toBeVisible();
   await app.tap('Back home');

@@ -10,6 +10,7 @@ export const grownUpTours = {
     await app.enterGrownUpMode();
     await app.tap(/^Kit/);
     await app.expectHeading('Edit child');
+    await app.tap('More options');
     await app.page.getByRole('combobox', { name: 'Voice language' }).selectOption('de-DE');
     await expect(app.button('Hear it')).toBeVisible();
     await app.text(/^No offline voice/).scrollIntoViewIfNeeded();
