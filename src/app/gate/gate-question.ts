@@ -9,7 +9,6 @@ import {
   input,
   linkedSignal,
   output,
-  signal,
   viewChild,
 } from '@angular/core';
 import { Gate } from '../../helpers/gate/gate';
@@ -48,7 +47,11 @@ export class GateQuestion {
     if (this.challenge() === 'pin') return t('Enter your PIN');
     return describeSum(this.challenge() === 'harder' ? question.harder : question);
   });
-  protected readonly hint = signal('');
+  /** A wrong PIN's goes once the wait for a forgotten one is over. */
+  protected readonly hint = linkedSignal({
+    source: computed(() => this.challenge() === 'harder'),
+    computation: () => '',
+  });
   /** What comes next may be slow to load. If the app is locked again meanwhile, the question comes back. */
   protected readonly hasPassed = linkedSignal<AccessState, boolean>({
     source: inject(GrownUpAccess).state,

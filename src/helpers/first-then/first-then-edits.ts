@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import type { FirstThen } from '../../models/first-then/first-then';
 import { checkedLooks, type Chosen } from '../../models/first-then/first-then-form';
 import { pauseForBreak } from '../../models/runs/run';
 import { Clock } from '../clock';
@@ -39,11 +40,18 @@ export class FirstThenEdits {
   }
 
   finishFirst(childId: string): Promise<void> {
-    return this.database.commit(() => [
-      this.change(
-        sql('UPDATE first_then SET first_done_at = ? WHERE child_id = ?;', this.clock.now(), childId),
-      ),
-    ]);
+    const now = this.clock.now();
+    const done = sql('UPDATE first_then SET first_done_at = ? WHERE child_id = ?;', now, childId);
+    return this.evenIfUnsaved(
+      this.database.commit(() => [this.change(done)]),
+      childId,
+      (shown) => [{ ...shown, firstDoneAt: now }],
+    );
+  }
+
+  /** The child's own way out. */
+  leave(childId: string): Promise<void> {
+    return this.evenIfUnsaved(this.end(childId), childId, () => []);
   }
 
   end(childId: string): Promise<void> {
@@ -54,6 +62,22 @@ export class FirstThenEdits {
     return this.firstThens.all().some((each) => each.childId === childId)
       ? [this.change(sql('DELETE FROM first_then WHERE child_id = ?;', childId))]
       : [];
+  }
+
+  /** A "First, then" has no other way out, so on a full disk the child's taps hold in memory. It still rejects. */
+  private async evenIfUnsaved(
+    saving: Promise<void>,
+    childId: string,
+    after: (shown: FirstThen) => FirstThen[],
+  ): Promise<void> {
+    try {
+      await saving;
+    } catch (error) {
+      this.firstThens.show(
+        this.firstThens.all().flatMap((each) => (each.childId === childId ? after(each) : each)),
+      );
+      throw error;
+    }
   }
 
   private change(statement: Statement): Change {

@@ -37,4 +37,8 @@ export class FirstThens {
       (each) => each.childId === childId && isShowing(each, this.routines.of(childId), this.clock.now()),
     );
   }
+
+  show(all: readonly FirstThen[]): void {
+    this.stored.set(all);
+  }
 }

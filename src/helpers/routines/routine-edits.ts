@@ -15,7 +15,7 @@ import type { Schedule } from '../../models/routines/schedule';
 import { canTakeStarters, withStarterTasks } from '../../models/routines/starter-routine';
 import type { TaskDetails } from '../../models/routines/task';
 import { checkedTask } from '../../models/routines/task-form';
-import { withLateTasksNoted } from '../../models/runs/late-tasks';
+import { withDueTimesNoted } from '../../models/runs/due-times';
 import { withTaskUndeleted } from '../../models/runs/run-corrections';
 import { hasBegun } from '../../models/runs/run-record';
 import { type TaskDeletion, taskDeletion } from '../../models/runs/task-deletion';
@@ -102,7 +102,7 @@ export class RoutineEdits {
     return this.database.commit(async (query) => {
       const changes: Change[] = [];
       for (const routine of edited())
-        changes.push(...this.planEdit(routine), ...(await this.planLateTasks(query, routine)));
+        changes.push(...this.planEdit(routine), ...(await this.planDueTimes(query, routine)));
       return changes;
     });
   }
@@ -131,10 +131,9 @@ export class RoutineEdits {
     ];
   }
 
-  private planLateTasks(query: Query, after: Routine): Promise<Change[]> {
-    const routines = [...othersThan(after, this.routines.of(after.childId)), after];
+  private planDueTimes(query: Query, after: Routine): Promise<Change[]> {
     return this.runs.planChange(query, after, this.routines.todayOf(after.childId), (run, now) =>
-      withLateTasksNoted(run, this.withoutEdit(after), routines, now),
+      withDueTimesNoted(run, this.withoutEdit(after), after, now),
     );
   }
 

@@ -199,7 +199,7 @@ async function insightsFor(app, childId, routines = app.routines.withDeletedOf(c
 /** Everything that an undo must bring back. */
 async function everything(app, childId) {
   const { lead, offers } = app.agendas.of(childId);
-  return {
+  const all = {
     lead: [lead.state, lead.offer?.routineId],
     offers: offers.map(({ routineId, state, run }) => [routineId, state, run.queue, run.cheerDue]),
     today: app.today
@@ -212,6 +212,10 @@ async function everything(app, childId) {
     yesterday: (await app.get(Yesterdays).of(childId)).map(({ summary, tasks }) => [summary, tasks]),
     jar: app.get(Rewards).jarOf(childId),
   };
+  // A missed task that went and came back remembers that it was missed, which shows no differently.
+  return JSON.parse(
+    JSON.stringify(all, (key, value) => (key === 'dueSince' && value === 0 ? undefined : value)),
+  );
 }
 
 it('any change that has an undo, once undone, is as if it had never been made', async ({ annotate }) => {

@@ -14,7 +14,8 @@ import {
 import { hasBegun, sameRun } from '../../models/runs/run-record';
 import { routinesToday, type RoutineToday } from '../../models/today/today';
 import { Agendas } from '../agenda/agendas';
-import { Database } from '../database/database';
+import { type Change, Database } from '../database/database';
+import type { Query } from '../database/sql';
 import { FirstThenEdits } from '../first-then/first-then-edits';
 import { Routines } from '../routines/routines';
 import { type Rule, Runs } from '../runs/runs';
@@ -53,8 +54,10 @@ export class Today {
     return this.handOver(entry, startNow);
   }
 
+  /** The grown-up stays in Today, so a "First, then" that has been promised is left to run its course. */
   doAgain(entry: RoutineToday, tasks: readonly Task[] = entry.routine.tasks): Promise<void> {
-    return this.handOver(entry, (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now));
+    const rule: Rule = (run, now) => startNow(doAgain(run, entry.routine, tasks, now), now);
+    return this.database.commit((query) => this.planLeading(query, entry, rule));
   }
 
   startAgain(entry: RoutineToday): Promise<void> {
@@ -73,14 +76,21 @@ export class Today {
     return this.correct(entry, (run, now) => useChangesNow(run, this.routines.get(run), now));
   }
 
-  /** Nothing stands between the child and the routine, and no other routine's timer runs out behind it. */
-  private handOver({ routine, run }: RoutineToday, rule: Rule): Promise<void> {
-    const isOther = (each: Run): boolean => each.childId === run.childId && !sameRun(each, run);
+  /** Nothing stands between the child and the routine. */
+  private handOver(entry: RoutineToday, rule: Rule): Promise<void> {
     return this.database.commit(async (query) => [
-      ...this.firstThens.planEnd(run.childId),
+      ...this.firstThens.planEnd(entry.run.childId),
+      ...(await this.planLeading(query, entry, rule)),
+    ]);
+  }
+
+  /** For a rule that puts the run ahead of the child's others, whose timers must not run out behind it. */
+  private async planLeading(query: Query, { routine, run }: RoutineToday, rule: Rule): Promise<Change[]> {
+    const isOther = (each: Run): boolean => each.childId === run.childId && !sameRun(each, run);
+    return [
       ...(await this.runs.plan(query, isOther, pauseUnasked)),
       ...(await this.runs.planChange(query, this.routines.get(routine), run.day, rule)),
-    ]);
+    ];
   }
 
   private correct({ routine, run }: RoutineToday, rule: Rule): Promise<void> {

@@ -1,4 +1,5 @@
-import type { Instant } from '../day';
+import { type Day, type Instant, minutesInto } from '../day';
+import type { TimeWindow } from '../routines/schedule';
 import { type Progress, progressOf, timerLength } from '../runs/run';
 import { closedAs, type QueuedTask } from '../runs/run-record';
 import { timeLeft } from '../runs/timer';
@@ -29,9 +30,16 @@ export function glanceAt({ lead, offers }: Agenda, now: Instant): Glance {
 
 /** The tasks marked "With a grown-up" that were skipped, or are still undone after the window. */
 export function waitingForGrownUp({ routine, run, window, minute }: Offer): QueuedTask[] {
-  const isOverdue = !routine.schedule.byHand && minute >= window.end;
   return run.queue.filter(
-    ({ id, withGrownUp, skipped, addedLate, deletedLate }) =>
-      withGrownUp && !deletedLate && !closedAs(run, id) && (skipped || (isOverdue && !addedLate)),
+    (task) =>
+      task.withGrownUp &&
+      !task.deletedLate &&
+      !closedAs(run, task.id) &&
+      (task.skipped || (!routine.schedule.byHand && isOverdue(task, run.day, window, minute))),
   );
+}
+
+/** A task that joined the day after the window's end never is. */
+export function isOverdue({ dueSince }: QueuedTask, day: Day, { end }: TimeWindow, minute: number): boolean {
+  return minute >= end && (!dueSince || minutesInto(day, dueSince) < end);
 }

@@ -24,8 +24,8 @@ export interface QueuedTask extends Task {
   readonly deleted: boolean;
   /** It was deleted once the run's time was over, so it leaves the run only if that is started again. */
   readonly deletedLate?: boolean;
-  /** It came to need a grown-up once the run's time was over, so it is not overdue. */
-  readonly addedLate?: boolean;
+  /** When an edit made it a task with a grown-up for this day. 0 if it had been missed by then. */
+  readonly dueSince?: Instant;
   /** The child has asked for the steps of a task that they know. */
   readonly stepsShown?: boolean;
   readonly nudged?: boolean;
@@ -104,8 +104,8 @@ export function newRecord({ childId, routineId, day }: RunKey, now: Instant): Ru
 /** A copy that nothing has been done with yet. */
 export function queued(task: Task): QueuedTask {
   const {
-    addedLate: _added,
     deletedLate: _late,
+    dueSince: _since,
     stepsShown: _shown,
     nudged: _nudged,
     setAside: _aside,

@@ -75,7 +75,7 @@ export function routinesToday(
       isOver: isPast(run, routines, now) || (routine.schedule.byHand && isFinished(run)),
       summary: [
         ...(run.day < today ? [t('Yesterday')] : []),
-        summaryOf(routine, run, offer),
+        summaryOf(routine, run, offer, now),
         ...waiting.map(({ title }) => t('“{title}” needs you', { title })),
         ...missed.map(({ title }) => t('“{title}” was not done yesterday', { title })),
       ].join(` ${dot()} `),
@@ -133,13 +133,13 @@ export function repeatWarning(run: Run, tasks: readonly Task[]): string | null {
   );
 }
 
-function summaryOf(routine: Routine, run: Run, offer: Offer | undefined): string {
+function summaryOf(routine: Routine, run: Run, offer: Offer | undefined, now: Instant): string {
   const { done, total } = firstProgressOf(run);
   if (hasBegun(run) && !run.complete && !routine.schedule.enabled)
     return routine.deleted
       ? t('{done} of {total} done, then deleted', { done, total })
       : t('{done} of {total} done, then switched off', { done, total });
-  if (run.complete && offer?.state === 'open') return t('Finished, and under way again');
+  if (run.complete && offer && isAtIt(run, now)) return t('Finished, and under way again');
   // It may only have been set up since, so it is not counted against the child here.
   if (!hasBegun(run) && offer?.state === 'over') return t('Its time has passed');
   if (hasBegun(run) || (offer && offer.minute >= offer.window.start)) return describeProgress(run);

@@ -1,3 +1,4 @@
+import { isOverdue } from '../agenda/glance';
 import type { Day } from '../day';
 import { routineDayOf, type Stretch } from '../insights/stretch';
 import { inDayOrder } from '../routines/own-routines';
@@ -37,10 +38,11 @@ export function routinesOn(day: Day, routines: readonly Routine[], past: Stretch
         ? t('Let go')
         : t('{done} of {total} done', { done: 0, total: left.length });
     const misses = left
-      .filter(
-        ({ id, withGrownUp }) =>
-          withGrownUp && (!byHand || run.queue.some((task) => task.id === id && task.skipped)),
-      )
+      .filter(({ id, withGrownUp }) => {
+        const copy = run.queue.find((task) => task.id === id);
+        const wasDue = !byHand && (!copy || !due || isOverdue(copy, day, due.window, Infinity));
+        return withGrownUp && (wasDue || copy?.skipped);
+      })
       .map(({ title }) => ({ routineId: routine.routineId, title }));
     return [
       {

@@ -93,6 +93,6 @@ export class FirstThenPage implements ChildPage {
   }
 
   protected end(): void {
-    void this.saves.run(this.edits.end(this.child().id));
+    void this.saves.run(this.edits.leave(this.child().id));
   }
 }

@@ -2,6 +2,9 @@
   <ion-button color="primary" [appOpens]="yesterdayUrl">{{ t('Yesterday') }}</ion-button>
 </app-page-header>
 <ion-content>
+  @if (hasFirstThen()) {
+    <p class="note">{{ t('{action}: {what}', { action: t('First, then'), what: t('Showing now') }) }}</p>
+  }
   @for (entry of entries(); track entry.routine.routineId) {
     <app-routine-card
       [entry]="entry"

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
+import { FirstThens } from '../../../helpers/first-then/first-thens';
 import { TapGuardedSave } from '../../../helpers/saves/tap-guarded-save';
 import { Today } from '../../../helpers/today/today';
 import { describeTime } from '../../../models/day';
@@ -33,6 +34,7 @@ import { injectWeDidThis } from './we-did-this';
 })
 export class TodayPage {
   private readonly today = inject(Today);
+  private readonly firstThens = inject(FirstThens);
   private readonly confirm = injectConfirmation();
   private readonly leaveFor = injectLeaveFor();
   private readonly childId = inject(ActivatedRoute).snapshot.paramMap.get('childId') ?? '';
@@ -40,6 +42,7 @@ export class TodayPage {
   protected readonly t = t;
   protected readonly about = injectAboutDay(this.childId, 0);
   protected readonly entries = computed(() => this.today.of(this.childId));
+  protected readonly hasFirstThen = computed(() => this.firstThens.of(this.childId) !== undefined);
   /** Settled as the page opens, so that no row moves as time passes. */
   protected readonly folded = foldedAmong(this.entries()).map(({ routine }) => routine.routineId);
   protected readonly saving = new TapGuardedSave();
