@@ -7,7 +7,7 @@ test.describe('@long', () => {
   for (const [name, tour] of Object.entries(GROWN_UP_TOURS)) checkGrownUpTour(name, tour);
 });
 
-test('a control shows a press as soon as a finger lands on it, in both modes', async ({
+test('a control shows a press as soon as a finger lands on it, in both modes @slow', async ({
   app,
   page,
   context,
@@ -30,7 +30,7 @@ test('a control shows a press as soon as a finger lands on it, in both modes', a
   await expectPress(/^Kit/, app.button(/^Kit/), 'opacity');
 });
 
-test('one switch gets through a routine, with the focus always on the next useful control', async ({
+test('one switch gets through a routine, with the focus always on the next useful control @slow', async ({
   app,
   page,
 }) => {

@@ -90,7 +90,7 @@ test('check 6: nor do two minutes on "First, then", or on the screens of stars, 
 });
 
 for (const platform of ['android', 'ios']) {
-  test(`${platform}: one child-directed banner keeps clear of the pages, and leaves before any other screen`, async ({
+  test(`${platform}: one child-directed banner keeps clear of the pages, and leaves before any other screen @slow`, async ({
     app,
     page,
   }) => {
@@ -137,7 +137,7 @@ for (const platform of ['android', 'ios']) {
   });
 }
 
-test('the slot collapses when AdMob refuses, has no ad, is slow or is offline, and is not retried', async ({
+test('the slot collapses when AdMob refuses, has no ad, is slow or is offline, and is not retried @slow', async ({
   app,
   page,
 }) => {
@@ -169,7 +169,7 @@ test('the slot collapses when AdMob refuses, has no ad, is slow or is offline, a
   expect(callsTo('AdMob')).toHaveLength(calls);
 });
 
-test('a banner that comes after the grown-up has left, or after the idle lock, is never seen', async ({
+test('a banner that comes after the grown-up has left, or after the idle lock, is never seen @slow', async ({
   app,
   page,
 }) => {
@@ -203,7 +203,7 @@ test('a banner that comes after the grown-up has left, or after the idle lock, i
   expect(ads.banner).toBe('none');
 });
 
-test('a banner that outlives its page is removed at the next start, with no request for another', async ({
+test('a banner that outlives its page is removed at the next start, with no request for another @slow', async ({
   app,
   page,
 }) => {
@@ -220,7 +220,7 @@ test('a banner that outlives its page is removed at the next start, with no requ
   expect(callsTo('AdMob').map(({ method }) => method)).toEqual(['removeBanner']);
 });
 
-test('a plugin that never answers a removal does not keep the child waiting', async ({ app }) => {
+test('a plugin that never answers a removal does not keep the child waiting @slow', async ({ app }) => {
   const { ads } = await keyedPhone(app);
   await app.enterGrownUpMode();
   await showAd(app, ads);
@@ -235,7 +235,7 @@ for (const [build, open] of Object.entries({
     keyedPhone(app, { platform: 'ios', keys: 'ADMOB_TEST_IDS=android' }),
   'the web': (app) => useKeys(app, STORE_KEYS).then(() => app.open([{ name: 'Kit' }])),
 })) {
-  test(`${build} shows no slot and no word of ads, tips or reports`, async ({ app }) => {
+  test(`${build} shows no slot and no word of ads, tips or reports @slow`, async ({ app }) => {
     const opened = await open(app);
     await app.enterGrownUpMode();
     await app.tap('Settings');

@@ -189,7 +189,10 @@ for (const state of ['sound', 'damaged'])
     expect(outcomes.size).toBe(2);
   });
 
-test('lost, cut and damaged data each say so, and are restored through the gate', async ({ app, page }) => {
+test('lost, cut and damaged data each say so, and are restored through the gate @slow', async ({
+  app,
+  page,
+}) => {
   const zip = await backupOfKit(app);
   // An app that is still open would store the family again.
   await page.goto(`${app.origin}/fonts/LICENSE.txt`);
@@ -228,7 +231,7 @@ test('lost, cut and damaged data each say so, and are restored through the gate'
   await app.expectHeading('Welcome');
 });
 
-test('with a page of old history damaged, a backup says what it lacks, and restoring it mends the data', async ({
+test('with a page of old history damaged, a backup says what it lacks, and restoring it mends the data @slow', async ({
   app,
   page,
 }) => {
@@ -249,7 +252,7 @@ test('with a page of old history damaged, a backup says what it lacks, and resto
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('storage cleared under the open app is stored again, and the backup counts the lost photos', async ({
+test('storage cleared under the open app is stored again, and the backup counts the lost photos @slow', async ({
   app,
   page,
   context,
@@ -319,7 +322,7 @@ test('on a small phone, each outcome comes into view, and a restore ends the off
   await expect(app.button('Undo')).toHaveCount(0);
 });
 
-test('the screen stays on for a backup and a restore, and each outcome waits behind the gate', async ({
+test('the screen stays on for a backup and a restore, and each outcome waits behind the gate @slow', async ({
   app,
   page,
 }) => {

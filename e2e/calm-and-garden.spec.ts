@@ -84,7 +84,10 @@ test('each of the eleven plants sways when tapped', async ({ app, page }) => {
   }
 });
 
-test('Done brings a cheer, a burst and a soft sound, which is quieter at bedtime', async ({ app, page }) => {
+test('Done brings a cheer, a burst and a soft sound, which is quieter at bedtime @slow', async ({
+  app,
+  page,
+}) => {
   const tones = await listenForTones(page);
   await app.open([{ name: 'Kit' }]);
   await app.tap('Start');

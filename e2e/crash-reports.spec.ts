@@ -64,7 +64,7 @@ async function switchOn(app: App) {
   await expect.poll(() => sdkRuns(app)).toBe(true);
 }
 
-test('a report holds a stack trace and the version, and no name, task or id', async ({
+test('a report holds a stack trace and the version, and no name, task or id @slow', async ({
   app,
   page,
   sentry,

@@ -73,7 +73,7 @@ const SCREENS = {
 
 for (const [screen, [taps, heading]] of Object.entries(SCREENS)) {
   for (const asleep of [true, false]) {
-    test(`${screen} left ${asleep ? 'asleep' : 'awake'} on Monday at 20:00 shows Tuesday's morning at 07:10`, async ({
+    test(`${screen} left ${asleep ? 'asleep' : 'awake'} on Monday at 20:00 shows Tuesday's morning at 07:10 @slow`, async ({
       app,
       page,
     }) => {

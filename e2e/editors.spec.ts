@@ -30,7 +30,7 @@ test('bad input gets a message beside its field, and stays as typed', async ({ a
   expect(await storedTitles(app)).toHaveLength(3);
 });
 
-test('quotes, markup and emoji come back exactly', async ({ app }) => {
+test('quotes, markup and emoji come back exactly @slow', async ({ app }) => {
   const [name, title, step] = [
     `${'Š'.repeat(29)}🦄`,
     `<b>"Kit's"</b> {{1+1}} 👨‍👩‍👧‍👦`,
@@ -93,7 +93,7 @@ test('a picture fills an empty title, and every picture loads @slow', async ({ a
   ]);
 });
 
-test('tasks reorder by keyboard and by drag', async ({ app, page }) => {
+test('tasks reorder by keyboard and by drag @slow', async ({ app, page }) => {
   await openMorning(app);
   await app.button('Move Get dressed down').press('Enter');
   await expect.poll(() => storedTitles(app)).toEqual(['Eat breakfast', 'Get dressed', 'Put on shoes']);
@@ -120,7 +120,7 @@ test('tasks reorder by keyboard and by drag', async ({ app, page }) => {
   ]);
 });
 
-test('a schedule saves as it changes, but not with equal times or no days', async ({ app, page }) => {
+test('a schedule saves as it changes, but not with equal times or no days @slow', async ({ app, page }) => {
   const stored = () => app.rows('SELECT enabled, start_time, end_time, weekdays FROM routines;');
   await openMorning(app);
   await page.getByLabel('End time').fill('06:00');
@@ -144,7 +144,7 @@ test('a schedule saves as it changes, but not with equal times or no days', asyn
 test.describe('where the week starts on Sunday', () => {
   test.use({ locale: 'en-US' });
 
-  test('Monday is still stored as the lowest bit', async ({ app, page }) => {
+  test('Monday is still stored as the lowest bit @slow', async ({ app, page }) => {
     await openMorning(app);
     await page.getByRole('checkbox', { name: 'Sunday' }).uncheck();
     await app.tap('Untick all');
@@ -169,7 +169,7 @@ test('a start moved past the end takes the end along, and an end after midnight 
   await expect(app.button(/^Bedtime.*21:15–00:30 next day/)).toBeVisible();
 });
 
-test('discarding an unticked week puts every day back, as the question says', async ({ app, page }) => {
+test('discarding an unticked week puts every day back, as the question says @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();
   await app.openRoutine('After school');
@@ -183,7 +183,7 @@ test('discarding an unticked week puts every day back, as the question says', as
   ]);
 });
 
-test('two deleted tasks both come back from the toast, which leaves the way out clear', async ({
+test('two deleted tasks both come back from the toast, which leaves the way out clear @slow', async ({
   app,
   page,
 }) => {
@@ -209,7 +209,7 @@ test('two deleted tasks both come back from the toast, which leaves the way out 
   await expect(app.button('Routines')).toBeFocused();
 });
 
-test('steps move with their ids, and a double tap on ✕ removes one', async ({ app }) => {
+test('steps move with their ids, and a double tap on ✕ removes one @slow', async ({ app }) => {
   const stored = async () =>
     JSON.parse((await app.rows('SELECT steps FROM tasks;'))[0].steps).map(({ id, text }) => [text, id]);
   await openMorning(app, [{ title: 'Dress', steps: ['A', 'B', 'C', 'D'] }]);
@@ -227,7 +227,7 @@ test('steps move with their ids, and a double tap on ✕ removes one', async ({ 
   await expect.poll(stored).toEqual([c, d, b]);
 });
 
-test('one day takes two taps, a day without the routine is warned of, and a picture’s choices follow it', async ({
+test('one day takes two taps, a day without the routine is warned of, and a picture’s choices follow it @slow', async ({
   app,
   page,
 }) => {
@@ -250,7 +250,7 @@ test('one day takes two taps, a day without the routine is warned of, and a pict
     .toEqual([{ title: 'Brush your teeth', weekdays: 0b100000, with_grown_up: 0 }]);
 });
 
-test('nine seconds of steady typing survive the app closing, and say whose they are', async ({
+test('nine seconds of steady typing survive the app closing, and say whose they are @slow', async ({
   app,
   page,
 }) => {
@@ -276,7 +276,7 @@ test('nine seconds of steady typing survive the app closing, and say whose they 
   await expect(app.text('Kit · Morning')).toBeVisible();
 });
 
-test('a task is copied as it is on screen, over the sibling’s task of that title alone', async ({
+test('a task is copied as it is on screen, over the sibling’s task of that title alone @slow', async ({
   app,
   page,
 }) => {
@@ -313,7 +313,7 @@ test("a sibling's avatar cannot be chosen", async ({ app, page }) => {
     .toEqual([{ avatar: 'lion' }, { avatar: 'frog' }]);
 });
 
-test('the limits of 20 children, 50 tasks and 10 steps are refused by name', async ({ app }) => {
+test('the limits of 20 children, 50 tasks and 10 steps are refused by name @slow', async ({ app }) => {
   const full = { name: 'Kit', tasks: Array(50).fill({ title: 'Hop', steps: Array(10).fill('Up') }) };
   await app.open([full, ...Array(19).fill({ name: 'Sam', tasks: [] })]);
   await app.enterGrownUpMode();
@@ -344,7 +344,7 @@ test('check 5: three runs grow a second plant, and deleting the task takes nothi
   await expect(app.button(/daisies|tulips|sunflower/)).toHaveCount(2);
 });
 
-test('deleting a child needs DELETE typed, and deleting the last leads to Welcome', async ({ app }) => {
+test('deleting a child needs DELETE typed, and deleting the last leads to Welcome @slow', async ({ app }) => {
   await app.open([
     { name: 'Kit', runs: 3 },
     { name: 'Sam', runs: 1 },

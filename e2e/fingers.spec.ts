@@ -53,7 +53,7 @@ for (const msApart of [200, 1000]) {
   });
 }
 
-test('a double tap has the effect of one, on every screen', async ({ app, page }) => {
+test('a double tap has the effect of one, on every screen @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit', tasks: [{ title: 'Brush', timerSeconds: 120 }] }, { name: 'Sam' }]);
   for (const [name, heading] of [
     ['Kit', 'Morning'],
@@ -145,7 +145,7 @@ const CLUMSY = {
 };
 
 for (const [manner, press] of Object.entries(CLUMSY)) {
-  test(`a press ${manner} counts once on every child control`, async ({ app, page }) => {
+  test(`a press ${manner} counts once on every child control @slow`, async ({ app, page }) => {
     await app.open([
       { name: 'Kit', tasks: [{ title: 'A', stars: 2, timerSeconds: 60 }, { title: 'B' }, { title: 'C' }] },
       { name: 'Sam' },
@@ -171,7 +171,7 @@ for (const [manner, press] of Object.entries(CLUMSY)) {
   });
 }
 
-test('a finger that lifts far away, or was down before the task changed, presses nothing', async ({
+test('a finger that lifts far away, or was down before the task changed, presses nothing @slow', async ({
   app,
   page,
 }) => {

@@ -19,7 +19,10 @@ for (const [time, start, task] of [
   ['07:30', 'Start', 'Go to the toilet'],
   ['22:15', 'Start Bedtime', 'Tidy your toys'],
 ]) {
-  test(`at ${time} a new parent reaches the first task in six taps and a name`, async ({ app, page }) => {
+  test(`at ${time} a new parent reaches the first task in six taps and a name @slow`, async ({
+    app,
+    page,
+  }) => {
     await app.open([], at(time));
     await page.evaluate(() =>
       addEventListener('pointerdown', () => (window.taps = (window.taps ?? 0) + 1), true),
@@ -59,7 +62,7 @@ test('check 2 and check 3: one task shows at a time, and its stars outlive a res
   await expect(app.button(/^Start/)).toHaveCount(0);
 });
 
-test('skip A, finish B, kill the app: then C, then A with Done only', async ({ app }) => {
+test('skip A, finish B, kill the app: then C, then A with Done only @slow', async ({ app }) => {
   await app.play([{ title: 'A' }, { title: 'B' }, { title: 'C' }]);
   await app.tap('Skip for now', 'Done');
   await app.expectHeading('C');

@@ -137,7 +137,7 @@ test('Grown-up Home offers a PIN once, which then takes the place of the sum', a
   await expect(app.button('Set a PIN')).toHaveCount(0);
 });
 
-test('a lucky guess at the gate cannot set a PIN, and changing or removing one needs it', async ({
+test('a lucky guess at the gate cannot set a PIN, and changing or removing one needs it @slow', async ({
   app,
   page,
 }) => {
@@ -216,7 +216,7 @@ const INTERRUPTIONS = {
 };
 
 for (const [interruption, interrupt] of Object.entries(INTERRUPTIONS)) {
-  test(`an unsaved edit is still there after ${interruption}`, async ({ app, page }) => {
+  test(`an unsaved edit is still there after ${interruption} @slow`, async ({ app, page }) => {
     await app.open(KIT);
     await app.enterGrownUpMode();
     await app.openRoutine('Morning');

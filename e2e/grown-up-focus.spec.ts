@@ -1,6 +1,6 @@
 import { expect, test } from './support/app';
 
-test('the focus follows a grown-up through the gate, a page, a cancelled deletion and back', async ({
+test('the focus follows a grown-up through the gate, a page, a cancelled deletion and back @slow', async ({
   app,
   page,
 }) => {

@@ -4,7 +4,7 @@ import { growingFamily } from './support/growing-family';
 
 const SUGGESTION = 'Ready to do without the steps?';
 
-test('Insights suggests "Knows this" for one task at a time, with Undo and "Not yet"', async ({
+test('Insights suggests "Knows this" for one task at a time, with Undo and "Not yet" @slow', async ({
   app,
   page,
 }) => {

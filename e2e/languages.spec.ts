@@ -83,7 +83,7 @@ test('a language chosen on Welcome is there after a restart, until the device’
   }).toPass();
 });
 
-test('changing the language mid-routine keeps the run, its timer and every typed word', async ({
+test('changing the language mid-routine keeps the run, its timer and every typed word @slow', async ({
   app,
   page,
 }) => {
@@ -268,7 +268,10 @@ for (const [locale, week, today] of [
   test.describe(`on a device in ${locale}`, () => {
     test.use({ locale });
 
-    test('the gate’s sum is in digits, and dates are in order and in one calendar', async ({ app, page }) => {
+    test('the gate’s sum is in digits, and dates are in order and in one calendar @slow', async ({
+      app,
+      page,
+    }) => {
       await app.open([{ name: 'Kit', days: 3 }], at('22:00'));
       await app.holdLock();
       const [a, b] = (await app.text(/^What is \p{Nd}+ × \p{Nd}+\?$/u).textContent())

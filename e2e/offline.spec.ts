@@ -270,7 +270,7 @@ test.describe('with the service worker', () => {
   });
 });
 
-test('without the worker, a new build makes the gate say why it does not open', async ({ page }) => {
+test('without the worker, a new build makes the gate say why it does not open @slow', async ({ page }) => {
   const { server, folder, app } = await deploy(page);
   await app.open([{ name: 'Kit', tasks: THREE_TASKS }]);
   await page.waitForLoadState('networkidle');
@@ -284,7 +284,9 @@ test('without the worker, a new build makes the gate say why it does not open', 
   server.close();
 });
 
-test('a browser that promises nothing gets advice to install, until it is dismissed', async ({ page }) => {
+test('a browser that promises nothing gets advice to install, until it is dismissed @slow', async ({
+  page,
+}) => {
   const { server, app } = await deploy(page);
   const advice = app.text('unless the app is installed');
   await page.addInitScript(() => delete Navigator.prototype.storage);
@@ -307,7 +309,7 @@ test('a browser that promises nothing gets advice to install, until it is dismis
   server.close();
 });
 
-test('plain HTTP, a missing file, blocked storage and an old browser are not called damaged data', async ({
+test('plain HTTP, a missing file, blocked storage and an old browser are not called damaged data @slow', async ({
   browser,
 }) => {
   const engine = readdirSync('www').find(

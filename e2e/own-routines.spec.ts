@@ -111,7 +111,7 @@ test('"First, then" takes a photo, says what it lacks, and can be ended by a gro
   await app.expectHeading('Morning');
 });
 
-test('last night’s bedtime is marked in three taps, and the child is shown its stars once', async ({
+test('last night’s bedtime is marked in three taps, and the child is shown its stars once @slow', async ({
   app,
 }) => {
   await app.open([{ name: 'Kit' }]);

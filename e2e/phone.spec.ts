@@ -50,7 +50,7 @@ for (const [setting, taps, silencesEffects] of [
   ['Sound', ['Settings'], true],
   ['Read aloud', [/^Kit/], false],
 ]) {
-  test(`with ${setting} off, only the speaker button speaks`, async ({ app, page }) => {
+  test(`with ${setting} off, only the speaker button speaks @slow`, async ({ app, page }) => {
     const tones = await listenForTones(page);
     const phone = await onPhone(app);
     await app.enterGrownUpMode();
@@ -108,7 +108,7 @@ test('the screen stays awake in the player and Calm Corner, and the status bar s
   await expectDevice('allowSleep', 'hide');
 });
 
-test("Android's back button mirrors the arrow", async ({ app }) => {
+test("Android's back button mirrors the arrow @slow", async ({ app }) => {
   const phone = await onPhone(app);
   const backFrom = async (...headings) => {
     for (const [index, heading] of headings.entries()) {

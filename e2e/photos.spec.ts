@@ -117,7 +117,10 @@ test('ordinary pictures work, and other files get a message and cost nothing @sl
   await expect.poll(async () => Object.keys(await webMedia(page))).toEqual([task.photo]);
 });
 
-test('a picture card can be turned, shown whole, and made to fill the plate again', async ({ app, page }) => {
+test('a picture card can be turned, shown whole, and made to fill the plate again @slow', async ({
+  app,
+  page,
+}) => {
   await app.open(FAMILY);
   await openTask(app);
   const card = await pictureFile(page, 800, 600);
@@ -132,7 +135,7 @@ test('a picture card can be turned, shown whole, and made to fill the plate agai
   expect(await newPhoto(app, () => app.tap('Fill the circle'))).toBe('600×800 blue blue red blue');
 });
 
-test("a deleted task's photo waits for Undo, and goes with the offer", async ({ app, page }) => {
+test("a deleted task's photo waits for Undo, and goes with the offer @slow", async ({ app, page }) => {
   await app.open(FAMILY);
   await openTask(app);
   await chooseFile(app, 'Choose photo', await pictureFile(page, 80, 60));
@@ -154,7 +157,7 @@ test("a deleted task's photo waits for Undo, and goes with the offer", async ({ 
   }).toPass({ timeout: 5000 });
 });
 
-test("a browser's full disk, which shows only as the write commits, gets a message", async ({
+test("a browser's full disk, which shows only as the write commits, gets a message @slow", async ({
   app,
   page,
 }) => {
@@ -207,7 +210,7 @@ test("a child's photo is their avatar, can be used again on a step, and goes wit
   await expect.poll(() => webMedia(page)).toEqual({});
 });
 
-test('on a phone the editor stays open and whole through a trip, a cancel, a refusal and a full disk', async ({
+test('on a phone the editor stays open and whole through a trip, a cancel, a refusal and a full disk @slow', async ({
   app,
   page,
 }) => {
@@ -259,7 +262,7 @@ async function comeBackAfterRestart(app: App, phone: Phone) {
   await app.answerGate();
 }
 
-test("a reward's editor gets its photo back too", async ({ app, page }) => {
+test("a reward's editor gets its photo back too @slow", async ({ app, page }) => {
   const phone = await Phone.around(page, familyFile(...FAMILY));
   await app.open();
   await app.enterGrownUpMode();
@@ -276,7 +279,7 @@ test("a reward's editor gets its photo back too", async ({ app, page }) => {
   expect(phone.sqlite.rows('SELECT title, photo FROM rewards;')).toEqual([{ title: 'Park', photo }]);
 });
 
-test('an app closed behind the camera gets its photo back, on the step that asked', async ({ app }) => {
+test('an app closed behind the camera gets its photo back, on the step that asked @slow', async ({ app }) => {
   const { phone, camera, disk } = await openOnPhone(app);
   camera.next = new Promise(() => {});
   await app.tap('Picture and voice for step 2', 'Take photo for step 2');

@@ -1,7 +1,10 @@
 import { translationsOf } from '../scripts/catalogues';
 import { expect, test } from './support/app';
 
-test('an open picker follows the language, and finds the toothbrush in Arabic', async ({ app, page }) => {
+test('an open picker follows the language, and finds the toothbrush in Arabic @slow', async ({
+  app,
+  page,
+}) => {
   const arabic = await translationsOf('ar');
   await app.open([{ name: 'Kit', tasks: [] }]);
   await app.enterGrownUpMode();

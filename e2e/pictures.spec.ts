@@ -1,6 +1,9 @@
 import { expect, test } from './support/app';
 
-test('the picker puts the best match first, and names each skin tone of a person', async ({ app, page }) => {
+test('the picker puts the best match first, and names each skin tone of a person @slow', async ({
+  app,
+  page,
+}) => {
   await app.open([{ name: 'Kit', tasks: [] }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning');

@@ -27,7 +27,7 @@ test('a child chooses a place and a thing, which then takes its spot', async ({ 
   await expect(app.button('Calm Corner')).toBeVisible();
 });
 
-test('a child who never chooses is not held up, and an old screen gives way to the morning', async ({
+test('a child who never chooses is not held up, and an old screen gives way to the morning @slow', async ({
   app,
   page,
 }) => {
@@ -43,7 +43,7 @@ test('a child who never chooses is not held up, and an old screen gives way to t
   await expect(page.locator('.new img')).toHaveAttribute('src', 'garden/parcel-1.svg');
 });
 
-test('the album has the first garden at the front, and fetches a place only to show it', async ({
+test('the album has the first garden at the front, and fetches a place only to show it @slow', async ({
   app,
   page,
 }) => {

@@ -24,7 +24,7 @@ test("a new parent's editors fold every addition away", async ({ app, page }) =>
   await expect(page.getByRole('switch').or(page.getByRole('checkbox'))).toHaveCount(0);
 });
 
-test("the whole family's holiday takes three taps, and ends by itself", async ({ app, page }) => {
+test("the whole family's holiday takes three taps, and ends by itself @slow", async ({ app, page }) => {
   await app.open([{ name: 'Kit' }, { name: 'Sam' }], at('20:00', '2027-01-15'));
   await app.enterGrownUpMode();
   const taps = await countTaps(app);

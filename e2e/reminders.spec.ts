@@ -57,7 +57,7 @@ test('a child who has drifted hears the task once more, but not in "Try it" @slo
   await expect.poll(places).toContain('nudged');
 });
 
-test('"Remind us" asks on its tap, and says how to mend a refusal', async ({ app, page }) => {
+test('"Remind us" asks on its tap, and says how to mend a refusal @slow', async ({ app, page }) => {
   const phone = await Phone.around(page, familyFile({ name: 'Kit' }), 'ios');
   const system = Object.assign(phone.plugins.LocalNotifications, { allows: false });
   await app.open();

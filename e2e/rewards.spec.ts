@@ -50,7 +50,7 @@ test('check 4: redeeming 8 of 10 stars leaves 2 to spend, and the total and gard
   await expect(app.button('Redeem Swimming')).toBeEnabled();
 });
 
-test('a routine is copied to a sibling, and a skipped task leads from Insights to its editor', async ({
+test('a routine is copied to a sibling, and a skipped task leads from Insights to its editor @slow', async ({
   app,
 }) => {
   await app.open([

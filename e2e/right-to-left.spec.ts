@@ -31,7 +31,7 @@ test.describe('in Arabic', () => {
   const say = wordsFor('ar-EG');
   test.use({ locale: 'ar-EG', userAgent: 'iPhone' });
 
-  test('arrows and progress run from the right, and the tick does not flip', async ({ app, page }) => {
+  test('arrows and progress run from the right, and the tick does not flip @slow', async ({ app, page }) => {
     await app.open([{ name: 'Kit', tasks: [{ title: 'A', stars: 2 }, { title: 'B' }, { title: 'C' }] }]);
     await app.tap(say('Start'), say('Done'));
     await app.expectHeading('B');

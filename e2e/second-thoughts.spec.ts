@@ -20,7 +20,7 @@ async function replaceSamsAndOpenIt(app: App) {
   await app.openRoutine('Morning', 'Sam');
 }
 
-test('undoing a copy reaches the sibling’s open Routine Editor', async ({ app, page }) => {
+test('undoing a copy reaches the sibling’s open Routine Editor @slow', async ({ app, page }) => {
   await app.open([KIT, { name: 'Sam', tasks: [{ title: 'Hop' }] }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning', 'Kit');
@@ -36,7 +36,10 @@ test('undoing a copy reaches the sibling’s open Routine Editor', async ({ app,
   ]);
 });
 
-test('Save brings a task’s missing days into view, and they cannot be folded away', async ({ app, page }) => {
+test('Save brings a task’s missing days into view, and they cannot be folded away @slow', async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open([KIT]);
   await app.enterGrownUpMode();
@@ -48,7 +51,7 @@ test('Save brings a task’s missing days into view, and they cannot be folded a
   await expect(app.text('Choose at least one day.')).toBeInViewport();
 });
 
-test('correcting one day off leaves it one day, and correcting a range keeps its end', async ({
+test('correcting one day off leaves it one day, and correcting a range keeps its end @slow', async ({
   app,
   page,
 }) => {
@@ -61,7 +64,7 @@ test('correcting one day off leaves it one day, and correcting a range keeps its
   await expect(page.getByLabel('Last day')).toHaveValue('2027-02-12');
 });
 
-test('two quick taps on Back ask once, and Discard then leaves', async ({ app, page }) => {
+test('two quick taps on Back ask once, and Discard then leaves @slow', async ({ app, page }) => {
   await openDaysOff(app);
   await page.getByLabel('First day').fill('2027-02-15');
   await app.button('Back').evaluate((button: HTMLElement) => (button.click(), button.click()));
@@ -70,7 +73,7 @@ test('two quick taps on Back ask once, and Discard then leaves', async ({ app, p
   await app.expectHeading('Grown-ups');
 });
 
-test('if "Try it" cannot load, the editor still locks in the background', async ({ app, page }) => {
+test('if "Try it" cannot load, the editor still locks in the background @slow', async ({ app, page }) => {
   await app.open([KIT]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning');
@@ -86,7 +89,7 @@ test('if "Try it" cannot load, the editor still locks in the background', async 
   await app.expectHeading('Grown-ups only');
 });
 
-test('Delete all data waits for a backup that is under way', async ({ app, page }) => {
+test('Delete all data waits for a backup that is under way @slow', async ({ app, page }) => {
   const phone = await Phone.around(page, familyFile(KIT));
   await app.open();
   await app.enterGrownUpMode();
@@ -100,7 +103,7 @@ test('Delete all data waits for a backup that is under way', async ({ app, page 
   await expect(app.button('Delete all data')).toBeVisible();
 });
 
-test('a backup that was left while it was being checked is forgotten', async ({ app, page }) => {
+test('a backup that was left while it was being checked is forgotten @slow', async ({ app, page }) => {
   await app.open([KIT]);
   await app.enterGrownUpMode();
   await app.tap('Settings');
@@ -121,7 +124,9 @@ test('a backup that was left while it was being checked is forgotten', async ({ 
   await expect(app.text(/^Backup of/)).toHaveCount(0);
 });
 
-test('undoing a copy closes the sibling’s open Task Editor, which would save it again', async ({ app }) => {
+test('undoing a copy closes the sibling’s open Task Editor, which would save it again @slow', async ({
+  app,
+}) => {
   await app.open([KIT, { name: 'Sam', tasks: [{ title: 'Get dressed', stars: 3 }] }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning', 'Kit');
@@ -133,7 +138,7 @@ test('undoing a copy closes the sibling’s open Task Editor, which would save i
   await expect(app.button('Get dressed 3 stars')).toBeVisible();
 });
 
-test('discarding a time leaves a routine switched off', async ({ app, page }) => {
+test('discarding a time leaves a routine switched off @slow', async ({ app, page }) => {
   await app.open([KIT]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning');
@@ -143,7 +148,7 @@ test('discarding a time leaves a routine switched off', async ({ app, page }) =>
   await expect(app.button('Morning 3 tasks · Switched off')).toBeVisible();
 });
 
-test('the second half of a double tap neither cancels a question nor presses the next page', async ({
+test('the second half of a double tap neither cancels a question nor presses the next page @slow', async ({
   app,
   page,
 }) => {
@@ -172,7 +177,7 @@ test('the second half of a double tap neither cancels a question nor presses the
   await expect(app.text(/^\s*Wed, 7 Jan 2026/)).toBeVisible();
 });
 
-test('a backup that failed can be tried again from its card', async ({ app, page }) => {
+test('a backup that failed can be tried again from its card @slow', async ({ app, page }) => {
   const phone = await Phone.around(page, familyFile(KIT));
   await app.open();
   await app.enterGrownUpMode();

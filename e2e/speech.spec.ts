@@ -51,7 +51,7 @@ test.describe('on a German device with English chosen', () => {
     });
   }
 
-  test('a grown-up hears and chooses another language, which reads what they typed', async ({
+  test('a grown-up hears and chooses another language, which reads what they typed @slow', async ({
     app,
     page,
   }) => {
@@ -219,7 +219,7 @@ test('Calm Corner speaks its breaths, and coming back to step 2 says the task fi
   await expectLast('english: Get dressed. Your top');
 });
 
-test('a timer that ends is shown and spoken, but not until the app is back in front', async ({
+test('a timer that ends is shown and spoken, but not until the app is back in front @slow', async ({
   app,
   page,
 }) => {
@@ -294,7 +294,7 @@ test.describe('a voice-over', () => {
     return { ...device, playing };
   }
 
-  test('plays in place of its words, and the step follows it', async ({ app }) => {
+  test('plays in place of its words, and the step follows it @slow', async ({ app }) => {
     const { engine, playing } = await withRecording(app, wav(2));
     await expect.poll(playing).toBe(true);
     engine.heard.length = 0;

@@ -152,7 +152,7 @@ test('after IndexedDB fails to reconnect once, the next try works', async ({ app
   await app.expectStars('6 stars');
 });
 
-test('on a full disk a form stays as typed, and is saved once there is room', async ({ app, page }) => {
+test('on a full disk a form stays as typed, and is saved once there is room @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit', runs: 3 }]);
   await app.enterGrownUpMode();
   await app.setDiskFull(true);

@@ -48,7 +48,7 @@ test('two minutes, killed at 30 s and reopened at 90 s, have 30 s left', async (
   await expect(page.getByRole('timer')).toHaveText('0:30');
 });
 
-test('a pause and Calm Corner both stop the timer, and Skip resets it', async ({ app, page }) => {
+test('a pause and Calm Corner both stop the timer, and Skip resets it @slow', async ({ app, page }) => {
   await app.play(timed(120));
   await startTimer(app);
   await page.clock.setFixedTime(at('07:31:20'));
@@ -70,7 +70,7 @@ test('a pause and Calm Corner both stop the timer, and Skip resets it', async ({
   await expect(page.getByRole('timer')).toHaveText('2:00');
 });
 
-test('a clock set back an hour leaves at most the full length, which then runs down', async ({
+test('a clock set back an hour leaves at most the full length, which then runs down @slow', async ({
   app,
   page,
 }) => {
@@ -94,7 +94,7 @@ test('with reduced motion the ring still shrinks', async ({ app, page }) => {
   expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
 });
 
-test('a clock set back on a full disk costs one quiet attempt to save', async ({ app, page }) => {
+test('a clock set back on a full disk costs one quiet attempt to save @slow', async ({ app, page }) => {
   await app.play(timed(120));
   await startTimer(app);
   await app.setDiskFull(true);
@@ -160,7 +160,7 @@ test('an end that came while the app was closed is spoken after its task', async
   await expect.poll(() => phone.spoken.slice(-2)).toEqual(['Brush', TIMES_UP]);
 });
 
-test('a finger that is on the timer as it ends leaves the message, and one on Done counts', async ({
+test('a finger that is on the timer as it ends leaves the message, and one on Done counts @slow', async ({
   app,
   page,
 }) => {

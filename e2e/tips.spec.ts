@@ -38,7 +38,10 @@ for (const platform of ['android', 'ios']) {
   });
 }
 
-test('a tip needs the check, and a double tap buys once, thanks and counts once', async ({ app, page }) => {
+test('a tip needs the check, and a double tap buys once, thanks and counts once @slow', async ({
+  app,
+  page,
+}) => {
   const { phone, ads, store, callsTo, stored } = await inSettings(app);
   await app.tap('Leave a tip');
   await expect(app.field('Answer')).toBeFocused();
@@ -67,7 +70,7 @@ test('a tip needs the check, and a double tap buys once, thanks and counts once'
   expect([store.charged, stored()]).toEqual([['tip_small'], [{ name: 'tipsMade', value: '1' }]]);
 });
 
-test('a refused or failed tip gets a quiet message, and a pending one its own', async ({ app }) => {
+test('a refused or failed tip gets a quiet message, and a pending one its own @slow', async ({ app }) => {
   const { store, stored } = await inSettings(app);
   for (const [error, message] of [
     ['notAllowed', 'The store could not finish this tip.'],
@@ -91,7 +94,7 @@ test('a refused or failed tip gets a quiet message, and a pending one its own', 
   await expect.poll(() => store.configured).toBe(true);
 });
 
-test('tips are unavailable while the store fails, hangs or has none', async ({ app, page }) => {
+test('tips are unavailable while the store fails, hangs or has none @slow', async ({ app, page }) => {
   const { store } = await inSettings(app);
   const unavailable = app.text('Tips unavailable right now');
   store.before.getOfferings = () => Promise.reject(storeError('network'));
@@ -116,7 +119,7 @@ test('tips are unavailable while the store fails, hangs or has none', async ({ a
   await expect(unavailable).toBeHidden();
 });
 
-test('a store that hangs does not hold the gate open, and its late success counts once', async ({
+test('a store that hangs does not hold the gate open, and its late success counts once @slow', async ({
   app,
   page,
 }) => {

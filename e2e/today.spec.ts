@@ -21,7 +21,7 @@ test('Today shows how far each routine has got, and when each task was done or s
   await expect(row(app, 'Eat breakfast')).toContainText('Done at 07:41');
 });
 
-test('"Start now" opens Bedtime at 07:30 and hands over, past the picker', async ({ app }) => {
+test('"Start now" opens Bedtime at 07:30 and hands over, past the picker @slow', async ({ app }) => {
   await app.open([{ name: 'Sam', tasks: [] }, { name: 'Kit' }]);
   await openToday(app);
   await app.tap('Start now: Bedtime');
@@ -32,7 +32,7 @@ test('"Start now" opens Bedtime at 07:30 and hands over, past the picker', async
   await app.expectHeading('Morning');
 });
 
-test('"Do again" brings a task or routine back, with a cheer and no second payment', async ({
+test('"Do again" brings a task or routine back, with a cheer and no second payment @slow', async ({
   app,
   page,
 }) => {
@@ -75,7 +75,7 @@ test('"Not today" lets the routine finish, and the child gets its cheer', async 
   await expect(app.button('Bedtime is resting')).toBeVisible();
 });
 
-test('a run follows edits until its first Done, and then on "Use changes today"', async ({ app }) => {
+test('a run follows edits until its first Done, and then on "Use changes today" @slow', async ({ app }) => {
   const retitle = async (from, to) => {
     await app.tap(new RegExp(`^${from} `));
     await app.field('Title').fill(to);
@@ -116,7 +116,7 @@ test('a run follows edits until its first Done, and then on "Use changes today"'
   await expectNextTask('No routine yet');
 });
 
-test('"Try it" plays a resting routine through and stores nothing', async ({ app, page }) => {
+test('"Try it" plays a resting routine through and stores nothing @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit', runs: 2 }, { name: 'Sam' }]);
   await app.enterGrownUpMode();
   const before = await storedFile(page);
@@ -133,7 +133,7 @@ test('"Try it" plays a resting routine through and stores nothing', async ({ app
   expect((await storedFile(page)).equals(before)).toBe(true);
 });
 
-test('a child who is handed "Try it" meets the gate on the way out', async ({ app, page }) => {
+test('a child who is handed "Try it" meets the gate on the way out @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning');
@@ -145,7 +145,7 @@ test('a child who is handed "Try it" meets the gate on the way out', async ({ ap
   await expect(app.button('Try it')).toBeVisible();
 });
 
-test('a task with a grown-up that was never done is marked next morning, until Yesterday has been seen', async ({
+test('a task with a grown-up that was never done is marked next morning, until Yesterday has been seen @slow', async ({
   app,
 }) => {
   await app.play([{ title: 'Medicine', withGrownUp: true }, { title: 'Shoes' }]);
@@ -160,7 +160,10 @@ test('a task with a grown-up that was never done is marked next morning, until Y
   await expect(app.button('Grown-ups')).toHaveAccessibleDescription('');
 });
 
-test('past days are excused after a question, and Remove then Save adds nothing', async ({ app, page }) => {
+test('past days are excused after a question, and Remove then Save adds nothing @slow', async ({
+  app,
+  page,
+}) => {
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();
   await app.tap('Days off', 'Save');

@@ -84,7 +84,7 @@ test('check 9: a refused microphone is explained, and the task still saves', asy
   expect(await app.rows('SELECT title, voice FROM tasks;')).toEqual([{ title: 'Boots', voice: null }]);
 });
 
-test('on a phone a recording is kept at 30 s, on Save and in the background, and no failure costs it', async ({
+test('on a phone a recording is kept at 30 s, on Save and in the background, and no failure costs it @slow', async ({
   app,
   page,
 }) => {
@@ -143,7 +143,7 @@ test('on a phone a recording is kept at 30 s, on Save and in the background, and
   expect(disk.files.size, 'no copy outside the media folder').toBe(disk.media.names().length);
 });
 
-test('Save works while the microphone is being asked for, and a late yes records nothing', async ({
+test('Save works while the microphone is being asked for, and a late yes records nothing @slow', async ({
   app,
   page,
 }) => {
@@ -167,7 +167,11 @@ test('Save works while the microphone is being asked for, and a late yes records
   expect(disk.media.names().map(disk.media.get)).toEqual([recorder.sound]);
 });
 
-test("a browser's microphone that is granted after Save goes off at once", async ({ app, page, context }) => {
+test("a browser's microphone that is granted after Save goes off at once @slow", async ({
+  app,
+  page,
+  context,
+}) => {
   await context.grantPermissions(['microphone']);
   await openTask(app);
   await page.evaluate(() => {

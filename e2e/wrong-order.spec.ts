@@ -12,7 +12,7 @@ async function openToday(app: App, plan = {}) {
 const circle = ({ page }: App, title: string) =>
   page.getByRole('checkbox', { name: `We did this: ${title}` });
 
-test('a task with a grown-up is named in its check, and unticked only after a question', async ({
+test('a task with a grown-up is named in its check, and unticked only after a question @slow', async ({
   app,
   page,
 }) => {
@@ -28,7 +28,10 @@ test('a task with a grown-up is named in its check, and unticked only after a qu
   await expect(circle(app, 'Pill')).toBeChecked();
 });
 
-test('a tick on tonight’s task asks first, and the question goes with its page', async ({ app, page }) => {
+test('a tick on tonight’s task asks first, and the question goes with its page @slow', async ({
+  app,
+  page,
+}) => {
   await openToday(app);
   await app.tap('Tasks: Bedtime');
   await circle(app, 'Story time').tap();
@@ -39,7 +42,7 @@ test('a tick on tonight’s task asks first, and the question goes with its page
   expect(await app.rows('SELECT * FROM closed_tasks;')).toEqual([]);
 });
 
-test('a task saved into a routine that has begun brings its notice into view, and at night nothing is offered', async ({
+test('a task saved into a routine that has begun brings its notice into view, and at night nothing is offered @slow', async ({
   app,
   page,
 }) => {
@@ -61,7 +64,7 @@ test('a task saved into a routine that has begun brings its notice into view, an
   await expect(app.button('Use changes today')).toHaveCount(0);
 });
 
-test('a time typed with a leading zero is saved', async ({ app, page }) => {
+test('a time typed with a leading zero is saved @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();
   await app.openRoutine('Morning');
@@ -71,7 +74,7 @@ test('a time typed with a leading zero is saved', async ({ app, page }) => {
     .toEqual([{ start_time: '07:30', end_time: '09:00' }]);
 });
 
-test('saving days off says so, and can be undone', async ({ app, page }) => {
+test('saving days off says so, and can be undone @slow', async ({ app, page }) => {
   await app.open([{ name: 'Kit' }]);
   await app.enterGrownUpMode();
   await app.tap('Days off');

@@ -41,7 +41,7 @@ describe('back up, Delete all data, restore', () => {
     expect(app.children.all()).toHaveLength(1);
   });
 
-  it('keeps every row and file of three years and 200 photos the same', async () => {
+  it('keeps every row and file of three years and 200 photos the same @slow', async () => {
     const app = await phoneWith(fullFamily({ days: 1096, photos: 200, photoBytes: 20_000 }));
     const earned = app.runs.earningsOf('child-00');
     expect(Object.entries(allRows(app.sqlite)).filter(([, rows]) => rows.length === 0)).toEqual([]);

@@ -59,7 +59,7 @@ describe.each(['android', 'ios'])('with each page of the database zeroed in turn
     }
   });
 
-  it('Back up saves what can be read, says so just when rows are lost, and the file restores', async () => {
+  it('Back up saves what can be read, says so just when rows are lost, and the file restores @slow', async () => {
     const kept = [];
     for (const page of pagesOf(FAMILY.file)) {
       const app = await damagedAt(page);
@@ -153,27 +153,32 @@ describe('a restore', () => {
     ['sound data', OLD.file],
     ['a damaged page', damaged],
     ['a damaged header', zeroed(OLD.file, 0)],
-  ])('over %s leaves what was there or the whole new family, wherever the app is closed', async (_, file) => {
-    markAsHavingAFamily();
-    const outcomes = [];
-    // The app is closed at each call to a plugin in turn, until a restore gets through them all.
-    for (let moment = 0, finished = false; !finished; moment++) {
-      const app = await phoneWith({ ...OLD, file });
+  ])(
+    'over %s leaves what was there or the whole new family, wherever the app is closed @slow',
+    async (_, file) => {
+      markAsHavingAFamily();
+      const outcomes = [];
+      // The app is closed at each call to a plugin in turn, until a restore gets through them all.
+      for (let moment = 0, finished = false; !finished; moment++) {
+        const app = await phoneWith({ ...OLD, file });
 
-      finished = await closedAt(app, moment, () => restore(app, CHECKED));
-      const after = await phoneWith(app);
-      const isNew = after.children.all()[0]?.name === 'New';
-      if (isNew) expect([after.problem, after.stored()]).toEqual([null, WANTED]);
-      else {
-        expect(after.sqlite.file().equals(file)).toBe(true);
-        for (const [name, bytes] of OLD.media) expect(after.disk.media.get(name)).toBe(bytes);
+        finished = await closedAt(app, moment, () => restore(app, CHECKED));
+        const after = await phoneWith(app);
+        const isNew = after.children.all()[0]?.name === 'New';
+        if (isNew) expect([after.problem, after.stored()]).toEqual([null, WANTED]);
+        else {
+          expect(after.sqlite.file().equals(file)).toBe(true);
+          for (const [name, bytes] of OLD.media) expect(after.disk.media.get(name)).toBe(bytes);
+        }
+        await (after.problem
+          ? after.get(FreshStart).eraseEverything()
+          : after.get(DatabaseFile).removeSpare());
+        expect(after.sqlite.files.size).toBe(1);
+        outcomes.push(isNew);
       }
-      await (after.problem ? after.get(FreshStart).eraseEverything() : after.get(DatabaseFile).removeSpare());
-      expect(after.sqlite.files.size).toBe(1);
-      outcomes.push(isNew);
-    }
-    expect(outcomes.length).toBeGreaterThan(30);
-    expect(outcomes).toEqual(outcomes.toSorted());
-    expect([outcomes[0], outcomes.at(-1)]).toEqual([false, true]);
-  });
+      expect(outcomes.length).toBeGreaterThan(30);
+      expect(outcomes).toEqual(outcomes.toSorted());
+      expect([outcomes[0], outcomes.at(-1)]).toEqual([false, true]);
+    },
+  );
 });

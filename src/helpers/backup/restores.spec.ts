@@ -174,7 +174,7 @@ describe('a file is refused by its cause, and nothing changes', () => {
   });
 });
 
-it('random damage gives a refusal and the old family, or else the whole new one', async () => {
+it('random damage gives a refusal and the old family, or else the whole new one @slow', async () => {
   let app = await phoneWith(OLD);
   const before = app.stored();
   const outcomes = { refused: 0, restored: 0 };

@@ -195,7 +195,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect(await after(() => (device.fails = false))).toEqual([null, 64]);
   });
 
-  it('keeps exactly the reminders that the rules give, through any changes', async () => {
+  it('keeps exactly the reminders that the rules give, through any changes @slow', async () => {
     const key = fc.tuple(fc.nat(1), fc.constantFrom(...STANDARD_IDS)).map((each) => keyOf(...each));
     const times = fc
       .tuple(fc.constantFrom(0, 150, 210, 360, 900, 1140, 1141, 1430), fc.constantFrom(20, 120))

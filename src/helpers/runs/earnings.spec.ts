@@ -201,9 +201,12 @@ async function spend(app, childId, { type, pick }) {
   return entry ? -entry.cost : 0;
 }
 
-for (const zone of ['America/New_York', 'Pacific/Auckland']) {
+for (const [zone, tag] of [
+  ['America/New_York', ''],
+  ['Pacific/Auckland', ' @slow'],
+]) {
   inZone(zone, () => {
-    it('stars never fall, no task pays twice, no balance is overspent, and one child never affects another', async () => {
+    it(`stars never fall, no task pays twice, no balance is overspent, and one child never affects another${tag}`, async () => {
       let [payments, repeats, redemptions, undoings] = [0, 0, 0, 0];
       const marks = { paid: 0, takenBack: 0, kept: 0 };
       await fc.assert(

@@ -218,7 +218,9 @@ async function everything(app, childId) {
   );
 }
 
-it('any change that has an undo, once undone, is as if it had never been made', async ({ annotate }) => {
+it('any change that has an undo, once undone, is as if it had never been made @slow', async ({
+  annotate,
+}) => {
   const reached = { all: 0, begun: 0, skipped: 0, onLastTask: 0, finishedByTheChange: 0 };
   await fc.assert(
     fc.asyncProperty(
@@ -262,7 +264,7 @@ it('any change that has an undo, once undone, is as if it had never been made', 
   expect(Math.min(...Object.values(reached))).toBeGreaterThanOrEqual(5);
 });
 
-it('no edit, copy or other day off changes Insights for a routine that has begun or passed', async ({
+it('no edit, copy or other day off changes Insights for a routine that has begun or passed @slow', async ({
   annotate,
 }) => {
   const reached = { begun: 0, passed: 0, finished: 0 };
