@@ -1,6 +1,8 @@
 import { launch } from '../launch.fixture';
 import { describe, expect, it } from 'vitest';
 import { nextScreen } from '../../models/agenda/next-screen';
+import { BackupAudit } from '../../models/backup/backup-audit';
+import { TABLES } from '../../models/backup/backup-rows';
 import { describeTime } from '../../models/day';
 import { at } from '../../models/examples.fixture';
 import { readyRoutines } from '../../models/routines/ready-routines';
@@ -215,6 +217,9 @@ describe('a task with a grown-up', () => {
     await home.clock(time);
     await late(home);
     expect(await isMarked(home)).toBe(false);
+    const audit = new BackupAudit(Date.now());
+    for (const table of TABLES)
+      expect(() => audit.check(table, home.app.sqlite.rows(`SELECT * FROM ${table};`))).not.toThrow();
     const next = await launch(home.app.sqlite, at(`${TUESDAY} 05:00`));
     expect((await next.get(Yesterdays).of(home.childId)).flatMap(({ misses }) => misses)).toEqual([]);
   });
