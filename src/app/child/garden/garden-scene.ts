@@ -21,8 +21,6 @@ import {
 } from './garden-layout';
 import { Stir } from './stir';
 
-/** As long as the animation. With reduced motion there is none to end, and the plant glows this long. */
-
 const NAMES: Record<Plant | VisitorKind, Message> = {
   daisies: msg('daisies'),
   tulips: msg('tulips'),

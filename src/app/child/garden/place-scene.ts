@@ -6,8 +6,6 @@ import { backdropPicture, restPicture, thingPicture } from './place-art';
 import { LAYOUTS, LIT, restAt, styleOf, type Way } from './place-layout';
 import { Stir } from './stir';
 
-/** As long as the animation. With reduced motion there is none to end, and the thing glows this long. */
-
 /** Fills its positioned parent. Whatever is put inside it stands at the next free spot, while there is one. */
 @Component({
   selector: 'app-place-scene',

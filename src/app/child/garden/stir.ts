@@ -2,6 +2,7 @@ import { inject, type Signal, signal } from '@angular/core';
 import { Sound } from '../../../helpers/device/sound';
 import type { Tint } from '../../../models/routines/routine';
 
+/** As long as the animation. With reduced motion there is none to end, and the thing glows this long. */
 const STIR_MS = 1200;
 
 /** How a thing in a scene answers a tap: it moves for a moment, with a soft sound. */

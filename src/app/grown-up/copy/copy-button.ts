@@ -80,7 +80,9 @@ export class CopyButton {
               isNew: !target,
               count: target?.tasks.length ?? 0,
               namesake: task && namesakeIn(target?.tasks ?? [], task.title()),
-              warnings: target ? warningsOnCopy(target, titles, this.today.isUnderWay(target)) : [],
+              // They follow the clock, so they are worked out only while they show.
+              warnings:
+                target && this.open() ? warningsOnCopy(target, titles, this.today.isUnderWay(target)) : [],
             };
           }),
   );
