@@ -4,7 +4,8 @@ import { OpenFailure } from './open-failure';
 
 /** Long enough for the page that a reload replaced to let go. */
 const WAIT_FOR_TAB_MS = 1500;
-const WAIT_FOR_FRAME_MS = 50;
+/** Longer than a slow phone takes to make a screen, or the save would come first after all. */
+const WAIT_FOR_FRAME_MS = 400;
 
 /** The IndexedDB database in which the engine keeps its files. */
 export const WEB_STORE = 'jeepSqliteStore';
@@ -53,6 +54,6 @@ export function letFramePass(): Promise<void> {
   return new Promise((resolve) => {
     afterPaint(resolve);
     // A hidden tab draws no frames.
-    setTimeout(resolve, WAIT_FOR_FRAME_MS);
+    setTimeout(resolve, document.hidden ? 0 : WAIT_FOR_FRAME_MS);
   });
 }
