@@ -43,7 +43,7 @@ for (const [start, day] of [
   });
 }
 
-test('Bedtime left at 21:45 has the same task at 00:02, also after a restart', async ({ app }) => {
+test('Bedtime left at 21:45 has the same task at 00:02, also after a restart @slow', async ({ app }) => {
   await app.open([{ name: 'Kit' }], at('21:45'));
   await app.tap('Start', 'Done');
   await app.expectHeading('Put on pyjamas');

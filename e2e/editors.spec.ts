@@ -153,7 +153,7 @@ test.describe('where the week starts on Sunday', () => {
   });
 });
 
-test('a start moved past the end takes the end along, and an end after midnight says so', async ({
+test('a start moved past the end takes the end along, and an end after midnight says so @slow', async ({
   app,
   page,
 }) => {
@@ -301,7 +301,7 @@ test('a task is copied as it is on screen, over the sibling’s task of that tit
   await expect.poll(sams).toMatchObject([{ title: 'get dressed', stars: 1 }, { title: 'Medicine' }]);
 });
 
-test("a sibling's avatar cannot be chosen", async ({ app, page }) => {
+test("a sibling's avatar cannot be chosen @slow", async ({ app, page }) => {
   await app.open([{ name: 'Kit' }, { name: 'Sam' }]);
   await app.enterGrownUpMode();
   await app.tap(/^Sam/);
@@ -369,7 +369,7 @@ test('deleting a child needs DELETE typed, and deleting the last leads to Welcom
   await app.expectHeading('Welcome');
 });
 
-test('a double tap on a task’s arrow moves it once', async ({ app, page }) => {
+test('a double tap on a task’s arrow moves it once @slow', async ({ app, page }) => {
   await openMorning(app);
   await app.stopClock();
   const { x, y } = await app.button('Move Get dressed down').boundingBox();

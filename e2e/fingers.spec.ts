@@ -43,7 +43,7 @@ test('presses of 300 ms once a second each count', async ({ app, page }) => {
 });
 
 for (const msApart of [200, 1000]) {
-  test(`taps ${msApart} ms apart where Skip is never pay`, async ({ app }) => {
+  test(`taps ${msApart} ms apart where Skip is never pay @slow`, async ({ app }) => {
     await app.play(THREE_TASKS);
     const done = await app.button('Done').boundingBox();
     await drumOn(app, 'Skip for now', 9000 / msApart, msApart);
@@ -70,7 +70,10 @@ test('a double tap has the effect of one, on every screen @slow', async ({ app, 
   await expect(page.getByRole('button', { name: 'Soft sound', pressed: false })).toBeEnabled();
 });
 
-test('plants and the breath count take every tap, even while other controls sleep', async ({ app, page }) => {
+test('plants and the breath count take every tap, even while other controls sleep @slow', async ({
+  app,
+  page,
+}) => {
   const tones = await listenForTones(page);
   const fingers = await fingersOn(page);
   const openAndDrum = async (screen, name) => {
@@ -93,7 +96,7 @@ test('plants and the breath count take every tap, even while other controls slee
   await expect(page.getByRole('img', { name: 'Breath 1 of 8' })).toBeVisible();
 });
 
-test('a double tap on "Add starter routines" opens nothing', async ({ app }) => {
+test('a double tap on "Add starter routines" opens nothing @slow', async ({ app }) => {
   await app.open([{ name: 'Kit', tasks: [] }]);
   await app.enterGrownUpMode();
   await drumOn(app, 'Add starter routines', 2, 180);
@@ -190,7 +193,7 @@ test('a finger that lifts far away, or was down before the task changed, presses
   await app.expectStars('2 stars');
 });
 
-test('blind taps on one gate button make one guess', async ({ app }) => {
+test('blind taps on one gate button make one guess @slow', async ({ app }) => {
   await app.open([{ name: 'Kit' }]);
   await app.holdLock();
   await app.wake();

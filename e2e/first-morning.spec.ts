@@ -149,7 +149,7 @@ test('every child screen survives a reload @slow', async ({ app, page }) => {
   }
 });
 
-test('a first launch shows Welcome before the web engine has arrived, and set-up then goes ahead', async ({
+test('a first launch shows Welcome before the web engine has arrived, and set-up then goes ahead @slow', async ({
   app,
   page,
 }) => {

@@ -171,7 +171,10 @@ test('a lucky guess at the gate cannot set a PIN, and changing or removing one n
   await expect.poll(storedPin).toBe('null');
 });
 
-test('a right answer brings no new question while grown-up mode loads slowly', async ({ app, page }) => {
+test('a right answer brings no new question while grown-up mode loads slowly @slow', async ({
+  app,
+  page,
+}) => {
   const scripts = readdirSync('www').filter((name) => name.endsWith('.js'));
   const grownUpMode = scripts.find((name) => readFileSync(`www/${name}`).includes('app-grown-up-shell'));
   let release;

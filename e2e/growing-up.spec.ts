@@ -12,7 +12,7 @@ async function listenOnPhone(app: App, plan): Promise<string[]> {
   return heard;
 }
 
-test('a known task is one silent Done, until a tap on its picture brings the steps back for that run', async ({
+test('a known task is one silent Done, until a tap on its picture brings the steps back for that run @slow', async ({
   app,
   page,
 }) => {

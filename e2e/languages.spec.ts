@@ -109,7 +109,7 @@ test('changing the language mid-routine keeps the run, its timer and every typed
   await app.expectHeading('Get dressed');
 });
 
-test('a phone that gives the app another language meanwhile keeps the draft, and tells its reminders', async ({
+test('a phone that gives the app another language meanwhile keeps the draft, and tells its reminders @slow', async ({
   app,
   page,
 }) => {
@@ -167,7 +167,7 @@ test('the keyboard can go down the list of languages in Settings @slow', async (
   }
 });
 
-test('a language whose words cannot be fetched changes nothing, and Settings says why', async ({
+test('a language whose words cannot be fetched changes nothing, and Settings says why @slow', async ({
   app,
   page,
 }) => {
@@ -194,7 +194,7 @@ test('the page for unreadable data follows the system into another language @slo
 test.describe('on a German device', () => {
   test.use({ locale: 'de-DE' });
 
-  test('a family from 0.2 chooses English again in one tap', async ({ app, page }) => {
+  test('a family from 0.2 chooses English again in one tap @slow', async ({ app, page }) => {
     await app.open(readFileSync('src/helpers/database/released/format-2.db'));
     await app.wake();
     await app.button(de('Grown-ups')).press('Enter');
@@ -244,7 +244,7 @@ function drawnOrder(element: Element) {
   return words.sort((a, b) => a.line - b.line || a.x - b.x).map(({ word }) => word);
 }
 
-test('a Hebrew name keeps its place in an English sentence', async ({ app, page }) => {
+test('a Hebrew name keeps its place in an English sentence @slow', async ({ app, page }) => {
   await page.setViewportSize({ width: 820, height: 1180 });
   await app.open([
     {

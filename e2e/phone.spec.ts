@@ -17,7 +17,7 @@ async function finishRoutine(app: App, speaker = ['Read aloud']) {
   await expect(app.page.getByRole('alert')).toHaveCount(0);
 }
 
-test('a phone stores through the native plugin, and never loads the web SQLite engine', async ({
+test('a phone stores through the native plugin, and never loads the web SQLite engine @slow', async ({
   app,
   page,
 }) => {

@@ -290,7 +290,7 @@ test('an app closed behind the camera gets its photo back, on the step that aske
   expect(JSON.parse(steps).map(({ photo }) => photo)).toEqual([null, ...disk.media.names()]);
 });
 
-test('a trip of over five minutes ends at the gate, with the photo waiting behind it', async ({
+test('a trip of over five minutes ends at the gate, with the photo waiting behind it @slow', async ({
   app,
   page,
 }) => {

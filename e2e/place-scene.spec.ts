@@ -4,7 +4,7 @@ import { SCREEN_SIZES } from './support/tours';
 
 const FULL_SEASIDE = [{ name: 'Kit', runs: 30 + 72 }];
 
-test('each thing stands on its own part of the backdrop, at any size and in either direction', async ({
+test('each thing stands on its own part of the backdrop, at any size and in either direction @slow', async ({
   app,
   page,
 }) => {

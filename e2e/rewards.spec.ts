@@ -78,7 +78,10 @@ test('a routine is copied to a sibling, and a skipped task leads from Insights t
   await app.expectHeading('Insights');
 });
 
-test('Rewards and Insights open on the child whose screen the grown-up came from', async ({ app, page }) => {
+test('Rewards and Insights open on the child whose screen the grown-up came from @slow', async ({
+  app,
+  page,
+}) => {
   await app.open([{ name: 'Kit' }, { name: 'Sam' }]);
   await app.tap('Sam');
   await app.expectHeading('Morning');

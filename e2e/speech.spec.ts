@@ -81,7 +81,9 @@ test.describe('on a German device with English chosen', () => {
     await expectLast('english: Morning', 'czech: Vyčisti si zuby');
   });
 
-  test('a voice that is listed but not downloaded is not offered, until it is installed', async ({ app }) => {
+  test('a voice that is listed but not downloaded is not offered, until it is installed @slow', async ({
+    app,
+  }) => {
     const { phone, engine, expectLast } = await onPhone(app, {
       voices: [{ ...GERMAN, downloaded: false }, ENGLISH],
     });
